@@ -1,0 +1,1 @@
+export type { PluginState } from '@musical-eq/core';

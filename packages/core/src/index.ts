@@ -1,0 +1,3 @@
+export * from './math';
+export * from './music';
+export * from './state';

@@ -1,0 +1,21 @@
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+export const clamp = (value: number, min: number, max: number): number =>
+  value < min ? min : value > max ? max : value;
+
+export const clampTo = (value: number, range: Range): number => clamp(value, range.min, range.max);
+
+/** The remainder that is never negative: `mod(-1, 12)` is 11. */
+export const mod = (value: number, modulus: number): number =>
+  ((value % modulus) + modulus) % modulus;
+
+/** Rounds to a number of decimals, and never gives −0. */
+export const roundTo = (value: number, decimals: number): number =>
+  Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
+
+export const dbToGain = (db: number): number => 10 ** (db / 20);
+
+export const gainToDb = (gain: number): number => 20 * Math.log10(gain);

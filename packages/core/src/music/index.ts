@@ -1,0 +1,3 @@
+export * from './pitch';
+export * from './scales';
+export * from './spelling';

@@ -1,0 +1,98 @@
+export const BAND_TYPES = [
+  'bell',
+  'lowShelf',
+  'highShelf',
+  'lowCut',
+  'highCut',
+  'notch',
+  'bandPass',
+  'tilt',
+  'magicLowShelf',
+  'magicHighShelf',
+  'harmonicBell',
+  'harmonicShelfLow',
+  'harmonicShelfHigh',
+  'harmonicResonator',
+] as const;
+export const SLOPES = [6, 12, 24, 48] as const;
+export const CHANNELS = ['stereo', 'mid', 'side'] as const;
+export const DYNAMICS_SOURCES = ['self', 'sidechain'] as const;
+
+export type BandType = (typeof BAND_TYPES)[number];
+export type Slope = (typeof SLOPES)[number];
+export type Channel = (typeof CHANNELS)[number];
+
+export interface Dynamics {
+  enabled: boolean;
+  thresholdDb: number;
+  /** Above 1 compresses (4 is 4:1), below 1 expands (0.5 is 1:2). */
+  ratio: number;
+  attackMs: number;
+  releaseMs: number;
+  source: (typeof DYNAMICS_SOURCES)[number];
+  rangeDb: number;
+}
+
+export interface Band {
+  id: string;
+  /** 0 to 15. A band keeps its index when others are deleted; people see it plus one. */
+  index: number;
+  type: BandType;
+  freqHz: number;
+  gainDb: number;
+  q: number;
+  slopeDbOct: Slope;
+  channel: Channel;
+  enabled: boolean;
+  solo: boolean;
+  inKeyGainDb: number;
+  outKeyGainDb: number;
+  harmonicWidthCents: number;
+  dynamics: Dynamics | null;
+}
+
+export interface Scale {
+  /** Pitch class, C = 0. */
+  root: number;
+  /** The entry of the scale list that the notes started from. */
+  name: string;
+  /** Twelve flags; the first is C, whatever the root. */
+  notes: boolean[];
+  tuningA4Hz: number;
+}
+
+export interface ScaleSlot {
+  slot: number;
+  scale: Scale;
+  label: string;
+}
+
+export interface Limiter {
+  enabled: boolean;
+  ceilingDb: number;
+}
+
+export interface MasterSettings {
+  inputGainDb: number;
+  outputGainDb: number;
+  inLimiter: Limiter;
+  outLimiter: Limiter;
+  widthPct: number;
+  bassMono: boolean;
+  bassMonoHz: number;
+}
+
+/** Never changed in place: an edit returns a new state that shares the untouched parts. */
+export interface PluginState {
+  version: number;
+  bands: Band[];
+  scaleSlots: ScaleSlot[];
+  activeSlot: number;
+  master: MasterSettings;
+  bypass: boolean;
+}
+
+export interface TimelineChange {
+  atSec: number;
+  slot: number;
+}

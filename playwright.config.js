@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './tests/support/browser.mjs';
+
+const touch = { hasTouch: true, isMobile: true, colorScheme: 'dark' };
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'dot',
+  use: { launchOptions: launchOptions() },
+  projects: [
+    { name: 'audio', testDir: 'tests/audio', testMatch: '*.spec.ts' },
+    {
+      name: 'tablet',
+      testDir: 'tests/app',
+      testMatch: '*.spec.ts',
+      grepInvert: /@phone/,
+      use: { ...touch, viewport: { width: 1180, height: 820 } },
+    },
+    {
+      name: 'phone',
+      testDir: 'tests/app',
+      testMatch: '*.spec.ts',
+      grepInvert: /@tablet/,
+      use: { ...touch, viewport: { width: 390, height: 844 } },
+    },
+  ],
+});
