@@ -1,3 +1,4 @@
+export * from './analysis/key';
 export * from './math';
 export * from './music';
 export * from './state';
