@@ -1,1 +1,161 @@
-export type { PluginState } from '@musical-eq/core';
+// What the app and the audio host say to each other.
+//
+// On the web the app calls `startHost` (`@musical-eq/audio/host`) and messages pass as objects. On
+// phones the host runs in a web view (`@musical-eq/audio/page`) and each message is its JSON text.
+// Only the fields typed `Blob` can't cross as text; files then go in chunks.
+//
+// The app owns all state. After each `ready` it sends `state`, `timeline`, `loop` and `open`.
+// Commands take effect in the order sent, except that a job (`open`, `detect`, `export`) takes
+// time: wait for `opened` before seeking in the new track or playing it.
+import type { KeyDetection, PluginState, SpectrumFrame, TimelineChange } from '@musical-eq/core';
+
+export interface Levels {
+  peakDb: [number, number];
+  rmsDb: [number, number];
+  clipped: boolean;
+}
+export interface MeterReading {
+  input: Levels;
+  output: Levels;
+  gainChangeDb: number[];
+}
+
+/** The secure origin that the web view must give the page. Nothing is loaded from it. */
+export const PAGE_BASE_URL = 'https://localhost/';
+export const MAX_TRACK_MINUTES = 20;
+export const MAX_FILE_BYTES = 2 ** 30;
+/** The size of a chunk before base64: a multiple of 3, so that only the last has padding. */
+export const CHUNK_BYTES = 768 * 1024;
+
+/** Chosen by the app, new for each job. A job ends in one event: its result, or `failed`. */
+export type JobId = number;
+
+export type TrackRole = 'main' | 'sidechain';
+
+export type TrackSource =
+  | { kind: 'demo' }
+  | { kind: 'blob'; blob: Blob }
+  /** The host asks for the bytes with `readChunk`, one chunk at a time. */
+  | { kind: 'chunks'; sizeBytes: number };
+
+export interface TrackInfo {
+  durationSec: number;
+  /** The file's own rate, which an export keeps. */
+  sampleRate: number;
+  /** As in the file. More than two have been mixed down to stereo: tell the user. */
+  channels: number;
+}
+
+export interface PlayerStatus {
+  input: 'file' | 'live';
+  /** The file is playing. Always false on live input. */
+  playing: boolean;
+  /** Live input reaches the output. False each time that live input starts. */
+  monitoring: boolean;
+}
+
+export type Command =
+  /**
+   * `slotSerial` is the `serial` of the last `slot` event that the app has applied, and 0 after
+   * `ready`. While it lags, `state.activeSlot` is out of date and the host keeps its own.
+   */
+  | { type: 'state'; state: PluginState; slotSerial: number }
+  /** In order of time. It acts on the main track, not on live input. */
+  | { type: 'timeline'; timeline: TimelineChange[] }
+  /** Ends live input. On the web, send it from within the tap: Safari starts sound only there. */
+  | { type: 'play' }
+  | { type: 'pause' }
+  | { type: 'seek'; positionSec: number }
+  /** Off at first. */
+  | { type: 'loop'; enabled: boolean }
+  /**
+   * Ends in `opened`. A new main track starts paused at 0 with an empty timeline, and ends live
+   * input. On failure what was loaded stays. A later `open` for the same role cancels this one.
+   */
+  | { type: 'open'; id: JobId; role: TrackRole; source: TrackSource }
+  /** The answer to `readChunk`. If the file can't be read, send `cancel`. */
+  | { type: 'chunk'; id: JobId; base64: string }
+  | { type: 'closeSidechain' }
+  /** On: asks for the microphone and pauses the file. Answered by `status` or `liveFailed`. */
+  | { type: 'live'; enabled: boolean }
+  | { type: 'monitor'; enabled: boolean }
+  /** Ends in `detected`. Hears the input before the EQ: the whole main track, or live input. */
+  | { type: 'detect'; id: JobId }
+  /** Ends in `exported`. Renders the main track with the state, timeline and sidechain of now. */
+  | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks' }
+  /** The answer to `writeChunk`. If the chunk can't be written, send `cancel`. */
+  | { type: 'chunkWritten'; id: JobId }
+  /** The job ends in `failed`, with the code `cancelled`. */
+  | { type: 'cancel'; id: JobId };
+
+export type JobErrorCode =
+  | 'cancelled'
+  /** The file has no bytes, or no samples. */
+  | 'empty'
+  | 'notAudio'
+  /** Audio, in an encoding that this device can't decode. */
+  | 'unsupportedFormat'
+  /** The file ends before its header says, or is damaged. */
+  | 'cutShort'
+  /** Longer than `MAX_TRACK_MINUTES`. */
+  | 'tooLong'
+  /** Larger than `MAX_FILE_BYTES`. */
+  | 'tooLarge'
+  /** The system would not hand over the file's bytes. */
+  | 'unreadable'
+  | 'outOfMemory'
+  /** Detect or export, with nothing loaded. */
+  | 'noTrack'
+  | 'unexpected';
+
+export type LiveErrorCode = 'denied' | 'noMicrophone' | 'microphoneBusy';
+
+export type StopReason =
+  /** The track reached its end with the loop off. The position is back at 0. */
+  | 'ended'
+  /** A call, another app or a lost output device took the sound. `play` starts it again. */
+  | 'interrupted'
+  /** The microphone went away. The input is the file again. */
+  | 'microphoneLost';
+
+export type HostEvent =
+  /** The first event. The engine runs at this rate, so draw the curve at it. */
+  | { type: 'ready'; sampleRate: number }
+  /** In place of `ready`: there is no Web Audio, as in iOS Lockdown Mode. */
+  | { type: 'unavailable' }
+  /** The host can't go on. Start a new one, as when the system ends the web view. */
+  | { type: 'crashed'; detail: string }
+  /** Sent when a field changes, whatever the cause. */
+  | { type: 'status'; status: PlayerStatus }
+  /** Sound stopped without being asked to. Follows the `status` that says so. */
+  | { type: 'stopped'; reason: StopReason }
+  /**
+   * At least 30 a second while the file plays or input is live, and until the meters have fallen
+   * after that; also once after a seek. If they stop during playback, the host is dead.
+   */
+  | { type: 'frame'; positionSec: number; meters: MeterReading }
+  /** As often as `frame`. The last one before a silence is all at the floor. */
+  | { type: 'spectrum'; spectrum: SpectrumFrame }
+  /** The timeline has switched slot. Set `activeSlot`, and send `serial` with each later `state`. */
+  | { type: 'slot'; slot: number; serial: number }
+  | { type: 'liveFailed'; code: LiveErrorCode }
+  /** From 0 to 1, for any job. */
+  | { type: 'progress'; id: JobId; fraction: number }
+  /** Answer with `chunk`: exactly these bytes of the file being opened. */
+  | { type: 'readChunk'; id: JobId; offsetBytes: number; lengthBytes: number }
+  /** Append these bytes to the exported file, then answer with `chunkWritten`. */
+  | { type: 'writeChunk'; id: JobId; base64: string }
+  | { type: 'opened'; id: JobId; role: TrackRole; track: TrackInfo }
+  /** Silence and too little signal are results too: see `detection.state`. */
+  | { type: 'detected'; id: JobId; detection: KeyDetection }
+  /** A 24-bit WAV file. `blob` is there when the delivery was `blob`. */
+  | { type: 'exported'; id: JobId; sizeBytes: number; blob?: Blob }
+  /** `detail` is for logs, not for users. */
+  | { type: 'failed'; id: JobId; code: JobErrorCode; detail?: string };
+
+export interface AudioHost {
+  /** May be called at once, before `ready`. */
+  send(command: Command): void;
+  /** Frees the audio device and the microphone. No event follows. */
+  close(): void;
+}

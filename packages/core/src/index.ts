@@ -1,3 +1,4 @@
+export * from './analysis/spectrum';
 export * from './analysis/key';
 export * from './math';
 export * from './music';

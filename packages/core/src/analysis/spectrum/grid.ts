@@ -1,0 +1,26 @@
+const LOWEST_HZ = 20;
+const HIGHEST_HZ = 20_000;
+
+export const SPECTRUM_BINS_PER_OCTAVE = 72;
+
+/** The frequency of a bin of the spectrum's log grid. The bin may be fractional. */
+export const spectrumBinHz = (bin: number): number =>
+  LOWEST_HZ * 2 ** (bin / SPECTRUM_BINS_PER_OCTAVE);
+
+/** The fractional bin of a frequency: the inverse of `spectrumBinHz`. */
+export const spectrumBinAt = (freqHz: number): number =>
+  Math.log2(freqHz / LOWEST_HZ) * SPECTRUM_BINS_PER_OCTAVE;
+
+/** The first bin is at 20 Hz, and the last is the first at or past 20 kHz. */
+export const SPECTRUM_BINS = Math.ceil(spectrumBinAt(HIGHEST_HZ)) + 1;
+
+export const SPECTRUM_FLOOR_DB = -120;
+
+/**
+ * The sound before and after the equalizer, one level in dB for each bin. Levels are smoothed in
+ * time and tilted by 4.5 dB an octave about 1 kHz, where a full-scale sine reads 0.
+ */
+export interface SpectrumFrame {
+  before: number[];
+  after: number[];
+}

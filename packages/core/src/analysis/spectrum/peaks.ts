@@ -1,0 +1,55 @@
+import { SPECTRUM_BINS_PER_OCTAVE, SPECTRUM_FLOOR_DB, spectrumBinHz } from './grid';
+
+export interface SpectrumPeak {
+  freqHz: number;
+  db: number;
+}
+
+const SEMITONE_BINS = SPECTRUM_BINS_PER_OCTAVE / 12;
+const MIN_SPACING_BINS = 1.5 * SEMITONE_BINS;
+const MIN_PROMINENCE_DB = 6;
+/** A peak this far under the strongest one in the whole spectrum is masked, and not worth a name. */
+const MAX_DEPTH_DB = 50;
+
+/** Whether the level drops far enough, walking away from a bin, before anything higher comes. */
+function standsOut(spectrum: ArrayLike<number>, bin: number, step: 1 | -1): boolean {
+  const reach = SPECTRUM_BINS_PER_OCTAVE / 2;
+  for (let at = bin + step; Math.abs(at - bin) <= reach; at += step) {
+    if (at < 0 || at >= spectrum.length) return true;
+    if (spectrum[at] > spectrum[bin]) return false;
+    if (spectrum[bin] - spectrum[at] >= MIN_PROMINENCE_DB) return true;
+  }
+  return false;
+}
+
+/** The top of the parabola through a bin and its neighbours. */
+function summit(spectrum: ArrayLike<number>, bin: number): { bin: number; db: number } {
+  const slope = (spectrum[bin + 1] - spectrum[bin - 1]) / 2;
+  const bend = spectrum[bin + 1] + spectrum[bin - 1] - 2 * spectrum[bin];
+  const offset = -slope / bend;
+  return { bin: bin + offset, db: spectrum[bin] + (slope * offset) / 2 };
+}
+
+/** The highest peaks in a range that stand clear of their surroundings, strongest first. */
+export function strongestPeaks(
+  spectrum: ArrayLike<number>,
+  lowHz: number,
+  highHz: number,
+  count: number,
+): SpectrumPeak[] {
+  const quietestDb = Math.max(SPECTRUM_FLOOR_DB, Math.max(...Array.from(spectrum)) - MAX_DEPTH_DB);
+  const candidates = [];
+  for (let bin = 1; bin < spectrum.length - 1; bin++) {
+    const rises = spectrum[bin] > quietestDb && spectrum[bin] > spectrum[bin - 1];
+    if (!rises || !standsOut(spectrum, bin, 1) || !standsOut(spectrum, bin, -1)) continue;
+    const top = summit(spectrum, bin);
+    const freqHz = spectrumBinHz(top.bin);
+    if (freqHz >= lowHz && freqHz <= highHz) candidates.push({ ...top, freqHz });
+  }
+
+  const chosen: typeof candidates = [];
+  for (const peak of candidates.sort((a, b) => b.db - a.db)) {
+    if (chosen.every(({ bin }) => Math.abs(bin - peak.bin) >= MIN_SPACING_BINS)) chosen.push(peak);
+  }
+  return chosen.slice(0, count).map(({ freqHz, db }) => ({ freqHz, db }));
+}
