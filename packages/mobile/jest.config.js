@@ -1,0 +1,17 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/native-mocks.js'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/empty.js' },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { cwd: __dirname, caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,7 @@
+import { render, screen } from '@testing-library/react-native';
+import { App } from './app';
+
+it('mounts', async () => {
+  render(<App />);
+  expect(await screen.findByTestId('eq-graph')).toBeTruthy();
+});

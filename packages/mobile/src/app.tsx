@@ -1,0 +1,22 @@
+import './locales/i18n';
+import './theme/global.css';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from './components/toasts';
+import { RootStack } from './navigation/root-stack';
+import { SystemChrome } from './theme/system-chrome';
+import { ThemeScope } from './theme/theme';
+
+export function App() {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <ThemeScope>
+          <SystemChrome />
+          <RootStack />
+          <Toasts />
+        </ThemeScope>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

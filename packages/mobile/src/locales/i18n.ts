@@ -1,0 +1,26 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import common from './en/common.json';
+import graph from './en/graph.json';
+import library from './en/library.json';
+import panels from './en/panels.json';
+import player from './en/player.json';
+
+const en = { common, graph, library, panels, player };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  showSupportNotice: false,
+  // React shows strings as text, so escaping would only garble names.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,30 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
+import { usePalette, useScheme } from '../theme/theme';
+
+type Routes = Record<'MainEq' | 'Presets' | 'Player' | 'Settings', undefined>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its routes here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootStack() {
+  const colors = { ...DarkTheme.colors, background: usePalette().screen };
+  return (
+    <NavigationContainer
+      theme={{ ...DarkTheme, dark: useScheme() === 'dark', colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="MainEq" component={MainEqScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

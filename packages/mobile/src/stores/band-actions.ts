@@ -1,0 +1,20 @@
+import { addBand, freeBandIndex, MAX_BANDS, removeBand, type BandPatch } from '@musical-eq/core';
+import i18next from 'i18next';
+import { currentEq, editEq } from './eq-store';
+import { notify } from './toast-store';
+import { selectBand } from './view-store';
+
+/** Adds and selects a band, and returns its index. With no room it says so, and returns null. */
+export function createBand(patch: BandPatch = {}): number | null {
+  const index = freeBandIndex(currentEq());
+  if (index === null) {
+    notify(i18next.t('maxBands', { count: MAX_BANDS }), 'error');
+    return null;
+  }
+  editEq((state) => addBand(state, patch));
+  selectBand(index);
+  return index;
+}
+
+/** The selection stays on the index, so that undo brings the band back selected. */
+export const deleteBand = (index: number) => editEq((state) => removeBand(state, index));

@@ -1,0 +1,34 @@
+import { findBand } from '@musical-eq/core';
+import { create } from 'zustand';
+import { useEqStore } from './eq-store';
+
+export const PANELS = ['band', 'key', 'master'] as const;
+export type PanelName = (typeof PANELS)[number];
+
+/** What is on screen. None of it is saved, and none of it is an undo step. */
+interface ViewStore {
+  selectedIndex: number | null;
+  /** In the order in which they were opened. */
+  openPanels: PanelName[];
+}
+
+export const useViewStore = create<ViewStore>(() => ({ selectedIndex: null, openPanels: [] }));
+
+export const selectBand = (selectedIndex: number | null) =>
+  useViewStore.setState({ selectedIndex });
+
+export function useSelectedBand() {
+  const index = useViewStore((view) => view.selectedIndex);
+  return useEqStore(({ state }) => findBand(state, index));
+}
+
+const without = (name: PanelName) =>
+  useViewStore.getState().openPanels.filter((each) => each !== name);
+
+export const openPanel = (name: PanelName) =>
+  useViewStore.setState({ openPanels: [...without(name), name] });
+
+export const closePanel = (name: PanelName) => useViewStore.setState({ openPanels: without(name) });
+
+export const togglePanel = (name: PanelName) =>
+  (useViewStore.getState().openPanels.includes(name) ? closePanel : openPanel)(name);

@@ -1,0 +1,34 @@
+import { vars } from 'nativewind';
+import type { ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { useSettingsStore } from '../stores/settings-store';
+import palettes from './palettes.json';
+
+export type Palette = typeof palettes.dark;
+export type Tone = keyof Palette;
+
+/** The smallest size of anything that can be tapped, in points. */
+export const TOUCH = 44;
+
+export function useScheme(): keyof typeof palettes {
+  const theme = useSettingsStore((settings) => settings.theme);
+  const system = useColorScheme();
+  if (theme !== 'system') return theme;
+  return system === 'light' ? 'light' : 'dark';
+}
+
+/** Colours for what takes no class name: SVG, icons and animated views. */
+export const usePalette = (): Palette => palettes[useScheme()];
+
+const variables = (palette: Palette) =>
+  vars(Object.fromEntries(Object.entries(palette).map(([token, value]) => [`--${token}`, value])));
+const VARIABLES = { dark: variables(palettes.dark), light: variables(palettes.light) };
+
+/** Gives the colour classes their values. A modal needs its own, as the web mounts it apart. */
+export function ThemeScope({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-1" style={VARIABLES[useScheme()]}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { test as base, expect } from '@playwright/test';
+import { driveApp } from './app';
+import { serve } from './serve';
+
+export { expect };
+export { stateWith } from '../../packages/core/src/testing/states';
+
+export const test = base.extend({
+  appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const { url, close } = await serve();
+      await use(url);
+      close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Every test also proves that nothing threw, and that no other origin was asked for anything. */
+  app: async ({ page, appUrl }, use) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.stack));
+    page.on('request', (request) => {
+      const url = request.url();
+      if (/^(https?|wss?):/.test(url) && !url.startsWith(appUrl)) problems.push(url);
+    });
+    await use(await driveApp(page, appUrl));
+    expect(problems).toEqual([]);
+  },
+});

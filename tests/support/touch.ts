@@ -1,0 +1,65 @@
+/** Real touch events, through the browser's input pipeline. A point is `{ x, y }` on the page. */
+export async function createTouch(page) {
+  const cdp = await page.context().newCDPSession(page);
+  const fingers = new Map();
+  // Events carry their own clock, so a slow machine can't turn a tap into a hold.
+  let clockSec = 0;
+  const send = (type, touchPoints = [...fingers].map(([id, { x, y }]) => ({ id, x, y }))) => {
+    clockSec += 0.016;
+    return cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: clockSec });
+  };
+
+  const touch = {
+    /** Puts more fingers down. */
+    async down(...points) {
+      if (fingers.size === 0) clockSec = Math.max(clockSec, Date.now() / 1000);
+      for (const point of points) fingers.set(Math.max(-1, ...fingers.keys()) + 1, point);
+      await send('touchStart');
+    },
+    /** Slides the fingers, in the order in which they came down, to these points. */
+    async move(targets, steps = 8) {
+      const starts = [...fingers];
+      for (let step = 1; step <= steps; step++) {
+        [targets].flat().forEach((to, i) => {
+          const [id, from] = starts[i];
+          const along = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps;
+          fingers.set(id, { x: along('x'), y: along('y') });
+        });
+        await send('touchMove');
+      }
+    },
+    async liftLast() {
+      const [id, point] = [...fingers].at(-1);
+      fingers.delete(id);
+      await send('touchEnd', [{ id, ...point }]);
+    },
+    async up(type = 'touchEnd') {
+      fingers.clear();
+      await send(type);
+    },
+    cancel: () => touch.up('touchCancel'),
+    async hold(ms = 800) {
+      clockSec += ms / 1000;
+      await page.waitForTimeout(ms);
+    },
+    async tap(...points) {
+      await Promise.all([touch.down(...points), touch.up()]);
+    },
+    async doubleTap(point) {
+      await Promise.all([touch.tap(point), touch.tap(point)]);
+    },
+    async drag(from, to, steps = 8) {
+      await touch.down(...[from].flat());
+      await touch.move(to, steps);
+      await touch.up();
+    },
+  };
+  return touch;
+}
+
+export async function centre(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export const offset = ({ x, y }, dx, dy = 0) => ({ x: x + dx, y: y + dy });
