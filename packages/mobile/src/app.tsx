@@ -4,10 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './components/toasts';
 import { RootStack } from './navigation/root-stack';
+import { useRestored } from './stores/restore';
 import { SystemChrome } from './theme/system-chrome';
 import { ThemeScope } from './theme/theme';
 
 export function App() {
+  if (!useRestored()) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>

@@ -1,4 +1,7 @@
+import i18next from 'i18next';
+import * as v from 'valibot';
 import { create } from 'zustand';
+import { keepStored } from '../services/storage';
 
 export const THEMES = ['dark', 'light', 'system'] as const;
 export const GRAPH_RANGES_DB = [6, 12, 24] as const;
@@ -21,3 +24,28 @@ export const DEFAULT_SETTINGS: AppSettings = {
 export const useSettingsStore = create<AppSettings>(() => DEFAULT_SETTINGS);
 
 export const changeSettings = (patch: Partial<AppSettings>) => useSettingsStore.setState(patch);
+
+const CHOICES: Partial<Record<string, readonly unknown[]>> = {
+  theme: THEMES,
+  graphRangeDb: GRAPH_RANGES_DB,
+  meterRelease: METER_RELEASES,
+  phoneZoomDefault: [false, true],
+} satisfies Record<keyof AppSettings, unknown>;
+
+/** One bad setting doesn't cost the others. */
+function readSettings(json: unknown, lostPart: () => void): AppSettings {
+  const stored = Object.entries(v.parse(v.record(v.string(), v.unknown()), json));
+  const known = stored.filter(([name, value]) => CHOICES[name]?.includes(value));
+  if (known.length < stored.length) lostPart();
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(known) };
+}
+
+export const keepSettings = () =>
+  keepStored({
+    key: 'settings',
+    what: i18next.t('library:stored.settings'),
+    store: useSettingsStore,
+    select: (settings) => settings,
+    read: readSettings,
+    apply: changeSettings,
+  });

@@ -1,0 +1,27 @@
+interface FileFacts {
+  name: string;
+  sizeBytes: number;
+  readText(): Promise<string>;
+  /** Frees the copy that a phone makes of a picked file. The user's own file is never touched. */
+  release(): void;
+}
+
+/** The web has the file as a Blob. Phones read it in chunks, so that it is never whole in memory. */
+export type PickedFile = FileFacts &
+  ({ blob: Blob } | { readBase64(offsetBytes: number, lengthBytes: number): Promise<string> });
+
+export interface OutgoingFile {
+  /** Any text: it is made safe for a file name. */
+  name: string;
+  kind: 'json' | 'wav';
+  /**
+   * A text, or a job that makes a big file: on phones it appends chunks, and on the web it may
+   * return a Blob in their place. If the job rejects, nothing is shared and nothing is left behind.
+   */
+  content: string | ((appendBase64: (chunk: string) => void) => Promise<Blob | undefined>);
+}
+
+export const FILE_TYPES = {
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+  wav: { mimeType: 'audio/wav', UTI: 'com.microsoft.waveform-audio' },
+};

@@ -1,0 +1,2 @@
+export { keepStored, type Keeper } from './keep-stored';
+export { mergeEntries } from './merge-entries';

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { keepSettings } from './settings-store';
+import { keepComparison, keepState } from './stored-eq';
+
+let restoring: Promise<unknown> | undefined;
+
+const restore = () =>
+  Promise.all([keepState(), keepComparison(), keepSettings()].map(({ restored }) => restored));
+
+/** Starts autosave, and turns true once the stores hold what the first screen shows. */
+export function useRestored(): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => void (restoring ??= restore()).then(() => setRestored(true)), []);
+  return restored;
+}
