@@ -1,5 +1,6 @@
 export * from './analysis/spectrum';
 export * from './analysis/key';
+export * from './dsp';
 export * from './math';
 export * from './music';
 export * from './state';

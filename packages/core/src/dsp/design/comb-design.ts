@@ -1,0 +1,79 @@
+import { LIMITS } from '../../state';
+import { MAX_SECTIONS } from '../sections';
+import { writeFloor, writeTargets } from './comb';
+import type { Design } from './design';
+import { NOTE_COUNT, NoteTable } from './note-table';
+import type { PeakSolver } from './peak-solver';
+import { Peaks } from './peaks';
+import type { Setting } from './setting';
+
+// The parameters are each note's gain, and then these.
+const WIDTH = NOTE_COUNT;
+const TUNING = NOTE_COUNT + 1;
+const FLOOR_CENTRE = NOTE_COUNT + 2;
+const FLOOR_Q = NOTE_COUNT + 3;
+const FLOOR_GAIN = NOTE_COUNT + 4;
+
+/** Dynamics move too fast to solve for: they blend solutions this far apart, found when needed. */
+const KNOT_DB = 3;
+const RESTING_KNOT = LIMITS.rangeDb.max / KNOT_DB;
+const KNOT_COUNT = 2 * RESTING_KNOT + 1;
+
+const targetsDb = new Float64Array(NOTE_COUNT);
+const peaks = new Peaks();
+
+/** The four harmonic types: a peak on every note, over a floor for the resonator. */
+export class CombDesign implements Design {
+  readonly paramCount = FLOOR_GAIN + 1;
+  readonly maxSections = MAX_SECTIONS;
+  private setting!: Setting;
+  private readonly notes: NoteTable;
+  private readonly knots = Array.from({ length: KNOT_COUNT }, () => new Float64Array(NOTE_COUNT));
+  private readonly isSolved = new Uint8Array(KNOT_COUNT);
+
+  constructor(private readonly solver: PeakSolver) {
+    this.notes = new NoteTable(solver.notes.sampleRate);
+  }
+
+  load(setting: Setting): void {
+    this.setting = setting;
+    this.isSolved.fill(0);
+  }
+
+  readParams(changeDb: number, params: Float64Array): void {
+    const position = RESTING_KNOT + changeDb / KNOT_DB;
+    const low = this.gainsAt(Math.floor(position));
+    const high = this.gainsAt(Math.ceil(position));
+    const blend = position - Math.floor(position);
+    for (let note = 0; note < NOTE_COUNT; note++) {
+      params[note] = low[note] + blend * (high[note] - low[note]);
+    }
+    const { band, scale } = this.setting;
+    params[WIDTH] = band.harmonicWidthCents;
+    params[TUNING] = scale.tuningA4Hz;
+    params[FLOOR_CENTRE] = Math.log((2 * Math.PI * band.freqHz) / this.notes.sampleRate);
+    params[FLOOR_Q] = Math.log(band.q);
+    params[FLOOR_GAIN] = band.outKeyGainDb;
+  }
+
+  writeSections(params: Float64Array, coefs: Float64Array): number {
+    const centre = Math.exp(params[FLOOR_CENTRE]);
+    const q = Math.exp(params[FLOOR_Q]);
+    const floorCount = writeFloor(coefs, this.setting.band, centre, q, params[FLOOR_GAIN]);
+    this.notes.tune(params[TUNING]);
+    peaks.shape(params, params[WIDTH]);
+    peaks.write(coefs, floorCount, this.notes);
+    return floorCount + NOTE_COUNT;
+  }
+
+  private gainsAt(knot: number): Float64Array {
+    const gainsDb = this.knots[knot];
+    if (this.isSolved[knot]) return gainsDb;
+    const { band, scale } = this.setting;
+    this.solver.tune(scale.tuningA4Hz);
+    writeTargets(targetsDb, band, scale, this.solver.notes, (knot - RESTING_KNOT) * KNOT_DB);
+    this.solver.solve(targetsDb, band.harmonicWidthCents, gainsDb.fill(0));
+    this.isSolved[knot] = 1;
+    return gainsDb;
+  }
+}

@@ -1,0 +1,46 @@
+import { SECTION_SIZE } from '../sections';
+import { NOTE_COUNT, type NoteTable } from './note-table';
+
+/*
+ * A note's peak is a bilinear bell of exact bandwidth. At d semitones from its note, its power is
+ * (d² + zero) / (d² + pole), where zero / pole is its power on the note, and zero × pole is the
+ * fourth power of its half width.
+ */
+
+/**
+ * The larger of the two is held softly under this, in semitones². Wide peaks that have to fight
+ * their neighbours would otherwise grow skirts that span octaves.
+ */
+export const WIDEST_ROOT = 9;
+const NEPERS_PER_DB = Math.LN10 / 20;
+
+export class Peaks {
+  readonly zeros = new Float64Array(NOTE_COUNT);
+  readonly poles = new Float64Array(NOTE_COUNT);
+
+  /** Shapes every note's peak from its gain, the first `NOTE_COUNT` of `gainsDb`. */
+  shape(gainsDb: Float64Array, widthCents: number): void {
+    const { zeros, poles } = this;
+    const halfWidthSquared = (widthCents / 200) ** 2;
+    for (let note = 0; note < NOTE_COUNT; note++) {
+      const gain = Math.exp(gainsDb[note] * NEPERS_PER_DB);
+      const excess = (halfWidthSquared / WIDEST_ROOT) * (gain > 1 ? gain : 1 / gain);
+      const held = halfWidthSquared / Math.sqrt(1 + excess * excess);
+      zeros[note] = held * gain;
+      poles[note] = held / gain;
+    }
+  }
+
+  /** Writes one section for each note, from section number `section` on. */
+  write(coefs: Float64Array, section: number, notes: NoteTable): void {
+    for (let note = 0, at = section * SECTION_SIZE; note < NOTE_COUNT; note++, at += SECTION_SIZE) {
+      const zero = Math.sqrt(this.zeros[note]) * notes.semitones[note];
+      const pole = Math.sqrt(this.poles[note]) * notes.semitones[note];
+      const scale = 1 / (1 + pole);
+      coefs[at] = (1 + zero) * scale;
+      coefs[at + 1] = coefs[at + 3] = (4 * notes.xs[note] - 2) * scale;
+      coefs[at + 2] = (1 - zero) * scale;
+      coefs[at + 4] = (1 - pole) * scale;
+    }
+  }
+}

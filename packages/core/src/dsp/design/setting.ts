@@ -1,0 +1,42 @@
+import { activeScale, defaultBand, FLAT_Q, isHarmonic, MAX_BANDS } from '../../state';
+import type { Band, PluginState, Scale } from '../../state';
+
+/** All that decides one filter. The scale matters only to harmonic bands. */
+export interface Setting {
+  readonly band: Band;
+  readonly scale: Scale;
+}
+
+/** The filters of a state. Nothing in it is shared with that state, which its owner may change. */
+export interface Plan {
+  /** By band index; null where nothing sounds. */
+  bands: (Setting | null)[];
+  solos: (Setting | null)[];
+  bassMono: Setting | null;
+}
+
+export const isSilenced = ({ band, scale }: Setting): boolean =>
+  isHarmonic(band.type) && !scale.notes.includes(true);
+
+export function planOf(state: PluginState): Plan {
+  const active = activeScale(state);
+  const scale = { ...active, notes: [...active.notes] };
+  const settings = new Array<Setting | null>(MAX_BANDS).fill(null);
+  for (const band of state.bands) {
+    if (!band.enabled) continue;
+    // A state built by hand may repeat an index.
+    const place = settings[band.index] === null ? band.index : settings.indexOf(null);
+    if (place < 0) throw new RangeError(`Maximum ${MAX_BANDS} bands`);
+    const dynamics = band.dynamics?.enabled ? { ...band.dynamics } : null;
+    settings[place] = { band: { ...band, dynamics }, scale };
+  }
+  const { bassMono, bassMonoHz } = state.master;
+  const sideCut = { type: 'lowCut', channel: 'side', slopeDbOct: 24, q: FLAT_Q } as const;
+  return {
+    bands: settings.map((setting) => (setting && !isSilenced(setting) ? setting : null)),
+    solos: settings.map((setting) => (setting?.band.solo ? setting : null)),
+    bassMono: bassMono
+      ? { band: { ...defaultBand(0), ...sideCut, freqHz: bassMonoHz }, scale }
+      : null,
+  };
+}

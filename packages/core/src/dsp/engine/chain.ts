@@ -1,0 +1,148 @@
+import { dbToGain } from '../../math';
+import { MAX_BANDS, type PluginState } from '../../state';
+import { planOf } from '../design/setting';
+import { GlidingValue } from './glide';
+import { PeakLimiter } from './limiter';
+import { Meter, type Levels } from './meter';
+import { Rack } from './rack';
+import { createPeriod, PERIOD_FRAMES } from './timing';
+
+export interface MeterReading {
+  /** After the input gain and limiter: what the bands get. */
+  input: Levels;
+  output: Levels;
+  /** What each band's dynamics add to its gain, by band index. Negative is reduction. */
+  gainChangeDb: number[];
+}
+
+const values = new Float64Array(PERIOD_FRAMES);
+const dry = createPeriod();
+const soloInput = createPeriod();
+const soloRest = createPeriod();
+
+function copy(source: Float64Array, target: Float64Array, from: number, to: number): void {
+  for (let i = 2 * from; i < 2 * to; i++) target[i] = source[i];
+}
+
+function amplify(audio: Float64Array, gain: GlidingValue, from: number, to: number): void {
+  if (gain.restsAt(1)) return;
+  gain.render(values, from, to);
+  for (let i = 2 * from; i < 2 * to; i++) audio[i] *= values[i >> 1];
+}
+
+/** Input gain → input limiter → bands → width → bass mono → output gain → output limiter. */
+export class Chain {
+  private readonly inputGain: GlidingValue;
+  private readonly outputGain: GlidingValue;
+  private readonly width: GlidingValue;
+  /** 0 while any band is soloed. */
+  private readonly bandsLevel: GlidingValue;
+  private readonly bypass: GlidingValue;
+  private readonly inLimiter: PeakLimiter;
+  private readonly outLimiter: PeakLimiter;
+  private readonly bands: Rack;
+  private readonly solos: Rack;
+  private readonly bassMono: Rack;
+  private readonly inputMeter: Meter;
+  private readonly outputMeter: Meter;
+
+  constructor(sampleRate: number) {
+    this.inputGain = new GlidingValue(1, sampleRate);
+    this.outputGain = new GlidingValue(1, sampleRate);
+    this.width = new GlidingValue(1, sampleRate);
+    this.bandsLevel = new GlidingValue(1, sampleRate);
+    this.bypass = new GlidingValue(0, sampleRate);
+    this.inLimiter = new PeakLimiter(sampleRate);
+    this.outLimiter = new PeakLimiter(sampleRate);
+    this.bands = new Rack('bands', MAX_BANDS, sampleRate);
+    this.solos = new Rack('regions', MAX_BANDS, sampleRate);
+    this.bassMono = new Rack('plainBands', 1, sampleRate);
+    this.inputMeter = new Meter(sampleRate);
+    this.outputMeter = new Meter(sampleRate);
+  }
+
+  setState(state: PluginState): void {
+    const { master } = state;
+    const plan = planOf(state);
+    this.inputGain.set(dbToGain(master.inputGainDb));
+    this.outputGain.set(dbToGain(master.outputGainDb));
+    this.width.set(master.widthPct / 100);
+    this.bandsLevel.set(plan.solos.some(Boolean) ? 0 : 1);
+    this.bypass.set(state.bypass ? 1 : 0);
+    this.inLimiter.set(master.inLimiter);
+    this.outLimiter.set(master.outLimiter);
+    this.bands.want(plan.bands);
+    this.solos.want(plan.solos);
+    this.bassMono.want([plan.bassMono]);
+  }
+
+  /** Ends every glide, and forgets all that it has heard. */
+  restart(): void {
+    const { inputGain, outputGain, width, bandsLevel, bypass } = this;
+    for (const value of [inputGain, outputGain, width, bandsLevel, bypass]) value.finish();
+    for (const rack of [this.bands, this.solos, this.bassMono]) rack.restart();
+    for (const part of [this.inLimiter, this.outLimiter, this.inputMeter, this.outputMeter]) {
+      part.clear();
+    }
+  }
+
+  readMeters(): MeterReading {
+    const isBypassed = this.bypass.restsAt(1);
+    return {
+      input: this.inputMeter.read(),
+      output: this.outputMeter.read(),
+      gainChangeDb: this.bands.slots.map((slot) => (isBypassed ? 0 : slot.changeDb)),
+    };
+  }
+
+  /** Processes the frames from `from` up to `to` of one period. */
+  process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
+    if (from === 0) {
+      this.bands.startPeriod();
+      this.solos.startPeriod();
+      this.bassMono.startPeriod();
+    }
+    // The chain runs on under a bypass, so that it comes back as it would have sounded.
+    const needsDry = !this.bypass.restsAt(0);
+    if (needsDry) copy(audio, dry, from, to);
+    amplify(audio, this.inputGain, from, to);
+    this.inLimiter.process(audio, from, to);
+    this.inputMeter.add(this.bypass.restsAt(1) ? dry : audio, from, to);
+    this.equalize(audio, sidechain, from, to);
+    if (!this.width.restsAt(1)) this.widen(audio, from, to);
+    this.bassMono.process(audio, null, from, to);
+    amplify(audio, this.outputGain, from, to);
+    this.outLimiter.process(audio, from, to);
+    if (needsDry) this.mixDry(audio, from, to);
+    this.outputMeter.add(audio, from, to);
+  }
+
+  private equalize(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number) {
+    const hasSolo = !this.solos.isIdle;
+    if (hasSolo) {
+      copy(audio, soloInput, from, to);
+      copy(audio, soloRest, from, to);
+      this.solos.process(soloRest, null, from, to);
+    }
+    this.bands.process(audio, sidechain, from, to);
+    amplify(audio, this.bandsLevel, from, to);
+    if (hasSolo) for (let i = 2 * from; i < 2 * to; i++) audio[i] += soloInput[i] - soloRest[i];
+  }
+
+  private widen(audio: Float64Array, from: number, to: number): void {
+    this.width.render(values, from, to);
+    for (let i = 2 * from; i < 2 * to; i += 2) {
+      const mid = (audio[i] + audio[i + 1]) / 2;
+      const side = (values[i >> 1] * (audio[i] - audio[i + 1])) / 2;
+      audio[i] = mid + side;
+      audio[i + 1] = mid - side;
+    }
+  }
+
+  private mixDry(audio: Float64Array, from: number, to: number): void {
+    this.bypass.render(values, from, to);
+    for (let i = 2 * from; i < 2 * to; i++) {
+      audio[i] = audio[i] * (1 - values[i >> 1]) + dry[i] * values[i >> 1];
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import { clamp, gainToDb } from '../../math';
+import type { Band, Channel, Dynamics } from '../../state';
+import { regionFloorHz, writeRegion } from '../design/region';
+import { createSections, MAX_PLAIN_SECTIONS } from '../sections';
+import { takeChannel } from './channels';
+import { createMemory, runStill, tidyMemory } from './kernel';
+import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
+import { createPeriod, lagStep } from './timing';
+
+/** Nearer than this to its goal, the change stops, and the band costs what a still one does. */
+const SETTLED_DB = 0.002;
+const SHORTEST_HOLD_SEC = 0.002;
+
+const heard = createPeriod();
+
+/** Listens to a band's region, and turns its level into the band's gain change. */
+export class Detector {
+  changeDb = 0;
+  dynamics: Dynamics | null = null;
+  private channel: Channel = 'stereo';
+  private sectionCount = 0;
+  private attack = 0;
+  private release = 0;
+  private tickPower = 0;
+  private readonly coefs = createSections(MAX_PLAIN_SECTIONS);
+  private readonly memory = createMemory(MAX_PLAIN_SECTIONS);
+  /** The last two samples of each side. */
+  private readonly recent = new Float64Array(4);
+  private readonly hold = new PeakHold();
+
+  constructor(private readonly sampleRate: number) {}
+
+  /** `isNewShape` says that the region has jumped, so that the filter's memory is of no use. */
+  set(band: Band, tickFrames: number, isNewShape: boolean): void {
+    const { dynamics } = band;
+    this.dynamics = dynamics;
+    if (!dynamics) return this.clear();
+    if (isNewShape) this.memory.fill(0);
+    const tickSec = tickFrames / this.sampleRate;
+    const centre = (2 * Math.PI * band.freqHz) / this.sampleRate;
+    const holdSec = clamp(0.5 / regionFloorHz(band), SHORTEST_HOLD_SEC, LONGEST_HALF_CYCLE_SEC);
+    this.channel = band.channel;
+    this.sectionCount = writeRegion(this.coefs, band, centre, band.q, 0);
+    this.attack = lagStep(tickSec, dynamics.attackMs / 1000);
+    this.release = lagStep(tickSec, dynamics.releaseMs / 1000);
+    this.hold.setWindow(holdSec / tickSec);
+  }
+
+  clear(): void {
+    this.changeDb = this.tickPower = 0;
+    this.memory.fill(0);
+    this.recent.fill(0);
+    this.hold.clear();
+  }
+
+  listen(audio: Float64Array, from: number, to: number): void {
+    takeChannel(this.channel, audio, heard, from, to);
+    runStill(this.coefs, this.memory, this.sectionCount, heard, from, to);
+    this.findCrests(0, from, to);
+    if (this.channel === 'stereo') this.findCrests(1, from, to);
+  }
+
+  /** Acts on what it has heard since the last tick. */
+  tick(dynamics: Dynamics): void {
+    this.hold.push(this.tickPower);
+    this.tickPower = 0;
+    const overDb = Math.max(0, gainToDb(this.hold.peak) / 2 - dynamics.thresholdDb);
+    const goalDb = clamp(overDb * (1 / dynamics.ratio - 1), -dynamics.rangeDb, dynamics.rangeDb);
+    const distanceDb = goalDb - this.changeDb;
+    if (Math.abs(distanceDb) < SETTLED_DB) {
+      if (goalDb === 0) this.changeDb = 0;
+      return;
+    }
+    const isAttack = Math.abs(goalDb) > Math.abs(this.changeDb);
+    this.changeDb += distanceDb * (isAttack ? this.attack : this.release);
+  }
+
+  tidy(): void {
+    tidyMemory(this.memory, this.sectionCount);
+  }
+
+  /**
+   * A high tone's samples can all miss its crest by up to 3 dB. So at each local peak, this takes
+   * the height of the sine that goes through it and its two neighbours.
+   */
+  private findCrests(side: number, from: number, to: number): void {
+    let middle = this.recent[2 * side];
+    let before = this.recent[2 * side + 1];
+    let largest = this.tickPower;
+    for (let i = 2 * from + side; i < 2 * to; i += 2) {
+      const after = heard[i];
+      const power = middle * middle;
+      if (2 * power > largest) {
+        const isPeak = power > before * before && power >= after * after;
+        const sum = before + after;
+        const lean = isPeak ? (after - before) ** 2 / (4 * power - sum * sum) : 0;
+        largest = Math.max(largest, power * (1 + (lean < 1 ? lean : 1)));
+      }
+      before = middle;
+      middle = after;
+    }
+    this.recent[2 * side] = middle;
+    this.recent[2 * side + 1] = before;
+    this.tickPower = largest;
+  }
+}

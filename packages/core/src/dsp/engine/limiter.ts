@@ -1,0 +1,52 @@
+import { dbToGain } from '../../math';
+import type { Limiter } from '../../state';
+import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
+import { lagStep } from './timing';
+
+const RELEASE_SEC = 0.06;
+/** One step of a 32-bit float, so that rounding the output cannot lift it over the ceiling. */
+const ROUNDING_ROOM = 1 - 2 ** -23;
+
+/**
+ * A stereo-linked brickwall with no look-ahead. Its gain drops at once, and holds for half a cycle
+ * of the lowest tone before it recovers, so that a steady tone is turned down and not reshaped.
+ */
+export class PeakLimiter {
+  private ceiling = Infinity;
+  private gain = 1;
+  private readonly release: number;
+  private readonly hold = new PeakHold();
+
+  constructor(sampleRate: number) {
+    this.release = lagStep(1 / sampleRate, RELEASE_SEC);
+    this.hold.setWindow(LONGEST_HALF_CYCLE_SEC * sampleRate);
+  }
+
+  set({ enabled, ceilingDb }: Limiter): void {
+    const ceiling = ceilingDb === 0 ? 1 : dbToGain(ceilingDb) * ROUNDING_ROOM;
+    this.ceiling = enabled ? ceiling : Infinity;
+  }
+
+  clear(): void {
+    this.gain = 1;
+    this.hold.clear();
+  }
+
+  process(audio: Float64Array, from: number, to: number): void {
+    const { ceiling, hold, release } = this;
+    let { gain } = this;
+    if (gain === 1 && ceiling === Infinity) return;
+    for (let i = 2 * from; i < 2 * to; i += 2) {
+      const left = Math.abs(audio[i]);
+      const right = Math.abs(audio[i + 1]);
+      if (gain === 1 && left <= ceiling && right <= ceiling) continue;
+      hold.push(Math.max(left, right));
+      const allowed = hold.peak > ceiling ? ceiling / hold.peak : 1;
+      gain = allowed - gain < 1e-7 ? allowed : gain + release * (allowed - gain);
+      if (gain === 1) hold.clear();
+      audio[i] *= gain;
+      audio[i + 1] *= gain;
+    }
+    this.gain = gain;
+  }
+}

@@ -1,0 +1,34 @@
+/** Half a cycle of 20 Hz: a window this long always holds a crest of any audible tone. */
+export const LONGEST_HALF_CYCLE_SEC = 0.025;
+
+const BUCKETS = 4;
+
+/** The largest value of a sliding window, which it overstays by a quarter at most. */
+export class PeakHold {
+  private readonly buckets = new Float64Array(BUCKETS);
+  private bucketSteps = 1;
+  private steps = 0;
+  private oldest = 0;
+  private filling = 0;
+  peak = 0;
+
+  setWindow(stepCount: number): void {
+    this.bucketSteps = Math.ceil(stepCount / BUCKETS);
+  }
+
+  push(value: number): void {
+    if (value > this.filling) this.filling = value;
+    if (value > this.peak) this.peak = value;
+    if (++this.steps < this.bucketSteps) return;
+    const { buckets } = this;
+    buckets[this.oldest] = this.filling;
+    this.oldest = (this.oldest + 1) % BUCKETS;
+    this.steps = this.filling = 0;
+    this.peak = Math.max(buckets[0], buckets[1], buckets[2], buckets[3]);
+  }
+
+  clear(): void {
+    this.buckets.fill(0);
+    this.steps = this.filling = this.peak = 0;
+  }
+}

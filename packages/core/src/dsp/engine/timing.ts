@@ -1,0 +1,18 @@
+import { clamp } from '../../math';
+
+/**
+ * The engine counts its own periods of this many frames, whatever blocks it is given, and takes up
+ * changes between them. So the block length has no effect on the sound.
+ */
+export const PERIOD_FRAMES = 128;
+
+/** One period of interleaved stereo. */
+export const createPeriod = (): Float64Array => new Float64Array(2 * PERIOD_FRAMES);
+
+/** The frames in a tick of about `seconds`: a power of two, so that ticks fill a period. */
+export const tickFrames = (seconds: number, sampleRate: number): number =>
+  clamp(2 ** Math.round(Math.log2(seconds * sampleRate)), 2, PERIOD_FRAMES) | 0;
+
+/** The share of the way that a one-pole lag covers in one step. */
+export const lagStep = (stepSec: number, timeConstantSec: number): number =>
+  1 - Math.exp(-stepSec / timeConstantSec);

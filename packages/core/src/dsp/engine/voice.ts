@@ -1,0 +1,108 @@
+import type { Channel } from '../../state';
+import type { Design } from '../design/design';
+import type { Setting } from '../design/setting';
+import { createSections, SECTION_SIZE } from '../sections';
+import { returnChannel, takeChannel } from './channels';
+import { Glide } from './glide';
+import { createMemory, runMoving, runStill, tidyMemory } from './kernel';
+import { createPeriod } from './timing';
+
+const channelAudio = createPeriod();
+
+/**
+ * One running filter of a fixed type, slope and channel. While it moves it is designed anew at
+ * every tick, and its coefficients go there in a straight line, frame by frame.
+ */
+export class Voice {
+  private channel: Channel = 'stereo';
+  private sectionCount = 0;
+  private changeDb = 0;
+  private isRamping = false;
+  private readonly params: Float64Array;
+  private readonly glided: Float64Array;
+  private readonly glide: Glide;
+  private readonly coefs: Float64Array;
+  private readonly goal: Float64Array;
+  private readonly slopes: Float64Array;
+  private readonly memory: Float64Array;
+
+  /** With `subtracts`, the voice takes what its filter passes out of the audio. */
+  constructor(
+    private readonly design: Design,
+    private readonly subtracts: boolean,
+    readonly tickFrames: number,
+    sampleRate: number,
+  ) {
+    this.params = new Float64Array(design.paramCount);
+    this.glided = new Float64Array(design.paramCount);
+    this.glide = new Glide(design.paramCount, tickFrames / sampleRate);
+    this.coefs = createSections(design.maxSections);
+    this.goal = createSections(design.maxSections);
+    this.slopes = createSections(design.maxSections);
+    this.memory = createMemory(design.maxSections);
+  }
+
+  get isMoving(): boolean {
+    return this.isRamping || this.glide.isMoving;
+  }
+
+  start(setting: Setting, changeDb: number): void {
+    this.channel = setting.band.channel;
+    this.changeDb = changeDb;
+    this.isRamping = false;
+    this.glide.finish();
+    this.memory.fill(0);
+    this.design.load(setting);
+    this.design.readParams(changeDb, this.params);
+    this.sectionCount = this.design.writeSections(this.params, this.goal.fill(0));
+    this.coefs.set(this.goal);
+  }
+
+  glideTo(setting: Setting, changeDb: number): void {
+    const { params, glided: before } = this;
+    before.set(params);
+    this.changeDb = changeDb;
+    this.design.load(setting);
+    this.design.readParams(changeDb, params);
+    for (let i = 0; i < params.length; i++) this.glide.absorb(i, before[i] - params[i]);
+  }
+
+  /** Sets the course for the next `tickFrames` frames. */
+  tick(changeDb: number): void {
+    const { params, glided, glide, coefs, goal, slopes } = this;
+    if (this.isRamping) coefs.set(goal);
+    this.isRamping = glide.isMoving || changeDb !== this.changeDb;
+    if (!this.isRamping) return;
+    if (changeDb !== this.changeDb) this.design.readParams(changeDb, params);
+    this.changeDb = changeDb;
+    glide.step();
+    for (let i = 0; i < params.length; i++) glided[i] = params[i] + glide.offsets[i];
+    this.design.writeSections(glided, goal);
+    const perFrame = 1 / this.tickFrames;
+    for (let i = 0; i < this.sectionCount * SECTION_SIZE; i++) {
+      slopes[i] = (goal[i] - coefs[i]) * perFrame;
+    }
+  }
+
+  /** Stops where it is, to be faded out. */
+  freeze(): void {
+    this.isRamping = false;
+  }
+
+  process(audio: Float64Array, from: number, to: number): void {
+    if (this.channel === 'stereo' && !this.subtracts) return this.filter(audio, from, to);
+    takeChannel(this.channel, audio, channelAudio, from, to);
+    this.filter(channelAudio, from, to);
+    returnChannel(this.channel, audio, channelAudio, this.subtracts, from, to);
+  }
+
+  tidy(): void {
+    tidyMemory(this.memory, this.sectionCount);
+  }
+
+  private filter(audio: Float64Array, from: number, to: number): void {
+    const { coefs, memory, sectionCount } = this;
+    if (this.isRamping) runMoving(coefs, this.slopes, memory, sectionCount, audio, from, to);
+    else runStill(coefs, memory, sectionCount, audio, from, to);
+  }
+}

@@ -1,0 +1,27 @@
+import { isHarmonic } from '../../state';
+import { CombDesign } from '../design/comb-design';
+import { PlainDesign, restingCascade, type Cascade } from '../design/design';
+import { PeakSolver } from '../design/peak-solver';
+import { writePlain } from '../design/plain';
+import { writeRegion } from '../design/region';
+import type { Setting } from '../design/setting';
+
+let lastSolver: PeakSolver | undefined;
+
+/** A solver's tables are costly, and callers seldom change the rate. */
+export function solverFor(sampleRate: number): PeakSolver {
+  if (lastSolver?.notes.sampleRate !== sampleRate) lastSolver = new PeakSolver(sampleRate);
+  return lastSolver;
+}
+
+/** The sections that the engine runs for a band. */
+export function bandCascade(setting: Setting, sampleRate: number, changeDb = 0): Cascade {
+  const design = isHarmonic(setting.band.type)
+    ? new CombDesign(solverFor(sampleRate))
+    : new PlainDesign(sampleRate, writePlain);
+  return restingCascade(design, setting, changeDb);
+}
+
+/** The sections that the engine runs for a soloed band. */
+export const regionCascade = (setting: Setting, sampleRate: number): Cascade =>
+  restingCascade(new PlainDesign(sampleRate, writeRegion), setting);

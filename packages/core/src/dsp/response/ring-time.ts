@@ -1,0 +1,35 @@
+import type { PluginState } from '../../state';
+import type { Cascade } from '../design/design';
+import { planOf } from '../design/setting';
+import { SECTION_SIZE } from '../sections';
+import { bandCascade, regionCascade } from './cascades';
+
+/** −60 dB. */
+const FAINT = 1e-3;
+
+function ringFrames({ coefs, sectionCount }: Cascade): number {
+  let longest = 0;
+  for (let at = 0; at < sectionCount * SECTION_SIZE; at += SECTION_SIZE) {
+    const [b0, b1, b2, a1, a2] = coefs.subarray(at);
+    const spread = a1 * a1 - 4 * a2;
+    const radius = spread < 0 ? Math.sqrt(a2) : (Math.abs(a1) + Math.sqrt(spread)) / 2;
+    // A section that is nearly flat has zeros that all but cancel its poles.
+    const depth = (Math.abs(b0 - 1) + Math.abs(b1 - a1) + Math.abs(b2 - a2)) / (1 - radius);
+    longest = Math.max(longest, Math.log(FAINT / Math.min(1, depth)) / Math.log(radius) || 0);
+  }
+  return longest;
+}
+
+/**
+ * How long the slowest filter takes to fall by 60 dB once its input stops. A narrow peak on a bass
+ * note can ring for minutes, so whoever renders the tail should also stop at silence.
+ */
+export function ringTimeSec(state: PluginState, sampleRate: number): number {
+  if (state.bypass) return 0;
+  const { bands, solos, bassMono } = planOf(state);
+  const cascades = [
+    ...[...bands, bassMono].map((setting) => setting && bandCascade(setting, sampleRate)),
+    ...solos.map((setting) => setting && regionCascade(setting, sampleRate)),
+  ];
+  return Math.max(...cascades.map((cascade) => (cascade ? ringFrames(cascade) : 0))) / sampleRate;
+}
