@@ -4,3 +4,4 @@ export * from './dsp';
 export * from './math';
 export * from './music';
 export * from './state';
+export * from './text';
