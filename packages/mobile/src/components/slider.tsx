@@ -1,0 +1,69 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { TOUCH } from '../theme/theme';
+import { adjustableProps, type Adjustable } from './adjustable';
+import { LiveTrack, THUMB, Track } from './slider-track';
+import { positionOf, valueAt } from './travel';
+import { useSideDrag } from './use-side-drag';
+
+interface SliderProps extends Adjustable {
+  /** A drag begins. `onEnd` always follows, also on cancel and unmount. */
+  onBegin?: () => void;
+  onEnd?: () => void;
+  /** Moves the thumb between renders, as a playhead does. `value` then serves screen readers. */
+  liveValue?: SharedValue<number>;
+  /** Drawn over the track, in a box from the lowest value (left: 0%) to the highest (100%). */
+  marks?: ReactNode;
+  /** A line above the track. A drag may start on it, so its buttons press through `unlessDragged`. */
+  heading?: (unlessDragged: (press: () => void) => () => void) => ReactNode;
+}
+
+/** A drag anywhere on it moves the value from where it is, so a touch never makes it jump. */
+export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustable }: SliderProps) {
+  const { value, travel, onChange } = adjustable;
+  const [held, setHeld] = useState(false);
+  const grab = useRef({ length: 1, position: 0 }).current;
+  const { gesture, unlessDragged } = useSideDrag({
+    onBegin: () => {
+      grab.position = positionOf(liveValue?.get() ?? value, travel);
+      setHeld(true);
+      onBegin?.();
+    },
+    onMove: (distance) => onChange(valueAt(grab.position + distance / grab.length, travel)),
+    onEnd: () => {
+      setHeld(false);
+      onEnd?.();
+    },
+  });
+  const look = { travel, held, marks };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={heading ? styles.headed : styles.bare}>
+        <View
+          {...adjustableProps(adjustable)}
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent }) => {
+            grab.length = Math.max(1, nativeEvent.layout.width - THUMB);
+          }}
+        />
+        {heading?.(unlessDragged)}
+        <View style={styles.track}>
+          {liveValue ? (
+            <LiveTrack value={liveValue} {...look} />
+          ) : (
+            <Track value={value} {...look} />
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  bare: { minHeight: TOUCH, justifyContent: 'center' },
+  headed: { minHeight: TOUCH + 4, justifyContent: 'space-between', paddingBottom: 4 },
+  track: { height: THUMB, justifyContent: 'center', pointerEvents: 'none' },
+});
