@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
+import { PlayerScreen } from '../screens/player/player-screen';
 import { usePalette, useScheme } from '../theme/theme';
 
 type Routes = Record<'MainEq' | 'Presets' | 'Player' | 'Settings', undefined>;
@@ -24,6 +25,7 @@ export function RootStack() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="MainEq" component={MainEqScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,11 +1,16 @@
 import { useEffect, useState } from 'react';
 import { keepSettings } from './settings-store';
 import { keepComparison, keepState } from './stored-eq';
+import { keepTimelines } from './stored-timelines';
 
 let restoring: Promise<unknown> | undefined;
 
 const restore = () =>
-  Promise.all([keepState(), keepComparison(), keepSettings()].map(({ restored }) => restored));
+  Promise.all(
+    [keepState(), keepComparison(), keepSettings(), keepTimelines()].map(
+      ({ restored }) => restored,
+    ),
+  );
 
 /** Starts autosave, and turns true once the stores hold what the first screen shows. */
 export function useRestored(): boolean {

@@ -1,0 +1,2 @@
+/** Only the web takes dropped files. */
+export const FileDrop = () => null;

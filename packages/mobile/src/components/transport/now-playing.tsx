@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { trackName, usePlayerStore } from '../../stores/player-store';
+import { Label } from '../label';
+import { Clock } from './clock';
+
+/** Two lines: what is heard, and where it is. */
+export function NowPlaying() {
+  const { t } = useTranslation('player');
+  const { track, opening, live, monitoring } = usePlayerStore();
+  const liveNote = live ? t(monitoring ? 'live.heard' : 'live.muted') : null;
+  const note = opening.main === null ? liveNote : t('opening');
+  return (
+    <>
+      <Label testID="track-name" size="value" numberOfLines={1}>
+        {opening.main ?? (live ? t('live.title') : trackName(track.file))}
+      </Label>
+      {note === null ? (
+        <Clock />
+      ) : (
+        <Label size="caption" tone="muted" numberOfLines={1}>
+          {note}
+        </Label>
+      )}
+    </>
+  );
+}

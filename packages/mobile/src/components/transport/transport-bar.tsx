@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePlayerStore } from '../../stores/player-store';
+import { chooseTrack } from '../../stores/track-actions';
+import { IconButton } from '../icon-button';
+import { TextGrowth } from '../label';
+import { LevelBar } from '../level-bar';
+import { Tappable } from '../tappable';
+import { LiveButton, MonitorButton } from './live-button';
+import { LoopButton } from './loop-button';
+import { NowPlaying } from './now-playing';
+import { PlayButton } from './play-button';
+import { SeekBar } from './seek-bar';
+
+/** The bar along the bottom. Where it is not `wide`, seek, loop and live input are in Player. */
+export function TransportBar({ wide }: { wide: boolean }) {
+  const { t } = useTranslation('player');
+  const navigation = useNavigation();
+  const live = usePlayerStore((player) => player.live);
+  return (
+    <TextGrowth value={1.3}>
+      <View className="h-14 flex-row items-center gap-2 border-t border-rule bg-card pl-3 pr-4">
+        <PlayButton />
+        <Tappable
+          className={`justify-center ${wide ? 'w-36' : 'flex-1'}`}
+          onPress={() => navigation.navigate('Player')}
+        >
+          <NowPlaying />
+        </Tappable>
+        {wide && (
+          <>
+            <SeekBar />
+            {live ? <MonitorButton /> : <LoopButton />}
+            <LiveButton />
+          </>
+        )}
+        <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
+        <View
+          role="img"
+          aria-label={t('outputLevel')}
+          className={`gap-1 ${wide ? 'w-28' : 'w-14'}`}
+        >
+          <LevelBar stage="output" side={0} />
+          <LevelBar stage="output" side={1} />
+        </View>
+      </View>
+    </TextGrowth>
+  );
+}

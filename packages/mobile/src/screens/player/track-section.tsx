@@ -1,0 +1,47 @@
+import { MAX_TRACK_MINUTES } from '@musical-eq/audio/messages';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Label } from '../../components/label';
+import { Pill } from '../../components/pill';
+import { LoopButton } from '../../components/transport/loop-button';
+import { NowPlaying } from '../../components/transport/now-playing';
+import { PlayButton } from '../../components/transport/play-button';
+import { SeekBar } from '../../components/transport/seek-bar';
+import { useHostStore } from '../../stores/host-store';
+import { usePlayerStore } from '../../stores/player-store';
+import { chooseTrack, openTrack } from '../../stores/track-actions';
+import { Actions, Note, Section } from './parts';
+
+export function TrackSection() {
+  const { t } = useTranslation('player');
+  const { file, sampleRate, channels } = usePlayerStore((player) => player.track);
+  const phase = useHostStore((host) => host.phase);
+  const layout = channels === 1 ? 'mono' : channels === 2 ? 'stereo' : 'mixed';
+  return (
+    <Section title={t('track.title')}>
+      <View className="flex-row items-center gap-3 pt-1">
+        <PlayButton />
+        <View className="flex-1">
+          <NowPlaying />
+        </View>
+        <LoopButton />
+      </View>
+      <View className="flex-row">
+        <SeekBar />
+      </View>
+      {(phase === 'unavailable' || phase === 'failed') && (
+        <Label tone="alert">{t(`host.${phase}`)}</Label>
+      )}
+      {file && <Note>{t(`track.${layout}`, { kilohertz: sampleRate / 1000, channels })}</Note>}
+      <Actions>
+        <Pill icon="folder" label={t('openFile')} onPress={chooseTrack} />
+        {file && <Pill label={t('track.useDemo')} onPress={() => openTrack('main', null)} />}
+      </Actions>
+      <Note>
+        {t(Platform.OS === 'web' ? 'track.formatsAndDrop' : 'track.formats', {
+          minutes: MAX_TRACK_MINUTES,
+        })}
+      </Note>
+    </Section>
+  );
+}

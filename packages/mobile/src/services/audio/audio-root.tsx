@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { useHostStore } from '../../stores/host-store';
+import { feedEq } from './eq-feed';
+import { HostView } from './host-view';
+import { feedPlayer } from './player-feed';
+import { recoverHosts } from './recovery';
+import { watchHost } from './watchdog';
+
+/** Runs the audio host for as long as it is mounted: once, at the app's root. */
+export function AudioRoot() {
+  const { phase, generation } = useHostStore();
+  useEffect(() => {
+    const subscriptions = [...feedEq(), ...feedPlayer(), ...recoverHosts(), ...watchHost()];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, []);
+  return phase === 'failed' ? null : <HostView key={generation} />;
+}

@@ -1,0 +1,44 @@
+import {
+  MAX_FILE_BYTES,
+  MAX_TRACK_MINUTES,
+  type TrackRole,
+  type TrackSource,
+} from '@musical-eq/audio/messages';
+import i18next from 'i18next';
+import { trackName, type Track } from '../../stores/player-store';
+import { notify } from '../../stores/toast-store';
+import type { PickedFile } from '../files';
+import { runJob, type JobFailure } from './jobs';
+
+function sourceOf(file: PickedFile | null): TrackSource {
+  if (!file) return { kind: 'demo' };
+  if ('blob' in file) return { kind: 'blob', blob: file.blob };
+  return { kind: 'chunks', sizeBytes: file.sizeBytes };
+}
+
+function reportFailure(code: JobFailure, file: PickedFile | null) {
+  if (code === 'cancelled') return;
+  const cause = code === 'noTrack' || code === 'unwritable' ? 'unexpected' : code;
+  const message = i18next.t(`player:openErrors.${cause}`, {
+    name: trackName(file),
+    minutes: MAX_TRACK_MINUTES,
+    gigabytes: MAX_FILE_BYTES / 2 ** 30,
+  });
+  notify(message, 'error');
+}
+
+/** Gives the host a file, or the demo loop for null. If that fails, it tells the user why. */
+export async function loadTrack(
+  role: TrackRole,
+  file: PickedFile | null,
+  signal?: AbortSignal,
+): Promise<Track | null> {
+  const source = sourceOf(file);
+  const result = await runJob('opened', (id) => ({ type: 'open', id, role, source }), {
+    signal,
+    readChunk: file && 'readBase64' in file ? file.readBase64 : undefined,
+  });
+  if (result.type === 'opened') return { ...result.track, file };
+  reportFailure(result.code, file);
+  return null;
+}

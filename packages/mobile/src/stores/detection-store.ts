@@ -1,0 +1,70 @@
+import {
+  LOW_CONFIDENCE,
+  roundTo,
+  setKey,
+  setTuning,
+  type Key,
+  type KeyDetection,
+} from '@musical-eq/core';
+import i18next from 'i18next';
+import { create } from 'zustand';
+import { runJob } from '../services/audio/jobs';
+import { editEq } from './eq-store';
+import { hostReady } from './host-store';
+import { usePlayerStore } from './player-store';
+
+interface DetectionStore {
+  /** `listening` is to live input, `analysing` is of a file. */
+  state: KeyDetection['state'];
+  /** From 0 to 1, while listening or analysing. */
+  progress: number;
+  /** The result, when the state is `done`. */
+  detection: KeyDetection | null;
+  /** What to tell the user, when the state is `failed`. */
+  error: string | null;
+}
+
+const IDLE: DetectionStore = { state: 'idle', progress: 0, detection: null, error: null };
+
+export const useDetectionStore = create<DetectionStore>(() => IDLE);
+
+const show = (fields: Partial<DetectionStore>) =>
+  useDetectionStore.setState({ ...IDLE, ...fields });
+
+let running: AbortController | undefined;
+
+/** Stops a detection, or forgets its result. */
+export function cancelDetection() {
+  running?.abort();
+  show(IDLE);
+}
+
+/** A confident result sets the active slot. */
+export async function startDetection() {
+  running?.abort();
+  const { signal } = (running = new AbortController());
+  show({ state: usePlayerStore.getState().live ? 'listening' : 'analysing' });
+  if (!(await hostReady())) return cancelDetection();
+
+  const result = await runJob('detected', (id) => ({ type: 'detect', id }), {
+    signal,
+    onProgress: (progress) => useDetectionStore.setState({ progress }),
+  });
+  if (signal.aborted) return;
+  if (result.type === 'failed') {
+    if (result.code === 'cancelled') return show(IDLE);
+    return show({ state: 'failed', error: i18next.t('player:detectionFailed') });
+  }
+  const { detection } = result;
+  if (detection.state !== 'done') return show({ state: 'failed', error: detection.error });
+  show({ state: 'done', detection });
+  if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection);
+}
+
+/** Sets the active slot to the detection, or to its runner-up, as one undo step. */
+export const applyDetection = ({ root, mode }: Key) => editEq((state) => setKey(state, root, mode));
+
+export function applyDetectedTuning() {
+  const { detection } = useDetectionStore.getState();
+  if (detection) editEq((state) => setTuning(state, roundTo(detection.tuningA4Hz, 1)));
+}

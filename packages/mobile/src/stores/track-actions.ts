@@ -1,0 +1,65 @@
+import type { TrackRole } from '@musical-eq/audio/messages';
+import i18next from 'i18next';
+import { showPlayhead } from '../services/audio/frames';
+import { send } from '../services/audio/link';
+import { loadTrack } from '../services/audio/load-track';
+import { pickFile, type PickedFile } from '../services/files';
+import { cancelDetection } from './detection-store';
+import { hostReady } from './host-store';
+import { playIfAsked, trackName, usePlayerStore, type Track } from './player-store';
+import { showTimeline } from './timeline-store';
+import { notify } from './toast-store';
+
+const requests: Partial<Record<TrackRole, AbortController>> = {};
+
+const showOpening = (role: TrackRole, name: string | null) =>
+  usePlayerStore.setState(({ opening }) => ({ opening: { ...opening, [role]: name } }));
+
+/** Makes a track the app's own, and lets go of all that belonged to the last. */
+export function adoptTrack(track: Track) {
+  usePlayerStore.getState().track.file?.release();
+  usePlayerStore.setState({ track });
+  showPlayhead(0);
+  showTimeline();
+  cancelDetection();
+}
+
+function adoptSidechain(sidechain: Track | null) {
+  usePlayerStore.getState().sidechain?.file?.release();
+  usePlayerStore.setState({ sidechain });
+}
+
+/** Opens a file, or the demo loop for null. If that fails, what was loaded stays. */
+export async function openTrack(role: TrackRole, file: PickedFile | null) {
+  requests[role]?.abort();
+  const request = (requests[role] = new AbortController());
+  showOpening(role, trackName(file));
+  const track = (await hostReady()) ? await loadTrack(role, file, request.signal) : null;
+
+  if (!track) file?.release();
+  else if (role === 'main') adoptTrack(track);
+  else adoptSidechain(track);
+
+  if (track && track.channels > 2) {
+    notify(i18next.t('player:mixedDown', { name: trackName(file), count: track.channels }));
+  }
+  if (requests[role] !== request) return;
+  showOpening(role, null);
+  playIfAsked();
+}
+
+const choose = (role: TrackRole) =>
+  pickFile().then(
+    (file) => file && openTrack(role, file),
+    () => notify(i18next.t('player:pickFailed'), 'error'),
+  );
+
+export const chooseTrack = () => void choose('main');
+
+export const chooseSidechain = () => void choose('sidechain');
+
+export function clearSidechain() {
+  requests.sidechain?.abort();
+  adoptSidechain(null);
+  send({ type: 'closeSidechain' });
+}
