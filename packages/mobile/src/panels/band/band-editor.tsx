@@ -1,0 +1,90 @@
+import { CHANNELS } from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/icon';
+import { Label } from '../../components/label';
+import { PillChoice } from '../../components/pill-choice';
+import { Tappable } from '../../components/tappable';
+import { useEqStore } from '../../stores/eq-store';
+import { MenuButton } from '../parts/menu-button';
+import { AddBandPill, BandBadge, DeleteButton, SoloButton } from './band-buttons';
+import { editBand, useBand, useSelectedIndex, type BandProps } from './band-state';
+import { DynamicsSection } from './dynamics-section';
+import { ShapeRows } from './shape-rows';
+import { TypePicker } from './type-picker';
+
+export function BandEditor() {
+  const index = useSelectedIndex();
+  if (index === undefined) return <NoBand />;
+  // The key ends a drag or a dialog that belongs to the band selected before.
+  return (
+    <View key={index}>
+      <TitleRow index={index} />
+      <ShapeRows index={index} />
+      <ChannelRow index={index} />
+      <DynamicsSection index={index} />
+    </View>
+  );
+}
+
+function NoBand() {
+  const { t } = useTranslation('panels');
+  const hasBands = useEqStore(({ state }) => state.bands.length > 0);
+  return (
+    <View className="items-center gap-1 pb-1 pt-3">
+      <Label size="title">{t(hasBands ? 'band.noneSelected' : 'band.none')}</Label>
+      <Label size="caption" tone="muted" className="text-center">
+        {t(hasBands ? 'band.noneSelectedHint' : 'band.noneHint')}
+      </Label>
+      <AddBandPill />
+    </View>
+  );
+}
+
+function TitleRow({ index }: BandProps) {
+  const { t } = useTranslation(['panels', 'common']);
+  const type = useBand(index, (band) => band.type) ?? 'bell';
+  const enabled = useBand(index, (band) => band.enabled);
+  return (
+    <View className="-mr-3 flex-row items-center">
+      <View className="flex-1 flex-row items-center gap-2.5">
+        <BandBadge index={index} />
+        <MenuButton
+          label={t('band.type')}
+          text={t(`common:bandTypes.${type}`)}
+          picker={(close) => <TypePicker index={index} onClose={close} />}
+        />
+      </View>
+      <SoloButton index={index} />
+      <Tappable
+        aria-label={t('band.enable')}
+        on={enabled}
+        className="items-center justify-center"
+        onPress={() => editBand(index, { enabled: !enabled })}
+      >
+        <Icon name="power" tone={enabled ? 'ink' : 'muted'} />
+        {!enabled && (
+          <Label size="axis" tone="muted">
+            {t('band.off')}
+          </Label>
+        )}
+      </Tappable>
+    </View>
+  );
+}
+
+function ChannelRow({ index }: BandProps) {
+  const { t } = useTranslation('panels');
+  return (
+    <View className="-mr-3 flex-row items-center justify-between">
+      <PillChoice
+        label={t('band.channel')}
+        options={CHANNELS}
+        value={useBand(index, (band) => band.channel) ?? 'stereo'}
+        nameOf={(channel) => t(`band.channels.${channel}`)}
+        onChange={(channel) => editBand(index, { channel })}
+      />
+      <DeleteButton index={index} />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { findBand, updateBand, type Band, type BandPatch } from '@musical-eq/core';
+import { editEq, useEqStore } from '../../stores/eq-store';
+import { useViewStore } from '../../stores/view-store';
+
+export interface BandProps {
+  index: number;
+}
+
+/** One fact about a band, so that a drag renders only what shows the facts that it changes. */
+export const useBand = <T>(index: number | null, pick: (band: Band) => T): T | undefined =>
+  useEqStore(({ state }) => {
+    const band = findBand(state, index);
+    return band && pick(band);
+  });
+
+/** Undefined when nothing is selected, or the selected band has been deleted. */
+export function useSelectedIndex(): number | undefined {
+  const selected = useViewStore((view) => view.selectedIndex);
+  return useBand(selected, (band) => band.index);
+}
+
+export const editBand = (index: number, patch: BandPatch) =>
+  editEq((state) => updateBand(state, index, patch));

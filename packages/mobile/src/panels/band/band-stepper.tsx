@@ -1,0 +1,38 @@
+import { mod } from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/icon-button';
+import { currentEq, useEqStore } from '../../stores/eq-store';
+import { selectBand } from '../../stores/view-store';
+import { useSelectedIndex } from './band-state';
+
+/** Goes round the bands by number, so that each can be reached without the graph. */
+export function BandStepper() {
+  const { t } = useTranslation('panels');
+  const selected = useSelectedIndex();
+  const count = useEqStore(({ state }) => state.bands.length);
+  const disabled = count <= (selected === undefined ? 0 : 1);
+
+  const step = (by: 1 | -1) => {
+    const { bands } = currentEq();
+    const position = bands.findIndex(({ index }) => index === selected);
+    const next = position < 0 ? Math.min(0, by) : position + by;
+    selectBand(bands[mod(next, bands.length)].index);
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="chevron-left"
+        label={t('band.previous')}
+        disabled={disabled}
+        onPress={() => step(-1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('band.next')}
+        disabled={disabled}
+        onPress={() => step(1)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { DYNAMICS_SOURCES, findBand, updateDynamics, type Dynamics } from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { ToggleRow } from '../../components/toggle-row';
+import { editEq } from '../../stores/eq-store';
+import { ChoiceRow } from '../parts/choice-row';
+import { ValueRow } from '../parts/value-row';
+import { useBand, type BandProps } from './band-state';
+
+const FIELDS = ['thresholdDb', 'ratio', 'attackMs', 'releaseMs', 'rangeDb'] as const;
+
+export function DynamicsSection({ index }: BandProps) {
+  const { t } = useTranslation('panels');
+  const enabled = useBand(index, (band) => band.dynamics?.enabled) ?? false;
+  const source = useBand(index, (band) => band.dynamics?.source) ?? 'self';
+  const edit = (patch: Partial<Dynamics>) => editEq((state) => updateDynamics(state, index, patch));
+
+  return (
+    <>
+      <ToggleRow
+        label={t('dynamics.title')}
+        value={enabled}
+        onChange={(on) => edit({ enabled: on })}
+      />
+      {enabled && (
+        <>
+          {FIELDS.map((field) => (
+            <ValueRow
+              key={field}
+              field={field}
+              read={(state) => findBand(state, index)?.dynamics?.[field]}
+              write={(state, value) => updateDynamics(state, index, { [field]: value })}
+            />
+          ))}
+          <ChoiceRow
+            label={t('dynamics.source')}
+            options={DYNAMICS_SOURCES}
+            value={source}
+            nameOf={(each) => t(`dynamics.sources.${each}`)}
+            onChange={(next) => edit({ source: next })}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  describePitch,
+  findBand,
+  formatSigned,
+  isHarmonic,
+  shapeFields,
+  SLOPES,
+  updateBand,
+  type PluginState,
+  type Scale,
+  type ShapeField,
+} from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { useEqStore, useScale } from '../../stores/eq-store';
+import { ChoiceRow } from '../parts/choice-row';
+import { ValueRow } from '../parts/value-row';
+import { Warning } from '../parts/warning';
+import { editBand, useBand, type BandProps } from './band-state';
+
+function nearestNote(freqHz: number, scale: Scale): string {
+  const { name, cents } = describePitch(freqHz, scale);
+  return cents === 0 ? name : `${name} ${formatSigned(cents)}`;
+}
+
+/** The frequency, and every other field that acts on this type. */
+export function ShapeRows({ index }: BandProps) {
+  const { t } = useTranslation();
+  const scale = useScale();
+  const harmonic = useBand(index, ({ type }) => isHarmonic(type));
+  const fields = useEqStore(
+    useShallow(({ state }) => {
+      const band = findBand(state, index);
+      return band ? shapeFields(band) : [];
+    }),
+  );
+  const bind = (field: 'freqHz' | ShapeField) => ({
+    field,
+    read: (state: PluginState) => findBand(state, index)?.[field],
+    write: (state: PluginState, value: number) => updateBand(state, index, { [field]: value }),
+  });
+
+  return (
+    <>
+      {harmonic && !scale.notes.includes(true) && <Warning>{t('emptyScale')}</Warning>}
+      <ValueRow {...bind('freqHz')} remark={(freqHz) => nearestNote(freqHz, scale)} />
+      {fields.map((field) =>
+        field === 'slopeDbOct' ? (
+          <SlopeRow key={field} index={index} />
+        ) : (
+          <ValueRow key={field} {...bind(field)} />
+        ),
+      )}
+    </>
+  );
+}
+
+function SlopeRow({ index }: BandProps) {
+  const { t } = useTranslation('panels');
+  return (
+    <ChoiceRow
+      label={t('band.slopeChoice')}
+      options={SLOPES}
+      value={useBand(index, (band) => band.slopeDbOct) ?? SLOPES[0]}
+      nameOf={String}
+      onChange={(slopeDbOct) => editBand(index, { slopeDbOct })}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { describePitch, midiToHz, pitchClassName, toggleNote } from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label, TextGrowth } from '../../components/label';
+import { Tappable } from '../../components/tappable';
+import { editEq, useScale } from '../../stores/eq-store';
+import { TOUCH } from '../../theme/theme';
+import { Warning } from '../parts/warning';
+
+/** Where each pitch class starts, in white keys. The black keys sit between, in the upper row. */
+const COLUMNS = [0, 0.5, 1, 1.5, 2, 3, 3.5, 4, 4.5, 5, 5.5, 6];
+const WHITE_KEYS = 7;
+const MIDDLE_C = 60;
+
+const LOOKS = {
+  root: { face: 'border-key bg-key', tone: 'on-key' },
+  inKey: { face: 'border-key-soft bg-key-soft', tone: 'ink' },
+  outOfKey: { face: 'border-edge bg-transparent', tone: 'muted' },
+} as const;
+
+/** An octave of toggles. A note of the scale is filled and shows its degree; the root says so. */
+export function NoteKeyboard() {
+  const { t } = useTranslation(['panels', 'common']);
+  const scale = useScale();
+  const count = scale.notes.filter(Boolean).length;
+
+  const key = (column: number, pitchClass: number) => {
+    const freqHz = midiToHz(MIDDLE_C + pitchClass, scale.tuningA4Hz);
+    const { role, degree } = describePitch(freqHz, scale);
+    const name = pitchClassName(pitchClass, scale);
+    const { face, tone } = LOOKS[role];
+    return (
+      <Tappable
+        key={pitchClass}
+        aria-label={role === 'root' ? t('key.rootNote', { name }) : name}
+        on={role !== 'outOfKey'}
+        className="absolute p-[1.5px]"
+        style={{
+          left: `${(100 * column) / WHITE_KEYS}%`,
+          top: Number.isInteger(column) ? TOUCH : 0,
+          width: `${100 / WHITE_KEYS}%`,
+          minWidth: 0,
+        }}
+        onPress={() => editEq((state) => toggleNote(state, pitchClass))}
+      >
+        <View className={`grow items-center justify-center rounded-md border ${face}`}>
+          <Label size="value" tone={tone}>
+            {name}
+          </Label>
+          {role !== 'outOfKey' && (
+            <Label size="axis" tone={tone}>
+              {role === 'root' ? t('key.rootMark') : degree}
+            </Label>
+          )}
+        </View>
+      </Tappable>
+    );
+  };
+
+  return (
+    <View className="py-1">
+      <View
+        role="group"
+        aria-label={t('key.notes', { count })}
+        className="-mx-[1.5px]"
+        style={{ height: 2 * TOUCH }}
+      >
+        <TextGrowth value={1.3}>{COLUMNS.map(key)}</TextGrowth>
+      </View>
+      {count === 0 && <Warning>{t('common:emptyScale')}</Warning>}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  MAX_SLOT_LABEL_LENGTH,
+  setActiveSlot,
+  setSlotLabel,
+  type ScaleSlot,
+} from '@musical-eq/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EntryDialog } from '../../components/entry-dialog';
+import { IconButton } from '../../components/icon-button';
+import { Label } from '../../components/label';
+import { SectionTitle } from '../../components/section-title';
+import { Tappable } from '../../components/tappable';
+import { keyName } from '../../locales/key-name';
+import { editEq, useEqStore } from '../../stores/eq-store';
+import { slotName } from './slot-name';
+
+export function SlotGrid() {
+  const { t } = useTranslation('panels');
+  const slots = useEqStore(({ state }) => state.scaleSlots);
+  const active = useEqStore(({ state }) => state.activeSlot);
+  // Held here, since the timeline may switch slots while a label is being typed.
+  const [renaming, setRenaming] = useState<ScaleSlot | null>(null);
+
+  const cell = (each: ScaleSlot) => {
+    const on = each.slot === active;
+    return (
+      <Tappable
+        key={each.slot}
+        aria-label={t('slots.named', { number: each.slot + 1, name: slotName(each) })}
+        on={on}
+        className="w-1/4 p-0.5"
+        onPress={() => editEq((state) => setActiveSlot(state, each.slot))}
+      >
+        <View
+          className={`grow items-center justify-center rounded-lg px-1 ${on ? 'bg-chosen' : 'bg-raised'}`}
+        >
+          <Label size="value" tone={on ? 'on-chosen' : 'ink'}>
+            {each.slot + 1}
+          </Label>
+          <Label
+            size="axis"
+            tone={on ? 'on-chosen' : 'muted'}
+            numberOfLines={1}
+            className="max-w-full"
+          >
+            {slotName(each)}
+          </Label>
+        </View>
+      </Tappable>
+    );
+  };
+
+  return (
+    <>
+      <View className="-mr-3 flex-row items-center">
+        <SectionTitle>{t('slots.title')}</SectionTitle>
+        <IconButton
+          icon="edit-2"
+          tone="muted"
+          label={t('slots.rename', { number: active + 1 })}
+          onPress={() => setRenaming(slots[active])}
+        />
+      </View>
+      <View role="group" aria-label={t('slots.title')} className="-mx-0.5 flex-row flex-wrap">
+        {slots.map(cell)}
+      </View>
+      {renaming && (
+        <EntryDialog
+          title={t('slots.rename', { number: renaming.slot + 1 })}
+          field={{
+            label: t('slots.label'),
+            placeholder: keyName(renaming.scale),
+            maxLength: MAX_SLOT_LABEL_LENGTH,
+          }}
+          initialText={renaming.label}
+          apply={(label) => {
+            editEq((state) => setSlotLabel(state, renaming.slot, label));
+            return null;
+          }}
+          onClose={() => setRenaming(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { Card } from '../components/card';
+import { IconButton } from '../components/icon-button';
+import { SectionTitle } from '../components/section-title';
+import { closePanel, type PanelName } from '../stores/view-store';
+import { useSwipeToClose } from './use-swipe-to-close';
+
+interface PanelProps {
+  name: PanelName;
+  /** A swipe down on the body closes the panel. False while it would scroll. */
+  bodySwipes: boolean;
+  /** Buttons in the header. */
+  tools?: ReactNode;
+  children: ReactNode;
+}
+
+export function Panel({ name, bodySwipes, tools, children }: PanelProps) {
+  const { t } = useTranslation('panels');
+  const { header, body, style } = useSwipeToClose(name, bodySwipes);
+  const title = t(`titles.${name}`);
+  return (
+    <Animated.View role="region" aria-label={title} style={style}>
+      <GestureDetector gesture={header}>
+        <View collapsable={false} className="flex-row items-center bg-screen pl-3 pr-1">
+          <View className="absolute left-1/2 top-1.5 -ml-[18px] h-1 w-9 rounded-full bg-track" />
+          <View className="flex-1">
+            <SectionTitle>{title}</SectionTitle>
+          </View>
+          {tools}
+          <IconButton
+            icon="x"
+            tone="muted"
+            label={t('closePanel', { title })}
+            onPress={() => closePanel(name)}
+          />
+        </View>
+      </GestureDetector>
+      <GestureDetector gesture={body} touchAction="pan-down">
+        <View collapsable={false} className="px-3">
+          <Card>{children}</Card>
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,45 @@
+import { LIMITS, SLOPES, type NumericField, type Unit } from '@musical-eq/core';
+import type { Travel } from '../../components/travel';
+
+export type Field = NumericField | 'slopeDbOct';
+
+interface Control extends Travel {
+  unit: Unit;
+  /** The state holds whole numbers only. */
+  whole?: boolean;
+  choices?: readonly number[];
+}
+
+const LEVEL = { unit: 'db', step: 0.5, decimals: 1 } as const;
+const GAIN = { ...LEVEL, origin: 0 };
+const TIME = { unit: 'ms', log: true, step: 2 ** (1 / 4) } as const;
+
+/** How each number of the state is shown, dragged and typed. */
+export const CONTROLS: Record<Field, Control> = {
+  freqHz: { ...LIMITS.freqHz, unit: 'hz', log: true, step: 2 ** (1 / 12), decimals: 1 },
+  gainDb: { ...LIMITS.gainDb, ...GAIN },
+  inKeyGainDb: { ...LIMITS.inKeyGainDb, ...GAIN },
+  outKeyGainDb: { ...LIMITS.outKeyGainDb, ...GAIN },
+  harmonicWidthCents: { ...LIMITS.harmonicWidthCents, unit: 'cents', step: 1, decimals: 0 },
+  q: { ...LIMITS.q, unit: 'q', log: true, step: 2 ** (1 / 6), decimals: 2 },
+  slopeDbOct: { min: 6, max: 48, unit: 'slope', log: true, step: 2, choices: SLOPES },
+  thresholdDb: { ...LIMITS.thresholdDb, ...LEVEL },
+  ratio: { ...LIMITS.ratio, unit: 'ratio', log: true, step: 2 ** (1 / 4), decimals: 2, origin: 1 },
+  attackMs: { ...LIMITS.attackMs, ...TIME, decimals: 2 },
+  releaseMs: { ...LIMITS.releaseMs, ...TIME, decimals: 0 },
+  rangeDb: { ...LIMITS.rangeDb, ...LEVEL },
+  tuningA4Hz: { ...LIMITS.tuningA4Hz, unit: 'hz', step: 1, decimals: 1, origin: 440 },
+  inputGainDb: { ...LIMITS.inputGainDb, ...GAIN },
+  outputGainDb: { ...LIMITS.outputGainDb, ...GAIN },
+  ceilingDb: { ...LIMITS.ceilingDb, ...LEVEL, step: 0.1 },
+  widthPct: { ...LIMITS.widthPct, unit: 'percent', step: 5, origin: 100, whole: true },
+  bassMonoHz: { ...LIMITS.bassMonoHz, unit: 'hz', step: 5, whole: true },
+};
+
+/** The nearest value that the field can hold. */
+export function nearestLegal(value: number, field: Field): number {
+  const { whole, choices } = CONTROLS[field];
+  const distance = (choice: number) => Math.abs(Math.log(choice / value));
+  if (choices) return choices.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+  return whole ? Math.round(value) : value;
+}
