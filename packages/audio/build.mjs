@@ -1,13 +1,40 @@
+// Bundles the host with its three threads inside: dist/host.js for the web app, and dist/page.js,
+// the same host as one HTML page, for the web view on phones.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { buildSync } from 'esbuild';
+import { build } from 'esbuild';
 
-process.chdir(import.meta.dirname);
-mkdirSync('dist', { recursive: true });
-buildSync({
-  absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/host/index.ts'],
-  outfile: 'dist/host.js',
-  bundle: true,
-  format: 'esm',
-});
-writeFileSync('dist/page.js', `export const AUDIO_PAGE_HTML = '<!doctype html>';\n`);
+const ROOT = import.meta.dirname;
+
+/** The page may run its own code and nothing else, and can reach no network. */
+const POLICY = "default-src 'none'; script-src 'unsafe-inline' blob:; worker-src blob:";
+
+async function bundle(entry, options) {
+  const { outputFiles } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: [`src/${entry}.ts`],
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: ['safari16', 'chrome100'],
+    write: false,
+    ...options,
+  });
+  return outputFiles[0].text;
+}
+
+const [worklet, stream, job] = await Promise.all(
+  ['worklet/index', 'workers/stream', 'workers/job'].map((entry) => bundle(entry)),
+);
+const define = { BUNDLED_SCRIPTS: JSON.stringify({ worklet, stream, job }) };
+const host = await bundle('host/index', { define, format: 'esm' });
+const script = await bundle('page/index', { define });
+
+const html = [
+  '<!doctype html><meta charset="utf-8">',
+  `<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
+  `<script>${script.replaceAll('<!--', '\\x3C!--')}</script>`,
+].join('');
+
+mkdirSync(`${ROOT}/dist`, { recursive: true });
+writeFileSync(`${ROOT}/dist/host.js`, host);
+writeFileSync(`${ROOT}/dist/page.js`, `export const AUDIO_PAGE_HTML = ${JSON.stringify(html)};\n`);

@@ -7,18 +7,13 @@
 // The app owns all state. After each `ready` it sends `state`, `timeline`, `loop` and `open`.
 // Commands take effect in the order sent, except that a job (`open`, `detect`, `export`) takes
 // time: wait for `opened` before seeking in the new track or playing it.
-import type { KeyDetection, PluginState, SpectrumFrame, TimelineChange } from '@musical-eq/core';
-
-export interface Levels {
-  peakDb: [number, number];
-  rmsDb: [number, number];
-  clipped: boolean;
-}
-export interface MeterReading {
-  input: Levels;
-  output: Levels;
-  gainChangeDb: number[];
-}
+import type {
+  KeyDetection,
+  MeterReading,
+  PluginState,
+  SpectrumFrame,
+  TimelineChange,
+} from '@musical-eq/core';
 
 /** The secure origin that the web view must give the page. Nothing is loaded from it. */
 export const PAGE_BASE_URL = 'https://localhost/';
@@ -79,7 +74,10 @@ export type Command =
   /** On: asks for the microphone and pauses the file. Answered by `status` or `liveFailed`. */
   | { type: 'live'; enabled: boolean }
   | { type: 'monitor'; enabled: boolean }
-  /** Ends in `detected`. Hears the input before the EQ: the whole main track, or live input. */
+  /**
+   * Ends in `detected`. Hears the input before the EQ: the main track, or 10 s of live input.
+   * It is cancelled if that input is replaced.
+   */
   | { type: 'detect'; id: JobId }
   /** Ends in `exported`. Renders the main track with the state, timeline and sidechain of now. */
   | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks' }
@@ -141,7 +139,7 @@ export type HostEvent =
   | { type: 'liveFailed'; code: LiveErrorCode }
   /** From 0 to 1, for any job. */
   | { type: 'progress'; id: JobId; fraction: number }
-  /** Answer with `chunk`: exactly these bytes of the file being opened. */
+  /** Answer with `chunk`: exactly these bytes of the file being opened. They come in any order. */
   | { type: 'readChunk'; id: JobId; offsetBytes: number; lengthBytes: number }
   /** Append these bytes to the exported file, then answer with `chunkWritten`. */
   | { type: 'writeChunk'; id: JobId; base64: string }

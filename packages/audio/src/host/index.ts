@@ -1,7 +1,87 @@
-import type { AudioHost, HostEvent } from '../messages';
+import { defaultState, type TimelineChange } from '@musical-eq/core';
+import type { AudioHost, Command, HostEvent } from '../messages';
+import { Jobs } from './jobs';
+import { Playback } from './playback';
+
+const ignore = (): void => undefined;
 
 /** Starts the audio host in this page. */
-export function startHost(emit: (event: HostEvent) => void): AudioHost {
-  queueMicrotask(() => emit({ type: 'unavailable' }));
-  return { send: () => undefined, close: () => undefined };
+export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
+  let closed = false;
+  // Never from within `send`, so that the app sees the same order on both transports.
+  const deliver = (event: HostEvent) => queueMicrotask(() => closed || onEvent(event));
+
+  if (typeof AudioWorkletNode === 'undefined') {
+    deliver({ type: 'unavailable' });
+    return { send: ignore, close: () => void (closed = true) };
+  }
+
+  const edits = { state: defaultState(), timeline: [] as TimelineChange[] };
+  const playback = new Playback(emit);
+  const jobs = new Jobs(playback, emit);
+  const { threads, sampleRate } = playback;
+  /** Holds back events until `ready`, which comes first. */
+  let early: HostEvent[] | null = [];
+  const announce = (...first: HostEvent[]) => {
+    [...first, ...(early ?? [])].forEach(deliver);
+    early = null;
+  };
+  threads.ready.then(
+    () => announce({ type: 'ready', sampleRate }),
+    () => announce(),
+  );
+
+  function emit(event: HostEvent): void {
+    if (event.type === 'opened' && event.role === 'main') edits.timeline = [];
+    if (early) early.push(event);
+    else deliver(event);
+    if (event.type === 'status')
+      jobs.cancel(event.status.input === 'live' ? 'detect' : 'detectLive');
+  }
+
+  function send(command: Command): void {
+    if (closed) return;
+    switch (command.type) {
+      case 'state':
+        edits.state = command.state;
+        return threads.tell(command);
+      case 'timeline':
+        edits.timeline = command.timeline;
+        return threads.tell(command);
+      case 'seek':
+      case 'loop':
+        return threads.tell(command);
+      case 'play':
+        return playback.play();
+      case 'pause':
+        return playback.pause();
+      case 'live':
+        return command.enabled ? void playback.startLive() : playback.endLive();
+      case 'monitor':
+        return playback.monitor(command.enabled);
+      case 'closeSidechain':
+        jobs.cancel('sidechain');
+        return playback.closeSidechain();
+      case 'open':
+        return jobs.open(command);
+      case 'detect':
+        return jobs.detect(command);
+      case 'export':
+        return jobs.export(command, edits);
+      case 'chunk':
+      case 'chunkWritten':
+        return jobs.find(command.id)?.answer(command);
+      case 'cancel':
+        return jobs.find(command.id)?.cancel();
+    }
+  }
+
+  return {
+    send,
+    close() {
+      closed = true;
+      jobs.cancelAll();
+      playback.close();
+    },
+  };
 }

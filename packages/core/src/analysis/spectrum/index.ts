@@ -1,2 +1,3 @@
+export * from './analyser';
 export * from './grid';
 export * from './peaks';

@@ -1,4 +1,5 @@
 import { SPECTRUM_BINS_PER_OCTAVE, SPECTRUM_FLOOR_DB, spectrumBinHz } from './grid';
+import { summit } from './summit';
 
 export interface SpectrumPeak {
   freqHz: number;
@@ -8,6 +9,7 @@ export interface SpectrumPeak {
 const SEMITONE_BINS = SPECTRUM_BINS_PER_OCTAVE / 12;
 const MIN_SPACING_BINS = 1.5 * SEMITONE_BINS;
 const MIN_PROMINENCE_DB = 6;
+const CLEAR_BEND_DB = 2;
 /** A peak this far under the strongest one in the whole spectrum is masked, and not worth a name. */
 const MAX_DEPTH_DB = 50;
 
@@ -22,12 +24,18 @@ function standsOut(spectrum: ArrayLike<number>, bin: number, step: 1 | -1): bool
   return false;
 }
 
-/** The top of the parabola through a bin and its neighbours. */
-function summit(spectrum: ArrayLike<number>, bin: number): { bin: number; db: number } {
-  const slope = (spectrum[bin + 1] - spectrum[bin - 1]) / 2;
-  const bend = spectrum[bin + 1] + spectrum[bin - 1] - 2 * spectrum[bin];
-  const offset = -slope / bend;
-  return { bin: bin + offset, db: spectrum[bin] + (slope * offset) / 2 };
+/**
+ * In the bass a peak spans many bins, and rounding flattens its top. The parabola then goes through
+ * bins that are far enough apart to differ clearly.
+ */
+function topOfPeak(spectrum: ArrayLike<number>, bin: number): { bin: number; db: number } {
+  const around = (step: number) => [spectrum[bin - step], spectrum[bin], spectrum[bin + step]];
+  const bendDb = (step: number) => 2 * spectrum[bin] - spectrum[bin - step] - spectrum[bin + step];
+  const widest = Math.min(bin, spectrum.length - 1 - bin, 2 * SEMITONE_BINS);
+  let step = 1;
+  while (step < widest && bendDb(step) < CLEAR_BEND_DB) step++;
+  const { at, db } = summit(around(step), 1);
+  return { bin: bin + (at - 1) * step, db };
 }
 
 /** The highest peaks in a range that stand clear of their surroundings, strongest first. */
@@ -42,7 +50,7 @@ export function strongestPeaks(
   for (let bin = 1; bin < spectrum.length - 1; bin++) {
     const rises = spectrum[bin] > quietestDb && spectrum[bin] > spectrum[bin - 1];
     if (!rises || !standsOut(spectrum, bin, 1) || !standsOut(spectrum, bin, -1)) continue;
-    const top = summit(spectrum, bin);
+    const top = topOfPeak(spectrum, bin);
     const freqHz = spectrumBinHz(top.bin);
     if (freqHz >= lowHz && freqHz <= highHz) candidates.push({ ...top, freqHz });
   }

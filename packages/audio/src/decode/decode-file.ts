@@ -1,0 +1,45 @@
+import { isJobError, JobError } from '../job-error';
+import { refuseTooLong, storeTrack } from '../track/store-track';
+import type { ReportProgress, Track } from '../track/track';
+import { refuseShortOfStatedLength, refuseShortOfStatedSize } from './checks';
+import type { FileBytes } from './file-bytes';
+import type { FileFacts, Probe } from './probe';
+import { probeMedia } from './probe-media';
+import { probeOther } from './probe-other';
+
+/** Decodes the whole file with the platform's decoder, which only a page can reach. */
+export type DecodeWhole = (facts: FileFacts) => Promise<Track>;
+
+/** A library's own error means that the next reader gets a turn. Ours end the job. */
+function passOver(error: unknown): null {
+  if (isJobError(error)) throw error;
+  return null;
+}
+
+async function probeFile(file: FileBytes): Promise<Probe> {
+  let damaged = false;
+  const media = await probeMedia(file).catch((error) => {
+    damaged = true;
+    return passOver(error);
+  });
+  const probe = media ?? (await probeOther(file));
+  if (!probe) throw new JobError(damaged ? 'cutShort' : 'notAudio');
+  return probe;
+}
+
+/** The content decides how a file is read. Its name plays no part. */
+export async function decodeFile(
+  file: FileBytes,
+  decodeWhole: DecodeWhole,
+  report: ReportProgress,
+): Promise<Track> {
+  const { facts, stream } = await probeFile(file);
+  refuseTooLong(facts.durationSec ?? 0);
+  await refuseShortOfStatedSize(file);
+
+  const reportSec = (storedSec: number) => report(storedSec / (facts.durationSec ?? Infinity));
+  const streamed = stream && (await storeTrack(stream(), reportSec).catch(passOver));
+  const track = streamed ?? (await decodeWhole(facts));
+  refuseShortOfStatedLength(track, facts);
+  return track;
+}

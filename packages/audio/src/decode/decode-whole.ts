@@ -1,0 +1,25 @@
+import { JobError } from '../job-error';
+import { storeTrack, type DecodedBlock } from '../track/store-track';
+import { silentBlock, type Track } from '../track/track';
+import type { FileBytes } from './file-bytes';
+import type { FileFacts } from './probe';
+
+const BLOCK_FRAMES = 2 ** 17;
+
+function* blocksOf(buffer: AudioBuffer): Generator<DecodedBlock> {
+  for (let start = 0; start < buffer.length; start += BLOCK_FRAMES) {
+    const frames = Math.min(BLOCK_FRAMES, buffer.length - start);
+    const block = silentBlock(buffer.numberOfChannels, frames);
+    block.forEach((samples, channel) => buffer.copyFromChannel(samples, channel, start));
+    yield { block, sampleRate: buffer.sampleRate };
+  }
+}
+
+/** The platform's decoder, in a context at the file's own rate so that nothing is resampled. */
+export async function decodeWhole(file: FileBytes, facts: FileFacts): Promise<Track> {
+  const { buffer } = await file.read(0, file.sizeBytes);
+  const decode = async () =>
+    new OfflineAudioContext(1, 1, facts.sampleRate).decodeAudioData(buffer);
+  const decoded = await decode().catch(() => Promise.reject(new JobError(facts.ifUndecodable)));
+  return storeTrack(blocksOf(decoded));
+}

@@ -1,0 +1,34 @@
+import { createKeyListener, type KeyDetection } from '@musical-eq/core';
+import { readBlocks, type ReportProgress, type Track } from './track/track';
+import type { Tap } from './worklet/wire';
+
+/** Live detection ends once it has heard this much signal, or has waited this long for more. */
+const LIVE_SIGNAL_SEC = 10;
+const LIVE_PATIENCE_SEC = 6;
+
+export async function detectInTrack(track: Track, report: ReportProgress): Promise<KeyDetection> {
+  const listener = createKeyListener(track.info.sampleRate);
+  for await (const { block } of readBlocks(track, report)) listener.push(block);
+  return listener.result();
+}
+
+export function detectInLiveInput(
+  taps: MessagePort,
+  sampleRate: number,
+  report: ReportProgress,
+): Promise<KeyDetection> {
+  const listener = createKeyListener(sampleRate);
+  let waitedSec = 0;
+  return new Promise((resolve) => {
+    taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
+      if (!tap) return;
+      const heardSec = listener.signalSec;
+      listener.push(tap.before);
+      waitedSec = listener.signalSec > heardSec ? 0 : waitedSec + tap.before[0].length / sampleRate;
+      report(listener.signalSec / LIVE_SIGNAL_SEC);
+      if (listener.signalSec < LIVE_SIGNAL_SEC && waitedSec < LIVE_PATIENCE_SEC) return;
+      taps.close();
+      resolve(listener.result());
+    };
+  });
+}

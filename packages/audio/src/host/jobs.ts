@@ -1,0 +1,85 @@
+import { proxy, transfer } from 'comlink';
+import type { Session } from '../export/render';
+import type { Command, HostEvent, JobId, TrackRole } from '../messages';
+import { exportTrack } from './export-track';
+import { Job } from './job';
+import { openTrack } from './open-track';
+import type { Playback } from './playback';
+
+/** A new job in a lane cancels the one that is there. */
+type Lane = TrackRole | 'detect' | 'detectLive' | 'export';
+type CommandOf<Type> = Extract<Command, { type: Type }>;
+
+/** Starts the long tasks, and keeps those that are running. */
+export class Jobs {
+  private readonly lanes = new Map<Lane, Job>();
+
+  constructor(
+    private readonly playback: Playback,
+    private readonly emit: (event: HostEvent) => void,
+  ) {}
+
+  find(id: JobId): Job | undefined {
+    return [...this.lanes.values()].find((job) => job.id === id);
+  }
+
+  cancel(...lanes: Lane[]): void {
+    for (const lane of lanes) this.lanes.get(lane)?.cancel();
+  }
+
+  cancelAll(): void {
+    this.cancel(...this.lanes.keys());
+  }
+
+  open({ id, role, source }: CommandOf<'open'>): void {
+    const job = this.start(role, id);
+    job.run(
+      () => openTrack(job, source, this.playback.sampleRate),
+      (track) => {
+        // The key of the track that has gone would be taken for the new one's.
+        if (role === 'main') this.cancel('detect');
+        this.playback.load(role, track);
+        return { type: 'opened', id, role, track: track.info };
+      },
+    );
+  }
+
+  detect({ id }: CommandOf<'detect'>): void {
+    const { isLive, tracks, threads, sampleRate } = this.playback;
+    const { main } = tracks;
+    if (!isLive && !main) return this.emit({ type: 'failed', id, code: 'noTrack' });
+
+    this.cancel('detect', 'detectLive');
+    const job = this.start(isLive ? 'detectLive' : 'detect', id);
+    const report = proxy((fraction: number) => job.report(fraction));
+    const listen = (taps = threads.openTap('key')) =>
+      job.worker.detectInLiveInput(transfer(taps, [taps]), sampleRate, report);
+    job.run(
+      () => (main && !isLive ? job.worker.detectInTrack(main, report) : listen()),
+      (detection) => ({ type: 'detected', id, detection }),
+    );
+  }
+
+  export({ id, delivery }: CommandOf<'export'>, edits: Pick<Session, 'state' | 'timeline'>): void {
+    const { main, sidechain } = this.playback.tracks;
+    if (!main) return this.emit({ type: 'failed', id, code: 'noTrack' });
+
+    const job = this.start('export', id);
+    const inChunks = delivery === 'chunks';
+    job.run(
+      () => exportTrack(job, { ...edits, main, sidechain }, inChunks),
+      (blob) => ({ type: 'exported', id, sizeBytes: blob.size, ...(!inChunks && { blob }) }),
+    );
+  }
+
+  private start(lane: Lane, id: JobId): Job {
+    this.cancel(lane);
+    const job = new Job(id, this.emit, () => {
+      this.lanes.delete(lane);
+      if (lane !== 'detectLive') return;
+      this.playback.threads.tell({ type: 'tap', listener: 'key', port: null });
+    });
+    this.lanes.set(lane, job);
+    return job;
+  }
+}

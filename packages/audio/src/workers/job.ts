@@ -1,0 +1,24 @@
+// The worker for one long job. Each job gets its own, so that cancelling is just ending it.
+import { expose } from 'comlink';
+import { decodeFile, type DecodeWhole } from '../decode/decode-file';
+import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
+import { renderDemoLoop } from '../demo';
+import { detectInLiveInput, detectInTrack } from '../detect';
+import { encodeWav } from '../export/encode-wav';
+import { render, type Session } from '../export/render';
+import { storeTrack } from '../track/store-track';
+import type { ReportProgress } from '../track/track';
+
+const jobs = {
+  openDemo: (sampleRate: number) => storeTrack([{ block: renderDemoLoop(sampleRate), sampleRate }]),
+  openFile: (sizeBytes: number, read: ReadChunk, whole: DecodeWhole, report: ReportProgress) =>
+    decodeFile(openFileBytes(sizeBytes, read), whole, report),
+  exportWav: (session: Session, report: ReportProgress) =>
+    encodeWav(render(session, report), session.main.info.sampleRate),
+  detectInTrack,
+  detectInLiveInput,
+};
+
+export type JobWorker = typeof jobs;
+
+expose(jobs);

@@ -1,0 +1,32 @@
+import { clamp } from '@musical-eq/core';
+
+const FADE_SEC = 0.015;
+
+/** A gain that opens and shuts along a raised cosine, so that it makes no click. */
+export class Fade {
+  private progress = 0;
+  private readonly step: number;
+
+  constructor(sampleRate: number) {
+    this.step = 1 / (FADE_SEC * sampleRate);
+  }
+
+  get isShut(): boolean {
+    return this.progress === 0;
+  }
+
+  jump(open: boolean): void {
+    this.progress = open ? 1 : 0;
+  }
+
+  /** Scales a stereo block in place, while it moves toward open or shut. */
+  apply(block: Float32Array[], open: boolean): void {
+    if (open && this.progress === 1) return;
+    for (let i = 0; i < block[0].length; i++) {
+      this.progress = clamp(this.progress + (open ? this.step : -this.step), 0, 1);
+      const gain = (1 - Math.cos(Math.PI * this.progress)) / 2;
+      block[0][i] *= gain;
+      block[1][i] *= gain;
+    }
+  }
+}

@@ -1,0 +1,161 @@
+import { createAudioEngine, defaultState, type AudioEngine } from '@musical-eq/core';
+import { TimelineFollower } from '../timeline-follower';
+import { silentBlock } from '../track/track';
+import { Fade } from './fade';
+import { PagedTrack } from './paged-track';
+import { SlotKeeper } from './slot-keeper';
+import { Taps } from './taps';
+import { Transport } from './transport';
+import { BLOCK_FRAMES, type WorkletCommand, type WorkletEvent } from './wire';
+
+/** Frames go on for this long after the last sound, while meters and spectrum fall. */
+const LINGER_SEC = 2;
+const INAUDIBLE_DB = -90;
+
+/** All that the audio thread does: source, engine, monitoring and frames. */
+export class Player {
+  private readonly engine: AudioEngine;
+  private readonly transport: Transport;
+  private readonly taps: Taps;
+  private readonly outputFade: Fade;
+  private readonly follower = new TimelineFollower();
+  private readonly slots = new SlotKeeper((slot, serial) =>
+    this.emit({ type: 'slot', slot, serial }),
+  );
+  private readonly key = silentBlock(2, BLOCK_FRAMES);
+  private live = false;
+  private monitoring = false;
+  /** What the engine is fed now. It lags `live` by a fade. */
+  private runsLive = false;
+  private lingerFrames = 0;
+
+  constructor(
+    private readonly sampleRate: number,
+    private readonly emit: (event: WorkletEvent) => void,
+  ) {
+    this.engine = createAudioEngine(sampleRate);
+    this.transport = new Transport(sampleRate, () => emit({ type: 'ended' }));
+    this.taps = new Taps(sampleRate);
+    this.outputFade = new Fade(sampleRate);
+    this.slots.setState(defaultState(), 0);
+  }
+
+  receive(command: WorkletCommand): void {
+    const { transport } = this;
+    switch (command.type) {
+      case 'state':
+        return this.slots.setState(command.state, command.slotSerial);
+      case 'timeline': {
+        const slot = this.follower.edit(command.timeline);
+        return this.slots.switchTo(this.live ? null : slot);
+      }
+      case 'play':
+        transport.playing = true;
+        return this.slots.switchTo(this.follower.jumpTo(transport.positionSec));
+      case 'pause':
+        transport.playing = false;
+        return;
+      case 'seek':
+        transport.seek(command.positionSec);
+        return this.announceJump();
+      case 'loop':
+        transport.loop = command.enabled;
+        return;
+      case 'track': {
+        const track = new PagedTrack(command.frames, command.pages);
+        if (command.role === 'sidechain') return transport.setSidechain(track);
+        transport.load(track);
+        this.follower.edit([]);
+        return this.announceJump();
+      }
+      case 'closeSidechain':
+        return transport.setSidechain(null);
+      case 'live':
+        this.live = command.enabled;
+        this.monitoring = false;
+        return;
+      case 'monitor':
+        this.monitoring = command.enabled;
+        return;
+      case 'halt':
+        transport.halt();
+        return this.goQuiet();
+      case 'tap':
+        return this.taps.connect(command.listener, command.port);
+    }
+  }
+
+  /** `microphone` has two channels, or none. `output` has two. */
+  process(microphone: Float32Array[], output: Float32Array[]): void {
+    const { transport, engine, taps } = this;
+    output[0].fill(0);
+    output[1].fill(0);
+    const wasQuiet = this.lingerFrames <= 0;
+    if (transport.isSounding || this.live) this.linger();
+    else if (wasQuiet) return;
+
+    if (transport.playing) this.slots.switchTo(this.follower.advanceTo(transport.positionSec));
+    const state = this.slots.takeChange();
+    if (state) engine.setState(state);
+
+    // The file and the microphone take turns, and only while the output is shut.
+    const wantsLive = this.live && !transport.isSounding;
+    if (wasQuiet || (wantsLive !== this.runsLive && this.outputFade.isShut))
+      this.startAfresh(wantsLive);
+
+    const key = this.readSource(microphone, output);
+    taps.record('before', output);
+    engine.process(output, key);
+    taps.record('after', output);
+    this.outputFade.apply(output, wantsLive === this.runsLive && (!wantsLive || this.monitoring));
+
+    if (taps.endBlock()) this.sendFrame();
+    this.lingerFrames -= BLOCK_FRAMES;
+    if (this.lingerFrames <= 0) this.goQuiet();
+  }
+
+  /** Fills `sound`, and returns the sidechain. */
+  private readSource(microphone: Float32Array[], sound: Float32Array[]) {
+    const { transport, key } = this;
+    if (this.runsLive) {
+      for (let side = 0; side < microphone.length; side++) sound[side].set(microphone[side]);
+      return undefined;
+    }
+    key[0].fill(0);
+    key[1].fill(0);
+    transport.read(sound, key);
+    return transport.hasSidechain ? key : undefined;
+  }
+
+  /** Drops what still rings, and any glide toward edits that were made in silence. */
+  private startAfresh(live: boolean): void {
+    this.engine.reset();
+    this.runsLive = live;
+    this.outputFade.jump(!live);
+  }
+
+  private linger(): void {
+    this.lingerFrames = LINGER_SEC * this.sampleRate;
+  }
+
+  private announceJump(): void {
+    const slot = this.follower.jumpTo(this.transport.positionSec);
+    this.slots.switchTo(this.live ? null : slot);
+    this.sendFrame();
+  }
+
+  private sendFrame(): void {
+    const meters = this.engine.readMeters();
+    if (this.lingerFrames > 0 && Math.max(...meters.output.peakDb) > INAUDIBLE_DB) this.linger();
+    this.emit({ type: 'frame', positionSec: this.transport.positionSec, meters });
+  }
+
+  private goQuiet(): void {
+    this.lingerFrames = 0;
+    this.engine.reset();
+    this.engine.readMeters();
+    this.sendFrame();
+    this.taps.send(null);
+    this.emit({ type: 'quiet' });
+  }
+}

@@ -1,0 +1,37 @@
+// What the worklet says to the host and to the workers. The app never sees these.
+import type { Command, HostEvent, TrackRole } from '../messages';
+import type { Block } from '../track/track';
+
+export const PROCESSOR_NAME = 'musical-equalizer';
+/** Web Audio's render quantum. */
+export const BLOCK_FRAMES = 128;
+/** A track reaches the worklet in pages of this many frames, at the context's rate. */
+export const PAGE_FRAMES = 2 ** 14;
+
+export type WorkletCommand =
+  | Extract<Command, { type: 'state' | 'timeline' | 'play' | 'pause' | 'seek' | 'loop' }>
+  | Extract<Command, { type: 'live' | 'monitor' | 'closeSidechain' }>
+  /** `pages` takes a `PageRequest` and answers with a `Page`. */
+  | { type: 'track'; role: TrackRole; frames: number; pages: MessagePort }
+  /** Stop with no fade: the device has already gone silent. */
+  | { type: 'halt' }
+  /** Each port is sent a `Tap` with each frame. Null ends that. */
+  | { type: 'tap'; listener: TapListener; port: MessagePort | null };
+
+export type TapListener = 'spectrum' | 'key';
+
+export type WorkletEvent =
+  | Extract<HostEvent, { type: 'frame' | 'slot' }>
+  | { type: 'ended' }
+  /** Nothing has sounded for a while, and frames have stopped. */
+  | { type: 'quiet' };
+
+export type PageRequest = number;
+
+export interface Page {
+  index: number;
+  block: Block;
+}
+
+/** The stereo sound since the last frame, before and after the engine. Null when it goes quiet. */
+export type Tap = { before: Block; after: Block } | null;

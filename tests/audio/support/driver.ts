@@ -1,0 +1,115 @@
+import { expect } from '@playwright/test';
+
+const PATIENCE = { timeout: 60_000, intervals: [10, 20, 50] };
+
+/** Plays the app's part: it drives a host by strings alone, and keeps all that comes back. */
+export class Driver {
+  events = [];
+  /** What has left the worklet, by channel. */
+  output = [[], []];
+  sampleRate = 0;
+  bytesRead = 0;
+  #post;
+  #files = new Map();
+  #waiting = new Map();
+  #lastId = 0;
+
+  constructor(post) {
+    this.#post = post;
+  }
+
+  send(...commands) {
+    for (const command of commands) this.#post(JSON.stringify(command));
+  }
+
+  receive(text) {
+    const event = JSON.parse(text);
+    const { type, id } = event;
+    if (type === 'recorded') {
+      const samples = new Float32Array(new Uint8Array(Buffer.from(event.base64, 'base64')).buffer);
+      return samples.forEach((sample, i) => this.output[i % 2].push(sample));
+    }
+    if (type === 'readChunk') {
+      const { offsetBytes, lengthBytes } = event;
+      const bytes = this.#files.get(id).subarray(offsetBytes, offsetBytes + lengthBytes);
+      this.bytesRead += lengthBytes;
+      return this.send({ type: 'chunk', id, base64: bytes.toString('base64') });
+    }
+    if (type === 'writeChunk') {
+      this.#files.get(id).push(Buffer.from(event.base64, 'base64'));
+      return this.send({ type: 'chunkWritten', id });
+    }
+    if (type === 'ready') this.sampleRate = event.sampleRate;
+    this.events.push(event);
+    if (['opened', 'detected', 'exported', 'failed'].includes(type)) this.#waiting.get(id)(event);
+  }
+
+  /** Resolves with the job's last event. The promise also has the job's `id`. */
+  job(command, file?) {
+    const id = ++this.#lastId;
+    this.#files.set(id, file);
+    const end = new Promise((resolve) => this.#waiting.set(id, resolve));
+    this.send({ ...command, id });
+    return Object.assign(
+      end.finally(() => this.#files.delete(id)),
+      { id },
+    );
+  }
+
+  open(bytes, role = 'main', sizeBytes = bytes.length) {
+    return this.job({ type: 'open', role, source: { kind: 'chunks', sizeBytes } }, bytes);
+  }
+
+  openDemo() {
+    return this.job({ type: 'open', role: 'main', source: { kind: 'demo' } });
+  }
+
+  async export() {
+    const chunks = [];
+    const end = await this.job({ type: 'export', delivery: 'chunks' }, chunks);
+    const file = Buffer.concat(chunks);
+    expect(end).toMatchObject({ type: 'exported', sizeBytes: file.length });
+    return file;
+  }
+
+  setState(state, slotSerial = 0) {
+    this.send({ type: 'state', state, slotSerial });
+  }
+
+  all(type) {
+    return this.events.filter((event) => event.type === type);
+  }
+
+  last(type) {
+    return this.events.findLast((event) => event.type === type);
+  }
+
+  until(condition) {
+    return expect.poll(() => Boolean(condition()), PATIENCE).toBe(true);
+  }
+
+  /** Sends commands, and waits for the next event of a type. */
+  async next(type, ...commands) {
+    const seen = this.all(type).length;
+    this.send(...commands);
+    await this.until(() => this.all(type).length > seen);
+    return this.all(type)[seen];
+  }
+
+  /** The next stretch of the worklet's output, timed by the audio clock. */
+  async listen(seconds) {
+    const start = this.output[0].length;
+    const end = start + Math.round(seconds * this.sampleRate);
+    await this.until(() => this.output[0].length >= end);
+    return this.output.map((samples) => samples.slice(start, end));
+  }
+
+  /** Plays from the start to the end, and gives the output from its first sound on. */
+  async playThrough() {
+    const from = this.output[0].length;
+    await this.next('stopped', { type: 'play' });
+    await this.listen(0.3);
+    const start = this.output[0].findIndex((sample, i) => i >= from && sample !== 0);
+    return this.output.map((samples) => samples.slice(start));
+  }
+}

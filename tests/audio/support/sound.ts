@@ -1,0 +1,55 @@
+import wavefile from 'wavefile';
+import { defaultBand, defaultState } from '../../../packages/core/src';
+
+export const toDb = (gain) => 20 * Math.log10(gain);
+
+/** A cosine, so that its first sample is not zero and marks where it starts. */
+export const tone = (freqHz, db, seconds, rate) =>
+  Float64Array.from(
+    { length: Math.round(seconds * rate) },
+    (_, i) => 10 ** (db / 20) * Math.cos((2 * Math.PI * freqHz * i) / rate),
+  );
+
+export const noise = (seconds, rate, seed = 1) =>
+  Float64Array.from({ length: Math.round(seconds * rate) }, () => {
+    seed = (seed * 48271) % 0x7fffffff;
+    return 0.2 * (seed / 0x7fffffff - 0.5);
+  });
+
+/** A 32-bit float WAV file. */
+export function wav(rate, ...channels) {
+  const file = new wavefile.WaveFile();
+  file.fromScratch(channels.length, rate, '32f', channels.length > 1 ? channels : channels[0]);
+  return Buffer.from(file.toBuffer());
+}
+
+/** Reads a 24-bit WAV file. */
+export function readWav(bytes) {
+  const file = new wavefile.WaveFile(bytes);
+  const samples = file.getSamples();
+  const channels = (file.fmt.numChannels > 1 ? samples : [samples]).map((channel) =>
+    channel.map((sample) => sample / 2 ** 23),
+  );
+  return { sampleRate: file.fmt.sampleRate, bitDepth: file.bitDepth, channels };
+}
+
+export const peakDb = (samples) =>
+  toDb(samples.reduce((peak, x) => Math.max(peak, Math.abs(x)), 0));
+
+export const rmsDb = (samples) =>
+  10 * Math.log10(samples.reduce((sum, x) => sum + x * x, 0) / samples.length);
+
+/** The peak level of a steady sine. */
+export const sineDb = (samples) => rmsDb(samples) + toDb(Math.SQRT2);
+
+/** The largest difference between two sounds, over the length of the first. */
+export const differenceDb = (a, b) => peakDb(Array.from(a, (sample, i) => sample - b[i]));
+
+/** The peak of the third difference, which a low sine hardly has and a click has in full. */
+export const clickDb = (x) =>
+  peakDb(x.slice(3).map((_, i) => (x[i + 3] - 3 * x[i + 2] + 3 * x[i + 1] - x[i]) / 3));
+
+export const withBands = (...bands) => ({
+  ...defaultState(),
+  bands: bands.map((band, index) => ({ ...defaultBand(index), ...band })),
+});
