@@ -1,0 +1,46 @@
+import { widened } from '../band-axes';
+import { handleNear, visibleHandles, type Handle } from '../handles';
+import { octaveAt, pointsPerOctave, type Point } from '../plot';
+import { panView, viewAround } from '../viewport';
+import { widthField } from '../../state/band-traits';
+import { FINE_SPEED, type Cancel, type GraphPort } from './port';
+
+const PAUSE_MS = 300;
+/** Wheel travel, in points, that doubles each thing. A mouse's notch is about 100. */
+const DOUBLING = { q: 400, slopeDbOct: 110, span: 400 };
+
+/** Wheel turns that follow each other closely keep their target, even if a node slides past. */
+export function createWheel(port: GraphPort) {
+  let turn: { node: Handle | null; factor: number } | null = null;
+  let stopTimer: Cancel | undefined;
+
+  return (point: Point, delta: Point) => {
+    const { plot, bands, selectedIndex, fine } = port.scene();
+    const hit = handleNear(visibleHandles(plot, bands, selectedIndex), point, selectedIndex);
+    if (!turn || (turn.node && turn.node.band.index !== hit?.band.index)) {
+      port.showGrip(null);
+      turn = { node: hit, factor: 1 };
+    }
+    stopTimer?.();
+    stopTimer = port.after(PAUSE_MS, () => {
+      if (turn?.node) port.showGrip(null);
+      turn = null;
+    });
+
+    if (turn.node) {
+      const { band } = turn.node;
+      const field = widthField(band);
+      // With Shift held, browsers report a wheel's turn as sideways.
+      const travel = (delta.y || delta.x) * (fine && field === 'q' ? FINE_SPEED : 1);
+      turn.factor *= 2 ** (travel / DOUBLING[field]);
+      port.select(band.index);
+      port.edit(band.index, widened(band, turn.factor), `wheel ${band.index}`);
+      port.showGrip({ index: band.index, kind: 'node', finger: point, phase: 'moving' });
+    } else if (Math.abs(delta.x) > Math.abs(delta.y)) {
+      port.setViewport(panView(plot.viewport, delta.x / pointsPerOctave(plot)));
+    } else {
+      const span = plot.viewport.span * 2 ** (delta.y / DOUBLING.span);
+      port.setViewport(viewAround(octaveAt(plot, point.x), point.x / plot.width, span));
+    }
+  };
+}

@@ -1,0 +1,17 @@
+export * from './band-axes';
+export * from './drawing';
+export * from './gestures/plot-touch';
+export type { Finger, GraphPort, Grip, TouchInput } from './gestures/port';
+export { FINE_SPEED } from './gestures/port';
+export * from './gestures/strip-touch';
+export * from './gestures/wheel';
+export * from './handles';
+export * from './nudge';
+export * from './paths';
+export * from './plot';
+export * from './readout';
+export * from './sampling';
+export * from './snap';
+export * from './spectrum-shape';
+export * from './ticks';
+export * from './viewport';

@@ -1,0 +1,62 @@
+import { SPECTRUM_BINS_PER_OCTAVE, strongestPeaks } from '../analysis/spectrum';
+import { clamp } from '../math';
+import { areaPath, PATH_UNITS } from './paths';
+import { pointsPerOctave, xOfHz, type Plot, type Point } from './plot';
+import { viewRangeHz } from './viewport';
+
+/** The spectrum's own axis: this level is the plot's floor, and 0 dB is its top. */
+const FLOOR_DB = -78;
+const MIN_STEP = 2.5;
+
+const heightOf = (plot: Plot, db: number): number => plot.height * Math.min(db / FLOOR_DB, 1.01);
+
+/** The area under a spectrum. Where bins crowd, the highest of each group stands for it. */
+export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
+  const { start, span } = plot.viewport;
+  const step = pointsPerOctave(plot) / SPECTRUM_BINS_PER_OCTAVE;
+  const group = Math.max(1, Math.round(MIN_STEP / step));
+  const origin = start * SPECTRUM_BINS_PER_OCTAVE;
+  const last = Math.min(levelsDb.length - 1, (start + span) * SPECTRUM_BINS_PER_OCTAVE + group);
+  const yScale = (plot.height * PATH_UNITS) / FLOOR_DB;
+  const xScale = step * PATH_UNITS;
+
+  let path = '';
+  for (let bin = Math.floor(origin / group) * group; bin <= last; bin += group) {
+    let top = bin;
+    for (let i = bin + 1; i < bin + group && i <= last; i++) {
+      if (levelsDb[i] > levelsDb[top]) top = i;
+    }
+    const db = levelsDb[top] < FLOOR_DB - 1 ? FLOOR_DB - 1 : levelsDb[top];
+    const y = (db * yScale) | 0;
+    path += (path ? '' : `M0 ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
+  }
+  return areaPath(path, plot, plot.height + 2);
+}
+
+export interface PeakLabel extends Point {
+  freqHz: number;
+  /** Where the peak's tip is; the label's centre is `x`, `y`. */
+  tip: Point;
+}
+
+export const PEAK_LABEL_SIZE = 44;
+
+/** Labels for the strongest peaks in view, each above its peak and clear of the others. */
+export function peakLabels(levelsDb: ArrayLike<number>, plot: Plot): PeakLabel[] {
+  const { min, max } = viewRangeHz(plot.viewport);
+  const half = PEAK_LABEL_SIZE / 2;
+  const wanted = clamp(Math.floor(plot.width / 90), 5, 10);
+  const labels: PeakLabel[] = [];
+  const isClear = ({ x, y }: Point) =>
+    y >= half &&
+    labels.every((label) => Math.max(Math.abs(label.x - x), Math.abs(label.y - y)) >= 2 * half);
+
+  for (const { freqHz, db } of strongestPeaks(levelsDb, min, max, wanted)) {
+    const tip = { x: xOfHz(plot, freqHz), y: heightOf(plot, db) };
+    const x = clamp(tip.x, half, plot.width - half);
+    const lowest = clamp(tip.y - half, half, plot.height - 2 * half);
+    const place = [0, 1, 2, 3, 4].map((rise) => ({ x, y: lowest - rise * half })).find(isClear);
+    if (place && db > FLOOR_DB) labels.push({ ...place, freqHz, tip });
+  }
+  return labels;
+}
