@@ -3,6 +3,7 @@ export type { MeterReading } from './engine/chain';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
 export { METER_FLOOR_DB, type Levels } from './engine/meter';
 export { warmUpEngine } from './engine/warm-up';
-export { bandCurveDb, createCurveGrid, type CurveGrid } from './response/curve';
+export { bandCurveDb } from './response/curve';
+export { createCurveGrid, type CurveGrid } from './response/grid';
 export { responseDb } from './response/response';
 export { ringTimeSec } from './response/ring-time';

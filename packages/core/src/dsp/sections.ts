@@ -43,11 +43,11 @@ export function applyPower(
   }
 }
 
-const DB_PER_NEPER_OF_POWER = 10 / Math.LN10;
+/** Turns the natural logarithm of a power into decibels. */
+export const DB_PER_NEPER = 10 / Math.LN10;
 /** −300 dB: what a true zero reads as. */
 const LEAST_POWER = 1e-30;
 
-export const powerToDb = (power: number): number =>
-  DB_PER_NEPER_OF_POWER * Math.log(power + LEAST_POWER);
+export const powerToDb = (power: number): number => DB_PER_NEPER * Math.log(power + LEAST_POWER);
 
-export const dbToPower = (db: number): number => Math.exp(db / DB_PER_NEPER_OF_POWER);
+export const dbToPower = (db: number): number => Math.exp(db / DB_PER_NEPER);

@@ -3,7 +3,7 @@ import { MAX_SECTIONS } from '../sections';
 import { writeFloor, writeTargets } from './comb';
 import type { Design } from './design';
 import { NOTE_COUNT, NoteTable } from './note-table';
-import type { PeakSolver } from './peak-solver';
+import { createSolution, type PeakSolver } from './peak-solver';
 import { Peaks } from './peaks';
 import type { Setting } from './setting';
 
@@ -28,11 +28,11 @@ export class CombDesign implements Design {
   readonly maxSections = MAX_SECTIONS;
   private setting!: Setting;
   private readonly notes: NoteTable;
-  private readonly knots = Array.from({ length: KNOT_COUNT }, () => new Float64Array(NOTE_COUNT));
+  private readonly knots = Array.from({ length: KNOT_COUNT }, createSolution);
   private readonly isSolved = new Uint8Array(KNOT_COUNT);
 
   constructor(private readonly solver: PeakSolver) {
-    this.notes = new NoteTable(solver.notes.sampleRate);
+    this.notes = new NoteTable(solver.sums.notes.sampleRate);
   }
 
   load(setting: Setting): void {
@@ -67,13 +67,22 @@ export class CombDesign implements Design {
   }
 
   private gainsAt(knot: number): Float64Array {
-    const gainsDb = this.knots[knot];
-    if (this.isSolved[knot]) return gainsDb;
+    const { knots, isSolved, solver } = this;
+    const solution = knots[knot];
+    if (isSolved[knot]) return solution.gainsDb;
+    const neighbour = knot > 0 && isSolved[knot - 1] ? knot - 1 : knot + 1;
+    if (neighbour < KNOT_COUNT && isSolved[neighbour]) {
+      solution.gainsDb.set(knots[neighbour].gainsDb);
+      solution.sumsDb.set(knots[neighbour].sumsDb);
+    } else {
+      solution.gainsDb.fill(0);
+      solution.sumsDb.fill(0);
+    }
     const { band, scale } = this.setting;
-    this.solver.tune(scale.tuningA4Hz);
-    writeTargets(targetsDb, band, scale, this.solver.notes, (knot - RESTING_KNOT) * KNOT_DB);
-    this.solver.solve(targetsDb, band.harmonicWidthCents, gainsDb.fill(0));
-    this.isSolved[knot] = 1;
-    return gainsDb;
+    solver.sums.tune(scale.tuningA4Hz);
+    writeTargets(targetsDb, band, scale, solver.sums.notes, (knot - RESTING_KNOT) * KNOT_DB);
+    solver.solve(targetsDb, band.harmonicWidthCents, solution);
+    isSolved[knot] = 1;
+    return solution.gainsDb;
   }
 }

@@ -1,18 +1,29 @@
-import { powerToDb } from '../sections';
-import { NOTE_COUNT, NoteTable } from './note-table';
+import { NOTE_COUNT } from './note-table';
+import { PeakSums } from './peak-sums';
 import { Peaks, WIDEST_ROOT } from './peaks';
 
-/** A step taken from an error this small leaves a tenth or so of it. */
-const LAST_STEP_DB = 0.03;
+const TOLERANCE_DB = 0.008;
+/** No step is trusted to leave less than this share of the error. */
+const BEST_PROGRESS = 0.15;
 const MAX_STEPS = 30;
-/** How the model of a peak's skirt falls from one note to the next. */
-const FALL = 0.55;
 
 /** The sum of a²/(n² + a²) over all whole n but 0, given a²: close to πa·coth(πa) − 1. */
 function spill(root: number): number {
   const t = Math.PI * Math.PI * root;
   return Math.sqrt(1 + (t * (4 + t)) / (6 + t)) - 1;
 }
+
+/** The peaks' own gains, and what they add up to on each note. */
+export interface Solution {
+  readonly gainsDb: Float64Array;
+  readonly sumsDb: Float64Array;
+}
+
+/** The solution for a flat band. */
+export const createSolution = (): Solution => ({
+  gainsDb: new Float64Array(NOTE_COUNT),
+  sumsDb: new Float64Array(NOTE_COUNT),
+});
 
 /**
  * Finds the gains at which overlapping peaks add up to a wanted gain on every note.
@@ -21,75 +32,56 @@ function spill(root: number): number {
  * inverse of such a matrix is tridiagonal, so a step costs one pass over the notes.
  */
 export class PeakSolver {
-  readonly notes: NoteTable;
+  readonly sums: PeakSums;
   readonly peaks = new Peaks();
-  /** Row i holds the squared distance, in semitones, from note i to each note's peak. */
-  private readonly distances = new Float64Array(NOTE_COUNT * NOTE_COUNT);
   private readonly errorsDb = new Float64Array(NOTE_COUNT);
   private readonly sweep = new Float64Array(NOTE_COUNT);
   private readonly couplings = new Float64Array(NOTE_COUNT);
   steps = 0;
 
   constructor(sampleRate: number) {
-    this.notes = new NoteTable(sampleRate);
+    this.sums = new PeakSums(sampleRate);
   }
 
-  tune(tuningA4Hz: number): void {
-    if (!this.notes.tune(tuningA4Hz)) return;
-    const { xs, semitones, first, end } = this.notes;
-    for (let note = first; note < end; note++) {
-      const x = xs[note];
-      const scale = 1 / (x - x * x);
-      for (let peak = first, at = note * NOTE_COUNT + first; peak < end; peak++, at++) {
-        const distance = (x - xs[peak]) / semitones[peak];
-        this.distances[at] = distance * distance * scale;
-      }
-    }
-  }
-
-  /** Improves `gainsDb` in place, from the guess that it holds. */
-  solve(targetsDb: Float64Array, widthCents: number, gainsDb: Float64Array): void {
-    gainsDb.fill(0, 0, this.notes.first).fill(0, this.notes.end, NOTE_COUNT);
+  /** Moves any solution for the same notes to these targets. A near one takes fewer steps. */
+  solve(targetsDb: Float64Array, widthCents: number, { gainsDb, sumsDb }: Solution): void {
+    const { errorsDb, peaks, sums } = this;
+    const { first, end } = sums.notes;
+    let lastDb = 0;
     for (let step = 0; step < MAX_STEPS; step++) {
-      this.peaks.shape(gainsDb, widthCents);
-      const worstDb = this.measureErrors(targetsDb);
-      this.step(gainsDb);
-      this.steps = step + 1;
-      if (worstDb < LAST_STEP_DB) return;
-    }
-  }
-
-  private measureErrors(targetsDb: Float64Array): number {
-    const { distances, errorsDb } = this;
-    const { zeros, poles } = this.peaks;
-    const { first, end } = this.notes;
-    let worstDb = 0;
-    for (let note = first; note < end; note++) {
-      let power = 1;
-      for (let peak = first, at = note * NOTE_COUNT + first; peak < end; peak++, at++) {
-        const distance = distances[at];
-        power *= (distance + zeros[peak]) / (distance + poles[peak]);
+      peaks.shape(gainsDb, widthCents);
+      if (step > 0) sums.write(peaks, sumsDb);
+      let worstDb = 0;
+      for (let note = first; note < end; note++) {
+        errorsDb[note] = targetsDb[note] - sumsDb[note];
+        worstDb = Math.max(worstDb, Math.abs(errorsDb[note]));
       }
-      errorsDb[note] = targetsDb[note] - powerToDb(power);
-      worstDb = Math.max(worstDb, Math.abs(errorsDb[note]));
+      this.step(gainsDb);
+      this.steps = step;
+      const progress = worstDb < lastDb ? Math.max(BEST_PROGRESS, worstDb / lastDb) : 1;
+      if (step > 0 && worstDb * progress < TOLERANCE_DB) break;
+      lastDb = worstDb;
     }
-    return worstDb;
+    sumsDb.set(targetsDb);
   }
 
   /**
-   * With J = (I − C) + E·C, where E holds FALL^|i − j| and C is diagonal, and T = E⁻¹, J·step = error
+   * With J = (I − C) + E·C, where E holds fall^|i − j| and C is diagonal, and T = E⁻¹, J·step = error
    * becomes the tridiagonal (T·(I − C) + C)·step = T·error. Thomas's algorithm solves that.
    */
   private step(gainsDb: Float64Array): void {
     const { errorsDb, sweep, couplings } = this;
     const { zeros, poles } = this.peaks;
-    const { first, end } = this.notes;
+    const { first, end } = this.sums.notes;
+    let widest = 0;
+    for (let note = first; note < end; note++) widest = Math.max(widest, zeros[note], poles[note]);
+    const fall = 0.5 + 0.065 * Math.sqrt(widest);
     for (let note = first; note < end; note++) {
       const wide = Math.max(zeros[note], poles[note]);
       const narrow = Math.min(zeros[note], poles[note]);
       const share = (1 - (wide / WIDEST_ROOT) ** 2) / 2;
       couplings[note] =
-        ((share * spill(wide) + (1 - share) * spill(narrow)) * (1 - FALL)) / (2 * FALL);
+        ((share * spill(wide) + (1 - share) * spill(narrow)) * (1 - fall)) / (2 * fall);
     }
     let lastError = 0;
     let lastSweep = 0;
@@ -98,14 +90,14 @@ export class PeakSolver {
     for (let note = first; note < end; note++) {
       const isLast = note === end - 1;
       const error = errorsDb[note];
-      const middle = note === first || isLast ? 1 : 1 + FALL * FALL;
+      const middle = note === first || isLast ? 1 : 1 + fall * fall;
       const coupling = couplings[note];
-      const pivot = middle * (1 - coupling) + coupling * (1 - FALL * FALL) - below * lastSweep;
-      const wanted = middle * error - FALL * (lastError + (isLast ? 0 : errorsDb[note + 1]));
-      lastSweep = sweep[note] = isLast ? 0 : (-FALL * (1 - couplings[note + 1])) / pivot;
+      const pivot = middle * (1 - coupling) + coupling * (1 - fall * fall) - below * lastSweep;
+      const wanted = middle * error - fall * (lastError + (isLast ? 0 : errorsDb[note + 1]));
+      lastSweep = sweep[note] = isLast ? 0 : (-fall * (1 - couplings[note + 1])) / pivot;
       lastValue = errorsDb[note] = (wanted - below * lastValue) / pivot;
       lastError = error;
-      below = -FALL * (1 - coupling);
+      below = -fall * (1 - coupling);
     }
     for (let note = end - 1, stepDb = 0; note >= first; note--) {
       stepDb = errorsDb[note] - sweep[note] * stepDb;

@@ -1,9 +1,11 @@
 import { dbToGain } from '../../math';
 import { MAX_BANDS, type PluginState } from '../../state';
 import { planOf } from '../design/setting';
+import { copyFrames, holdWithin, LOUDEST_INPUT, LOUDEST_OUTPUT } from './frames';
 import { GlidingValue } from './glide';
 import { PeakLimiter } from './limiter';
 import { Meter, type Levels } from './meter';
+import { Port } from './port';
 import { Rack } from './rack';
 import { createPeriod, PERIOD_FRAMES } from './timing';
 
@@ -15,16 +17,16 @@ export interface MeterReading {
   gainChangeDb: number[];
 }
 
+// Working space. Nothing in it outlives a call to `process`, so all engines share it.
+const port = new Port();
+const audio = createPeriod();
+const sidechainAudio = createPeriod();
 const values = new Float64Array(PERIOD_FRAMES);
 const dry = createPeriod();
 const soloInput = createPeriod();
 const soloRest = createPeriod();
 
-function copy(source: Float64Array, target: Float64Array, from: number, to: number): void {
-  for (let i = 2 * from; i < 2 * to; i++) target[i] = source[i];
-}
-
-function amplify(audio: Float64Array, gain: GlidingValue, from: number, to: number): void {
+function amplify(gain: GlidingValue, from: number, to: number): void {
   if (gain.restsAt(1)) return;
   gain.render(values, from, to);
   for (let i = 2 * from; i < 2 * to; i++) audio[i] *= values[i >> 1];
@@ -95,41 +97,75 @@ export class Chain {
     };
   }
 
-  /** Processes the frames from `from` up to `to` of one period. */
-  process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
+  /** Processes the buffer from frame `start` on, as the frames `from` up to `to` of a period. */
+  process(
+    buffer: Float32Array[],
+    sidechain: Float32Array[] | undefined,
+    start: number,
+    from: number,
+    to: number,
+  ): void {
     if (from === 0) {
       this.bands.startPeriod();
       this.solos.startPeriod();
       this.bassMono.startPeriod();
     }
-    // The chain runs on under a bypass, so that it comes back as it would have sounded.
-    const needsDry = !this.bypass.restsAt(0);
-    if (needsDry) copy(audio, dry, from, to);
-    amplify(audio, this.inputGain, from, to);
-    this.inLimiter.process(audio, from, to);
-    this.inputMeter.add(this.bypass.restsAt(1) ? dry : audio, from, to);
-    this.equalize(audio, sidechain, from, to);
-    if (!this.width.restsAt(1)) this.widen(audio, from, to);
+    if (sidechain?.length) {
+      port.read(sidechain, start, sidechainAudio, from, to);
+      if (port.peak > LOUDEST_INPUT) holdWithin(LOUDEST_INPUT, sidechainAudio, from, to);
+    }
+    this.takeIn(buffer, start, from, to);
+    this.equalize(sidechain?.length ? sidechainAudio : null, from, to);
+    if (!this.width.restsAt(1)) this.widen(from, to);
     this.bassMono.process(audio, null, from, to);
-    amplify(audio, this.outputGain, from, to);
-    this.outLimiter.process(audio, from, to);
-    if (needsDry) this.mixDry(audio, from, to);
-    this.outputMeter.add(audio, from, to);
+    this.giveOut(buffer, start, from, to);
   }
 
-  private equalize(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number) {
+  /** Most audio needs no mending or limiting. What does goes through the port again, to be metered. */
+  private takeIn(buffer: Float32Array[], start: number, from: number, to: number): void {
+    const { inputGain, inLimiter, bypass } = this;
+    port.read(buffer, start, audio, from, to);
+    if (port.peak > LOUDEST_INPUT) {
+      holdWithin(LOUDEST_INPUT, audio, from, to);
+      port.write(buffer, start, audio, from, to);
+    }
+    // The chain runs on under a bypass, so that it comes back as it would have sounded.
+    if (!bypass.restsAt(0)) copyFrames(audio, dry, from, to);
+    if (!inputGain.restsAt(1) || !inLimiter.passes(port)) {
+      amplify(inputGain, from, to);
+      inLimiter.process(audio, from, to);
+      if (!bypass.restsAt(1)) port.write(buffer, start, audio, from, to);
+    }
+    this.inputMeter.add(port, from, to);
+  }
+
+  private giveOut(buffer: Float32Array[], start: number, from: number, to: number): void {
+    amplify(this.outputGain, from, to);
+    port.write(buffer, start, audio, from, to);
+    const isWild = port.peak > LOUDEST_OUTPUT;
+    const needsDry = !this.bypass.restsAt(0);
+    if (isWild || needsDry || !this.outLimiter.passes(port)) {
+      if (isWild) holdWithin(LOUDEST_OUTPUT, audio, from, to);
+      this.outLimiter.process(audio, from, to);
+      if (needsDry) this.mixDry(from, to);
+      port.write(buffer, start, audio, from, to);
+    }
+    this.outputMeter.add(port, from, to);
+  }
+
+  private equalize(sidechain: Float64Array | null, from: number, to: number) {
     const hasSolo = !this.solos.isIdle;
     if (hasSolo) {
-      copy(audio, soloInput, from, to);
-      copy(audio, soloRest, from, to);
+      copyFrames(audio, soloInput, from, to);
+      copyFrames(audio, soloRest, from, to);
       this.solos.process(soloRest, null, from, to);
     }
     this.bands.process(audio, sidechain, from, to);
-    amplify(audio, this.bandsLevel, from, to);
+    amplify(this.bandsLevel, from, to);
     if (hasSolo) for (let i = 2 * from; i < 2 * to; i++) audio[i] += soloInput[i] - soloRest[i];
   }
 
-  private widen(audio: Float64Array, from: number, to: number): void {
+  private widen(from: number, to: number): void {
     this.width.render(values, from, to);
     for (let i = 2 * from; i < 2 * to; i += 2) {
       const mid = (audio[i] + audio[i + 1]) / 2;
@@ -139,7 +175,7 @@ export class Chain {
     }
   }
 
-  private mixDry(audio: Float64Array, from: number, to: number): void {
+  private mixDry(from: number, to: number): void {
     this.bypass.render(values, from, to);
     for (let i = 2 * from; i < 2 * to; i++) {
       audio[i] = audio[i] * (1 - values[i >> 1]) + dry[i] * values[i >> 1];

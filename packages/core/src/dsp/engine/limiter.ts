@@ -1,6 +1,7 @@
 import { dbToGain } from '../../math';
 import type { Limiter } from '../../state';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
+import type { Port } from './port';
 import { lagStep } from './timing';
 
 const RELEASE_SEC = 0.06;
@@ -30,6 +31,11 @@ export class PeakLimiter {
   clear(): void {
     this.gain = 1;
     this.hold.clear();
+  }
+
+  /** Whether it would leave what last went through the port as it is. */
+  passes(port: Port): boolean {
+    return this.gain === 1 && port.peak <= this.ceiling;
   }
 
   process(audio: Float64Array, from: number, to: number): void {

@@ -1,4 +1,5 @@
 import { powerToDb } from '../sections';
+import type { Port } from './port';
 import { PERIOD_FRAMES } from './timing';
 
 export const METER_FLOOR_DB = -120;
@@ -27,28 +28,14 @@ export class Meter {
     this.energies = new Float64Array(2 * periodCount);
   }
 
-  add(audio: Float64Array, from: number, to: number): void {
+  /** Counts the frames that last went through the port. */
+  add({ powers }: Port, from: number, to: number): void {
     const { peaks, energies } = this;
-    if (from === 0) {
-      this.at = (this.at + 2) % energies.length;
-      energies[this.at] = energies[this.at + 1] = 0;
+    if (from === 0) this.at = (this.at + 2) % energies.length;
+    for (let side = 0; side < 2; side++) {
+      peaks[side] = Math.max(peaks[side], powers[side]);
+      energies[this.at + side] = powers[2 + side] + (from === 0 ? 0 : energies[this.at + side]);
     }
-    let leftPeak = peaks[0];
-    let rightPeak = peaks[1];
-    let leftEnergy = 0;
-    let rightEnergy = 0;
-    for (let i = 2 * from; i < 2 * to; i += 2) {
-      const left = audio[i] * audio[i];
-      const right = audio[i + 1] * audio[i + 1];
-      if (left > leftPeak) leftPeak = left;
-      if (right > rightPeak) rightPeak = right;
-      leftEnergy += left;
-      rightEnergy += right;
-    }
-    peaks[0] = leftPeak;
-    peaks[1] = rightPeak;
-    energies[this.at] += leftEnergy;
-    energies[this.at + 1] += rightEnergy;
     this.framesInPeriod = to;
   }
 

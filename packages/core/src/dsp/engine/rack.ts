@@ -13,6 +13,7 @@ const PLAIN_TICK_SEC = 1 / 3000;
 const COMB_TICK_SEC = 1 / 750;
 /** When the scale changes under many combs, they take turns, so that no block runs late. */
 const COMB_DESIGNS_PER_PERIOD = 2;
+const PERIODS_PER_TIDY = 8;
 
 const twice = <T>(create: () => T): [T, T] => [create(), create()];
 
@@ -22,7 +23,11 @@ const twice = <T>(create: () => T): [T, T] => [create(), create()];
  */
 export class Rack {
   readonly slots: Slot[];
+  /** The slots from here on are idle. */
+  private usedCount = 0;
+  private isBehind = false;
   private nextTurn = 0;
+  private periodCount = 0;
 
   constructor(kind: 'bands' | 'plainBands' | 'regions', slotCount: number, sampleRate: number) {
     const solver = kind === 'bands' ? new PeakSolver(sampleRate) : null;
@@ -41,29 +46,40 @@ export class Rack {
   }
 
   get isIdle(): boolean {
-    for (let i = 0; i < this.slots.length; i++) if (!this.slots[i].isIdle) return false;
-    return true;
+    return this.usedCount === 0;
   }
 
   want(settings: (Setting | null)[]): void {
     this.slots.forEach((slot, i) => slot.want(settings[i]));
+    this.isBehind = true;
   }
 
   restart(): void {
     for (const slot of this.slots) slot.restart();
+    this.periodCount = 0;
+    this.isBehind = true;
   }
 
   startPeriod(): void {
+    const isTidyDue = this.periodCount === 0;
+    this.periodCount = (this.periodCount + 1) % PERIODS_PER_TIDY;
+    if (!this.isBehind && !isTidyDue) return;
     const { slots } = this;
-    for (let i = 0; i < slots.length; i++) slots[i].tidy();
     for (let i = 0, designs = 0; i < slots.length && designs < COMB_DESIGNS_PER_PERIOD; i++) {
       if (slots[this.nextTurn].update()) designs++;
       this.nextTurn = (this.nextTurn + 1) % slots.length;
+    }
+    this.isBehind = false;
+    this.usedCount = 0;
+    for (let i = 0; i < slots.length; i++) {
+      if (isTidyDue) slots[i].tidy();
+      if (slots[i].isBehind) this.isBehind = true;
+      if (!slots[i].isIdle) this.usedCount = i + 1;
     }
   }
 
   process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     const { slots } = this;
-    for (let i = 0; i < slots.length; i++) slots[i].process(audio, sidechain, from, to);
+    for (let i = 0; i < this.usedCount; i++) slots[i].process(audio, sidechain, from, to);
   }
 }

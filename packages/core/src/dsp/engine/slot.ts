@@ -2,6 +2,7 @@ import { isHarmonic, type Band } from '../../state';
 import type { Setting } from '../design/setting';
 import { canGlide, soundsTheSame } from './changes';
 import type { Detector } from './detector';
+import { copyFrames } from './frames';
 import { createPeriod } from './timing';
 import type { Voice } from './voice';
 
@@ -38,7 +39,11 @@ export class Slot {
   }
 
   get isIdle(): boolean {
-    return !this.voice && this.fadeLeft === 0;
+    return !this.voice && this.fadeLeft === 0 && !this.isBehind;
+  }
+
+  get isBehind(): boolean {
+    return this.wanted !== this.playing;
   }
 
   want(setting: Setting | null): void {
@@ -121,7 +126,7 @@ export class Slot {
   private play(audio: Float64Array, from: number, to: number): void {
     const fadeEnd = Math.min(to, from + this.fadeLeft);
     if (fadeEnd === from) return this.voice?.process(audio, from, to);
-    for (let i = 2 * from; i < 2 * fadeEnd; i++) leavingAudio[i] = audio[i];
+    copyFrames(audio, leavingAudio, from, fadeEnd);
     this.leaving?.process(leavingAudio, from, fadeEnd);
     for (let i = 2 * from; i < 2 * fadeEnd; i += 2) {
       const t = --this.fadeLeft / this.fadeFrames;

@@ -10,7 +10,7 @@ let lastSolver: PeakSolver | undefined;
 
 /** A solver's tables are costly, and callers seldom change the rate. */
 export function solverFor(sampleRate: number): PeakSolver {
-  if (lastSolver?.notes.sampleRate !== sampleRate) lastSolver = new PeakSolver(sampleRate);
+  if (lastSolver?.sums.notes.sampleRate !== sampleRate) lastSolver = new PeakSolver(sampleRate);
   return lastSolver;
 }
 

@@ -1,0 +1,23 @@
+// Each of these works on the frames from `from` up to `to` of an interleaved period.
+
+/** +36 dBFS. Nothing louder is sound, and a narrow filter would ring with it for minutes. */
+export const LOUDEST_INPUT = 64;
+/** Sixteen boosts can pass what a 32-bit float holds. */
+export const LOUDEST_OUTPUT = 1e30;
+
+export function copyFrames(
+  source: Float64Array,
+  target: Float64Array,
+  from: number,
+  to: number,
+): void {
+  for (let i = 2 * from; i < 2 * to; i++) target[i] = source[i];
+}
+
+/** Holds samples within ±`limit`, and makes silence of what is not a finite number. */
+export function holdWithin(limit: number, audio: Float64Array, from: number, to: number): void {
+  for (let i = 2 * from; i < 2 * to; i++) {
+    if (Math.abs(audio[i]) <= limit) continue;
+    audio[i] = Number.isFinite(audio[i]) ? limit * Math.sign(audio[i]) : 0;
+  }
+}

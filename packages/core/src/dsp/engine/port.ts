@@ -1,0 +1,77 @@
+/**
+ * Moves frames between a caller's channels and the engine's interleaved period, and measures them
+ * on the way: the conversion leaves the processor idle enough that this costs next to nothing.
+ */
+export class Port {
+  /** The largest sample of the last move; infinite if one was not a number. */
+  peak = 0;
+  /** The largest square, left and right, then the sum of squares, left and right. */
+  readonly powers = new Float64Array(4);
+
+  /** Reads from frame `start` on. Mono goes to both sides, and past the end is silence. */
+  read(
+    channels: Float32Array[],
+    start: number,
+    audio: Float64Array,
+    from: number,
+    to: number,
+  ): void {
+    const lefts = channels[0];
+    const rights = channels[channels.length > 1 ? 1 : 0];
+    const end = (2 * Math.min(to, from + Math.min(lefts.length, rights.length) - start)) | 0;
+    let leftPeak = 0,
+      rightPeak = 0,
+      leftEnergy = 0,
+      rightEnergy = 0;
+    let i = 2 * from;
+    for (let frame = start; i < end; i += 2, frame++) {
+      const left = lefts[frame];
+      const right = rights[frame];
+      audio[i] = left;
+      audio[i + 1] = right;
+      if (left * left > leftPeak) leftPeak = left * left;
+      if (right * right > rightPeak) rightPeak = right * right;
+      leftEnergy += left * left;
+      rightEnergy += right * right;
+    }
+    for (; i < 2 * to; i++) audio[i] = 0;
+    this.note(leftPeak, rightPeak, leftEnergy, rightEnergy);
+  }
+
+  /** Writes from frame `start` on. */
+  write(
+    channels: Float32Array[],
+    start: number,
+    audio: Float64Array,
+    from: number,
+    to: number,
+  ): void {
+    const lefts = channels[0];
+    const rights = channels[channels.length - 1];
+    let leftPeak = 0,
+      rightPeak = 0,
+      leftEnergy = 0,
+      rightEnergy = 0;
+    for (let i = 2 * from, end = 2 * to, frame = start; i < end; i += 2, frame++) {
+      const left = audio[i];
+      const right = audio[i + 1];
+      rights[frame] = right;
+      lefts[frame] = left;
+      if (left * left > leftPeak) leftPeak = left * left;
+      if (right * right > rightPeak) rightPeak = right * right;
+      leftEnergy += left * left;
+      rightEnergy += right * right;
+    }
+    this.note(leftPeak, rightPeak, leftEnergy, rightEnergy);
+  }
+
+  private note(leftPeak: number, rightPeak: number, leftEnergy: number, rightEnergy: number): void {
+    const { powers } = this;
+    powers[0] = leftPeak;
+    powers[1] = rightPeak;
+    powers[2] = leftEnergy;
+    powers[3] = rightEnergy;
+    const isNumber = leftEnergy + rightEnergy >= 0;
+    this.peak = isNumber ? Math.sqrt(Math.max(leftPeak, rightPeak)) : Infinity;
+  }
+}
