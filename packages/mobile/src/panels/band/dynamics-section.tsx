@@ -5,6 +5,8 @@ import { editEq } from '../../stores/eq-store';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { useBand, type BandProps } from './band-state';
+import { GainChangeMeter } from './gain-change-meter';
+import { SidechainRow } from './sidechain-row';
 
 const FIELDS = ['thresholdDb', 'ratio', 'attackMs', 'releaseMs', 'rangeDb'] as const;
 
@@ -23,6 +25,7 @@ export function DynamicsSection({ index }: BandProps) {
       />
       {enabled && (
         <>
+          <GainChangeMeter index={index} />
           {FIELDS.map((field) => (
             <ValueRow
               key={field}
@@ -38,6 +41,7 @@ export function DynamicsSection({ index }: BandProps) {
             nameOf={(each) => t(`dynamics.sources.${each}`)}
             onChange={(next) => edit({ source: next })}
           />
+          {source === 'sidechain' && <SidechainRow />}
         </>
       )}
     </>

@@ -49,7 +49,9 @@ export function NoteKeyboard() {
           </Label>
           {role !== 'outOfKey' && (
             <Label size="axis" tone={tone}>
-              {role === 'root' ? t('key.rootMark') : degree}
+              {role === 'root'
+                ? t('key.rootMark')
+                : t('key.degrees', { returnObjects: true })[degree - 1]}
             </Label>
           )}
         </View>

@@ -4,12 +4,14 @@ import { SectionTitle } from '../../components/section-title';
 import { ToggleRow } from '../../components/toggle-row';
 import { editEq, useEqStore } from '../../stores/eq-store';
 import { ValueRow } from '../parts/value-row';
+import { Meters } from './meters';
 
 export function MasterPanel() {
   const { t } = useTranslation('panels');
   const bassMono = useEqStore(({ state }) => state.master.bassMono);
   return (
     <>
+      <Meters />
       <MasterRow field="inputGainDb" />
       <MasterRow field="outputGainDb" />
       <SectionTitle>{t('master.limiters')}</SectionTitle>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { latchClips } from '../../stores/clip-store';
 import { useHostStore } from '../../stores/host-store';
 import { feedEq } from './eq-feed';
 import { HostView } from './host-view';
@@ -10,7 +11,13 @@ import { watchHost } from './watchdog';
 export function AudioRoot() {
   const { phase, generation } = useHostStore();
   useEffect(() => {
-    const subscriptions = [...feedEq(), ...feedPlayer(), ...recoverHosts(), ...watchHost()];
+    const subscriptions = [
+      ...feedEq(),
+      ...feedPlayer(),
+      ...recoverHosts(),
+      ...watchHost(),
+      latchClips(),
+    ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, []);
   return phase === 'failed' ? null : <HostView key={generation} />;

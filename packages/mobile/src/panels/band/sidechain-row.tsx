@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label } from '../../components/label';
+import { Pill } from '../../components/pill';
+import { usePlayerStore } from '../../stores/player-store';
+import { chooseSidechain } from '../../stores/track-actions';
+import { Warning } from '../parts/warning';
+
+/** The file that a band set to Sidechain listens to, and a way to load one. */
+export function SidechainRow() {
+  const { t } = useTranslation(['panels', 'player']);
+  const name = usePlayerStore(
+    ({ opening, sidechain }) => opening.sidechain ?? sidechain?.file?.name,
+  );
+  return (
+    <View className="flex-row items-center justify-between gap-2">
+      {name ? (
+        <Label numberOfLines={1} className="shrink">
+          {name}
+        </Label>
+      ) : (
+        <View className="shrink pb-1">
+          <Warning>{t('player:sidechain.none')}</Warning>
+          <Label size="caption" tone="muted">
+            {t('dynamics.listensToItself')}
+          </Label>
+        </View>
+      )}
+      <Pill
+        icon="folder"
+        label={t(name ? 'dynamics.replace' : 'dynamics.load')}
+        onPress={chooseSidechain}
+      />
+    </View>
+  );
+}
