@@ -4,5 +4,6 @@ export * from './dsp';
 export * from './graph';
 export * from './math';
 export * from './music';
+export * from './presets';
 export * from './state';
 export * from './text';

@@ -1,111 +1,111 @@
 import * as v from 'valibot';
 import { clampTo, type Range } from '../math';
 import { defaultSlot } from './defaults';
-import { LIMITS, MAX_BANDS, SLOT_COUNT, STATE_VERSION } from './limits';
-import { BAND_TYPES, CHANNELS, DYNAMICS_SOURCES, SLOPES } from './types';
-import type { Band, PluginState } from './types';
+import { LIMITS, SLOT_COUNT, STATE_VERSION } from './limits';
+import { knownPart, newerStateSchema } from './newer-state';
+import { setSlotLabel } from './scale-edits';
+import { describeIssue, stateSchema } from './state-schema';
+import type { PluginState } from './types';
 
-export const INVALID_STATE = 'Not a valid EQ state';
+export const MAX_STATE_FILE_BYTES = 1_000_000;
+
+const NEWER = 'This state is from a newer version; only its known settings were loaded';
+const RANGES: Partial<Record<string, Range>> = LIMITS;
 
 export interface ParsedState {
   state: PluginState;
   warnings: string[];
 }
 
-const whole = (max: number) => v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(max));
+export class InvalidStateError extends Error {
+  /** What is wrong with the file, in words for the user. */
+  readonly reason: string;
 
-function stateSchema(warn: (message: string) => void) {
-  const limited = (field: keyof typeof LIMITS, range: Range = LIMITS[field]) =>
-    v.pipe(
-      v.number(),
-      v.transform((value) => {
-        const held = clampTo(value, range);
-        if (held !== value) warn(`${field} ${value} is out of range, and became ${held}`);
-        return held;
-      }),
-    );
-  const limiter = v.object({ enabled: v.boolean(), ceilingDb: limited('ceilingDb') });
-  const dynamics = v.object({
-    enabled: v.boolean(),
-    thresholdDb: limited('thresholdDb'),
-    ratio: limited('ratio'),
-    attackMs: limited('attackMs'),
-    releaseMs: limited('releaseMs'),
-    source: v.picklist(DYNAMICS_SOURCES),
-    rangeDb: limited('rangeDb'),
-  });
-  const band = v.object({
-    id: v.string(),
-    index: whole(MAX_BANDS - 1),
-    type: v.picklist(BAND_TYPES),
-    freqHz: limited('freqHz'),
-    gainDb: limited('gainDb'),
-    q: limited('q'),
-    slopeDbOct: v.picklist(SLOPES),
-    channel: v.picklist(CHANNELS),
-    enabled: v.boolean(),
-    solo: v.boolean(),
-    inKeyGainDb: limited('inKeyGainDb'),
-    outKeyGainDb: limited('outKeyGainDb'),
-    harmonicWidthCents: limited('harmonicWidthCents'),
-    dynamics: v.nullable(dynamics),
-  });
-  const scale = v.object({
-    root: whole(11),
-    name: v.string(),
-    notes: v.pipe(v.array(v.boolean()), v.length(12)),
-    tuningA4Hz: limited('tuningA4Hz'),
-  });
-  return v.object({
-    version: v.pipe(v.number(), v.integer(), v.minValue(1)),
-    bands: v.pipe(v.array(band), v.maxLength(MAX_BANDS)),
-    scaleSlots: v.array(v.object({ slot: whole(SLOT_COUNT - 1), scale, label: v.string() })),
-    activeSlot: whole(SLOT_COUNT - 1),
-    master: v.object({
-      inputGainDb: limited('inputGainDb'),
-      outputGainDb: limited('outputGainDb'),
-      inLimiter: limiter,
-      outLimiter: limiter,
-      widthPct: limited('widthPct'),
-      bassMono: v.boolean(),
-      bassMonoHz: limited('bassMonoHz'),
-    }),
-    bypass: v.boolean(),
-  });
+  constructor(reason: string) {
+    super('Not a valid EQ state');
+    this.reason = reason;
+  }
 }
 
-const distinct = (bands: Band[], field: 'id' | 'index') =>
-  new Set(bands.map((band) => band[field])).size === bands.length;
+/** Changes `fields` in place, at every depth. */
+function holdWithinLimits(fields: object, place: string, warnings: string[]) {
+  for (const [field, value] of Object.entries(fields)) {
+    const range = RANGES[field];
+    if (range && clampTo(value, range) !== value) {
+      const held = clampTo(value, range);
+      Object.assign(fields, { [field]: held });
+      warnings.push(`${place}${field} ${value} is out of range, and became ${held}`);
+    } else if (Array.isArray(value)) {
+      value.forEach((item, i) => {
+        if (typeof item === 'object') holdWithinLimits(item, `${place}${field}[${i}].`, warnings);
+      });
+    } else if (value && typeof value === 'object') {
+      holdWithinLimits(value, `${place}${field}.`, warnings);
+    }
+  }
+}
+
+function requireDistinct<T>(items: T[], field: keyof T & string, plural: string) {
+  if (new Set(items.map((item) => item[field])).size < items.length) {
+    throw new InvalidStateError(`two ${plural} have the same "${field}"`);
+  }
+}
+
+function checkShape(value: unknown, warnings: string[]): PluginState {
+  const known = v.is(newerStateSchema, value) ? knownPart(value) : value;
+  if (known !== value) {
+    const { issues = [] } = v.safeParse(stateSchema, value);
+    warnings.push(...issues.map((issue) => `Left out: ${describeIssue(issue)}`));
+  }
+  const result = v.safeParse(stateSchema, known, { abortEarly: true });
+  if (!result.success) throw new InvalidStateError(describeIssue(result.issues[0]));
+  if (result.output.version > STATE_VERSION) warnings.unshift(NEWER);
+  return result.output;
+}
 
 /** Checks a value that is already parsed from JSON. */
 export function readState(value: unknown): ParsedState {
   const warnings: string[] = [];
-  const result = v.safeParse(
-    stateSchema((message) => warnings.push(message)),
-    value,
-  );
-  if (!result.success) throw new Error(INVALID_STATE, { cause: v.summarize(result.issues) });
-  const read = result.output;
-  if (!distinct(read.bands, 'id') || !distinct(read.bands, 'index')) {
-    throw new Error(INVALID_STATE, { cause: 'Two bands have the same id or index' });
-  }
-  if (read.version > STATE_VERSION) {
-    warnings.unshift('This state is from a newer version; only its known settings were loaded');
-  }
-  const scaleSlots = Array.from(
-    { length: SLOT_COUNT },
-    (_, slot) => read.scaleSlots.find((each) => each.slot === slot) ?? defaultSlot(slot),
-  );
-  return { state: { ...read, version: STATE_VERSION, scaleSlots }, warnings };
+  const read = checkShape(value, warnings);
+  requireDistinct(read.bands, 'id', 'bands');
+  requireDistinct(read.bands, 'index', 'bands');
+  requireDistinct(read.scaleSlots, 'slot', 'scale slots');
+  holdWithinLimits(read, '', warnings);
+  const state = {
+    ...read,
+    version: STATE_VERSION,
+    bands: read.bands.sort((a, b) => a.index - b.index),
+    scaleSlots: Array.from(
+      { length: SLOT_COUNT },
+      (_, slot) => read.scaleSlots.find((each) => each.slot === slot) ?? defaultSlot(slot),
+    ),
+  };
+  return {
+    state: read.scaleSlots.reduce(
+      (next, { slot, label }) => setSlotLabel(next, slot, label),
+      state,
+    ),
+    warnings,
+  };
 }
 
-/** Reads a state file's text. Throws "Not a valid EQ state", with the reason as its cause. */
+/** Reads a state file's text. Throws an `InvalidStateError` if it is not a state. */
 export function parseState(text: string): ParsedState {
+  // A byte-order mark counts as white space.
+  const json = text.trim();
+  if (!json) throw new InvalidStateError('the file is empty');
   let value: unknown;
   try {
-    value = JSON.parse(text.trim());
-  } catch (cause) {
-    throw new Error(INVALID_STATE, { cause });
+    value = JSON.parse(json);
+  } catch (error) {
+    throw new InvalidStateError(
+      json.startsWith('{') && !json.includes('\0')
+        ? `the JSON is damaged or cut short (${(error as Error).message})`
+        : 'the file is not JSON text in UTF-8',
+    );
   }
   return readState(value);
 }
+
+/** A state file's text: indented, so that people can read and compare it. */
+export const formatState = (state: PluginState): string => `${JSON.stringify(state, null, 2)}\n`;

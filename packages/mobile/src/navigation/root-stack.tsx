@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
 import { PlayerScreen } from '../screens/player/player-screen';
+import { PresetsScreen } from '../screens/presets/presets-screen';
+import { SettingsScreen } from '../screens/settings/settings-screen';
 import { usePalette, useScheme } from '../theme/theme';
 
 type Routes = Record<'MainEq' | 'Presets' | 'Player' | 'Settings', undefined>;
@@ -26,6 +28,8 @@ export function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="MainEq" component={MainEqScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Presets" component={PresetsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

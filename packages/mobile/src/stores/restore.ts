@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { keepPresets } from './preset-store';
 import { keepSettings } from './settings-store';
 import { keepComparison, keepState } from './stored-eq';
 import { keepTimelines } from './stored-timelines';
@@ -16,5 +17,9 @@ const restore = () =>
 export function useRestored(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => void (restoring ??= restore()).then(() => setRestored(true)), []);
+  // Hundreds of presets take a moment to check, so they wait for the first screen.
+  useEffect(() => {
+    if (restored) setTimeout(keepPresets);
+  }, [restored]);
   return restored;
 }

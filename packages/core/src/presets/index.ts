@@ -1,0 +1,4 @@
+export * from './factory';
+export * from './names';
+export * from './preset';
+export * from './read-presets';

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/dialog';
+import { DialogButtons } from '../../components/dialog-buttons';
+import { Icon, type IconName } from '../../components/icon';
+import { Label } from '../../components/label';
+import { Tappable } from '../../components/tappable';
+import {
+  deletePreset,
+  duplicatePreset,
+  renamePreset,
+  type AnyPreset,
+} from '../../stores/preset-actions';
+import { notify } from '../../stores/toast-store';
+import type { Tone } from '../../theme/theme';
+import { NameForm, problemText } from './name-form';
+
+interface MenuItemProps {
+  icon: IconName;
+  label: string;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+function MenuItem({ icon, label, tone, onPress }: MenuItemProps) {
+  return (
+    <Tappable className="flex-row items-center gap-3" onPress={onPress}>
+      <Icon name={icon} tone={tone} />
+      <Label tone={tone}>{label}</Label>
+    </Tappable>
+  );
+}
+
+/** Its steps share one dialog: iOS can't present a modal while another is being dismissed. */
+export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: () => void }) {
+  const { t } = useTranslation('library', { keyPrefix: 'presets' });
+  const [step, setStep] = useState<'rename' | 'delete' | null>(null);
+  const [name, setName] = useState(preset.name);
+
+  function duplicate() {
+    const problem = duplicatePreset(preset);
+    if (problem) notify(problemText(problem), 'error');
+    onClose();
+  }
+
+  function remove() {
+    deletePreset(preset);
+    onClose();
+  }
+
+  return (
+    <Dialog title={step ? t(`${step}Title`) : preset.name} onClose={onClose}>
+      {!step && <MenuItem icon="copy" label={t('duplicate')} onPress={duplicate} />}
+      {preset.factory && (
+        <Label size="caption" tone="muted">
+          {t('readOnly')}
+        </Label>
+      )}
+      {!step && !preset.factory && (
+        <>
+          <MenuItem icon="edit-2" label={t('rename')} onPress={() => setStep('rename')} />
+          <MenuItem
+            icon="trash-2"
+            tone="alert"
+            label={t('delete')}
+            onPress={() => setStep('delete')}
+          />
+        </>
+      )}
+      {step === 'rename' && (
+        <NameForm
+          name={name}
+          action={t('rename')}
+          onChange={setName}
+          onSubmit={() => renamePreset(preset.id, name)}
+          onClose={onClose}
+        />
+      )}
+      {step === 'delete' && (
+        <>
+          <Label>{t('deleteQuestion', { name: preset.name })}</Label>
+          <DialogButtons destructive action={t('delete')} onAction={remove} onCancel={onClose} />
+        </>
+      )}
+    </Dialog>
+  );
+}

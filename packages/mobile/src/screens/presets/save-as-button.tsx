@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/dialog';
+import { Pill } from '../../components/pill';
+import { savePresetAs } from '../../stores/preset-actions';
+import { NameForm } from './name-form';
+
+export function SaveAsButton({ onSaved }: { onSaved: () => void }) {
+  const { t } = useTranslation('library', { keyPrefix: 'presets' });
+  const [open, setOpen] = useState(false);
+  // The name outlives the dialog, so that a stray tap beside it loses nothing.
+  const [name, setName] = useState('');
+  const close = () => setOpen(false);
+
+  function save() {
+    const problem = savePresetAs(name);
+    if (problem) return problem;
+    setName('');
+    onSaved();
+    return null;
+  }
+
+  return (
+    <>
+      <Pill primary icon="plus" label={t('saveAs')} onPress={() => setOpen(true)} />
+      {open && (
+        <Dialog title={t('saveTitle')} onClose={close}>
+          <NameForm
+            name={name}
+            action={t('save')}
+            onChange={setName}
+            onSubmit={save}
+            onClose={close}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { FACTORY_PRESETS, matcher, USER_CATEGORY } from '@musical-eq/core';
+import { useMemo } from 'react';
+import type { AnyPreset } from '../../stores/preset-actions';
+import { usePresetStore } from '../../stores/preset-store';
+
+export const ALL = 'All';
+const GROUPS = [USER_CATEGORY, ...new Set(FACTORY_PRESETS.map(({ category }) => category))];
+export const CATEGORIES = [ALL, ...GROUPS];
+
+const byName = new Intl.Collator(undefined, { numeric: true }).compare;
+
+const searchText = (preset: AnyPreset) =>
+  'description' in preset ? `${preset.name} ${preset.category} ${preset.description}` : preset.name;
+
+/** The rows to show: each category's name, then its presets that match the query. */
+export function usePresetList(category: string, query: string): (string | AnyPreset)[] {
+  const presets = usePresetStore((store) => store.presets);
+  const own = useMemo(() => [...presets].sort((a, b) => byName(a.name, b.name)), [presets]);
+  return useMemo(() => {
+    const matches = matcher(query);
+    return (category === ALL ? GROUPS : [category]).flatMap((group) => {
+      const members: AnyPreset[] =
+        group === USER_CATEGORY ? own : FACTORY_PRESETS.filter((each) => each.category === group);
+      const found = members.filter((preset) => matches(searchText(preset)));
+      return found.length > 0 ? [group, ...found] : [];
+    });
+  }, [own, category, query]);
+}
