@@ -2,6 +2,7 @@ import {
   createPreset,
   factoryState,
   freeName,
+  MAX_PRESET_NAME_LENGTH,
   MAX_PRESETS_BYTES,
   nameProblem,
   tidyName,
@@ -15,7 +16,12 @@ import { keepPresets, usePresetStore } from './preset-store';
 import { notify } from './toast-store';
 
 export type AnyPreset = Preset | FactoryPreset;
-export type PresetProblem = NameProblem | 'full';
+
+/** Why an action was refused, in words for the user. Null when it was done. */
+type Refusal = string | null;
+
+const refusal = (problem: NameProblem | 'full' | null): Refusal =>
+  problem && i18next.t(`library:presets.problems.${problem}`, { max: MAX_PRESET_NAME_LENGTH });
 
 const ownPresets = () => usePresetStore.getState().presets;
 const without = (id?: string) => ownPresets().filter((preset) => preset.id !== id);
@@ -31,9 +37,10 @@ function commit(presets: Preset[], done: 'saved' | 'renamed' | 'deleted', name: 
   void saveNow().then((saved) => saved && notify(i18next.t(`library:presets.${done}`, { name })));
 }
 
-function add(preset: Preset): 'full' | null {
+function add(preset: Preset): Refusal {
   const presets = [...ownPresets(), preset];
-  if (new TextEncoder().encode(JSON.stringify(presets)).length > MAX_PRESETS_BYTES) return 'full';
+  const sizeBytes = new TextEncoder().encode(JSON.stringify(presets)).length;
+  if (sizeBytes > MAX_PRESETS_BYTES) return refusal('full');
   commit(presets, 'saved', preset.name);
   return null;
 }
@@ -44,9 +51,9 @@ export function loadPreset(preset: AnyPreset) {
   loadEq({ state, preset: { id: preset.id, state } });
 }
 
-export function savePresetAs(typed: string): PresetProblem | null {
+export function savePresetAs(typed: string): Refusal {
   const preset = createPreset(tidyName(typed), currentEq());
-  const problem = nameProblem(typed, namesBesides()) ?? add(preset);
+  const problem = refusal(nameProblem(typed, namesBesides())) ?? add(preset);
   if (!problem) useEqStore.setState({ preset: { id: preset.id, state: preset.state } });
   return problem;
 }
@@ -55,9 +62,9 @@ export function savePresetAs(typed: string): PresetProblem | null {
 export const duplicatePreset = (preset: AnyPreset) =>
   add(createPreset(freeName(preset.name, namesBesides()), stateOf(preset)));
 
-export function renamePreset(id: string, typed: string): PresetProblem | null {
+export function renamePreset(id: string, typed: string): Refusal {
   const problem = nameProblem(typed, namesBesides(id));
-  if (problem) return problem;
+  if (problem) return refusal(problem);
   const change = { name: tidyName(typed), updatedAt: new Date().toISOString() };
   const renamed = ownPresets().map((each) => (each.id === id ? { ...each, ...change } : each));
   commit(renamed, 'renamed', change.name);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/dialog';
 import { DialogButtons } from '../../components/dialog-buttons';
+import { EntryForm } from '../../components/entry-form';
 import { Icon, type IconName } from '../../components/icon';
 import { Label } from '../../components/label';
 import { Tappable } from '../../components/tappable';
@@ -13,7 +14,6 @@ import {
 } from '../../stores/preset-actions';
 import { notify } from '../../stores/toast-store';
 import type { Tone } from '../../theme/theme';
-import { NameForm, problemText } from './name-form';
 
 interface MenuItemProps {
   icon: IconName;
@@ -39,7 +39,7 @@ export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: ()
 
   function duplicate() {
     const problem = duplicatePreset(preset);
-    if (problem) notify(problemText(problem), 'error');
+    if (problem) notify(problem, 'error');
     onClose();
   }
 
@@ -68,10 +68,11 @@ export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: ()
         </>
       )}
       {step === 'rename' && (
-        <NameForm
-          name={name}
+        <EntryForm
+          label={t('name')}
+          value={name}
           action={t('rename')}
-          onChange={setName}
+          onChangeText={setName}
           onSubmit={() => renamePreset(preset.id, name)}
           onClose={onClose}
         />

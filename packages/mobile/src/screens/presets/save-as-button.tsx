@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/dialog';
+import { EntryForm } from '../../components/entry-form';
 import { Pill } from '../../components/pill';
 import { savePresetAs } from '../../stores/preset-actions';
-import { NameForm } from './name-form';
 
 export function SaveAsButton({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation('library', { keyPrefix: 'presets' });
@@ -25,10 +25,11 @@ export function SaveAsButton({ onSaved }: { onSaved: () => void }) {
       <Pill primary icon="plus" label={t('saveAs')} onPress={() => setOpen(true)} />
       {open && (
         <Dialog title={t('saveTitle')} onClose={close}>
-          <NameForm
-            name={name}
+          <EntryForm
+            label={t('name')}
+            value={name}
             action={t('save')}
-            onChange={setName}
+            onChangeText={setName}
             onSubmit={save}
             onClose={close}
           />

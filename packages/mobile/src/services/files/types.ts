@@ -15,8 +15,8 @@ export interface OutgoingFile {
   name: string;
   kind: 'json' | 'wav';
   /**
-   * A text, or a job that makes a big file: on phones it appends chunks, and on the web it may
-   * return a Blob in their place. If the job rejects, nothing is shared and nothing is left behind.
+   * A text, or a job that makes a big file: on phones it appends chunks, and on the web it
+   * returns a Blob. If the job rejects, nothing is shared and nothing is left behind.
    */
   content: string | ((appendBase64: (chunk: string) => void) => Promise<Blob | undefined>);
 }

@@ -1,0 +1,45 @@
+import { defaultState } from '../../packages/core/src';
+import { expect, stateWith, test } from '../support/fixtures';
+import { userPreset } from '../support/library';
+
+const DEFAULTS = {
+  theme: 'dark',
+  graphRangeDb: 24,
+  meterRelease: 'medium',
+  phoneZoomDefault: false,
+};
+const CHANGED = { theme: 'light', graphRangeDb: 6, meterRelease: 'slow', phoneZoomDefault: true };
+const DARK = 'rgb(10, 10, 10)';
+const LIGHT = 'rgb(244, 244, 243)';
+
+test('settings act at once, and survive a restart', async ({ app, page }) => {
+  await app.open();
+  await app.button('Settings').tap();
+  for (const choice of ['Light', '±6 dB', 'Slow']) await app.button(choice).tap();
+  await page.getByRole('switch', { name: 'Start zoomed in on a phone' }).tap();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT);
+  await page.reload();
+  await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT);
+  expect(await app.stored('settings')).toEqual(CHANGED);
+});
+
+test('the system theme follows the system @phone', async ({ app, page }) => {
+  await app.open({ settings: { ...DEFAULTS, theme: 'system' } });
+  await expect(page.getByRole('main')).toHaveCSS('background-color', DARK);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT);
+});
+
+test('reset asks first, and keeps the user’s presets', async ({ app, page }) => {
+  const presets = [userPreset('Mine')];
+  await app.open({ settings: CHANGED, state: stateWith([{ gainDb: 5 }]), presets });
+  await app.button('Settings').tap();
+  await app.button('Reset').tap();
+  await app.button('Cancel').tap();
+  await expect(app.button('Light')).toHaveAttribute('aria-pressed', 'true');
+  await app.button('Reset').tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Reset' }).tap();
+  await expect.poll(() => app.stored('settings')).toEqual(DEFAULTS);
+  await expect.poll(app.stored).toEqual(defaultState());
+  expect(await app.stored('presets')).toEqual(presets);
+});

@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { stateWith } from '../../packages/core/src/testing/states';
+
+export const userPreset = (name, state = stateWith([{ gainDb: 3 }])) => ({
+  id: `user-${name}`,
+  name,
+  category: 'User',
+  factory: false,
+  createdAt: '2026-01-02T03:04:05.000Z',
+  updatedAt: '2026-01-02T03:04:05.000Z',
+  state,
+});
+
+/** Drives the Presets screen. */
+export function drivePresets(page) {
+  const button = (name, within = page) => within.getByRole('button', { name, exact: true });
+  const dialog = page.getByRole('dialog');
+  const presets = {
+    dialog,
+    title: page.getByTestId('preset-name'),
+    search: page.getByLabel('Search presets'),
+    row: (name) =>
+      page
+        .getByRole('button')
+        .filter({ has: page.getByText(name, { exact: true }) })
+        .and(page.locator('[aria-pressed]:visible')),
+    open: () => presets.title.tap(),
+    async submitName(name, action) {
+      await dialog.getByLabel('Name', { exact: true }).fill(name);
+      await button(action, dialog).tap();
+    },
+    async saveAs(name) {
+      await button('Save as').tap();
+      await presets.submitName(name, 'Save');
+    },
+    async choose(name, action) {
+      await button(`More for ${name}`).tap();
+      await button(action, dialog).tap();
+    },
+    async importFile(content, name = 'eq.json') {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        button('Import').tap(),
+      ]);
+      await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+    },
+    storedNames: () =>
+      page.evaluate(() => JSON.parse(localStorage.presets ?? '[]').map(({ name }) => name)),
+  };
+  return presets;
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
