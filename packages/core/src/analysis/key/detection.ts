@@ -22,8 +22,8 @@ export const LOW_CONFIDENCE = 0.5;
 export const NO_SIGNAL = 'No signal detected';
 export const MORE_SIGNAL_NEEDED = `More signal is needed: play at least ${MIN_SIGNAL_SEC} seconds of music.`;
 
-/** Instruments tuned to 440 Hz read up to about this far from it. */
-const RETUNED_CENTS = 10;
+/** 443 Hz and 437 Hz. A piano tuned to 440 Hz reads a few cents sharp, and singers stray. */
+const RETUNED_CENTS = 11.5;
 
 export const failedDetection = (error: string, secondsAnalysed: number): KeyDetection => ({
   state: 'failed',

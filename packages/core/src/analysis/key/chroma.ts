@@ -1,0 +1,62 @@
+import { pitchClassOf } from '../../music';
+import { NOTE_RANGE, type Partials } from './partials';
+import { highLevel, mix, sum, unit } from './vectors';
+
+const NOTE_COUNT = NOTE_RANGE.max - NOTE_RANGE.min + 1;
+/** Notes this far under the music's loud notes are hum, leakage or the room. */
+const NOTE_FLOOR = 0.01;
+/** Frames on each side that are heard as one harmony, so that an arpeggio is a chord. */
+export const HARMONY_REACH = 2;
+
+export interface Chromagram {
+  /** The twelve pitch classes around each frame, as a vector of length one. */
+  harmonies: number[][];
+  /** How much each frame counts, 0 to 1: nothing without notes, and no more for being loud. */
+  weights: number[];
+  /** Each pitch class's share of the whole. */
+  shares: number[];
+}
+
+/** A partial counts less the further it is from a note, and not at all halfway between two. */
+function toNotes({ pitches, amplitudes }: Partials, offsetSemitones: number): Float32Array {
+  const notes = new Float32Array(NOTE_COUNT);
+  for (let i = 0; i < pitches.length; i++) {
+    const pitch = pitches[i] - offsetSemitones - NOTE_RANGE.min;
+    const note = Math.round(pitch);
+    if (note >= 0 && note < NOTE_COUNT) {
+      notes[note] += amplitudes[i] * Math.cos(Math.PI * (pitch - note)) ** 4;
+    }
+  }
+  return notes;
+}
+
+export function toChromagram(frames: readonly Partials[], offsetSemitones: number): Chromagram {
+  const notes = frames.map((frame) => toNotes(frame, offsetSemitones));
+  const floor = NOTE_FLOOR * highLevel(notes.map((frame) => Math.max(...frame)));
+
+  const chromas = notes.map((now, frame) => {
+    const before = notes[frame - 1] ?? now;
+    const after = notes[frame + 1] ?? now;
+    const chroma = new Array<number>(12).fill(0);
+    for (let note = 0; note < NOTE_COUNT; note++) {
+      // A note lasts into a neighbouring frame; a drum hit's stray peak does not.
+      const held = Math.min(now[note], Math.max(before[note], after[note]));
+      if (held > floor) chroma[pitchClassOf(NOTE_RANGE.min + note)] += Math.sqrt(held - floor);
+    }
+    return chroma;
+  });
+
+  const levels = chromas.map(sum);
+  const fullLevel = highLevel(levels) || 1;
+  const gainOf = (frame: number): number => 1 / Math.max(fullLevel, levels[frame]);
+  const weights = levels.map((level, frame) => level * gainOf(frame));
+  const totalWeight = sum(weights) || 1;
+  return {
+    harmonies: chromas.map((_, frame) => {
+      const from = Math.max(0, frame - HARMONY_REACH);
+      return unit(mix(chromas.slice(from, frame + HARMONY_REACH + 1), (i) => gainOf(from + i)));
+    }),
+    weights,
+    shares: mix(chromas, (frame) => gainOf(frame) / totalWeight),
+  };
+}

@@ -1,0 +1,46 @@
+/** The filter's length, in samples of the lower of the two rates. */
+const SPAN = 10;
+/** Positions between two input samples that get a kernel of their own. */
+const PHASES = 64;
+
+export interface Resampler {
+  /** How many samples from before the block must lead the input. */
+  readonly history: number;
+  resample(input: Float32Array, output: Float32Array): void;
+}
+
+/** A Hann-windowed sinc with a gain of one, delayed by a fraction of a sample. */
+function lowPassKernel(taps: number, width: number, fraction: number): Float64Array {
+  const kernel = new Float64Array(taps).map((_, tap) => {
+    const offset = tap + 1 - taps / 2 - fraction;
+    const angle = (Math.PI * offset) / width;
+    return (angle === 0 ? 1 : Math.sin(angle) / angle) * Math.cos((Math.PI * offset) / taps) ** 2;
+  });
+  const gain = kernel.reduce((total, value) => total + value);
+  return kernel.map((value) => value / gain);
+}
+
+/** Turns blocks of one fixed length into blocks of another. Good enough to analyse, not to hear. */
+export function createResampler(inputLength: number, outputLength: number): Resampler {
+  const step = inputLength / outputLength;
+  const width = Math.max(1, step);
+  const taps = 4 * Math.ceil((SPAN * width) / 4);
+  const kernels = Array.from({ length: PHASES }, (_, i) => lowPassKernel(taps, width, i / PHASES));
+
+  return {
+    history: taps,
+    resample(input, output) {
+      for (let i = 0; i < outputLength; i++) {
+        const start = Math.floor(i * step);
+        const kernel = kernels[Math.floor((i * step - start) * PHASES)];
+        let even = 0;
+        let odd = 0;
+        for (let tap = 0, at = start; tap < taps; tap += 4, at += 4) {
+          even += kernel[tap] * input[at] + kernel[tap + 2] * input[at + 2];
+          odd += kernel[tap + 1] * input[at + 1] + kernel[tap + 3] * input[at + 3];
+        }
+        output[i] = even + odd;
+      }
+    },
+  };
+}
