@@ -2,17 +2,12 @@
 export async function createTouch(page) {
   const cdp = await page.context().newCDPSession(page);
   const fingers = new Map();
-  // Events carry their own clock, so a slow machine can't turn a tap into a hold.
-  let clockSec = 0;
-  const send = (type, touchPoints = [...fingers].map(([id, { x, y }]) => ({ id, x, y }))) => {
-    clockSec += 0.016;
-    return cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: clockSec });
-  };
+  const send = (type, touchPoints = [...fingers].map(([id, { x, y }]) => ({ id, x, y }))) =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
 
   const touch = {
     /** Puts more fingers down. */
     async down(...points) {
-      if (fingers.size === 0) clockSec = Math.max(clockSec, Date.now() / 1000);
       for (const point of points) fingers.set(Math.max(-1, ...fingers.keys()) + 1, point);
       await send('touchStart');
     },
@@ -38,10 +33,8 @@ export async function createTouch(page) {
       await send(type);
     },
     cancel: () => touch.up('touchCancel'),
-    async hold(ms = 800) {
-      clockSec += ms / 1000;
-      await page.waitForTimeout(ms);
-    },
+    hold: (ms = 800) => page.waitForTimeout(ms),
+    /** Down and up are sent together, so a slow machine can't turn a tap into a hold. */
     async tap(...points) {
       await Promise.all([touch.down(...points), touch.up()]);
     },

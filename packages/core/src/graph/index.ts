@@ -1,5 +1,6 @@
 export * from './band-axes';
 export * from './drawing';
+export * from './dynamics-paths';
 export * from './gestures/plot-touch';
 export type { Finger, GraphPort, Grip, TouchInput } from './gestures/port';
 export { FINE_SPEED } from './gestures/port';

@@ -5,10 +5,11 @@ import { pointsPerOctave, xOfHz, type Plot, type Point } from './plot';
 import { viewRangeHz } from './viewport';
 
 /** The spectrum's own axis: this level is the plot's floor, and 0 dB is its top. */
-const FLOOR_DB = -78;
+export const SPECTRUM_SHOWN_FROM_DB = -78;
 const MIN_STEP = 2.5;
 
-const heightOf = (plot: Plot, db: number): number => plot.height * Math.min(db / FLOOR_DB, 1.01);
+const heightOf = (plot: Plot, db: number): number =>
+  plot.height * Math.min(db / SPECTRUM_SHOWN_FROM_DB, 1.01);
 
 /** The area under a spectrum. Where bins crowd, the highest of each group stands for it. */
 export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
@@ -17,7 +18,7 @@ export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
   const group = Math.max(1, Math.round(MIN_STEP / step));
   const origin = start * SPECTRUM_BINS_PER_OCTAVE;
   const last = Math.min(levelsDb.length - 1, (start + span) * SPECTRUM_BINS_PER_OCTAVE + group);
-  const yScale = (plot.height * PATH_UNITS) / FLOOR_DB;
+  const yScale = (plot.height * PATH_UNITS) / SPECTRUM_SHOWN_FROM_DB;
   const xScale = step * PATH_UNITS;
 
   let path = '';
@@ -26,7 +27,8 @@ export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
     for (let i = bin + 1; i < bin + group && i <= last; i++) {
       if (levelsDb[i] > levelsDb[top]) top = i;
     }
-    const db = levelsDb[top] < FLOOR_DB - 1 ? FLOOR_DB - 1 : levelsDb[top];
+    const db =
+      levelsDb[top] < SPECTRUM_SHOWN_FROM_DB - 1 ? SPECTRUM_SHOWN_FROM_DB - 1 : levelsDb[top];
     const y = (db * yScale) | 0;
     path += (path ? '' : `M0 ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
   }
@@ -56,7 +58,7 @@ export function peakLabels(levelsDb: ArrayLike<number>, plot: Plot): PeakLabel[]
     const x = clamp(tip.x, half, plot.width - half);
     const lowest = clamp(tip.y - half, half, plot.height - 2 * half);
     const place = [0, 1, 2, 3, 4].map((rise) => ({ x, y: lowest - rise * half })).find(isClear);
-    if (place && db > FLOOR_DB) labels.push({ ...place, freqHz, tip });
+    if (place && db > SPECTRUM_SHOWN_FROM_DB) labels.push({ ...place, freqHz, tip });
   }
   return labels;
 }

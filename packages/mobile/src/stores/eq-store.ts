@@ -47,7 +47,7 @@ const snapshot = ({ state, preset }: Snapshot = useEqStore.getState()): Snapshot
   preset,
 });
 
-function withStep({ past }: Side, before: Snapshot, after: Snapshot): Side {
+function withStep(past: Step[], before: Snapshot, after: Snapshot): Side {
   return { ...after, past: [...past.slice(1 - MAX_STEPS), { before, after }], future: [] };
 }
 
@@ -56,14 +56,31 @@ let gesture: { start: Snapshot; holders: number } | null = null;
 
 /** Replaces the whole state as one undo step, as loading a preset does. */
 export function loadEq(next: Snapshot) {
-  useEqStore.setState((store) => (gesture ? next : withStep(store, snapshot(), next)));
+  useEqStore.setState((store) => (gesture ? next : withStep(store.past, snapshot(), next)));
 }
 
-/** Applies an edit from core. Outside a gesture it is one undo step. */
-export function editEq(edit: (state: PluginState) => PluginState) {
-  const { state, preset } = snapshot();
-  const next = edit(state);
-  if (next !== state) loadEq({ state: next, preset });
+const RUN_GAP_MS = 600;
+let lastRun: { name: string; step: Step | undefined; atMs: number } | null = null;
+
+/**
+ * Applies an edit from core. Outside a gesture it is one undo step, except that edits with the
+ * same `run` join one step while they follow each other closely, as a wheel's do.
+ */
+export function editEq(edit: (state: PluginState) => PluginState, run?: string) {
+  const { state, preset, past } = useEqStore.getState();
+  const next = { state: edit(state), preset };
+  if (next.state === state) return;
+  const step = past.at(-1);
+  const joins = lastRun?.name === run && lastRun?.step === step && !gesture;
+  if (joins && step && lastRun && Date.now() - lastRun.atMs < RUN_GAP_MS) {
+    useEqStore.setState(withStep(past.slice(0, -1), step.before, next));
+  } else {
+    loadEq(next);
+  }
+  lastRun =
+    run && !gesture
+      ? { name: run, step: useEqStore.getState().past.at(-1), atMs: Date.now() }
+      : null;
 }
 
 /** Makes every edit until `endGesture` one undo step. */
@@ -72,12 +89,17 @@ export function beginGesture() {
   gesture.holders++;
 }
 
+/** Takes back the edits of the gesture under way. */
+export function revertGesture() {
+  if (gesture?.holders === 1) useEqStore.setState(gesture.start);
+}
+
 export function endGesture() {
   if (!gesture || --gesture.holders > 0) return;
   const { start } = gesture;
   gesture = null;
   if (start.state === currentEq()) return;
-  useEqStore.setState((store) => withStep(store, start, snapshot()));
+  useEqStore.setState((store) => withStep(store.past, start, snapshot()));
 }
 
 /** The timeline's slot changes are not undo steps. */
@@ -129,6 +151,6 @@ export function switchSide() {
 /** The other side can undo it. */
 export function copyToOtherSide() {
   useEqStore.setState(({ other }) => ({
-    other: other ? withStep(other, snapshot(other), snapshot()) : freshSide(snapshot()),
+    other: other ? withStep(other.past, snapshot(other), snapshot()) : freshSide(snapshot()),
   }));
 }

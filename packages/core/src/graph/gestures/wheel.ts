@@ -14,7 +14,8 @@ export function createWheel(port: GraphPort) {
   let turn: { node: Handle | null; factor: number } | null = null;
   let stopTimer: Cancel | undefined;
 
-  return (point: Point, delta: Point) => {
+  // A trackpad's pinch comes as a wheel whose spreading is upward; on a node it must widen.
+  return (point: Point, delta: Point, isPinch = false) => {
     const { plot, bands, selectedIndex, fine } = port.scene();
     const hit = handleNear(visibleHandles(plot, bands, selectedIndex), point, selectedIndex);
     if (!turn || (turn.node && turn.node.band.index !== hit?.band.index)) {
@@ -32,7 +33,7 @@ export function createWheel(port: GraphPort) {
       const field = widthField(band);
       // With Shift held, browsers report a wheel's turn as sideways.
       const travel = (delta.y || delta.x) * (fine && field === 'q' ? FINE_SPEED : 1);
-      turn.factor *= 2 ** (travel / DOUBLING[field]);
+      turn.factor *= 2 ** ((isPinch ? -travel : travel) / DOUBLING[field]);
       port.select(band.index);
       port.edit(band.index, widened(band, turn.factor), `wheel ${band.index}`);
       port.showGrip({ index: band.index, kind: 'node', finger: point, phase: 'moving' });

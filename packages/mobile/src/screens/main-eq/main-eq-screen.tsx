@@ -1,36 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../../components/icon-button';
-import { Pill } from '../../components/pill';
+import { View } from 'react-native';
+import { TextGrowth } from '../../components/label';
 import { SafeScreen } from '../../components/safe-screen';
-import { createBand } from '../../stores/band-actions';
-import { redo, undo } from '../../stores/eq-store';
-import { togglePanel } from '../../stores/view-store';
+import { TransportBar } from '../../components/transport/transport-bar';
+import { PanelStack } from '../../panels/panel-stack';
+import { ControlRows } from './bars/control-rows';
+import { Toolbar } from './bars/toolbar';
+import { EqGraph } from './graph/eq-graph';
+import { useLayout } from './use-layout';
+import { usePhoneZoom } from './use-phone-zoom';
+
+/** The bars have fixed heights, so that the graph's size never depends on what they show. */
+const BAR_TEXT_GROWTH = 1.2;
 
 export function MainEqScreen() {
-  const navigation = useNavigation();
-  const wide = useWindowDimensions().width > 700;
+  const layout = useLayout();
+  const { dock, transport, rowsSpanDock } = layout;
+  usePhoneZoom();
+
   return (
     <SafeScreen>
-      <View className="flex-row flex-wrap">
-        <Pill label="Presets" onPress={() => navigation.navigate('Presets')} />
-        <IconButton icon="corner-up-left" label="Undo" onPress={undo} />
-        <IconButton icon="corner-up-right" label="Redo" onPress={redo} />
-        <Pill label="Add band" onPress={() => createBand()} />
-        <Pill label="Band" onPress={() => togglePanel('band')} />
-        <Pill label="Key" onPress={() => togglePanel('key')} />
-        <Pill label="Master" onPress={() => togglePanel('master')} />
-        <IconButton
-          icon="settings"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </View>
-      <View className={wide ? 'flex-1 flex-row' : 'flex-1'}>
-        <View testID="eq-graph" className="flex-1 bg-well" />
-        <View className={wide ? 'w-[344px]' : 'h-[360px]'}>{/* panels */}</View>
-      </View>
-      {/* transport */}
+      <TextGrowth value={BAR_TEXT_GROWTH}>
+        <Toolbar layout={layout} />
+        <View className={`flex-1 ${dock?.side ? 'flex-row' : 'flex-col'}`}>
+          <View className="flex-1">
+            <EqGraph />
+            {!rowsSpanDock && <ControlRows layout={layout} />}
+          </View>
+          {dock && (
+            <View style={dock.side ? { width: dock.size } : { height: dock.size }}>
+              <TextGrowth value={2}>
+                <PanelStack />
+              </TextGrowth>
+            </View>
+          )}
+        </View>
+        {rowsSpanDock && <ControlRows layout={layout} />}
+      </TextGrowth>
+      {transport && <TransportBar wide={transport === 'wide'} />}
     </SafeScreen>
   );
 }

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Dialog } from '../../../components/dialog';
+import { Label } from '../../../components/label';
+import { SectionTitle } from '../../../components/section-title';
+
+const TOUCH_SECTIONS = ['bands', 'view', 'keys'] as const;
+const SECTIONS = Platform.OS === 'web' ? ([...TOUCH_SECTIONS, 'desktop'] as const) : TOUCH_SECTIONS;
+
+export function GestureGuide({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('graph');
+  return (
+    <Dialog title={t('guide.title')} onClose={onClose}>
+      {SECTIONS.map((section) => (
+        <View key={section} className="gap-2 pb-3">
+          <SectionTitle>{t(`guide.${section}.title`)}</SectionTitle>
+          {t(`guide.${section}.rows`, { returnObjects: true }).map(([gesture, result]) => (
+            <View key={gesture} className="flex-row gap-3">
+              <Label size="value" className="w-2/5">
+                {gesture}
+              </Label>
+              <Label size="caption" tone="muted" className="flex-1">
+                {result}
+              </Label>
+            </View>
+          ))}
+        </View>
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { Label } from '../../../components/label';
+import type { Tone } from '../../../theme/theme';
+
+interface AxisLabelProps {
+  x: number;
+  y: number;
+  /** Which part of the text lies at `x`. */
+  align?: 'left' | 'center' | 'right';
+  tone?: Tone;
+  size?: 'axis' | 'pill';
+  children: string;
+}
+
+const WIDTH = 48;
+const SHIFT = { left: 0, center: WIDTH / 2, right: WIDTH };
+
+export function AxisLabel(props: AxisLabelProps) {
+  const { x, y, align = 'center', tone = 'muted', size = 'axis', children } = props;
+  return (
+    <Label
+      size={size}
+      tone={tone}
+      className="absolute left-0 top-0"
+      style={{
+        width: WIDTH,
+        textAlign: align,
+        transform: [{ translateX: x - SHIFT[align] }, { translateY: y }],
+      }}
+    >
+      {children}
+    </Label>
+  );
+}

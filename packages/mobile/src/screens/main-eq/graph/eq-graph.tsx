@@ -1,0 +1,64 @@
+import { createPlotTouch } from '@musical-eq/core';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { changeGraph, useGraphStore } from '../../../stores/graph-store';
+import { AxisLabels } from './axis-labels';
+import { BandNodes } from './band-nodes';
+import { CurveLayer } from './curve-layer';
+import { GridLayer } from './grid-layer';
+import { NoteStrip } from './note-strip';
+import { OverviewStrip } from './overview-strip';
+import { PeakLabels } from './peak-labels';
+import { PlotNotes } from './plot-notes';
+import { Readout } from './readout';
+import { SpectrumLayer } from './spectrum-layer';
+import { TouchSurface } from './touch-surface';
+import { useDesktopInput } from './use-desktop-input';
+import { usePlot } from './use-plot';
+
+function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  // A screen that is covered by another has no size on the web.
+  if (layout.width > 0) changeGraph({ width: layout.width, height: layout.height });
+}
+
+/** The plot, with the overview above it when zoomed and the note strip below. */
+export function EqGraph() {
+  const { t } = useTranslation('graph');
+  const plot = usePlot();
+  const zoomed = useGraphStore((graph) => graph.zoomLayout);
+  const plotRef = useRef<View>(null);
+  useDesktopInput(plotRef);
+  const measured = plot.width > 0;
+
+  return (
+    <View className="flex-1">
+      {zoomed && measured && <OverviewStrip plot={plot} />}
+      <View ref={plotRef} className="z-10 flex-1" onLayout={measure}>
+        <TouchSurface name="plot" createInput={createPlotTouch}>
+          <View
+            testID="eq-graph"
+            role="group"
+            aria-label={t('graph')}
+            collapsable={false}
+            className="absolute inset-0 overflow-hidden bg-well web:!overflow-clip"
+          >
+            {measured && (
+              <>
+                <GridLayer plot={plot} />
+                <SpectrumLayer plot={plot} />
+                <AxisLabels plot={plot} />
+                <CurveLayer plot={plot} />
+                <PlotNotes />
+                <BandNodes plot={plot} />
+              </>
+            )}
+          </View>
+        </TouchSurface>
+        <PeakLabels plot={plot} />
+        <Readout plot={plot} />
+      </View>
+      {measured ? <NoteStrip plot={plot} /> : <View className="h-touch" />}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { describePitch, heightDb, LIMITS, type Band, type Scale } from '@musical-eq/core';
+import i18next from 'i18next';
+import { Platform, type ViewProps } from 'react-native';
+import { deleteBand } from '../../../stores/band-actions';
+import { openPanel } from '../../../stores/view-store';
+import { pitchText, roleText, valueTexts } from './band-text';
+import { focusBand, nudgeBand } from './nudge-band';
+
+const nudge = (name: Parameters<typeof nudgeBand>[1]) => (index: number) => nudgeBand(index, name);
+
+const ACTIONS = {
+  increment: nudge('up'),
+  decrement: nudge('down'),
+  higher: nudge('higher'),
+  lower: nudge('lower'),
+  wider: nudge('wider'),
+  narrower: nudge('narrower'),
+  remove: deleteBand,
+  activate(index: number) {
+    focusBand(index);
+    openPanel('band');
+  },
+};
+type ActionName = keyof typeof ACTIONS;
+
+let actionList: ViewProps['accessibilityActions'];
+
+/** Makes a node a slider that says its type, note, frequency and gain. Keys are in use-desktop-input. */
+export function nodeAccess(band: Band, scale: Scale): ViewProps {
+  const { t } = i18next;
+  const pitch = describePitch(band.freqHz, scale);
+  const spoken = {
+    'aria-label': t('graph:node', { number: band.index + 1, type: t(`bandTypes.${band.type}`) }),
+    'aria-valuetext': [pitchText(pitch), roleText(pitch), ...valueTexts(band, 'node')].join(', '),
+  };
+  if (Platform.OS === 'web') {
+    return {
+      ...spoken,
+      role: 'slider',
+      tabIndex: 0,
+      'aria-valuemin': LIMITS.gainDb.min,
+      'aria-valuemax': LIMITS.gainDb.max,
+      'aria-valuenow': heightDb(band),
+      onFocus: () => focusBand(band.index),
+    };
+  }
+  actionList ??= (Object.keys(ACTIONS) as ActionName[]).map((name) => ({
+    name,
+    label: t(`graph:actions.${name}`),
+  }));
+  return {
+    ...spoken,
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityActions: actionList,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      ACTIONS[nativeEvent.actionName as ActionName](band.index),
+    onAccessibilityTap: () => ACTIONS.activate(band.index),
+  };
+}

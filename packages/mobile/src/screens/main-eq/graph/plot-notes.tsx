@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label } from '../../../components/label';
+import { useEqStore, useScale } from '../../../stores/eq-store';
+import { useViewStore } from '../../../stores/view-store';
+
+/** The empty graph's hint, and whatever makes the sound differ from the curve. */
+export const PlotNotes = memo(function PlotNotes() {
+  const { t } = useTranslation(['graph', 'common']);
+  const empty = useEqStore(({ state }) => state.bands.length === 0);
+  const bypass = useEqStore(({ state }) => state.bypass);
+  const solo = useEqStore(({ state }) => state.bands.some((band) => band.solo && band.enabled));
+  const noNotes = !useScale().notes.includes(true);
+  const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
+  const notes = [
+    bypass && t('bypassed'),
+    solo && !bypass && t('soloing'),
+    noNotes && !keyPanelWarns && t('common:emptyScale'),
+  ].filter((note) => note !== false);
+
+  return (
+    <View pointerEvents="none" className="absolute inset-0 items-center">
+      <View className="absolute inset-x-9 top-6 flex-row flex-wrap justify-center gap-1.5">
+        {notes.map((note) => (
+          <View key={note} className="rounded-full border border-track bg-raised px-3 py-1">
+            <Label size="pill">{note}</Label>
+          </View>
+        ))}
+      </View>
+      {empty && (
+        <View className="h-1/2 justify-end pb-5">
+          <Label size="title" tone="muted">
+            {t('hint')}
+          </Label>
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,87 @@
+import { createWheel, type Nudge } from '@musical-eq/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { deleteBand } from '../../../stores/band-actions';
+import { redo, undo } from '../../../stores/eq-store';
+import { changeGraph } from '../../../stores/graph-store';
+import { graphPort } from './graph-port';
+import { nudgeBand } from './nudge-band';
+
+const NUDGES: Partial<Record<string, Nudge>> = {
+  ArrowUp: 'up',
+  ArrowDown: 'down',
+  ArrowRight: 'higher',
+  ArrowLeft: 'lower',
+  PageUp: 'narrower',
+  PageDown: 'wider',
+};
+const POINTS_PER_LINE = 32;
+/** Browsers report a trackpad's pinch as a wheel with Ctrl held, in small steps. */
+const PINCH_BOOST = 5;
+
+function actionFor(event: KeyboardEvent, plot: HTMLElement): (() => void) | undefined {
+  const target = event.target as HTMLElement;
+  if (target.closest('input, textarea, [aria-modal]')) return undefined;
+  if (event.ctrlKey || event.metaKey) {
+    const letter = event.key.toLowerCase();
+    if (letter === 'z') return event.shiftKey ? redo : undo;
+    return letter === 'y' ? redo : undefined;
+  }
+  const { selectedIndex: index } = graphPort.scene();
+  const onNode = plot.contains(target);
+  if (index === null || event.altKey || (!onNode && target.role === 'slider')) return undefined;
+  const nudge = NUDGES[event.key];
+  if (nudge) return () => nudgeBand(index, nudge);
+  if (event.key === 'Delete' || event.key === 'Backspace') return () => deleteBand(index);
+  return event.key === 'Enter' && onNode ? graphPort.openEditor : undefined;
+}
+
+/** The wheel, Shift and the keys, while the Main EQ is the screen in front. */
+export function useDesktopInput(plotRef: RefObject<View | null>) {
+  useFocusEffect(
+    useCallback(() => {
+      const plot = plotRef.current as unknown as HTMLElement;
+      const turnWheel = createWheel(graphPort);
+      const listening = new AbortController();
+      const { signal } = listening;
+
+      function trackShift({ shiftKey }: { shiftKey: boolean }) {
+        changeGraph({ shiftHeld: shiftKey });
+      }
+      function onWheel(event: WheelEvent) {
+        event.preventDefault();
+        const { left, top } = plot.getBoundingClientRect();
+        const pinch = event.ctrlKey && Math.abs(event.deltaY) < POINTS_PER_LINE;
+        const size = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : POINTS_PER_LINE;
+        turnWheel(
+          { x: event.clientX - left, y: event.clientY - top },
+          { x: event.deltaX * size, y: event.deltaY * size * (pinch ? PINCH_BOOST : 1) },
+          pinch,
+        );
+      }
+      function onKeyDown(event: KeyboardEvent) {
+        trackShift(event);
+        const action = actionFor(event, plot);
+        if (!action) return;
+        event.preventDefault();
+        action();
+      }
+      // Focus selects a node, and a pointer makes its own choice among those that overlap.
+      function keepFocusOff(event: MouseEvent) {
+        event.preventDefault();
+        (document.activeElement as HTMLElement | null)?.blur();
+      }
+
+      plot.addEventListener('wheel', onWheel, { passive: false, signal });
+      plot.addEventListener('mousedown', keepFocusOff, { signal });
+      window.addEventListener('keydown', onKeyDown, { capture: true, signal });
+      window.addEventListener('keyup', trackShift, { capture: true, signal });
+      window.addEventListener('blur', () => trackShift({ shiftKey: false }), { signal });
+      return () => {
+        listening.abort();
+        trackShift({ shiftKey: false });
+      };
+    }, [plotRef]),
+  );
+}

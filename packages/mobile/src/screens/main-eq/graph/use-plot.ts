@@ -1,0 +1,28 @@
+import { FULL_VIEW, narrowestPeakCents, samplesFor, type Plot } from '@musical-eq/core';
+import { useMemo } from 'react';
+import { useEqStore, useScale } from '../../../stores/eq-store';
+import { useGraphStore } from '../../../stores/graph-store';
+import { usePlayerStore } from '../../../stores/player-store';
+import { useSettingsStore } from '../../../stores/settings-store';
+
+export interface PlotProps {
+  plot: Plot;
+}
+
+export function usePlot(): Plot {
+  const width = useGraphStore((graph) => graph.width);
+  const height = useGraphStore((graph) => graph.height);
+  const viewport = useGraphStore((graph) => graph.viewport);
+  const rangeDb = useSettingsStore((settings) => settings.graphRangeDb);
+  return useMemo(() => ({ width, height, viewport, rangeDb }), [width, height, viewport, rangeDb]);
+}
+
+export function useSamples(width: number, viewport = FULL_VIEW) {
+  const { tuningA4Hz } = useScale();
+  const narrowestCents = useEqStore(({ state }) => narrowestPeakCents(state.bands));
+  const sampleRate = usePlayerStore((player) => player.sampleRate);
+  return useMemo(
+    () => samplesFor({ viewport, width, tuningA4Hz, narrowestCents, sampleRate }),
+    [viewport, width, tuningA4Hz, narrowestCents, sampleRate],
+  );
+}

@@ -1,0 +1,17 @@
+import { SPECTRUM_SHOWN_FROM_DB, type SpectrumFrame } from '@musical-eq/core';
+import i18next from 'i18next';
+import { onSpectrum } from '../services/audio/frames';
+import { changeGraph, useGraphStore } from './graph-store';
+import { notify } from './toast-store';
+
+let latest: SpectrumFrame | null = null;
+onSpectrum((frame) => (latest = frame));
+
+/** The spectrum to draw now. */
+export const shownSpectrum = () => useGraphStore.getState().frozen ?? latest;
+
+export function toggleFreeze() {
+  if (useGraphStore.getState().frozen) changeGraph({ frozen: null });
+  else if (latest?.after.some((db) => db > SPECTRUM_SHOWN_FROM_DB)) changeGraph({ frozen: latest });
+  else notify(i18next.t('graph:nothingToFreeze'));
+}
