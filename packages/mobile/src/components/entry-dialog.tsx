@@ -1,9 +1,8 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Dialog } from './dialog';
-import { Pill } from './pill';
-import { TextField } from './text-field';
+import { EntryForm } from './entry-form';
+import type { TextField } from './text-field';
 
 interface EntryDialogProps {
   title: string;
@@ -16,37 +15,18 @@ interface EntryDialogProps {
 
 /** Edits one line of text. Untouched text is not applied, since it may show a rounded value. */
 export function EntryDialog({ title, field, initialText, apply, onClose }: EntryDialogProps) {
-  const { t } = useTranslation(['panels', 'common']);
+  const { t } = useTranslation('panels');
   const [typed, setTyped] = useState<string | null>(null);
-  const [error, setError] = useState<string | null>(null);
-
-  const submit = () => {
-    const problem = typed === null ? null : apply(typed);
-    if (problem) setError(problem);
-    else onClose();
-  };
-
   return (
     <Dialog title={title} onClose={onClose}>
-      <TextField
+      <EntryForm
         {...field}
-        autoFocus
-        selectTextOnFocus
-        autoComplete="off"
-        returnKeyType="done"
-        blurOnSubmit={false}
         value={typed ?? initialText}
-        error={error}
-        onChangeText={(text) => {
-          setTyped(text);
-          setError(null);
-        }}
-        onSubmitEditing={submit}
+        action={t('typing.set')}
+        onChangeText={setTyped}
+        onSubmit={() => (typed === null ? null : apply(typed))}
+        onClose={onClose}
       />
-      <View className="mt-2 flex-row justify-end gap-2">
-        <Pill label={t('common:cancel')} onPress={onClose} />
-        <Pill primary label={t('typing.set')} className="min-w-[64px]" onPress={submit} />
-      </View>
     </Dialog>
   );
 }

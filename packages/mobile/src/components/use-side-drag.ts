@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { claimTouch } from './claim-touch';
 
 interface SideDragHandlers {
   onBegin: () => void;
@@ -38,6 +39,7 @@ export function useSideDrag(handlers: SideDragHandlers) {
       .onStart(({ absoluteX }) => {
         touch.startX += Math.sign(absoluteX - touch.startX) * SIDEWAYS_SLOP;
         touch.active = touch.dragged = true;
+        claimTouch();
         latest.current.onBegin();
       })
       .onUpdate(({ absoluteX }) => {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { claimTouch } from '../components/claim-touch';
 import { closePanel, type PanelName } from '../stores/view-store';
 
 /** Under the distance at which the systems' scroll views take a touch for themselves. */
@@ -25,6 +26,9 @@ export function useSwipeToClose(name: PanelName, bodySwipes: boolean) {
         .failOffsetX([-3 * SLOP, 3 * SLOP])
         .onBegin(({ absoluteY }) => {
           startY.set(absoluteY + SLOP);
+        })
+        .onStart(() => {
+          scheduleOnRN(claimTouch);
         })
         .onUpdate(({ absoluteY }) => {
           offset.set(Math.max(0, absoluteY - startY.get()));

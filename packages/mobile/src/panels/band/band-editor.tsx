@@ -1,12 +1,12 @@
 import { CHANNELS } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../components/icon';
+import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { PillChoice } from '../../components/pill-choice';
-import { Tappable } from '../../components/tappable';
 import { useEqStore } from '../../stores/eq-store';
 import { MenuButton } from '../parts/menu-button';
+import { Warning } from '../parts/warning';
 import { AddBandPill, BandBadge, DeleteButton, SoloButton } from './band-buttons';
 import { editBand, useBand, useSelectedIndex, type BandProps } from './band-state';
 import { DynamicsSection } from './dynamics-section';
@@ -46,30 +46,28 @@ function TitleRow({ index }: BandProps) {
   const type = useBand(index, (band) => band.type) ?? 'bell';
   const enabled = useBand(index, (band) => band.enabled);
   return (
-    <View className="-mr-3 flex-row items-center">
-      <View className="flex-1 flex-row items-center gap-2.5">
-        <BandBadge index={index} />
-        <MenuButton
-          label={t('band.type')}
-          text={t(`common:bandTypes.${type}`)}
-          picker={(close) => <TypePicker index={index} onClose={close} />}
+    <>
+      <View className="-mr-3 flex-row items-center">
+        <View className="flex-1 flex-row items-center gap-2.5">
+          <BandBadge index={index} />
+          <MenuButton
+            label={t('band.type')}
+            text={t(`common:bandTypes.${type}`)}
+            picker={(close) => <TypePicker index={index} onClose={close} />}
+          />
+        </View>
+        <SoloButton index={index} />
+        <IconButton
+          icon="power"
+          label={t('band.enable')}
+          role="switch"
+          aria-checked={enabled}
+          tone={enabled ? 'ink' : 'alert'}
+          onPress={() => editBand(index, { enabled: !enabled })}
         />
       </View>
-      <SoloButton index={index} />
-      <Tappable
-        aria-label={t('band.enable')}
-        on={enabled}
-        className="items-center justify-center"
-        onPress={() => editBand(index, { enabled: !enabled })}
-      >
-        <Icon name="power" tone={enabled ? 'ink' : 'muted'} />
-        {!enabled && (
-          <Label size="axis" tone="muted">
-            {t('band.off')}
-          </Label>
-        )}
-      </Tappable>
-    </View>
+      {!enabled && <Warning>{t('band.off')}</Warning>}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
+import { ProgressBar } from '../../components/progress-bar';
 import { cancelDetection, startDetection, useDetectionStore } from '../../stores/detection-store';
 import { Warning } from '../parts/warning';
 import { DetectionResult } from './detection-result';
@@ -21,7 +22,6 @@ export function DetectButton() {
 export function DetectionStatus() {
   const { t } = useTranslation('panels');
   const { state, progress, detection, error } = useDetectionStore();
-  const percent = Math.round(progress * 100);
   return (
     <View aria-live="polite" testID="detection">
       {(state === 'listening' || state === 'analysing') && (
@@ -29,16 +29,7 @@ export function DetectionStatus() {
           <Label size="caption" tone="muted">
             {t(`detect.${state}`)}
           </Label>
-          <View
-            role="progressbar"
-            aria-label={t('detect.progress')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            className="h-1 overflow-hidden rounded-full bg-track"
-          >
-            <View className="h-full bg-chosen" style={{ width: `${percent}%` }} />
-          </View>
+          <ProgressBar label={t('detect.progress')} percent={Math.round(progress * 100)} />
         </View>
       )}
       {error ? <Warning>{error}</Warning> : null}

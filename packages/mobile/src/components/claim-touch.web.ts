@@ -1,0 +1,11 @@
+/**
+ * Tells the browser that a drag has taken the touch. Otherwise Chromium ends a quick drag with a
+ * fling that moves nothing, and swallows the next tap to stop it.
+ */
+export function claimTouch() {
+  const drag = new AbortController();
+  const options = { signal: drag.signal, capture: true, passive: false };
+  addEventListener('touchmove', (event) => event.cancelable && event.preventDefault(), options);
+  addEventListener('pointerup', () => drag.abort(), options);
+  addEventListener('pointercancel', () => drag.abort(), options);
+}
