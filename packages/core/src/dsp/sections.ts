@@ -45,9 +45,9 @@ export function applyPower(
 
 /** Turns the natural logarithm of a power into decibels. */
 export const DB_PER_NEPER = 10 / Math.LN10;
+/** Turns decibels into the natural logarithm of a gain. */
+export const NEPERS_PER_DB = Math.LN10 / 20;
 /** −300 dB: what a true zero reads as. */
 const LEAST_POWER = 1e-30;
 
 export const powerToDb = (power: number): number => DB_PER_NEPER * Math.log(power + LEAST_POWER);
-
-export const dbToPower = (db: number): number => Math.exp(db / DB_PER_NEPER);

@@ -1,4 +1,5 @@
-import { dbToPower, SECTION_SIZE } from '../sections';
+import { NEPERS_PER_DB, SECTION_SIZE } from '../sections';
+import type { Shape } from './shape';
 
 /*
  * A bell that keeps its analog shape up to Nyquist, in one section.
@@ -6,46 +7,47 @@ import { dbToPower, SECTION_SIZE } from '../sections';
  * The analog bell's power is (U + A²) / (U + 1/A²), with U = Q²(ω/ω₀ − ω₀/ω)². One digital section
  * can have U = Q²(x − x₀)² / (x·y), with x = sin²(ω/2) and y any straight line in x. The bilinear
  * transform takes a line that ends at zero, which is why it cramps. This one follows the y that
- * would make U exact: through its value at the centre, along its chord over the audible range.
+ * would make U exact: through its value at the centre, along a chord of its upper range.
  */
 
-const CHORD_LOW = 1.0;
-const CHORD_HIGH = 2.6;
 /** Past this angle, the centre leaves the unit circle and only the bell's lower skirt remains. */
 const LAST_CENTRE = 2.95;
 
-const xAt = (omega: number): number => Math.sin(omega / 2) ** 2;
+/** Where the exact y is taken: at the two ends of the chord, and at the centre. */
+const angles = Float64Array.of(0, 2.7, 0);
+const xs = angles.map((angle) => Math.sin(angle / 2) ** 2);
+const ys = new Float64Array(3);
 
-function exactY(omega: number, centre: number, centreX: number): number {
-  const angle = Math.abs(omega - centre) < 1e-6 * centre ? centre * (1 - 1e-6) : omega;
-  const x = xAt(angle);
-  return ((x - centreX) / (angle / centre - centre / angle)) ** 2 / x;
-}
-
-/** Writes the bell as section number `section`. `centre` is in radians a sample. */
-export function writeBell(
-  coefs: Float64Array,
-  section: number,
-  centre: number,
-  q: number,
-  gainDb: number,
-): void {
+export function writeBell(coefs: Float64Array, section: number, shape: Shape): void {
+  const { centre, q } = shape;
   const anchor = Math.min(centre, LAST_CENTRE);
-  const anchorX = xAt(anchor);
-  const centreX = anchorX + (Math.sin(anchor) * anchor * (1 - (anchor / centre) ** 2)) / 4;
-  const anchorY = exactY(anchor, centre, centreX);
-  const chord =
-    (exactY(CHORD_HIGH, centre, centreX) - exactY(CHORD_LOW, centre, centreX)) /
-    (xAt(CHORD_HIGH) - xAt(CHORD_LOW));
+  const halfSine = Math.sin(anchor / 2);
+  const anchorX = halfSine * halfSine;
+  // The slope of x against log ω, halved: (x − x₀) / (ω/ω₀ − ω₀/ω) tends to this at the centre.
+  const rise = (anchor * Math.sqrt(anchorX - anchorX * anchorX)) / 2;
+  const centreX = anchorX + rise * (1 - (anchor * anchor) / (centre * centre));
+  // The chord that gives the least error at worst, found by search.
+  angles[0] = 1.24 + 0.24 * anchor;
+  xs[0] = (1 - Math.cos(angles[0])) / 2;
+  angles[2] = anchor;
+  xs[2] = anchorX;
+  for (let i = 0; i < 3; i++) {
+    const detune = angles[i] / centre - centre / angles[i];
+    const ratio = Math.abs(detune) < 1e-7 ? rise : (xs[i] - centreX) / detune;
+    ys[i] = (ratio * ratio) / xs[i];
+  }
+  const anchorY = ys[2];
+  const chord = (ys[1] - ys[0]) / (xs[1] - xs[0]);
   const slope = Math.max(chord, (-0.9 * anchorY) / (1 - anchorX));
   const nyquistY = anchorY + slope * (1 - anchorX);
 
   // The minimum-phase factors of (x − x₀)² + k·x·y, for the numerator's k and the denominator's.
-  const gain = dbToPower(gainDb / 2);
+  const gain = Math.exp(shape.gainDb * NEPERS_PER_DB);
   const numK = gain / (q * q);
   const denK = 1 / (gain * q * q);
-  const numSum = (centreX + Math.sqrt((1 - centreX) ** 2 + numK * nyquistY)) / 2;
-  const denSum = (centreX + Math.sqrt((1 - centreX) ** 2 + denK * nyquistY)) / 2;
+  const pastCentre = (1 - centreX) * (1 - centreX);
+  const numSum = (centreX + Math.sqrt(pastCentre + numK * nyquistY)) / 2;
+  const denSum = (centreX + Math.sqrt(pastCentre + denK * nyquistY)) / 2;
   const numOdd = Math.sqrt(numSum * numSum - (1 + numK * slope) / 4);
   const denOdd = Math.sqrt(denSum * denSum - (1 + denK * slope) / 4);
 

@@ -1,18 +1,17 @@
 import { LIMITS } from '../../state';
 import { MAX_SECTIONS } from '../sections';
-import { writeFloor, writeTargets } from './comb';
+import { floorShape, writeFloor, writeTargets } from './comb';
 import type { Design } from './design';
 import { NOTE_COUNT, NoteTable } from './note-table';
 import { createSolution, type PeakSolver } from './peak-solver';
 import { Peaks } from './peaks';
 import type { Setting } from './setting';
+import { Shape, SHAPE_SIZE, type GainChange } from './shape';
 
 // The parameters are each note's gain, and then these.
 const WIDTH = NOTE_COUNT;
 const TUNING = NOTE_COUNT + 1;
-const FLOOR_CENTRE = NOTE_COUNT + 2;
-const FLOOR_Q = NOTE_COUNT + 3;
-const FLOOR_GAIN = NOTE_COUNT + 4;
+const FLOOR = NOTE_COUNT + 2;
 
 /** Dynamics move too fast to solve for: they blend solutions this far apart, found when needed. */
 const KNOT_DB = 3;
@@ -21,10 +20,11 @@ const KNOT_COUNT = 2 * RESTING_KNOT + 1;
 
 const targetsDb = new Float64Array(NOTE_COUNT);
 const peaks = new Peaks();
+const shape = new Shape();
 
 /** The four harmonic types: a peak on every note, over a floor for the resonator. */
 export class CombDesign implements Design {
-  readonly paramCount = FLOOR_GAIN + 1;
+  readonly paramCount = FLOOR + SHAPE_SIZE;
   readonly maxSections = MAX_SECTIONS;
   private setting!: Setting;
   private readonly notes: NoteTable;
@@ -40,7 +40,7 @@ export class CombDesign implements Design {
     this.isSolved.fill(0);
   }
 
-  readParams(changeDb: number, params: Float64Array): void {
+  readParams({ changeDb }: GainChange, params: Float64Array): void {
     const position = RESTING_KNOT + changeDb / KNOT_DB;
     const low = this.gainsAt(Math.floor(position));
     const high = this.gainsAt(Math.ceil(position));
@@ -51,17 +51,14 @@ export class CombDesign implements Design {
     const { band, scale } = this.setting;
     params[WIDTH] = band.harmonicWidthCents;
     params[TUNING] = scale.tuningA4Hz;
-    params[FLOOR_CENTRE] = Math.log((2 * Math.PI * band.freqHz) / this.notes.sampleRate);
-    params[FLOOR_Q] = Math.log(band.q);
-    params[FLOOR_GAIN] = band.outKeyGainDb;
+    floorShape(shape, band, this.notes.sampleRate).save(params, FLOOR);
   }
 
   writeSections(params: Float64Array, coefs: Float64Array): number {
-    const centre = Math.exp(params[FLOOR_CENTRE]);
-    const q = Math.exp(params[FLOOR_Q]);
-    const floorCount = writeFloor(coefs, this.setting.band, centre, q, params[FLOOR_GAIN]);
-    this.notes.tune(params[TUNING]);
-    peaks.shape(params, params[WIDTH]);
+    const floorCount = writeFloor(coefs, this.setting.band, shape.restore(params, FLOOR));
+    if (params[TUNING] !== this.notes.tuningA4Hz) this.notes.tune(params[TUNING]);
+    peaks.widthCents = params[WIDTH];
+    peaks.shape(params);
     peaks.write(coefs, floorCount, this.notes);
     return floorCount + NOTE_COUNT;
   }
@@ -81,7 +78,7 @@ export class CombDesign implements Design {
     const { band, scale } = this.setting;
     solver.sums.tune(scale.tuningA4Hz);
     writeTargets(targetsDb, band, scale, solver.sums.notes, (knot - RESTING_KNOT) * KNOT_DB);
-    solver.solve(targetsDb, band.harmonicWidthCents, solution);
+    solver.solve(targetsDb, band, solution);
     isSolved[knot] = 1;
     return solution.gainsDb;
   }

@@ -1,30 +1,41 @@
 import { pitchClassOf } from '../../music';
 import type { Band, Scale } from '../../state';
-import { applyPower, createSections, powerToDb } from '../sections';
+import { applyPower, createSections, DB_PER_NEPER } from '../sections';
 import { writeBell } from './bell';
 import { harmonicWeight } from './envelope';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from './note-table';
+import { Shape } from './shape';
 
 /** In decibels a small bell has the envelope's shape and a large one does not, hence several. */
 const FLOOR_SECTIONS = 4;
 
-/** Writes the resonator's floor, w(f) × `gainDb`, and returns its section count: 0 for the rest. */
-export function writeFloor(
-  coefs: Float64Array,
-  band: Band,
-  centre: number,
-  q: number,
-  gainDb: number,
-): number {
+/** One of the floor's bells. */
+export function floorShape(shape: Shape, band: Band, sampleRate: number): Shape {
+  shape.gainDb = band.outKeyGainDb / FLOOR_SECTIONS;
+  return shape.place(band, sampleRate);
+}
+
+/** Writes the resonator's floor, w(f) × out-of-key gain. Returns its section count: 0 for the rest. */
+export function writeFloor(coefs: Float64Array, band: Band, bell: Shape): number {
   if (band.type !== 'harmonicResonator') return 0;
-  for (let section = 0; section < FLOOR_SECTIONS; section++) {
-    writeBell(coefs, section, centre, q, gainDb / FLOOR_SECTIONS);
-  }
+  for (let section = 0; section < FLOOR_SECTIONS; section++) writeBell(coefs, section, bell);
   return FLOOR_SECTIONS;
 }
 
+const shape = new Shape();
 const floor = createSections(FLOOR_SECTIONS);
 const floorPower = new Float64Array(NOTE_COUNT);
+
+/** Sets `power` to that of the band's floor at `xs`: all ones, unless it is a resonator. */
+export function writeFloorPower(
+  power: Float64Array,
+  band: Band,
+  xs: Float64Array,
+  sampleRate: number,
+): void {
+  const count = writeFloor(floor, band, floorShape(shape, band, sampleRate));
+  applyPower(floor, count, xs, power.fill(1));
+}
 
 /** What the peaks must add up to on each note: the band's law, less what its floor gives. */
 export function writeTargets(
@@ -34,13 +45,11 @@ export function writeTargets(
   notes: NoteTable,
   changeDb: number,
 ): void {
-  const centre = (2 * Math.PI * band.freqHz) / notes.sampleRate;
-  const floorCount = writeFloor(floor, band, centre, band.q, band.outKeyGainDb);
-  applyPower(floor, floorCount, notes.xs, floorPower.fill(1));
-  const inKeyDb = band.inKeyGainDb + changeDb;
+  writeFloorPower(floorPower, band, notes.xs, notes.sampleRate);
   for (let note = notes.first; note < notes.end; note++) {
-    const gainDb = scale.notes[pitchClassOf(LOWEST_MIDI + note)] ? inKeyDb : band.outKeyGainDb;
-    targetsDb[note] = gainDb * harmonicWeight(band, notes.freqsHz[note]);
-    if (floorCount > 0) targetsDb[note] -= powerToDb(floorPower[note]);
+    const weight = harmonicWeight(band, notes.freqsHz[note]);
+    const isInKey = scale.notes[pitchClassOf(LOWEST_MIDI + note)];
+    targetsDb[note] = isInKey ? weight * (band.inKeyGainDb + changeDb) : weight * band.outKeyGainDb;
+    if (floorPower[note] !== 1) targetsDb[note] -= DB_PER_NEPER * Math.log(floorPower[note]);
   }
 }

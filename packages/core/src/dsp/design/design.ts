@@ -1,7 +1,8 @@
-import { gainField } from '../../state';
+import { gainField, type Band } from '../../state';
 import { createSections, MAX_PLAIN_SECTIONS } from '../sections';
 import type { SectionWriter } from './plain';
 import type { Setting } from './setting';
+import { Shape, SHAPE_SIZE, type GainChange } from './shape';
 
 /**
  * Turns a setting into sections in two steps, with a list of numbers between them. Any blend of
@@ -11,41 +12,36 @@ export interface Design {
   readonly paramCount: number;
   readonly maxSections: number;
   load(setting: Setting): void;
-  /** `changeDb` is the dynamics' gain change. */
-  readParams(changeDb: number, params: Float64Array): void;
+  readParams(change: GainChange, params: Float64Array): void;
   /** Returns the number of sections. */
   writeSections(params: Float64Array, coefs: Float64Array): number;
 }
 
+const shape = new Shape();
+
 export class PlainDesign implements Design {
-  readonly paramCount = 3;
+  readonly paramCount = SHAPE_SIZE;
   readonly maxSections = MAX_PLAIN_SECTIONS;
-  private setting!: Setting;
+  private band!: Band;
+  private hasGain = false;
 
   constructor(
     private readonly sampleRate: number,
     private readonly write: SectionWriter,
   ) {}
 
-  load(setting: Setting): void {
-    this.setting = setting;
+  load({ band }: Setting): void {
+    this.band = band;
+    this.hasGain = gainField(band.type) !== null;
   }
 
-  readParams(changeDb: number, params: Float64Array): void {
-    const { band } = this.setting;
-    params[0] = Math.log((2 * Math.PI * band.freqHz) / this.sampleRate);
-    params[1] = Math.log(band.q);
-    params[2] = changeDb + (gainField(band.type) ? band.gainDb : 0);
+  readParams(change: GainChange, params: Float64Array): void {
+    shape.gainDb = change.changeDb + (this.hasGain ? this.band.gainDb : 0);
+    shape.place(this.band, this.sampleRate).save(params, 0);
   }
 
   writeSections(params: Float64Array, coefs: Float64Array): number {
-    return this.write(
-      coefs,
-      this.setting.band,
-      Math.exp(params[0]),
-      Math.exp(params[1]),
-      params[2],
-    );
+    return this.write(coefs, this.band, shape.restore(params, 0));
   }
 }
 
@@ -59,6 +55,6 @@ export function restingCascade(design: Design, setting: Setting, changeDb = 0): 
   const params = new Float64Array(design.paramCount);
   const coefs = createSections(design.maxSections);
   design.load(setting);
-  design.readParams(changeDb, params);
+  design.readParams({ changeDb }, params);
   return { coefs, sectionCount: design.writeSections(params, coefs) };
 }

@@ -24,9 +24,7 @@ export class NoteTable {
 
   constructor(readonly sampleRate: number) {}
 
-  /** Returns whether that moved the notes. */
-  tune(tuningA4Hz: number): boolean {
-    if (tuningA4Hz === this.tuningA4Hz) return false;
+  tune(tuningA4Hz: number): void {
     this.tuningA4Hz = tuningA4Hz;
     this.first = this.end = 0;
     const topHz = HIGHEST_SHARE_OF_RATE * this.sampleRate;
@@ -39,6 +37,5 @@ export class NoteTable {
       this.xs[note] = halfSineSquared(placedHz, this.sampleRate);
       this.semitones[note] = (2 * Math.PI * SEMITONE * placedHz) / this.sampleRate;
     }
-    return true;
   }
 }

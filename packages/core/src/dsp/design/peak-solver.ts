@@ -1,3 +1,4 @@
+import type { Band } from '../../state';
 import { NOTE_COUNT } from './note-table';
 import { PeakSums } from './peak-sums';
 import { Peaks, WIDEST_ROOT } from './peaks';
@@ -37,19 +38,19 @@ export class PeakSolver {
   private readonly errorsDb = new Float64Array(NOTE_COUNT);
   private readonly sweep = new Float64Array(NOTE_COUNT);
   private readonly couplings = new Float64Array(NOTE_COUNT);
-  steps = 0;
 
   constructor(sampleRate: number) {
     this.sums = new PeakSums(sampleRate);
   }
 
   /** Moves any solution for the same notes to these targets. A near one takes fewer steps. */
-  solve(targetsDb: Float64Array, widthCents: number, { gainsDb, sumsDb }: Solution): void {
+  solve(targetsDb: Float64Array, band: Band, { gainsDb, sumsDb }: Solution): void {
     const { errorsDb, peaks, sums } = this;
     const { first, end } = sums.notes;
+    peaks.widthCents = band.harmonicWidthCents;
     let lastDb = 0;
     for (let step = 0; step < MAX_STEPS; step++) {
-      peaks.shape(gainsDb, widthCents);
+      peaks.shape(gainsDb);
       if (step > 0) sums.write(peaks, sumsDb);
       let worstDb = 0;
       for (let note = first; note < end; note++) {
@@ -57,7 +58,6 @@ export class PeakSolver {
         worstDb = Math.max(worstDb, Math.abs(errorsDb[note]));
       }
       this.step(gainsDb);
-      this.steps = step;
       const progress = worstDb < lastDb ? Math.max(BEST_PROGRESS, worstDb / lastDb) : 1;
       if (step > 0 && worstDb * progress < TOLERANCE_DB) break;
       lastDb = worstDb;

@@ -31,7 +31,8 @@ export class PeakSums {
   }
 
   tune(tuningA4Hz: number): void {
-    if (!this.notes.tune(tuningA4Hz)) return;
+    if (tuningA4Hz === this.notes.tuningA4Hz) return;
+    this.notes.tune(tuningA4Hz);
     const { xs, semitones, first, end } = this.notes;
     for (let note = first; note < end; note++) {
       const row = this.distances[note];

@@ -1,4 +1,4 @@
-import { SECTION_SIZE } from '../sections';
+import { NEPERS_PER_DB, SECTION_SIZE } from '../sections';
 import { NOTE_COUNT, type NoteTable } from './note-table';
 
 /*
@@ -12,16 +12,16 @@ import { NOTE_COUNT, type NoteTable } from './note-table';
  * their neighbours would otherwise grow skirts that span octaves.
  */
 export const WIDEST_ROOT = 9;
-const NEPERS_PER_DB = Math.LN10 / 20;
 
 export class Peaks {
+  widthCents = 0;
   readonly zeros = new Float64Array(NOTE_COUNT);
   readonly poles = new Float64Array(NOTE_COUNT);
 
   /** Shapes every note's peak from its gain, the first `NOTE_COUNT` of `gainsDb`. */
-  shape(gainsDb: Float64Array, widthCents: number): void {
+  shape(gainsDb: Float64Array): void {
     const { zeros, poles } = this;
-    const halfWidthSquared = (widthCents / 200) ** 2;
+    const halfWidthSquared = (this.widthCents / 200) * (this.widthCents / 200);
     for (let note = 0; note < NOTE_COUNT; note++) {
       const gain = Math.exp(gainsDb[note] * NEPERS_PER_DB);
       const excess = (halfWidthSquared / WIDEST_ROOT) * (gain > 1 ? gain : 1 / gain);

@@ -1,6 +1,13 @@
-import { FLAT_Q, shapeFields, type Band, type BandType } from '../../state';
-import { prewarp, writeBandPass } from './analog';
-import { orderOf, writePass, type SectionWriter } from './plain';
+import {
+  BAND_TYPES,
+  defaultBand,
+  FLAT_Q,
+  shapeFields,
+  type Band,
+  type BandType,
+} from '../../state';
+import { orderOf, type SectionWriter } from './plain';
+import { writeBandPass, writePass } from './prototypes';
 
 const REGIONS: Record<BandType, 'around' | 'low' | 'high' | 'all'> = {
   bell: 'around',
@@ -19,18 +26,19 @@ const REGIONS: Record<BandType, 'around' | 'low' | 'high' | 'all'> = {
   harmonicResonator: 'around',
 };
 
-export const hasSlope = (band: Band): boolean => shapeFields(band).includes('slopeDbOct');
+const SLOPED = BAND_TYPES.filter((type) =>
+  shapeFields({ ...defaultBand(0), type }).includes('slopeDbOct'),
+);
+
+export const hasSlope = (band: Band): boolean => SLOPED.includes(band.type);
 
 /** The filter that passes what a band acts on: what solo plays, and what its detector hears. */
-export const writeRegion: SectionWriter = (coefs, band, centre, q) => {
+export const writeRegion: SectionWriter = (coefs, band, shape) => {
   const region = REGIONS[band.type];
   if (region === 'all') return 0;
-  if (region === 'around') {
-    writeBandPass(coefs, 0, prewarp(centre), q);
-    return 2;
-  }
-  const order = band.slopeDbOct > 12 && hasSlope(band) ? orderOf(band) : 2;
-  return writePass(coefs, region, order, centre, FLAT_Q);
+  if (region === 'around') return writeBandPass(coefs, shape);
+  shape.q = FLAT_Q;
+  return writePass(coefs, region, hasSlope(band) ? Math.max(2, orderOf(band)) : 2, shape);
 };
 
 /** Below this, a tone is too far outside the region to count. */

@@ -34,7 +34,9 @@ export function planOf(state: PluginState): Plan {
   const sideCut = { type: 'lowCut', channel: 'side', slopeDbOct: 24, q: FLAT_Q } as const;
   return {
     bands: settings.map((setting) => (setting && !isSilenced(setting) ? setting : null)),
-    solos: settings.map((setting) => (setting?.band.solo ? setting : null)),
+    solos: settings.map((setting) =>
+      setting?.band.solo ? { band: { ...setting.band, dynamics: null }, scale } : null,
+    ),
     bassMono: bassMono
       ? { band: { ...defaultBand(0), ...sideCut, freqHz: bassMonoHz }, scale }
       : null,

@@ -112,7 +112,7 @@ export class Chain {
     }
     if (sidechain?.length) {
       port.read(sidechain, start, sidechainAudio, from, to);
-      if (port.peak > LOUDEST_INPUT) holdWithin(LOUDEST_INPUT, sidechainAudio, from, to);
+      if (!port.isWithin(LOUDEST_INPUT)) holdWithin(LOUDEST_INPUT, sidechainAudio, from, to);
     }
     this.takeIn(buffer, start, from, to);
     this.equalize(sidechain?.length ? sidechainAudio : null, from, to);
@@ -125,7 +125,7 @@ export class Chain {
   private takeIn(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { inputGain, inLimiter, bypass } = this;
     port.read(buffer, start, audio, from, to);
-    if (port.peak > LOUDEST_INPUT) {
+    if (!port.isWithin(LOUDEST_INPUT)) {
       holdWithin(LOUDEST_INPUT, audio, from, to);
       port.write(buffer, start, audio, from, to);
     }
@@ -142,7 +142,7 @@ export class Chain {
   private giveOut(buffer: Float32Array[], start: number, from: number, to: number): void {
     amplify(this.outputGain, from, to);
     port.write(buffer, start, audio, from, to);
-    const isWild = port.peak > LOUDEST_OUTPUT;
+    const isWild = !port.isWithin(LOUDEST_OUTPUT);
     const needsDry = !this.bypass.restsAt(0);
     if (isWild || needsDry || !this.outLimiter.passes(port)) {
       if (isWild) holdWithin(LOUDEST_OUTPUT, audio, from, to);

@@ -35,10 +35,13 @@ export function soundsTheSame(a: Setting | null, b: Setting | null): boolean {
 
 /** A filter that swept further than this at once would drag what rings in it along, as a chirp. */
 const FARTHEST_GLIDE = 2;
+/** A shelf's poles move with its gain, so the same goes for a large jump in that. */
+const LARGEST_GLIDE_DB = 12;
 
 /** Whether one running filter can move from one band to the other. If not, two crossfade. */
 export const canGlide = (from: Band, to: Band): boolean =>
   from.type === to.type &&
   from.channel === to.channel &&
   (from.slopeDbOct === to.slopeDbOct || !hasSlope(to)) &&
+  (Math.abs(from.gainDb - to.gainDb) <= LARGEST_GLIDE_DB || isHarmonic(to.type)) &&
   Math.max(from.freqHz / to.freqHz, to.freqHz / from.freqHz) <= FARTHEST_GLIDE;

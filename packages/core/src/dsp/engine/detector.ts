@@ -1,7 +1,8 @@
-import { clamp, gainToDb } from '../../math';
-import type { Band, Channel, Dynamics } from '../../state';
-import { regionFloorHz, writeRegion } from '../design/region';
-import { createSections, MAX_PLAIN_SECTIONS } from '../sections';
+import { clamp } from '../../math';
+import { isHarmonic, type Band, type Channel, type Dynamics } from '../../state';
+import { hasSlope, regionFloorHz, writeRegion } from '../design/region';
+import { Shape } from '../design/shape';
+import { createSections, DB_PER_NEPER, MAX_PLAIN_SECTIONS } from '../sections';
 import { takeChannel } from './channels';
 import { createMemory, runStill, tidyMemory } from './kernel';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
@@ -11,7 +12,17 @@ import { createPeriod, lagStep } from './timing';
 const SETTLED_DB = 0.002;
 const SHORTEST_HOLD_SEC = 0.002;
 
+const shape = new Shape();
 const heard = createPeriod();
+
+/**
+ * An eighth of the time constant of the band's own ringing. A resonance that is shaken faster than
+ * that can be pumped up like a swing.
+ */
+function quickestSec(band: Band): number {
+  const hasQ = !hasSlope(band) || (band.slopeDbOct > 6 && !isHarmonic(band.type));
+  return hasQ ? band.q / (8 * Math.PI * band.freqHz) : 0;
+}
 
 /** Listens to a band's region, and turns its level into the band's gain change. */
 export class Detector {
@@ -21,7 +32,10 @@ export class Detector {
   private sectionCount = 0;
   private attack = 0;
   private release = 0;
-  private tickPower = 0;
+  private thresholdDb = 0;
+  private rangeDb = 0;
+  /** Decibels of change for each decibel over the threshold. */
+  private slope = 0;
   private readonly coefs = createSections(MAX_PLAIN_SECTIONS);
   private readonly memory = createMemory(MAX_PLAIN_SECTIONS);
   /** The last two samples of each side. */
@@ -37,17 +51,19 @@ export class Detector {
     if (!dynamics) return this.clear();
     if (isNewShape) this.memory.fill(0);
     const tickSec = tickFrames / this.sampleRate;
-    const centre = (2 * Math.PI * band.freqHz) / this.sampleRate;
     const holdSec = clamp(0.5 / regionFloorHz(band), SHORTEST_HOLD_SEC, LONGEST_HALF_CYCLE_SEC);
     this.channel = band.channel;
-    this.sectionCount = writeRegion(this.coefs, band, centre, band.q, 0);
-    this.attack = lagStep(tickSec, dynamics.attackMs / 1000);
-    this.release = lagStep(tickSec, dynamics.releaseMs / 1000);
+    this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
+    this.thresholdDb = dynamics.thresholdDb;
+    this.rangeDb = dynamics.rangeDb;
+    this.slope = 1 / dynamics.ratio - 1;
+    this.attack = lagStep(tickSec, Math.max(dynamics.attackMs / 1000, quickestSec(band)));
+    this.release = lagStep(tickSec, Math.max(dynamics.releaseMs / 1000, quickestSec(band)));
     this.hold.setWindow(holdSec / tickSec);
   }
 
   clear(): void {
-    this.changeDb = this.tickPower = 0;
+    this.changeDb = 0;
     this.memory.fill(0);
     this.recent.fill(0);
     this.hold.clear();
@@ -61,11 +77,10 @@ export class Detector {
   }
 
   /** Acts on what it has heard since the last tick. */
-  tick(dynamics: Dynamics): void {
-    this.hold.push(this.tickPower);
-    this.tickPower = 0;
-    const overDb = Math.max(0, gainToDb(this.hold.peak) / 2 - dynamics.thresholdDb);
-    const goalDb = clamp(overDb * (1 / dynamics.ratio - 1), -dynamics.rangeDb, dynamics.rangeDb);
+  tick(): void {
+    this.hold.step();
+    const overDb = Math.max(0, DB_PER_NEPER * Math.log(this.hold.peak) - this.thresholdDb);
+    const goalDb = Math.sign(this.slope) * Math.min(overDb * Math.abs(this.slope), this.rangeDb);
     const distanceDb = goalDb - this.changeDb;
     if (Math.abs(distanceDb) < SETTLED_DB) {
       if (goalDb === 0) this.changeDb = 0;
@@ -86,14 +101,14 @@ export class Detector {
   private findCrests(side: number, from: number, to: number): void {
     let middle = this.recent[2 * side];
     let before = this.recent[2 * side + 1];
-    let largest = this.tickPower;
+    let largest = this.hold.filling;
     for (let i = 2 * from + side; i < 2 * to; i += 2) {
       const after = heard[i];
       const power = middle * middle;
       if (2 * power > largest) {
         const isPeak = power > before * before && power >= after * after;
         const sum = before + after;
-        const lean = isPeak ? (after - before) ** 2 / (4 * power - sum * sum) : 0;
+        const lean = isPeak ? ((after - before) * (after - before)) / (4 * power - sum * sum) : 0;
         largest = Math.max(largest, power * (1 + (lean < 1 ? lean : 1)));
       }
       before = middle;
@@ -101,6 +116,6 @@ export class Detector {
     }
     this.recent[2 * side] = middle;
     this.recent[2 * side + 1] = before;
-    this.tickPower = largest;
+    this.hold.filling = largest;
   }
 }

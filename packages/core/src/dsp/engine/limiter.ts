@@ -35,7 +35,7 @@ export class PeakLimiter {
 
   /** Whether it would leave what last went through the port as it is. */
   passes(port: Port): boolean {
-    return this.gain === 1 && port.peak <= this.ceiling;
+    return this.gain === 1 && port.isWithin(this.ceiling);
   }
 
   process(audio: Float64Array, from: number, to: number): void {
@@ -46,7 +46,8 @@ export class PeakLimiter {
       const left = Math.abs(audio[i]);
       const right = Math.abs(audio[i + 1]);
       if (gain === 1 && left <= ceiling && right <= ceiling) continue;
-      hold.push(Math.max(left, right));
+      hold.filling = Math.max(hold.filling, left, right);
+      hold.step();
       const allowed = hold.peak > ceiling ? ceiling / hold.peak : 1;
       gain = allowed - gain < 1e-7 ? allowed : gain + release * (allowed - gain);
       if (gain === 1) hold.clear();

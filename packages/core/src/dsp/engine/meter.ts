@@ -29,23 +29,27 @@ export class Meter {
   }
 
   /** Counts the frames that last went through the port. */
-  add({ powers }: Port, from: number, to: number): void {
+  add(port: Port, from: number, to: number): void {
     const { peaks, energies } = this;
-    if (from === 0) this.at = (this.at + 2) % energies.length;
-    for (let side = 0; side < 2; side++) {
-      peaks[side] = Math.max(peaks[side], powers[side]);
-      energies[this.at + side] = powers[2 + side] + (from === 0 ? 0 : energies[this.at + side]);
+    if (from === 0) {
+      this.at = (this.at + 2) % energies.length;
+      energies[this.at] = energies[this.at + 1] = 0;
     }
+    peaks[0] = Math.max(peaks[0], port.leftPeak);
+    peaks[1] = Math.max(peaks[1], port.rightPeak);
+    energies[this.at] += port.leftEnergy;
+    energies[this.at + 1] += port.rightEnergy;
     this.framesInPeriod = to;
   }
 
   read(): Levels {
-    const [left, right] = this.peaks;
+    // As the 32-bit samples that leave the engine.
+    const [left, right] = this.peaks.map((power) => Math.fround(Math.sqrt(power)));
     this.peaks.fill(0);
     return {
-      peakDb: [levelDb(left), levelDb(right)],
+      peakDb: [levelDb(left * left), levelDb(right * right)],
       rmsDb: [this.rmsDb(0), this.rmsDb(1)],
-      clipped: Math.fround(Math.sqrt(Math.max(left, right))) > 1,
+      clipped: left > 1 || right > 1,
     };
   }
 

@@ -9,16 +9,16 @@ export class PeakHold {
   private bucketSteps = 1;
   private steps = 0;
   private oldest = 0;
-  private filling = 0;
+  /** The largest value of the newest bucket. Raise it, then call `step`. */
+  filling = 0;
   peak = 0;
 
   setWindow(stepCount: number): void {
     this.bucketSteps = Math.ceil(stepCount / BUCKETS);
   }
 
-  push(value: number): void {
-    if (value > this.filling) this.filling = value;
-    if (value > this.peak) this.peak = value;
+  step(): void {
+    if (this.filling > this.peak) this.peak = this.filling;
     if (++this.steps < this.bucketSteps) return;
     const { buckets } = this;
     buckets[this.oldest] = this.filling;

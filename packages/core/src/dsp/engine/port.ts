@@ -3,10 +3,11 @@
  * on the way: the conversion leaves the processor idle enough that this costs next to nothing.
  */
 export class Port {
-  /** The largest sample of the last move; infinite if one was not a number. */
-  peak = 0;
-  /** The largest square, left and right, then the sum of squares, left and right. */
-  readonly powers = new Float64Array(4);
+  // Of the last move: each side's largest square, and its sum of squares.
+  leftPeak = 0;
+  rightPeak = 0;
+  leftEnergy = 0;
+  rightEnergy = 0;
 
   /** Reads from frame `start` on. Mono goes to both sides, and past the end is silence. */
   read(
@@ -35,7 +36,10 @@ export class Port {
       rightEnergy += right * right;
     }
     for (; i < 2 * to; i++) audio[i] = 0;
-    this.note(leftPeak, rightPeak, leftEnergy, rightEnergy);
+    this.leftPeak = leftPeak;
+    this.rightPeak = rightPeak;
+    this.leftEnergy = leftEnergy;
+    this.rightEnergy = rightEnergy;
   }
 
   /** Writes from frame `start` on. */
@@ -62,16 +66,15 @@ export class Port {
       leftEnergy += left * left;
       rightEnergy += right * right;
     }
-    this.note(leftPeak, rightPeak, leftEnergy, rightEnergy);
+    this.leftPeak = leftPeak;
+    this.rightPeak = rightPeak;
+    this.leftEnergy = leftEnergy;
+    this.rightEnergy = rightEnergy;
   }
 
-  private note(leftPeak: number, rightPeak: number, leftEnergy: number, rightEnergy: number): void {
-    const { powers } = this;
-    powers[0] = leftPeak;
-    powers[1] = rightPeak;
-    powers[2] = leftEnergy;
-    powers[3] = rightEnergy;
-    const isNumber = leftEnergy + rightEnergy >= 0;
-    this.peak = isNumber ? Math.sqrt(Math.max(leftPeak, rightPeak)) : Infinity;
+  /** Whether every sample of the last move was a number within ±`limit`. */
+  isWithin(limit: number): boolean {
+    const isNumber = this.leftEnergy + this.rightEnergy >= 0;
+    return isNumber && Math.max(this.leftPeak, this.rightPeak) <= limit * limit;
   }
 }

@@ -40,8 +40,7 @@ export class Rack {
     this.slots = Array.from({ length: slotCount }, () => {
       const comb =
         solver && twice(() => new Voice(new CombDesign(solver), false, combTick, sampleRate));
-      const detector = solver && new Detector(sampleRate);
-      return new Slot({ plain: twice(plainVoice), comb }, detector, sampleRate);
+      return new Slot({ plain: twice(plainVoice), comb }, new Detector(sampleRate), sampleRate);
     });
   }
 

@@ -28,14 +28,14 @@ export class Slot {
 
   constructor(
     private readonly voices: Voices,
-    private readonly detector: Detector | null,
+    private readonly detector: Detector,
     sampleRate: number,
   ) {
     this.fadeFrames = Math.round(FADE_SEC * sampleRate);
   }
 
   get changeDb(): number {
-    return this.detector?.changeDb ?? 0;
+    return this.detector.changeDb;
   }
 
   get isIdle(): boolean {
@@ -52,7 +52,7 @@ export class Slot {
 
   /** Takes up the wanted setting at once, with empty memory. */
   restart(): void {
-    this.detector?.clear();
+    this.detector.clear();
     this.startVoice();
     this.fadeLeft = 0;
   }
@@ -63,8 +63,8 @@ export class Slot {
     if (wanted === playing) return false;
     if (wanted && playing && voice && canGlide(playing.band, wanted.band)) {
       this.playing = wanted;
-      detector?.set(wanted.band, voice.tickFrames, false);
-      voice.glideTo(wanted, this.changeDb);
+      detector.set(wanted.band, voice.tickFrames, false);
+      voice.glideTo(wanted, detector);
     } else {
       if (this.fadeLeft > 0) return false;
       voice?.freeze();
@@ -77,19 +77,19 @@ export class Slot {
 
   tidy(): void {
     this.voice?.tidy();
-    if (this.detector?.dynamics) this.detector.tidy();
+    if (this.detector.dynamics) this.detector.tidy();
   }
 
   process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     const { voice, detector } = this;
-    const dynamics = voice && detector?.dynamics;
+    const dynamics = voice && detector.dynamics;
     if (!voice || !(dynamics || voice.isMoving)) return this.play(audio, from, to);
     for (let start = from; start < to;) {
       const intoTick = start % voice.tickFrames;
       const end = Math.min(to, start - intoTick + voice.tickFrames);
       if (intoTick === 0) {
-        if (dynamics) detector.tick(dynamics);
-        voice.tick(dynamics ? detector.changeDb : 0);
+        if (dynamics) detector.tick();
+        voice.tick(detector);
       }
       if (dynamics)
         detector.listen(
@@ -111,12 +111,12 @@ export class Slot {
     this.playing = wanted;
     if (!wanted) {
       this.voice = null;
-      return detector?.clear();
+      return detector.clear();
     }
     const pair = this.voicesFor(wanted.band);
     this.voice = pair[0] === this.voice ? pair[1] : pair[0];
-    detector?.set(wanted.band, this.voice.tickFrames, true);
-    this.voice.start(wanted, this.changeDb);
+    detector.set(wanted.band, this.voice.tickFrames, true);
+    this.voice.start(wanted, detector);
   }
 
   /**

@@ -1,6 +1,7 @@
 import type { Channel } from '../../state';
 import type { Design } from '../design/design';
 import type { Setting } from '../design/setting';
+import type { GainChange } from '../design/shape';
 import { createSections, SECTION_SIZE } from '../sections';
 import { returnChannel, takeChannel } from './channels';
 import { Glide } from './glide';
@@ -46,35 +47,35 @@ export class Voice {
     return this.isRamping || this.glide.isMoving;
   }
 
-  start(setting: Setting, changeDb: number): void {
+  start(setting: Setting, change: GainChange): void {
     this.channel = setting.band.channel;
-    this.changeDb = changeDb;
+    this.changeDb = change.changeDb;
     this.isRamping = false;
     this.glide.finish();
     this.memory.fill(0);
     this.design.load(setting);
-    this.design.readParams(changeDb, this.params);
+    this.design.readParams(change, this.params);
     this.sectionCount = this.design.writeSections(this.params, this.goal.fill(0));
     this.coefs.set(this.goal);
   }
 
-  glideTo(setting: Setting, changeDb: number): void {
+  glideTo(setting: Setting, change: GainChange): void {
     const { params, glided: before } = this;
     before.set(params);
-    this.changeDb = changeDb;
+    this.changeDb = change.changeDb;
     this.design.load(setting);
-    this.design.readParams(changeDb, params);
+    this.design.readParams(change, params);
     for (let i = 0; i < params.length; i++) this.glide.absorb(i, before[i] - params[i]);
   }
 
   /** Sets the course for the next `tickFrames` frames. */
-  tick(changeDb: number): void {
+  tick(change: GainChange): void {
     const { params, glided, glide, coefs, goal, slopes } = this;
     if (this.isRamping) coefs.set(goal);
-    this.isRamping = glide.isMoving || changeDb !== this.changeDb;
+    this.isRamping = glide.isMoving || change.changeDb !== this.changeDb;
     if (!this.isRamping) return;
-    if (changeDb !== this.changeDb) this.design.readParams(changeDb, params);
-    this.changeDb = changeDb;
+    if (change.changeDb !== this.changeDb) this.design.readParams(change, params);
+    this.changeDb = change.changeDb;
     glide.step();
     for (let i = 0; i < params.length; i++) glided[i] = params[i] + glide.offsets[i];
     this.design.writeSections(glided, goal);

@@ -1,11 +1,11 @@
 import { clamp } from '../../math';
 import { CONCERT_A4_HZ } from '../../music';
 import type { Band, Scale } from '../../state';
-import { writeFloor, writeTargets } from '../design/comb';
-import { LOWEST_MIDI, NOTE_COUNT } from '../design/note-table';
+import { writeFloorPower, writeTargets } from '../design/comb';
+import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from '../design/note-table';
 import { createSolution, type PeakSolver, type Solution } from '../design/peak-solver';
 import { powerOf } from '../design/peak-sums';
-import { applyPower, createSections, DB_PER_NEPER, MAX_PLAIN_SECTIONS } from '../sections';
+import { DB_PER_NEPER } from '../sections';
 import { solverFor } from './cascades';
 import type { CurveGrid } from './grid';
 
@@ -15,14 +15,13 @@ const MARGIN = 2;
 const OVERHANG = 0.25;
 
 const targetsDb = new Float64Array(NOTE_COUNT);
-const floor = createSections(MAX_PLAIN_SECTIONS);
 const farDb = new Float64Array(4);
 
 /** Each band's last solution: in a drag, the next one is close to it. */
 const lastSolved = new Map<number, { key: string; solution: Solution }>();
 
-function startingPoint(band: Band, scale: Scale, sampleRate: number): Solution {
-  const key = `${band.type} ${scale.notes} ${scale.tuningA4Hz} ${sampleRate}`;
+function startingPoint(band: Band, scale: Scale, notes: NoteTable): Solution {
+  const key = `${band.type} ${scale.notes} ${notes.first} ${notes.end}`;
   let last = lastSolved.get(band.index);
   if (last?.key !== key) lastSolved.set(band.index, (last = { key, solution: createSolution() }));
   return last.solution;
@@ -37,13 +36,12 @@ export function combCurveDb(
   const solver = solverFor(grid.sampleRate);
   solver.sums.tune(scale.tuningA4Hz);
   writeTargets(targetsDb, band, scale, solver.sums.notes, changeDb);
-  const solution = startingPoint(band, scale, grid.sampleRate);
-  solver.solve(targetsDb, band.harmonicWidthCents, solution);
-  solver.peaks.shape(solution.gainsDb, band.harmonicWidthCents);
+  const solution = startingPoint(band, scale, solver.sums.notes);
+  solver.solve(targetsDb, band, solution);
+  solver.peaks.shape(solution.gainsDb);
 
-  const curve = new Float64Array(grid.xs.length).fill(1);
-  const centre = (2 * Math.PI * band.freqHz) / grid.sampleRate;
-  applyPower(floor, writeFloor(floor, band, centre, band.q, band.outKeyGainDb), grid.xs, curve);
+  const curve = new Float64Array(grid.xs.length);
+  writeFloorPower(curve, band, grid.xs, grid.sampleRate);
   addPeaks(solver, grid, curve);
   return curve;
 }

@@ -1,0 +1,40 @@
+import type { Band } from '../../state';
+
+/**
+ * The numbers of a filter that can glide. Designs run on the audio thread, so they hand these
+ * around in reused objects: as arguments, V8 would allocate a box for each.
+ */
+export class Shape {
+  /** In radians a sample. */
+  centre = 0;
+  q = 0;
+  gainDb = 0;
+
+  /** Takes the band's frequency and Q. */
+  place(band: Band, sampleRate: number): this {
+    this.centre = (2 * Math.PI * band.freqHz) / sampleRate;
+    this.q = band.q;
+    return this;
+  }
+
+  /** Stores it as three numbers that glide evenly to the ear. */
+  save(params: Float64Array, at: number): void {
+    params[at] = Math.log(this.centre);
+    params[at + 1] = Math.log(this.q);
+    params[at + 2] = this.gainDb;
+  }
+
+  restore(params: Float64Array, at: number): this {
+    this.centre = Math.exp(params[at]);
+    this.q = Math.exp(params[at + 1]);
+    this.gainDb = params[at + 2];
+    return this;
+  }
+}
+
+export const SHAPE_SIZE = 3;
+
+/** What a band's dynamics add to its gain. */
+export interface GainChange {
+  readonly changeDb: number;
+}

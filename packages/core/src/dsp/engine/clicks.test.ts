@@ -1,0 +1,192 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { buildScale } from '../../music';
+import { BAND_TYPES, defaultDynamics, SLOPES } from '../../state';
+import { anyScale, anyShape, stateWith } from '../../testing/states';
+import { responseDb } from '..';
+import {
+  engineWith,
+  lastHalf,
+  peakOf,
+  RATE,
+  rmsDb,
+  scaled,
+  sine,
+  trebleDb,
+} from '../testing/sound';
+
+const CLICK_DB = -90;
+const LEAD_IN = 0.25 * RATE;
+
+/** Plays a −20 dBFS sine that is louder on the left, and sets the states one after another. */
+function playThrough([first, ...others], { framesEach = 7001, freqHz = 100 } = {}) {
+  const left = sine(freqHz, -20, (LEAD_IN + framesEach * others.length) / RATE + 0.2);
+  // The tone fades in, so that its own start does not ring on in a narrow filter.
+  for (let i = 0; i < 4800; i++) left[i] *= Math.sin((Math.PI * i) / 9600) ** 4;
+  const channels = [left, scaled(left, 0.3)];
+  const engine = engineWith(first);
+  const play = (from, to) => engine.process(channels.map((side) => side.subarray(from, to)));
+  play(0, LEAD_IN);
+  others.forEach((state, i) => {
+    engine.setState(state);
+    const from = LEAD_IN + i * framesEach;
+    play(from, i < others.length - 1 ? from + framesEach : undefined);
+  });
+  return channels;
+}
+
+function expectNoClick(states, options = undefined) {
+  expect(Math.max(...playThrough(states, options).map(trebleDb))).toBeLessThan(CLICK_DB);
+}
+
+const BAND = { freqHz: 140, gainDb: 15, inKeyGainDb: 15, outKeyGainDb: -12 };
+/** With no limiter, which would act at once on a resonance that passes full scale. */
+function unlimited(bands, scale = undefined) {
+  const state = stateWith(bands, scale);
+  state.master.outLimiter.enabled = false;
+  return state;
+}
+const withBand = (fields) => unlimited([{ ...BAND, ...fields }]);
+const withMaster = (fields) => ({
+  ...withBand({ gainDb: -3 }),
+  master: { ...stateWith().master, ...fields },
+});
+const drag = (step) => Array.from({ length: 60 }, (_, i) => step(Math.sin(i / 5)));
+const AT_60_HZ = { framesEach: RATE / 60 };
+
+describe('nothing above 4 kHz passes −90 dBFS', () => {
+  it('while a +18 dB bell is swept between 20 and 200 Hz at 60 updates a second', () => {
+    for (const q of [0.5, 1, 8]) {
+      expectNoClick(
+        drag((x) => withBand({ gainDb: 18, q, freqHz: 63.2 * 10 ** (x / 2) })),
+        AT_60_HZ,
+      );
+    }
+  });
+
+  describe.each(BAND_TYPES)('on %s', (type) => {
+    it('in a drag across the whole graph', () => {
+      const step = (x) =>
+        withBand({ type, freqHz: 632 * 31.6 ** x, gainDb: 15 * x, inKeyGainDb: 15 * x });
+      expectNoClick(drag(step), AT_60_HZ);
+    });
+
+    it('at a change of channel, enable, solo, bypass, or when it is deleted', () => {
+      const on = withBand({ type });
+      const changes = [
+        { channel: 'mid' },
+        { channel: 'side' },
+        { enabled: false },
+        {},
+        { solo: true },
+      ];
+      expectNoClick([
+        on,
+        ...changes.map((change) => withBand({ type, ...change })),
+        on,
+        { ...on, bypass: true },
+        on,
+        stateWith(),
+        on,
+      ]);
+    });
+
+    it('at a change of slope, Q, width or gain', () => {
+      const changes = [
+        ...SLOPES.map((slopeDbOct) => ({ slopeDbOct })),
+        { q: 6 },
+        { q: 0.1 },
+        { harmonicWidthCents: 100 },
+        { harmonicWidthCents: 1 },
+        { gainDb: -24, inKeyGainDb: -24 },
+        {},
+      ];
+      for (const freqHz of [140, 9000]) {
+        expectNoClick(changes.map((change) => withBand({ type, freqHz, ...change })));
+      }
+    });
+  });
+
+  it('at a change of type, also faster than a crossfade lasts', () => {
+    const states = BAND_TYPES.map((type) => withBand({ type }));
+    expectNoClick(states);
+    expectNoClick(states, { framesEach: 500 });
+  });
+
+  it('at a change of scale or tuning', () => {
+    const bands = ['harmonicBell', 'harmonicResonator', 'harmonicShelfHigh'].map((type) => ({
+      type,
+      q: 0.1,
+      inKeyGainDb: 5,
+      outKeyGainDb: -12,
+    }));
+    const empty = { ...buildScale(0, 'major'), notes: new Array(12).fill(false) };
+    const scales = [
+      buildScale(0, 'major'),
+      buildScale(6, 'major'),
+      buildScale(7, 'fifths', 415),
+      empty,
+      buildScale(7, 'minor', 466),
+      buildScale(7, 'minor', 440),
+    ];
+    expectNoClick(
+      scales.map((scale) => stateWith(bands, scale)),
+      { freqHz: 98 },
+    );
+  });
+
+  it('at a change in the master section', () => {
+    const changes = [
+      {},
+      { inputGainDb: 20 },
+      { outputGainDb: -24 },
+      { widthPct: 0 },
+      { widthPct: 200 },
+      { bassMono: true },
+      { bassMono: true, bassMonoHz: 200 },
+      { bassMono: true, bassMonoHz: 20 },
+      {},
+    ];
+    expectNoClick(changes.map(withMaster));
+  });
+
+  it('when dynamics are switched or adjusted', () => {
+    const dynamics = { ...defaultDynamics(), thresholdDb: -40, ratio: 4 };
+    const changes = [
+      null,
+      dynamics,
+      { ...dynamics, thresholdDb: -25 },
+      dynamics,
+      { ...dynamics, rangeDb: 1 },
+      dynamics,
+      null,
+    ];
+    for (const type of ['bell', 'lowShelf', 'harmonicBell', 'lowCut']) {
+      expectNoClick(changes.map((dynamics) => withBand({ type, dynamics })));
+    }
+  });
+
+  it('between any two presets', () => {
+    const preset = fc
+      .tuple(fc.array(anyShape, { maxLength: 3 }), anyScale)
+      .map(([bands, scale]) => unlimited(bands, scale));
+    const staysUnderFullScale = (state) => responseDb(state, RATE, [100], 'mid')[0] < 20;
+    fc.assert(
+      fc.property(
+        fc.array(preset.filter(staysUnderFullScale), { minLength: 2, maxLength: 2 }),
+        ([a, b]) => expectNoClick([a, b, a]),
+      ),
+      { numRuns: 40 },
+    );
+  });
+});
+
+it('a change arrives within a tenth of a second', () => {
+  for (const change of [{ gainDb: -12 }, { type: 'notch', q: 3 }, { freqHz: 5000 }]) {
+    const states = [withBand({ freqHz: 900 }), withBand({ freqHz: 900, ...change })];
+    const [left] = playThrough(states, { framesEach: 0, freqHz: 1000 });
+    const expectedDb = -20 + responseDb(states[1], RATE, [1000], 'mid')[0];
+    expect(rmsDb(lastHalf(left.subarray(LEAD_IN))) + 3.01).toBeCloseTo(expectedDb, 1);
+    expect(peakOf(left)).toBeLessThan(0.6);
+  }
+});

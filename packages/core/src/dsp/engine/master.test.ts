@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { dbToGain, gainToDb } from '../../math';
+import { defaultState, LIMITS } from '../../state';
+import { linear, stateWith } from '../../testing/states';
+import {
+  engineWith,
+  largestGap,
+  lastHalf,
+  noise,
+  peakOf,
+  RATE,
+  render,
+  rmsDb,
+  run,
+  scaled,
+  sine,
+  sineGainDb,
+} from '../testing/sound';
+
+const withMaster = (fields) => ({
+  ...defaultState(),
+  master: { ...defaultState().master, ...fields },
+});
+const limiter = (ceilingDb) => ({ enabled: true, ceilingDb });
+const OFF = { enabled: false, ceilingDb: 0 };
+
+describe('the limiters', () => {
+  it('keep the output meter at or under −1 dB with a ceiling of −1 dB and 12 dB of gain', () => {
+    const engine = engineWith(withMaster({ outputGainDb: 12, outLimiter: limiter(-1) }));
+    for (let block = 1; block < 50; block++) {
+      run(engine, [noise(0.9, 800, block), noise(0.9, 800, 99 * block)]);
+      const { output } = engine.readMeters();
+      expect(Math.max(...output.peakDb)).toBeLessThanOrEqual(-1);
+      expect(Math.max(...output.peakDb)).toBeGreaterThan(-1.5);
+      expect(output.clipped).toBe(false);
+    }
+  });
+
+  it('let no sample past the ceiling, the very first included', () => {
+    const cases = [linear(LIMITS.ceilingDb), linear({ min: 1, max: 24 }), fc.boolean(), fc.nat()];
+    fc.assert(
+      fc.property(...cases, (ceilingDb, inputGainDb, isInput, seed) => {
+        const limiters = isInput
+          ? { inLimiter: limiter(ceilingDb), outLimiter: OFF }
+          : { outLimiter: limiter(ceilingDb) };
+        const input = [noise(1, 3000, seed + 1).fill(1, 0, 1), noise(3, 3000, seed + 2)];
+        const peak = Math.max(
+          ...render(withMaster({ inputGainDb, ...limiters }), input).map(peakOf),
+        );
+        expect(peak).toBeLessThanOrEqual(dbToGain(ceilingDb));
+        expect(peak).toBeCloseTo(dbToGain(ceilingDb), 5);
+      }),
+    );
+  });
+
+  it.each([20, 100, 1000])('keep a %i Hz sine a sine when it is driven 12 dB in', (freqHz) => {
+    const steady = lastHalf(render(withMaster({ outputGainDb: 12 }), [sine(freqHz, 0, 1)])[0]);
+    expect(gainToDb(peakOf(steady)) - rmsDb(steady)).toBeCloseTo(3.01, 1);
+    expect(peakOf(steady)).toBeCloseTo(1, 3);
+  });
+
+  it('turn both sides down alike, then let go smoothly and fully', () => {
+    const left = new Float32Array(2 * RATE).fill(0.5).fill(4, 100, 101);
+    const [, right] = render(defaultState(), [left, left.map(() => 0.5)]);
+    expect([right[99], right[100], right.at(-1)]).toEqual([0.5, 0.125, 0.5]);
+    expect(largestGap(right.subarray(101), right.subarray(100))).toBeLessThan(2e-4);
+  });
+
+  it('come after their own gain', () => {
+    const state = withMaster({ inputGainDb: 12, inLimiter: limiter(-6), outputGainDb: -3 });
+    expect(sineGainDb(state, 1000, { levelDb: -6 })).toBeCloseTo(-3, 2);
+  });
+});
+
+describe('the stereo tools', () => {
+  it.each([0, 50, 200])('scale the side by a width of %i%%', (widthPct) => {
+    const [mid, side] = [noise(0.2, 500, 7), noise(0.2, 500, 1234)];
+    const leftOf = (sideGain) => mid.map((x, i) => x + sideGain * side[i]);
+    const [left, right] = render(withMaster({ widthPct }), [leftOf(1), leftOf(-1)]);
+    expect(largestGap(left, leftOf(widthPct / 100))).toBeLessThan(1e-6);
+    expect(largestGap(right, leftOf(-widthPct / 100))).toBeLessThan(1e-6);
+  });
+
+  it('cut the side at 24 dB an octave under the bass-mono crossover, and leave the mid', () => {
+    const state = withMaster({ bassMono: true, bassMonoHz: 200 });
+    const sideDb = (freqHz) => {
+      const tone = sine(freqHz, -20, 1);
+      return rmsDb(lastHalf(render(state, [tone, scaled(tone, -1)])[0])) - rmsDb(tone);
+    };
+    expect(largestGap([50, 100, 200, 2000].map(sideDb), [-48.2, -24.1, -3, 0])).toBeLessThan(0.1);
+    expect(sineGainDb(state, 50)).toBe(0);
+  });
+});
+
+describe('the meters', () => {
+  it('read peak and RMS for each side, in and out', () => {
+    const engine = engineWith(withMaster({ inputGainDb: 2, outputGainDb: -6 }));
+    run(engine, [sine(1000, -8, 0.5), sine(1000, -22, 0.5)]);
+    const { input, output } = engine.readMeters();
+    const levels = [input.peakDb, input.rmsDb, output.peakDb, output.rmsDb].flat();
+    expect(largestGap(levels, [-6, -20, -9, -23, -12, -26, -15, -29])).toBeLessThan(0.05);
+  });
+
+  it('average over 300 ms, and fall to a floor that JSON can hold', () => {
+    const engine = engineWith(defaultState());
+    run(engine, [new Float32Array(RATE).fill(1)]);
+    run(engine, [new Float32Array(0.15 * RATE)]);
+    expect(engine.readMeters().output.rmsDb[0]).toBeCloseTo(-3, 1);
+    run(engine, [new Float32Array(0.16 * RATE)]);
+    expect(engine.readMeters().output).toEqual({
+      peakDb: [-120, -120],
+      rmsDb: [-120, -120],
+      clipped: false,
+    });
+  });
+
+  it('miss no peak between readings, and flag only what passes full scale', () => {
+    const engine = engineWith(stateWith());
+    const spike = (height) => run(engine, [new Float32Array(9000).fill(height, 777, 778)]);
+    spike(-1);
+    expect(engine.readMeters().input).toMatchObject({ peakDb: [0, 0], clipped: false });
+    spike(1.001);
+    spike(0.1);
+    expect(engine.readMeters()).toMatchObject({
+      input: { clipped: true },
+      output: { clipped: false },
+    });
+    expect(engine.readMeters().input.clipped).toBe(false);
+  });
+
+  it('keep running under a bypass', () => {
+    const engine = engineWith({ ...withMaster({ inputGainDb: 12 }), bypass: true });
+    run(engine, [sine(1000, -6, 0.1)]);
+    const { input, output } = engine.readMeters();
+    expect(largestGap([...input.peakDb, ...output.peakDb], [-6, -6, -6, -6])).toBeLessThan(0.01);
+  });
+});
