@@ -109,7 +109,7 @@ export class Driver {
     const from = this.output[0].length;
     await this.next('stopped', { type: 'play' });
     await this.listen(0.3);
-    const start = this.output[0].findIndex((sample, i) => i >= from && sample !== 0);
+    const start = this.output[0].findIndex((sample, i) => i >= from && Math.abs(sample) > 1e-3);
     return this.output.map((samples) => samples.slice(start));
   }
 }

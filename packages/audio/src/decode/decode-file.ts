@@ -1,14 +1,17 @@
 import { isJobError, JobError } from '../job-error';
 import { refuseTooLong, storeTrack } from '../track/store-track';
 import type { ReportProgress, Track } from '../track/track';
-import { refuseShortOfStatedLength, refuseShortOfStatedSize } from './checks';
-import type { FileBytes } from './file-bytes';
+import { refuseMissingBytes, refuseMissingSound } from './checks';
+import { readSignature, type FileBytes } from './file-bytes';
 import type { FileFacts, Probe } from './probe';
 import { probeMedia } from './probe-media';
 import { probeOther } from './probe-other';
 
 /** Decodes the whole file with the platform's decoder, which only a page can reach. */
 export type DecodeWhole = (facts: FileFacts) => Promise<Track>;
+
+/** The signatures of CAF, Sun AU, Wave64 and WMA: audio, but none that is read here. */
+const UNREAD_AUDIO = ['caff', '.snd', 'riff', '0&\xb2u'];
 
 /** A library's own error means that the next reader gets a turn. Ours end the job. */
 function passOver(error: unknown): null {
@@ -23,8 +26,11 @@ async function probeFile(file: FileBytes): Promise<Probe> {
     return passOver(error);
   });
   const probe = media ?? (await probeOther(file));
-  if (!probe) throw new JobError(damaged ? 'cutShort' : 'notAudio');
-  return probe;
+  if (probe) return probe;
+
+  const signature = await readSignature(file);
+  if (UNREAD_AUDIO.includes(signature)) throw new JobError('unsupportedFormat');
+  throw new JobError(damaged || signature.startsWith('ID3') ? 'cutShort' : 'notAudio');
 }
 
 /** The content decides how a file is read. Its name plays no part. */
@@ -33,13 +39,13 @@ export async function decodeFile(
   decodeWhole: DecodeWhole,
   report: ReportProgress,
 ): Promise<Track> {
+  await refuseMissingBytes(file);
   const { facts, stream } = await probeFile(file);
-  refuseTooLong(facts.durationSec ?? 0);
-  await refuseShortOfStatedSize(file);
+  refuseTooLong(facts.durationSec);
 
-  const reportSec = (storedSec: number) => report(storedSec / (facts.durationSec ?? Infinity));
+  const reportSec = (storedSec: number) => report(storedSec / facts.durationSec);
   const streamed = stream && (await storeTrack(stream(), reportSec).catch(passOver));
   const track = streamed ?? (await decodeWhole(facts));
-  refuseShortOfStatedLength(track, facts);
+  refuseMissingSound(track, facts);
   return track;
 }

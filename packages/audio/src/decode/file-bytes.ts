@@ -39,3 +39,7 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
     },
   };
 }
+
+/** The first four bytes, by which most formats name themselves. */
+export const readSignature = async (file: FileBytes): Promise<string> =>
+  String.fromCharCode(...(await file.read(0, 4)));

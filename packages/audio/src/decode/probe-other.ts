@@ -32,9 +32,14 @@ export async function probeOther(file: FileBytes): Promise<Probe | null> {
   );
   if (!format?.sampleRate) return null;
 
-  const { container, sampleRate, duration, numberOfSamples = 0 } = format;
+  const { container, sampleRate, duration = 0, bitrate, numberOfSamples = 0 } = format;
+  const isAiff = container?.startsWith('AIFF');
+  // Only the head was read, so the length found may be the head's.
+  const durationSec = isAiff
+    ? duration
+    : Math.max(duration, (8 * file.sizeBytes) / (bitrate || Infinity));
   return {
-    facts: { sampleRate, durationSec: duration ?? null, ifUndecodable: 'unsupportedFormat' },
-    stream: container?.startsWith('AIFF') ? () => streamAiff(file, numberOfSamples) : undefined,
+    facts: { sampleRate, durationSec, statesDuration: false, ifUndecodable: 'unsupportedFormat' },
+    stream: isAiff ? () => streamAiff(file, numberOfSamples) : undefined,
   };
 }

@@ -1,10 +1,12 @@
 import type { DecodedBlock } from '../track/store-track';
 
-/** What a file's header says, before anything is decoded. */
+/** What is known of a file before it is decoded. */
 export interface FileFacts {
   sampleRate: number;
-  /** Null when the header does not say. */
-  durationSec: number | null;
+  /** The best estimate. Past the length limit it may be too low, but stays past it. */
+  durationSec: number;
+  /** The header gives the length, so a file that decodes to less is cut short. */
+  statesDuration: boolean;
   /** What it means if the platform fails to decode the file. */
   ifUndecodable: 'cutShort' | 'unsupportedFormat';
 }

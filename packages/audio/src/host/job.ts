@@ -36,7 +36,7 @@ export class Job {
   /** Tells the app of each whole percent. */
   report(fraction: number): void {
     const percent = Math.floor(100 * clamp(fraction, 0, 1));
-    if (this.ended || percent <= this.percent) return;
+    if (this.ended || !(percent > this.percent)) return;
     this.percent = percent;
     this.emit({ type: 'progress', id: this.id, fraction: percent / 100 });
   }

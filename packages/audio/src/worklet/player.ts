@@ -34,7 +34,11 @@ export class Player {
     private readonly emit: (event: WorkletEvent) => void,
   ) {
     this.engine = createAudioEngine(sampleRate);
-    this.transport = new Transport(sampleRate, () => emit({ type: 'ended' }));
+    this.transport = new Transport(sampleRate, () => {
+      // The slot stays until the next play, so that the last chord rings out in its own key.
+      this.follower.jumpTo(0);
+      emit({ type: 'ended' });
+    });
     this.taps = new Taps(sampleRate);
     this.outputFade = new Fade(sampleRate);
     this.slots.setState(defaultState(), 0);

@@ -77,8 +77,10 @@ export class Transport {
 
   /** Whether there is enough in hand to play on, and then to fade out. */
   private isLoaded(track: PagedTrack): boolean {
-    const ahead = (this.frame + PAGE_FRAMES / 4) % (this.main?.frames ?? 1);
-    return track.has(this.frame) && track.has(ahead);
+    const loopFrames = this.main?.frames ?? 1;
+    const ahead = this.frame + PAGE_FRAMES / 4;
+    const beforeTurn = Math.min(ahead, loopFrames - 1);
+    return track.has(this.frame) && track.has(beforeTurn) && track.has(ahead % loopFrames);
   }
 
   /** False if the track has ended. */

@@ -1,0 +1,145 @@
+import { readFileSync } from 'node:fs';
+import { CHUNK_BYTES, MAX_FILE_BYTES, MAX_TRACK_MINUTES } from '../../packages/audio/src/messages';
+import { hasTestData, testData } from '../support/test-data';
+import { expect, test } from './support/fixtures';
+import { differenceDb, noise, readWav, rmsDb, sineDb, tone, wav } from './support/sound';
+
+const recording = (name) => readFileSync(testData('audio-files', name));
+const codeOf = async (job) => (await job).code;
+
+/** A silent 8-bit mono WAV file at 8 kHz, which is small for its length. */
+function longWav(seconds) {
+  const header = wav(8000, new Float64Array(0)).subarray(0, 44);
+  const file = Buffer.concat([header, Buffer.alloc(seconds * 8000, 128)]);
+  file.writeUInt32LE(file.length - 8, 4);
+  file.writeUInt16LE(1, 20);
+  file.writeUInt32LE(8000, 28);
+  file.writeUInt16LE(1, 32);
+  file.writeUInt16LE(8, 34);
+  file.writeUInt32LE(file.length - 44, 40);
+  return file;
+}
+
+test.describe('recordings', () => {
+  test.skip(!hasTestData);
+
+  test('every file opens with its length and level', async ({ host }) => {
+    test.slow();
+    const rows = recording('expected.csv').toString().trim().split(/\r?\n/).slice(1);
+    for (const [name, channels, rate, seconds, levelDb] of rows.map((row) => row.split(','))) {
+      const end = await host.open(recording(name));
+      if (Number(seconds) === 0) {
+        expect.soft(end.code, name).toBe('empty');
+        continue;
+      }
+      expect.soft(end.track, name).toMatchObject({ channels: +channels, sampleRate: +rate });
+      const slackSec = /\.(mp3|m4a|opus|ogg)$/.test(name) ? 0.05 : 0.002;
+      expect.soft(Math.abs(end.track?.durationSec - +seconds), name).toBeLessThan(slackSec);
+
+      const sides = readWav(await host.export()).channels;
+      const foundDb = rmsDb(sides.flatMap((side) => Array.from(side)));
+      if (levelDb) expect.soft(Math.abs(foundDb - +levelDb), name).toBeLessThan(0.1);
+      else expect.soft(foundDb, name).toBe(-Infinity);
+    }
+  });
+
+  test('a file that is cut short is refused, in every format', async ({ host }) => {
+    const names = [
+      ...['Audacity-16bit.wav', 'RF64-16bit-8kHz-stereo-reaper.wav', 'RIFX-16bit-mono.wav'],
+      ...[
+        'aiff_stereo_16bit_44100.aif',
+        'music.flac',
+        'music.mp3',
+        'music.m4a',
+        'music.opus',
+        'RL.ogg',
+      ],
+    ];
+    for (const name of names) {
+      const file = recording(name);
+      for (const length of [Math.floor(file.length / 2), 30]) {
+        expect
+          .soft(await codeOf(host.open(file.subarray(0, length))), `${name}, ${length} bytes`)
+          .toBe('cutShort');
+      }
+    }
+  });
+
+  test('tags after the sound of a long AIFF file are not played', async ({ host }) => {
+    const tag = Buffer.concat([Buffer.from('ANNO\0\0\x10\0', 'latin1'), Buffer.alloc(4096, 'x')]);
+    const file = Buffer.concat([recording('aiff_stereo_24bit_48000.aif'), tag]);
+    file.writeUInt32BE(file.length - 8, 4);
+    expect((await host.open(file)).track.durationSec).toBe(8);
+  });
+});
+
+test('a bad file names its cause, and what was loaded plays on', async ({ host }) => {
+  const good = wav(48_000, tone(1000, -20, 1, 48_000));
+  await host.open(good);
+  host.send({ type: 'loop', enabled: true }, { type: 'play' });
+
+  const unknownCodec = Buffer.from(good);
+  unknownCodec.writeUInt16LE(0x1234, 20);
+  const junk = Buffer.from(Uint8Array.from(noise(4, 48_000), (sample) => sample * 1e5));
+  const cases = [
+    ['empty', Buffer.alloc(0)],
+    ['empty', wav(48_000, new Float64Array(0))],
+    ['notAudio', Buffer.from('Dear diary, this is not a song.\n'.repeat(100))],
+    ['notAudio', Buffer.from('a')],
+    ['notAudio', junk],
+    ['notAudio', readFileSync('package.json')],
+    ['cutShort', good.subarray(0, 100_000)],
+    ['unsupportedFormat', unknownCodec],
+    ['unsupportedFormat', Buffer.concat([Buffer.from('caff\0\x01\0\0desc'), Buffer.alloc(999)])],
+  ];
+  for (const [code, file] of cases) expect.soft(await codeOf(host.open(file))).toBe(code);
+  expect(await codeOf(host.open(good.subarray(0, 5000), 'main', good.length))).toBe('unreadable');
+
+  expect(host.last('status').status.playing).toBe(true);
+  expect(sineDb((await host.listen(0.2))[0])).toBeCloseTo(-20, 1);
+});
+
+test('a WAV file from a recorder that could not fill in its sizes opens whole', async ({
+  host,
+}) => {
+  for (const placeholder of [0, 0x7ffff024, 0xffffffff]) {
+    const file = longWav(2);
+    file.writeUInt32LE(placeholder, 4);
+    file.writeUInt32LE(placeholder, 40);
+    expect((await host.open(file)).track?.durationSec).toBe(2);
+  }
+});
+
+test('a file at the length limit opens, and one past it is refused from its header', async ({
+  host,
+}) => {
+  const limitSec = MAX_TRACK_MINUTES * 60;
+  expect(await codeOf(host.open(Buffer.alloc(0), 'main', MAX_FILE_BYTES + 1))).toBe('tooLarge');
+  expect(await codeOf(host.open(longWav(limitSec + 5)))).toBe('tooLong');
+  expect(host.bytesRead).toBe(CHUNK_BYTES);
+  expect((await host.open(longWav(limitSec))).track.durationSec).toBe(limitSec);
+  expect(host.last('progress').fraction).toBeGreaterThan(0.8);
+});
+
+test('surround is mixed down with the centre on both sides', async ({ host }) => {
+  const silence = new Float64Array(4800);
+  const centre = tone(1000, -6, 0.1, 48_000);
+  const { track } = await host.open(
+    wav(48_000, silence, silence, centre, silence, silence, silence),
+  );
+  expect(track.channels).toBe(6);
+  const [left, right] = readWav(await host.export()).channels;
+  expect(sineDb(left)).toBeCloseTo(-18.3, 1);
+  expect(differenceDb(left, right)).toBe(-Infinity);
+});
+
+test('a later open cancels an earlier one, and so does cancel', async ({ host }) => {
+  const [first, second] = [host.open(longWav(600)), host.open(longWav(1))];
+  expect(await codeOf(first)).toBe('cancelled');
+  expect((await second).track.durationSec).toBe(1);
+
+  const third = host.open(longWav(600));
+  host.send({ type: 'cancel', id: third.id });
+  expect(await codeOf(third)).toBe('cancelled');
+  expect(readWav(await host.export()).channels[0]).toHaveLength(8000);
+});

@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { BAND_TYPES } from '../../../packages/core/src';
+import { hasTestData, testData } from '../../support/test-data';
+import { expect, test as base } from '../support/fixtures';
+import { DUCKING_BAND, twoKeys } from '../support/sessions';
+import { differenceDb, noise, peakDb, readWav, rmsDb, tone, wav } from '../support/sound';
+import { withWebKit } from './launch';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  webKit: ({}, use) => withWebKit(use),
+});
+
+const everyType = BAND_TYPES.map((type, i) => ({
+  type,
+  freqHz: { lowCut: 40, highCut: 15_000, bandPass: 1000 }[type] ?? 100 * 1.4 ** i,
+  q: type === 'bandPass' ? 0.1 : 1,
+  gainDb: 3,
+  inKeyGainDb: 4,
+  outKeyGainDb: -2,
+}));
+
+async function loadSession(host, rate) {
+  await host.open(wav(rate, noise(2, rate, 1), noise(2, rate, 2)));
+  await host.open(wav(32_000, tone(1000, -12, 1, 32_000)), 'sidechain');
+  host.setState(twoKeys(DUCKING_BAND, ...everyType));
+  host.send({ type: 'timeline', timeline: [{ atSec: 0.9, slot: 1 }] });
+}
+
+test("WebKit plays, processes and exports within −100 dBFS of Chromium's export", async ({
+  webKit,
+  host,
+}) => {
+  const rate = webKit.sampleRate;
+  await loadSession(host, rate);
+  await loadSession(webKit, rate);
+  const reference = readWav(await host.export()).channels.map((side) => side.slice(0, 2.2 * rate));
+  const exported = readWav(await webKit.export()).channels;
+  const heard = await webKit.playThrough();
+
+  expect(rmsDb(reference[0])).toBeGreaterThan(-40);
+  expect(differenceDb(noise(2, rate, 1), reference[0])).toBeGreaterThan(-30);
+  for (const side of [0, 1]) {
+    expect(differenceDb(reference[side], exported[side])).toBeLessThan(-100);
+    expect(differenceDb(reference[side], heard[side])).toBeLessThan(-100);
+  }
+  expect(webKit.all('spectrum').length).toBeGreaterThanOrEqual(2 * 30);
+});
+
+test('WebKit seeks in the demo loop while paused, and detects its key', async ({ webKit }) => {
+  await webKit.openDemo();
+  webKit.send({ type: 'seek', positionSec: 5 });
+  await webKit.until(() => webKit.last('frame')?.positionSec === 5);
+  expect((await webKit.job({ type: 'detect' })).detection).toMatchObject({
+    root: 9,
+    mode: 'minor',
+  });
+});
+
+test('WebKit opens AIFF and compressed files', async ({ webKit }) => {
+  test.skip(!hasTestData);
+  const lengthsSec = {
+    'aiff_stereo_16bit_44100.aif': 8,
+    'music.mp3': 10.15,
+    'music.m4a': 10.19,
+    'music.flac': 10.15,
+  };
+  for (const [name, seconds] of Object.entries(lengthsSec)) {
+    const end = await webKit.open(readFileSync(testData('audio-files', name)));
+    expect
+      .soft(Math.abs(end.track?.durationSec - seconds), `${name}: ${end.code}`)
+      .toBeLessThan(0.1);
+  }
+});
+
+test('WebKit takes live input, muted until it is monitored', async ({ webKit }) => {
+  webKit.send({ type: 'live', enabled: true });
+  await webKit.until(() => webKit.last('frame')?.meters.input.peakDb[0] > -60);
+  expect(peakDb(webKit.output[0])).toBe(-Infinity);
+  webKit.send({ type: 'monitor', enabled: true });
+  await webKit.until(() => peakDb(webKit.output[0]) > -60);
+});
