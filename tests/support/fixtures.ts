@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { driveApp } from './app';
+import { readGraph } from './graph';
 import { serve } from './serve';
 
 export { expect };
@@ -27,4 +28,6 @@ export const test = base.extend({
     await use(await driveApp(page, appUrl));
     expect(problems).toEqual([]);
   },
+
+  graph: ({ page, app }, use) => use(readGraph(page, app)),
 });

@@ -4,12 +4,14 @@ import { areaPath, PATH_UNITS } from './paths';
 import { pointsPerOctave, xOfHz, type Plot, type Point } from './plot';
 import { viewRangeHz } from './viewport';
 
-/** The spectrum's own axis: this level is the plot's floor, and 0 dB is its top. */
-export const SPECTRUM_SHOWN_FROM_DB = -78;
+/** The spectrum's own axis runs from this level at the plot's floor. */
+export const SPECTRUM_SHOWN_FROM_DB = -84;
+/** The plot is this many dB high, which keeps music mostly under the 0 dB line and the curve. */
+const SPAN_DB = 124;
 const MIN_STEP = 2.5;
 
 const heightOf = (plot: Plot, db: number): number =>
-  plot.height * Math.min(db / SPECTRUM_SHOWN_FROM_DB, 1.01);
+  plot.height * (1 - (db - SPECTRUM_SHOWN_FROM_DB) / SPAN_DB);
 
 /** The area under a spectrum. Where bins crowd, the highest of each group stands for it. */
 export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
@@ -18,7 +20,8 @@ export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
   const group = Math.max(1, Math.round(MIN_STEP / step));
   const origin = start * SPECTRUM_BINS_PER_OCTAVE;
   const last = Math.min(levelsDb.length - 1, (start + span) * SPECTRUM_BINS_PER_OCTAVE + group);
-  const yScale = (plot.height * PATH_UNITS) / SPECTRUM_SHOWN_FROM_DB;
+  const yScale = (plot.height * PATH_UNITS) / SPAN_DB;
+  const yOfZero = heightOf(plot, 0) * PATH_UNITS;
   const xScale = step * PATH_UNITS;
 
   let path = '';
@@ -29,7 +32,7 @@ export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
     }
     const db =
       levelsDb[top] < SPECTRUM_SHOWN_FROM_DB - 1 ? SPECTRUM_SHOWN_FROM_DB - 1 : levelsDb[top];
-    const y = (db * yScale) | 0;
+    const y = (yOfZero - db * yScale) | 0;
     path += (path ? '' : `M0 ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
   }
   return areaPath(path, plot, plot.height + 2);

@@ -31,13 +31,13 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
         testID="spectrum-before"
         animatedProps={useAnimatedProps(() => ({ d: before.value }))}
         fill={palette.ink}
-        fillOpacity={0.07}
+        fillOpacity={0.06}
       />
       <AnimatedPath
         testID="spectrum-after"
         animatedProps={useAnimatedProps(() => ({ d: after.value }))}
         fill={palette.ink}
-        fillOpacity={frozen ? 0.14 : 0.1}
+        fillOpacity={0.09}
       />
     </Layer>
   );

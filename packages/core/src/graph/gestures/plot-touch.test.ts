@@ -1,0 +1,190 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { buildScale, describePitch } from '../../music';
+import { readState } from '../../state';
+import { anyState, stateWith } from '../../testing/states';
+import { distance, FULL_VIEW, hzAt, REACH, viewAround, viewRangeHz } from '..';
+import { fakeGraph } from '../testing/fake-graph';
+
+const plotOf = (change) => ({ width: 1000, height: 520, viewport: FULL_VIEW, rangeDb: 24, ...change });
+const EMPTY = { x: 150, y: 60 };
+
+describe('dragging', () => {
+  it('moves a node by what the finger moves, wherever it was grabbed', () => {
+    const graph = fakeGraph(stateWith([{}]));
+    const start = graph.at();
+    graph.down({ x: start.x + 15, y: start.y - 15 });
+    graph.slide(80, -50);
+    expect(distance(graph.at(), { x: start.x + 80, y: start.y - 50 })).toBeLessThan(0.1);
+  });
+
+  it('keeps the frequency of a wavering vertical drag, then catches up without a jump', () => {
+    const graph = fakeGraph(stateWith([{}]));
+    const start = graph.at();
+    graph.down(start);
+    graph.slide(2, -30);
+    graph.slide(14, -30);
+    expect(graph.band().freqHz).toBe(1000);
+    for (let step = 0; step < 60; step++) {
+      const { x } = graph.at();
+      graph.slide(1, 0);
+      expect(graph.at().x - x).toBeLessThanOrEqual(2.001);
+    }
+    expect(graph.at().x).toBeCloseTo(start.x + 76, 5);
+  });
+
+  it('leaves an exact gain alone in a sideways drag', () => {
+    const graph = fakeGraph(stateWith([{ gainDb: 3.14159 }]));
+    graph.down(graph.at());
+    graph.slide(50, 0);
+    expect(graph.band().gainDb).toBe(3.14159);
+  });
+
+  it('grabs a node beyond the range at the edge, and changes its gain without a jump', () => {
+    const graph = fakeGraph(stateWith([{ gainDb: 18 }]), { plot: plotOf({ rangeDb: 6 }) });
+    graph.down(graph.at());
+    graph.slide(0, 10);
+    expect(graph.band().gainDb).toBeCloseTo(17, 1);
+    graph.slide(0, 150);
+    expect(graph.band().gainDb).toBeCloseTo(5, 1);
+  });
+
+  it('snaps to the key in its tuning', () => {
+    const scale = buildScale(9, 'minorTriad', 432);
+    const graph = fakeGraph(stateWith([{}], scale), { snap: 'key' });
+    graph.down(graph.at());
+    graph.slide(-10, 0);
+    const names = new Set();
+    for (let step = 0; step < 100; step++) {
+      graph.slide(-1, 0);
+      const { name, cents } = describePitch(graph.band().freqHz, scale);
+      expect(cents).toBe(0);
+      names.add(name);
+    }
+    expect([...names]).toEqual(['A5', 'E5', 'C5', 'A4']);
+  });
+
+  it('scrolls at the edge only when the finger moves toward it', () => {
+    const viewport = viewAround(Math.log2(50), 0.98, 2);
+    const graph = fakeGraph(stateWith([{}]), { plot: plotOf({ viewport }) });
+    graph.down(graph.at());
+    graph.slide(0, -60);
+    graph.wait(500);
+    expect(graph.plot.viewport).toBe(viewport);
+    graph.up();
+    graph.down(graph.at());
+    graph.slide(15, 0);
+    graph.wait(20_000);
+    expect(viewRangeHz(graph.plot.viewport).max).toBeCloseTo(20_000);
+    expect(graph.band().freqHz).toBeGreaterThan(19_000);
+  });
+});
+
+describe('a second finger', () => {
+  it('takes back the start of a drag that was really a pinch', () => {
+    const graph = fakeGraph(stateWith([{}]));
+    const { x, y } = graph.at();
+    graph.down({ x, y });
+    graph.slide(-7, 3);
+    graph.down({ x: x + 53, y: y + 3 }, 1);
+    graph.slide(60, 0, 1);
+    expect(graph.band()).toMatchObject({ freqHz: 1000, gainDb: 0 });
+    expect(graph.band().q).toBeCloseTo(2 ** -1.5, 3);
+  });
+
+  it('takes back the band of a hold that was really a slow pinch', () => {
+    const graph = fakeGraph(stateWith([{}]), { selectedIndex: 0 });
+    graph.down(EMPTY);
+    graph.wait(600);
+    expect(graph.state.bands).toHaveLength(2);
+    graph.down({ x: 250, y: 60 }, 1);
+    graph.slide(100, 0, 1);
+    expect(graph.state.bands).toHaveLength(1);
+    expect(graph.selectedIndex).toBe(0);
+    expect(graph.plot.viewport.span).toBeCloseTo(FULL_VIEW.span / 2);
+  });
+
+  it('is no tap when it rests', () => {
+    const graph = fakeGraph(stateWith());
+    graph.down(EMPTY);
+    graph.down({ x: 250, y: 60 }, 1);
+    graph.wait(900);
+    graph.up(0);
+    graph.up(1);
+    expect(graph.calls).toEqual([]);
+  });
+});
+
+describe('tapping', () => {
+  it('reaches every node of a pile, and then drags the one that it reached', () => {
+    const graph = fakeGraph(stateWith([{ gainDb: 3 }, { gainDb: 3 }, { gainDb: 5 }]));
+    const spot = graph.at(0);
+    const order = [0, 1, 2, 3, 4, 5].map(() => (graph.tap(spot), graph.selectedIndex));
+    expect(order).toEqual([0, 1, 2, 0, 1, 2]);
+    graph.down(spot);
+    graph.slide(0, -20);
+    expect(graph.state.bands.map((band) => band.gainDb)).toEqual([3, 3, 7]);
+  });
+
+  it('needs two quick taps to reset a gain', () => {
+    const graph = fakeGraph(stateWith([{ gainDb: 9 }]));
+    graph.tap(graph.at());
+    graph.wait(600);
+    graph.tap(graph.at());
+    expect(graph.band().gainDb).toBe(9);
+    graph.tap(graph.at());
+    expect(graph.band().gainDb).toBe(0);
+  });
+
+  it('adds the band under the finger in any view', () => {
+    const graph = fakeGraph(stateWith(), { plot: plotOf({ viewport: viewAround(4, 0.5, 1.3) }) });
+    graph.tap(EMPTY);
+    expect(graph.band()).toMatchObject({ freqHz: hzAt(graph.plot, EMPTY.x), gainDb: 0 });
+  });
+});
+
+const id = fc.integer({ min: 0, max: 2 });
+const travel = fc.oneof(fc.integer({ min: -12, max: 12 }), fc.integer({ min: -900, max: 900 }));
+const anyTouch = fc.oneof(
+  fc.tuple(fc.constant('downOnNode'), fc.nat(15), id),
+  fc.tuple(fc.constant('down'), fc.record({ x: fc.nat(1000), y: fc.nat(520) }), id),
+  fc.tuple(fc.constant('slide'), travel, travel, id),
+  fc.tuple(fc.constant('up'), id),
+  fc.tuple(fc.constant('wait'), fc.nat(600)),
+  fc.tuple(fc.constant('cancel')),
+);
+
+it('is left in a sound state by any run of touches', () => {
+  const touches = fc.array(anyTouch, { maxLength: 30, size: 'max' });
+  fc.assert(
+    fc.property(anyState, touches, (state, events) => {
+      const graph = fakeGraph(state);
+      for (const [name, ...args] of events) {
+        if (name !== 'downOnNode') graph[name](...args);
+        else if (graph.band(args[0])) graph.down(graph.at(args[0]), args[1]);
+      }
+      graph.cancel();
+      const settled = graph.state;
+      graph.wait(1000);
+      expect(graph.busy()).toBe(false);
+      expect(graph.state).toBe(settled);
+      expect(readState(graph.state).warnings).toEqual([]);
+      const { start, span } = graph.plot.viewport;
+      expect([start >= 0, span >= 1, start + span <= FULL_VIEW.span + 1e-9]).not.toContain(false);
+    }),
+    { numRuns: 300 },
+  );
+});
+
+it('keeps both handles of a harmonic band in reach, at any gains and place', () => {
+  const gain = fc.integer({ min: -24, max: 24 });
+  fc.assert(
+    fc.property(gain, gain, fc.constantFrom(20, 1000, 20_000), (inKeyGainDb, outKeyGainDb, freqHz) => {
+      const band = { type: 'harmonicBell', freqHz, inKeyGainDb, outKeyGainDb };
+      const graph = fakeGraph(stateWith([band]), { plot: plotOf({ rangeDb: 6 }) });
+      const second = graph.at(0, 'outOfKey');
+      expect(distance(graph.at(), second)).toBeGreaterThan(REACH * 1.5);
+      expect(second.x >= 0 && second.x <= 1000.001).toBe(true);
+    }),
+  );
+});

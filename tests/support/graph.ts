@@ -1,0 +1,69 @@
+import { expect } from '@playwright/test';
+import { centre } from './touch';
+
+/** Reads the graph from the screen alone: from its nodes, its overview and its paths. */
+export function readGraph(page, app) {
+  const graph = {
+    box: () => app.graph.boundingBox(),
+    node: (index = 0) => centre(app.node(index)),
+
+    /** A place on the plot, by shares of its width and height. */
+    async at(across, down) {
+      const { x, y, width, height } = await graph.box();
+      return { x: x + across * width, y: y + down * height };
+    },
+
+    /** The part of the axis in view, in octaves above 20 Hz. */
+    async view() {
+      const overview = page.getByTestId('overview-strip');
+      const full = Math.log2(1000);
+      if ((await overview.count()) === 0) return { start: 0, span: full };
+      return overview.evaluate(
+        (strip, all) => ({ start: +strip.ariaValueNow, span: all - strip.ariaValueMax }),
+        full,
+      );
+    },
+
+    async xOf(freqHz) {
+      const [{ x, width }, { start, span }] = [await graph.box(), await graph.view()];
+      return x + ((Math.log2(freqHz / 20) - start) / span) * width;
+    },
+
+    async pointsPerDb(rangeDb = 24) {
+      return ((await graph.box()).height / 2 - 20) / rangeDb;
+    },
+
+    /** Waits until the zoom's animation and the layout have come to rest. */
+    async rest() {
+      const look = async () => {
+        await page.evaluate(async () => {
+          for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
+        });
+        return JSON.stringify([await graph.box(), await graph.view()]);
+      };
+      await expect.poll(async () => (await look()) === (await look())).toBe(true);
+    },
+
+    async zoom() {
+      await app.button('Zoom').tap();
+      await graph.rest();
+    },
+
+    /** A path's points, in points from the plot's corner. */
+    async path(testId) {
+      const d = (await page.getByTestId(testId).getAttribute('d')) ?? '';
+      return [...d.matchAll(/[ML](-?\d+) (-?\d+)/g)].map(([, x, y]) => ({ x: x / 10, y: y / 10 }));
+    },
+
+    /** Polls the autosaved bands. */
+    expectBands: () => expect.poll(async () => (await app.stored())?.bands),
+    expectBand: (index = 0) => expect.poll(async () => (await app.stored())?.bands[index]),
+
+    /** The saved bands once autosave has had time to show any change. */
+    async savedBands() {
+      await page.waitForTimeout(600);
+      return (await app.stored())?.bands ?? [];
+    },
+  };
+  return graph;
+}
