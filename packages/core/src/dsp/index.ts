@@ -1,7 +1,7 @@
 export { harmonicWeight } from './design/envelope';
 export type { MeterReading } from './engine/chain';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
-export { METER_FLOOR_DB, type Levels } from './engine/meter';
+export type { Levels } from './engine/meter';
 export { warmUpEngine } from './engine/warm-up';
 export { bandCurveDb } from './response/curve';
 export { createCurveGrid, type CurveGrid } from './response/grid';

@@ -1,4 +1,4 @@
-import { activeScale, defaultBand, FLAT_Q, isHarmonic, MAX_BANDS } from '../../state';
+import { activeScale, defaultBand, defaultDynamics, FLAT_Q, isHarmonic, MAX_BANDS } from '../../state';
 import type { Band, PluginState, Scale } from '../../state';
 
 /** All that decides one filter. The scale matters only to harmonic bands. */
@@ -27,8 +27,9 @@ export function planOf(state: PluginState): Plan {
     // A state built by hand may repeat an index.
     const place = settings[band.index] === null ? band.index : settings.indexOf(null);
     if (place < 0) throw new RangeError(`Maximum ${MAX_BANDS} bands`);
-    const dynamics = band.dynamics?.enabled ? { ...band.dynamics } : null;
-    settings[place] = { band: { ...band, dynamics }, scale };
+    // Laid over the defaults, every copy has its fields in one order, which keeps compiled code valid.
+    const dynamics = band.dynamics?.enabled ? { ...defaultDynamics(), ...band.dynamics } : null;
+    settings[place] = { band: { ...defaultBand(place), ...band, dynamics }, scale };
   }
   const { bassMono, bassMonoHz } = state.master;
   const sideCut = { type: 'lowCut', channel: 'side', slopeDbOct: 24, q: FLAT_Q } as const;

@@ -2,7 +2,7 @@ import { powerToDb } from '../sections';
 import type { Port } from './port';
 import { PERIOD_FRAMES } from './timing';
 
-export const METER_FLOOR_DB = -120;
+const METER_FLOOR_DB = -120;
 const RMS_WINDOW_SEC = 0.3;
 
 export interface Levels {
