@@ -1,4 +1,11 @@
-import { activeScale, defaultBand, defaultDynamics, FLAT_Q, isHarmonic, MAX_BANDS } from '../../state';
+import {
+  activeScale,
+  defaultBand,
+  defaultDynamics,
+  FLAT_Q,
+  isHarmonic,
+  MAX_BANDS,
+} from '../../state';
 import type { Band, PluginState, Scale } from '../../state';
 
 /** All that decides one filter. The scale matters only to harmonic bands. */

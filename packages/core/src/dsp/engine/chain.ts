@@ -18,7 +18,7 @@ export interface MeterReading {
 }
 
 // Working space. Nothing in it outlives a call to `process`, so all engines share it.
-const port = new Port();
+const sidechainPort = new Port();
 const audio = createPeriod();
 const sidechainAudio = createPeriod();
 const values = new Float64Array(PERIOD_FRAMES);
@@ -111,8 +111,9 @@ export class Chain {
       this.bassMono.startPeriod();
     }
     if (sidechain?.length) {
-      port.read(sidechain, start, sidechainAudio, from, to);
-      if (!port.isWithin(LOUDEST_INPUT)) holdWithin(LOUDEST_INPUT, sidechainAudio, from, to);
+      sidechainPort.read(sidechain, start, sidechainAudio, from, to);
+      if (!sidechainPort.isWithin(LOUDEST_INPUT))
+        holdWithin(LOUDEST_INPUT, sidechainAudio, from, to);
     }
     this.takeIn(buffer, start, from, to);
     this.equalize(sidechain?.length ? sidechainAudio : null, from, to);
@@ -124,6 +125,7 @@ export class Chain {
   /** Most audio needs no mending or limiting. What does goes through the port again, to be metered. */
   private takeIn(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { inputGain, inLimiter, bypass } = this;
+    const { port } = this.inputMeter;
     port.read(buffer, start, audio, from, to);
     if (!port.isWithin(LOUDEST_INPUT)) {
       holdWithin(LOUDEST_INPUT, audio, from, to);
@@ -136,10 +138,11 @@ export class Chain {
       inLimiter.process(audio, from, to);
       if (!bypass.restsAt(1)) port.write(buffer, start, audio, from, to);
     }
-    this.inputMeter.add(port, from, to);
+    this.inputMeter.add(from, to);
   }
 
   private giveOut(buffer: Float32Array[], start: number, from: number, to: number): void {
+    const { port } = this.outputMeter;
     amplify(this.outputGain, from, to);
     port.write(buffer, start, audio, from, to);
     const isWild = !port.isWithin(LOUDEST_OUTPUT);
@@ -150,7 +153,7 @@ export class Chain {
       if (needsDry) this.mixDry(from, to);
       port.write(buffer, start, audio, from, to);
     }
-    this.outputMeter.add(port, from, to);
+    this.outputMeter.add(from, to);
   }
 
   private equalize(sidechain: Float64Array | null, from: number, to: number) {

@@ -1,5 +1,5 @@
 import { powerToDb } from '../sections';
-import type { Port } from './port';
+import { Port } from './port';
 import { PERIOD_FRAMES } from './timing';
 
 const METER_FLOOR_DB = -120;
@@ -17,7 +17,8 @@ export interface Levels {
 const levelDb = (power: number): number => Math.max(METER_FLOOR_DB, powerToDb(power));
 
 export class Meter {
-  private readonly peaks = new Float64Array(2);
+  readonly port = new Port();
+  private readonly peaks = this.port.heldPeaks;
   /** A ring with each period's sum of squares, left and right. */
   private readonly energies: Float64Array;
   private at = 0;
@@ -29,14 +30,14 @@ export class Meter {
   }
 
   /** Counts the frames that last went through the port. */
-  add(port: Port, from: number, to: number): void {
-    const { peaks, energies } = this;
+  add(from: number, to: number): void {
+    const { port, peaks, energies } = this;
     if (from === 0) {
       this.at = (this.at + 2) % energies.length;
       energies[this.at] = energies[this.at + 1] = 0;
     }
-    peaks[0] = Math.max(peaks[0], port.leftPeak);
-    peaks[1] = Math.max(peaks[1], port.rightPeak);
+    peaks[0] = port.leftPeak;
+    peaks[1] = port.rightPeak;
     energies[this.at] += port.leftEnergy;
     energies[this.at + 1] += port.rightEnergy;
     this.framesInPeriod = to;

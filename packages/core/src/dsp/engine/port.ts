@@ -3,6 +3,8 @@
  * on the way: the conversion leaves the processor idle enough that this costs next to nothing.
  */
 export class Port {
+  /** The squares that each search for a peak starts from, so that its branch is seldom taken. */
+  readonly heldPeaks = new Float64Array(2);
   // Of the last move: each side's largest square, and its sum of squares.
   leftPeak = 0;
   rightPeak = 0;
@@ -20,10 +22,10 @@ export class Port {
     const lefts = channels[0];
     const rights = channels[channels.length > 1 ? 1 : 0];
     const end = (2 * Math.min(to, from + Math.min(lefts.length, rights.length) - start)) | 0;
-    let leftPeak = 0,
-      rightPeak = 0,
-      leftEnergy = 0,
-      rightEnergy = 0;
+    let leftPeak = this.heldPeaks[0];
+    let rightPeak = this.heldPeaks[1];
+    let leftEnergy = 0;
+    let rightEnergy = 0;
     let i = 2 * from;
     for (let frame = start; i < end; i += 2, frame++) {
       const left = lefts[frame];
@@ -52,10 +54,10 @@ export class Port {
   ): void {
     const lefts = channels[0];
     const rights = channels[channels.length - 1];
-    let leftPeak = 0,
-      rightPeak = 0,
-      leftEnergy = 0,
-      rightEnergy = 0;
+    let leftPeak = this.heldPeaks[0];
+    let rightPeak = this.heldPeaks[1];
+    let leftEnergy = 0;
+    let rightEnergy = 0;
     for (let i = 2 * from, end = 2 * to, frame = start; i < end; i += 2, frame++) {
       const left = audio[i];
       const right = audio[i + 1];
@@ -72,7 +74,7 @@ export class Port {
     this.rightEnergy = rightEnergy;
   }
 
-  /** Whether every sample of the last move was a number within ±`limit`. */
+  /** Whether the held peaks, and every sample of the last move, are numbers within ±`limit`. */
   isWithin(limit: number): boolean {
     const isNumber = this.leftEnergy + this.rightEnergy >= 0;
     return isNumber && Math.max(this.leftPeak, this.rightPeak) <= limit * limit;

@@ -1,4 +1,11 @@
-import { BAND_TYPES, CHANNELS, defaultBand, defaultDynamics, defaultState, isHarmonic } from '../../state';
+import {
+  BAND_TYPES,
+  CHANNELS,
+  defaultBand,
+  defaultDynamics,
+  defaultState,
+  isHarmonic,
+} from '../../state';
 import type { BandType, PluginState } from '../../state';
 import { createAudioEngine } from './engine';
 import { PERIOD_FRAMES } from './timing';
@@ -44,7 +51,8 @@ export function warmUpEngine(sampleRate: number): void {
   for (const { types, blockCount } of SCENES) {
     const engine = createAudioEngine(sampleRate);
     for (let count = 0; count < blockCount; count++) {
-      if (count % BLOCKS_PER_CHANGE === 0) engine.setState(stateAt(types, count / BLOCKS_PER_CHANGE));
+      if (count % BLOCKS_PER_CHANGE === 0)
+        engine.setState(stateAt(types, count / BLOCKS_PER_CHANGE));
       // The first half of a scene starts at rest, and the second glides.
       if (2 * count < blockCount && count % BLOCKS_PER_CHANGE === 0) engine.reset();
       block[count & 1].set(sound);
