@@ -10,7 +10,8 @@ import { playIfAsked, trackName, usePlayerStore, type Track } from './player-sto
 import { showTimeline } from './timeline-store';
 import { notify } from './toast-store';
 
-const requests: Partial<Record<TrackRole, AbortController>> = {};
+const requestCount = { main: 0, sidechain: 0 };
+let sidechainRequests = new AbortController();
 
 const showOpening = (role: TrackRole, name: string | null) =>
   usePlayerStore.setState(({ opening }) => ({ opening: { ...opening, [role]: name } }));
@@ -31,10 +32,11 @@ function adoptSidechain(sidechain: Track | null) {
 
 /** Opens a file, or the demo loop for null. If that fails, what was loaded stays. */
 export async function openTrack(role: TrackRole, file: PickedFile | null) {
-  requests[role]?.abort();
-  const request = (requests[role] = new AbortController());
+  // An earlier request is left to the host, which cancels it unless it has already opened.
+  const request = ++requestCount[role];
+  const signal = role === 'sidechain' ? sidechainRequests.signal : undefined;
   showOpening(role, trackName(file));
-  const track = (await hostReady()) ? await loadTrack(role, file, request.signal) : null;
+  const track = (await hostReady()) ? await loadTrack(role, file, signal) : null;
 
   if (!track) file?.release();
   else if (role === 'main') adoptTrack(track);
@@ -43,7 +45,7 @@ export async function openTrack(role: TrackRole, file: PickedFile | null) {
   if (track && track.channels > 2) {
     notify(i18next.t('player:mixedDown', { name: trackName(file), count: track.channels }));
   }
-  if (requests[role] !== request) return;
+  if (request !== requestCount[role]) return;
   showOpening(role, null);
   playIfAsked();
 }
@@ -59,7 +61,8 @@ export const chooseTrack = () => void choose('main');
 export const chooseSidechain = () => void choose('sidechain');
 
 export function clearSidechain() {
-  requests.sidechain?.abort();
+  sidechainRequests.abort();
+  sidechainRequests = new AbortController();
   adoptSidechain(null);
   send({ type: 'closeSidechain' });
 }

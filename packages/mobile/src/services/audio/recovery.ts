@@ -19,19 +19,20 @@ let restoring: AbortController | undefined;
 async function restore(sampleRate: number) {
   restoring?.abort();
   const { signal } = (restoring = new AbortController());
-  const { track, sidechain, loop } = usePlayerStore.getState();
+  const { track, loop } = usePlayerStore.getState();
   usePlayerStore.setState({ sampleRate });
   send({ type: 'loop', enabled: loop });
 
   const reopened = await loadTrack('main', track.file, signal);
   const demo = !reopened && track.file ? await loadTrack('main', null, signal) : null;
+  const { sidechain } = usePlayerStore.getState();
   const sidechainLost = sidechain && !(await loadTrack('sidechain', sidechain.file, signal));
   if (signal.aborted) return;
 
   if (reopened) usePlayerStore.setState({ track: reopened });
   else if (demo) adoptTrack(demo);
   else return replaceHost();
-  if (sidechainLost || !usePlayerStore.getState().sidechain) clearSidechain();
+  if (sidechainLost) clearSidechain();
   sendTimeline();
   if (playheadSec() > 0) seekTo(playheadSec());
   failedStarts = 0;
