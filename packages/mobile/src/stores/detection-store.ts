@@ -12,6 +12,7 @@ import { runJob } from '../services/audio/jobs';
 import { editEq } from './eq-store';
 import { hostReady } from './host-store';
 import { usePlayerStore } from './player-store';
+import { until } from './until';
 
 interface DetectionStore {
   /** `listening` is to live input, `analysing` is of a file. */
@@ -33,17 +34,23 @@ const show = (fields: Partial<DetectionStore>) =>
 
 let running: AbortController | undefined;
 
-/** Stops a detection, or forgets its result. */
 export function cancelDetection() {
   running?.abort();
   show(IDLE);
 }
 
-/** A confident result sets the active slot. */
+/** For when the track changes. The host cancels a detection that is still hearing the old one. */
+export function forgetDetection() {
+  const { state } = useDetectionStore.getState();
+  if (state === 'done' || state === 'failed') show(IDLE);
+}
+
+/** Waits for a file that is being opened. A confident result sets the active slot. */
 export async function startDetection() {
   running?.abort();
   const { signal } = (running = new AbortController());
   show({ state: usePlayerStore.getState().live ? 'listening' : 'analysing' });
+  await until(usePlayerStore, ({ opening }) => opening.main === null);
   if (!(await hostReady())) return cancelDetection();
 
   const result = await runJob('detected', (id) => ({ type: 'detect', id }), {

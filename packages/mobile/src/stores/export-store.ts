@@ -35,7 +35,7 @@ export async function startExport() {
     const result = await runJob('exported', (id) => ({ type: 'export', id, delivery: DELIVERY }), {
       signal,
       writeChunk,
-      onProgress: (fraction) => useExportStore.setState({ percent: Math.floor(fraction * 100) }),
+      onProgress: (fraction) => useExportStore.setState({ percent: Math.round(fraction * 100) }),
     });
     if (result.type === 'exported') return result.blob;
     throw new Error((failure = result.code));

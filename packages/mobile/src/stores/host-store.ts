@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { create } from 'zustand';
 import { notify } from './toast-store';
+import { until } from './until';
 
 interface HostStore {
   /**
@@ -23,12 +24,7 @@ export const startNewHost = () =>
  */
 export async function hostReady(): Promise<boolean> {
   if (useHostStore.getState().phase === 'failed') startNewHost();
-  while (useHostStore.getState().phase === 'starting') {
-    await new Promise<void>((resolve) => {
-      const unsubscribe = useHostStore.subscribe(() => resolve(unsubscribe()));
-    });
-  }
-  const { phase } = useHostStore.getState();
+  const { phase } = await until(useHostStore, (host) => host.phase !== 'starting');
   if (phase === 'unavailable') notify(i18next.t('player:host.unavailable'), 'error');
   return phase === 'ready';
 }

@@ -1,6 +1,6 @@
 import { clamp, type TimelineChange } from '@musical-eq/core';
 import { create } from 'zustand';
-import { playheadSec } from '../services/audio/frames';
+import { onPlayhead, playheadSec } from '../services/audio/frames';
 import { currentEq } from './eq-store';
 import { usePlayerStore } from './player-store';
 
@@ -47,15 +47,24 @@ export function setChanges(changes: TimelineChange[]) {
 const onTrack = (atSec: number) =>
   Math.floor(clamp(atSec, 0, usePlayerStore.getState().track.durationSec) * 100 + 1e-6) / 100;
 
+/** The slot that was active when the playhead last left 0:00. */
+let slotAtStart = 0;
+
+export const watchOpeningSlot = () =>
+  onPlayhead((_, beforeSec) => {
+    if (beforeSec === 0) slotAtStart = currentEq().activeSlot;
+  });
+
 /** Adds a change at the playhead, in place of one that is already there. */
 export function addChange(slot: number) {
   const atSec = onTrack(playheadSec());
   const changes = currentChanges();
   const { activeSlot } = currentEq();
   // Before the first change the first slot plays, which would replace what is heard there now.
-  const keepsOpening = changes.length === 0 && atSec > 0 && activeSlot !== 0 && activeSlot !== slot;
+  const opening = activeSlot === slot ? slotAtStart : activeSlot;
+  const keepsOpening = changes.length === 0 && atSec > 0 && opening !== 0 && opening !== slot;
   setChanges([
-    ...(keepsOpening ? [{ atSec: 0, slot: activeSlot }] : []),
+    ...(keepsOpening ? [{ atSec: 0, slot: opening }] : []),
     ...changes.filter((change) => change.atSec !== atSec),
     { atSec, slot },
   ]);

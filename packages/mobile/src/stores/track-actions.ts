@@ -4,7 +4,7 @@ import { showPlayhead } from '../services/audio/frames';
 import { send } from '../services/audio/link';
 import { loadTrack } from '../services/audio/load-track';
 import { pickFile, type PickedFile } from '../services/files';
-import { cancelDetection } from './detection-store';
+import { forgetDetection } from './detection-store';
 import { hostReady } from './host-store';
 import { playIfAsked, trackName, usePlayerStore, type Track } from './player-store';
 import { showTimeline } from './timeline-store';
@@ -22,7 +22,7 @@ export function adoptTrack(track: Track) {
   usePlayerStore.setState({ track });
   showPlayhead(0);
   showTimeline();
-  cancelDetection();
+  forgetDetection();
 }
 
 function adoptSidechain(sidechain: Track | null) {

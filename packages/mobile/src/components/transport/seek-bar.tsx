@@ -21,15 +21,16 @@ export function SeekBar() {
   const durationSec = usePlayerStore(({ track }) => track.durationSec);
   const seconds = useWholeSeconds();
   const thumbSec = useSharedValue(playheadSec());
-  const dragging = useRef(false);
+  /** Where a drag has the thumb, and null when there is none. */
+  const draggedSec = useRef<number | null>(null);
   const [width, setWidth] = useState(0);
 
   useEffect(() => {
     let shownSec = playheadSec();
     thumbSec.set(shownSec);
     return onPlayhead((positionSec) => {
-      if (dragging.current || Math.abs(positionSec - shownSec) < durationSec * VISIBLE_FRACTION)
-        return;
+      if (draggedSec.current !== null) return;
+      if (Math.abs(positionSec - shownSec) < durationSec * VISIBLE_FRACTION) return;
       thumbSec.set((shownSec = positionSec));
     });
   }, [durationSec, thumbSec]);
@@ -61,14 +62,17 @@ export function SeekBar() {
           liveValue={thumbSec}
           travel={travel}
           marks={durationSec > 0 && <TimelineMarks durationSec={durationSec} />}
-          onBegin={() => (dragging.current = true)}
-          onEnd={() => {
-            dragging.current = false;
-            seekTo(thumbSec.get());
-          }}
+          onBegin={() => (draggedSec.current = playheadSec())}
           onChange={(positionSec) =>
-            dragging.current ? thumbSec.set(positionSec) : seekTo(positionSec)
+            draggedSec.current === null
+              ? seekTo(positionSec)
+              : thumbSec.set((draggedSec.current = positionSec))
           }
+          onEnd={() => {
+            const positionSec = draggedSec.current;
+            draggedSec.current = null;
+            if (positionSec !== null) seekTo(positionSec);
+          }}
         />
       </View>
     </GestureDetector>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlayerStore } from '../../stores/player-store';
 import { chooseTrack } from '../../stores/track-actions';
+import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
 import { TextGrowth } from '../label';
 import { LevelBar } from '../level-bar';
@@ -23,10 +24,14 @@ export function TransportBar({ wide }: { wide: boolean }) {
       <View className="h-14 flex-row items-center gap-2 border-t border-rule bg-card pl-3 pr-4">
         <PlayButton />
         <Tappable
-          className={`justify-center ${wide ? 'w-36' : 'flex-1'}`}
+          accessibilityHint={t('opensPlayer')}
+          className={`flex-row items-center gap-1.5 ${wide ? 'w-40' : 'flex-1'}`}
           onPress={() => navigation.navigate('Player')}
         >
-          <NowPlaying />
+          <View className="shrink">
+            <NowPlaying />
+          </View>
+          <Icon name="chevron-right" size={16} tone="muted" />
         </Tappable>
         {wide && (
           <>

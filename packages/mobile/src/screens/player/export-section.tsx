@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
+import { ProgressBar } from '../../components/progress-bar';
 import { useEqStore } from '../../stores/eq-store';
 import { cancelExport, startExport, useExportStore } from '../../stores/export-store';
 import { usePlayerStore } from '../../stores/player-store';
@@ -11,17 +12,7 @@ function Progress({ percent }: { percent: number }) {
   const { t } = useTranslation('player');
   return (
     <View className="flex-row items-center gap-3">
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('export.progress')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-1 flex-1 overflow-hidden rounded-full bg-track"
-      >
-        <View className="h-1 bg-chosen" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar label={t('export.progress')} percent={percent} />
       <Label size="value">{t('export.percent', { percent })}</Label>
       <Pill label={t('export.cancel')} onPress={cancelExport} />
     </View>

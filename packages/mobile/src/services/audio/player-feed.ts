@@ -1,9 +1,8 @@
 import i18next from 'i18next';
-import { cancelDetection, useDetectionStore } from '../../stores/detection-store';
 import { useHostStore } from '../../stores/host-store';
 import { showLiveError } from '../../stores/live-actions';
 import { usePlayerStore } from '../../stores/player-store';
-import { useTimelineStore } from '../../stores/timeline-store';
+import { useTimelineStore, watchOpeningSlot } from '../../stores/timeline-store';
 import { notify } from '../../stores/toast-store';
 import { showPlayhead } from './frames';
 import { onHost, send } from './link';
@@ -15,6 +14,7 @@ export const sendTimeline = () =>
 export const feedPlayer = () => [
   // Also when the list is the same one: opening a track empties the host's.
   useTimelineStore.subscribe(sendTimeline),
+  watchOpeningSlot(),
   onHost('frame', ({ positionSec }) => {
     // A new host is at 0 until it has been given the old position.
     if (useHostStore.getState().phase === 'ready') showPlayhead(positionSec);
@@ -23,7 +23,6 @@ export const feedPlayer = () => [
     const live = input === 'live';
     if (live && !usePlayerStore.getState().live) notify(i18next.t('player:live.startedMuted'));
     usePlayerStore.setState({ live, playing, monitoring });
-    if (!live && useDetectionStore.getState().state === 'listening') cancelDetection();
   }),
   onHost('stopped', ({ reason }) => {
     if (reason === 'interrupted') notify(i18next.t('player:interrupted'));

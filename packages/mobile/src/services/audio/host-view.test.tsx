@@ -1,0 +1,163 @@
+import { PAGE_BASE_URL } from '@musical-eq/audio/messages';
+import { AUDIO_PAGE_HTML } from '@musical-eq/audio/page';
+import { addBand, setTuning } from '@musical-eq/core';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { currentEq, editEq, useEqStore } from '../../stores/eq-store';
+import { usePlayerStore } from '../../stores/player-store';
+import { addChange } from '../../stores/timeline-store';
+import { mountPlayer, page, pick, press, wait } from '../../testing/phone-player';
+
+beforeEach(mountPlayer);
+
+const edit = (change) => act(() => editEq(change));
+
+describe('the web view', () => {
+  it('holds the inline page on a secure origin, may play and record, and goes nowhere else', () => {
+    const { props } = page.view;
+    expect(props).toMatchObject({
+      source: { html: AUDIO_PAGE_HTML, baseUrl: PAGE_BASE_URL },
+      mediaPlaybackRequiresUserAction: false,
+      allowsInlineMediaPlayback: true,
+      mediaCapturePermissionGrantType: 'grant',
+      originWhitelist: ['*'],
+    });
+    const urls = [PAGE_BASE_URL, `${PAGE_BASE_URL}other`, 'https://example.com/'];
+    const allowed = urls.map((url) => props.onShouldStartLoadWithRequest({ url }));
+    expect(allowed).toEqual([true, false, false]);
+  });
+
+  it('is sent the EQ and the demo loop once it is ready, and a Play that came too early', async () => {
+    await press('Play');
+    expect(page.sent()).toEqual([]);
+    await page.start();
+    expect(page.sent()).toMatchObject([
+      { type: 'state', state: currentEq(), slotSerial: 0 },
+      { type: 'loop', enabled: true },
+      { type: 'open', role: 'main', source: { kind: 'demo' } },
+      { type: 'timeline', timeline: [] },
+      { type: 'play' },
+    ]);
+    expect(usePlayerStore.getState().sampleRate).toBe(44100);
+    await page.frame(2.4);
+    expect(screen.getByText('0:02 / 0:16')).toBeTruthy();
+  });
+
+  it('gets a burst of edits as one state, the last', async () => {
+    await page.start();
+    for (let hz = 420; hz <= 460; hz++) edit((state) => setTuning(state, hz));
+    await wait(20);
+    expect(page.sent('state').slice(1)).toMatchObject([{ state: currentEq() }]);
+  });
+
+  it('switches the slot with no undo step, and is told that the app knows', async () => {
+    await page.start();
+    await page.say({ type: 'slot', slot: 3, serial: 7 });
+    await wait(20);
+    expect(page.last('state')).toMatchObject({ state: { activeSlot: 3 }, slotSerial: 7 });
+    expect(useEqStore.getState().past).toEqual([]);
+  });
+
+  it('says so when the device has no Web Audio', async () => {
+    await page.say({ type: 'unavailable' });
+    await press('Play');
+    await wait(60_000);
+    expect(screen.getByText(/Lockdown Mode/)).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
+    expect(WebView.mounted).toHaveLength(1);
+  });
+});
+
+describe('recovery', () => {
+  it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+    'gives a new page the EQ, files, timeline and position after %s',
+    async (callback) => {
+      await page.start();
+      await pick('Open file', 'song.wav', Buffer.alloc(30));
+      await page.finishOpen(90);
+      await pick('Choose sidechain file', 'kick.wav', Buffer.alloc(12));
+      await page.finishOpen(1);
+      edit((state) => addBand(state, { gainDb: 5 }));
+      await press('Play');
+      await page.frame(41);
+      act(() => addChange(2));
+      await page.say({ type: 'slot', slot: 2, serial: 1 });
+
+      await page.kill(callback);
+      expect(WebView.mounted).toHaveLength(2);
+      expect(screen.getByText(/has been restarted/)).toBeTruthy();
+      await page.say({ type: 'ready', sampleRate: 48000 });
+      await page.frame(0);
+      await page.finishOpen(90);
+      await page.finishOpen(1);
+      await press('Play');
+
+      expect(page.sent()).toMatchObject([
+        { type: 'state', state: { bands: [{ gainDb: 5 }], activeSlot: 2 }, slotSerial: 0 },
+        { type: 'loop' },
+        { type: 'open', role: 'main', source: { sizeBytes: 30 } },
+        { type: 'open', role: 'sidechain', source: { sizeBytes: 12 } },
+        { type: 'timeline', timeline: [{ atSec: 41, slot: 2 }] },
+        { type: 'seek', positionSec: 41 },
+        { type: 'play' },
+      ]);
+    },
+  );
+
+  it('replaces a page whose audio clock stands still, and no other', async () => {
+    await page.start();
+    await wait(60_000);
+    await press('Play');
+    for (let second = 0; second < 10; second++) {
+      await wait(1000);
+      await page.frame(second);
+    }
+    const { currentState } = AppState;
+    AppState.currentState = 'background';
+    await wait(60_000);
+    AppState.currentState = currentState;
+    expect(WebView.mounted).toHaveLength(1);
+
+    await wait(5000);
+    expect(WebView.mounted).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Play' })).toBeTruthy();
+  });
+
+  it('stops replacing a page that keeps dying, until Play is pressed', async () => {
+    await page.kill();
+    await wait(30_000);
+    await page.kill();
+    await wait(120_000);
+    expect(WebView.mounted).toHaveLength(3);
+    expect(screen.getByText(/could not be started/)).toBeTruthy();
+
+    await press('Play');
+    await page.start();
+    expect(page.sent().at(-1)).toEqual({ type: 'play' });
+  });
+
+  it('falls back to the demo loop, without the song’s timeline, when the song is gone', async () => {
+    await page.start();
+    await pick('Open file', 'song.wav');
+    await page.finishOpen(90);
+    act(() => addChange(2));
+    await page.kill();
+    await page.say({ type: 'ready', sampleRate: 48000 });
+    await page.say({ type: 'failed', id: page.last('open').id, code: 'unreadable' });
+    await page.finishOpen();
+    expect(screen.getByText(/“song.wav” could not be read/)).toBeTruthy();
+    expect(screen.getByTestId('track-name')).toHaveTextContent('Demo loop');
+    expect(page.last('timeline').timeline).toEqual([]);
+  });
+
+  it('keeps the old track when the page dies while it opens a new one', async () => {
+    await page.start();
+    await pick('Open file', 'huge.wav');
+    await page.kill();
+    await page.start();
+    expect(screen.getByText(/stopped while “huge.wav” was opening/)).toBeTruthy();
+    expect(page.sent('open')).toMatchObject([{ source: { kind: 'demo' } }]);
+    expect(screen.getByTestId('track-name')).toHaveTextContent('Demo loop');
+  });
+});

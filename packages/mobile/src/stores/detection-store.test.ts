@@ -1,0 +1,49 @@
+import { activeScale } from '@musical-eq/core';
+import { act } from '@testing-library/react-native';
+import { mountPlayer, page, pick } from '../testing/phone-player';
+import { cancelDetection, startDetection, useDetectionStore } from './detection-store';
+import { currentEq, useEqStore } from './eq-store';
+
+beforeEach(async () => {
+  await mountPlayer();
+  await page.start();
+});
+
+const start = () => act(async () => void startDetection());
+const shown = () => useDetectionStore.getState().state;
+const answer = (confidence) =>
+  page.say({
+    type: 'detected',
+    id: page.last('detect').id,
+    detection: { state: 'done', root: 9, mode: 'minor', confidence, tuningA4Hz: 432 },
+  });
+
+it('sets the key only when it is confident, as one undo step, and leaves the tuning', async () => {
+  await start();
+  await answer(0.49);
+  expect([shown(), activeScale(currentEq()).root]).toEqual(['done', 0]);
+  await start();
+  await answer(0.5);
+  expect(activeScale(currentEq())).toMatchObject({ root: 9, name: 'minor', tuningA4Hz: 440 });
+  expect(useEqStore.getState().past).toHaveLength(1);
+});
+
+it('takes no result after a cancel', async () => {
+  await start();
+  act(cancelDetection);
+  await answer(0.9);
+  expect([shown(), activeScale(currentEq()).root]).toEqual(['idle', 0]);
+});
+
+it('waits for the file that is being opened, and forgets its key with the next one', async () => {
+  await pick('Open file', 'song.wav');
+  await start();
+  expect(page.sent('detect')).toEqual([]);
+  await page.finishOpen();
+  await answer(0.9);
+  expect(shown()).toBe('done');
+
+  await pick('Open file', 'next.wav');
+  await page.finishOpen();
+  expect(shown()).toBe('idle');
+});

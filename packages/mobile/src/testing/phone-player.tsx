@@ -1,0 +1,109 @@
+import '../locales/i18n';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { WebView } from 'react-native-webview';
+import { Toasts } from '../components/toasts';
+import { PlayerScreen } from '../screens/player/player-screen';
+import { AudioRoot } from '../services/audio/audio-root';
+import { showPlayhead } from '../services/audio/frames';
+import { disconnect } from '../services/audio/link';
+import { useDetectionStore } from '../stores/detection-store';
+import { useEqStore } from '../stores/eq-store';
+import { useHostStore } from '../stores/host-store';
+import { usePlayerStore } from '../stores/player-store';
+import { useTimelineStore } from '../stores/timeline-store';
+import { useToastStore } from '../stores/toast-store';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const LEVELS = { peakDb: [-6, -6], rmsDb: [-9, -9], clipped: false };
+
+/** Plays the part of the audio page in the newest web view, by strings alone. */
+export const page = {
+  get view() {
+    return WebView.mounted.at(-1);
+  },
+  sent: (type?) =>
+    page.view.posted.map((text) => JSON.parse(text)).filter((each) => !type || each.type === type),
+  last: (type) => page.sent(type).at(-1),
+  say: (event) =>
+    act(async () => page.view.props.onMessage({ nativeEvent: { data: JSON.stringify(event) } })),
+  frame: (positionSec) =>
+    page.say({
+      type: 'frame',
+      positionSec,
+      meters: { input: LEVELS, output: LEVELS, gainChangeDb: [] },
+    }),
+  status: (status) =>
+    page.say({
+      type: 'status',
+      status: { input: 'file', playing: false, monitoring: false, ...status },
+    }),
+  finishOpen(durationSec = 16) {
+    const { id, role } = page.last('open');
+    return page.say({
+      type: 'opened',
+      id,
+      role,
+      track: { durationSec, sampleRate: 44100, channels: 2 },
+    });
+  },
+  async start() {
+    await page.say({ type: 'ready', sampleRate: 44100 });
+    await page.finishOpen();
+  },
+  /** As the system does, on either platform. */
+  kill: (callback = 'onContentProcessDidTerminate') =>
+    act(async () => page.view.props[callback]({})),
+};
+
+export const press = (name, role = 'button') =>
+  act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Picks a file through a button, and returns the picker's copy of it. */
+export async function pick(button, name, bytes = Buffer.from('some audio')) {
+  const copy = new File(Paths.cache, `copy-of-${name}`);
+  copy.write(new Uint8Array(bytes));
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: copy.uri }] });
+  readAsStringAsync.mockImplementation(async (uri, { position, length }) =>
+    Buffer.from(new File(uri).bytesSync())
+      .subarray(position, position + length)
+      .toString('base64'),
+  );
+  await press(button);
+  return copy;
+}
+
+/** Mounts the Player screen and the audio page as on a first start, with fake timers. */
+export async function mountPlayer() {
+  jest.useFakeTimers();
+  for (const store of [
+    useDetectionStore,
+    useEqStore,
+    useHostStore,
+    usePlayerStore,
+    useTimelineStore,
+    useToastStore,
+  ]) {
+    store.setState(store.getInitialState());
+  }
+  disconnect();
+  showPlayhead(0);
+  WebView.mounted.length = 0;
+  render(
+    <GestureHandlerRootView>
+      <NavigationContainer>
+        <PlayerScreen />
+        <Toasts />
+        <AudioRoot />
+      </NavigationContainer>
+    </GestureHandlerRootView>,
+  );
+  await wait(0);
+}

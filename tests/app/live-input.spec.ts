@@ -1,0 +1,85 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { launchOptions } from '../support/browser.mjs';
+import { expect, stateWith } from '../support/fixtures';
+import { toneFile } from '../support/listen';
+import { test as base } from '../support/player';
+
+const BOOST = { state: stateWith([{ freqHz: 1000, gainDb: 6 }]) };
+
+/** A browser whose microphone hears a sine at −24 dB. It refuses unless a test grants it. */
+const test = base.extend({
+  launchOptions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const folder = mkdtempSync(join(tmpdir(), 'microphone-'));
+      const path = join(folder, 'sine.wav');
+      writeFileSync(path, toneFile('').buffer);
+      await use(
+        launchOptions(
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-audio-capture=${path}`,
+          '--deny-permission-prompts',
+        ),
+      );
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+});
+
+test('with the microphone denied, live input is disabled and a file still plays through the EQ', async ({
+  app,
+  page,
+  player,
+  ear,
+}) => {
+  await player.start(BOOST);
+  await player.showScreen();
+  await player.toggle('Live input').tap();
+  await expect(page.getByRole('alert')).toHaveText(/Live input is disabled: .* denied/);
+  await expect(page.getByText('Allow the microphone in this site’s settings')).toBeVisible();
+  await expect(player.toggle('Live input')).not.toBeChecked();
+
+  await player.open(toneFile('tone.wav'));
+  await app.button('Play').tap();
+  await ear.expectLevel(-18);
+});
+
+test('no microphone is a different message @tablet', async ({ app, page, player }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Requested device not found', 'NotFoundError'));
+  });
+  await player.start();
+  await app.button('Live input').tap();
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(/No microphone was found/);
+});
+
+test('live input starts muted, and is heard through the EQ once monitored @tablet', async ({
+  app,
+  context,
+  page,
+  player,
+  ear,
+}) => {
+  await context.grantPermissions(['microphone']);
+  await player.start(BOOST);
+  await app.button('Live input').tap();
+  await expect(player.toast('Put on headphones')).toBeVisible();
+  await expect(player.name).toHaveText('Live input');
+  await expect(page.getByTestId('level-output-0').locator('div').last()).toBeInViewport({
+    ratio: 0.5,
+  });
+  await ear.expectSilence();
+
+  await app.button('Monitor').tap();
+  await ear.expectLevel(-18);
+  await app.button('Live input').tap();
+  await ear.expectSilence();
+  await expect(player.name).toHaveText('Demo loop');
+
+  await app.button('Live input').tap();
+  await expect(page.getByText('Monitoring muted')).toBeVisible();
+});
