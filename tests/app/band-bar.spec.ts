@@ -19,7 +19,8 @@ test('edits the selected band with panels closed', async ({ app, page }) => {
   await expect(bar.value('Q')).toContainText('4.00');
 
   await bar.pick('Type', 'Low cut');
-  await app.touch.drag(await centre(bar.value('Slope')), offset(from, 45));
+  const slope = await centre(bar.value('Slope'));
+  await app.touch.drag(slope, offset(slope, 45));
   await expect(bar.value('Slope')).toContainText('24 dB/oct');
   await bar.value('Slope').tap();
   await bar.submit('18');

@@ -37,7 +37,8 @@ for (const theme of ['dark', 'light']) {
     await check('[aria-label="Selected band"]');
     await checkDialog(editor.value('Type'));
     await editor.value('Ratio').tap();
-    await editor.submit('?');
+    await editor.dialog.getByRole('textbox').fill('?');
+    await page.keyboard.press('Enter');
     await check('[role=dialog]');
   });
 }

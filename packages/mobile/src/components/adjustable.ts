@@ -24,8 +24,11 @@ const KEY_STEPS: Partial<Record<string, number>> = {
 };
 
 /** Makes a view a slider for screen readers and the keyboard. */
-export function adjustableProps({ label, value, valueText, travel, onChange }: Adjustable) {
-  const step = (steps: number) => onChange(stepValue(value, steps, travel));
+export function adjustableProps(
+  { label, value, valueText, travel, onChange }: Adjustable,
+  currentValue = () => value,
+) {
+  const step = (steps: number) => onChange(stepValue(currentValue(), steps, travel));
   const named = { 'aria-label': label, 'aria-valuetext': valueText };
   if (Platform.OS !== 'web') {
     // Phones take only whole numbers as a range, so they get the text alone.

@@ -1,71 +1,48 @@
-import type { ElementType, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { usePalette } from '../theme/theme';
 import { positionOf, type Travel } from './travel';
 
 export const THUMB = 18;
 
-// Both parts move by transforms in percent, so that a change needs no layout and no measuring.
-function fillStyle(value: number, travel: Travel): ViewStyle {
+function percent(fraction: number) {
   'worklet';
-  const from = positionOf(travel.origin ?? travel.min, travel);
-  const to = positionOf(value, travel);
-  return {
-    transform: [{ translateX: `${(from + to - 1) * 50}%` }, { scaleX: Math.abs(to - from) }],
-  };
+  return `${(100 * fraction).toFixed(2)}%` as `${number}%`;
 }
 
-function thumbStyle(value: number, travel: Travel): ViewStyle {
-  'worklet';
-  return { transform: [{ translateX: `${(positionOf(value, travel) - 1) * 100}%` }] };
-}
-
-interface TrackProps<Value> {
-  value: Value;
+interface SliderTrackProps {
+  value: SharedValue<number>;
   travel: Travel;
   held: boolean;
   marks?: ReactNode;
 }
 
-interface PartsProps extends Pick<TrackProps<never>, 'held' | 'marks'> {
-  Layer: ElementType;
-  fill: object;
-  thumb: object;
-}
-
-function Parts({ Layer, fill, thumb, held, marks }: PartsProps) {
+/** Fill and thumb move by transforms in percent, so a change needs no render and no layout. */
+export function SliderTrack({ value, travel, held, marks }: SliderTrackProps) {
   const { track, chosen } = usePalette();
   const paint = { backgroundColor: chosen };
+  const from = positionOf(travel.origin ?? travel.min, travel);
+  const fill = useAnimatedStyle(() => {
+    const to = positionOf(value.get(), travel);
+    return {
+      transform: [{ translateX: percent((from + to - 1) / 2) }, { scaleX: Math.abs(to - from) }],
+    };
+  });
+  const thumb = useAnimatedStyle(() => ({
+    transform: [{ translateX: percent(positionOf(value.get(), travel) - 1) }],
+  }));
   return (
     <>
       <View style={[styles.rail, { backgroundColor: track }]}>
-        <Layer style={[StyleSheet.absoluteFill, paint, fill]} />
+        <Animated.View style={[StyleSheet.absoluteFill, paint, fill]} />
       </View>
       {marks ? <View style={styles.span}>{marks}</View> : null}
-      <Layer style={[styles.span, thumb]}>
+      <Animated.View style={[styles.span, thumb]}>
         <View style={[styles.thumb, paint, held && styles.held]} />
-      </Layer>
+      </Animated.View>
     </>
   );
-}
-
-export function Track({ value, travel, ...rest }: TrackProps<number>) {
-  return (
-    <Parts
-      Layer={View}
-      fill={fillStyle(value, travel)}
-      thumb={thumbStyle(value, travel)}
-      {...rest}
-    />
-  );
-}
-
-/** Follows a shared value, with no render. */
-export function LiveTrack({ value, travel, ...rest }: TrackProps<SharedValue<number>>) {
-  const fill = useAnimatedStyle(() => fillStyle(value.value, travel), [value, travel]);
-  const thumb = useAnimatedStyle(() => thumbStyle(value.value, travel), [value, travel]);
-  return <Parts Layer={Animated.View} fill={fill} thumb={thumb} {...rest} />;
 }
 
 const styles = StyleSheet.create({

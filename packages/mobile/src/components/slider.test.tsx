@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { makeMutable } from 'react-native-reanimated';
 import { Slider } from './slider';
 import { THUMB } from './slider-track';
 
@@ -15,6 +16,7 @@ function mount(value, travel) {
     <Slider
       label="Level"
       value={value}
+      liveValue={makeMutable(value)}
       valueText="Loud"
       travel={travel}
       onBegin={() => calls.push('begin')}

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { TOUCH } from '../theme/theme';
 import { adjustableProps, type Adjustable } from './adjustable';
-import { LiveTrack, THUMB, Track } from './slider-track';
+import { SliderTrack, THUMB } from './slider-track';
 import { positionOf, valueAt } from './travel';
 import { useSideDrag } from './use-side-drag';
 
@@ -12,8 +12,8 @@ interface SliderProps extends Adjustable {
   /** A drag begins. `onEnd` always follows, also on cancel and unmount. */
   onBegin?: () => void;
   onEnd?: () => void;
-  /** Moves the thumb between renders, as a playhead does. `value` then serves screen readers. */
-  liveValue?: SharedValue<number>;
+  /** Moves the thumb, with no render. `value` serves screen readers, and may lag behind. */
+  liveValue: SharedValue<number>;
   /** Drawn over the track, in a box from the lowest value (left: 0%) to the highest (100%). */
   marks?: ReactNode;
   /** A line above the track. A drag may start on it, so its buttons press through `unlessDragged`. */
@@ -22,12 +22,12 @@ interface SliderProps extends Adjustable {
 
 /** A drag anywhere on it moves the value from where it is, so a touch never makes it jump. */
 export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustable }: SliderProps) {
-  const { value, travel, onChange } = adjustable;
+  const { travel, onChange } = adjustable;
   const [held, setHeld] = useState(false);
   const grab = useRef({ length: 1, position: 0 }).current;
   const { gesture, unlessDragged } = useSideDrag({
     onBegin: () => {
-      grab.position = positionOf(liveValue?.get() ?? value, travel);
+      grab.position = positionOf(liveValue.get(), travel);
       setHeld(true);
       onBegin?.();
     },
@@ -37,13 +37,12 @@ export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustabl
       onEnd?.();
     },
   });
-  const look = { travel, held, marks };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={heading ? styles.headed : styles.bare}>
         <View
-          {...adjustableProps(adjustable)}
+          {...adjustableProps(adjustable, () => liveValue.get())}
           style={StyleSheet.absoluteFill}
           onLayout={({ nativeEvent }) => {
             grab.length = Math.max(1, nativeEvent.layout.width - THUMB);
@@ -51,11 +50,7 @@ export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustabl
         />
         {heading?.(unlessDragged)}
         <View style={styles.track}>
-          {liveValue ? (
-            <LiveTrack value={liveValue} {...look} />
-          ) : (
-            <Track value={value} {...look} />
-          )}
+          <SliderTrack value={liveValue} travel={travel} held={held} marks={marks} />
         </View>
       </View>
     </GestureDetector>

@@ -1,4 +1,4 @@
-import { formatValue, type ShapeField } from '@musical-eq/core';
+import { findBand, formatValue, type PluginState, type ShapeField } from '@musical-eq/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,9 @@ import { useSideDrag } from '../../components/use-side-drag';
 import { beginGesture, endGesture } from '../../stores/eq-store';
 import { FieldDialog } from '../parts/field-dialog';
 import { CONTROLS, nearestLegal } from '../parts/fields';
-import { editBand, useBand, type BandProps } from './band-state';
+import { StateText } from '../parts/state-text';
+import { useLiveValue } from '../parts/use-live-value';
+import { editBand, type BandProps } from './band-state';
 
 export const BAR_VALUE_WIDTH = 72;
 
@@ -24,13 +26,14 @@ export function BarValue({ index, field }: BandProps & { field: BarField }) {
   const { t } = useTranslation('panels');
   const [typing, setTyping] = useState(false);
   const control = CONTROLS[field];
-  const value = useBand(index, (band) => band[field]) ?? control.min;
+  const read = (state: PluginState) => findBand(state, index)?.[field];
+  const { live, settled } = useLiveValue(read);
   const change = (next: number) => editBand(index, { [field]: nearestLegal(next, field) });
 
   const grabbedAt = useRef(0);
   const { gesture, unlessDragged } = useSideDrag({
     onBegin: () => {
-      grabbedAt.current = positionOf(value, control);
+      grabbedAt.current = positionOf(live.get(), control);
       beginGesture();
     },
     onMove: (distance) =>
@@ -38,14 +41,14 @@ export function BarValue({ index, field }: BandProps & { field: BarField }) {
     onEnd: endGesture,
   });
   const label = t(`fields.${field}`);
-  const text = formatValue(value, control.unit);
+  const textOf = (value: number) => formatValue(value, control.unit);
 
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={{ width: BAR_VALUE_WIDTH }}>
           <Tappable
-            aria-label={`${label}: ${text}`}
+            aria-label={`${label}: ${textOf(settled)}`}
             className="px-0.5 py-1"
             onPress={unlessDragged(() => setTyping(true))}
           >
@@ -53,9 +56,12 @@ export function BarValue({ index, field }: BandProps & { field: BarField }) {
               <Label size="axis" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Label>
-              <Label size="pill" numberOfLines={1} adjustsFontSizeToFit>
-                {text}
-              </Label>
+              <StateText
+                size="pill"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                of={(state) => textOf(read(state) ?? settled)}
+              />
             </View>
           </Tappable>
         </View>
@@ -64,7 +70,7 @@ export function BarValue({ index, field }: BandProps & { field: BarField }) {
         <FieldDialog
           field={field}
           title={label}
-          value={value}
+          value={settled}
           onChange={change}
           onClose={() => setTyping(false)}
         />

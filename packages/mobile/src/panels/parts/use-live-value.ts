@@ -1,0 +1,40 @@
+import type { PluginState } from '@musical-eq/core';
+import { useEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { currentEq, useEqStore } from '../../stores/eq-store';
+
+const QUIET_MS = 120;
+
+/**
+ * Follows a number of the state that a drag may change on every frame. `live` has each value with
+ * no render; `settled` renders at once for a single change, and only at the end of a run of them.
+ */
+export function useLiveValue(read: (state: PluginState) => number | undefined) {
+  const [settled, setSettled] = useState(() => read(currentEq()) ?? NaN);
+  const live = useSharedValue(settled);
+  const reader = useRef(read);
+
+  useEffect(() => {
+    let latest: number | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const follow = () => {
+      const value = reader.current(currentEq());
+      if (value === undefined || value === latest) return;
+      live.set((latest = value));
+      if (!timer) setSettled(value);
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        timer = undefined;
+        setSettled(value);
+      }, QUIET_MS);
+    };
+    follow();
+    const unsubscribe = useEqStore.subscribe(follow);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [live]);
+
+  return { live, settled };
+}
