@@ -2,7 +2,7 @@ import { pitchClassOf } from '../../music';
 import type { Band, Scale } from '../../state';
 import { applyPower, createSections, DB_PER_NEPER } from '../sections';
 import { writeBell } from './bell';
-import { harmonicWeight } from './envelope';
+import { writeWeights } from './envelope';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from './note-table';
 import { Shape } from './shape';
 
@@ -46,10 +46,11 @@ export function writeTargets(
   changeDb: number,
 ): void {
   writeFloorPower(floorPower, band, notes.xs, notes.sampleRate);
+  writeWeights(targetsDb, band, notes.freqsHz);
   for (let note = notes.first; note < notes.end; note++) {
-    const weight = harmonicWeight(band, notes.freqsHz[note]);
-    const isInKey = scale.notes[pitchClassOf(LOWEST_MIDI + note)];
-    targetsDb[note] = isInKey ? weight * (band.inKeyGainDb + changeDb) : weight * band.outKeyGainDb;
+    if (scale.notes[pitchClassOf(LOWEST_MIDI + note)])
+      targetsDb[note] *= band.inKeyGainDb + changeDb;
+    else targetsDb[note] *= band.outKeyGainDb;
     if (floorPower[note] !== 1) targetsDb[note] -= DB_PER_NEPER * Math.log(floorPower[note]);
   }
 }

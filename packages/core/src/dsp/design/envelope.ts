@@ -1,10 +1,22 @@
 import type { Band } from '../../state';
 
-/** A harmonic band's envelope w(f): the share of its gains that a note at `freqHz` gets. */
+/** A harmonic band's envelope w(f): the share of its gains that a note at each frequency gets. */
+export function writeWeights(weights: Float64Array, band: Band, freqsHz: Float64Array): void {
+  const { type, freqHz, q, slopeDbOct } = band;
+  const isShelf = type === 'harmonicShelfLow' || type === 'harmonicShelfHigh';
+  const exponent = slopeDbOct / (type === 'harmonicShelfLow' ? 3 : -3);
+  for (let i = 0; i < freqsHz.length; i++) {
+    const ratio = freqsHz[i] / freqHz;
+    const detune = q * (ratio - 1 / ratio);
+    weights[i] = 1 / (1 + (isShelf ? Math.exp(exponent * Math.log(ratio)) : detune * detune));
+  }
+}
+
+const point = new Float64Array(1);
+
+/** The envelope at one frequency. */
 export function harmonicWeight(band: Band, freqHz: number): number {
-  const ratio = freqHz / band.freqHz;
-  if (band.type === 'harmonicShelfLow') return 1 / (1 + ratio ** (band.slopeDbOct / 3));
-  if (band.type === 'harmonicShelfHigh') return 1 / (1 + ratio ** (-band.slopeDbOct / 3));
-  const detune = band.q * (ratio - 1 / ratio);
-  return 1 / (1 + detune * detune);
+  point[0] = freqHz;
+  writeWeights(point, band, point);
+  return point[0];
 }

@@ -4,6 +4,8 @@
 export const LOUDEST_INPUT = 64;
 /** Sixteen boosts can pass what a 32-bit float holds. */
 export const LOUDEST_OUTPUT = 1e30;
+/** 84 dB. A sample this far over the limit is broken data, not an overload. */
+const GARBAGE_RATIO = 2 ** 14;
 
 export function copyFrames(
   source: Float64Array,
@@ -14,10 +16,10 @@ export function copyFrames(
   for (let i = 2 * from; i < 2 * to; i++) target[i] = source[i];
 }
 
-/** Holds samples within ±`limit`, and makes silence of what is not a finite number. */
+/** Holds samples within ±`limit`, and makes silence of those that are no sound at all. */
 export function holdWithin(limit: number, audio: Float64Array, from: number, to: number): void {
   for (let i = 2 * from; i < 2 * to; i++) {
-    if (Math.abs(audio[i]) <= limit) continue;
-    audio[i] = Number.isFinite(audio[i]) ? limit * Math.sign(audio[i]) : 0;
+    const size = Math.abs(audio[i]);
+    if (!(size <= limit)) audio[i] = size < limit * GARBAGE_RATIO ? limit * Math.sign(audio[i]) : 0;
   }
 }

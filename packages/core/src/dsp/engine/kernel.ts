@@ -1,4 +1,5 @@
 import { createSections, MAX_SECTIONS, SECTION_SIZE } from '../sections';
+import { INDEX_MASK } from './timing';
 
 /*
  * The filters run in direct form I. Its memory is the signal itself, whatever the coefficients,
@@ -9,8 +10,6 @@ import { createSections, MAX_SECTIONS, SECTION_SIZE } from '../sections';
  */
 const TAP_SIZE = 4;
 const NO_SLOPES = createSections(MAX_SECTIONS);
-/** Changes no index of a period, but shows the compiler that none can overflow. */
-const INDEX_MASK = 0xffff;
 
 export const createMemory = (sectionCount: number): Float64Array =>
   new Float64Array((sectionCount + 1) * TAP_SIZE);

@@ -35,7 +35,9 @@ export class PeakLimiter {
 
   /** Whether it would leave what last went through the port as it is. */
   passes(port: Port): boolean {
-    return this.gain === 1 && port.isWithin(this.ceiling);
+    return (
+      this.gain === 1 && Math.max(port.leftPeak, port.rightPeak) <= this.ceiling * this.ceiling
+    );
   }
 
   process(audio: Float64Array, from: number, to: number): void {

@@ -1,3 +1,5 @@
+import { INDEX_MASK } from './timing';
+
 /**
  * Moves frames between a caller's channels and the engine's interleaved period, and measures them
  * on the way: the conversion leaves the processor idle enough that this costs next to nothing.
@@ -21,13 +23,14 @@ export class Port {
   ): void {
     const lefts = channels[0];
     const rights = channels[channels.length > 1 ? 1 : 0];
-    const end = (2 * Math.min(to, from + Math.min(lefts.length, rights.length) - start)) | 0;
+    const available = Math.max(0, Math.min(lefts.length, rights.length) - start);
+    const end = (2 * Math.min(to, from + available)) & INDEX_MASK;
     let leftPeak = this.heldPeaks[0];
     let rightPeak = this.heldPeaks[1];
     let leftEnergy = 0;
     let rightEnergy = 0;
-    let i = 2 * from;
-    for (let frame = start; i < end; i += 2, frame++) {
+    let i = (2 * from) & INDEX_MASK;
+    for (let frame = start | 0; i < end; i += 2, frame = (frame + 1) | 0) {
       const left = lefts[frame];
       const right = rights[frame];
       audio[i] = left;
@@ -58,7 +61,12 @@ export class Port {
     let rightPeak = this.heldPeaks[1];
     let leftEnergy = 0;
     let rightEnergy = 0;
-    for (let i = 2 * from, end = 2 * to, frame = start; i < end; i += 2, frame++) {
+    const end = (2 * to) & INDEX_MASK;
+    for (
+      let i = (2 * from) & INDEX_MASK, frame = start | 0;
+      i < end;
+      i += 2, frame = (frame + 1) | 0
+    ) {
       const left = audio[i];
       const right = audio[i + 1];
       rights[frame] = right;

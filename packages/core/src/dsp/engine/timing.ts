@@ -9,6 +9,9 @@ export const PERIOD_FRAMES = 128;
 /** One period of interleaved stereo. */
 export const createPeriod = (): Float64Array => new Float64Array(2 * PERIOD_FRAMES);
 
+/** Changes no index of a period, but shows the compiler that none can overflow. */
+export const INDEX_MASK = 0xffff;
+
 /** The frames in a tick of about `seconds`: a power of two, so that ticks fill a period. */
 export const tickFrames = (seconds: number, sampleRate: number): number =>
   clamp(2 ** Math.round(Math.log2(seconds * sampleRate)), 2, PERIOD_FRAMES) | 0;

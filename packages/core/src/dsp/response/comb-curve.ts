@@ -17,13 +17,14 @@ const OVERHANG = 0.25;
 const targetsDb = new Float64Array(NOTE_COUNT);
 const farDb = new Float64Array(4);
 
-/** Each band's last solution: in a drag, the next one is close to it. */
-const lastSolved = new Map<number, { key: string; solution: Solution }>();
+/** Each band's last solution, at rest and as its dynamics move it: the next one is close to it. */
+const lastSolved = new Map<string, { key: string; solution: Solution }>();
 
-function startingPoint(band: Band, scale: Scale, notes: NoteTable): Solution {
+function startingPoint(band: Band, scale: Scale, notes: NoteTable, isAtRest: boolean): Solution {
+  const owner = `${band.index} ${isAtRest}`;
   const key = `${band.type} ${scale.notes} ${notes.first} ${notes.end}`;
-  let last = lastSolved.get(band.index);
-  if (last?.key !== key) lastSolved.set(band.index, (last = { key, solution: createSolution() }));
+  let last = lastSolved.get(owner);
+  if (last?.key !== key) lastSolved.set(owner, (last = { key, solution: createSolution() }));
   return last.solution;
 }
 
@@ -36,7 +37,7 @@ export function combCurveDb(
   const solver = solverFor(grid.sampleRate);
   solver.sums.tune(scale.tuningA4Hz);
   writeTargets(targetsDb, band, scale, solver.sums.notes, changeDb);
-  const solution = startingPoint(band, scale, solver.sums.notes);
+  const solution = startingPoint(band, scale, solver.sums.notes, changeDb === 0);
   solver.solve(targetsDb, band, solution);
   solver.peaks.shape(solution.gainsDb);
 

@@ -17,6 +17,11 @@ export function noise(peak, length, seed = 1) {
   });
 }
 
+export const stereoNoise = (length, peak = 0.1) => [
+  noise(peak, length, 5),
+  noise(peak, length, 4321),
+];
+
 export const scaled = (samples, factor) => samples.map((sample) => sample * factor);
 
 export function engineWith(state, rate = RATE) {
