@@ -56,6 +56,7 @@ export class Detector {
     this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
     this.thresholdDb = dynamics.thresholdDb;
     this.rangeDb = dynamics.rangeDb;
+    this.changeDb = clamp(this.changeDb, -this.rangeDb, this.rangeDb);
     this.slope = 1 / dynamics.ratio - 1;
     this.attack = lagStep(tickSec, Math.max(dynamics.attackMs / 1000, quickestSec(band)));
     this.release = lagStep(tickSec, Math.max(dynamics.releaseMs / 1000, quickestSec(band)));

@@ -182,6 +182,14 @@ describe('dynamics', () => {
     }
   });
 
+  it('keep within a range that is lowered, without waiting for the release', () => {
+    const engine = engineWith(dynamic({}, { releaseMs: 2000 }));
+    run(engine, [sine(1000, -8, 0.2)]);
+    engine.setState(dynamic({}, { releaseMs: 2000, rangeDb: 2 }));
+    run(engine, [sine(1000, -8, 0.01)]);
+    expect(changeDb(engine)).toBe(-2);
+  });
+
   it('do not look ahead', () => {
     const input = sine(1000, -40, 0.2);
     const burst = input.slice().fill(0.9, RATE / 10);

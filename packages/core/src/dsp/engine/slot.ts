@@ -84,6 +84,7 @@ export class Slot {
     const { voice, detector } = this;
     const dynamics = voice && detector.dynamics;
     if (!voice || !(dynamics || voice.isMoving)) return this.play(audio, from, to);
+    const heard = dynamics?.source === 'sidechain' && sidechain ? sidechain : audio;
     for (let start = from; start < to;) {
       const intoTick = start % voice.tickFrames;
       const end = Math.min(to, start - intoTick + voice.tickFrames);
@@ -91,12 +92,7 @@ export class Slot {
         if (dynamics) detector.tick();
         voice.tick(detector);
       }
-      if (dynamics)
-        detector.listen(
-          dynamics.source === 'sidechain' && sidechain ? sidechain : audio,
-          start,
-          end,
-        );
+      if (dynamics) detector.listen(heard, start, end);
       this.play(audio, start, end);
       start = end;
     }
