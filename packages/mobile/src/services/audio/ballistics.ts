@@ -22,6 +22,7 @@ export function onLevel(
 ): () => void {
   let shownDb = METER_FLOOR_DB;
   let shownAtMs = 0;
+  let hadFrame = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function show(levelDb: number, falls: boolean) {
@@ -36,10 +37,15 @@ export function onLevel(
 
   function keepFalling() {
     timer = undefined;
-    show(METER_FLOOR_DB, true);
+    if (hadFrame) timer = setTimeout(keepFalling, NO_FRAME_MS);
+    else show(METER_FLOOR_DB, true);
+    hadFrame = false;
   }
 
-  const unsubscribe = onMeters((meters) => show(meters[stage][kind][side], kind === 'peakDb'));
+  const unsubscribe = onMeters((meters) => {
+    hadFrame = true;
+    show(meters[stage][kind][side], kind === 'peakDb');
+  });
   return () => {
     clearTimeout(timer);
     unsubscribe();
