@@ -39,6 +39,7 @@ export function formatClock(sec: number, decimals = 0): string {
 const FORMATS = {
   hz: formatHz,
   db: formatDb,
+  dbSpan: (db: number) => `±${db.toFixed(1)} dB`,
   q: formatQ,
   ratio: formatRatio,
   ms: formatMs,

@@ -9,6 +9,7 @@ import { parseValue } from './parse-value';
 const RANGES = {
   hz: LIMITS.freqHz,
   db: LIMITS.gainDb,
+  dbSpan: LIMITS.rangeDb,
   q: LIMITS.q,
   ratio: LIMITS.ratio,
   ms: { min: LIMITS.attackMs.min, max: LIMITS.releaseMs.max },
@@ -29,6 +30,7 @@ it.each([
   ['hz', 116.541, ['Bb2', 'bb2', 'B♭2', 'A#2', 'B2−100']],
   ['hz', 123.471, ['b2', 'Cb3']],
   ['db', -3.5, ['-3,5 dB', '−3.5 dB', '–3.5', '- 3.5db', '-3.500 dBFS']],
+  ['dbSpan', 6, ['6', '±6.0 dB', '+/- 6']],
   ['q', 1.414, ['1.414', '1,414', 'Q 1.414', 'q=1,414']],
   ['ratio', 4, ['4:1', '4', '4 : 1', '8/2', '4 to 1']],
   ['ratio', 0.4, ['1:2.5', '1:2,5', '0,4']],

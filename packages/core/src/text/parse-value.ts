@@ -8,6 +8,7 @@ export type ValueProblem = 'unreadable' | 'ambiguous' | 'outOfRange';
 
 const MAX_LENGTH = 40;
 const CENTS = /^(c|ct|cents?|¢)?$/;
+const DECIBELS = /^(db ?(fs)?|decibels?)?$/;
 const SECONDS = /^(s|secs?|seconds?)$/;
 const MILLISECONDS = /^(ms|msecs?|milliseconds?)$/;
 
@@ -17,7 +18,8 @@ const SUFFIXES: Record<Unit, [RegExp, number][]> = {
     [/^(hz|hertz)?$/, 1],
     [/^(k ?(hz)?|kilohertz)$/, 1000],
   ],
-  db: [[/^(db ?(fs)?|decibels?)?$/, 1]],
+  db: [[DECIBELS, 1]],
+  dbSpan: [[DECIBELS, 1]],
   q: [[/^q?$/, 1]],
   ratio: [[/^$/, 1]],
   ms: [
@@ -75,6 +77,8 @@ function read(text: string, unit: Unit, tuningA4Hz: number): Reading[] {
       return (
         readPitch(text, tuningA4Hz) ?? readAmount(text.replace(/^(\d+)k(\d+)/, '$1.$2k'), unit)
       );
+    case 'dbSpan':
+      return readAmount(text.replace(/^(±|\+\/?-) ?/, ''), unit);
     case 'q':
       return readAmount(text.replace(/^q ?=? ?/, ''), unit);
     case 'ratio':

@@ -24,6 +24,7 @@ export function ValueDialog({
   ...dialog
 }: ValueDialogProps) {
   const { t } = useTranslation('panels');
+  const spansNotes = unit === 'hz' && range.max >= 2 * range.min;
   const words = {
     min: formatValue(range.min, unit),
     max: formatValue(range.max, unit),
@@ -46,10 +47,11 @@ export function ValueDialog({
       initialText={formatValue(value, unit)}
       apply={apply}
       field={{
-        label: t('typing.range', words),
+        label: t(spansNotes ? 'typing.rangeOrNote' : 'typing.range', words),
+        placeholder: words.examples,
         autoCapitalize: 'none',
         // The number pads lack the minus, the colon and the letters of a note.
-        keyboardType: unit === 'hz' ? 'default' : 'numbers-and-punctuation',
+        keyboardType: spansNotes ? 'default' : 'numbers-and-punctuation',
       }}
     />
   );

@@ -10,10 +10,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/icon';
+import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { keyName } from '../../locales/key-name';
-import { applyDetectedTuning, applyDetection } from '../../stores/detection-store';
+import { applyDetectedTuning, applyDetection, cancelDetection } from '../../stores/detection-store';
 import { useScale } from '../../stores/eq-store';
 import { Warning } from '../parts/warning';
 
@@ -64,21 +65,24 @@ export function DetectionResult({ detection }: { detection: KeyDetection }) {
   const offersTuning = isRetuned(detection) || isRetuned({ ...detection, ...scale });
 
   return (
-    <View className="mb-1 rounded-lg bg-raised px-3 py-1">
-      {confidence < LOW_CONFIDENCE && <Warning>{t('detect.low')}</Warning>}
-      <Offer
-        {...offer(detection)}
-        note={t('detect.confidence', { percent: Math.floor(confidence * 100) })}
-      />
-      {runnerUp && <Offer {...offer(runnerUp)} note={t('detect.runnerUp')} />}
-      {offersTuning && (
+    <View className="mb-1 flex-row items-start rounded-lg bg-raised py-1 pl-3">
+      <View className="flex-1">
+        {confidence < LOW_CONFIDENCE && <Warning>{t('detect.low')}</Warning>}
         <Offer
-          name={t('detect.tuning', { hz: formatHz(tuningA4Hz) })}
-          note={t('detect.tuningNote')}
-          applied={Math.abs(scale.tuningA4Hz - tuningA4Hz) < 0.1}
-          onApply={applyDetectedTuning}
+          {...offer(detection)}
+          note={t('detect.confidence', { percent: Math.floor(confidence * 100) })}
         />
-      )}
+        {runnerUp && <Offer {...offer(runnerUp)} note={t('detect.runnerUp')} />}
+        {offersTuning && (
+          <Offer
+            name={t('detect.tuning', { hz: formatHz(tuningA4Hz) })}
+            note={t('detect.tuningNote')}
+            applied={Math.abs(scale.tuningA4Hz - tuningA4Hz) < 0.1}
+            onApply={applyDetectedTuning}
+          />
+        )}
+      </View>
+      <IconButton icon="x" tone="muted" label={t('detect.dismiss')} onPress={cancelDetection} />
     </View>
   );
 }

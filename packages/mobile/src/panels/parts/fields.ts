@@ -27,7 +27,7 @@ export const CONTROLS: Record<Field, Control> = {
   ratio: { ...LIMITS.ratio, unit: 'ratio', log: true, step: 2 ** (1 / 4), decimals: 2, origin: 1 },
   attackMs: { ...LIMITS.attackMs, ...TIME, decimals: 2 },
   releaseMs: { ...LIMITS.releaseMs, ...TIME, decimals: 0 },
-  rangeDb: { ...LIMITS.rangeDb, ...LEVEL },
+  rangeDb: { ...LIMITS.rangeDb, ...LEVEL, unit: 'dbSpan' },
   tuningA4Hz: { ...LIMITS.tuningA4Hz, unit: 'hz', step: 1, decimals: 1, origin: 440 },
   inputGainDb: { ...LIMITS.inputGainDb, ...GAIN },
   outputGainDb: { ...LIMITS.outputGainDb, ...GAIN },

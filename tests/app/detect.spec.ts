@@ -1,0 +1,91 @@
+import { buildScale, midiToHz } from '../../packages/core/src';
+import { noise, tone, wav } from '../audio/support/sound';
+import { expect } from '../support/fixtures';
+import { expectSaved, openPanel } from '../support/panels';
+import { test } from '../support/player';
+import { hasTestData, testData } from '../support/test-data';
+
+const RATE = 16_000;
+const SLOW = { timeout: 60_000 };
+const file = (samples) => ({ name: 'take.wav', mimeType: '', buffer: wav(RATE, samples) });
+const firstScale = (state) => state.scaleSlots[0].scale;
+
+/** I–IV–V–I in D major, two seconds a chord. */
+function cadence(tuningA4Hz) {
+  const chords = [
+    [50, 62, 66, 69],
+    [43, 62, 67, 71],
+    [45, 61, 64, 69],
+    [50, 62, 66, 69],
+  ];
+  return Float64Array.from(
+    chords.flatMap((notes) => {
+      const voices = notes.map((midi) => tone(midiToHz(midi, tuningA4Hz), -20, 2, RATE));
+      return [...voices[0].map((_, i) => voices.reduce((sum, voice) => sum + voice[i], 0))];
+    }),
+  );
+}
+
+async function keyPanelWith(app, player, track) {
+  await player.start();
+  await player.open(track);
+  const key = await openPanel(app, 'Key');
+  return { key, status: key.root.getByTestId('detection') };
+}
+
+test('finds A minor in the piano recording, and sets the active slot as one undo step', async ({
+  app,
+  player,
+}) => {
+  test.skip(!hasTestData, 'The recording is not here.');
+  const { key, status } = await keyPanelWith(app, player, testData('keys/a-minor-piano.wav'));
+  await key.button('Slot 3: C major').tap();
+  await app.button('Play').tap();
+  await key.button('Detect').tap();
+  await expect(status).toHaveText(/^A minor\d+% confidence.*Applied.*Runner-up/, SLOW);
+  await expect(key.button('Slot 3: A minor')).toHaveAttribute('aria-pressed', 'true');
+  await expectSaved(app, (state) => state.scaleSlots[2].scale, buildScale(9, 'minor'));
+
+  await app.button('Undo').tap();
+  await expect(key.button('Slot 3: C major')).toHaveAttribute('aria-pressed', 'true');
+  await expect(key.button('Apply A minor')).toBeVisible();
+});
+
+test('fails on silence with "No signal detected", and asks for more of a short sound', async ({
+  app,
+  player,
+}) => {
+  const { key, status } = await keyPanelWith(app, player, file(new Float64Array(8 * RATE)));
+  await key.button('Detect').tap();
+  await expect(status.getByRole('alert')).toContainText('No signal detected', SLOW);
+
+  await player.open({ ...file(tone(440, -12, 2, RATE)), name: 'short.wav' });
+  await key.button('Detect').tap();
+  await expect(status.getByRole('alert')).toContainText('More signal is needed', SLOW);
+  await expect(app.button('Undo')).toBeDisabled();
+});
+
+test('a result of low confidence waits to be applied @phone', async ({ app, player }) => {
+  const { key, status } = await keyPanelWith(app, player, file(noise(8, RATE)));
+  await key.button('Detect').tap();
+  await expect(status.getByRole('alert')).toContainText('Low confidence', SLOW);
+  await expect(app.button('Undo')).toBeDisabled();
+
+  const apply = key.button(/^Apply .* (major|minor)$/).first();
+  const name = (await apply.getAttribute('aria-label')).replace('Apply ', '');
+  await apply.tap();
+  await expect(key.button(`Slot 1: ${name}`)).toBeVisible();
+  await key.button('Dismiss result').tap();
+  await expect(status).toBeEmpty();
+});
+
+test('offers the tuning of a recording at 432 Hz @tablet', async ({ app, player }) => {
+  const { key } = await keyPanelWith(app, player, file(cadence(432)));
+  await key.button('Detect').tap();
+  await key.button(/^Apply A4 = /).tap(SLOW);
+  await expectSaved(app, firstScale, {
+    root: 2,
+    name: 'major',
+    tuningA4Hz: expect.closeTo(432, 0),
+  });
+});

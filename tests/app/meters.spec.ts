@@ -1,0 +1,164 @@
+import { expect, stateWith } from '../support/fixtures';
+import { toneFile } from '../support/listen';
+import { openBandEditor, openPanel, expectSaved } from '../support/panels';
+import { test } from '../support/player';
+
+const readDb = async (readout) =>
+  Number((await readout.textContent()).replace('−', '-').replace(' dB', ''));
+const expectDb = (readout, db) =>
+  expect.poll(() => readDb(readout), { timeout: 40_000 }).toBeCloseTo(db, 0);
+
+/** How much of a bar its fill covers, from 0 to 1. */
+const filled = (bar) =>
+  bar.evaluate(
+    (box) =>
+      1 -
+      Math.abs(box.firstChild.getBoundingClientRect().x - box.getBoundingClientRect().x) /
+        box.clientWidth,
+  );
+
+async function playTone(app, player, db, state = stateWith()) {
+  await player.start({ state });
+  await player.open(toneFile('tone.wav', { db }));
+  await app.button('Play').tap();
+}
+
+test('the gain-change meter shows reduction at 4:1 and expansion at 1:2', async ({
+  app,
+  page,
+  player,
+  ear,
+}) => {
+  await playTone(app, player, -14, stateWith([{}]));
+  const editor = await openBandEditor(app);
+  await editor.toggle('Dynamics').tap();
+  await editor.type('Threshold', '-20');
+  await editor.type('Ratio', '4:1');
+  await expectDb(page.getByTestId('gain-change'), -4.5);
+  await ear.expectLevel(-18.5);
+  expect(await filled(page.getByTestId('reduction-bar'))).toBeCloseTo(4.5 / 12, 1);
+
+  await editor.type('Ratio', '1:2');
+  await expectDb(page.getByTestId('gain-change'), 6);
+  await ear.expectLevel(-8);
+  expect(await filled(page.getByTestId('expansion-bar'))).toBeCloseTo(6 / 12, 1);
+  expect(await filled(page.getByTestId('reduction-bar'))).toBeCloseTo(0, 1);
+});
+
+test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
+  app,
+  player,
+  ear,
+}) => {
+  await playTone(app, player, -30, stateWith([{}]));
+  const editor = await openBandEditor(app);
+  await editor.toggle('Dynamics').tap();
+  await editor.button('Sidechain').tap();
+  await expect(editor.root.getByText('No sidechain')).toBeVisible();
+  await ear.expectLevel(-30);
+  await player.pick(toneFile('kick.wav', { db: -12 }), 'Load file');
+  await expect(editor.root.getByText('kick.wav')).toBeVisible();
+  await ear.expectLevel(-36);
+});
+
+test('a band set to Side has no effect on mono input', async ({ app, player, ear }) => {
+  await playTone(app, player, -24, stateWith([{ gainDb: 12 }]));
+  const editor = await openBandEditor(app);
+  await ear.expectLevel(-12);
+  await editor.button('Side').tap();
+  await ear.expectLevel(-24);
+  await editor.button('Mid').tap();
+  await ear.expectLevel(-12);
+});
+
+test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes −1 dB', async ({
+  app,
+  page,
+  player,
+  ear,
+}) => {
+  await player.start();
+  await player.open(toneFile('loud.wav', { db: -6 }));
+  const master = await openPanel(app, 'Master');
+  await master.type('Output ceiling', '-1');
+  await master.type('Output gain', '+12');
+  const peak = page.getByTestId('output-peakDb-0');
+  await peak.evaluate((readout) => {
+    window.peaks = [];
+    new MutationObserver(() =>
+      window.peaks.push(parseFloat(readout.textContent.replace('−', '-'))),
+    ).observe(readout, { childList: true });
+  });
+  await app.button('Play').tap();
+  await ear.expectLevel(-1);
+  for (const side of [0, 1]) {
+    await expectDb(page.getByTestId(`input-peakDb-${side}`), -6);
+    await expectDb(page.getByTestId(`input-rmsDb-${side}`), -9);
+    await expectDb(page.getByTestId(`output-rmsDb-${side}`), -4);
+  }
+  expect(await page.evaluate(() => Math.max(...window.peaks.filter(Number.isFinite)))).toBe(-1);
+  await expect(master.button('Output clip light: off')).toBeVisible();
+});
+
+test('a clip is caught while the panel is closed, and a tap resets its light', async ({
+  app,
+  player,
+  ear,
+}) => {
+  const state = stateWith();
+  state.master.outputGainDb = 12;
+  state.master.outLimiter.enabled = false;
+  await playTone(app, player, -6, state);
+  await ear.expectLevel(6);
+  await app.button('Pause').tap();
+  await ear.expectSilence();
+
+  const master = await openPanel(app, 'Master');
+  await expect(master.button('Input clip light: off')).toBeVisible();
+  await master.button(/^Output clip light: clipped/).tap();
+  await expect(master.button('Output clip light: off')).toBeVisible();
+});
+
+test('the meters move at least 30 times in each second of sound @tablet', async ({
+  app,
+  page,
+  player,
+  ear,
+}) => {
+  await player.start();
+  const master = await openPanel(app, 'Master');
+  await app.button('Play').tap();
+  await ear.expectSound();
+  // Counted against the audio clock, which a busy machine slows along with the meters.
+  const perSecond = await master.root.getByTestId('level-output-0').evaluate(async (bar) => {
+    const clock = window.output.context;
+    const startSec = clock.currentTime;
+    let moves = 0;
+    new MutationObserver(() => moves++).observe(bar.lastChild, { attributes: true });
+    while (clock.currentTime < startSec + 4) await new Promise((done) => setTimeout(done, 50));
+    return moves / (clock.currentTime - startSec);
+  });
+  expect(perSecond).toBeGreaterThanOrEqual(30);
+  await expect(page.getByTestId('output-rmsDb-1')).toHaveText(/^−\d+\.\d$/);
+});
+
+test('every field of the Master panel reaches the state', async ({ app }) => {
+  await app.open();
+  const master = await openPanel(app, 'Master');
+  await master.type('Input gain', '-3');
+  await master.slide('Output gain', 170);
+  for (const name of ['Input limiter', 'Output limiter', 'Bass mono'])
+    await master.toggle(name).tap();
+  await master.type('Input ceiling', '-6');
+  await master.type('Stereo width', '150%');
+  await master.type('Crossover', 'E2');
+  await expectSaved(app, (state) => state.master, {
+    inputGainDb: -3,
+    outputGainDb: 24,
+    inLimiter: { enabled: true, ceilingDb: -6 },
+    outLimiter: { enabled: false },
+    widthPct: 150,
+    bassMono: true,
+    bassMonoHz: 82,
+  });
+});
