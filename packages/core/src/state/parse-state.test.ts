@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { anyState, stateWith } from '../testing/states';
+import {
+  defaultDynamics,
+  defaultState,
+  formatState,
+  InvalidStateError,
+  LIMITS,
+  parseState,
+  readState,
+} from '.';
+
+const sample = () => stateWith([{ gainDb: 3 }, { type: 'notch', dynamics: defaultDynamics() }]);
+
+function fileWith(change, version = 1) {
+  const state = { ...sample(), version };
+  change(state);
+  return JSON.stringify(state);
+}
+
+function reasonFor(text) {
+  try {
+    parseState(text);
+  } catch (error) {
+    expect(error.message).toBe('Not a valid EQ state');
+    return error.reason;
+  }
+}
+
+it('reads an exported file the same with a byte-order mark and CRLF', () => {
+  fc.assert(
+    fc.property(anyState, (state) => {
+      const text = `\ufeff${formatState(state).replaceAll('\n', '\r\n')}`;
+      expect(parseState(text)).toEqual({ state, warnings: [] });
+    }),
+  );
+});
+
+it.each([
+  [' \n', 'the file is empty'],
+  ['ID3\x04', 'the file is not JSON text in UTF-8'],
+  ['{\0"\0v\0', 'the file is not JSON text in UTF-8'],
+  ['{"version": 1,', 'the JSON is damaged or cut short'],
+  ['null', 'the file should be an object, not null'],
+  ['{"version": 3, "sources": []}', 'bands is missing'],
+  [fileWith((s) => delete s.master.widthPct), 'master.widthPct is missing'],
+  [fileWith((s) => (s.bands[1].q = '2')), 'bands[1].q should be a number, not "2"'],
+  [fileWith((s) => (s.bands[0].type = 'comb')), 'should be a known band type, not "comb"'],
+  [fileWith((s) => (s.bands[1].index = 0)), 'two bands have the same "index"'],
+  [fileWith((s) => (s.scaleSlots[1].slot = 0)), 'two scale slots have the same "slot"'],
+  [fileWith((s) => s.scaleSlots[2].scale.notes.pop()), 'notes should be 12 notes long, not 11'],
+  [JSON.stringify(stateWith(Array(17).fill({}))), 'should be at most 16 bands long, not 17'],
+])('names the cause of refusal %#', (text, reason) => expect(reasonFor(text)).toContain(reason));
+
+it('holds values within their limits, and says which', () => {
+  const text = fileWith((s) => {
+    s.bands[1].dynamics.ratio = 0;
+    s.master.outLimiter.ceilingDb = 12345;
+  });
+  const { state, warnings } = parseState(text.replace('12345', '1e999'));
+  expect(state.bands[1].dynamics.ratio).toBe(0.1);
+  expect(state.master.outLimiter.ceilingDb).toBe(0);
+  expect(warnings).toEqual([
+    'bands[1].dynamics.ratio 0 is out of range, and became 0.1',
+    'master.outLimiter.ceilingDb Infinity is out of range, and became 0',
+  ]);
+});
+
+it('orders the bands, and fills in absent slots and dynamics', () => {
+  const text = fileWith((s) => {
+    delete s.bands[0].dynamics;
+    s.bands.reverse();
+    s.scaleSlots = [s.scaleSlots[3]];
+  });
+  expect(parseState(text)).toEqual({ state: sample(), warnings: [] });
+});
+
+describe('a newer version', () => {
+  it('drops unknown fields, and warns', () => {
+    const { state, warnings } = parseState(fileWith((s) => (s.phase = s.bands[0].drive = 1), 2));
+    expect(state).toEqual(sample());
+    expect(warnings).toEqual([expect.stringContaining('newer version')]);
+  });
+
+  it.each([{ type: 'spectral' }, { channel: 'left' }, { index: 20 }])(
+    'leaves out a band with %o',
+    (patch) => {
+      const { state, warnings } = parseState(fileWith((s) => Object.assign(s.bands[0], patch), 2));
+      expect(state.bands).toEqual([sample().bands[1]]);
+      expect(warnings[1]).toContain(`Left out: bands[0].${Object.keys(patch)}`);
+    },
+  );
+
+  it('puts defaults in place of values that it does not know, and keeps their neighbours', () => {
+    const text = fileWith((s) => {
+      s.bands[0].slopeDbOct = 96;
+      Object.assign(s.bands[1].dynamics, { source: 'midi', ratio: 5 });
+      Object.assign(s.master, { bassMono: 'auto', widthPct: 150 });
+      s.scaleSlots.push({ ...s.scaleSlots[0], slot: 8 });
+      s.activeSlot = 8;
+    }, 2);
+    const expected = sample();
+    expected.bands[1].dynamics.ratio = 5;
+    expected.master.widthPct = 150;
+    expect(parseState(text).state).toEqual(expected);
+  });
+});
+
+/** Every container in a value, with each of its keys. */
+const places = (value) =>
+  value && typeof value === 'object'
+    ? Object.keys(value).flatMap((key) => [[value, key], ...places(value[key])])
+    : [];
+
+it('gives a legal state or a refusal, whatever stands in any field', () => {
+  const junk = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.double(), fc.constant(undefined));
+  fc.assert(
+    fc.property(fc.nat(), junk, fc.constantFrom(1, 2), (pick, value, version) => {
+      const damaged = { ...sample(), version, scaleSlots: defaultState().scaleSlots.slice(0, 1) };
+      const [container, key] = places(damaged)[pick % places(damaged).length];
+      container[key] = value;
+      let state;
+      try {
+        ({ state } = readState(damaged));
+      } catch (error) {
+        return void expect(error).toBeInstanceOf(InvalidStateError);
+      }
+      expect(readState(state)).toEqual({ state, warnings: [] });
+      for (const [fields, field] of places(state).filter(([, name]) => name in LIMITS)) {
+        expect(fields[field] >= LIMITS[field].min && fields[field] <= LIMITS[field].max).toBe(true);
+      }
+    }),
+    { numRuns: 1500 },
+  );
+});

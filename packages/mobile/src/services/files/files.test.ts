@@ -1,0 +1,54 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { pickFile, shareFile } from '.';
+import { safeFileName } from './file-name';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+afterEach(() => jest.clearAllMocks());
+
+it.each([
+  ['Vocal Air', 'Vocal Air.json'],
+  ['../../etc/x', '_.._etc_x.json'],
+  ['a\\b:c*?"<>|\n', 'a_b_c_.json'],
+  ['Cafe\u0301 低音 100% #1', 'Café 低音 100% #1.json'],
+  ['...', '_.json'],
+  ['\u202egnp', '_gnp.json'],
+  ['🎹'.repeat(100), `${'🎹'.repeat(60)}.json`],
+])('names a file after %j', (text, name) => expect(safeFileName(text, 'json')).toBe(name));
+
+it('shares a text under its name', async () => {
+  await shareFile({ name: '100% #1', kind: 'json', content: '{}' });
+  const [uri, type] = shareAsync.mock.calls[0];
+  expect([new File(uri).name, await new File(uri).text()]).toEqual(['100% #1.json', '{}']);
+  expect(type.mimeType).toBe('application/json');
+});
+
+it('writes a big file in chunks, and leaves nothing behind when the job fails', async () => {
+  const content = async (append) => ['abc', 'de'].map(btoa).forEach(append);
+  await shareFile({ name: 'song', kind: 'wav', content });
+  const shared = new File(shareAsync.mock.calls[0][0]);
+  expect(await shared.text()).toBe('abcde');
+
+  const failing = (append) => content(append).then(() => Promise.reject(new Error('cancelled')));
+  await expect(shareFile({ name: 'song', kind: 'wav', content: failing })).rejects.toThrow(
+    'cancelled',
+  );
+  expect(shared.exists).toBe(false);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('picks with no filter, and frees the picker’s copy', async () => {
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  expect(await pickFile()).toBeNull();
+
+  const copy = new File(Paths.cache, 'a1b2');
+  copy.write('hello');
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'NOTES', uri: copy.uri }] });
+  const file = await pickFile();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith();
+  expect([file.name, file.sizeBytes, await file.readText()]).toEqual(['NOTES', 5, 'hello']);
+  file.release();
+  expect(copy.exists).toBe(false);
+});

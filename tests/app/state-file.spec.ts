@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+import { defaultState } from '../../packages/core/src';
+import { expect, test } from '../support/fixtures';
+import { drivePresets, userPreset } from '../support/library';
+
+const STATE = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
+
+test('check 12: an exported state comes back the same on a fresh install', async ({
+  app,
+  page,
+}) => {
+  const presets = drivePresets(page);
+  await app.open({ presets: [userPreset('../Åir: 声?', STATE)] });
+  await presets.open();
+  await presets.row('../Åir: 声?').tap();
+  const [download] = await Promise.all([page.waitForEvent('download'), app.button('Export').tap()]);
+  expect(download.suggestedFilename()).toBe('_Åir_ 声_.json');
+  const text = readFileSync(await download.path(), 'utf8');
+  expect(JSON.parse(text)).toEqual(STATE);
+
+  await expect.poll(app.stored).toEqual(STATE);
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await presets.open();
+  await presets.importFile(`\ufeff${text.replaceAll('\n', '\r\n')}`, 'NO EXTENSION');
+  await expect.poll(app.stored).toEqual(STATE);
+  await app.button('Back').tap();
+  await app.button('Undo').tap();
+  await expect.poll(app.stored).toEqual(defaultState());
+});
+
+test('a bad file names its fault and changes nothing @phone', async ({ app, page }) => {
+  const presets = drivePresets(page);
+  await app.open({ state: STATE });
+  await presets.open();
+  for (const [content, reason] of [
+    ['RIFF\0\0\0\0WAVE', 'the file is not JSON text'],
+    [JSON.stringify(STATE).slice(0, 500), 'the JSON is damaged or cut short'],
+    [JSON.stringify({ ...STATE, bypass: 'no' }), 'bypass should be true or false, not "no"'],
+    [JSON.stringify(STATE).padEnd(1_000_001), 'the file is larger than 1 MB'],
+  ]) {
+    await presets.importFile(content);
+    await expect(page.getByText(`Not a valid EQ state: ${reason}`)).toBeVisible();
+  }
+  await app.button('Back').tap();
+  await expect(app.button('Undo')).toBeDisabled();
+  expect(await app.stored()).toEqual(STATE);
+});
+
+test('a newer version’s file loads what is known, and warns @tablet', async ({ app, page }) => {
+  const presets = drivePresets(page);
+  const bands = [...STATE.bands, { id: 'new', index: 15, type: 'spectral' }];
+  await app.open();
+  await presets.open();
+  await presets.importFile(JSON.stringify({ ...STATE, version: 2, bands, oversampling: 4 }));
+  await expect(page.getByText('from a newer version')).toBeVisible();
+  await expect.poll(app.stored).toEqual(STATE);
+});

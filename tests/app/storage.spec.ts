@@ -1,0 +1,90 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { expect, stateWith, test } from '../support/fixtures';
+import { drivePresets, userPreset } from '../support/library';
+
+const SAMPLES = 'tests/stored-samples';
+const storedText = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);
+const bandCount = async (app) => (await app.stored())?.bands.length;
+
+test('an edit made just before the page closes is kept, with no undo step', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.open();
+  await page.clock.pauseAt(Date.now() + 600_000);
+  await app.button('Add band').dispatchEvent('click');
+  expect(await app.stored()).toBeNull();
+  await page.reload();
+  await page.clock.resume();
+  await expect(app.node(0)).toBeVisible();
+  await expect(app.button('Undo')).toBeDisabled();
+});
+
+test('unreadable data is copied aside, and the rest still loads @phone', async ({ app, page }) => {
+  const presets = drivePresets(page);
+  const state = '{"version":1,"bands":[{"id';
+  const list = JSON.stringify([userPreset('Good'), userPreset('Bad', { bands: 3 })]);
+  await app.open({ state, presets: list });
+  await expect(page.getByText('Your saved EQ could not be read')).toBeVisible();
+  await expect(page.getByText('Part of your saved presets could not be read')).toBeVisible();
+  await app.button('Add band').tap();
+  await presets.open();
+  await presets.saveAs('New');
+  await expect.poll(presets.storedNames).toEqual(['Good', 'New']);
+  await expect.poll(() => storedText(page, 'state.backup.1')).toBe(state);
+  expect(await storedText(page, 'presets.backup.1')).toBe(list);
+});
+
+test('full storage is told, and the save follows when there is room @tablet', async ({
+  app,
+  page,
+}) => {
+  await app.open({ state: stateWith([{}]) });
+  await page.evaluate(() => {
+    for (let size = 2 ** 22, n = 0; size >= 1; n++) {
+      try {
+        localStorage.setItem(`filler${n}`, 'x'.repeat(size));
+      } catch {
+        size /= 2;
+      }
+    }
+  });
+  await app.button('Add band').tap();
+  await expect(page.getByText('Could not save your EQ')).toBeVisible();
+  expect(await bandCount(app)).toBe(1);
+  await page.evaluate(() => localStorage.removeItem('filler0'));
+  await expect.poll(() => bandCount(app)).toBe(2);
+});
+
+for (const version of readdirSync(SAMPLES)) {
+  test(`opens what ${version} stored @tablet`, async ({ app, page }) => {
+    const presets = drivePresets(page);
+    const samples = Object.fromEntries(
+      readdirSync(join(SAMPLES, version)).map((file) => [
+        basename(file, '.json'),
+        JSON.parse(readFileSync(join(SAMPLES, version, file), 'utf8')),
+      ]),
+    );
+    await app.open(samples);
+    await expect(presets.title).toContainText('Vocal Air');
+    await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(244, 244, 243)');
+    for (const { index } of samples.state.bands) await expect(app.node(index)).toBeAttached();
+    await page.getByRole('button', { name: /^A\/B/ }).tap();
+    await expect(presets.title).toContainText('Telephone');
+    await expect
+      .poll(async () => (await app.stored()).bands)
+      .toEqual(samples.comparison.otherState.bands);
+    await presets.open();
+    for (const { name } of samples.presets) await expect(presets.row(name)).toBeVisible();
+
+    await page.reload();
+    expect((await page.evaluate(() => Object.keys(localStorage))).sort()).toEqual(
+      Object.keys(samples).sort(),
+    );
+    for (const key of ['settings', 'presets', 'timeline', 'timelines']) {
+      expect(await app.stored(key)).toEqual(samples[key]);
+    }
+  });
+}
