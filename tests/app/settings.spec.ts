@@ -1,6 +1,6 @@
 import { defaultState } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
-import { userPreset } from '../support/library';
+import { userPreset } from '../support/user-preset';
 
 const DEFAULTS = {
   theme: 'dark',

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { defaultState } from '../../packages/core/src';
 import { expect, test } from '../support/fixtures';
-import { drivePresets, userPreset } from '../support/library';
+import { drivePresets } from '../support/library';
+import { userPreset } from '../support/user-preset';
 
 const STATE = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
 

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { expect, stateWith, test } from '../support/fixtures';
-import { drivePresets, userPreset } from '../support/library';
+import { drivePresets } from '../support/library';
+import { userPreset } from '../support/user-preset';
 
 const SAMPLES = 'tests/stored-samples';
 const storedText = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);

@@ -39,8 +39,8 @@ it('reads an exported file the same with a byte-order mark and CRLF', () => {
 
 it.each([
   [' \n', 'the file is empty'],
-  ['ID3\x04', 'the file is not JSON text in UTF-8'],
-  ['{\0"\0v\0', 'the file is not JSON text in UTF-8'],
+  ['ID3\x04', 'the file is not JSON text'],
+  ['{\0"\0v\0', 'the file is not JSON text'],
   ['{"version": 1,', 'the JSON is damaged or cut short'],
   ['null', 'the file should be an object, not null'],
   ['{"version": 3, "sources": []}', 'bands is missing'],

@@ -100,8 +100,8 @@ export function parseState(text: string): ParsedState {
   } catch (error) {
     throw new InvalidStateError(
       json.startsWith('{') && !json.includes('\0')
-        ? `the JSON is damaged or cut short (${(error as Error).message})`
-        : 'the file is not JSON text in UTF-8',
+        ? `the JSON is damaged or cut short (${(error as Error).message.replace(/\s+/g, ' ')})`
+        : 'the file is not JSON text (UTF-8 that starts with "{")',
     );
   }
   return readState(value);

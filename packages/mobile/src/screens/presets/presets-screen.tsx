@@ -1,8 +1,7 @@
 import { USER_CATEGORY } from '@musical-eq/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Label } from '../../components/label';
 import { PillChoice } from '../../components/pill-choice';
 import { SectionTitle } from '../../components/section-title';
@@ -14,9 +13,6 @@ import { PresetMenu } from './preset-menu';
 import { PresetRow } from './preset-row';
 import { SaveAsButton } from './save-as-button';
 import { ALL, CATEGORIES, usePresetList } from './use-preset-list';
-
-/** Otherwise the list scrolls by itself, to keep a row in place, when a search changes the rows. */
-const STAY_PUT = { disabled: true };
 
 export function PresetsScreen() {
   const { t } = useTranslation('library', { keyPrefix: 'presets' });
@@ -58,10 +54,10 @@ export function PresetsScreen() {
 
   return (
     <SubScreen title={t('title')}>
-      <FlashList
+      {/* A list that recycles its rows would shuffle their order for the Tab key. */}
+      <FlatList
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? `group ${row}` : row.id)}
-        getItemType={(row) => typeof row}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <View className="px-4 pt-2">
@@ -77,7 +73,9 @@ export function PresetsScreen() {
             {t(query.trim() ? 'noMatch' : 'noneOwn')}
           </Label>
         }
-        maintainVisibleContentPosition={STAY_PUT}
+        initialNumToRender={14}
+        windowSize={5}
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       />

@@ -56,13 +56,15 @@ it('saves at once when the app leaves the screen', async () => {
   expect(storage.contents()).toEqual({ list: '[1]' });
 });
 
-it('tells of failing writes once, and retries until one works', async () => {
+it('tells of failing autosaves once and of each failed request, and retries until one works', async () => {
   const storage = memoryStorage();
   const app = await open(storage);
   storage.broken.add('set');
   app.set([1]);
   await wait(20_000);
   expect(messages()).toEqual([expect.stringContaining('Could not save your list')]);
+  expect(await app.saveNow()).toBe(false);
+  expect(messages()).toHaveLength(2);
   storage.broken.clear();
   await wait(5000);
   expect(storage.contents()).toEqual({ list: '[1]' });

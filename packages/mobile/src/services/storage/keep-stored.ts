@@ -67,5 +67,12 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
   });
   onLeaving(saveNow);
   if (merge) onForeignWrite(key, saveNow);
-  return { restored, saveNow };
+
+  function saveOnRequest() {
+    // The user waits for this one, so a failure is told again.
+    failing = false;
+    return saveNow();
+  }
+
+  return { restored, saveNow: saveOnRequest };
 }
