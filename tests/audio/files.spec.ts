@@ -20,6 +20,16 @@ function longWav(seconds) {
   return file;
 }
 
+/** Runs of empty frames, each 24 ms of stereo at 48 kHz, as a bit rate in kbit/s and a count. */
+const silentMp3 = (...runs) =>
+  Buffer.concat(
+    runs.map(([kbps, count]) => {
+      const frame = Buffer.alloc(3 * kbps);
+      frame.set([0xff, 0xfb, { 32: 0x14, 128: 0x94, 320: 0xe4 }[kbps]]);
+      return Buffer.alloc(count * frame.length, frame);
+    }),
+  );
+
 test.describe('recordings', () => {
   test.skip(!hasTestData);
 
@@ -119,6 +129,19 @@ test('a file at the length limit opens, and one past it is refused from its head
   expect(host.bytesRead).toBe(CHUNK_BYTES);
   expect((await host.open(longWav(limitSec))).track.durationSec).toBe(limitSec);
   expect(host.last('progress').fraction).toBeGreaterThan(0.8);
+});
+
+test('a long MP3 file with no header frame opens at its true length, whatever its first bit rate', async ({
+  host,
+}) => {
+  for (const [first, rest] of [
+    [32, 128],
+    [320, 32],
+  ]) {
+    const { track } = await host.open(silentMp3([first, 100], [rest, 13_900]));
+    expect(track?.durationSec).toBeCloseTo(336, 1);
+  }
+  expect(await codeOf(host.open(silentMp3([320, 100], [32, 60_000])))).toBe('tooLong');
 });
 
 test('surround is mixed down with the centre on both sides', async ({ host }) => {

@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { tone, wav } from './support/sound';
 
-test('in a page under a sub-path, the host starts in a tap and passes files as Blobs', async ({
+test('in a page under a sub-path, the host starts in a tap, passes files as Blobs and closes', async ({
   page,
 }) => {
   const requests = [];
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.message));
   await page.route('**/*', (route) => {
     const url = route.request().url();
     requests.push(url);
@@ -37,5 +39,14 @@ test('in a page under a sub-path, the host starts in a tap and passes files as B
   await expect
     .poll(last('exported', 'blob.arrayBuffer().then((bytes) => bytes.byteLength)'))
     .toBeGreaterThan(3 * 8000);
+  await page.evaluate(async () => {
+    host.close();
+    events.length = 0;
+    const { startHost } = await import('/eq/host.js');
+    startHost((event) => events.push(event)).close();
+    await new Promise(startHost);
+  });
+  expect(await page.evaluate('events')).toEqual([]);
+  expect(errors).toEqual([]);
   expect(requests).toEqual(['https://localhost/eq/', 'https://localhost/eq/host.js']);
 });

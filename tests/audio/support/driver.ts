@@ -41,6 +41,7 @@ export class Driver {
     }
     if (type === 'ready') this.sampleRate = event.sampleRate;
     this.events.push(event);
+    if (type === 'crashed') this.#waiting.forEach((end) => end(event));
     if (['opened', 'detected', 'exported', 'failed'].includes(type)) this.#waiting.get(id)(event);
   }
 

@@ -1,4 +1,4 @@
-import wavefile from 'wavefile';
+import wavefile from 'wavefile/dist/wavefile.js';
 import { defaultBand, defaultState } from '../../../packages/core/src';
 
 export const toDb = (gain) => 20 * Math.log10(gain);

@@ -80,3 +80,9 @@ test('WebKit takes live input, muted until it is monitored', async ({ webKit }) 
   webKit.send({ type: 'monitor', enabled: true });
   await webKit.until(() => peakDb(webKit.output[0]) > -60);
 });
+
+test('WebKit opens an AAC file that other engines decode as a stream', async ({ webKit }) => {
+  const silentFrame = Buffer.from('fff14c8001bffc211004608c1c', 'hex');
+  const end = await webKit.open(Buffer.alloc(16_500 * silentFrame.length, silentFrame));
+  expect(end.track?.durationSec).toBeCloseTo(352, 0);
+});

@@ -24,6 +24,13 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
     return chunk;
   }
 
+  /** Once reading goes in order, the next chunk travels while this one is decoded. */
+  function readAhead(offsetBytes: number): void {
+    const next = offsetBytes + CHUNK_BYTES;
+    if (next >= sizeBytes || cache.has(next) || !cache.has(offsetBytes - CHUNK_BYTES)) return;
+    chunkAt(next).catch(() => cache.delete(next));
+  }
+
   return {
     sizeBytes,
     async read(start, end) {
@@ -31,7 +38,10 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
       for (let done = 0; done < bytes.length;) {
         const within = (start + done) % CHUNK_BYTES;
         const count = Math.min(bytes.length - done, CHUNK_BYTES - within);
-        const chunk = await chunkAt(start + done - within);
+        const offsetBytes = start + done - within;
+        const reading = chunkAt(offsetBytes);
+        readAhead(offsetBytes);
+        const chunk = await reading;
         bytes.set(chunk.subarray(within, within + count), done);
         done += count;
       }

@@ -22,10 +22,12 @@ import { readSignature, type FileBytes } from './file-bytes';
 import type { Probe } from './probe';
 
 /**
- * Up to this length a compressed file goes to the platform's whole-file decoder, which trims the
+ * Up to this size a compressed file goes to the platform's whole-file decoder, which trims the
  * encoder's padding so that loops are gapless, but needs several times the track's size in memory.
  */
-const WHOLE_FILE_SEC = 5 * 60;
+const WHOLE_FILE_BYTES = 120 * 2 ** 20;
+/** WebKit's streaming decoder crashes the page on AAC (seen in WebKitGTK 2.50), so it is not used. */
+const IS_WEBKIT = /AppleWebKit(?!.*Chrome\/)/.test(navigator.userAgent);
 /** Every platform decodes these, so a failure is the file's fault. */
 const UNIVERSAL_CODECS: unknown[] = ['mp3', 'aac', 'flac'];
 
@@ -93,18 +95,21 @@ export async function probeMedia(file: FileBytes): Promise<Probe | null> {
 
   const statedSec = await statedDurationSec(file, track);
   const durationSec = statedSec || (await countedDurationSec(track));
-  const wantsStream = (await input.getFormat()) === WAVE || durationSec > WHOLE_FILE_SEC;
+  const sampleRate = await track.getSampleRate();
+  const samples = durationSec * sampleRate * (await track.getNumberOfChannels());
+  const bytes = Math.max(file.sizeBytes, samples * Float32Array.BYTES_PER_ELEMENT);
+  const codec = await track.getCodec();
+  const isPcm = (await input.getFormat()) === WAVE || codec?.startsWith('pcm-');
+  const wantsStream = isPcm || (bytes > WHOLE_FILE_BYTES && !IS_WEBKIT);
   const isDecodable = await track.canDecode();
   return {
     facts: {
-      sampleRate: await track.getSampleRate(),
+      sampleRate,
       durationSec,
       // A film's stated length may be its picture's.
       statesDuration: Boolean(statedSec) && !(await input.getPrimaryVideoTrack()),
       ifUndecodable:
-        UNIVERSAL_CODECS.includes(await track.getCodec()) || isDecodable
-          ? 'cutShort'
-          : 'unsupportedFormat',
+        UNIVERSAL_CODECS.includes(codec) || isDecodable ? 'cutShort' : 'unsupportedFormat',
     },
     stream: wantsStream && isDecodable ? () => streamTrack(track) : undefined,
   };
