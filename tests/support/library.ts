@@ -40,7 +40,11 @@ export function drivePresets(page) {
   return presets;
 }
 
+/** It polls, because a button that was just tapped stays dimmed for a moment. */
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  async function findings() {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  }
+  await expect.poll(findings, { timeout: 45_000 }).toEqual([]);
 }
