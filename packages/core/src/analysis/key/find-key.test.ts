@@ -7,6 +7,10 @@ import { KEYS } from './evidence';
 import { add, atLevel, drums, join, music, noise, room, silence, tone } from './testing/sounds';
 import { RATE, SAW, SINE } from './testing/sounds';
 
+const ROOM = room(8);
+const WAIT = atLevel(room(20), -42);
+const DRUMS = drums(8);
+
 const anyKey = fc.constantFrom(...KEYS);
 const detect = (samples) => detectKey([samples], RATE);
 const check = (...property) => fc.assert(fc.property(...property), { numRuns: 12 });
@@ -85,9 +89,9 @@ describe('the key', () => {
   });
 
   it.each([
-    ['room noise as loud as the music', (samples) => add(samples, room(8))],
-    ['a long wait in a noisy room', (samples) => join(atLevel(room(20), -42), samples)],
-    ['drums', (samples) => add(samples, drums(8))],
+    ['room noise as loud as the music', (samples) => add(samples, ROOM)],
+    ['a long wait in a noisy room', (samples) => join(WAIT, samples)],
+    ['drums', (samples) => add(samples, DRUMS)],
   ])('is heard through %s', (_, spoil) => {
     check(anyKey, (key) => expectSure(detect(spoil(music(key))), key));
   });
@@ -118,10 +122,17 @@ describe('the tuning', () => {
   });
 
   it('is not offered for noise or silence', () => {
-    for (const samples of [noise(8), room(8), silence(8)]) {
+    for (const samples of [noise(8), ROOM, silence(8)]) {
       expect(detect(samples).tuningA4Hz).toBe(440);
     }
   });
+});
+
+it('is surer of a key the longer it has heard it', () => {
+  const samples = music(KEYS[0]);
+  const [short, long] = [samples, join(...Array(8).fill(samples))].map(detect);
+  expect(short.confidence).toBeLessThan(0.87);
+  expect(long.confidence).toBeGreaterThan(0.9);
 });
 
 describe('confidence stays under 0.5', () => {
@@ -149,7 +160,7 @@ describe('confidence stays under 0.5', () => {
   });
 
   it('for one steady tone, also over noise or drums', () => {
-    const backings = [silence(8), atLevel(noise(8), -30), drums(8)];
+    const backings = [silence(8), atLevel(noise(8), -30), DRUMS];
     check(freqHz, timbre, (freqHz, timbre) => {
       const steady = tone(freqHz, 8, { timbre });
       for (const backing of backings) expectUnsure(add(steady, backing));

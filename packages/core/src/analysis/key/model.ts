@@ -22,7 +22,7 @@ export const scoreKeys = (evidence: Evidence[], model: KeyModel): number[] =>
   });
 
 /**
- * Fitted by `node bench/run.mjs key`, which fails and prints new values when the evidence changes.
+ * Fitted by `node bench/run.mjs key`, which prints new values when the evidence changes.
  * The method is in docs/key-detection.md.
  */
 export const FITTED_MODEL: KeyModel = {

@@ -22,7 +22,7 @@ export interface PartialTracker {
 
 interface Lane {
   /** The resampler's history, then the block that is being filled. */
-  input: Float32Array;
+  input: Float64Array;
   frame: Float32Array;
   sum: number;
   sumOfSquares: number;
@@ -95,7 +95,7 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
     },
     push(buffer) {
       while (lanes.length < buffer.length) {
-        const input = new Float32Array(history + blockLength);
+        const input = new Float64Array(history + blockLength);
         lanes.push({ input, frame: new Float32Array(FRAME_LENGTH), sum: 0, sumOfSquares: 0 });
       }
       const length = Math.max(0, ...buffer.map((samples) => samples.length));

@@ -6,7 +6,7 @@ const PHASES = 64;
 export interface Resampler {
   /** How many samples from before the block must lead the input. */
   readonly history: number;
-  resample(input: Float32Array, output: Float32Array): void;
+  resample(input: Float64Array, output: Float32Array): void;
 }
 
 /** A Hann-windowed sinc with a gain of one, delayed by a fraction of a sample. */
@@ -18,6 +18,21 @@ function lowPassKernel(taps: number, width: number, fraction: number): Float64Ar
   });
   const gain = kernel.reduce((total, value) => total + value);
   return kernel.map((value) => value / gain);
+}
+
+/** The detector's hottest loop. Four separate sums let the processor overlap the additions. */
+function convolve(kernel: Float64Array, input: Float64Array, start: number): number {
+  let a = 0;
+  let b = 0;
+  let c = 0;
+  let d = 0;
+  for (let tap = 0, at = start | 0; tap < kernel.length; tap += 4, at += 4) {
+    a += kernel[tap] * input[at];
+    b += kernel[tap + 1] * input[at + 1];
+    c += kernel[tap + 2] * input[at + 2];
+    d += kernel[tap + 3] * input[at + 3];
+  }
+  return a + b + c + d;
 }
 
 /** Turns blocks of one fixed length into blocks of another. Good enough to analyse, not to hear. */
@@ -33,13 +48,7 @@ export function createResampler(inputLength: number, outputLength: number): Resa
       for (let i = 0; i < outputLength; i++) {
         const start = Math.floor(i * step);
         const kernel = kernels[Math.floor((i * step - start) * PHASES)];
-        let even = 0;
-        let odd = 0;
-        for (let tap = 0, at = start; tap < taps; tap += 4, at += 4) {
-          even += kernel[tap] * input[at] + kernel[tap + 2] * input[at + 2];
-          odd += kernel[tap + 1] * input[at + 1] + kernel[tap + 3] * input[at + 3];
-        }
-        output[i] = even + odd;
+        output[i] = convolve(kernel, input, start);
       }
     },
   };
