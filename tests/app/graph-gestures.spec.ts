@@ -51,7 +51,11 @@ for (const zoomed of [false, true]) {
       await graph.expectBands().toMatchObject([{ gainDb: 6 }, { gainDb: near(-6, 0.1) }]);
     });
 
-    test('a drag carries the node without a jump, under a readout', async ({ app, graph, page }) => {
+    test('a drag carries the node without a jump, under a readout', async ({
+      app,
+      graph,
+      page,
+    }) => {
       const box = await open({ app, graph }, {});
       const node = await graph.node();
       const to = { x: await graph.xOf(880), y: node.y - 9 * (await graph.pointsPerDb()) };
@@ -81,7 +85,11 @@ for (const zoomed of [false, true]) {
       await expect.poll(async () => (await graph.node()).x).toBeCloseTo(node.x + 110, 0);
     });
 
-    test('a second finger, Shift and Fine each give a tenth of the speed', async ({ app, graph, page }) => {
+    test('a second finger, Shift and Fine each give a tenth of the speed', async ({
+      app,
+      graph,
+      page,
+    }) => {
       await open({ app, graph }, {});
       const perDb = await graph.pointsPerDb();
       const node = await graph.node();
@@ -92,7 +100,8 @@ for (const zoomed of [false, true]) {
       await app.touch.up();
       await graph.expectBand().toMatchObject({ gainDb: near(2.3, 0.02), q: 1 });
 
-      const raise = async () => app.touch.drag(await graph.node(), offset(await graph.node(), 0, -3 * perDb));
+      const raise = async () =>
+        app.touch.drag(await graph.node(), offset(await graph.node(), 0, -3 * perDb));
       await page.keyboard.down('Shift');
       await raise();
       await page.keyboard.up('Shift');
@@ -102,7 +111,11 @@ for (const zoomed of [false, true]) {
       await graph.expectBand().toMatchObject({ gainDb: near(2.9, 0.04), freqHz: MIDDLE_HZ });
     });
 
-    test('a pinch or the wheel on a node changes Q and nothing else', async ({ app, graph, page }) => {
+    test('a pinch or the wheel on a node changes Q and nothing else', async ({
+      app,
+      graph,
+      page,
+    }) => {
       await open({ app, graph }, { gainDb: 6, q: 4 });
       const view = await graph.view();
       const node = await graph.node();
@@ -131,7 +144,11 @@ for (const zoomed of [false, true]) {
       await graph.expectBands().toMatchObject([{ gainDb: 0, freqHz: MIDDLE_HZ }]);
     });
 
-    test('a long press opens the Band editor on release, unless it moves', async ({ app, graph, page }) => {
+    test('a long press opens the Band editor on release, unless it moves', async ({
+      app,
+      graph,
+      page,
+    }) => {
       await open({ app, graph }, {});
       const editor = page.getByRole('region', { name: 'Band editor' });
       const hold = async () => {
@@ -148,7 +165,11 @@ for (const zoomed of [false, true]) {
       await expect(editor).toBeVisible();
     });
 
-    test('both handles of a harmonic band can be grabbed at equal gains', async ({ app, graph, page }) => {
+    test('both handles of a harmonic band can be grabbed at equal gains', async ({
+      app,
+      graph,
+      page,
+    }) => {
       await open({ app, graph }, { type: 'harmonicBell', inKeyGainDb: 3, outKeyGainDb: 3 });
       const perDb = await graph.pointsPerDb();
       const node = await graph.node();
@@ -156,12 +177,17 @@ for (const zoomed of [false, true]) {
       const second = await centre(page.getByTestId('out-of-key-handle-0'));
       await app.touch.drag(second, offset(second, 30, 9 * perDb));
       await app.touch.drag(node, offset(node, 0, -4 * perDb));
-      await graph.expectBands().toMatchObject([
-        { inKeyGainDb: near(7, 0.1), outKeyGainDb: near(-6, 0.1), freqHz: MIDDLE_HZ },
-      ]);
+      await graph
+        .expectBands()
+        .toMatchObject([
+          { inKeyGainDb: near(7, 0.1), outKeyGainDb: near(-6, 0.1), freqHz: MIDDLE_HZ },
+        ]);
     });
 
-    test('a two-finger tap toggles the zoom, and never adds or moves a band', async ({ app, graph }) => {
+    test('a two-finger tap toggles the zoom, and never adds or moves a band', async ({
+      app,
+      graph,
+    }) => {
       const box = await open({ app, graph }, { gainDb: 6 });
       const view = await graph.view();
       const node = await graph.node();
@@ -175,7 +201,11 @@ for (const zoomed of [false, true]) {
       expect(await graph.savedBands()).toMatchObject([{ freqHz: MIDDLE_HZ, gainDb: 6, q: 1 }]);
     });
 
-    test('a pinch or the wheel on the empty graph zooms, down to an octave', async ({ app, graph, page }) => {
+    test('a pinch or the wheel on the empty graph zooms, down to an octave', async ({
+      app,
+      graph,
+      page,
+    }) => {
       const box = await open({ app, graph }, { gainDb: 12 });
       const { span } = await graph.view();
       const spot = { x: await graph.xOf(MIDDLE_HZ), y: box.y + box.height * 0.8 };
@@ -200,11 +230,17 @@ for (const zoomed of [false, true]) {
       await Promise.all([app.touch.down(spot), app.touch.move(offset(spot, -20), 1)]);
       await app.touch.move(offset(spot, -100));
       await app.touch.up();
-      await expect.poll(async () => (await graph.node()).x).toBeCloseTo(node.x - (zoomed ? 100 : 0), 0);
+      await expect
+        .poll(async () => (await graph.node()).x)
+        .toBeCloseTo(node.x - (zoomed ? 100 : 0), 0);
       expect(await graph.savedBands()).toHaveLength(1);
     });
 
-    test('a key takes the selected band, or zooms where keys are narrow', async ({ app, graph, page }) => {
+    test('a key takes the selected band, or zooms where keys are narrow', async ({
+      app,
+      graph,
+      page,
+    }) => {
       await open({ app, graph }, {});
       await app.touch.tap(await graph.node());
       const key = { x: await graph.xOf(445), y: (await centre(page.getByTestId('note-strip'))).y };
@@ -223,12 +259,19 @@ for (const zoomed of [false, true]) {
       const { y } = await centre(page.getByTestId('note-strip'));
       await app.touch.down({ x: await graph.xOf(466.2), y });
       await app.touch.hold();
-      if (zoomed) await expect.poll(async () => (await app.stored()).scaleSlots[0].scale.notes[10]).toBe(true);
+      if (zoomed)
+        await expect
+          .poll(async () => (await app.stored()).scaleSlots[0].scale.notes[10])
+          .toBe(true);
       await app.touch.up();
       await expect(app.button('Undo')).toBeEnabled({ enabled: zoomed });
     });
 
-    test('a node dragged off the graph stays on its edge, in reach', async ({ app, graph, page }) => {
+    test('a node dragged off the graph stays on its edge, in reach', async ({
+      app,
+      graph,
+      page,
+    }) => {
       const box = await open({ app, graph }, {});
       await app.touch.drag(await graph.node(), { x: page.viewportSize().width - 1, y: 1 });
       await graph.expectBand().toMatchObject({ gainDb: 24 });
@@ -239,7 +282,11 @@ for (const zoomed of [false, true]) {
       await graph.expectBands().toMatchObject([{ gainDb: near(0, 0.1) }]);
     });
 
-    test('a cancelled touch adds nothing, and a cancelled drag is one step', async ({ app, graph, page }) => {
+    test('a cancelled touch adds nothing, and a cancelled drag is one step', async ({
+      app,
+      graph,
+      page,
+    }) => {
       await open({ app, graph }, {});
       await Promise.all([app.touch.down(await graph.at(0.2, 0.2)), app.touch.cancel()]);
       const node = await graph.node();
@@ -256,7 +303,10 @@ for (const zoomed of [false, true]) {
   });
 }
 
-test('a drag to the edge scrolls a zoomed view, and undo leaves the zoom', async ({ app, graph }) => {
+test('a drag to the edge scrolls a zoomed view, and undo leaves the zoom', async ({
+  app,
+  graph,
+}) => {
   await app.open({ state: stateWith([{ freqHz: MIDDLE_HZ }]) });
   await graph.zoom();
   const { start } = await graph.view();
@@ -280,7 +330,10 @@ test('the overview strip pans', async ({ app, graph, page }) => {
   await expect.poll(async () => (await graph.view()).start).toBeCloseTo(start + 2, 1);
 });
 
-test('a two-finger tap zooms around the fingers, and returns to a pinched view', async ({ app, graph }) => {
+test('a two-finger tap zooms around the fingers, and returns to a pinched view', async ({
+  app,
+  graph,
+}) => {
   await app.open({ state: stateWith([{ freqHz: 200, gainDb: 12 }]) });
   const { x } = await graph.node();
   const fingers = async () => around({ x, y: (await graph.at(0, 0.8)).y }, 40);

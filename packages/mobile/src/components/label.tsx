@@ -25,7 +25,7 @@ export function Label({ size = 'body', tone = 'ink', className = '', style, ...t
   return (
     <Text
       maxFontSizeMultiplier={useContext(TextGrowth)}
-      className={`${SIZES[size]} ${className}`}
+      className={`min-w-0 ${SIZES[size]} ${className}`}
       style={[{ color: usePalette()[tone], fontVariant: ['tabular-nums'] }, style]}
       {...text}
     />

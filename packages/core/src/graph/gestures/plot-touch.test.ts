@@ -6,7 +6,13 @@ import { anyState, stateWith } from '../../testing/states';
 import { distance, FULL_VIEW, hzAt, REACH, viewAround, viewRangeHz } from '..';
 import { fakeGraph } from '../testing/fake-graph';
 
-const plotOf = (change) => ({ width: 1000, height: 520, viewport: FULL_VIEW, rangeDb: 24, ...change });
+const plotOf = (change) => ({
+  width: 1000,
+  height: 520,
+  viewport: FULL_VIEW,
+  rangeDb: 24,
+  ...change,
+});
 const EMPTY = { x: 150, y: 60 };
 
 describe('dragging', () => {
@@ -179,12 +185,17 @@ it('is left in a sound state by any run of touches', () => {
 it('keeps both handles of a harmonic band in reach, at any gains and place', () => {
   const gain = fc.integer({ min: -24, max: 24 });
   fc.assert(
-    fc.property(gain, gain, fc.constantFrom(20, 1000, 20_000), (inKeyGainDb, outKeyGainDb, freqHz) => {
-      const band = { type: 'harmonicBell', freqHz, inKeyGainDb, outKeyGainDb };
-      const graph = fakeGraph(stateWith([band]), { plot: plotOf({ rangeDb: 6 }) });
-      const second = graph.at(0, 'outOfKey');
-      expect(distance(graph.at(), second)).toBeGreaterThan(REACH * 1.5);
-      expect(second.x >= 0 && second.x <= 1000.001).toBe(true);
-    }),
+    fc.property(
+      gain,
+      gain,
+      fc.constantFrom(20, 1000, 20_000),
+      (inKeyGainDb, outKeyGainDb, freqHz) => {
+        const band = { type: 'harmonicBell', freqHz, inKeyGainDb, outKeyGainDb };
+        const graph = fakeGraph(stateWith([band]), { plot: plotOf({ rangeDb: 6 }) });
+        const second = graph.at(0, 'outOfKey');
+        expect(distance(graph.at(), second)).toBeGreaterThan(REACH * 1.5);
+        expect(second.x >= 0 && second.x <= 1000.001).toBe(true);
+      },
+    ),
   );
 });

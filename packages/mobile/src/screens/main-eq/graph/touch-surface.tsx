@@ -3,6 +3,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { claimTouch } from '../../../components/claim-touch';
 import { holdLayout } from '../../../stores/zoom-actions';
 import { graphPort } from './graph-port';
 
@@ -16,7 +17,10 @@ function connect(name: string, input: TouchInput) {
   let releaseLayout: (() => void) | null = null;
 
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {
-    if (kind === 'down') releaseLayout ??= holdLayout();
+    if (kind === 'down' && !releaseLayout) {
+      releaseLayout = holdLayout();
+      claimTouch();
+    }
     input[kind](fingers);
     if (fingersLeft > 0) return;
     releaseLayout?.();

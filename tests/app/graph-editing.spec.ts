@@ -1,0 +1,111 @@
+import { expect, stateWith, test } from '../support/fixtures';
+import { expectAccessible } from '../support/library';
+import { offset } from '../support/touch';
+
+test('a tap right after a quick drag is not swallowed', async ({ app, graph }) => {
+  await app.open({ state: stateWith([{}]) });
+  const node = await graph.node();
+  const undo = await app.button('Undo').boundingBox();
+  await app.touch.drag(node, offset(node, -100, -150), 3);
+  await app.touch.tap(offset(undo, 22, 22));
+  await expect(app.button('Redo')).toBeEnabled();
+});
+
+test('A and B hold two whole states, and one can be copied to the other', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({ state: stateWith([{ gainDb: 6 }]) });
+  await app.button('A/B: A').tap();
+  await app.touch.tap(await graph.at(0.2, 0.2));
+  await app.button('Bypass').tap();
+  await expect(page.getByText('Bypassed')).toBeVisible();
+  await app.button('A/B: B').tap();
+  await expect.poll(() => app.stored()).toEqual(stateWith([{ gainDb: 6 }]));
+
+  if (await app.button('More').isVisible()) await app.button('More').tap();
+  await app.button('Copy A to B').tap();
+  await app.button('A/B: A').tap();
+  await expect(app.node(1)).toBeHidden();
+  await app.button('Undo').tap();
+  await expect(app.node(1)).toBeVisible();
+});
+
+test('the keyboard adds, reaches, moves, deletes and undoes', async ({ app, graph, page }) => {
+  await app.open({ state: stateWith([{ freqHz: 440 }]) });
+  const press = async (...keys) => {
+    for (const key of keys) await page.keyboard.press(key);
+  };
+  await app.button('Add band').focus();
+  await press('Enter', 'Shift+Tab');
+  await app.node(0).focus();
+  await press('ArrowRight', 'ArrowRight', 'ArrowUp', 'Tab', 'ArrowDown');
+  await graph
+    .expectBands()
+    .toMatchObject([{ freqHz: expect.closeTo(493.88, 2), gainDb: 0.5 }, { gainDb: -0.5 }]);
+  await expect(page.getByRole('slider', { name: 'Band 1, Bell' })).toHaveAttribute(
+    'aria-valuetext',
+    'B4, 7th · in key, 493.9 Hz, +0.5 dB, Q 1.00',
+  );
+  await press('Delete');
+  await graph.expectBands().toHaveLength(1);
+  await press('Control+z', 'Meta+z');
+  await graph.expectBand(1).toMatchObject({ gainDb: 0 });
+  await press('Control+Shift+z');
+  await graph.expectBand(1).toMatchObject({ gainDb: -0.5 });
+  await press('Control+y');
+  await graph.expectBands().toHaveLength(1);
+});
+
+test('focus pans to a node that is out of view', async ({ app, graph }) => {
+  await app.open({ state: stateWith([{ freqHz: 12_000 }]) });
+  await graph.zoom();
+  await app.node(0).focus();
+  await expect(app.node(0)).toBeInViewport({ ratio: 1 });
+  expect((await graph.node()).x).toBeCloseTo(await graph.xOf(12_000), 0);
+});
+
+test('a drag changes only what shows that band', async ({ app, graph, page }) => {
+  const comb = { type: 'harmonicBell', inKeyGainDb: 6 };
+  await app.open({ state: stateWith([comb, { freqHz: 60 }, { freqHz: 9000 }]) });
+  const node = await graph.node();
+  await app.touch.down(node);
+  await app.touch.move(offset(node, 20, -20));
+  await page.evaluate(() => {
+    window.changed = new Set();
+    const note = ({ target }) =>
+      window.changed.add(
+        (target.closest ? target : target.parentElement).closest('[data-testid]')?.dataset.testid,
+      );
+    const everything = { subtree: true, attributes: true, childList: true, characterData: true };
+    new MutationObserver((changes) => changes.forEach(note)).observe(document.body, everything);
+  });
+  await app.touch.move(offset(node, 50, -60));
+  const changed = await page.evaluate(() => [...window.changed]);
+  expect(changed).toEqual(expect.arrayContaining(['band-node-0', 'response-curve', 'readout']));
+  expect(changed.filter((id) => /^(band-node-[12]|keys-|preset|key-chip)/.test(id))).toEqual([]);
+});
+
+for (const theme of ['dark', 'light']) {
+  test(`axe finds nothing in the ${theme} theme`, async ({ app, graph }) => {
+    const bands = [
+      { type: 'harmonicBell', inKeyGainDb: 6 },
+      { freqHz: 90, gainDb: 4, channel: 'side' },
+    ];
+    const settings = { theme, graphRangeDb: 24, meterRelease: 'medium', phoneZoomDefault: false };
+    await app.open({ state: stateWith(bands), settings });
+    const page = app.graph.page();
+    await expectAccessible(page);
+    await app.touch.tap(await graph.node());
+    await graph.zoom();
+    await expectAccessible(page);
+    if (await app.button('More').isVisible()) {
+      await app.button('More').tap();
+      await expectAccessible(page);
+    }
+    await app.button('Gesture guide').tap();
+    await expect(page.getByText('Tap with two fingers')).toBeVisible();
+    await expectAccessible(page);
+  });
+}
