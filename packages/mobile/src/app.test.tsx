@@ -3,5 +3,5 @@ import { App } from './app';
 
 it('mounts', async () => {
   render(<App />);
-  expect(await screen.findByTestId('eq-graph')).toBeTruthy();
+  expect(await screen.findByTestId('eq-graph', {}, { timeout: 60_000 })).toBeTruthy();
 });

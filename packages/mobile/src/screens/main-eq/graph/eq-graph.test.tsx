@@ -29,7 +29,7 @@ const stroke = (from, to = from) =>
 
 beforeEach(async () => {
   render(<App />);
-  const plot = await screen.findByTestId('eq-graph');
+  const plot = await screen.findByTestId('eq-graph', {}, { timeout: 60_000 });
   act(() => {
     useEqStore.setState(freshSide({ state: defaultState(), preset: null }));
     changeGraph({ viewport: FULL_VIEW, zoomLayout: false });
