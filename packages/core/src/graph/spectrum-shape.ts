@@ -46,21 +46,28 @@ export interface PeakLabel extends Point {
 
 export const PEAK_LABEL_SIZE = 44;
 
-/** Labels for the strongest peaks in view, each above its peak and clear of the others. */
-export function peakLabels(levelsDb: ArrayLike<number>, plot: Plot): PeakLabel[] {
+/** Where a label tries to go, in half labels above its first place. Peaks have room beneath too. */
+const SHIFTS = [0, -2, 2, -3, 3, -4, 4, -5, 5, 6];
+
+/** Labels for the strongest peaks in view, each near its tip, clear of `handles` and the others. */
+export function peakLabels(levelsDb: ArrayLike<number>, plot: Plot, handles: Point[]): PeakLabel[] {
   const { min, max } = viewRangeHz(plot.viewport);
   const half = PEAK_LABEL_SIZE / 2;
+  const lowest = plot.height - 1.5 * half;
   const wanted = clamp(Math.floor(plot.width / 90), 5, 10);
   const labels: PeakLabel[] = [];
   const isClear = ({ x, y }: Point) =>
     y >= half &&
-    labels.every((label) => Math.max(Math.abs(label.x - x), Math.abs(label.y - y)) >= 2 * half);
+    y <= lowest &&
+    [...handles, ...labels].every(
+      (it) => Math.max(Math.abs(it.x - x), Math.abs(it.y - y)) >= 2 * half,
+    );
 
   for (const { freqHz, db } of strongestPeaks(levelsDb, min, max, wanted)) {
     const tip = { x: xOfHz(plot, freqHz), y: heightOf(plot, db) };
     const x = clamp(tip.x, half, plot.width - half);
-    const lowest = clamp(tip.y - half, half, plot.height - 2 * half);
-    const place = [0, 1, 2, 3, 4].map((rise) => ({ x, y: lowest - rise * half })).find(isClear);
+    const first = clamp(tip.y - half, half, lowest);
+    const place = SHIFTS.map((shift) => ({ x, y: first - shift * (half + 0.5) })).find(isClear);
     if (place && db > SPECTRUM_SHOWN_FROM_DB) labels.push({ ...place, freqHz, tip });
   }
   return labels;

@@ -39,8 +39,9 @@ export function frequencyTicks(plot: Plot): { freqHz: number; x: number }[] {
   return ticks.filter(({ x }) => x >= LABEL_HALF_WIDTH && x <= plot.width - LABEL_HALF_WIDTH);
 }
 
-/** The gains that get a line: every half of the range, or every quarter in a tall plot. */
+/** The gains that get a line: whole decibels, and more of them in a taller plot. */
 export function gainTicks(plot: Plot): number[] {
-  const parts = (plot.rangeDb / 4) * pointsPerDb(plot) < 56 ? 2 : plot.rangeDb === 6 ? 3 : 4;
+  const halfHeight = plot.rangeDb * pointsPerDb(plot);
+  const parts = halfHeight < 70 ? 1 : halfHeight < 224 ? 2 : plot.rangeDb === 6 ? 3 : 4;
   return Array.from({ length: 2 * parts + 1 }, (_, i) => (plot.rangeDb * (parts - i)) / parts);
 }

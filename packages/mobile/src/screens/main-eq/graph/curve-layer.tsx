@@ -1,4 +1,4 @@
-import { createCurveDrawer, FULL_VIEW, isHarmonic } from '@musical-eq/core';
+import { createCurveDrawer, FULL_VIEW, isHarmonic, keyWidth } from '@musical-eq/core';
 import { memo, useState } from 'react';
 import { Path } from 'react-native-svg';
 import { useSettled } from '../../../hooks/use-settled';
@@ -11,7 +11,8 @@ import { DynamicsLayer } from './dynamics-layer';
 import { Layer, units } from './layer';
 import { useSamples, type PlotProps } from './use-plot';
 
-const LINE = { fill: 'none', strokeWidth: units(1.5), strokeLinejoin: 'bevel' } as const;
+/** With fewer points a semitone than this, a comb in the usual line would run together. */
+const CROWDED = 5;
 const ENVELOPE = { fill: 'none', strokeWidth: units(1), strokeDasharray: [units(3), units(4)] };
 
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
@@ -27,7 +28,13 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const { mid, side, shape, envelopes } = draw(bands, selected, scale, samples, plot);
 
   const comb = selected?.enabled && isHarmonic(selected.type) ? selected : null;
-  const strokeOpacity = bypass || bands.some((band) => band.solo && band.enabled) ? 0.3 : 1;
+  const crowded = keyWidth(plot) < CROWDED && bands.some((band) => isHarmonic(band.type));
+  const line = {
+    fill: 'none',
+    strokeWidth: units(crowded ? 1 : 1.5),
+    strokeLinejoin: 'bevel',
+    strokeOpacity: bypass || bands.some((band) => band.solo && band.enabled) ? 0.3 : 1,
+  } as const;
 
   return (
     <>
@@ -47,22 +54,8 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
             <Path d={envelopes.outOfKey} stroke={palette.muted} {...ENVELOPE} />
           </>
         )}
-        {side && (
-          <Path
-            testID="side-curve"
-            d={side}
-            stroke={palette.side}
-            strokeOpacity={strokeOpacity}
-            {...LINE}
-          />
-        )}
-        <Path
-          testID="response-curve"
-          d={mid}
-          stroke={palette.chosen}
-          strokeOpacity={strokeOpacity}
-          {...LINE}
-        />
+        {side && <Path testID="side-curve" d={side} stroke={palette.side} {...line} />}
+        <Path testID="response-curve" d={mid} stroke={palette.chosen} {...line} />
       </Layer>
       {side && <ChannelLegend />}
       {!bypass && bands.some((band) => band.enabled && band.dynamics?.enabled) && (

@@ -9,7 +9,7 @@ import { CurveLayer } from './curve-layer';
 import { GridLayer } from './grid-layer';
 import { NoteStrip } from './note-strip';
 import { OverviewStrip } from './overview-strip';
-import { PeakLabels } from './peak-labels';
+import { PeakLabels, PeakStems } from './peak-labels';
 import { PlotNotes } from './plot-notes';
 import { Readout } from './readout';
 import { SpectrumLayer } from './spectrum-layer';
@@ -27,6 +27,7 @@ export function EqGraph() {
   const { t } = useTranslation('graph');
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
+  const frozen = useGraphStore((graph) => graph.frozen);
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);
   const measured = plot.width > 0;
@@ -49,13 +50,14 @@ export function EqGraph() {
                 <SpectrumLayer plot={plot} />
                 <AxisLabels plot={plot} />
                 <CurveLayer plot={plot} />
+                {frozen && <PeakStems plot={plot} frozen={frozen} />}
                 <PlotNotes />
                 <BandNodes plot={plot} />
               </>
             )}
           </View>
         </TouchSurface>
-        <PeakLabels plot={plot} />
+        {frozen && <PeakLabels plot={plot} frozen={frozen} />}
         <Readout plot={plot} />
       </View>
       {measured ? <NoteStrip plot={plot} /> : <View className="h-touch" />}
