@@ -86,7 +86,7 @@ test('a 1-cent peak keeps its height at any zoom, between its envelopes', async 
     return ((await graph.box()).height / 2 - highest) / (await graph.pointsPerDb());
   };
   await app.touch.tap(await graph.node());
-  await expect(page.getByTestId('band-shape')).toBeAttached();
+  await expect(page.getByTestId('band-shape')).toHaveAttribute('d', /^M/);
   expect(await top('response-curve')).toBeCloseTo(12, 1);
   await graph.zoom();
   expect(await top('response-curve')).toBeCloseTo(12, 1);

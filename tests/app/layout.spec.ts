@@ -129,7 +129,7 @@ for (const [reducedMotion, glides] of [
     await app.open({ state: stateWith([{ freqHz: 400 }]) });
     await app.node(0).evaluate((node) => {
       window.places = new Set();
-      const note = () => window.places.add(node.style.transform.match(/X\((.*?)\)/)[1]);
+      const note = () => window.places.add(node.style.transform.match(/\((.*?),/)[1]);
       new MutationObserver(note).observe(node, { attributes: true });
     });
     await graph.zoom();

@@ -73,7 +73,7 @@ it('gives the same path after any edits as a fresh drawer does', () => {
 });
 
 it('draws the side apart only when it differs', () => {
-  expect(draw(stateWith([{ gainDb: 6 }, { channel: 'side' }])).side).toBeNull();
+  expect(draw(stateWith([{ gainDb: 6 }, { channel: 'side' }])).side).toBe('');
   const { mid, side, plot } = draw(stateWith([{ gainDb: 6, channel: 'side' }]));
   const peak = (path) => Math.max(...pointsOf(path, plot).map(({ db }) => db));
   expect([peak(mid), peak(side)]).toEqual([expect.closeTo(0, 1), expect.closeTo(6, 1)]);

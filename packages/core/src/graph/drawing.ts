@@ -5,13 +5,16 @@ import type { Plot } from './plot';
 import type { Samples } from './sampling';
 import { createTracer } from './tracer';
 
+/** A path is empty when there is nothing to show. */
 export interface CurveDrawing {
   /** The response of the mid channel, which is the whole response unless `side` is there too. */
   mid: string;
-  side: string | null;
+  side: string;
   /** The selected band's own shape, closed against 0 dB. */
-  shape: string | null;
-  envelopes: { inKey: string; outOfKey: string } | null;
+  shape: string;
+  /** A selected harmonic band's envelopes. */
+  inKey: string;
+  outOfKey: string;
 }
 
 /** Gives a function that turns bands into the graph's paths: all the work of one drag step. */
@@ -34,9 +37,11 @@ export function createCurveDrawer() {
     const side = heard.every((band) => band.channel === 'stereo') ? mid : draw('side', but('mid'));
     return {
       mid,
-      side: side === mid ? null : side,
-      shape: selected ? areaPath(draw('shape', [selected]), plot, plot.height / 2) : null,
-      envelopes: selected && isHarmonic(selected.type) ? envelopePaths(selected, plot) : null,
+      side: side === mid ? '' : side,
+      shape: selected ? areaPath(draw('shape', [selected]), plot, plot.height / 2) : '',
+      ...(selected && isHarmonic(selected.type)
+        ? envelopePaths(selected, plot)
+        : { inKey: '', outOfKey: '' }),
     };
   };
 }

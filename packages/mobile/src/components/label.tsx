@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { usePalette, type Tone } from '../theme/theme';
 
@@ -16,6 +16,7 @@ const SIZES = {
 export const TextGrowth = createContext(2);
 
 interface LabelProps extends TextProps {
+  ref?: Ref<Text>;
   size?: keyof typeof SIZES;
   tone?: Tone;
 }

@@ -12,3 +12,17 @@ export function eachFrame(run: (elapsedMs: number) => void): () => void {
   });
   return () => cancelAnimationFrame(request);
 }
+
+const pending = new Set<() => void>();
+
+function drawPending() {
+  const due = [...pending];
+  pending.clear();
+  for (const draw of due) draw();
+}
+
+/** Calls `draw` once before the next frame, however often it is asked. */
+export function requestDraw(draw: () => void) {
+  if (pending.size === 0) requestAnimationFrame(drawPending);
+  pending.add(draw);
+}

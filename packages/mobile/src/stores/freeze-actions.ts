@@ -7,8 +7,7 @@ import { notify } from './toast-store';
 let latest: SpectrumFrame | null = null;
 onSpectrum((frame) => (latest = frame));
 
-/** The spectrum to draw now. */
-export const shownSpectrum = () => useGraphStore.getState().frozen ?? latest;
+export const latestSpectrum = () => latest;
 
 export function toggleFreeze() {
   if (useGraphStore.getState().frozen) changeGraph({ frozen: null });

@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useSettingsStore } from '../stores/settings-store';
 import palettes from './palettes.json';
@@ -17,8 +17,10 @@ export function useScheme(): keyof typeof palettes {
   return system === 'light' ? 'light' : 'dark';
 }
 
+const PaletteContext = createContext(palettes.dark);
+
 /** Colours for what takes no class name: SVG, icons and animated views. */
-export const usePalette = (): Palette => palettes[useScheme()];
+export const usePalette = (): Palette => useContext(PaletteContext);
 
 const variables = (palette: Palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([token, value]) => [`--${token}`, value])));
@@ -26,9 +28,10 @@ const VARIABLES = { dark: variables(palettes.dark), light: variables(palettes.li
 
 /** Gives the colour classes their values. A modal needs its own, as the web mounts it apart. */
 export function ThemeScope({ children }: { children: ReactNode }) {
+  const scheme = useScheme();
   return (
-    <View className="flex-1" style={VARIABLES[useScheme()]}>
-      {children}
+    <View className="flex-1" style={VARIABLES[scheme]}>
+      <PaletteContext value={palettes[scheme]}>{children}</PaletteContext>
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { findBand, handleOf, isHarmonic, type Band } from '@musical-eq/core';
-import { memo } from 'react';
+import { findBand, isHarmonic, type Band } from '@musical-eq/core';
+import { memo, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useEqStore, useScale } from '../../../stores/eq-store';
+import { useGraphStore } from '../../../stores/graph-store';
 import { useViewStore } from '../../../stores/view-store';
 import { HandleSpot } from './handle-spot';
 import { nodeAccess } from './node-access';
@@ -16,33 +17,30 @@ const DIAMOND = (
   />
 );
 
-function OutOfKeyHandle({ plot, band }: PlotProps & { band: Band }) {
-  return (
-    <HandleSpot
-      aria-hidden
-      testID={`out-of-key-handle-${band.index}`}
-      handle={handleOf(plot, band, 'outOfKey')}
-      raised
-    >
-      {DIAMOND}
-    </HandleSpot>
-  );
+/** The band as it was before the finger that is on it, since a drag changes only a node's place. */
+function useBandAtRest(index: number) {
+  const gripped = useGraphStore(({ grip }) => grip?.index === index);
+  const atRest = useRef<Band>(undefined);
+  const band = useEqStore(({ state }) => (gripped && atRest.current) || findBand(state, index));
+  atRest.current = band;
+  return band;
 }
 
 const BandNode = memo(function BandNode({ plot, index }: PlotProps & { index: number }) {
-  const band = useEqStore(({ state }) => findBand(state, index));
+  const band = useBandAtRest(index);
   const selected = useViewStore((view) => view.selectedIndex === index);
   const scale = useScale();
+  const access = useMemo(() => band && nodeAccess(band, scale), [band, scale]);
   if (!band) return null;
+  const spot = { plot, index, selected };
   return (
     <>
-      {selected && isHarmonic(band.type) && <OutOfKeyHandle plot={plot} band={band} />}
-      <HandleSpot
-        testID={`band-node-${index}`}
-        handle={handleOf(plot, band)}
-        raised={selected}
-        {...nodeAccess(band, scale)}
-      >
+      {selected && isHarmonic(band.type) && (
+        <HandleSpot aria-hidden testID={`out-of-key-handle-${index}`} kind="outOfKey" {...spot}>
+          {DIAMOND}
+        </HandleSpot>
+      )}
+      <HandleSpot testID={`band-node-${index}`} kind="node" {...spot} {...access}>
         <NodeFace
           number={index + 1}
           selected={selected}
@@ -55,7 +53,6 @@ const BandNode = memo(function BandNode({ plot, index }: PlotProps & { index: nu
   );
 });
 
-/** Each node follows its own band, so a drag renders one of them. */
 export function BandNodes({ plot }: PlotProps) {
   const indexes = useEqStore(useShallow(({ state }) => state.bands.map((band) => band.index)));
   return indexes.map((index) => <BandNode key={index} plot={plot} index={index} />);

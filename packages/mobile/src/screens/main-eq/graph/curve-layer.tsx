@@ -1,12 +1,22 @@
-import { createCurveDrawer, FULL_VIEW, isHarmonic, keyWidth } from '@musical-eq/core';
+import {
+  createCurveDrawer,
+  findBand,
+  FULL_VIEW,
+  isHarmonic,
+  keyWidth,
+  type PluginState,
+} from '@musical-eq/core';
 import { memo, useState } from 'react';
-import { Path } from 'react-native-svg';
+import { useShallow } from 'zustand/react/shallow';
+import { useLive } from '../../../components/live/live';
+import { LivePath } from '../../../components/live/live-path';
+import { useRedraw } from '../../../hooks/use-redraw';
 import { useSettled } from '../../../hooks/use-settled';
-import { useEqStore, useScale } from '../../../stores/eq-store';
-import { useSelectedBand } from '../../../stores/view-store';
+import { currentEq, useEqStore, useScale } from '../../../stores/eq-store';
+import { useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
 import { ChannelLegend } from './channel-legend';
-import { CombFill, COMB_FILL } from './comb-fill';
+import { COMB_FILL, CombFill } from './comb-fill';
 import { DynamicsLayer } from './dynamics-layer';
 import { Layer, units } from './layer';
 import { useSamples, type PlotProps } from './use-plot';
@@ -15,52 +25,69 @@ import { useSamples, type PlotProps } from './use-plot';
 const CROWDED = 5;
 const ENVELOPE = { fill: 'none', strokeWidth: units(1), strokeDasharray: [units(3), units(4)] };
 
+/** What decides the paint, which a drag seldom changes. */
+function paintFacts(state: PluginState, selectedIndex: number | null) {
+  const heard = state.bands.filter((band) => band.enabled);
+  const selected = findBand(state, selectedIndex);
+  return {
+    dimmed: state.bypass || heard.some((band) => band.solo),
+    dynamic: !state.bypass && heard.some((band) => band.dynamics?.enabled),
+    anyComb: heard.some((band) => isHarmonic(band.type)),
+    combSelected: selected?.enabled === true && isHarmonic(selected.type),
+    inKeyAbove: (selected?.inKeyGainDb ?? 0) >= 0,
+  };
+}
+
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const palette = usePalette();
-  const bands = useEqStore(({ state }) => state.bands);
-  const bypass = useEqStore(({ state }) => state.bypass);
   const scale = useScale();
-  const selected = useSelectedBand();
+  const selectedIndex = useViewStore((view) => view.selectedIndex);
+  const facts = useEqStore(useShallow(({ state }) => paintFacts(state, selectedIndex)));
   // A moving view reuses the curves of the whole axis, and gets finer ones when it comes to rest.
   const resting = useSettled(plot.viewport) === plot.viewport;
   const samples = useSamples(plot.width, resting ? plot.viewport : FULL_VIEW);
   const [draw] = useState(createCurveDrawer);
-  const { mid, side, shape, envelopes } = draw(bands, selected, scale, samples, plot);
+  const [sideDiffers, setSideDiffers] = useState(false);
+  const live = {
+    mid: useLive<string>(),
+    side: useLive<string>(),
+    shape: useLive<string>(),
+    inKey: useLive<string>(),
+    outOfKey: useLive<string>(),
+  };
 
-  const comb = selected?.enabled && isHarmonic(selected.type) ? selected : null;
-  const crowded = keyWidth(plot) < CROWDED && bands.some((band) => isHarmonic(band.type));
+  useRedraw(useEqStore.subscribe, () => {
+    const state = currentEq();
+    const paths = draw(state.bands, findBand(state, selectedIndex), scale, samples, plot);
+    for (const name of Object.keys(live) as (keyof typeof live)[])
+      live[name].current?.(paths[name]);
+    if (sideDiffers !== (paths.side !== '')) setSideDiffers(!sideDiffers);
+  });
+
   const line = {
     fill: 'none',
-    strokeWidth: units(crowded ? 1 : 1.5),
+    strokeWidth: units(facts.anyComb && keyWidth(plot) < CROWDED ? 1 : 1.5),
     strokeLinejoin: 'bevel',
-    strokeOpacity: bypass || bands.some((band) => band.solo && band.enabled) ? 0.3 : 1,
+    strokeOpacity: facts.dimmed ? 0.3 : 1,
   } as const;
 
   return (
     <>
       <Layer {...plot}>
-        {comb && <CombFill height={plot.height} inKeyAbove={comb.inKeyGainDb >= 0} />}
-        {shape && (
-          <Path
-            testID="band-shape"
-            d={shape}
-            fill={comb ? COMB_FILL : palette.ink}
-            fillOpacity={comb ? 1 : 0.13}
-          />
-        )}
-        {envelopes && (
-          <>
-            <Path testID="in-key-envelope" d={envelopes.inKey} stroke={palette.key} {...ENVELOPE} />
-            <Path d={envelopes.outOfKey} stroke={palette.muted} {...ENVELOPE} />
-          </>
-        )}
-        {side && <Path testID="side-curve" d={side} stroke={palette.side} {...line} />}
-        <Path testID="response-curve" d={mid} stroke={palette.chosen} {...line} />
+        <CombFill height={plot.height} inKeyAbove={facts.inKeyAbove} />
+        <LivePath
+          ref={live.shape}
+          testID="band-shape"
+          fill={facts.combSelected ? COMB_FILL : palette.ink}
+          fillOpacity={facts.combSelected ? 1 : 0.13}
+        />
+        <LivePath ref={live.inKey} testID="in-key-envelope" stroke={palette.key} {...ENVELOPE} />
+        <LivePath ref={live.outOfKey} stroke={palette.muted} {...ENVELOPE} />
+        <LivePath ref={live.side} testID="side-curve" stroke={palette.side} {...line} />
+        <LivePath ref={live.mid} testID="response-curve" stroke={palette.chosen} {...line} />
       </Layer>
-      {side && <ChannelLegend />}
-      {!bypass && bands.some((band) => band.enabled && band.dynamics?.enabled) && (
-        <DynamicsLayer plot={plot} samples={samples} />
-      )}
+      {sideDiffers && <ChannelLegend />}
+      {facts.dynamic && <DynamicsLayer plot={plot} samples={samples} />}
     </>
   );
 });

@@ -1,11 +1,12 @@
-import { activeScale, dynamicsPaths, type Plot, type Samples } from '@musical-eq/core';
-import { memo, useEffect } from 'react';
-import { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import { dynamicsPaths, MAX_BANDS, type Plot, type Samples } from '@musical-eq/core';
+import { memo, useCallback, useRef } from 'react';
+import { useLive } from '../../../components/live/live';
+import { LivePath } from '../../../components/live/live-path';
+import { useRedraw } from '../../../hooks/use-redraw';
 import { onMeters } from '../../../services/audio/frames';
-import { currentEq } from '../../../stores/eq-store';
-import { useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
-import { AnimatedPath, Layer, units } from './layer';
+import { graphPort } from './graph-port';
+import { Layer, units } from './layer';
 
 interface DynamicsLayerProps {
   plot: Plot;
@@ -14,41 +15,29 @@ interface DynamicsLayerProps {
 
 /** Where the dynamics have moved each band, and the selected band's shape as it is now heard. */
 export const DynamicsLayer = memo(function DynamicsLayer({ plot, samples }: DynamicsLayerProps) {
-  const { fine } = usePalette();
-  const markers = useSharedValue('');
-  const shape = useSharedValue('');
-
-  useEffect(
-    () =>
+  const paint = { fill: 'none', stroke: usePalette().fine, strokeLinejoin: 'bevel' } as const;
+  const markers = useLive<string>();
+  const shape = useLive<string>();
+  const changesDb = useRef<number[]>(new Array(MAX_BANDS).fill(0));
+  const onChanges = useCallback(
+    (changed: () => void) =>
       onMeters(({ gainChangeDb }) => {
-        const state = currentEq();
-        const { selectedIndex } = useViewStore.getState();
-        const scene = { plot, bands: state.bands, scale: activeScale(state), selectedIndex };
-        const paths = dynamicsPaths(scene, gainChangeDb, samples);
-        markers.value = paths.markers;
-        shape.value = paths.shape;
+        changesDb.current = gainChangeDb;
+        changed();
       }),
-    [plot, samples, markers, shape],
+    [],
   );
+
+  useRedraw(onChanges, () => {
+    const paths = dynamicsPaths({ ...graphPort.scene(), plot }, changesDb.current, samples);
+    markers.current?.(paths.markers);
+    shape.current?.(paths.shape);
+  });
 
   return (
     <Layer {...plot}>
-      <AnimatedPath
-        testID="dynamic-shape"
-        animatedProps={useAnimatedProps(() => ({ d: shape.value }))}
-        fill="none"
-        stroke={fine}
-        strokeWidth={units(1)}
-        strokeLinejoin="bevel"
-      />
-      <AnimatedPath
-        testID="dynamic-markers"
-        animatedProps={useAnimatedProps(() => ({ d: markers.value }))}
-        fill="none"
-        stroke={fine}
-        strokeWidth={units(2)}
-        strokeLinecap="round"
-      />
+      <LivePath ref={shape} testID="dynamic-shape" strokeWidth={units(1)} {...paint} />
+      <LivePath ref={markers} strokeWidth={units(2)} strokeLinecap="round" {...paint} />
     </Layer>
   );
 });

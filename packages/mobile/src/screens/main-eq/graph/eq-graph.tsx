@@ -28,6 +28,7 @@ export function EqGraph() {
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
   const frozen = useGraphStore((graph) => graph.frozen);
+  const gripped = useGraphStore((graph) => graph.grip !== null);
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);
   const measured = plot.width > 0;
@@ -58,7 +59,7 @@ export function EqGraph() {
           </View>
         </TouchSurface>
         {frozen && <PeakLabels plot={plot} frozen={frozen} />}
-        <Readout plot={plot} />
+        {gripped && <Readout plot={plot} />}
       </View>
       {measured ? <NoteStrip plot={plot} /> : <View className="h-touch" />}
     </View>

@@ -1,32 +1,56 @@
-import type { Handle } from '@musical-eq/core';
-import { View, type ViewProps } from 'react-native';
+import { findBand, handleOf, type Band, type HandleKind, type Point } from '@musical-eq/core';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { OWN_LAYER, useLive } from '../../../components/live/live';
+import { LivePlace } from '../../../components/live/live-place';
+import { useRedraw } from '../../../hooks/use-redraw';
+import { currentEq, useEqStore } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
+import { TOUCH } from '../../../theme/theme';
+import type { PlotProps } from './use-plot';
 
-interface HandleSpotProps extends ViewProps {
-  handle: Handle;
-  raised: boolean;
+interface HandleSpotProps extends ViewProps, PlotProps {
+  index: number;
+  kind: HandleKind;
+  selected: boolean;
 }
 
-/** A 44-point target centred on a handle, with a halo that grows while a finger is on it. */
-export function HandleSpot({ handle, raised, children, ...view }: HandleSpotProps) {
-  const { band, kind, x, y } = handle;
+/** A 44-point target that follows a handle, with a halo that grows while a finger is on it. */
+export function HandleSpot({ plot, index, kind, selected, children, ...view }: HandleSpotProps) {
+  const place = useLive<Point>();
   const phase = useGraphStore(({ grip }) =>
-    grip?.index === band.index && grip.kind === kind ? grip.phase : null,
+    grip?.index === index && grip.kind === kind ? grip.phase : null,
   );
+  let placed: Band | undefined;
+  useRedraw(useEqStore.subscribe, () => {
+    const band = findBand(currentEq(), index);
+    if (band && band !== placed) place.current?.(handleOf(plot, (placed = band), kind));
+  });
+
   const haloSize = phase === 'held' ? 'h-24 w-24' : phase ? 'h-16 w-16' : 'h-touch w-touch';
   return (
-    <View
-      className="absolute -left-[22px] -top-[22px] h-touch w-touch items-center justify-center rounded-full web:cursor-grab web:will-change-transform"
-      style={{ zIndex: raised ? 2 : 1, transform: [{ translateX: x }, { translateY: y }] }}
-      {...view}
-    >
-      {(phase || (raised && kind === 'node')) && (
+    <LivePlace ref={place} style={[styles.spot, selected && styles.selected]} {...view}>
+      {(phase || (selected && kind === 'node')) && (
         <View
           pointerEvents="none"
           className={`absolute rounded-full bg-chosen opacity-15 ${haloSize}`}
         />
       )}
       {children}
-    </View>
+    </LivePlace>
   );
 }
+
+const styles = StyleSheet.create({
+  spot: {
+    position: 'absolute',
+    left: -TOUCH / 2,
+    top: -TOUCH / 2,
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: TOUCH / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
+  selected: { zIndex: 1, ...OWN_LAYER },
+});

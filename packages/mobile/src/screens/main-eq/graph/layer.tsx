@@ -1,10 +1,7 @@
 import { PATH_UNITS } from '@musical-eq/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
-
-export const AnimatedPath = Animated.createAnimatedComponent(Path);
+import Svg from 'react-native-svg';
 
 interface LayerProps {
   width: number;

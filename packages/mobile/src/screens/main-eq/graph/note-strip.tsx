@@ -1,11 +1,7 @@
 import {
   createKeyTouch,
-  findBand,
-  hzToMidi,
   keyWidth,
-  midiToHz,
   MIN_KEY_WIDTH,
-  xOfHz,
   noteMarks,
   noteName,
   pitchClassName,
@@ -17,11 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { keyName } from '../../../locales/key-name';
-import { useEqStore, useScale } from '../../../stores/eq-store';
-import { useViewStore } from '../../../stores/view-store';
+import { useScale } from '../../../stores/eq-store';
 import { TOUCH, usePalette, type Tone } from '../../../theme/theme';
 import { AxisLabel } from './axis-label';
 import { Layer, units } from './layer';
+import { SelectedKey } from './selected-key';
 import { TouchSurface } from './touch-surface';
 import type { PlotProps } from './use-plot';
 
@@ -33,26 +29,6 @@ const KEYS: Record<NoteRole, { top: number; fill: Tone; text: Tone }> = {
 };
 const BOTTOM = TOUCH - 2;
 const ROOM_FOR_OCTAVES = 30;
-
-/** A bar over the key nearest to the selected band. */
-function SelectedKey({ plot }: PlotProps) {
-  const scale = useScale();
-  const index = useViewStore((view) => view.selectedIndex);
-  const midi = useEqStore(({ state }) => {
-    const band = findBand(state, index);
-    return band && Math.round(hzToMidi(band.freqHz, scale.tuningA4Hz));
-  });
-  if (midi === undefined) return null;
-  const width = Math.max(4, keyWidth(plot) - 2);
-  const x = xOfHz(plot, midiToHz(midi, scale.tuningA4Hz)) - width / 2;
-  return (
-    <View
-      pointerEvents="none"
-      className="absolute left-0 top-0 h-0.5 bg-chosen web:will-change-transform"
-      style={{ width, transform: [{ translateX: x }] }}
-    />
-  );
-}
 
 /** A key for each note, under its place on the frequency axis. */
 export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {

@@ -1,8 +1,19 @@
-import { describePitch, findBand, handleOf, placeReadout, READOUT } from '@musical-eq/core';
+import {
+  describePitch,
+  findBand,
+  handleOf,
+  placeReadout,
+  READOUT,
+  type Point,
+} from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from '../../../components/label';
-import { useEqStore, useScale } from '../../../stores/eq-store';
+import { OWN_LAYER, useLive } from '../../../components/live/live';
+import { LivePlace } from '../../../components/live/live-place';
+import { LiveText } from '../../../components/live/live-text';
+import { useRedraw } from '../../../hooks/use-redraw';
+import { currentEq, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
 import { pitchText, roleText, valueTexts } from './band-text';
 import type { PlotProps } from './use-plot';
@@ -10,32 +21,45 @@ import type { PlotProps } from './use-plot';
 /** What the band under the finger is, in the key's terms and in numbers. */
 export function Readout({ plot }: PlotProps) {
   const { t } = useTranslation('graph');
-  const grip = useGraphStore((graph) => graph.grip);
-  const band = useEqStore(({ state }) => findBand(state, grip?.index ?? null));
   const scale = useScale();
-  if (!grip || !band) return null;
+  const place = useLive<Point>();
+  const live = {
+    title: useLive<string>(),
+    inKey: useLive<string>(),
+    remark: useLive<string>(),
+    values: useLive<string>(),
+  };
 
-  const pitch = describePitch(band.freqHz, scale);
-  const { x, y } = placeReadout(grip.finger, handleOf(plot, band, grip.kind), plot.width);
-  const onNode = grip.kind === 'node';
+  useRedraw(useGraphStore.subscribe, () => {
+    const { grip } = useGraphStore.getState();
+    const band = findBand(currentEq(), grip?.index ?? null);
+    if (!grip || !band) return;
+    const pitch = grip.kind === 'node' ? describePitch(band.freqHz, scale) : null;
+    const role = pitch ? `  ${roleText(pitch)}` : '';
+    const outside = pitch?.role === 'outOfKey';
+    place.current?.(placeReadout(grip.finger, handleOf(plot, band, grip.kind), plot.width));
+    live.title.current?.(pitch ? pitchText(pitch) : t('outOfKeyGain'));
+    live.inKey.current?.(outside ? '' : role);
+    live.remark.current?.((outside ? role : '') + (grip.phase === 'fine' ? ` · ${t('fine')}` : ''));
+    live.values.current?.(
+      grip.phase === 'held' ? t('releaseToEdit') : valueTexts(band, grip.kind).join(' · '),
+    );
+  });
+
   return (
-    <View
-      testID="readout"
-      aria-hidden
-      pointerEvents="none"
-      className="absolute left-0 top-0 items-center justify-center gap-0.5 rounded-xl border border-track bg-raised web:will-change-transform"
-      style={{ ...READOUT, transform: [{ translateX: x }, { translateY: y }] }}
-    >
-      <Label size="title" numberOfLines={1}>
-        {onNode ? pitchText(pitch) : t('outOfKeyGain')}
-        <Label size="pill" tone={onNode && pitch.role !== 'outOfKey' ? 'key' : 'muted'}>
-          {onNode && `  ${roleText(pitch)}`}
-          {grip.phase === 'fine' && `  ·  ${t('fine')}`}
+    <LivePlace ref={place} testID="readout" aria-hidden pointerEvents="none" style={styles.box}>
+      <View className="absolute inset-0 justify-center gap-0.5 rounded-xl border border-track bg-raised web:[contain:strict]">
+        <Label size="title" numberOfLines={1} className="text-center">
+          <LiveText ref={live.title} size="title" />
+          <LiveText ref={live.inKey} size="pill" tone="key" />
+          <LiveText ref={live.remark} size="pill" tone="muted" />
         </Label>
-      </Label>
-      <Label size="caption" numberOfLines={1}>
-        {grip.phase === 'held' ? t('releaseToEdit') : valueTexts(band, grip.kind).join(' · ')}
-      </Label>
-    </View>
+        <LiveText ref={live.values} size="caption" numberOfLines={1} className="text-center" />
+      </View>
+    </LivePlace>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', left: 0, top: 0, ...READOUT, ...OWN_LAYER },
+});

@@ -1,44 +1,35 @@
 import { spectrumPath } from '@musical-eq/core';
-import { memo, useEffect } from 'react';
-import { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import { memo } from 'react';
+import { useLive } from '../../../components/live/live';
+import { LivePath } from '../../../components/live/live-path';
+import { useRedraw } from '../../../hooks/use-redraw';
 import { onSpectrum } from '../../../services/audio/frames';
-import { shownSpectrum } from '../../../stores/freeze-actions';
+import { latestSpectrum } from '../../../stores/freeze-actions';
 import { useGraphStore } from '../../../stores/graph-store';
 import { usePalette } from '../../../theme/theme';
-import { AnimatedPath, Layer } from './layer';
+import { Layer } from './layer';
 import type { PlotProps } from './use-plot';
+
+const never = () => () => undefined;
 
 /** The sound before the equalizer, faint, and after it, stronger: cuts show as the faint rest. */
 export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
-  const palette = usePalette();
+  const { ink } = usePalette();
   const frozen = useGraphStore((graph) => graph.frozen);
-  const before = useSharedValue('');
-  const after = useSharedValue('');
+  const before = useLive<string>();
+  const after = useLive<string>();
 
-  useEffect(() => {
-    function draw(frame = shownSpectrum()) {
-      if (!frame) return;
-      before.value = spectrumPath(frame.before, plot);
-      after.value = spectrumPath(frame.after, plot);
-    }
-    draw();
-    return frozen ? undefined : onSpectrum(draw);
-  }, [plot, frozen, before, after]);
+  useRedraw(frozen ? never : onSpectrum, () => {
+    const frame = frozen ?? latestSpectrum();
+    if (!frame) return;
+    before.current?.(spectrumPath(frame.before, plot));
+    after.current?.(spectrumPath(frame.after, plot));
+  });
 
   return (
     <Layer {...plot}>
-      <AnimatedPath
-        testID="spectrum-before"
-        animatedProps={useAnimatedProps(() => ({ d: before.value }))}
-        fill={palette.ink}
-        fillOpacity={0.06}
-      />
-      <AnimatedPath
-        testID="spectrum-after"
-        animatedProps={useAnimatedProps(() => ({ d: after.value }))}
-        fill={palette.ink}
-        fillOpacity={0.09}
-      />
+      <LivePath ref={before} testID="spectrum-before" fill={ink} fillOpacity={0.06} />
+      <LivePath ref={after} testID="spectrum-after" fill={ink} fillOpacity={0.09} />
     </Layer>
   );
 });

@@ -1,0 +1,15 @@
+import { useImperativeHandle, useRef } from 'react';
+import { Path } from 'react-native-svg';
+import type { LivePathProps } from './live-path';
+
+export function LivePath({ ref, ...paint }: LivePathProps) {
+  const element = useRef<SVGPathElement>(null);
+  useImperativeHandle(ref, () => {
+    let shown: string | undefined;
+    return (path: string) => {
+      if (path !== shown) element.current?.setAttribute('d', (shown = path));
+    };
+  }, []);
+  // react-native-svg hands out the DOM element through this prop, which its types leave out.
+  return <Path {...paint} {...{ forwardedRef: element }} />;
+}

@@ -1,0 +1,21 @@
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { requestDraw } from '../services/frame-loop';
+
+type Source = (changed: () => void) => () => void;
+
+/**
+ * Draws after each render, and at most once a frame when `source` reports a change.
+ * With the parts in components/live, that keeps a drag and the audio's frames out of React.
+ */
+export function useRedraw(source: Source, draw: () => void) {
+  const latest = useRef<(() => void) | null>(null);
+  useLayoutEffect(() => {
+    latest.current = draw;
+    draw();
+    return () => void (latest.current = null);
+  });
+  useEffect(() => {
+    const redraw = () => latest.current?.();
+    return source(() => requestDraw(redraw));
+  }, [source]);
+}
