@@ -8,7 +8,7 @@ export const KEYS: readonly Key[] = (['major', 'minor'] as const).flatMap((mode)
   Array.from({ length: 12 }, (_, root) => ({ root, mode })),
 );
 
-/** How often each degree sounds in the Kostka-Payne corpus (Temperley, Music and Probability). */
+/** How often each degree sounds in the Kostka-Payne corpus (David Temperley's key profiles). */
 const PROFILES = {
   major: standardise([
     0.748, 0.06, 0.488, 0.082, 0.67, 0.46, 0.096, 0.715, 0.104, 0.366, 0.057, 0.4,

@@ -1,9 +1,3 @@
-export {
-  isRetuned,
-  LOW_CONFIDENCE,
-  MIN_SIGNAL_SEC,
-  MORE_SIGNAL_NEEDED,
-  NO_SIGNAL,
-} from './detection';
+export { isRetuned, LOW_CONFIDENCE, MORE_SIGNAL_NEEDED, NO_SIGNAL } from './detection';
 export type { Key, KeyDetection } from './detection';
 export * from './listener';
