@@ -3,6 +3,7 @@ import common from '../../packages/mobile/src/locales/en/common.json' with { typ
 import panels from '../../packages/mobile/src/locales/en/panels.json' with { type: 'json' };
 import { expect, stateWith, test } from '../support/fixtures';
 import { expectSaved, firstBand, openBandEditor, openPanel } from '../support/panels';
+import { centre, offset } from '../support/touch';
 
 const sliderNames = (editor) =>
   editor.root.getByRole('slider').evaluateAll((all) => all.map((each) => each.ariaLabel));
@@ -85,19 +86,35 @@ test('text that is no legal value gets a message, and changes nothing', async ({
   await expect(editor.slider('Frequency')).toHaveAttribute('aria-valuenow', '1234.5');
 });
 
-test('reaches, adds and deletes bands without the graph', async ({ app }) => {
+test('offers to add the first band', async ({ app }) => {
   await app.open();
   const editor = await openPanel(app, 'Band');
   await expect(editor.root.getByText('No bands yet')).toBeVisible();
   await editor.button('Add band').tap();
-  await editor.type('Frequency', '100');
-  await app.button('Add band').tap();
-  await editor.type('Frequency', '200');
+  await expect(editor.value('Frequency')).toContainText('1.00 kHz');
+});
 
-  await editor.button('Next band').tap();
-  await expect(editor.value('Frequency')).toContainText('100.0 Hz');
+test('reaches and deletes any band without the graph', async ({ app }) => {
+  await app.open({ state: stateWith([{ freqHz: 100 }, { freqHz: 200 }, { freqHz: 300 }]) });
+  const editor = await openBandEditor(app);
+  await editor.button('Previous band').tap();
+  await expect(editor.value('Frequency')).toContainText('300.0 Hz');
   await editor.button('Delete band').tap();
   await expect(editor.root.getByText('No band selected')).toBeVisible();
   await editor.button('Previous band').tap();
   await expect(editor.value('Frequency')).toContainText('200.0 Hz');
+});
+
+test('follows a node that is dragged on the graph', async ({ app }) => {
+  await app.open({ state: stateWith([{}]) });
+  const editor = await openBandEditor(app);
+  const from = await centre(app.node(0));
+  await app.touch.down(from);
+  await app.touch.move(offset(from, 40, -40));
+  await expect(editor.value('Gain')).toHaveText(/^\+\d/);
+  await app.touch.up();
+  const valueOf = (slider) => slider.getAttribute('aria-valuenow');
+  await expect
+    .poll(async () => (await valueOf(editor.slider('Gain'))) - (await valueOf(app.node(0))))
+    .toBe(0);
 });

@@ -146,7 +146,7 @@ test('every field of the Master panel reaches the state', async ({ app }) => {
   await app.open();
   const master = await openPanel(app, 'Master');
   await master.type('Input gain', '-3');
-  await master.slide('Output gain', 170);
+  await master.slide('Output gain', 190);
   for (const name of ['Input limiter', 'Output limiter', 'Bass mono'])
     await master.toggle(name).tap();
   await master.type('Input ceiling', '-6');

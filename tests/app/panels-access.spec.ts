@@ -34,12 +34,15 @@ for (const theme of ['dark', 'light']) {
 
     const editor = await openBandEditor(app);
     await check('[data-testid=panel-stack]');
-    await check('[aria-label="Selected band"]');
     await checkDialog(editor.value('Type'));
     await editor.value('Ratio').tap();
     await editor.dialog.getByRole('textbox').fill('?');
     await page.keyboard.press('Enter');
     await check('[role=dialog]');
+    await page.keyboard.press('Escape');
+
+    for (const name of ['Band', 'Key', 'Master']) await app.button(name).tap();
+    await check('[aria-label="Selected band"]');
   });
 }
 

@@ -1,6 +1,7 @@
-import { findBand, updateBand, type Band, type BandPatch } from '@musical-eq/core';
+import { findBand, updateBand, type Band, type BandPatch, type ShapeField } from '@musical-eq/core';
 import { editEq, useEqStore } from '../../stores/eq-store';
 import { useViewStore } from '../../stores/view-store';
+import type { FieldBinding } from '../parts/use-field';
 
 export interface BandProps {
   index: number;
@@ -21,3 +22,11 @@ export function useSelectedIndex(): number | undefined {
 
 export const editBand = (index: number, patch: BandPatch) =>
   editEq((state) => updateBand(state, index, patch));
+
+export type BandField = 'freqHz' | ShapeField;
+
+export const bindBand = (index: number, field: BandField): FieldBinding => ({
+  field,
+  read: (state) => findBand(state, index)?.[field],
+  write: (state, value) => updateBand(state, index, { [field]: value }),
+});

@@ -5,10 +5,7 @@ import {
   isHarmonic,
   shapeFields,
   SLOPES,
-  updateBand,
-  type PluginState,
   type Scale,
-  type ShapeField,
 } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,7 +13,7 @@ import { useEqStore, useScale } from '../../stores/eq-store';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { Warning } from '../parts/warning';
-import { editBand, useBand, type BandProps } from './band-state';
+import { bindBand, editBand, useBand, type BandProps } from './band-state';
 
 function nearestNote(freqHz: number, scale: Scale): string {
   const { name, cents } = describePitch(freqHz, scale);
@@ -34,21 +31,16 @@ export function ShapeRows({ index }: BandProps) {
       return band ? shapeFields(band) : [];
     }),
   );
-  const bind = (field: 'freqHz' | ShapeField) => ({
-    field,
-    read: (state: PluginState) => findBand(state, index)?.[field],
-    write: (state: PluginState, value: number) => updateBand(state, index, { [field]: value }),
-  });
 
   return (
     <>
       {harmonic && !scale.notes.includes(true) && <Warning>{t('emptyScale')}</Warning>}
-      <ValueRow {...bind('freqHz')} remark={(freqHz) => nearestNote(freqHz, scale)} />
+      <ValueRow {...bindBand(index, 'freqHz')} remark={(freqHz) => nearestNote(freqHz, scale)} />
       {fields.map((field) =>
         field === 'slopeDbOct' ? (
           <SlopeRow key={field} index={index} />
         ) : (
-          <ValueRow key={field} {...bind(field)} />
+          <ValueRow key={field} {...bindBand(index, field)} />
         ),
       )}
     </>
