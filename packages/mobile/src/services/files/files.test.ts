@@ -25,6 +25,16 @@ it('shares a text under its name', async () => {
   expect(type.mimeType).toBe('application/json');
 });
 
+it.each(['Song [Official Audio]', '{a} ^ `b`', '低音 🎹 + 50%'])(
+  'shares %j at an address that java.net.URI takes',
+  async (name) => {
+    await shareFile({ name, kind: 'wav', content: '' });
+    const [uri] = shareAsync.mock.calls[0];
+    expect(uri).toMatch(/^file:\/\/[\w/.%!~*'()-]+$/);
+    expect(decodeURIComponent(uri)).toContain(`/outgoing-wav/${name}.wav`);
+  },
+);
+
 it('writes a big file in chunks, and leaves nothing behind when the job fails', async () => {
   const content = async (append) => ['abc', 'de'].map(btoa).forEach(append);
   await shareFile({ name: 'song', kind: 'wav', content });

@@ -9,7 +9,8 @@ export async function shareFile({ name, kind, content }: OutgoingFile): Promise<
   const folder = new Directory(Paths.cache, `outgoing-${kind}`);
   if (folder.exists) folder.delete();
   folder.create();
-  const file = new File(folder, safeFileName(name, kind));
+  // Joined as a path, a name would keep its [ and ], which Android refuses in an address.
+  const file = new File(`${folder.uri}/${encodeURIComponent(safeFileName(name, kind))}`);
   file.create();
   try {
     if (typeof content === 'string') file.write(content);
