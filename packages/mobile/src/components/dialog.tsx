@@ -50,7 +50,8 @@ export function Dialog({ title, onClose, children }: DialogProps) {
                     </Label>
                     <IconButton icon="x" label={t('close')} tone="muted" onPress={onClose} />
                   </View>
-                  <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                  {/* A new title is a new step, which starts at its top. */}
+                  <ScrollView key={title} tabIndex={0} keyboardShouldPersistTaps="handled">
                     <View className="px-4 pb-3">{children}</View>
                   </ScrollView>
                 </View>

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Dialog } from '../../../components/dialog';
 import { Label } from '../../../components/label';
 import { SectionTitle } from '../../../components/section-title';
 
 const TOUCH_SECTIONS = ['bands', 'view', 'keys'] as const;
 const SECTIONS = Platform.OS === 'web' ? ([...TOUCH_SECTIONS, 'desktop'] as const) : TOUCH_SECTIONS;
 
-export function GestureGuide({ onClose }: { onClose: () => void }) {
+export function GestureGuide() {
   const { t } = useTranslation('graph');
   return (
-    <Dialog title={t('guide.title')} onClose={onClose}>
+    <>
       {SECTIONS.map((section) => (
         <View key={section} className="gap-2 pb-3">
           <SectionTitle>{t(`guide.${section}.title`)}</SectionTitle>
@@ -26,6 +25,6 @@ export function GestureGuide({ onClose }: { onClose: () => void }) {
           ))}
         </View>
       ))}
-    </Dialog>
+    </>
   );
 }

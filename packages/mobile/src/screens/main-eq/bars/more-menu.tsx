@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Dialog } from '../../../components/dialog';
 import { Icon, type IconName } from '../../../components/icon';
 import { Label } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
@@ -37,7 +36,7 @@ export function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
   );
 
   return (
-    <Dialog title={t('more')} onClose={onClose}>
+    <>
       <View className="flex-row flex-wrap gap-x-4">
         {!shows(layout, 'tools') && <SnapControl roomy />}
         {!shows(layout, 'tools') && <ViewPills />}
@@ -49,6 +48,6 @@ export function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
       {entry('help-circle', t('guide.title'), onGuide)}
       {!shows(layout, 'settings') &&
         entry('settings', t('settings'), () => navigation.navigate('Settings'))}
-    </Dialog>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Dialog } from '../../../components/dialog';
 import { IconButton } from '../../../components/icon-button';
 import { PlayButton } from '../../../components/transport/play-button';
 import { TOOLBAR_HEIGHT, type Layout } from '../plan-layout';
@@ -45,8 +46,16 @@ export function Toolbar({ layout }: { layout: Layout }) {
           onPress={() => navigation.navigate('Settings')}
         />
       )}
-      {dialog === 'more' && <MoreMenu layout={layout} onGuide={openGuide} onClose={close} />}
-      {dialog === 'guide' && <GestureGuide onClose={close} />}
+      {/* One dialog for both: iOS can't present a modal while another is being dismissed. */}
+      {dialog && (
+        <Dialog title={t(dialog === 'more' ? 'more' : 'guide.title')} onClose={close}>
+          {dialog === 'more' ? (
+            <MoreMenu layout={layout} onGuide={openGuide} onClose={close} />
+          ) : (
+            <GestureGuide />
+          )}
+        </Dialog>
+      )}
     </View>
   );
 }
