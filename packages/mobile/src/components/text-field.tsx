@@ -1,5 +1,5 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { usePalette } from '../theme/theme';
+import { usePalette, useScheme } from '../theme/theme';
 import { Label } from './label';
 
 interface TextFieldProps extends TextInputProps {
@@ -17,6 +17,7 @@ export function TextField({ label, error, ...input }: TextFieldProps) {
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        keyboardAppearance={useScheme()}
         placeholderTextColor={palette.muted}
         className={`min-h-touch rounded-lg border bg-well px-3 text-[16px] text-ink ${error ? 'border-alert' : 'border-track'}`}
         {...input}

@@ -18,6 +18,9 @@ declare global {
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** From iOS 26 a swipe anywhere goes back, which would take drags from the seek bar. */
+const BACK_FROM_EDGE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootStack() {
   const colors = { ...DarkTheme.colors, background: usePalette().screen };
   return (
@@ -27,7 +30,7 @@ export function RootStack() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="MainEq" component={MainEqScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} options={BACK_FROM_EDGE_ONLY} />
         <Stack.Screen name="Presets" component={PresetsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -6,9 +6,11 @@ import type { LiveProps } from './live';
 export type LivePathProps = PathProps & LiveProps<string>;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
+/** iOS clips a gradient to its path, and an empty one clips nothing. */
+const NOTHING = 'M0 0';
 
 export function LivePath({ ref, ...paint }: LivePathProps) {
-  const d = useSharedValue('');
-  useImperativeHandle(ref, () => (path: string) => d.set(path), [d]);
+  const d = useSharedValue(NOTHING);
+  useImperativeHandle(ref, () => (path: string) => d.set(path || NOTHING), [d]);
   return <AnimatedPath animatedProps={useAnimatedProps(() => ({ d: d.get() }))} {...paint} />;
 }

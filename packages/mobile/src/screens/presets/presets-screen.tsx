@@ -1,7 +1,7 @@
 import { USER_CATEGORY } from '@musical-eq/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { Label } from '../../components/label';
 import { PillChoice } from '../../components/pill-choice';
 import { SectionTitle } from '../../components/section-title';
@@ -13,6 +13,9 @@ import { PresetMenu } from './preset-menu';
 import { PresetRow } from './preset-row';
 import { SaveAsButton } from './save-as-button';
 import { ALL, CATEGORIES, usePresetList } from './use-preset-list';
+
+/** A phone's keyboard covers the last rows. A browser would take any scroll for a drag. */
+const KEYBOARD_DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export function PresetsScreen() {
   const { t } = useTranslation('library', { keyPrefix: 'presets' });
@@ -77,7 +80,7 @@ export function PresetsScreen() {
         windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={KEYBOARD_DISMISS}
       />
       {menuFor && <PresetMenu preset={menuFor} onClose={() => setMenuFor(null)} />}
     </SubScreen>

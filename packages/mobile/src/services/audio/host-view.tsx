@@ -26,6 +26,8 @@ export function HostView() {
         onShouldStartLoadWithRequest={({ url }) => url === PAGE_BASE_URL}
         mediaPlaybackRequiresUserAction={false}
         allowsInlineMediaPlayback
+        // Or iOS puts back the status bar's first colour whenever the keyboard comes or goes.
+        autoManageStatusBarEnabled={false}
         mediaCapturePermissionGrantType="grant"
         onMessage={({ nativeEvent }) => receive(JSON.parse(nativeEvent.data), reply)}
         onContentProcessDidTerminate={replaceHost}

@@ -69,7 +69,8 @@ export function PeakLabels(props: PeaksProps) {
         <Tappable
           key={freqHz}
           aria-label={t('peak', { note: pitch.name, role: roleText(pitch), hz: formatHz(freqHz) })}
-          className="absolute items-center justify-center"
+          // On Android the graph gets the touches on a view with no background. A radius makes one.
+          className="absolute items-center justify-center rounded-sm"
           style={{ left: x - HALF, top: y - HALF }}
           onPress={() => createBand({ freqHz, q: NARROW_Q })}
         >
