@@ -48,6 +48,7 @@ def post(text):
 def forward_input():
     for line in sys.stdin:
         GLib.idle_add(post, line)
+    GLib.idle_add(view.terminate_web_process)
     GLib.idle_add(Gtk.main_quit)
 
 
