@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { usePalette } from '../theme/theme';
+import { OWN_LAYER } from './live/live';
 import { positionOf, type Travel } from './travel';
 
 export const THUMB = 18;
@@ -35,10 +36,10 @@ export function SliderTrack({ value, travel, held, marks }: SliderTrackProps) {
   return (
     <>
       <View style={[styles.rail, { backgroundColor: track }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, paint, fill]} />
+        <Animated.View style={[StyleSheet.absoluteFill, OWN_LAYER, paint, fill]} />
       </View>
       {marks ? <View style={styles.span}>{marks}</View> : null}
-      <Animated.View style={[styles.span, thumb]}>
+      <Animated.View style={[styles.span, OWN_LAYER, thumb]}>
         <View style={[styles.thumb, paint, held && styles.held]} />
       </Animated.View>
     </>

@@ -36,10 +36,9 @@ export function BarValue({ index, field }: BandProps & { field: BandField }) {
         <View collapsable={false} style={{ width: BAR_VALUE_WIDTH }}>
           <Tappable
             aria-label={buttonLabel}
-            className="px-0.5 py-1"
             onPress={unlessDragged(startTyping)}
           >
-            <View className="grow items-center justify-center rounded-lg bg-raised">
+            <View className="absolute inset-x-0.5 inset-y-1 items-center justify-center rounded-lg bg-raised web:[contain:strict]">
               <Label size="axis" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Label>

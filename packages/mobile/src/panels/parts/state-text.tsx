@@ -1,13 +1,16 @@
 import type { PluginState } from '@musical-eq/core';
-import type { ComponentProps } from 'react';
-import { Label } from '../../components/label';
-import { useEqStore } from '../../stores/eq-store';
+import { useLive } from '../../components/live/live';
+import { LiveText, type LiveTextProps } from '../../components/live/live-text';
+import { useRedraw } from '../../hooks/use-redraw';
+import { currentEq, useEqStore } from '../../stores/eq-store';
 
-interface StateTextProps extends ComponentProps<typeof Label> {
+interface StateTextProps extends Omit<LiveTextProps, 'ref'> {
   of: (state: PluginState) => string;
 }
 
 /** Text made from the state. When it changes, nothing around it renders. */
 export function StateText({ of, ...label }: StateTextProps) {
-  return <Label {...label}>{useEqStore(({ state }) => of(state))}</Label>;
+  const text = useLive<string>();
+  useRedraw(useEqStore.subscribe, () => text.current?.(of(currentEq())));
+  return <LiveText ref={text} {...label} />;
 }

@@ -8,7 +8,7 @@ import { useField, type FieldBinding } from './use-field';
 
 /** In a box of its own, a changing number does not make the browser lay the panel out again. */
 const OWN_LAYOUT =
-  'text-right web:absolute web:h-[18px] web:w-full web:whitespace-nowrap web:[contain:size_layout]';
+  'text-right web:absolute web:right-0 web:top-1.5 web:h-[18px] web:w-full web:whitespace-nowrap web:[contain:size_layout]';
 
 /** One number of the state: a slider, and its value to tap and type. */
 export function ValueRow(binding: FieldBinding) {

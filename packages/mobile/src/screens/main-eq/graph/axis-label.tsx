@@ -20,11 +20,11 @@ export function AxisLabel(props: AxisLabelProps) {
     <Label
       size={size}
       tone={tone}
-      className="absolute left-0 top-0"
+      className="absolute"
       style={{
         width: WIDTH,
         textAlign: align,
-        transform: [{ translateX: x - SHIFT[align] }, { translateY: y }],
+        left: x - SHIFT[align], top: y,
       }}
     >
       {children}

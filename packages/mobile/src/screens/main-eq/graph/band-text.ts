@@ -18,13 +18,20 @@ import i18next from 'i18next';
 export const pitchText = ({ name, cents }: PitchInKey): string =>
   cents === 0 ? name : `${name} ${formatSigned(cents)}¢`;
 
+/** A drag asks on every frame, and a translation takes longer than the rest of the readout. */
+const roleTexts = new Map<string, string>();
+
 /** "5th · in key", or "out of key". */
 export function roleText({ role, degree }: PitchInKey): string {
-  if (role !== 'inKey') return i18next.t(`graph:roles.${role}`);
-  return i18next.t('graph:roles.inKey', { degree: ordinal(degree) });
+  const id = `${i18next.language} ${role} ${degree}`;
+  let text = roleTexts.get(id);
+  if (!text) {
+    const degrees = i18next.t('graph:degrees', { returnObjects: true });
+    text = i18next.t(`graph:roles.${role}`, { degree: degrees[degree - 1] });
+    roleTexts.set(id, text);
+  }
+  return text;
 }
-
-const ordinal = (degree: number) => i18next.t('graph:degrees', { returnObjects: true })[degree - 1];
 
 /** The frequency, and whichever of gain, slope and Q the handle's gestures change. */
 export function valueTexts(band: Band, kind: HandleKind): string[] {

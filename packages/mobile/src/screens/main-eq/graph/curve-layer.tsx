@@ -4,6 +4,7 @@ import {
   FULL_VIEW,
   isHarmonic,
   keyWidth,
+  MIN_KEY_WIDTH,
   type PluginState,
 } from '@musical-eq/core';
 import { memo, useState } from 'react';
@@ -21,8 +22,6 @@ import { DynamicsLayer } from './dynamics-layer';
 import { Layer, units } from './layer';
 import { useSamples, type PlotProps } from './use-plot';
 
-/** With fewer points a semitone than this, a comb in the usual line would run together. */
-const CROWDED = 5;
 const ENVELOPE = { fill: 'none', strokeWidth: units(1), strokeDasharray: [units(3), units(4)] };
 
 /** What decides the paint, which a drag seldom changes. */
@@ -66,7 +65,8 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
 
   const line = {
     fill: 'none',
-    strokeWidth: units(facts.anyComb && keyWidth(plot) < CROWDED ? 1 : 1.5),
+    // A crowded comb would run together in the usual line.
+    strokeWidth: units(facts.anyComb && keyWidth(plot) < MIN_KEY_WIDTH ? 1 : 1.5),
     strokeLinejoin: 'bevel',
     strokeOpacity: facts.dimmed ? 0.3 : 1,
   } as const;

@@ -18,7 +18,7 @@ export function Layer({ width, height, children }: LayerProps) {
     <View
       aria-hidden
       pointerEvents="none"
-      className="absolute left-0 top-0 web:will-change-transform"
+      className="absolute left-0 top-0 web:!block web:will-change-transform"
     >
       <Svg width={width} height={height} viewBox={`0 0 ${units(width)} ${units(height)}`}>
         {children}
