@@ -9,6 +9,7 @@ export function eachFrame(run: (elapsedMs: number) => void): () => void {
     lastMs += elapsedMs;
     request = requestAnimationFrame(frame);
     run(Math.min(elapsedMs, LONGEST_FRAME_MS));
+    drawPending();
   });
   return () => cancelAnimationFrame(request);
 }

@@ -34,10 +34,7 @@ export function BarValue({ index, field }: BandProps & { field: BandField }) {
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={{ width: BAR_VALUE_WIDTH }}>
-          <Tappable
-            aria-label={buttonLabel}
-            onPress={unlessDragged(startTyping)}
-          >
+          <Tappable aria-label={buttonLabel} onPress={unlessDragged(startTyping)}>
             <View className="absolute inset-x-0.5 inset-y-1 items-center justify-center rounded-lg bg-raised web:[contain:strict]">
               <Label size="axis" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
                 {label}

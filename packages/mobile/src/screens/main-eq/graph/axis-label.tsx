@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Label } from '../../../components/label';
 import type { Tone } from '../../../theme/theme';
 
@@ -7,27 +8,27 @@ interface AxisLabelProps {
   /** Which part of the text lies at `x`. */
   align?: 'left' | 'center' | 'right';
   tone?: Tone;
-  size?: 'axis' | 'pill';
   children: string;
 }
 
 const WIDTH = 48;
 const SHIFT = { left: 0, center: WIDTH / 2, right: WIDTH };
 
-export function AxisLabel(props: AxisLabelProps) {
-  const { x, y, align = 'center', tone = 'muted', size = 'axis', children } = props;
+export const AxisLabel = memo(function AxisLabel(props: AxisLabelProps) {
+  const { x, y, align = 'center', tone = 'muted', children } = props;
   return (
     <Label
-      size={size}
+      size="axis"
       tone={tone}
       className="absolute"
       style={{
         width: WIDTH,
         textAlign: align,
-        left: x - SHIFT[align], top: y,
+        left: x - SHIFT[align],
+        top: y,
       }}
     >
       {children}
     </Label>
   );
-}
+});

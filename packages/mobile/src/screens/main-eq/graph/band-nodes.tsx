@@ -1,5 +1,5 @@
 import { findBand, isHarmonic, type Band } from '@musical-eq/core';
-import { memo, useMemo, useRef } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useEqStore, useScale } from '../../../stores/eq-store';
@@ -8,7 +8,6 @@ import { useViewStore } from '../../../stores/view-store';
 import { HandleSpot } from './handle-spot';
 import { nodeAccess } from './node-access';
 import { NodeFace } from './node-face';
-import type { PlotProps } from './use-plot';
 
 const DIAMOND = (
   <View
@@ -26,13 +25,12 @@ function useBandAtRest(index: number) {
   return band;
 }
 
-const BandNode = memo(function BandNode({ plot, index }: PlotProps & { index: number }) {
+const BandNode = memo(function BandNode({ index }: { index: number }) {
   const band = useBandAtRest(index);
   const selected = useViewStore((view) => view.selectedIndex === index);
   const scale = useScale();
-  const access = useMemo(() => band && nodeAccess(band, scale), [band, scale]);
   if (!band) return null;
-  const spot = { plot, index, selected };
+  const spot = { index, selected };
   return (
     <>
       {selected && isHarmonic(band.type) && (
@@ -40,7 +38,7 @@ const BandNode = memo(function BandNode({ plot, index }: PlotProps & { index: nu
           {DIAMOND}
         </HandleSpot>
       )}
-      <HandleSpot testID={`band-node-${index}`} kind="node" {...spot} {...access}>
+      <HandleSpot testID={`band-node-${index}`} kind="node" {...spot} {...nodeAccess(band, scale)}>
         <NodeFace
           number={index + 1}
           selected={selected}
@@ -53,7 +51,7 @@ const BandNode = memo(function BandNode({ plot, index }: PlotProps & { index: nu
   );
 });
 
-export function BandNodes({ plot }: PlotProps) {
+export const BandNodes = memo(function BandNodes() {
   const indexes = useEqStore(useShallow(({ state }) => state.bands.map((band) => band.index)));
-  return indexes.map((index) => <BandNode key={index} plot={plot} index={index} />);
-}
+  return indexes.map((index) => <BandNode key={index} index={index} />);
+});

@@ -53,7 +53,7 @@ export function EqGraph() {
                 <CurveLayer plot={plot} />
                 {frozen && <PeakStems plot={plot} frozen={frozen} />}
                 <PlotNotes />
-                <BandNodes plot={plot} />
+                <BandNodes />
               </>
             )}
           </View>

@@ -1,29 +1,38 @@
-import { findBand, handleOf, type Band, type HandleKind, type Point } from '@musical-eq/core';
+import { findBand, handleOf, type HandleKind, type Point } from '@musical-eq/core';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { OWN_LAYER, useLive } from '../../../components/live/live';
 import { LivePlace } from '../../../components/live/live-place';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { currentEq, useEqStore } from '../../../stores/eq-store';
-import { useGraphStore } from '../../../stores/graph-store';
+import { currentPlot, useGraphStore } from '../../../stores/graph-store';
+import { useSettingsStore } from '../../../stores/settings-store';
 import { TOUCH } from '../../../theme/theme';
-import type { PlotProps } from './use-plot';
 
-interface HandleSpotProps extends ViewProps, PlotProps {
+interface HandleSpotProps extends ViewProps {
   index: number;
   kind: HandleKind;
   selected: boolean;
 }
 
+function onBandsOrPlot(changed: () => void) {
+  const stops = [useEqStore, useGraphStore, useSettingsStore].map((store) =>
+    store.subscribe(changed),
+  );
+  return () => stops.forEach((stop) => stop());
+}
+
 /** A 44-point target that follows a handle, with a halo that grows while a finger is on it. */
-export function HandleSpot({ plot, index, kind, selected, children, ...view }: HandleSpotProps) {
+export function HandleSpot({ index, kind, selected, children, ...view }: HandleSpotProps) {
   const place = useLive<Point>();
   const phase = useGraphStore(({ grip }) =>
     grip?.index === index && grip.kind === kind ? grip.phase : null,
   );
-  let placed: Band | undefined;
-  useRedraw(useEqStore.subscribe, () => {
+  let placed: Point | undefined;
+  useRedraw(onBandsOrPlot, () => {
     const band = findBand(currentEq(), index);
-    if (band && band !== placed) place.current?.(handleOf(plot, (placed = band), kind));
+    const handle = band && handleOf(currentPlot(), band, kind);
+    if (handle && (handle.x !== placed?.x || handle.y !== placed.y))
+      place.current?.((placed = handle));
   });
 
   const haloSize = phase === 'held' ? 'h-24 w-24' : phase ? 'h-16 w-16' : 'h-touch w-touch';

@@ -1,5 +1,6 @@
 import { FULL_VIEW, narrowestPeakCents, samplesFor, type Plot } from '@musical-eq/core';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+import { requestDraw } from '../../../services/frame-loop';
 import { useEqStore, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
 import { usePlayerStore } from '../../../stores/player-store';
@@ -9,10 +10,13 @@ export interface PlotProps {
   plot: Plot;
 }
 
+/** Each finger of a pinch reports its own move, and a frame needs only the last. */
+const onceAFrame = (changed: () => void) => useGraphStore.subscribe(() => requestDraw(changed));
+
 export function usePlot(): Plot {
   const width = useGraphStore((graph) => graph.width);
   const height = useGraphStore((graph) => graph.height);
-  const viewport = useGraphStore((graph) => graph.viewport);
+  const viewport = useSyncExternalStore(onceAFrame, () => useGraphStore.getState().viewport);
   const rangeDb = useSettingsStore((settings) => settings.graphRangeDb);
   return useMemo(() => ({ width, height, viewport, rangeDb }), [width, height, viewport, rangeDb]);
 }
