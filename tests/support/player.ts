@@ -4,7 +4,7 @@ import { listen } from './listen';
 
 const OPENING = { timeout: 60_000 };
 
-function drivePlayer(page, app) {
+export function drivePlayer(page, app) {
   // The Main EQ stays in the page, hidden, under the Player screen.
   const shown = (testId) => page.getByTestId(testId).filter({ visible: true });
   const player = {

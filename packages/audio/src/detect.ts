@@ -3,8 +3,10 @@ import { readBlocks, type ReportProgress, type Track } from './track/track';
 import type { Tap } from './worklet/wire';
 
 /** Live detection ends once it has heard this much signal, or has waited this long for more. */
-const LIVE_SIGNAL_SEC = 10;
+const LIVE_SIGNAL_SEC = 20;
 const LIVE_PATIENCE_SEC = 6;
+/** Half way through, a result this confident is not worth more waiting. */
+const CLEAR_CONFIDENCE = 0.75;
 
 export async function detectInTrack(track: Track, report: ReportProgress): Promise<KeyDetection> {
   const listener = createKeyListener(track.info.sampleRate);
@@ -26,7 +28,9 @@ export function detectInLiveInput(
       listener.push(tap.before);
       waitedSec = listener.signalSec > heardSec ? 0 : waitedSec + tap.before[0].length / sampleRate;
       report(listener.signalSec / LIVE_SIGNAL_SEC);
-      if (listener.signalSec < LIVE_SIGNAL_SEC && waitedSec < LIVE_PATIENCE_SEC) return;
+      const halfWay = heardSec < LIVE_SIGNAL_SEC / 2 && listener.signalSec >= LIVE_SIGNAL_SEC / 2;
+      const clear = halfWay && listener.result().confidence >= CLEAR_CONFIDENCE;
+      if (!clear && listener.signalSec < LIVE_SIGNAL_SEC && waitedSec < LIVE_PATIENCE_SEC) return;
       taps.close();
       resolve(listener.result());
     };

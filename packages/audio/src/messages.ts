@@ -75,7 +75,7 @@ export type Command =
   | { type: 'live'; enabled: boolean }
   | { type: 'monitor'; enabled: boolean }
   /**
-   * Ends in `detected`. Hears the input before the EQ: the main track, or 10 s of live input.
+   * Ends in `detected`. Hears the input before the EQ: the main track, or 10 to 20 s of live input.
    * It is cancelled if that input is replaced.
    */
   | { type: 'detect'; id: JobId }

@@ -1,7 +1,7 @@
 import wavefile from 'wavefile/dist/wavefile.js';
 import { defaultBand, defaultState } from '../../../packages/core/src';
 
-export const toDb = (gain) => 20 * Math.log10(gain);
+const toDb = (gain) => 20 * Math.log10(gain);
 
 /** A cosine, so that its first sample is not zero and marks where it starts. */
 export const tone = (freqHz, db, seconds, rate) =>

@@ -20,13 +20,13 @@ export const formatDb = (db: number): string => `${formatSigned(db, 1)} dB`;
 export const formatQ = (q: number): string => q.toFixed(roundTo(q, 2) < 10 ? 2 : 1);
 
 /** "4:1" compresses, "1:2" expands. */
-export function formatRatio(ratio: number): string {
+function formatRatio(ratio: number): string {
   const larger = roundTo(Math.max(ratio, 1 / ratio), 2);
   return ratio < 1 ? `1:${larger}` : `${larger}:1`;
 }
 
 /** "0.25 ms", "120 ms", "1.5 s". */
-export const formatMs = (ms: number): string =>
+const formatMs = (ms: number): string =>
   Math.round(ms) < 1000 ? `${Number(ms.toPrecision(3))} ms` : `${roundTo(ms / 1000, 2)} s`;
 
 /** "0:02", or "0:02.5" with one decimal. Like any clock, it never runs ahead. */

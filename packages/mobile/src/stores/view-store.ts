@@ -1,6 +1,4 @@
-import { findBand } from '@musical-eq/core';
 import { create } from 'zustand';
-import { useEqStore } from './eq-store';
 
 export const PANELS = ['band', 'key', 'master'] as const;
 export type PanelName = (typeof PANELS)[number];
@@ -16,11 +14,6 @@ export const useViewStore = create<ViewStore>(() => ({ selectedIndex: null, open
 
 export const selectBand = (selectedIndex: number | null) =>
   useViewStore.setState({ selectedIndex });
-
-export function useSelectedBand() {
-  const index = useViewStore((view) => view.selectedIndex);
-  return useEqStore(({ state }) => findBand(state, index));
-}
 
 const without = (name: PanelName) =>
   useViewStore.getState().openPanels.filter((each) => each !== name);

@@ -16,6 +16,7 @@ export function TimelineMarks({ durationSec }: { durationSec: number }) {
           <View
             key={index}
             testID="timeline-mark"
+            accessible
             role="img"
             aria-label={t('mark', { slot: slot + 1, time: formatClock(atSec) })}
             className="absolute bottom-0.5 -ml-2 w-4 items-center"

@@ -42,6 +42,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
         )}
         <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
         <View
+          accessible
           role="img"
           aria-label={t('outputLevel')}
           className={`gap-1 ${wide ? 'w-28' : 'w-14'}`}

@@ -56,6 +56,7 @@ export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {
     <TouchSurface name="keys" createInput={createKeyTouch}>
       <View
         testID="note-strip"
+        accessible
         role="img"
         aria-label={t('noteStrip', { key: keyName(scale) })}
         collapsable={false}
