@@ -53,6 +53,10 @@ it.each([
   [JSON.stringify(stateWith(Array(17).fill({}))), 'should be at most 16 bands long, not 17'],
 ])('names the cause of refusal %#', (text, reason) => expect(reasonFor(text)).toContain(reason));
 
+it('refuses a text of over 1 MB, even one that holds a state', () => {
+  expect(reasonFor(formatState(sample()).padEnd(1_000_001))).toBe('the file is larger than 1 MB');
+});
+
 it('holds values within their limits, and says which', () => {
   const text = fileWith((s) => {
     s.bands[1].dynamics.ratio = 0;

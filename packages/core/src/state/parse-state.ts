@@ -91,6 +91,8 @@ export function readState(value: unknown): ParsedState {
 
 /** Reads a state file's text. Throws an `InvalidStateError` if it is not a state. */
 export function parseState(text: string): ParsedState {
+  if (text.length > MAX_STATE_FILE_BYTES)
+    throw new InvalidStateError('the file is larger than 1 MB');
   // A byte-order mark counts as white space.
   const json = text.trim();
   if (!json) throw new InvalidStateError('the file is empty');
