@@ -38,10 +38,15 @@ const FARTHEST_GLIDE = 2;
 /** A shelf's poles move with its gain, so the same goes for a large jump in that. */
 const LARGEST_GLIDE_DB = 12;
 
+/** A detector that is given something new to hear attacks as suddenly as a gain that is set. */
+const gainJumps = (from: Band, to: Band): boolean =>
+  Math.abs(from.gainDb - to.gainDb) > LARGEST_GLIDE_DB ||
+  (to.dynamics !== null && from.dynamics?.source !== to.dynamics.source);
+
 /** Whether one running filter can move from one band to the other. If not, two crossfade. */
 export const canGlide = (from: Band, to: Band): boolean =>
   from.type === to.type &&
   from.channel === to.channel &&
   (from.slopeDbOct === to.slopeDbOct || !hasSlope(to)) &&
-  (Math.abs(from.gainDb - to.gainDb) <= LARGEST_GLIDE_DB || isHarmonic(to.type)) &&
+  (isHarmonic(to.type) || !gainJumps(from, to)) &&
   Math.max(from.freqHz / to.freqHz, to.freqHz / from.freqHz) <= FARTHEST_GLIDE;

@@ -71,6 +71,26 @@ describe('nothing above 4 kHz passes −90 dBFS', () => {
       expectNoClick(drag(step), AT_60_HZ);
     });
 
+    it('in a drag whose steps are now small enough to glide, now not', () => {
+      const step = (i) => ({ freqHz: 632 * 31.6 ** Math.sin(i / 2), gainDb: 12 * Math.cos(i / 3) });
+      const states = Array.from({ length: 40 }, (_, i) =>
+        withBand({ type, slopeDbOct: 24, ...step(i) }),
+      );
+      expect(Math.max(...playThrough(states, AT_60_HZ).map(trebleDb))).toBeLessThan(CLICK_DB - 10);
+    });
+
+    it.each([1, 10])('when dynamics with a %f ms attack are switched or adjusted', (attackMs) => {
+      const on = { ...defaultDynamics(), thresholdDb: -40, ratio: 4, rangeDb: 24, attackMs };
+      const changes = [{ thresholdDb: -10 }, {}, { ratio: 0.8 }, { rangeDb: 1 }, {}];
+      const steps = [null, on, ...changes.map((change) => ({ ...on, ...change })), null];
+      const withDynamics = (dynamics) => withBand({ type, freqHz: 70, gainDb: 0, dynamics });
+      expectNoClick(steps.map(withDynamics));
+      expectNoClick(
+        drag((x) => withDynamics({ ...on, thresholdDb: -35 + 10 * x })),
+        AT_60_HZ,
+      );
+    });
+
     it('at a change of channel, enable, solo, bypass, or when it is deleted', () => {
       const on = withBand({ type });
       const changes = [
@@ -148,22 +168,6 @@ describe('nothing above 4 kHz passes −90 dBFS', () => {
       {},
     ];
     expectNoClick(changes.map(withMaster));
-  });
-
-  it('when dynamics are switched or adjusted', () => {
-    const dynamics = { ...defaultDynamics(), thresholdDb: -40, ratio: 4 };
-    const changes = [
-      null,
-      dynamics,
-      { ...dynamics, thresholdDb: -25 },
-      dynamics,
-      { ...dynamics, rangeDb: 1 },
-      dynamics,
-      null,
-    ];
-    for (const type of ['bell', 'lowShelf', 'harmonicBell', 'lowCut']) {
-      expectNoClick(changes.map((dynamics) => withBand({ type, dynamics })));
-    }
   });
 
   it('between any two presets', () => {

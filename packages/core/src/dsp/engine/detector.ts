@@ -4,6 +4,7 @@ import { hasSlope, regionFloorHz, writeRegion } from '../design/region';
 import { Shape } from '../design/shape';
 import { createSections, DB_PER_NEPER, MAX_PLAIN_SECTIONS } from '../sections';
 import { takeChannel } from './channels';
+import { copyFrames } from './frames';
 import { createMemory, runStill, tidyMemory } from './kernel';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
 import { createPeriod, lagStep } from './timing';
@@ -30,6 +31,8 @@ export class Detector {
   dynamics: Dynamics | null = null;
   private channel: Channel = 'stereo';
   private sectionCount = 0;
+  /** Where the attack or the release is taking the change. */
+  private goalDb = 0;
   private attack = 0;
   private release = 0;
   private thresholdDb = 0;
@@ -54,34 +57,37 @@ export class Detector {
     const holdSec = clamp(0.5 / regionFloorHz(band), SHORTEST_HOLD_SEC, LONGEST_HALF_CYCLE_SEC);
     this.channel = band.channel;
     this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
-    this.thresholdDb = dynamics.thresholdDb;
-    this.rangeDb = dynamics.rangeDb;
-    this.changeDb = clamp(this.changeDb, -this.rangeDb, this.rangeDb);
-    this.slope = 1 / dynamics.ratio - 1;
+    this.setLaw(dynamics);
     this.attack = lagStep(tickSec, Math.max(dynamics.attackMs / 1000, quickestSec(band)));
     this.release = lagStep(tickSec, Math.max(dynamics.releaseMs / 1000, quickestSec(band)));
     this.hold.setWindow(holdSec / tickSec);
   }
 
   clear(): void {
-    this.changeDb = 0;
+    this.changeDb = this.goalDb = 0;
     this.memory.fill(0);
     this.recent.fill(0);
     this.hold.clear();
   }
 
-  listen(audio: Float64Array, from: number, to: number): void {
-    takeChannel(this.channel, audio, heard, from, to);
+  /** Picks the region out of these frames, for `listen`. */
+  filter(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
+    // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
+    if (sidechain && this.dynamics?.source === 'sidechain') copyFrames(sidechain, heard, from, to);
+    else takeChannel(this.channel, input, heard, from, to);
     runStill(this.coefs, this.memory, this.sectionCount, heard, from, to);
+  }
+
+  listen(from: number, to: number): void {
     this.findCrests(0, from, to);
-    if (this.channel === 'stereo') this.findCrests(1, from, to);
+    this.findCrests(1, from, to);
   }
 
   /** Acts on what it has heard since the last tick. */
   tick(): void {
     this.hold.step();
-    const overDb = Math.max(0, DB_PER_NEPER * Math.log(this.hold.peak) - this.thresholdDb);
-    const goalDb = Math.sign(this.slope) * Math.min(overDb * Math.abs(this.slope), this.rangeDb);
+    this.aim();
+    const { goalDb } = this;
     const distanceDb = goalDb - this.changeDb;
     if (Math.abs(distanceDb) < SETTLED_DB) {
       if (goalDb === 0) this.changeDb = 0;
@@ -93,6 +99,28 @@ export class Detector {
 
   tidy(): void {
     tidyMemory(this.memory, this.sectionCount);
+  }
+
+  /** Sets the goal from the level that is held now. */
+  private aim(): void {
+    const overDb = Math.max(0, DB_PER_NEPER * Math.log(this.hold.peak) - this.thresholdDb);
+    this.goalDb = Math.sign(this.slope) * Math.min(overDb * Math.abs(this.slope), this.rangeDb);
+  }
+
+  /**
+   * The change jumps as far as the new law moves its goal, and the voice glides over that jump.
+   * Left to a fast attack, each step of a slider would click.
+   */
+  private setLaw({ thresholdDb, ratio, rangeDb }: Dynamics): void {
+    const { goalDb: lastGoalDb, changeDb } = this;
+    this.thresholdDb = thresholdDb;
+    this.rangeDb = rangeDb;
+    this.slope = 1 / ratio - 1;
+    this.aim();
+    const { goalDb } = this;
+    const movedDb = changeDb + goalDb - lastGoalDb;
+    const nearerDb = clamp(movedDb, Math.min(changeDb, goalDb), Math.max(changeDb, goalDb));
+    this.changeDb = clamp(nearerDb, -rangeDb, rangeDb);
   }
 
   /**

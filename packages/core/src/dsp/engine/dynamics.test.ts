@@ -161,6 +161,15 @@ describe('dynamics', () => {
     expect(heard('self', quiet, [loud])).toBe(0);
   });
 
+  it.each(['stereo', 'mid', 'side'])('hear the whole sidechain on a %s band', (channel) => {
+    const tone = sine(1000, -8, 0.3);
+    for (const sidechain of [[tone], [tone, scaled(tone, -1)], [scaled(tone, 0), tone]]) {
+      const engine = engineWith(dynamic({ channel }, { source: 'sidechain' }));
+      run(engine, [scaled(tone, 0), scaled(tone, 0)], sidechain);
+      expect(changeDb(engine)).toBeCloseTo(-9, 1);
+    }
+  });
+
   it('do not make a low shelf corner thump, or pump up a resonance, at their fastest', () => {
     const fastest = {
       thresholdDb: -40,

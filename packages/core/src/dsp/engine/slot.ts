@@ -3,7 +3,7 @@ import type { Setting } from '../design/setting';
 import { canGlide, soundsTheSame } from './changes';
 import type { Detector } from './detector';
 import { copyFrames } from './frames';
-import { createPeriod } from './timing';
+import { createPeriod, nextTick } from './timing';
 import type { Voice } from './voice';
 
 const FADE_SEC = 0.03;
@@ -67,7 +67,6 @@ export class Slot {
       voice.glideTo(wanted, detector);
     } else {
       if (this.fadeLeft > 0) return false;
-      voice?.freeze();
       this.startVoice();
       this.leaving = voice;
       this.fadeLeft = this.fadeFrames;
@@ -84,17 +83,15 @@ export class Slot {
     const { voice, detector } = this;
     const dynamics = voice && detector.dynamics;
     if (!voice || !(dynamics || voice.isMoving)) return this.play(audio, from, to);
-    const heard = dynamics?.source === 'sidechain' && sidechain ? sidechain : audio;
-    for (let start = from; start < to;) {
-      const intoTick = start % voice.tickFrames;
-      const end = Math.min(to, start - intoTick + voice.tickFrames);
-      if (intoTick === 0) {
+    if (dynamics) detector.filter(audio, sidechain, from, to);
+    for (let start = from, end; start < to; start = end) {
+      end = Math.min(to, nextTick(start, voice.tickFrames));
+      if (start % voice.tickFrames === 0) {
         if (dynamics) detector.tick();
         voice.tick(detector);
       }
-      if (dynamics) detector.listen(heard, start, end);
+      if (dynamics) detector.listen(start, end);
       this.play(audio, start, end);
-      start = end;
     }
   }
 
@@ -123,7 +120,7 @@ export class Slot {
     const fadeEnd = Math.min(to, from + this.fadeLeft);
     if (fadeEnd === from) return this.voice?.process(audio, from, to);
     copyFrames(audio, leavingAudio, from, fadeEnd);
-    this.leaving?.process(leavingAudio, from, fadeEnd);
+    this.leaving?.coast(leavingAudio, from, fadeEnd);
     for (let i = 2 * from; i < 2 * fadeEnd; i += 2) {
       const t = --this.fadeLeft / this.fadeFrames;
       const old = t * t * t * (10 + t * (6 * t - 15));

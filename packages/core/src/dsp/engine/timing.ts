@@ -16,6 +16,10 @@ export const INDEX_MASK = 0xffff;
 export const tickFrames = (seconds: number, sampleRate: number): number =>
   clamp(2 ** Math.round(Math.log2(seconds * sampleRate)), 2, PERIOD_FRAMES) | 0;
 
+/** The first frame after `frame` on which a tick starts. */
+export const nextTick = (frame: number, framesInTick: number): number =>
+  (frame | (framesInTick - 1)) + 1;
+
 /** The share of the way that a one-pole lag covers in one step. */
 export const lagStep = (stepSec: number, timeConstantSec: number): number =>
   1 - Math.exp(-stepSec / timeConstantSec);

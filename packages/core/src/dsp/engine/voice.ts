@@ -6,7 +6,7 @@ import { createSections, SECTION_SIZE } from '../sections';
 import { returnChannel, takeChannel } from './channels';
 import { Glide } from './glide';
 import { createMemory, runMoving, runStill, tidyMemory } from './kernel';
-import { createPeriod } from './timing';
+import { createPeriod, nextTick } from './timing';
 
 const channelAudio = createPeriod();
 
@@ -15,9 +15,10 @@ const channelAudio = createPeriod();
  * every tick, and its coefficients go there in a straight line, frame by frame.
  */
 export class Voice {
+  /** The dynamics' change that it was last designed for. */
+  changeDb = 0;
   private channel: Channel = 'stereo';
   private sectionCount = 0;
-  private changeDb = 0;
   private isRamping = false;
   private readonly params: Float64Array;
   private readonly glided: Float64Array;
@@ -85,9 +86,13 @@ export class Voice {
     }
   }
 
-  /** Stops where it is, to be faded out. */
-  freeze(): void {
-    this.isRamping = false;
+  /** Plays on with no detector, to be faded out. Its glide goes on: a sudden stop would click. */
+  coast(audio: Float64Array, from: number, to: number): void {
+    for (let start = from, end; start < to; start = end) {
+      end = Math.min(to, nextTick(start, this.tickFrames));
+      if (start % this.tickFrames === 0) this.tick(this);
+      this.process(audio, start, end);
+    }
   }
 
   process(audio: Float64Array, from: number, to: number): void {
