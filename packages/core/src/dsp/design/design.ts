@@ -2,7 +2,7 @@ import { gainField, type Band } from '../../state';
 import { createSections, MAX_PLAIN_SECTIONS } from '../sections';
 import type { SectionWriter } from './plain';
 import type { Setting } from './setting';
-import { Shape, SHAPE_SIZE, type GainChange } from './shape';
+import { Shape, SHAPE_GAIN, SHAPE_SIZE, type GainChange } from './shape';
 
 /**
  * Turns a setting into sections in two steps, with a list of numbers between them. Any blend of
@@ -23,7 +23,8 @@ export class PlainDesign implements Design {
   readonly paramCount = SHAPE_SIZE;
   readonly maxSections = MAX_PLAIN_SECTIONS;
   private band!: Band;
-  private hasGain = false;
+  /** The parameters with no dynamics, whose logarithms would otherwise be taken at every tick. */
+  private readonly resting = new Float64Array(SHAPE_SIZE);
 
   constructor(
     private readonly sampleRate: number,
@@ -32,12 +33,13 @@ export class PlainDesign implements Design {
 
   load({ band }: Setting): void {
     this.band = band;
-    this.hasGain = gainField(band.type) !== null;
+    shape.gainDb = gainField(band.type) ? band.gainDb : 0;
+    shape.place(band, this.sampleRate).save(this.resting, 0);
   }
 
   readParams(change: GainChange, params: Float64Array): void {
-    shape.gainDb = change.changeDb + (this.hasGain ? this.band.gainDb : 0);
-    shape.place(this.band, this.sampleRate).save(params, 0);
+    for (let i = 0; i < SHAPE_SIZE; i++) params[i] = this.resting[i];
+    params[SHAPE_GAIN] += change.changeDb;
   }
 
   writeSections(params: Float64Array, coefs: Float64Array): number {

@@ -1,5 +1,9 @@
 import type { Band } from '../../state';
 
+/** How many numbers a saved shape takes, and which of them is its gain. */
+export const SHAPE_SIZE = 3;
+export const SHAPE_GAIN = 2;
+
 /**
  * The numbers of a filter that can glide. Designs run on the audio thread, so they hand these
  * around in reused objects: as arguments, V8 would allocate a box for each.
@@ -21,18 +25,16 @@ export class Shape {
   save(params: Float64Array, at: number): void {
     params[at] = Math.log(this.centre);
     params[at + 1] = Math.log(this.q);
-    params[at + 2] = this.gainDb;
+    params[at + SHAPE_GAIN] = this.gainDb;
   }
 
   restore(params: Float64Array, at: number): this {
     this.centre = Math.exp(params[at]);
     this.q = Math.exp(params[at + 1]);
-    this.gainDb = params[at + 2];
+    this.gainDb = params[at + SHAPE_GAIN];
     return this;
   }
 }
-
-export const SHAPE_SIZE = 3;
 
 /** What a band's dynamics add to its gain. */
 export interface GainChange {

@@ -1,7 +1,7 @@
 import { dbToGain } from '../../math';
 import { MAX_BANDS, type PluginState } from '../../state';
 import { planOf } from '../design/setting';
-import { copyFrames, holdWithin, LOUDEST_INPUT, LOUDEST_OUTPUT } from './frames';
+import { holdWithin, LOUDEST_INPUT, LOUDEST_OUTPUT } from './frames';
 import { GlidingValue } from './glide';
 import { PeakLimiter } from './limiter';
 import { Meter, type Levels } from './meter';
@@ -132,7 +132,7 @@ export class Chain {
       port.write(buffer, start, audio, from, to);
     }
     // The chain runs on under a bypass, so that it comes back as it would have sounded.
-    if (!bypass.restsAt(0)) copyFrames(audio, dry, from, to);
+    if (!bypass.restsAt(0)) dry.set(audio);
     if (!inputGain.restsAt(1) || !inLimiter.passes(port)) {
       amplify(inputGain, from, to);
       inLimiter.process(audio, from, to);
@@ -159,8 +159,8 @@ export class Chain {
   private equalize(sidechain: Float64Array | null, from: number, to: number) {
     const hasSolo = !this.solos.isIdle;
     if (hasSolo) {
-      copyFrames(audio, soloInput, from, to);
-      copyFrames(audio, soloRest, from, to);
+      soloInput.set(audio);
+      soloRest.set(audio);
       this.solos.process(soloRest, null, from, to);
     }
     this.bands.process(audio, sidechain, from, to);

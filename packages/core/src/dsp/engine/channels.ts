@@ -1,5 +1,4 @@
 import type { Channel } from '../../state';
-import { copyFrames } from './frames';
 
 /** Copies what a band on `channel` hears. Mid and side go to the left, with silence on the right. */
 export function takeChannel(
@@ -9,7 +8,7 @@ export function takeChannel(
   from: number,
   to: number,
 ): void {
-  if (channel === 'stereo') return copyFrames(audio, out, from, to);
+  if (channel === 'stereo') return out.set(audio);
   const sign = channel === 'mid' ? 1 : -1;
   for (let i = 2 * from; i < 2 * to; i += 2) {
     out[i] = (audio[i] + sign * audio[i + 1]) / 2;

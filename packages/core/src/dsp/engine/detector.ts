@@ -4,10 +4,9 @@ import { hasSlope, regionFloorHz, writeRegion } from '../design/region';
 import { Shape } from '../design/shape';
 import { createSections, DB_PER_NEPER, MAX_PLAIN_SECTIONS } from '../sections';
 import { takeChannel } from './channels';
-import { copyFrames } from './frames';
 import { createMemory, runStill, tidyMemory } from './kernel';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
-import { createPeriod, lagStep } from './timing';
+import { createPeriod, INDEX_MASK, lagStep } from './timing';
 
 /** Nearer than this to its goal, the change stops, and the band costs what a still one does. */
 const SETTLED_DB = 0.002;
@@ -73,7 +72,7 @@ export class Detector {
   /** Picks the region out of these frames, for `listen`. */
   filter(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
-    if (sidechain && this.dynamics?.source === 'sidechain') copyFrames(sidechain, heard, from, to);
+    if (sidechain && this.dynamics?.source === 'sidechain') heard.set(sidechain);
     else takeChannel(this.channel, input, heard, from, to);
     runStill(this.coefs, this.memory, this.sectionCount, heard, from, to);
   }
@@ -131,14 +130,18 @@ export class Detector {
     let middle = this.recent[2 * side];
     let before = this.recent[2 * side + 1];
     let largest = this.hold.filling;
-    for (let i = 2 * from + side; i < 2 * to; i += 2) {
-      const after = heard[i];
-      const power = middle * middle;
+    const samples = heard;
+    const end = (2 * to) & INDEX_MASK;
+    for (let i = (2 * from + side) & INDEX_MASK; i < end; i += 2) {
+      const after = samples[i];
+      let power = middle * middle;
       if (2 * power > largest) {
-        const isPeak = power > before * before && power >= after * after;
-        const sum = before + after;
-        const lean = isPeak ? ((after - before) * (after - before)) / (4 * power - sum * sum) : 0;
-        largest = Math.max(largest, power * (1 + (lean < 1 ? lean : 1)));
+        if (power >= after * after && power > before * before) {
+          const sum = before + after;
+          const lean = ((after - before) * (after - before)) / (4 * power - sum * sum);
+          power *= lean < 1 ? 1 + lean : 2;
+        }
+        if (power > largest) largest = power;
       }
       before = middle;
       middle = after;

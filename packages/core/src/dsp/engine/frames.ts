@@ -1,20 +1,9 @@
-// Each of these works on the frames from `from` up to `to` of an interleaved period.
-
 /** +36 dBFS. Nothing louder is sound, and a narrow filter would ring with it for minutes. */
 export const LOUDEST_INPUT = 64;
 /** Sixteen boosts can pass what a 32-bit float holds. */
 export const LOUDEST_OUTPUT = 1e30;
 /** 84 dB. A sample this far over the limit is broken data, not an overload. */
 const GARBAGE_RATIO = 2 ** 14;
-
-export function copyFrames(
-  source: Float64Array,
-  target: Float64Array,
-  from: number,
-  to: number,
-): void {
-  for (let i = 2 * from; i < 2 * to; i++) target[i] = source[i];
-}
 
 /** Holds samples within ±`limit`, and makes silence of those that are no sound at all. */
 export function holdWithin(limit: number, audio: Float64Array, from: number, to: number): void {

@@ -62,7 +62,16 @@ export class Rack {
   startPeriod(): void {
     const isTidyDue = this.periodCount === 0;
     this.periodCount = (this.periodCount + 1) % PERIODS_PER_TIDY;
-    if (!this.isBehind && !isTidyDue) return;
+    if (this.isBehind || (isTidyDue && !this.isIdle)) this.attend(isTidyDue);
+  }
+
+  process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
+    const { slots } = this;
+    for (let i = 0; i < this.usedCount; i++) slots[i].process(audio, sidechain, from, to);
+  }
+
+  /** Starts the slots toward their settings, and finds which of them are in use. */
+  private attend(isTidyDue: boolean): void {
     const { slots } = this;
     for (let i = 0, designs = 0; i < slots.length && designs < COMB_DESIGNS_PER_PERIOD; i++) {
       if (slots[this.nextTurn].update()) designs++;
@@ -75,10 +84,5 @@ export class Rack {
       if (slots[i].isBehind) this.isBehind = true;
       if (!slots[i].isIdle) this.usedCount = i + 1;
     }
-  }
-
-  process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
-    const { slots } = this;
-    for (let i = 0; i < this.usedCount; i++) slots[i].process(audio, sidechain, from, to);
   }
 }

@@ -2,7 +2,6 @@ import { isHarmonic, type Band } from '../../state';
 import type { Setting } from '../design/setting';
 import { canGlide, soundsTheSame } from './changes';
 import type { Detector } from './detector';
-import { copyFrames } from './frames';
 import { createPeriod, nextTick } from './timing';
 import type { Voice } from './voice';
 
@@ -119,7 +118,7 @@ export class Slot {
   private play(audio: Float64Array, from: number, to: number): void {
     const fadeEnd = Math.min(to, from + this.fadeLeft);
     if (fadeEnd === from) return this.voice?.process(audio, from, to);
-    copyFrames(audio, leavingAudio, from, fadeEnd);
+    leavingAudio.set(audio);
     this.leaving?.coast(leavingAudio, from, fadeEnd);
     for (let i = 2 * from; i < 2 * fadeEnd; i += 2) {
       const t = --this.fadeLeft / this.fadeFrames;
