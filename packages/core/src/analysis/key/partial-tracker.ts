@@ -13,7 +13,7 @@ const SIGNAL_LEVEL = dbToGain(-50);
 const MAX_SAMPLE = 1e6;
 const SAMPLE_RATES = { min: 3000, max: 768_000 };
 
-export interface PartialTracker {
+interface PartialTracker {
   push(buffer: Float32Array[]): void;
   readonly signalSec: number;
   /** One for each step that held signal. */

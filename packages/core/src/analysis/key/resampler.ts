@@ -3,7 +3,7 @@ const SPAN = 10;
 /** Positions between two input samples that get a kernel of their own. */
 const PHASES = 64;
 
-export interface Resampler {
+interface Resampler {
   /** How many samples from before the block must lead the input. */
   readonly history: number;
   resample(input: Float64Array, output: Float32Array): void;

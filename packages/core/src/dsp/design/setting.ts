@@ -15,7 +15,7 @@ export interface Setting {
 }
 
 /** The filters of a state. Nothing in it is shared with that state, which its owner may change. */
-export interface Plan {
+interface Plan {
   /** By band index; null where nothing sounds. */
   bands: (Setting | null)[];
   solos: (Setting | null)[];

@@ -1,12 +1,12 @@
 import { dbToGain } from '../../math';
 import { MAX_BANDS, type PluginState } from '../../state';
 import { planOf } from '../design/setting';
-import { holdWithin, LOUDEST_INPUT, LOUDEST_OUTPUT } from './frames';
-import { GlidingValue } from './glide';
+import { GlidingValue } from './gliding-value';
 import { PeakLimiter } from './limiter';
 import { Meter, type Levels } from './meter';
 import { Port } from './port';
 import { Rack } from './rack';
+import { holdWithin, LOUDEST_INPUT, LOUDEST_OUTPUT } from './sample-limits';
 import { createPeriod, PERIOD_FRAMES } from './timing';
 
 export interface MeterReading {
@@ -156,7 +156,8 @@ export class Chain {
     this.outputMeter.add(from, to);
   }
 
-  private equalize(sidechain: Float64Array | null, from: number, to: number) {
+  /** Solo adds the input less what is left of it without the soloed regions, and mutes the bands. */
+  private equalize(sidechain: Float64Array | null, from: number, to: number): void {
     const hasSolo = !this.solos.isIdle;
     if (hasSolo) {
       soloInput.set(audio);

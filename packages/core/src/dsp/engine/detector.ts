@@ -4,9 +4,10 @@ import { hasSlope, regionFloorHz, writeRegion } from '../design/region';
 import { Shape } from '../design/shape';
 import { createSections, DB_PER_NEPER, MAX_PLAIN_SECTIONS } from '../sections';
 import { takeChannel } from './channels';
+import { CrestFinder } from './crest-finder';
 import { createMemory, runStill, tidyMemory } from './kernel';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
-import { createPeriod, INDEX_MASK, lagStep } from './timing';
+import { createPeriod, lagStep } from './timing';
 
 /** Nearer than this to its goal, the change stops, and the band costs what a still one does. */
 const SETTLED_DB = 0.002;
@@ -40,9 +41,8 @@ export class Detector {
   private slope = 0;
   private readonly coefs = createSections(MAX_PLAIN_SECTIONS);
   private readonly memory = createMemory(MAX_PLAIN_SECTIONS);
-  /** The last two samples of each side. */
-  private readonly recent = new Float64Array(4);
   private readonly hold = new PeakHold();
+  private readonly crests = new CrestFinder(this.hold);
 
   constructor(private readonly sampleRate: number) {}
 
@@ -65,7 +65,7 @@ export class Detector {
   clear(): void {
     this.changeDb = this.goalDb = 0;
     this.memory.fill(0);
-    this.recent.fill(0);
+    this.crests.clear();
     this.hold.clear();
   }
 
@@ -78,8 +78,8 @@ export class Detector {
   }
 
   listen(from: number, to: number): void {
-    this.findCrests(0, from, to);
-    this.findCrests(1, from, to);
+    this.crests.search(heard, 0, from, to);
+    this.crests.search(heard, 1, from, to);
   }
 
   /** Acts on what it has heard since the last tick. */
@@ -120,34 +120,5 @@ export class Detector {
     const movedDb = changeDb + goalDb - lastGoalDb;
     const nearerDb = clamp(movedDb, Math.min(changeDb, goalDb), Math.max(changeDb, goalDb));
     this.changeDb = clamp(nearerDb, -rangeDb, rangeDb);
-  }
-
-  /**
-   * A high tone's samples can all miss its crest by up to 3 dB. So at each local peak, this takes
-   * the height of the sine that goes through it and its two neighbours.
-   */
-  private findCrests(side: number, from: number, to: number): void {
-    let middle = this.recent[2 * side];
-    let before = this.recent[2 * side + 1];
-    let largest = this.hold.filling;
-    const samples = heard;
-    const end = (2 * to) & INDEX_MASK;
-    for (let i = (2 * from + side) & INDEX_MASK; i < end; i += 2) {
-      const after = samples[i];
-      let power = middle * middle;
-      if (2 * power > largest) {
-        if (power >= after * after && power > before * before) {
-          const sum = before + after;
-          const lean = ((after - before) * (after - before)) / (4 * power - sum * sum);
-          power *= lean < 1 ? 1 + lean : 2;
-        }
-        if (power > largest) largest = power;
-      }
-      before = middle;
-      middle = after;
-    }
-    this.recent[2 * side] = middle;
-    this.recent[2 * side + 1] = before;
-    this.hold.filling = largest;
   }
 }

@@ -29,6 +29,7 @@ export class Rack {
   private nextTurn = 0;
   private periodCount = 0;
 
+  /** Only a rack of `bands` has the large voices that harmonic types need. */
   constructor(kind: 'bands' | 'plainBands' | 'regions', slotCount: number, sampleRate: number) {
     const solver = kind === 'bands' ? new PeakSolver(sampleRate) : null;
     const isRegion = kind === 'regions';

@@ -10,7 +10,7 @@ const FADE_SEC = 0.03;
 const leavingAudio = createPeriod();
 
 /** Two voices of each kind, so that one can fade into the other. */
-export interface Voices {
+interface Voices {
   plain: [Voice, Voice];
   /** Null where the slot never plays a comb. */
   comb: [Voice, Voice] | null;

@@ -66,7 +66,7 @@ export function drums(sec, { bpm = 120, seed = 1, tomHz = 95, rate = RATE } = {}
 }
 
 /** Chords as semitones above the tonic, bass first. */
-export const PROGRESSIONS = {
+const PROGRESSIONS = {
   major: [
     [-12, 0, 4, 7],
     [-7, 0, 5, 9],
