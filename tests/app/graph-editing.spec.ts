@@ -109,3 +109,17 @@ for (const theme of ['dark', 'light']) {
     await expectAccessible(page);
   });
 }
+
+test('Add band lands in a zoomed view, and a band out of view can be fetched', async ({
+  app,
+  graph,
+}) => {
+  await app.open({ state: stateWith([{ freqHz: 60 }]) });
+  await app.touch.tap(await graph.node());
+  await graph.zoom();
+  await app.button('Add band').tap();
+  await expect(app.node(1)).toBeInViewport({ ratio: 1 });
+  await app.touch.tap(await graph.at(0.5, 0).then((top) => offset(top, 0, -20)));
+  await app.button('Show band 2').tap();
+  await expect(app.node(1)).toBeInViewport({ ratio: 1 });
+});

@@ -163,6 +163,8 @@ test('the spectrum shows before and after, and Freeze names its peaks', async ({
   await expect(label('G1, 5th · in key')).toBeVisible();
   await app.touch.tap(await centre(label('A♯4, out of key')));
   await graph.expectBand(1).toMatchObject({ freqHz: expect.closeTo(466, -0.7), q: 16 });
+  await player.open({ ...chordFile(200), name: 'other.wav' });
+  await expect(label('G1')).toBeHidden();
 });
 
 test('a dynamic band moves on the graph as it acts', async ({ app, graph, player }) => {

@@ -1,10 +1,9 @@
 export * from './band-axes';
 export * from './drawing';
 export * from './dynamics-paths';
-export * from './gestures/plot-touch';
+export * from './gestures/graph-touch';
 export type { Finger, GraphPort, Grip, TouchInput } from './gestures/port';
 export { FINE_SPEED } from './gestures/port';
-export * from './gestures/strip-touch';
 export * from './gestures/wheel';
 export * from './handles';
 export * from './nudge';

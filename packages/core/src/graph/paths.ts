@@ -30,9 +30,13 @@ export function tracePath({ octaves, db }: Trace, plot: Plot): string {
   return path;
 }
 
+/** An area's sides lie this far outside the plot, so that an outline does not show them. */
+export const OUTSIDE = 2 * PATH_UNITS;
+
 /** Closes a path against a height, given in points. */
 export const areaPath = (path: string, plot: Plot, y: number): string =>
-  path && `${path}H${Math.ceil(plot.width * PATH_UNITS)}V${Math.round(y * PATH_UNITS)}H0Z`;
+  path &&
+  `${path}H${Math.ceil(plot.width * PATH_UNITS) + OUTSIDE}V${Math.round(y * PATH_UNITS)}H${-OUTSIDE}Z`;
 
 /** Samples on each side of a band's centre. They travel with it, and crowd at its tip. */
 const ENVELOPE_OFFSETS = Array.from({ length: 65 }, (_, i) => Math.sinh((i - 32) / 4.4) / 70);

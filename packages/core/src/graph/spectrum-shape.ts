@@ -1,13 +1,13 @@
 import { SPECTRUM_BINS_PER_OCTAVE, strongestPeaks } from '../analysis/spectrum';
 import { clamp } from '../math';
-import { areaPath, PATH_UNITS } from './paths';
+import { areaPath, OUTSIDE, PATH_UNITS } from './paths';
 import { pointsPerOctave, xOfHz, type Plot, type Point } from './plot';
 import { viewRangeHz } from './viewport';
 
 /** The spectrum's own axis runs from this level at the plot's floor. */
 export const SPECTRUM_SHOWN_FROM_DB = -84;
 /** The plot is this many dB high, which keeps music mostly under the 0 dB line and the curve. */
-const SPAN_DB = 124;
+const SPAN_DB = 110;
 const MIN_STEP = 2.5;
 
 const heightOf = (plot: Plot, db: number): number =>
@@ -33,7 +33,7 @@ export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
     const db =
       levelsDb[top] < SPECTRUM_SHOWN_FROM_DB - 1 ? SPECTRUM_SHOWN_FROM_DB - 1 : levelsDb[top];
     const y = (yOfZero - db * yScale) | 0;
-    path += (path ? '' : `M0 ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
+    path += (path ? '' : `M${-OUTSIDE} ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
   }
   return areaPath(path, plot, plot.height + 2);
 }

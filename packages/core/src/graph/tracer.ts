@@ -47,32 +47,55 @@ function curveOf(band: Band, anyScale: Scale, samples: Samples): BandCurve {
   return curve;
 }
 
-/** Threads the tips into a sum. Combs are smooth between their samples; the rest is computed. */
-function withTips(sum: Float64Array, bands: Band[], scale: Scale, samples: Samples): Trace {
-  const plain = bands.filter((band) => !isHarmonic(band.type));
+interface Tip {
+  octave: number;
+  /** The tip lies `along` of the way from the sample before this one. */
+  next: number;
+  along: number;
+  /** How far the plain bands stand from the straight line between those samples. */
+  riseDb: number;
+}
+
+/** Combs are smooth between their samples, so only the plain bands are computed at the tips. */
+function tipsOf(plain: Band[], scale: Scale, samples: Samples): Tip[] {
   const plainCurves = plain.map((band) => curveOf(band, scale, samples));
   const tipsHz = plainCurves.flatMap((curve) => curve.tipsHz).sort((a, b) => a - b);
-  if (tipsHz.length === 0) return { octaves: samples.octaves, db: sum };
-
-  const tips = samplesAt(tipsHz, samples.sampleRate);
-  const exact = plain.map((band) => bandCurveDb(band, scale, tips.grid));
-  const octaves: number[] = [];
-  const db: number[] = [];
-  for (let i = 0, tip = 0; i < sum.length; i++) {
-    for (; tip < tips.octaves.length && tips.octaves[tip] < samples.octaves[i]; tip++) {
-      const before = samples.octaves[i - 1];
-      const along = (tips.octaves[tip] - before) / (samples.octaves[i] - before);
-      let value = sum[i - 1] + (sum[i] - sum[i - 1]) * along;
-      for (let b = 0; b < plain.length; b++) {
-        const own = plainCurves[b].db;
-        value += exact[b][tip] - own[i - 1] - (own[i] - own[i - 1]) * along;
-      }
-      octaves.push(tips.octaves[tip]);
-      db.push(value);
+  if (tipsHz.length === 0) return [];
+  const { grid, octaves } = samplesAt(tipsHz, samples.sampleRate);
+  const exact = plain.map((band) => bandCurveDb(band, scale, grid));
+  let next = 1;
+  return Array.from(octaves, (octave, tip) => {
+    while (next < samples.octaves.length - 1 && samples.octaves[next] <= octave) next++;
+    const before = samples.octaves[next - 1];
+    const along = (octave - before) / (samples.octaves[next] - before);
+    let riseDb = 0;
+    for (let b = 0; b < plain.length; b++) {
+      riseDb += exact[b][tip] - between(plainCurves[b].db, next, along);
     }
-    octaves.push(samples.octaves[i]);
-    db.push(sum[i]);
+    return { octave, next, along, riseDb };
+  });
+}
+
+const between = (db: Float64Array, next: number, along: number): number =>
+  db[next - 1] + (db[next] - db[next - 1]) * along;
+
+function withTips(sum: Float64Array, samples: Samples, tips: Tip[]): Trace {
+  if (tips.length === 0) return { octaves: samples.octaves, db: sum };
+  const octaves = new Float64Array(sum.length + tips.length);
+  const db = new Float64Array(octaves.length);
+  let copied = 0;
+  function copyUpTo(end: number, tipsSoFar: number) {
+    if (end === copied) return;
+    octaves.set(samples.octaves.subarray(copied, end), copied + tipsSoFar);
+    db.set(sum.subarray(copied, end), copied + tipsSoFar);
+    copied = end;
   }
+  tips.forEach(({ octave, next, along, riseDb }, i) => {
+    copyUpTo(next, i);
+    octaves[next + i] = octave;
+    db[next + i] = between(sum, next, along) + riseDb;
+  });
+  copyUpTo(sum.length, tips.length);
   return { octaves, db };
 }
 
@@ -84,6 +107,8 @@ export function createTracer() {
   let last: Samples | null = null;
   let parts: Float64Array[] = [];
   let sum = new Float64Array(0);
+  let tipped: Band[] = [];
+  let tips: Tip[] = [];
 
   function mix(curve: Float64Array, sign: number) {
     for (let i = 0; i < curve.length; i++) sum[i] += sign * curve[i];
@@ -97,8 +122,11 @@ export function createTracer() {
     }
     for (const curve of parts) if (!wanted.includes(curve)) mix(curve, -1);
     for (const curve of wanted) if (!parts.includes(curve)) mix(curve, 1);
-    last = samples;
-    parts = wanted;
-    return withTips(sum, bands, scale, samples);
+    const plain = bands.filter((band) => !isHarmonic(band.type));
+    const samePlain =
+      plain.length === tipped.length && plain.every((band, i) => band === tipped[i]);
+    if (samples !== last || !samePlain) tips = tipsOf(plain, scale, samples);
+    [last, parts, tipped] = [samples, wanted, plain];
+    return withTips(sum, samples, tips);
   };
 }

@@ -58,8 +58,10 @@ function retype(band: Band, type: BandType): Band {
   if (type === band.type) return band;
   const gainDb = band[gainField(band.type) ?? 'gainDb'];
   const next = { ...band, type, gainDb, inKeyGainDb: gainDb };
-  if (isHarmonic(type) && !isHarmonic(band.type) && gainDb === 0) {
-    return { ...next, ...AUDIBLE_COMB };
+  if (isHarmonic(type) && !isHarmonic(band.type)) {
+    if (gainDb === 0) return { ...next, ...AUDIBLE_COMB };
+    const setOnce = band.outKeyGainDb !== 0;
+    return setOnce || gainDb < 0 ? next : { ...next, outKeyGainDb: AUDIBLE_COMB.outKeyGainDb };
   }
   if (hasCorner(type) && (!hasCorner(band.type) || isCut(type) !== isCut(band.type))) {
     return { ...next, q: FLAT_Q };

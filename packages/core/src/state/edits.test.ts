@@ -29,6 +29,11 @@ describe('bands', () => {
     });
   });
 
+  it('cuts the other notes too when a boost turns harmonic', () => {
+    const [band] = eq.setBandType(stateWith([{ gainDb: 9, q: 2 }]), 0, 'harmonicBell').bands;
+    expect(band).toMatchObject({ inKeyGainDb: 9, outKeyGainDb: -3, q: 2 });
+  });
+
   it('carries the gain through every type', () => {
     let state = stateWith([{ gainDb: -7.5 }]);
     for (const type of [...eq.BAND_TYPES, 'bell']) {

@@ -2,10 +2,16 @@ import { SPECTRUM_SHOWN_FROM_DB, type SpectrumFrame } from '@musical-eq/core';
 import i18next from 'i18next';
 import { onSpectrum } from '../services/audio/frames';
 import { changeGraph, useGraphStore } from './graph-store';
+import { usePlayerStore } from './player-store';
 import { notify } from './toast-store';
 
 let latest: SpectrumFrame | null = null;
 onSpectrum((frame) => (latest = frame));
+
+// A frozen spectrum belongs to the sound that it was taken from.
+usePlayerStore.subscribe(({ track, live }, before) => {
+  if (track.file !== before.track.file || live !== before.live) changeGraph({ frozen: null });
+});
 
 export const latestSpectrum = () => latest;
 

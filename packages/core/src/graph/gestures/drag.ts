@@ -7,7 +7,7 @@ import { SPENT, type Phase } from './phases';
 import { twoFingers } from './pinch';
 import { FINE_SPEED, TAP_SLOP, type GraphPort } from './port';
 
-/** A handle follows the finger once it has moved this far, so a tap's wobble changes nothing. */
+/** A finger that has come to rest on a handle carries it once it moves this far. */
 export const DRAG_SLOP = 4;
 const EDGE_ZONE = 36;
 const EDGE_POINTS_PER_MS = 0.45;
@@ -34,6 +34,13 @@ export function dragging(
     port.showGrip({ index, kind: handle.kind, finger, phase: speed() < 1 ? 'fine' : 'moving' });
   }
 
+  function takeBackIfUnmoved() {
+    if (farthest >= TAP_SLOP) return false;
+    port.revertEdit();
+    port.select(formerIndex);
+    return true;
+  }
+
   function scrollAtEdge(elapsedMs: number) {
     const { plot } = port.scene();
     const depth = finger.x - clamp(finger.x, EDGE_ZONE, plot.width - EDGE_ZONE);
@@ -56,11 +63,7 @@ export function dragging(
       return undefined;
     },
     down(fingers) {
-      if (farthest < TAP_SLOP) {
-        port.revertEdit();
-        port.select(formerIndex);
-        return twoFingers(port, fingers);
-      }
+      if (takeBackIfUnmoved()) return twoFingers(port, fingers);
       fingerCount = fingers.length;
       show();
       return undefined;
@@ -71,6 +74,7 @@ export function dragging(
       show();
       return undefined;
     },
+    cancel: takeBackIfUnmoved,
     leave() {
       stopScrolling();
       port.endEdit();

@@ -11,15 +11,20 @@ export interface Phase {
   move?(fingers: Point[]): Phase | undefined;
   /** The finger at this place in the order lifted; `fingers` are those left. */
   up?(place: number, fingers: Point[]): Phase | undefined;
+  /** The system took the touches away. */
+  cancel?(): void;
   /** Runs once, however the stage ends. */
   leave?(): void;
 }
+
+/** Moves on to another stage from a timer. */
+export type Go = (next: Phase) => void;
 
 /** The gesture is over; fingers that are still down do nothing. */
 export const SPENT: Phase = {};
 
 /** Follows the fingers on a surface through the stages that begin with `first`. */
-export function runPhases(first: (finger: Point, go: (next: Phase) => void) => Phase): TouchInput {
+export function runPhases(first: (finger: Point, go: Go) => Phase): TouchInput {
   const fingers = new Map<number, Point>();
   let phase = SPENT;
 
@@ -32,6 +37,7 @@ export function runPhases(first: (finger: Point, go: (next: Phase) => void) => P
   }
   function cancel() {
     fingers.clear();
+    phase.cancel?.();
     go(SPENT);
   }
   const known = ({ id }: Finger) => fingers.has(id);

@@ -6,12 +6,14 @@ import { SPENT, type Phase } from './phases';
 import { FINE_SPEED, TAP_SLOP, type GraphPort } from './port';
 
 const TAP_MS = 500;
+/** Two fingers that land and lift in one quick move slide further than one, and still mean a tap. */
+const QUICK_MS = 250;
+const QUICK_SLOP = 20;
 /** Q spans a ratio of 300 and a pinch about 4, so the band widens faster than the fingers. */
 const WIDTH_EXPONENT = 1.5;
 
 const midpoint = ([a, b]: Point[]): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 const spread = ([a, b]: Point[]): number => Math.max(TAP_SLOP, distance(a, b));
-const untilOneLifts = (place: number) => (place < 2 ? SPENT : undefined);
 
 /** The node that a pinch belongs to: one under either finger, or near their midpoint. */
 function pinchedNode(port: GraphPort, fingers: Point[]): Handle | null {
@@ -40,7 +42,6 @@ function widening(port: GraphPort, { band }: Handle, start: Point[]): Phase {
       port.showGrip({ index: band.index, kind: 'node', finger, phase: fine ? 'fine' : 'moving' });
       return undefined;
     },
-    up: untilOneLifts,
     leave() {
       port.endEdit();
       port.showGrip(null);
@@ -49,7 +50,7 @@ function widening(port: GraphPort, { band }: Handle, start: Point[]): Phase {
 }
 
 /** The frequency between the fingers stays between them, so two fingers pan as well. */
-export function zooming(port: GraphPort, start: Point[]): Phase {
+function zooming(port: GraphPort, start: Point[]): Phase {
   const { plot } = port.scene();
   const octave = octaveAt(plot, midpoint(start).x);
   return {
@@ -58,36 +59,60 @@ export function zooming(port: GraphPort, start: Point[]): Phase {
       port.setViewport(viewAround(octave, midpoint(fingers).x / plot.width, span));
       return undefined;
     },
-    up: untilOneLifts,
   };
 }
 
 /** Two fingers are down and have not moved yet: a tap, or the start of a pinch. */
 export function twoFingers(port: GraphPort, start: Point[]): Phase {
-  let quick = true;
-  const stopTimer = port.after(TAP_MS, () => (quick = false));
-  const strayed = (finger: Point, from: Point) => distance(finger, from) >= TAP_SLOP;
+  const { plot, selectedIndex } = port.scene();
+  const node = pinchedNode(port, start);
+  let pinch: Phase | undefined;
+  let farthest = 0;
+  /** How far the fingers may have moved if lifting them is to count as a tap. */
+  let slop = QUICK_SLOP;
+  const timers = [
+    port.after(QUICK_MS, () => (slop = TAP_SLOP)),
+    port.after(TAP_MS, () => (slop = 0)),
+  ];
 
-  const lastFinger = (from: Point): Phase => ({
-    move: ([finger]) => (strayed(finger, from) ? SPENT : undefined),
-    down: (fingers) => twoFingers(port, fingers),
-    up() {
-      if (quick) port.toggleZoom(midpoint(start).x);
-      return SPENT;
-    },
-    leave: port.after(TAP_MS, () => (quick = false)),
-  });
+  function lastFinger(from: Point): Phase {
+    let quick = true;
+    return {
+      move: ([finger]) => (distance(finger, from) < QUICK_SLOP ? undefined : SPENT),
+      down: (fingers) => twoFingers(port, fingers),
+      up() {
+        if (quick) port.toggleZoom(midpoint(start).x);
+        return SPENT;
+      },
+      leave: port.after(TAP_MS, () => (quick = false)),
+    };
+  }
 
   return {
     move(fingers) {
-      if (!fingers.some((finger, place) => strayed(finger, start[place]))) return undefined;
-      const node = pinchedNode(port, start);
-      const next = node ? widening(port, node, start) : zooming(port, start);
-      next.move?.(fingers);
-      return next;
+      const travels = start.map((from, place) => distance(from, fingers[place]));
+      if (Math.max(...travels) >= TAP_SLOP) {
+        pinch ??= node ? widening(port, node, start) : zooming(port, start);
+      }
+      farthest = Math.max(
+        farthest,
+        ...travels,
+        pinch ? Math.abs(spread(fingers) - spread(start)) : 0,
+      );
+      return pinch?.move?.(fingers);
     },
-    down: () => SPENT,
-    up: (place) => lastFinger(start[1 - place]),
-    leave: stopTimer,
+    down: () => (pinch ? undefined : SPENT),
+    up(place) {
+      if (place > 1) return undefined;
+      if (farthest >= slop) return SPENT;
+      if (pinch && node) port.revertEdit();
+      port.select(selectedIndex);
+      port.setViewport(plot.viewport);
+      return lastFinger(start[1 - place]);
+    },
+    leave() {
+      for (const stop of timers) stop();
+      pinch?.leave?.();
+    },
   };
 }

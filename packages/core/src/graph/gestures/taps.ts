@@ -6,11 +6,14 @@ import type { Cancel, GraphPort } from './port';
 const DOUBLE_TAP_MS = 350;
 const SAME_SPOT = 12;
 
+export type Taps = ReturnType<typeof createTaps>;
+
 /** Decides which handle a finger means, and what a tap on it does, from the taps before it. */
 export function createTaps(port: GraphPort) {
   /** While taps cycle through a pile of nodes: where, and which nodes. */
   let pile: { at: Point; indexes: number[] } | null = null;
   let justTapped: Handle | null = null;
+  let justAddedAt: Point | null = null;
   let stopTimer: Cancel | undefined;
 
   const handles = () => {
@@ -21,7 +24,7 @@ export function createTaps(port: GraphPort) {
 
   function forget() {
     stopTimer?.();
-    pile = justTapped = null;
+    pile = justTapped = justAddedAt = null;
   }
 
   /** The node that taps chose from a pile is the one that a finger on that spot grabs. */
@@ -55,5 +58,15 @@ export function createTaps(port: GraphPort) {
     }
   }
 
-  return { target, tap, forget };
+  /** A double tap on the empty graph adds one band, and not two in a pile. */
+  function tapEmpty(point: Point, add: () => void) {
+    const twice = justAddedAt && distance(point, justAddedAt) <= SAME_SPOT;
+    forget();
+    if (twice) return;
+    add();
+    justAddedAt = point;
+    stopTimer = port.after(DOUBLE_TAP_MS, forget);
+  }
+
+  return { target, tap, tapEmpty, forget };
 }

@@ -1,8 +1,8 @@
 import { activeScale, addBand, freeBandIndex, toggleNote, updateBand } from '../../state';
-import { createPlotTouch, FULL_VIEW, handleOf } from '..';
+import { createGraphTouch, FULL_VIEW, handleOf } from '..';
 
 /** The app as the gestures see it, with a clock that the test turns. */
-export function fakeGraph(state, scene = {}, createInput = createPlotTouch) {
+export function fakeGraph(state, scene = {}) {
   let timers = [];
   let nowMs = 0;
   let editStart;
@@ -63,7 +63,7 @@ export function fakeGraph(state, scene = {}, createInput = createPlotTouch) {
     },
   };
 
-  const input = createInput(graph.port);
+  const input = createGraphTouch(graph.port);
   const places = new Map();
   return Object.assign(graph, {
     cancel: input.cancel,

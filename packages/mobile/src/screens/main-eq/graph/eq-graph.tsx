@@ -1,4 +1,3 @@
-import { createPlotTouch } from '@musical-eq/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
@@ -13,7 +12,8 @@ import { PeakLabels, PeakStems } from './peak-labels';
 import { PlotNotes } from './plot-notes';
 import { Readout } from './readout';
 import { SpectrumLayer } from './spectrum-layer';
-import { TouchSurface } from './touch-surface';
+import { StrayBand } from './stray-band';
+import { plotTop, TouchSurface } from './touch-surface';
 import { useDesktopInput } from './use-desktop-input';
 import { usePlot } from './use-plot';
 
@@ -35,15 +35,16 @@ export function EqGraph() {
 
   return (
     <View className="flex-1">
-      {zoomed && measured && <OverviewStrip plot={plot} />}
-      <View ref={plotRef} className="z-10 flex-1" onLayout={measure}>
-        <TouchSurface name="plot" createInput={createPlotTouch}>
+      <TouchSurface>
+        <View collapsable={false} className="flex-1">
+          {zoomed && measured && <OverviewStrip plot={plot} />}
           <View
+            ref={plotRef}
             testID="eq-graph"
             role="group"
             aria-label={t('graph')}
-            collapsable={false}
-            className="absolute inset-0 overflow-hidden bg-well web:!overflow-clip"
+            className="flex-1 overflow-hidden bg-well web:!overflow-clip"
+            onLayout={measure}
           >
             {measured && (
               <>
@@ -57,11 +58,18 @@ export function EqGraph() {
               </>
             )}
           </View>
-        </TouchSurface>
+          {measured ? <NoteStrip plot={plot} /> : <View className="h-touch" />}
+        </View>
+      </TouchSurface>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 bottom-touch"
+        style={{ top: plotTop(zoomed) }}
+      >
         {frozen && <PeakLabels plot={plot} frozen={frozen} />}
+        {zoomed && <StrayBand plot={plot} />}
         {gripped && <Readout plot={plot} />}
       </View>
-      {measured ? <NoteStrip plot={plot} /> : <View className="h-touch" />}
     </View>
   );
 }

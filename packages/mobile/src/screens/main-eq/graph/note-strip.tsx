@@ -1,11 +1,9 @@
 import {
-  createKeyTouch,
   keyWidth,
   MIN_KEY_WIDTH,
   noteMarks,
   noteName,
   pitchClassName,
-  pitchClassOf,
   type NoteRole,
 } from '@musical-eq/core';
 import { memo } from 'react';
@@ -18,7 +16,6 @@ import { TOUCH, usePalette, type Tone } from '../../../theme/theme';
 import { AxisLabel } from './axis-label';
 import { Layer, units } from './layer';
 import { SelectedKey } from './selected-key';
-import { TouchSurface } from './touch-surface';
 import type { PlotProps } from './use-plot';
 
 /** The root is tallest and the notes outside the key are lowest, so colour is not the only sign. */
@@ -48,43 +45,40 @@ export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {
       })
       .join('');
   const nameOf = (midi: number) =>
-    pitch >= ROOM_FOR_OCTAVES || (pitchClassOf(midi) === 0 && pitchClassName(0, scale) === 'C')
+    pitch >= ROOM_FOR_OCTAVES || /^C\d$/.test(noteName(midi, scale))
       ? noteName(midi, scale)
       : pitchClassName(midi, scale);
 
   return (
-    <TouchSurface name="keys" createInput={createKeyTouch}>
-      <View
-        testID="note-strip"
-        accessible
-        role="img"
-        aria-label={t('noteStrip', { key: keyName(scale) })}
-        collapsable={false}
-        className="h-touch overflow-hidden web:cursor-pointer"
-      >
-        <Layer width={plot.width} height={TOUCH}>
-          {(Object.keys(KEYS) as NoteRole[]).map((role) => (
-            <Path
-              key={role}
-              testID={`keys-${role}`}
-              d={keysPath(role)}
-              fill={palette[KEYS[role].fill]}
-              stroke={palette[KEYS[role].fill]}
-              strokeWidth={units(2 * radius)}
-              strokeLinejoin="round"
-            />
+    <View
+      testID="note-strip"
+      accessible
+      role="img"
+      aria-label={t('noteStrip', { key: keyName(scale) })}
+      className="h-touch overflow-hidden web:cursor-pointer"
+    >
+      <Layer width={plot.width} height={TOUCH}>
+        {(Object.keys(KEYS) as NoteRole[]).map((role) => (
+          <Path
+            key={role}
+            testID={`keys-${role}`}
+            d={keysPath(role)}
+            fill={palette[KEYS[role].fill]}
+            stroke={palette[KEYS[role].fill]}
+            strokeWidth={units(2 * radius)}
+            strokeLinejoin="round"
+          />
+        ))}
+      </Layer>
+      <View aria-hidden pointerEvents="none" className="absolute inset-0">
+        {pitch >= MIN_KEY_WIDTH &&
+          marks.map(({ midi, x, role }) => (
+            <AxisLabel key={midi} x={x} y={BOTTOM - 17} tone={KEYS[role].text}>
+              {nameOf(midi)}
+            </AxisLabel>
           ))}
-        </Layer>
-        <View aria-hidden pointerEvents="none" className="absolute inset-0">
-          {pitch >= MIN_KEY_WIDTH &&
-            marks.map(({ midi, x, role }) => (
-              <AxisLabel key={midi} x={x} y={BOTTOM - 17} tone={KEYS[role].text}>
-                {nameOf(midi)}
-              </AxisLabel>
-            ))}
-        </View>
-        <SelectedKey plot={plot} />
       </View>
-    </TouchSurface>
+      <SelectedKey plot={plot} />
+    </View>
   );
 });

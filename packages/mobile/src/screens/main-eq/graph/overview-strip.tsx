@@ -1,6 +1,5 @@
 import {
   createCurveDrawer,
-  createOverviewTouch,
   formatHz,
   FULL_VIEW,
   handleOf,
@@ -18,7 +17,6 @@ import { useEqStore, useScale } from '../../../stores/eq-store';
 import { setViewport } from '../../../stores/zoom-actions';
 import { TOUCH, usePalette } from '../../../theme/theme';
 import { Layer, units } from './layer';
-import { TouchSurface } from './touch-surface';
 import { useSamples, type PlotProps } from './use-plot';
 
 interface MiniatureProps {
@@ -62,31 +60,28 @@ export function OverviewStrip({ plot }: PlotProps) {
   const { min, max } = viewRangeHz(viewport);
   const points = (octaves: number) => (octaves / FULL_VIEW.span) * width;
   return (
-    <TouchSurface name="overview" createInput={createOverviewTouch}>
+    <View
+      testID="overview-strip"
+      className="h-touch overflow-hidden bg-card web:cursor-grab"
+      {...adjustableProps({
+        label: t('overview'),
+        value: viewport.start,
+        valueText: t('viewRange', { low: formatHz(min), high: formatHz(max) }),
+        travel: { min: 0, max: FULL_VIEW.span - viewport.span, step: 0.25 },
+        onChange: (start) => setViewport(viewAround(start, 0, viewport.span)),
+      })}
+    >
+      <RestingMiniature width={width} rangeDb={rangeDb} />
       <View
-        testID="overview-strip"
-        collapsable={false}
-        className="h-touch overflow-hidden bg-card web:cursor-grab"
-        {...adjustableProps({
-          label: t('overview'),
-          value: viewport.start,
-          valueText: t('viewRange', { low: formatHz(min), high: formatHz(max) }),
-          travel: { min: 0, max: FULL_VIEW.span - viewport.span, step: 0.25 },
-          onChange: (start) => setViewport(viewAround(start, 0, viewport.span)),
-        })}
+        pointerEvents="none"
+        className="absolute inset-y-0.5 left-0 overflow-hidden rounded-md border border-chosen"
+        style={{
+          width: points(viewport.span),
+          transform: [{ translateX: points(viewport.start) }],
+        }}
       >
-        <RestingMiniature width={width} rangeDb={rangeDb} />
-        <View
-          pointerEvents="none"
-          className="absolute inset-y-0.5 left-0 overflow-hidden rounded-md border border-chosen"
-          style={{
-            width: points(viewport.span),
-            transform: [{ translateX: points(viewport.start) }],
-          }}
-        >
-          <View className="flex-1 bg-chosen opacity-10" />
-        </View>
+        <View className="flex-1 bg-chosen opacity-10" />
       </View>
-    </TouchSurface>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import {
   describePitch,
   formatHz,
+  handleNear,
   PEAK_LABEL_SIZE,
   peakLabels,
   visibleHandles,
@@ -17,6 +18,7 @@ import { createBand } from '../../../stores/band-actions';
 import { useEqStore, useScale } from '../../../stores/eq-store';
 import { useViewStore } from '../../../stores/view-store';
 import { roleText } from './band-text';
+import { graphPort } from './graph-port';
 
 interface PeaksProps {
   plot: Plot;
@@ -27,19 +29,24 @@ interface PeaksProps {
 const NARROW_Q = 16;
 const HALF = PEAK_LABEL_SIZE / 2;
 
-/** Labels step aside for the handles once those come to rest. */
+/** Labels find places clear of the handles and keep them. One hides while a handle rests on it. */
 function usePeaks({ plot, frozen }: PeaksProps) {
   const scale = useScale();
   const bands = useSettled(useEqStore(({ state }) => state.bands));
   const selectedIndex = useViewStore((view) => view.selectedIndex);
-  return useMemo(
-    () =>
-      peakLabels(frozen.after, plot, visibleHandles(plot, bands, selectedIndex)).map((peak) => {
+  const placed = useMemo(() => {
+    const scene = graphPort.scene();
+    return peakLabels(frozen.after, plot, visibleHandles(plot, scene.bands, scene.selectedIndex));
+  }, [frozen, plot]);
+  return useMemo(() => {
+    const handles = visibleHandles(plot, bands, selectedIndex);
+    return placed
+      .filter((peak) => !handleNear(handles, peak, null, 1.5 * HALF))
+      .map((peak) => {
         const pitch = describePitch(peak.freqHz, scale);
         return { ...peak, pitch, inKey: pitch.role !== 'outOfKey' };
-      }),
-    [frozen, plot, bands, selectedIndex, scale],
-  );
+      });
+  }, [placed, plot, bands, selectedIndex, scale]);
 }
 
 /** The lines from the labels to their peaks. They lie under the nodes; the labels lie over them. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../../components/label';
 import { useEqStore, useScale } from '../../../stores/eq-store';
+import { useGraphStore } from '../../../stores/graph-store';
 import { useViewStore } from '../../../stores/view-store';
 
 /** The empty graph's hint, and whatever makes the sound differ from the curve. */
@@ -11,6 +12,7 @@ export const PlotNotes = memo(function PlotNotes() {
   const empty = useEqStore(({ state }) => state.bands.length === 0);
   const bypass = useEqStore(({ state }) => state.bypass);
   const solo = useEqStore(({ state }) => state.bands.some((band) => band.solo && band.enabled));
+  const frozen = useGraphStore((graph) => graph.frozen !== null);
   const noNotes = !useScale().notes.includes(true);
   const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
   const notes = [
@@ -28,7 +30,7 @@ export const PlotNotes = memo(function PlotNotes() {
           </View>
         ))}
       </View>
-      {empty && (
+      {empty && !frozen && (
         <View className="h-1/2 justify-end pb-5">
           <Label size="title" tone="muted">
             {t('hint')}

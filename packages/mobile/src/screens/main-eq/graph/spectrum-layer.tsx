@@ -7,12 +7,12 @@ import { onSpectrum } from '../../../services/audio/frames';
 import { latestSpectrum } from '../../../stores/freeze-actions';
 import { useGraphStore } from '../../../stores/graph-store';
 import { usePalette } from '../../../theme/theme';
-import { Layer } from './layer';
+import { Layer, units } from './layer';
 import type { PlotProps } from './use-plot';
 
 const never = () => () => undefined;
 
-/** The sound before the equalizer, faint, and after it, stronger: cuts show as the faint rest. */
+/** The sound before the equalizer is a plain fill, and the sound after it has an outline. */
 export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
   const { ink } = usePalette();
   const frozen = useGraphStore((graph) => graph.frozen);
@@ -28,8 +28,17 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
 
   return (
     <Layer {...plot}>
-      <LivePath ref={before} testID="spectrum-before" fill={ink} fillOpacity={0.06} />
-      <LivePath ref={after} testID="spectrum-after" fill={ink} fillOpacity={0.09} />
+      <LivePath ref={before} testID="spectrum-before" fill={ink} fillOpacity={0.08} />
+      <LivePath
+        ref={after}
+        testID="spectrum-after"
+        fill={ink}
+        fillOpacity={0.07}
+        stroke={ink}
+        strokeOpacity={0.3}
+        strokeWidth={units(0.75)}
+        strokeLinejoin="bevel"
+      />
     </Layer>
   );
 });

@@ -1,19 +1,19 @@
-import type { Finger, GraphPort, TouchInput } from '@musical-eq/core';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { createGraphTouch, type Finger, type TouchInput } from '@musical-eq/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { claimTouch } from '../../../components/claim-touch';
+import { useGraphStore } from '../../../stores/graph-store';
 import { holdLayout } from '../../../stores/zoom-actions';
+import { TOUCH } from '../../../theme/theme';
 import { graphPort } from './graph-port';
 
-interface TouchSurfaceProps {
-  name: string;
-  createInput: (port: GraphPort) => TouchInput;
-  children: ReactElement;
-}
+/** How far below the surface's top the plot begins. It holds while a finger is down. */
+export const plotTop = (zoomLayout: boolean): number => (zoomLayout ? TOUCH : 0);
 
-function connect(name: string, input: TouchInput) {
+function connect() {
+  const input = createGraphTouch(graphPort);
   let releaseLayout: (() => void) | null = null;
 
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {
@@ -21,7 +21,8 @@ function connect(name: string, input: TouchInput) {
       releaseLayout = holdLayout();
       claimTouch();
     }
-    input[kind](fingers);
+    const top = plotTop(useGraphStore.getState().zoomLayout);
+    input[kind](fingers.map(({ id, x, y }) => ({ id, x, y: y - top })));
     if (fingersLeft > 0) return;
     releaseLayout?.();
     releaseLayout = null;
@@ -29,7 +30,7 @@ function connect(name: string, input: TouchInput) {
 
   // The gestures overlap too much for separate recognisers, so core reads the raw touches.
   const gesture = Gesture.Manual()
-    .withTestId(name)
+    .withTestId('plot')
     .onTouchesDown(({ changedTouches, numberOfTouches }, manager) => {
       if (numberOfTouches === changedTouches.length) manager.activate();
       scheduleOnRN(receive, 'down', changedTouches, numberOfTouches);
@@ -49,12 +50,9 @@ function connect(name: string, input: TouchInput) {
   return { gesture, cancel: () => receive('cancel', [], 0) };
 }
 
-/** Sends the touches on its child to one of core's gesture readers. */
-export function TouchSurface({ name, createInput, children }: TouchSurfaceProps) {
-  const { gesture, cancel } = useMemo(
-    () => connect(name, createInput(graphPort)),
-    [name, createInput],
-  );
+/** Sends the touches on its child to core's gestures. */
+export function TouchSurface({ children }: { children: ReactElement }) {
+  const [{ gesture, cancel }] = useState(connect);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', cancel);
     return () => {

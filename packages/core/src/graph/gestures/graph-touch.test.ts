@@ -91,6 +91,7 @@ describe('a second finger', () => {
     const graph = fakeGraph(stateWith([{}]));
     const { x, y } = graph.at();
     graph.down({ x, y });
+    graph.wait(300);
     graph.slide(-7, 3);
     graph.down({ x: x + 53, y: y + 3 }, 1);
     graph.slide(60, 0, 1);
@@ -149,11 +150,86 @@ describe('tapping', () => {
   });
 });
 
+describe('real fingers', () => {
+  it('may roll in a tap, a double tap and a long press', () => {
+    const graph = fakeGraph(stateWith([{ gainDb: 6 }]));
+    const press = (ms) => {
+      graph.down(graph.at());
+      graph.slide(6, 5);
+      graph.wait(ms);
+      graph.up();
+    };
+    press(700);
+    expect(graph.calls).toEqual(['openEditor']);
+    press(80);
+    expect(graph.band()).toMatchObject({ freqHz: 1000, gainDb: 6 });
+    press(80);
+    expect(graph.band()).toMatchObject({ freqHz: 1000, gainDb: 0 });
+  });
+
+  it('can still nudge a node by a few points', () => {
+    const graph = fakeGraph(stateWith([{}]));
+    graph.down(graph.at());
+    graph.wait(250);
+    graph.slide(0, -5);
+    graph.wait(600);
+    graph.up();
+    expect([graph.band().gainDb, graph.calls]).toEqual([0.5, []]);
+  });
+
+  it.each([
+    ['the empty plot', EMPTY, { x: 233, y: 60 }],
+    ['a node', { x: 566, y: 260 }, { x: 649, y: 260 }],
+    ['the plot and the note strip', { x: 150, y: 500 }, { x: 233, y: 540 }],
+    ['the note strip', { x: 150, y: 540 }, { x: 233, y: 540 }],
+  ])('may slide in a two-finger tap on %s', (_, first, second) => {
+    const state = stateWith([{}]);
+    const graph = fakeGraph(state);
+    graph.down(first);
+    graph.down(second, 1);
+    graph.slide(-6, 0);
+    graph.slide(11, 0, 1);
+    graph.wait(120);
+    graph.up(1);
+    graph.up(0);
+    expect(graph).toMatchObject({ state, calls: ['toggleZoom'], plot: { viewport: FULL_VIEW } });
+  });
+
+  it('add one band with a double tap', () => {
+    const graph = fakeGraph(stateWith());
+    graph.tap(EMPTY);
+    graph.tap({ x: EMPTY.x + 4, y: EMPTY.y });
+    expect(graph.state.bands).toHaveLength(1);
+  });
+
+  it('pull a band out of the curve, but not out of thin air', () => {
+    const graph = fakeGraph(stateWith());
+    for (const y of [EMPTY.y, 265]) {
+      graph.down({ x: 150, y });
+      graph.slide(0, 40);
+      graph.up();
+    }
+    expect(graph.state.bands).toMatchObject([{ gainDb: -4 }]);
+  });
+
+  it('leave no band behind when the system takes a hold away', () => {
+    const graph = fakeGraph(stateWith());
+    graph.down(EMPTY);
+    graph.wait(600);
+    graph.cancel();
+    expect(graph.state.bands).toEqual([]);
+  });
+});
+
 const id = fc.integer({ min: 0, max: 2 });
 const travel = fc.oneof(fc.integer({ min: -12, max: 12 }), fc.integer({ min: -900, max: 900 }));
 const anyTouch = fc.oneof(
   fc.tuple(fc.constant('downOnNode'), fc.nat(15), id),
-  fc.tuple(fc.constant('down'), fc.record({ x: fc.nat(1000), y: fc.nat(520) }), id),
+  fc.tuple(
+    fc.constant('down'),
+    fc.record({ x: fc.nat(1000), y: fc.integer({ min: -44, max: 564 }) }),
+    id,
+  ),
   fc.tuple(fc.constant('slide'), travel, travel, id),
   fc.tuple(fc.constant('up'), id),
   fc.tuple(fc.constant('wait'), fc.nat(600)),
