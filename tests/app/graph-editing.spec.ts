@@ -123,3 +123,22 @@ test('Add band lands in a zoomed view, and a band out of view can be fetched', a
   await app.button('Show band 2').tap();
   await expect(app.node(1)).toBeInViewport({ ratio: 1 });
 });
+
+test('Space plays, a right click adds nothing, and Back stays in the app @tablet', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open();
+  const { x, y } = await graph.at(0.5, 0.2);
+  await page.mouse.click(x, y, { button: 'right' });
+  await page.mouse.click(x + 100, y);
+  await graph.expectBands().toHaveLength(1);
+  await page.keyboard.press('Space');
+  await expect(app.button('Pause')).toBeVisible();
+  await app.button('Settings').tap();
+  await expect(app.graph).toBeHidden();
+  await page.goBack();
+  await expect(app.node(0)).toBeVisible();
+  await expect(app.button('Undo')).toBeEnabled();
+});

@@ -92,3 +92,23 @@ test('unreadable lists are copied aside, and the demo loop gets no song’s chan
     .poll(() => page.evaluate(() => localStorage['timelines.backup.1']))
     .toBe('[{"song":');
 });
+
+test('a song gets back the scales of its changes, after another song took the slot @tablet', async ({
+  app,
+  page,
+  player,
+}) => {
+  const secondRoot = () => expect.poll(async () => (await app.stored()).scaleSlots[1].scale.root);
+  await player.start({ state: twoKeys() });
+  await player.open(song('song.wav'));
+  await addChange(app, player, 1);
+  await player.open(song('other.wav'));
+  await page.getByRole('button', { name: /^Root: / }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'G', exact: true }).tap();
+  await secondRoot().toBe(7);
+
+  await page.reload();
+  await player.loaded();
+  await player.open(song('song.wav'));
+  await secondRoot().toBe(1);
+});

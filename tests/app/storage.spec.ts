@@ -84,7 +84,7 @@ for (const version of readdirSync(SAMPLES)) {
     expect((await page.evaluate(() => Object.keys(localStorage))).sort()).toEqual(
       Object.keys(samples).sort(),
     );
-    for (const key of ['settings', 'presets', 'timeline', 'timelines']) {
+    for (const key of ['settings', 'presets', 'timeline', 'timelines', 'songScales']) {
       expect(await app.stored(key)).toEqual(samples[key]);
     }
   });

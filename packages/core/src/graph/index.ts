@@ -1,6 +1,7 @@
 export * from './band-axes';
 export * from './drawing';
 export * from './dynamics-paths';
+export * from './free-spot';
 export * from './gestures/graph-touch';
 export type { Finger, GraphPort, Grip, TouchInput } from './gestures/port';
 export { FINE_SPEED } from './gestures/port';

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
 import { PlayerScreen } from '../screens/player/player-screen';
 import { PresetsScreen } from '../screens/presets/presets-screen';
@@ -21,11 +22,20 @@ const Stack = createNativeStackNavigator<Routes>();
 /** From iOS 26 a swipe anywhere goes back, which would take drags from the seek bar. */
 const BACK_FROM_EDGE_ONLY = { fullScreenGestureEnabled: false };
 
+/** A browser's Back goes to the screen before, and not out of the app. The address never changes. */
+const BROWSER_HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => location.pathname + location.search,
+  getStateFromPath: () => undefined,
+};
+
 export function RootStack() {
   const colors = { ...DarkTheme.colors, background: usePalette().screen };
   return (
     <NavigationContainer
       theme={{ ...DarkTheme, dark: useScheme() === 'dark', colors }}
+      linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -2,9 +2,8 @@ import {
   activeScale,
   addBand,
   freeBandIndex,
-  isZoomed,
+  freeSpotHz,
   MAX_BANDS,
-  octaveToHz,
   removeBand,
   snapHz,
   viewRangeHz,
@@ -16,22 +15,20 @@ import { useGraphStore } from './graph-store';
 import { notify } from './toast-store';
 import { selectBand } from './view-store';
 
-/** Where a button puts a band in a zoomed view, so that it shows. */
-function middleOfView(): number | undefined {
+function freeSpot() {
   const { snap, viewport } = useGraphStore.getState();
-  if (!isZoomed(viewport)) return undefined;
-  const freqHz = octaveToHz(viewport.start + viewport.span / 2);
-  return snapHz(freqHz, snap, activeScale(currentEq()), viewRangeHz(viewport));
+  const state = currentEq();
+  return snapHz(freeSpotHz(viewport, state.bands), snap, activeScale(state), viewRangeHz(viewport));
 }
 
 /** Adds and selects a band, and returns its index. With no room it says so, and returns null. */
-export function createBand(patch: BandPatch = {}): number | null {
+export function createBand(patch: BandPatch = { freqHz: freeSpot() }): number | null {
   const index = freeBandIndex(currentEq());
   if (index === null) {
     notify(i18next.t('maxBands', { count: MAX_BANDS }), 'error');
     return null;
   }
-  editEq((state) => addBand(state, { freqHz: middleOfView(), ...patch }));
+  editEq((state) => addBand(state, patch));
   selectBand(index);
   return index;
 }

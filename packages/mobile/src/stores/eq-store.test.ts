@@ -1,5 +1,6 @@
-import { addBand, defaultState, setActiveSlot, updateBand } from '@musical-eq/core';
+import { addBand, defaultState, setActiveSlot, setBypass, updateBand } from '@musical-eq/core';
 import * as eq from './eq-store';
+import { redo, switchSide, undo } from './history-actions';
 
 const setGain = (gainDb, run?) => eq.editEq((state) => updateBand(state, 0, { gainDb }), run);
 const gain = () => eq.currentEq().bands[0].gainDb;
@@ -7,14 +8,19 @@ const steps = () => eq.useEqStore.getState().past.length;
 
 beforeEach(() => {
   const state = addBand(defaultState(), {});
-  eq.useEqStore.setState({ ...eq.freshSide({ state, preset: null }), side: 'A', other: null });
+  eq.useEqStore.setState({
+    ...eq.freshSide({ state, preset: null }),
+    side: 'A',
+    other: null,
+    hasTimeline: false,
+  });
 });
 
 it('undoes and redoes 200 steps', () => {
   for (let step = 1; step <= 200; step++) setGain(step / 10);
-  for (let step = 0; step < 200; step++) eq.undo();
+  for (let step = 0; step < 200; step++) undo();
   expect(gain()).toBe(0);
-  for (let step = 0; step < 200; step++) eq.redo();
+  for (let step = 0; step < 200; step++) redo();
   expect(gain()).toBe(20);
 });
 
@@ -26,7 +32,7 @@ it('makes one step of a gesture, even with two hands, and none of an idle one', 
   eq.beginGesture();
   eq.endGesture();
   setGain(2);
-  eq.undo();
+  undo();
   eq.endGesture();
   expect([gain(), steps()]).toEqual([2, 1]);
 });
@@ -38,7 +44,7 @@ it("joins a wheel's turns until it pauses", () => {
   now.mockReturnValue(2000);
   setGain(3, 'wheel');
   now.mockRestore();
-  eq.undo();
+  undo();
   expect([gain(), steps()]).toEqual([2, 1]);
 });
 
@@ -47,9 +53,29 @@ it("leaves the timeline's slot alone on undo, but takes back a slot that was tap
   eq.beginGesture();
   eq.followTimeline(3);
   eq.endGesture();
-  eq.undo();
+  undo();
   expect([gain(), eq.currentEq().activeSlot]).toEqual([0, 3]);
   eq.editEq((state) => setActiveSlot(state, 6));
-  eq.undo();
+  undo();
   expect(eq.currentEq().activeSlot).toBe(3);
+});
+
+it('keeps bypass and solo out of the history, and through undo and redo', () => {
+  setGain(5);
+  undo();
+  eq.changeListening((state) => updateBand(setBypass(state, true), 0, { solo: true }));
+  redo();
+  expect(eq.currentEq()).toMatchObject({ bypass: true, bands: [{ gainDb: 5, solo: true }] });
+  undo();
+  expect(eq.currentEq()).toMatchObject({ bypass: true, bands: [{ gainDb: 0, solo: true }] });
+});
+
+it("keeps a timeline's slot through A/B and a loaded state", () => {
+  eq.useEqStore.setState({ hasTimeline: true });
+  switchSide();
+  eq.followTimeline(4);
+  switchSide();
+  expect(eq.currentEq().activeSlot).toBe(4);
+  eq.loadEq({ state: defaultState(), preset: null });
+  expect(eq.currentEq().activeSlot).toBe(4);
 });

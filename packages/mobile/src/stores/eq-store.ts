@@ -21,9 +21,12 @@ interface EqStore extends Side {
   side: 'A' | 'B';
   /** The side of A/B that is not heard. It starts as a copy, when it is first used. */
   other: Side | null;
+  /** The track has slot changes, so they choose the slot whichever state is loaded. */
+  hasTimeline: boolean;
 }
 
 const MAX_STEPS = 500;
+const RUN_GAP_MS = 600;
 
 export const freshSide = ({ state, preset }: Snapshot): Side => ({
   state,
@@ -36,31 +39,39 @@ export const useEqStore = create<EqStore>(() => ({
   ...freshSide({ state: defaultState(), preset: null }),
   side: 'A',
   other: null,
+  hasTimeline: false,
 }));
 
 export const useScale = () => useEqStore(({ state }) => activeScale(state));
 
 export const currentEq = () => useEqStore.getState().state;
 
-const snapshot = ({ state, preset }: Snapshot = useEqStore.getState()): Snapshot => ({
+export const snapshot = ({ state, preset }: Snapshot = useEqStore.getState()): Snapshot => ({
   state,
   preset,
 });
 
-function withStep(past: Step[], before: Snapshot, after: Snapshot): Side {
-  return { ...after, past: [...past.slice(1 - MAX_STEPS), { before, after }], future: [] };
-}
+export const withStep = (past: Step[], before: Snapshot, after: Snapshot): Side => ({
+  ...after,
+  past: [...past.slice(1 - MAX_STEPS), { before, after }],
+  future: [],
+});
+
+/** Another state, as it takes over from the one that is heard. */
+export const takingOver = (state: PluginState): PluginState =>
+  useEqStore.getState().hasTimeline ? setActiveSlot(state, currentEq().activeSlot) : state;
 
 /** Two hands can hold two controls; the step ends when the last lets go. */
 let gesture: { start: Snapshot; holders: number } | null = null;
+let lastRun: { name: string; step: Step | undefined; atMs: number } | null = null;
+
+export const inGesture = () => gesture !== null;
+
+const commit = (next: Snapshot) =>
+  useEqStore.setState(({ past }) => (gesture ? next : withStep(past, snapshot(), next)));
 
 /** Replaces the whole state as one undo step, as loading a preset does. */
-export function loadEq(next: Snapshot) {
-  useEqStore.setState((store) => (gesture ? next : withStep(store.past, snapshot(), next)));
-}
-
-const RUN_GAP_MS = 600;
-let lastRun: { name: string; step: Step | undefined; atMs: number } | null = null;
+export const loadEq = ({ state, preset }: Snapshot) => commit({ state: takingOver(state), preset });
 
 /**
  * Applies an edit from core. Outside a gesture it is one undo step, except that edits with the
@@ -71,17 +82,26 @@ export function editEq(edit: (state: PluginState) => PluginState, run?: string) 
   const next = { state: edit(state), preset };
   if (next.state === state) return;
   const step = past.at(-1);
-  const joins = lastRun?.name === run && lastRun?.step === step && !gesture;
-  if (joins && step && lastRun && Date.now() - lastRun.atMs < RUN_GAP_MS) {
+  const running = lastRun && lastRun.name === run && Date.now() - lastRun.atMs < RUN_GAP_MS;
+  if (running && step && step === lastRun?.step && !gesture) {
     useEqStore.setState(withStep(past.slice(0, -1), step.before, next));
   } else {
-    loadEq(next);
+    commit(next);
   }
-  lastRun =
-    run && !gesture
-      ? { name: run, step: useEqStore.getState().past.at(-1), atMs: Date.now() }
-      : null;
+  const latest = useEqStore.getState().past.at(-1);
+  lastRun = run && !gesture ? { name: run, step: latest, atMs: Date.now() } : null;
 }
+
+/** Bypass, solo and the timeline's slot changes are ways of listening, and no undo steps. */
+export function changeListening(edit: (state: PluginState) => PluginState) {
+  const change = ({ state, preset }: Snapshot) => ({ state: edit(state), preset });
+  const untouched = gesture?.start.state === currentEq();
+  useEqStore.setState(change);
+  if (gesture) gesture.start = untouched ? snapshot() : change(gesture.start);
+}
+
+export const followTimeline = (slot: number) =>
+  changeListening((state) => setActiveSlot(state, slot));
 
 /** Makes every edit until `endGesture` one undo step. */
 export function beginGesture() {
@@ -99,58 +119,5 @@ export function endGesture() {
   const { start } = gesture;
   gesture = null;
   if (start.state === currentEq()) return;
-  useEqStore.setState((store) => withStep(store.past, start, snapshot()));
-}
-
-/** The timeline's slot changes are not undo steps. */
-export function followTimeline(slot: number) {
-  const follow = ({ state, preset }: Snapshot) => ({ state: setActiveSlot(state, slot), preset });
-  const untouched = gesture?.start.state === currentEq();
-  useEqStore.setState(follow);
-  if (gesture) gesture.start = untouched ? snapshot() : follow(gesture.start);
-}
-
-/** Goes from one end of a step to the other. The slot stays, unless the step itself changed it. */
-function travel(from: Snapshot, to: Snapshot): Snapshot {
-  if (from.state.activeSlot !== to.state.activeSlot) return to;
-  return { ...to, state: setActiveSlot(to.state, currentEq().activeSlot) };
-}
-
-export function undo() {
-  const { past, future } = useEqStore.getState();
-  const step = past.at(-1);
-  if (!step || gesture) return;
-  useEqStore.setState({
-    ...travel(step.after, step.before),
-    past: past.slice(0, -1),
-    future: [...future, step],
-  });
-}
-
-export function redo() {
-  const { past, future } = useEqStore.getState();
-  const step = future.at(-1);
-  if (!step || gesture) return;
-  useEqStore.setState({
-    ...travel(step.before, step.after),
-    past: [...past, step],
-    future: future.slice(0, -1),
-  });
-}
-
-/** Each side keeps its own undo history. */
-export function switchSide() {
-  if (gesture) return;
-  useEqStore.setState(({ side, other, ...heard }) => ({
-    ...(other ?? freshSide(heard)),
-    side: side === 'A' ? 'B' : 'A',
-    other: heard,
-  }));
-}
-
-/** The other side can undo it. */
-export function copyToOtherSide() {
-  useEqStore.setState(({ other }) => ({
-    other: other ? withStep(other.past, snapshot(other), snapshot()) : freshSide(snapshot()),
-  }));
+  useEqStore.setState(({ past }) => withStep(past, start, snapshot()));
 }

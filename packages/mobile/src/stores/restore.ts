@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { keepPresets } from './preset-store';
 import { keepSettings } from './settings-store';
+import { keepSongScales } from './song-scales';
 import { keepComparison, keepState } from './stored-eq';
 import { keepTimelines } from './stored-timelines';
 
@@ -11,7 +12,7 @@ const restore = () =>
     [keepState(), keepComparison(), keepSettings(), keepTimelines()].map(
       ({ restored }) => restored,
     ),
-  );
+  ).then(keepSongScales);
 
 /** Starts autosave, and turns true once the stores hold what the first screen shows. */
 export function useRestored(): boolean {

@@ -13,7 +13,7 @@ interface Comparison {
 }
 
 /** A state that was not read just as it was stored counts as partly lost. */
-function readStoredState(json: unknown, lostPart: () => void): PluginState {
+export function readStoredState(json: unknown, lostPart: () => void): PluginState {
   const { state, warnings } = readState(json);
   if (warnings.length > 0) lostPart();
   return state;

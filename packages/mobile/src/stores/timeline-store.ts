@@ -1,7 +1,7 @@
 import { clamp, type TimelineChange } from '@musical-eq/core';
 import { create } from 'zustand';
 import { onPlayhead, playheadSec } from '../services/audio/frames';
-import { currentEq } from './eq-store';
+import { currentEq, useEqStore } from './eq-store';
 import { usePlayerStore } from './player-store';
 
 export interface SongTimeline {
@@ -21,7 +21,7 @@ const NO_CHANGES: TimelineChange[] = [];
 
 export const useTimelineStore = create<TimelineStore>(() => ({ changes: NO_CHANGES, songs: [] }));
 
-function currentSong() {
+export function currentSong() {
   const { file } = usePlayerStore.getState().track;
   return file ? `${file.sizeBytes} ${file.name.normalize()}` : 'demo';
 }
@@ -35,6 +35,7 @@ export const inTimeOrder = (changes: TimelineChange[]) =>
 export function showTimeline(songs = useTimelineStore.getState().songs) {
   const changes = songs.find(({ song }) => song === currentSong())?.changes ?? NO_CHANGES;
   useTimelineStore.setState({ songs, changes });
+  useEqStore.setState({ hasTimeline: changes.length > 0 });
 }
 
 export function setChanges(changes: TimelineChange[]) {

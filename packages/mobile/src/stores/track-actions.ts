@@ -7,6 +7,7 @@ import { pickFile, type PickedFile } from '../services/files';
 import { forgetDetection } from './detection-store';
 import { hostReady } from './host-store';
 import { playIfAsked, trackName, usePlayerStore, type Track } from './player-store';
+import { recallScales } from './song-scales';
 import { showTimeline } from './timeline-store';
 import { notify } from './toast-store';
 
@@ -41,6 +42,7 @@ export async function openTrack(role: TrackRole, file: PickedFile | null) {
   if (!track) file?.release();
   else if (role === 'main') adoptTrack(track);
   else adoptSidechain(track);
+  if (track && role === 'main') recallScales();
 
   if (track && track.channels > 2) {
     notify(i18next.t('player:mixedDown', { name: trackName(file), count: track.channels }));

@@ -1,4 +1,4 @@
-import { gainField, widthField } from '@musical-eq/core';
+import { gainField, isHarmonic, widthField } from '@musical-eq/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +20,7 @@ const TYPE_NAME_WIDTH = 68;
 const FITS_ADD = 5 * TOUCH + BAR_VALUE_WIDTH;
 const FITS_TYPE_NAME = FITS_ADD + TYPE_NAME_WIDTH;
 const FITS_VALUES = FITS_TYPE_NAME + 2 * BAR_VALUE_WIDTH;
+const FITS_OUT_OF_KEY = FITS_VALUES + BAR_VALUE_WIDTH;
 
 /** The selected band in one row, which shows more as it gets wider. */
 export function BandBar() {
@@ -77,6 +78,9 @@ function Controls({ index, width }: BandProps & { width: number }) {
       </Tappable>
       {width >= FITS_VALUES && <BarValue index={index} field="freqHz" />}
       {width >= FITS_VALUES && gain && <BarValue key={gain} index={index} field={gain} />}
+      {width >= FITS_OUT_OF_KEY && isHarmonic(type) && (
+        <BarValue index={index} field="outKeyGainDb" />
+      )}
       <BarValue key={shape} index={index} field={shape} />
       <SoloButton index={index} />
       <DeleteButton index={index} />

@@ -1,10 +1,12 @@
+import { updateBand } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Label, TextGrowth } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { createBand, deleteBand } from '../../stores/band-actions';
-import { editBand, useBand, type BandProps } from './band-state';
+import { changeListening } from '../../stores/eq-store';
+import { useBand, type BandProps } from './band-state';
 
 /** The band's number, as on its node. It is hollow while the band is off. */
 export function BandBadge({ index }: BandProps) {
@@ -30,7 +32,7 @@ export function SoloButton({ index }: BandProps) {
       icon="headphones"
       label={t('band.solo')}
       on={solo}
-      onPress={() => editBand(index, { solo: !solo })}
+      onPress={() => changeListening((state) => updateBand(state, index, { solo: !solo }))}
     />
   );
 }

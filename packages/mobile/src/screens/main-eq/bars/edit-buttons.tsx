@@ -4,14 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
 import { Label } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
-import {
-  copyToOtherSide,
-  editEq,
-  redo,
-  switchSide,
-  undo,
-  useEqStore,
-} from '../../../stores/eq-store';
+import { changeListening, useEqStore } from '../../../stores/eq-store';
+import { copyToOtherSide, redo, switchSide, undo } from '../../../stores/history-actions';
 import { notify } from '../../../stores/toast-store';
 
 export function useSides() {
@@ -75,7 +69,7 @@ export function BypassButton() {
       icon="power"
       label={t('bypass')}
       on={bypass}
-      onPress={() => editEq((state) => setBypass(state, !bypass))}
+      onPress={() => changeListening((state) => setBypass(state, !bypass))}
     />
   );
 }

@@ -11,13 +11,15 @@ export const PlotNotes = memo(function PlotNotes() {
   const { t } = useTranslation(['graph', 'common']);
   const empty = useEqStore(({ state }) => state.bands.length === 0);
   const bypass = useEqStore(({ state }) => state.bypass);
-  const solo = useEqStore(({ state }) => state.bands.some((band) => band.solo && band.enabled));
+  const numbers = useEqStore(({ state }) =>
+    state.bands.flatMap((band) => (band.solo && band.enabled ? [band.index + 1] : [])).join(', '),
+  );
   const frozen = useGraphStore((graph) => graph.frozen !== null);
   const noNotes = !useScale().notes.includes(true);
   const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
   const notes = [
     bypass && t('bypassed'),
-    solo && !bypass && t('soloing'),
+    numbers !== '' && !bypass && t('soloing', { numbers }),
     noNotes && !keyPanelWarns && t('common:emptyScale'),
   ].filter((note) => note !== false);
 

@@ -3,8 +3,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { deleteBand } from '../../../stores/band-actions';
-import { redo, undo } from '../../../stores/eq-store';
+import { redo, undo } from '../../../stores/history-actions';
 import { changeGraph } from '../../../stores/graph-store';
+import { pause, play, usePlayerStore } from '../../../stores/player-store';
 import { graphPort } from './graph-port';
 import { nudgeBand } from './nudge-band';
 
@@ -27,6 +28,9 @@ function actionFor(event: KeyboardEvent, plot: HTMLElement): (() => void) | unde
     const letter = event.key.toLowerCase();
     if (letter === 'z') return event.shiftKey ? redo : undo;
     return letter === 'y' ? redo : undefined;
+  }
+  if (event.key === ' ' && !target.closest('[role=button], [role=switch]')) {
+    return usePlayerStore.getState().playing ? pause : play;
   }
   const { selectedIndex: index } = graphPort.scene();
   const onNode = plot.contains(target);
@@ -73,6 +77,11 @@ export function useDesktopInput(plotRef: RefObject<View | null>) {
         (document.activeElement as HTMLElement | null)?.blur();
       }
 
+      function mainButtonOnly(event: PointerEvent) {
+        if (event.button !== 0) event.stopPropagation();
+      }
+
+      plot.addEventListener('pointerdown', mainButtonOnly, { signal });
       plot.addEventListener('wheel', onWheel, { passive: false, signal });
       plot.addEventListener('mousedown', keepFocusOff, { signal });
       window.addEventListener('keydown', onKeyDown, { capture: true, signal });
