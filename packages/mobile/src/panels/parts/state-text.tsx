@@ -2,15 +2,18 @@ import type { PluginState } from '@musical-eq/core';
 import { useLive } from '../../components/live/live';
 import { LiveText, type LiveTextProps } from '../../components/live/live-text';
 import { useRedraw } from '../../hooks/use-redraw';
+import { yielding } from '../../services/pace';
 import { currentEq, useEqStore } from '../../stores/eq-store';
 
 interface StateTextProps extends Omit<LiveTextProps, 'ref'> {
   of: (state: PluginState) => string;
 }
 
+const onEdit = yielding(useEqStore.subscribe);
+
 /** Text made from the state. When it changes, nothing around it renders. */
 export function StateText({ of, ...label }: StateTextProps) {
   const text = useLive<string>();
-  useRedraw(useEqStore.subscribe, () => text.current?.(of(currentEq())));
+  useRedraw(onEdit, () => text.current?.(of(currentEq())));
   return <LiveText ref={text} {...label} />;
 }

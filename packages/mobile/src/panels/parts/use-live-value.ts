@@ -1,6 +1,7 @@
 import type { PluginState } from '@musical-eq/core';
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { yielding } from '../../services/pace';
 import { currentEq, useEqStore } from '../../stores/eq-store';
 
 const QUIET_MS = 120;
@@ -29,7 +30,7 @@ export function useLiveValue(read: (state: PluginState) => number | undefined) {
       }, QUIET_MS);
     };
     follow();
-    const unsubscribe = useEqStore.subscribe(follow);
+    const unsubscribe = yielding(useEqStore.subscribe)(follow);
     return () => {
       clearTimeout(timer);
       unsubscribe();

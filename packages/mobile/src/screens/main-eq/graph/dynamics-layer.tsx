@@ -4,6 +4,7 @@ import { useLive } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { onMeters } from '../../../services/audio/frames';
+import { yieldToFinger } from '../../../services/pace';
 import { usePalette } from '../../../theme/theme';
 import { graphPort } from './graph-port';
 import { Layer, units } from './layer';
@@ -23,7 +24,7 @@ export const DynamicsLayer = memo(function DynamicsLayer({ plot, samples }: Dyna
     (changed: () => void) =>
       onMeters(({ gainChangeDb }) => {
         changesDb.current = gainChangeDb;
-        changed();
+        yieldToFinger(changed);
       }),
     [],
   );

@@ -13,10 +13,18 @@ import { OWN_LAYER, useLive } from '../../../components/live/live';
 import { LivePlace } from '../../../components/live/live-place';
 import { LiveText } from '../../../components/live/live-text';
 import { useRedraw } from '../../../hooks/use-redraw';
+import { yielding } from '../../../services/pace';
 import { currentEq, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
 import { pitchText, roleText, valueTexts } from './band-text';
 import type { PlotProps } from './use-plot';
+
+const onNewValues = yielding(useGraphStore.subscribe);
+
+function gripped() {
+  const { grip } = useGraphStore.getState();
+  return { grip, band: findBand(currentEq(), grip?.index ?? null) };
+}
 
 /** What the band under the finger is, in the key's terms and in numbers. */
 export function Readout({ plot }: PlotProps) {
@@ -31,13 +39,17 @@ export function Readout({ plot }: PlotProps) {
   };
 
   useRedraw(useGraphStore.subscribe, () => {
-    const { grip } = useGraphStore.getState();
-    const band = findBand(currentEq(), grip?.index ?? null);
+    const { grip, band } = gripped();
+    if (!grip || !band) return;
+    place.current?.(placeReadout(grip.finger, handleOf(plot, band, grip.kind), plot.width));
+  });
+
+  useRedraw(onNewValues, () => {
+    const { grip, band } = gripped();
     if (!grip || !band) return;
     const pitch = grip.kind === 'node' ? describePitch(band.freqHz, scale) : null;
     const role = pitch ? `  ${roleText(pitch)}` : '';
     const outside = pitch?.role === 'outOfKey';
-    place.current?.(placeReadout(grip.finger, handleOf(plot, band, grip.kind), plot.width));
     live.title.current?.(pitch ? pitchText(pitch) : t('outOfKeyGain'));
     live.inKey.current?.(outside ? '' : role);
     live.remark.current?.((outside ? role : '') + (grip.phase === 'fine' ? ` · ${t('fine')}` : ''));

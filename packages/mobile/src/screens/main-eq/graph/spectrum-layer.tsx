@@ -4,12 +4,14 @@ import { useLive } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { onSpectrum } from '../../../services/audio/frames';
+import { yielding } from '../../../services/pace';
 import { latestSpectrum } from '../../../stores/freeze-actions';
 import { useGraphStore } from '../../../stores/graph-store';
 import { usePalette } from '../../../theme/theme';
 import { Layer, units } from './layer';
 import type { PlotProps } from './use-plot';
 
+const onNewSpectrum = yielding(onSpectrum);
 const never = () => () => undefined;
 
 /** The sound before the equalizer is a plain fill, and the sound after it has an outline. */
@@ -19,7 +21,7 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
   const before = useLive<string>();
   const after = useLive<string>();
 
-  useRedraw(frozen ? never : onSpectrum, () => {
+  useRedraw(frozen ? never : onNewSpectrum, () => {
     const frame = frozen ?? latestSpectrum();
     if (!frame) return;
     before.current?.(spectrumPath(frame.before, plot));

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { claimTouch } from '../../../components/claim-touch';
+import { keepPace } from '../../../services/pace';
 import { useGraphStore } from '../../../stores/graph-store';
 import { holdLayout } from '../../../stores/zoom-actions';
 import { TOUCH } from '../../../theme/theme';
@@ -14,18 +15,17 @@ export const plotTop = (zoomLayout: boolean): number => (zoomLayout ? TOUCH : 0)
 
 function connect() {
   const input = createGraphTouch(graphPort);
-  let releaseLayout: (() => void) | null = null;
+  let releases: (() => void)[] = [];
 
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {
-    if (kind === 'down' && !releaseLayout) {
-      releaseLayout = holdLayout();
+    if (kind === 'down' && releases.length === 0) {
+      releases = [holdLayout(), keepPace()];
       claimTouch();
     }
     const top = plotTop(useGraphStore.getState().zoomLayout);
     input[kind](fingers.map(({ id, x, y }) => ({ id, x, y: y - top })));
     if (fingersLeft > 0) return;
-    releaseLayout?.();
-    releaseLayout = null;
+    for (const release of releases.splice(0)) release();
   }
 
   // The gestures overlap too much for separate recognisers, so core reads the raw touches.
