@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { METER_FLOOR_DB, onLevel, type MeterStage } from '../services/audio/ballistics';
+import { yieldToFinger } from '../services/pace';
 import { usePalette } from '../theme/theme';
-import { SlidingView } from './sliding-view';
+import { SlidingView } from './live/sliding-view';
 
 interface LevelBarProps {
   stage: MeterStage;
@@ -14,8 +15,14 @@ interface LevelBarProps {
 
 function LevelFill({ stage, side, kind }: LevelBarProps & { kind: 'peakDb' | 'rmsDb' }) {
   const follow = useCallback(
-    (slideTo: (fraction: number) => void) =>
-      onLevel(stage, side, kind, (levelDb) => slideTo(Math.min(1, 1 - levelDb / METER_FLOOR_DB))),
+    (slideTo: (fraction: number) => void) => {
+      let fraction = 0;
+      const show = () => slideTo(fraction);
+      return onLevel(stage, side, kind, (levelDb) => {
+        fraction = Math.min(1, 1 - levelDb / METER_FLOOR_DB);
+        yieldToFinger(show);
+      });
+    },
     [stage, side, kind],
   );
   const style = { backgroundColor: usePalette().fine, opacity: kind === 'peakDb' ? 0.45 : 1 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
+import { yielding } from '../../services/pace';
 import { seekTo, usePlayerStore } from '../../stores/player-store';
 import { Slider } from '../slider';
 import { THUMB } from '../slider-track';
@@ -28,7 +29,8 @@ export function SeekBar() {
   useEffect(() => {
     let shownSec = playheadSec();
     thumbSec.set(shownSec);
-    return onPlayhead((positionSec) => {
+    return yielding(onPlayhead)(() => {
+      const positionSec = playheadSec();
       if (draggedSec.current !== null) return;
       if (Math.abs(positionSec - shownSec) < durationSec * VISIBLE_FRACTION) return;
       thumbSec.set((shownSec = positionSec));

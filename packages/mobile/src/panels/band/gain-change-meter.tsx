@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
-import { SlidingView } from '../../components/sliding-view';
+import { SlidingView } from '../../components/live/sliding-view';
 import { onMeters } from '../../services/audio/frames';
 import { currentEq } from '../../stores/eq-store';
 import { usePalette } from '../../theme/theme';
-import { LiveText } from '../parts/live-text';
+import { MeterText } from '../../components/live/meter-text';
 import type { BandProps } from './band-state';
 
 /** Frames end with the sound, perhaps in the middle of a long release. */
@@ -48,7 +48,7 @@ export function GainChangeMeter({ index }: BandProps) {
     <View role="group" aria-label={t('dynamics.change')} className="gap-1.5 pb-1">
       <View className="flex-row items-center justify-between">
         <Label tone="muted">{t('dynamics.change')}</Label>
-        <LiveText follow={follow.text} width={72} testID="gain-change" />
+        <MeterText follow={follow.text} width={72} testID="gain-change" />
       </View>
       <View className="h-1.5 flex-row gap-0.5 overflow-hidden rounded-full">
         <View testID="reduction-bar" className="flex-1 overflow-hidden bg-track" style={MIRRORED}>

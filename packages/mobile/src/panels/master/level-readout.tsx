@@ -1,7 +1,7 @@
 import { formatSigned } from '@musical-eq/core';
 import { useCallback } from 'react';
 import { METER_FLOOR_DB, onLevel, type MeterStage } from '../../services/audio/ballistics';
-import { LiveText } from '../parts/live-text';
+import { MeterText } from '../../components/live/meter-text';
 
 export const READOUT_WIDTH = 42;
 const PEAK_HOLD_MS = 1000;
@@ -31,5 +31,5 @@ export function LevelReadout({ stage, side, kind }: LevelReadoutProps) {
     },
     [stage, side, kind],
   );
-  return <LiveText follow={follow} width={READOUT_WIDTH} testID={`${stage}-${kind}-${side}`} />;
+  return <MeterText follow={follow} width={READOUT_WIDTH} testID={`${stage}-${kind}-${side}`} />;
 }

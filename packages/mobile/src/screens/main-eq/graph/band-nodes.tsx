@@ -12,7 +12,8 @@ import { NodeFace } from './node-face';
 const DIAMOND = (
   <View
     pointerEvents="none"
-    className="h-4 w-4 rotate-45 rounded-sm border-[1.5px] border-chosen bg-card"
+    className="h-4 w-4 rounded-sm border-[1.5px] border-chosen bg-card"
+    style={{ transform: [{ rotate: '45deg' }] }}
   />
 );
 

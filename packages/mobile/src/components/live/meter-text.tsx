@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { usePalette } from '../../theme/theme';
 
-export interface LiveTextProps {
+export interface MeterTextProps {
   /** Calls `show` at once and at each change, and returns a way to stop. */
   follow: (show: (text: string) => void) => () => void;
   width: number;
@@ -13,7 +13,7 @@ export interface LiveTextProps {
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
 /** A number that follows audio frames with no render. On phones only an input's text can. */
-export function LiveText({ follow, width, testID }: LiveTextProps) {
+export function MeterText({ follow, width, testID }: MeterTextProps) {
   const shown = useSharedValue('');
   useEffect(() => follow((text) => shown.set(text)), [follow, shown]);
   const text = useAnimatedProps(

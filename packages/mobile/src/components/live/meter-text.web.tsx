@@ -1,10 +1,10 @@
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { Label } from '../../components/label';
-import type { LiveTextProps } from './live-text';
+import { Label } from '../label';
+import type { MeterTextProps } from './meter-text';
 
 /** Writes straight to the page, with no render. */
-export function LiveText({ follow, width, testID }: LiveTextProps) {
+export function MeterText({ follow, width, testID }: MeterTextProps) {
   const box = useRef<View>(null);
   useLayoutEffect(() => {
     const label = (box.current as unknown as HTMLElement).children[0];
