@@ -11,7 +11,7 @@ const AIRY = stateWith(
   buildScale(6, 'dorian', 432),
 );
 
-test('check 10: a saved preset survives a restart, loads the same, and can be deleted', async ({
+test('a saved preset survives a restart, loads the same, and can be deleted', async ({
   app,
   page,
 }) => {

@@ -6,10 +6,7 @@ import { userPreset } from '../support/user-preset';
 
 const STATE = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
 
-test('check 12: an exported state comes back the same on a fresh install', async ({
-  app,
-  page,
-}) => {
+test('an exported state comes back the same on a fresh install', async ({ app, page }) => {
   const presets = drivePresets(page);
   await app.open({ presets: [userPreset('../Åir: 声?', STATE)] });
   await presets.open();

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from './dialog';
+import { DialogCard } from './dialog-card';
 import { EntryForm } from './entry-form';
 import type { TextField } from './text-field';
 
@@ -18,7 +18,7 @@ export function EntryDialog({ title, field, initialText, apply, onClose }: Entry
   const { t } = useTranslation('panels');
   const [typed, setTyped] = useState<string | null>(null);
   return (
-    <Dialog title={title} onClose={onClose}>
+    <DialogCard title={title} onClose={onClose}>
       <EntryForm
         {...field}
         value={typed ?? initialText}
@@ -27,6 +27,6 @@ export function EntryDialog({ title, field, initialText, apply, onClose }: Entry
         onSubmit={() => (typed === null ? null : apply(typed))}
         onClose={onClose}
       />
-    </Dialog>
+    </DialogCard>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastStore } from '../stores/toast-store';
+import { useNoticeStore } from '../stores/notice-store';
 import { Icon } from './icon';
 import { Label } from './label';
 
@@ -8,7 +8,7 @@ const BELOW_TOOLBAR = 60;
 
 /** Touches pass through, so a message never blocks the graph. */
 export function Toasts() {
-  const notices = useToastStore((store) => store.notices);
+  const notices = useNoticeStore((store) => store.notices);
   const { top } = useSafeAreaInsets();
   return (
     <View

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
 import { PlayerScreen } from '../screens/player/player-screen';
 import { PresetsScreen } from '../screens/presets/presets-screen';
-import { SettingsScreen } from '../screens/settings/settings-screen';
+import { AppSettingsScreen } from '../screens/settings/app-settings-screen';
 import { usePalette, useScheme } from '../theme/theme';
 
 type Routes = Record<'MainEq' | 'Presets' | 'Player' | 'Settings', undefined>;
@@ -42,7 +42,7 @@ export function RootStack() {
         <Stack.Screen name="MainEq" component={MainEqScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} options={BACK_FROM_EDGE_ONLY} />
         <Stack.Screen name="Presets" component={PresetsScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Settings" component={AppSettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,7 +12,7 @@ import {
 import i18next from 'i18next';
 import { currentEq, editEq } from './eq-store';
 import { useGraphStore } from './graph-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 import { selectBand } from './view-store';
 
 function freeSpot() {

@@ -6,7 +6,7 @@ import { runJob } from '../services/audio/jobs';
 import { shareFile } from '../services/files';
 import { hostReady } from './host-store';
 import { trackName, usePlayerStore } from './player-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 
 /** `percent` is null when no export is running. */
 export const useExportStore = create<{ percent: number | null }>(() => ({ percent: null }));

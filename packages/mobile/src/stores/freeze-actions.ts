@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { onSpectrum } from '../services/audio/frames';
 import { changeGraph, useGraphStore } from './graph-store';
 import { usePlayerStore } from './player-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 
 let latest: SpectrumFrame | null = null;
 onSpectrum((frame) => (latest = frame));

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { create } from 'zustand';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 import { until } from './until';
 
 interface HostStore {

@@ -13,7 +13,7 @@ import {
 import i18next from 'i18next';
 import { currentEq, loadEq, useEqStore } from './eq-store';
 import { keepPresets, usePresetStore } from './preset-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 
 export type AnyPreset = Preset | FactoryPreset;
 

@@ -7,7 +7,7 @@ import { keepStored, mergeEntries } from '../services/storage';
 import { currentEq, editEq, useEqStore } from './eq-store';
 import { readStoredState } from './stored-eq';
 import { currentSong, useTimelineStore } from './timeline-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 
 /** A timeline names slots, which every song shares, so a song with one remembers what they held. */
 interface SongScales {

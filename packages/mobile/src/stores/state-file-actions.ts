@@ -2,7 +2,7 @@ import { formatState, InvalidStateError, MAX_STATE_FILE_BYTES, parseState } from
 import i18next from 'i18next';
 import { pickFile, shareFile, type PickedFile } from '../services/files';
 import { currentEq, loadEq } from './eq-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 
 const SHOWN_WARNINGS = 2;
 

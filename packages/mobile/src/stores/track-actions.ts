@@ -2,14 +2,14 @@ import type { TrackRole } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
 import { showPlayhead } from '../services/audio/frames';
 import { send } from '../services/audio/link';
-import { loadTrack } from '../services/audio/load-track';
+import { openInHost } from '../services/audio/open-in-host';
 import { pickFile, type PickedFile } from '../services/files';
 import { forgetDetection } from './detection-store';
 import { hostReady } from './host-store';
 import { playIfAsked, trackName, usePlayerStore, type Track } from './player-store';
 import { recallScales } from './song-scales';
 import { showTimeline } from './timeline-store';
-import { notify } from './toast-store';
+import { notify } from './notice-store';
 
 const requestCount = { main: 0, sidechain: 0 };
 let sidechainRequests = new AbortController();
@@ -37,7 +37,7 @@ export async function openTrack(role: TrackRole, file: PickedFile | null) {
   const request = ++requestCount[role];
   const signal = role === 'sidechain' ? sidechainRequests.signal : undefined;
   showOpening(role, trackName(file));
-  const track = (await hostReady()) ? await loadTrack(role, file, signal) : null;
+  const track = (await hostReady()) ? await openInHost(role, file, signal) : null;
 
   if (!track) file?.release();
   else if (role === 'main') adoptTrack(track);

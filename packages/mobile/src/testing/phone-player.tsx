@@ -16,7 +16,7 @@ import { useEqStore } from '../stores/eq-store';
 import { useHostStore } from '../stores/host-store';
 import { usePlayerStore } from '../stores/player-store';
 import { useTimelineStore } from '../stores/timeline-store';
-import { useToastStore } from '../stores/toast-store';
+import { useNoticeStore } from '../stores/notice-store';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -89,7 +89,7 @@ export async function mountPlayer() {
     useHostStore,
     usePlayerStore,
     useTimelineStore,
-    useToastStore,
+    useNoticeStore,
   ]) {
     store.setState(store.getInitialState());
   }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setLive, setMonitoring } from '../../stores/live-actions';
 import { usePlayerStore } from '../../stores/player-store';
-import { Dialog } from '../dialog';
+import { DialogCard } from '../dialog-card';
 import { IconButton } from '../icon-button';
 import { LiveError } from './live-error';
 
@@ -25,9 +25,9 @@ export function LiveButton() {
         onPress={toggle}
       />
       {asked && failed && (
-        <Dialog title={t('live.title')} onClose={() => setAsked(false)}>
+        <DialogCard title={t('live.title')} onClose={() => setAsked(false)}>
           <LiveError />
-        </Dialog>
+        </DialogCard>
       )}
     </>
   );

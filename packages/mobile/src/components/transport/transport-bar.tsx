@@ -12,7 +12,7 @@ import { LiveButton, MonitorButton } from './live-button';
 import { LoopButton } from './loop-button';
 import { NowPlaying } from './now-playing';
 import { PlayButton } from './play-button';
-import { SeekBar } from './seek-bar';
+import { Scrubber } from './scrubber';
 
 /** The bar along the bottom. Where it is not `wide`, seek, loop and live input are in Player. */
 export function TransportBar({ wide }: { wide: boolean }) {
@@ -35,7 +35,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
         </Tappable>
         {wide && (
           <>
-            <SeekBar />
+            <Scrubber />
             {live ? <MonitorButton /> : <LoopButton />}
             <LiveButton />
           </>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
-import { ProgressBar } from '../../components/progress-bar';
+import { ProgressLine } from '../../components/progress-line';
 import { cancelDetection, startDetection, useDetectionStore } from '../../stores/detection-store';
 import { Warning } from '../parts/warning';
 import { DetectionResult } from './detection-result';
@@ -29,7 +29,7 @@ export function DetectionStatus() {
           <Label size="caption" tone="muted">
             {t(`detect.${state}`)}
           </Label>
-          <ProgressBar label={t('detect.progress')} percent={Math.round(progress * 100)} />
+          <ProgressLine label={t('detect.progress')} percent={Math.round(progress * 100)} />
         </View>
       )}
       {error ? <Warning>{error}</Warning> : null}

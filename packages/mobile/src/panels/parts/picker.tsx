@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { Dialog } from '../../components/dialog';
+import { DialogCard } from '../../components/dialog-card';
 import { Label } from '../../components/label';
 import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
@@ -43,13 +43,13 @@ export function Picker<T extends string | number>(props: PickerProps<T>) {
   };
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <DialogCard title={title} onClose={onClose}>
       {groups.map((group, position) => (
         <View key={position} className="pb-1">
           {group.title ? <SectionTitle>{group.title}</SectionTitle> : null}
           <View className="-mx-[3px] flex-row flex-wrap">{group.options.map(cell)}</View>
         </View>
       ))}
-    </Dialog>
+    </DialogCard>
   );
 }

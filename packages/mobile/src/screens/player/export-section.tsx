@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
-import { ProgressBar } from '../../components/progress-bar';
+import { ProgressLine } from '../../components/progress-line';
 import { useEqStore } from '../../stores/eq-store';
 import { cancelExport, startExport, useExportStore } from '../../stores/export-store';
 import { usePlayerStore } from '../../stores/player-store';
@@ -12,7 +12,7 @@ function Progress({ percent }: { percent: number }) {
   const { t } = useTranslation('player');
   return (
     <View className="flex-row items-center gap-3">
-      <ProgressBar label={t('export.progress')} percent={percent} />
+      <ProgressLine label={t('export.progress')} percent={percent} />
       <Label size="value">{t('export.percent', { percent })}</Label>
       <Pill label={t('export.cancel')} onPress={cancelExport} />
     </View>

@@ -6,7 +6,7 @@ import { Pill } from '../../components/pill';
 import { LoopButton } from '../../components/transport/loop-button';
 import { NowPlaying } from '../../components/transport/now-playing';
 import { PlayButton } from '../../components/transport/play-button';
-import { SeekBar } from '../../components/transport/seek-bar';
+import { Scrubber } from '../../components/transport/scrubber';
 import { useHostStore } from '../../stores/host-store';
 import { usePlayerStore } from '../../stores/player-store';
 import { chooseTrack, openTrack } from '../../stores/track-actions';
@@ -27,7 +27,7 @@ export function TrackSection() {
         <LoopButton />
       </View>
       <View className="flex-row">
-        <SeekBar />
+        <Scrubber />
       </View>
       {(phase === 'unavailable' || phase === 'failed') && (
         <Label tone="alert">{t(`host.${phase}`)}</Label>

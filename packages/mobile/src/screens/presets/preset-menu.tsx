@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/dialog';
+import { DialogCard } from '../../components/dialog-card';
 import { DialogButtons } from '../../components/dialog-buttons';
 import { EntryForm } from '../../components/entry-form';
 import { Icon, type IconName } from '../../components/icon';
@@ -12,7 +12,7 @@ import {
   renamePreset,
   type AnyPreset,
 } from '../../stores/preset-actions';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 import type { Tone } from '../../theme/theme';
 
 interface MenuItemProps {
@@ -49,7 +49,7 @@ export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: ()
   }
 
   return (
-    <Dialog title={step ? t(`${step}Title`) : preset.name} onClose={onClose}>
+    <DialogCard title={step ? t(`${step}Title`) : preset.name} onClose={onClose}>
       {!step && <MenuItem icon="copy" label={t('duplicate')} onPress={duplicate} />}
       {preset.factory && (
         <Label size="caption" tone="muted">
@@ -83,6 +83,6 @@ export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: ()
           <DialogButtons destructive action={t('delete')} onAction={remove} onCancel={onClose} />
         </>
       )}
-    </Dialog>
+    </DialogCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/dialog';
+import { DialogCard } from '../../components/dialog-card';
 import { EntryForm } from '../../components/entry-form';
 import { Pill } from '../../components/pill';
 import { savePresetAs } from '../../stores/preset-actions';
@@ -24,7 +24,7 @@ export function SaveAsButton({ onSaved }: { onSaved: () => void }) {
     <>
       <Pill primary icon="plus" label={t('saveAs')} onPress={() => setOpen(true)} />
       {open && (
-        <Dialog title={t('saveTitle')} onClose={close}>
+        <DialogCard title={t('saveTitle')} onClose={close}>
           <EntryForm
             label={t('name')}
             value={name}
@@ -33,7 +33,7 @@ export function SaveAsButton({ onSaved }: { onSaved: () => void }) {
             onSubmit={save}
             onClose={close}
           />
-        </Dialog>
+        </DialogCard>
       )}
     </>
   );

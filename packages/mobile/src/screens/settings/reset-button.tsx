@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/dialog';
+import { DialogCard } from '../../components/dialog-card';
 import { DialogButtons } from '../../components/dialog-buttons';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { resetApp } from '../../stores/reset';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 
 export function ResetButton() {
   const { t } = useTranslation('library', { keyPrefix: 'settings' });
@@ -22,10 +22,10 @@ export function ResetButton() {
     <>
       <Pill label={t('reset')} tone="alert" onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog title={t('resetTitle')} onClose={close}>
+        <DialogCard title={t('resetTitle')} onClose={close}>
           <Label>{t('resetQuestion')}</Label>
           <DialogButtons destructive action={t('reset')} onAction={reset} onCancel={close} />
-        </Dialog>
+        </DialogCard>
       )}
     </>
   );

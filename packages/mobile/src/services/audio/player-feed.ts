@@ -3,7 +3,7 @@ import { useHostStore } from '../../stores/host-store';
 import { showLiveError } from '../../stores/live-actions';
 import { usePlayerStore } from '../../stores/player-store';
 import { useTimelineStore, watchOpeningSlot } from '../../stores/timeline-store';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 import { showPlayhead } from './frames';
 import { onHost, send } from './link';
 

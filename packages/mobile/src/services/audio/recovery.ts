@@ -1,12 +1,12 @@
 import i18next from 'i18next';
 import { startNewHost, useHostStore } from '../../stores/host-store';
 import { DEMO_TRACK, seekTo, usePlayerStore } from '../../stores/player-store';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 import { adoptTrack, clearSidechain } from '../../stores/track-actions';
 import { playheadSec } from './frames';
 import { abandonJobs } from './jobs';
 import { disconnect, onHost, send } from './link';
-import { loadTrack } from './load-track';
+import { openInHost } from './open-in-host';
 import { sendTimeline } from './player-feed';
 
 /** After this many hosts in a row have died while starting, wait for the user to try again. */
@@ -23,10 +23,10 @@ async function restore(sampleRate: number) {
   usePlayerStore.setState({ sampleRate });
   send({ type: 'loop', enabled: loop });
 
-  const reopened = await loadTrack('main', track.file, signal);
-  const demo = !reopened && track.file ? await loadTrack('main', null, signal) : null;
+  const reopened = await openInHost('main', track.file, signal);
+  const demo = !reopened && track.file ? await openInHost('main', null, signal) : null;
   const { sidechain } = usePlayerStore.getState();
-  const sidechainLost = sidechain && !(await loadTrack('sidechain', sidechain.file, signal));
+  const sidechainLost = sidechain && !(await openInHost('sidechain', sidechain.file, signal));
   if (signal.aborted) return;
 
   if (reopened) usePlayerStore.setState({ track: reopened });

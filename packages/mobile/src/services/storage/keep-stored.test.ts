@@ -2,11 +2,11 @@ import '../../locales/i18n';
 import fc from 'fast-check';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 import { keepStored, mergeEntries } from '.';
 import { memoryStorage } from './testing/memory-storage';
 
-jest.mock('../../stores/toast-store');
+jest.mock('../../stores/notice-store');
 jest.useFakeTimers();
 afterEach(() => {
   jest.clearAllTimers();

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 import { onForeignWrite, onLeaving } from './app-events';
 import { deviceStorage, type Storage } from './storage';
 import { linkToStorage, type Damage, type StoredValue } from './stored-value';

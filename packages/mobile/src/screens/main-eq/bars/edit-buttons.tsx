@@ -6,7 +6,7 @@ import { Label } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
 import { changeListening, useEqStore } from '../../../stores/eq-store';
 import { copyToOtherSide, redo, switchSide, undo } from '../../../stores/history-actions';
-import { notify } from '../../../stores/toast-store';
+import { notify } from '../../../stores/notice-store';
 
 export function useSides() {
   const from = useEqStore((store) => store.side);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Dialog } from '../../../components/dialog';
+import { DialogCard } from '../../../components/dialog-card';
 import { IconButton } from '../../../components/icon-button';
 import { PlayButton } from '../../../components/transport/play-button';
 import { TOOLBAR_HEIGHT, type Layout } from '../plan-layout';
@@ -48,13 +48,13 @@ export function Toolbar({ layout }: { layout: Layout }) {
       )}
       {/* One dialog for both: iOS can't present a modal while another is being dismissed. */}
       {dialog && (
-        <Dialog title={t(dialog === 'more' ? 'more' : 'guide.title')} onClose={close}>
+        <DialogCard title={t(dialog === 'more' ? 'more' : 'guide.title')} onClose={close}>
           {dialog === 'more' ? (
             <MoreMenu layout={layout} onGuide={openGuide} onClose={close} />
           ) : (
             <GestureGuide />
           )}
-        </Dialog>
+        </DialogCard>
       )}
     </View>
   );

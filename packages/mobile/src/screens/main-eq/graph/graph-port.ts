@@ -10,7 +10,7 @@ import {
   revertGesture,
 } from '../../../stores/eq-store';
 import { changeGraph, currentPlot, useGraphStore } from '../../../stores/graph-store';
-import { notify } from '../../../stores/toast-store';
+import { notify } from '../../../stores/notice-store';
 import { openPanel, selectBand, useViewStore } from '../../../stores/view-store';
 import { setViewport, toggleZoom, zoomIn } from '../../../stores/zoom-actions';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 /** `percent` is a whole number: phones take no other. */
-export function ProgressBar({ label, percent }: { label: string; percent: number }) {
+export function ProgressLine({ label, percent }: { label: string; percent: number }) {
   return (
     <View
       accessible

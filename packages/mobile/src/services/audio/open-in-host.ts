@@ -6,7 +6,7 @@ import {
 } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
 import { trackName, type Track } from '../../stores/player-store';
-import { notify } from '../../stores/toast-store';
+import { notify } from '../../stores/notice-store';
 import type { PickedFile } from '../files';
 import { runJob, type JobFailure } from './jobs';
 
@@ -28,7 +28,7 @@ function reportFailure(code: JobFailure, file: PickedFile | null) {
 }
 
 /** Gives the host a file, or the demo loop for null. If that fails, it tells the user why. */
-export async function loadTrack(
+export async function openInHost(
   role: TrackRole,
   file: PickedFile | null,
   signal?: AbortSignal,

@@ -9,7 +9,7 @@ import { DisplayCard } from './display-card';
 import { ResetButton } from './reset-button';
 import { SettingRow } from './setting-row';
 
-export function SettingsScreen() {
+export function AppSettingsScreen() {
   const { t } = useTranslation('library', { keyPrefix: 'settings' });
   return (
     <SubScreen title={t('title')}>

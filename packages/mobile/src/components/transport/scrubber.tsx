@@ -17,7 +17,7 @@ const TAP_SLOP = 5;
 const VISIBLE_FRACTION = 1 / 1000;
 
 /** A tap jumps there. A drag moves the thumb from where it is, and seeks when it ends. */
-export function SeekBar() {
+export function Scrubber() {
   const { t } = useTranslation('player');
   const durationSec = usePlayerStore(({ track }) => track.durationSec);
   const seconds = useWholeSeconds();

@@ -7,7 +7,7 @@ import { ThemeScope } from '../theme/theme';
 import { IconButton } from './icon-button';
 import { Label, TextGrowth } from './label';
 
-interface DialogProps {
+interface DialogCardProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -16,7 +16,7 @@ interface DialogProps {
 const FILL = { flex: 1 };
 
 /** A card over the screen, open while it is mounted. It scrolls, and stays above the keyboard. */
-export function Dialog({ title, onClose, children }: DialogProps) {
+export function DialogCard({ title, onClose, children }: DialogCardProps) {
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
