@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Label } from '../../components/label';
@@ -17,6 +18,7 @@ const dragLength = (field: BandField) => (field === 'slopeDbOct' ? 120 : 480);
 
 /** A value in the band bar: drag it sideways, or tap it to type. */
 export function BarValue({ index, field }: BandProps & { field: BandField }) {
+  const { t } = useTranslation('panels');
   const { slider, buttonLabel, textIn, startTyping, dialog } = useField(bindBand(index, field));
   const { label, liveValue, travel, onChange } = slider;
   const grabbedAt = useRef(0);
@@ -37,7 +39,7 @@ export function BarValue({ index, field }: BandProps & { field: BandField }) {
           <Tappable aria-label={buttonLabel} onPress={unlessDragged(startTyping)}>
             <View className="absolute inset-x-0.5 inset-y-1 items-center justify-center rounded-lg bg-raised web:[contain:strict]">
               <Label size="axis" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
-                {label}
+                {field === 'outKeyGainDb' ? t('band.outOfKey') : label}
               </Label>
               <StateText size="pill" numberOfLines={1} adjustsFontSizeToFit of={textIn} />
             </View>
