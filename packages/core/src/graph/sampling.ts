@@ -22,7 +22,6 @@ export interface SamplingNeeds {
 }
 
 const MAX_SAMPLES = 740;
-const POINTS_PER_SAMPLE = 1;
 const KEPT = 4;
 const recent = new Map<string, Samples>();
 
@@ -49,7 +48,7 @@ export function samplesFor(needs: SamplingNeeds): Samples {
   const { min, max } = viewRangeHz(viewport);
   const first = Math.floor(hzToMidi(min, tuningA4Hz));
   const last = Math.ceil(hzToMidi(max, tuningA4Hz));
-  const budget = Math.min(MAX_SAMPLES, width / POINTS_PER_SAMPLE);
+  const budget = Math.min(MAX_SAMPLES, width);
   const perSide = clamp(Math.floor(budget / (24 * viewport.span)), 2, 16);
   // In steps, so that sliding a width does not throw away the other bands' curves at each move.
   const shoulder = 2 ** Math.round(Math.log2(needs.narrowestCents)) / 150;

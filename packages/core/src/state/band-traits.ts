@@ -24,6 +24,9 @@ const FIELDS: Record<BandType, ShapeField[]> = {
 
 export const isHarmonic = (type: BandType): boolean => FIELDS[type][0] === 'inKeyGainDb';
 
+/** A band that is switched off is not soloed, whatever its flag says. */
+export const isSoloed = (band: Band): boolean => band.solo && band.enabled;
+
 export const isCut = (type: BandType): boolean => type === 'lowCut' || type === 'highCut';
 
 /** The field that holds a type's main gain. Cuts, the notch and the band-pass have none. */

@@ -24,7 +24,7 @@ export const anyScale = record({
   tuningA4Hz: linear(LIMITS.tuningA4Hz),
 });
 
-export const anyDynamics = record({
+const anyDynamics = record({
   enabled: fc.boolean(),
   thresholdDb: linear(LIMITS.thresholdDb),
   ratio: logarithmic(LIMITS.ratio),

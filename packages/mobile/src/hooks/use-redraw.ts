@@ -1,13 +1,11 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { requestDraw } from '../services/frame-loop';
-
-type Source = (changed: () => void) => () => void;
+import { requestDraw, type ChangeSource } from '../services/frame-loop';
 
 /**
  * Draws after each render, and at most once a frame when `source` reports a change.
  * With the parts in components/live, that keeps a drag and the audio's frames out of React.
  */
-export function useRedraw(source: Source, draw: () => void) {
+export function useRedraw(source: ChangeSource, draw: () => void) {
   const latest = useRef<(() => void) | null>(null);
   useLayoutEffect(() => {
     latest.current = draw;

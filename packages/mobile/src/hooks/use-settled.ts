@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-const QUIET_MS = 120;
+/** How long a value stands still before it counts as settled. */
+export const QUIET_MS = 120;
 
 /** The value as it was when it last stood still for a moment. */
 export function useSettled<T>(value: T): T {

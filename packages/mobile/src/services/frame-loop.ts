@@ -1,3 +1,6 @@
+/** Starts to report changes, and returns a way to stop. */
+export type ChangeSource = (changed: () => void) => () => void;
+
 /** After a stall, time goes on from where it was rather than leaping. */
 const LONGEST_FRAME_MS = 50;
 

@@ -1,4 +1,4 @@
-import { eachFrame } from './frame-loop';
+import { eachFrame, type ChangeSource } from './frame-loop';
 
 const SLOW_FRAME_MS = 25;
 const SLOW_FRAMES_TO_STRAIN = 3;
@@ -39,5 +39,7 @@ export function yieldToFinger(update: () => void) {
 }
 
 /** A source of changes whose reports yield to the finger. */
-export const yielding = (source: (changed: () => void) => () => void) => (changed: () => void) =>
-  source(() => yieldToFinger(changed));
+export const yielding =
+  (source: ChangeSource): ChangeSource =>
+  (changed) =>
+    source(() => yieldToFinger(changed));

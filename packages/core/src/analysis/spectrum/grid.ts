@@ -1,5 +1,7 @@
-const LOWEST_HZ = 20;
-const HIGHEST_HZ = 20_000;
+import { LIMITS } from '../../state/limits';
+
+// The graph draws bins straight onto its own axis, so both start at the same frequency.
+const { min: LOWEST_HZ, max: HIGHEST_HZ } = LIMITS.freqHz;
 
 export const SPECTRUM_BINS_PER_OCTAVE = 72;
 

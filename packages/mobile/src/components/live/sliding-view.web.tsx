@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OWN_LAYER } from './live';
 import type { SlidingViewProps } from './sliding-view';
 
 /** Writes the transform straight to a layer of its own, so that a frame paints nothing. */
@@ -10,12 +11,11 @@ export function SlidingView({ follow, style, children }: SlidingViewProps) {
     const slideTo = (fraction: number) => {
       css.transform = `translateX(${fraction * 100 - 100}%)`;
     };
-    css.willChange = 'transform';
     slideTo(0);
     return follow(slideTo);
   }, [follow]);
   return (
-    <View ref={view} pointerEvents="none" style={[StyleSheet.absoluteFill, style]}>
+    <View ref={view} pointerEvents="none" style={[StyleSheet.absoluteFill, OWN_LAYER, style]}>
       {children}
     </View>
   );

@@ -1,10 +1,9 @@
 import type { PluginState } from '@musical-eq/core';
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { QUIET_MS } from '../../hooks/use-settled';
 import { yielding } from '../../services/pace';
 import { currentEq, useEqStore } from '../../stores/eq-store';
-
-const QUIET_MS = 120;
 
 /**
  * Follows a number of the state that a drag may change on every frame. `live` has each value with

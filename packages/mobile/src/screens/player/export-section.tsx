@@ -1,3 +1,4 @@
+import { isSoloed } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
@@ -25,7 +26,7 @@ export function ExportSection() {
   const percent = useExportStore((store) => store.percent);
   const warning = useEqStore(({ state }) => {
     if (state.bypass) return 'bypassed';
-    return state.bands.some((band) => band.solo && band.enabled) ? 'soloed' : null;
+    return state.bands.some(isSoloed) ? 'soloed' : null;
   });
   return (
     <Section title={t('export.title')}>

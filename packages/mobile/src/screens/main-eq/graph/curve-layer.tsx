@@ -3,6 +3,7 @@ import {
   findBand,
   FULL_VIEW,
   isHarmonic,
+  isSoloed,
   keyWidth,
   MIN_KEY_WIDTH,
   type PluginState,
@@ -29,7 +30,7 @@ function paintFacts(state: PluginState, selectedIndex: number | null) {
   const heard = state.bands.filter((band) => band.enabled);
   const selected = findBand(state, selectedIndex);
   return {
-    dimmed: state.bypass || heard.some((band) => band.solo),
+    dimmed: state.bypass || state.bands.some(isSoloed),
     dynamic: !state.bypass && heard.some((band) => band.dynamics?.enabled),
     anyComb: heard.some((band) => isHarmonic(band.type)),
     combSelected: selected?.enabled === true && isHarmonic(selected.type),

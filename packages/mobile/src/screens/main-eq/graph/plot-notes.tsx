@@ -1,3 +1,4 @@
+import { isSoloed } from '@musical-eq/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ export const PlotNotes = memo(function PlotNotes() {
   const empty = useEqStore(({ state }) => state.bands.length === 0);
   const bypass = useEqStore(({ state }) => state.bypass);
   const numbers = useEqStore(({ state }) =>
-    state.bands.flatMap((band) => (band.solo && band.enabled ? [band.index + 1] : [])).join(', '),
+    state.bands.flatMap((band) => (isSoloed(band) ? [band.index + 1] : [])).join(', '),
   );
   const frozen = useGraphStore((graph) => graph.frozen !== null);
   const noNotes = !useScale().notes.includes(true);
