@@ -267,6 +267,19 @@ for (const zoomed of [false, true]) {
       await expect(app.button('Undo')).toBeEnabled({ enabled: zoomed });
     });
 
+    test('a swipe down closes a panel, and leaves the view', async ({ app, graph, page }) => {
+      const box = await open({ app, graph }, {});
+      const view = await graph.view();
+      await app.touch.tap(await graph.node());
+      await app.button('Edit band 1').tap();
+      const editor = page.getByRole('region', { name: 'Band editor' });
+      const title = await centre(editor.getByRole('heading').first());
+      await app.touch.drag(title, offset(title, 0, 200));
+      await expect(editor).toBeHidden();
+      await graph.rest();
+      expect([await graph.box(), await graph.view()]).toEqual([box, view]);
+    });
+
     test('a node dragged off the graph stays on its edge, in reach', async ({
       app,
       graph,
