@@ -10,7 +10,7 @@ import { openPanel } from '../../stores/view-store';
 import { TOUCH } from '../../theme/theme';
 import { AddBandPill, BandBadge, DeleteButton, SoloButton } from './band-buttons';
 import { useBand, useSelectedIndex, type BandProps } from './band-state';
-import { BAR_VALUE_WIDTH, BarValue } from './bar-value';
+import { BAR_VALUE_WIDTH, BarValue, OUT_OF_KEY_WIDTH } from './bar-value';
 import { TypeGlyph } from './type-glyph';
 import { TypePicker } from './type-picker';
 
@@ -20,7 +20,7 @@ const TYPE_NAME_WIDTH = 68;
 const FITS_ADD = 5 * TOUCH + BAR_VALUE_WIDTH;
 const FITS_TYPE_NAME = FITS_ADD + TYPE_NAME_WIDTH;
 const FITS_VALUES = FITS_TYPE_NAME + 2 * BAR_VALUE_WIDTH;
-const FITS_OUT_OF_KEY = FITS_VALUES + BAR_VALUE_WIDTH;
+const FITS_OUT_OF_KEY = FITS_VALUES + OUT_OF_KEY_WIDTH;
 
 /** The selected band in one row, which shows more as it gets wider. */
 export function BandBar() {
