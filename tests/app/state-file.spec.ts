@@ -50,7 +50,7 @@ test('a newer version’s file loads what is known, and warns @tablet', async ({
   const bands = [...STATE.bands, { id: 'new', index: 15, type: 'spectral' }];
   await app.open();
   await presets.open();
-  await presets.importFile(JSON.stringify({ ...STATE, version: 2, bands, oversampling: 4 }));
+  await presets.importFile(JSON.stringify({ ...STATE, version: 3, bands, oversampling: 4 }));
   await expect(page.getByText('from a newer version')).toBeVisible();
   await expect.poll(app.stored).toEqual(STATE);
 });

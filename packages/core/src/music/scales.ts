@@ -48,6 +48,10 @@ export const baseScaleType = (scale: Scale): ScaleType =>
   SCALE_TYPES.find((type) => type === scale.name) ??
   (scale.notes[pitchClassOf(scale.root + 3)] ? 'minor' : 'major');
 
+/** The factor on a harmonic band's gain at this pitch class: 0 leaves the note alone. */
+export const noteAmount = (scale: Scale, pitchClass: number): number =>
+  scale.noteAmounts?.[pitchClass] ?? 1;
+
 export type NoteRole = 'root' | 'inKey' | 'outOfKey';
 
 export function noteRole(midi: number, scale: Scale): NoteRole {

@@ -1,9 +1,11 @@
 import type { Range } from '../math';
 
-export const STATE_VERSION = 1;
+export const STATE_VERSION = 2;
 export const MAX_BANDS = 16;
 export const SLOT_COUNT = 8;
 export const MAX_SLOT_LABEL_LENGTH = 40;
+
+export const NOTE_AMOUNT_RANGE: Range = { min: 0, max: 2 };
 
 const GAIN: Range = { min: -24, max: 24 };
 

@@ -19,10 +19,12 @@ function orDefaults(schema: v.GenericSchema, value: unknown, fallback: unknown):
   if (v.is(schema, value)) return value;
   if (!('entries' in schema) || !isFields(value) || !isFields(fallback)) return fallback;
   return Object.fromEntries(
-    Object.entries(schema.entries as v.ObjectEntries).map(([field, fieldSchema]) => [
-      field,
-      orDefaults(fieldSchema, value[field], fallback[field]),
-    ]),
+    Object.entries(schema.entries as v.ObjectEntries)
+      .map(([field, fieldSchema]) => [
+        field,
+        orDefaults(fieldSchema, value[field], fallback[field]),
+      ])
+      .filter(([, known]) => known !== undefined),
   );
 }
 

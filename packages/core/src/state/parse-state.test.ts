@@ -13,7 +13,7 @@ import {
 
 const sample = () => stateWith([{ gainDb: 3 }, { type: 'notch', dynamics: defaultDynamics() }]);
 
-function fileWith(change, version = 1) {
+function fileWith(change, version = 2) {
   const state = { ...sample(), version };
   change(state);
   return JSON.stringify(state);
@@ -71,6 +71,21 @@ it('holds values within their limits, and says which', () => {
   ]);
 });
 
+it('reads a version 1 file as the same state', () => {
+  expect(parseState(fileWith(() => {}, 1))).toStrictEqual({ state: sample(), warnings: [] });
+});
+
+it('keeps note amounts and auto gain, and holds the amounts from 0 to 2', () => {
+  const text = fileWith((s) => {
+    s.scaleSlots[1].scale.noteAmounts = [-1, 0.5, 3, ...Array(9).fill(1)];
+    s.master.autoGain = true;
+  });
+  const { state, warnings } = parseState(text);
+  expect(state.scaleSlots[1].scale.noteAmounts).toEqual([0, 0.5, 2, ...Array(9).fill(1)]);
+  expect(state.master.autoGain).toBe(true);
+  expect(warnings).toHaveLength(2);
+});
+
 it('orders the bands, and fills in absent slots and dynamics', () => {
   const text = fileWith((s) => {
     delete s.bands[0].dynamics;
@@ -82,7 +97,7 @@ it('orders the bands, and fills in absent slots and dynamics', () => {
 
 describe('a newer version', () => {
   it('drops unknown fields, and warns', () => {
-    const { state, warnings } = parseState(fileWith((s) => (s.phase = s.bands[0].drive = 1), 2));
+    const { state, warnings } = parseState(fileWith((s) => (s.phase = s.bands[0].drive = 1), 3));
     expect(state).toEqual(sample());
     expect(warnings).toEqual([expect.stringContaining('newer version')]);
   });
@@ -90,7 +105,7 @@ describe('a newer version', () => {
   it.each([{ type: 'spectral' }, { channel: 'left' }, { index: 20 }])(
     'leaves out a band with %o',
     (patch) => {
-      const { state, warnings } = parseState(fileWith((s) => Object.assign(s.bands[0], patch), 2));
+      const { state, warnings } = parseState(fileWith((s) => Object.assign(s.bands[0], patch), 3));
       expect(state.bands).toEqual([sample().bands[1]]);
       expect(warnings[1]).toContain(`Left out: bands[0].${Object.keys(patch)}`);
     },
@@ -103,7 +118,7 @@ describe('a newer version', () => {
       Object.assign(s.master, { bassMono: 'auto', widthPct: 150 });
       s.scaleSlots.push({ ...s.scaleSlots[0], slot: 8 });
       s.activeSlot = 8;
-    }, 2);
+    }, 3);
     const expected = sample();
     expected.bands[1].dynamics.ratio = 5;
     expected.master.widthPct = 150;
@@ -120,7 +135,7 @@ const places = (value) =>
 it('gives a legal state or a refusal, whatever stands in any field', () => {
   const junk = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.double(), fc.constant(undefined));
   fc.assert(
-    fc.property(fc.nat(), junk, fc.constantFrom(1, 2), (pick, value, version) => {
+    fc.property(fc.nat(), junk, fc.constantFrom(1, 2, 3), (pick, value, version) => {
       const damaged = { ...sample(), version, scaleSlots: defaultState().scaleSlots.slice(0, 1) };
       const [container, key] = places(damaged)[pick % places(damaged).length];
       container[key] = value;

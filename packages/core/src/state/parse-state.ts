@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { clampTo, type Range } from '../math';
 import { defaultSlot } from './defaults';
-import { LIMITS, SLOT_COUNT, STATE_VERSION } from './limits';
+import { LIMITS, NOTE_AMOUNT_RANGE, SLOT_COUNT, STATE_VERSION } from './limits';
 import { knownPart, newerStateSchema } from './newer-state';
 import { setSlotLabel } from './scale-edits';
 import { describeIssue, stateSchema } from './state-schema';
@@ -10,7 +10,7 @@ import type { PluginState } from './types';
 export const MAX_STATE_FILE_BYTES = 1_000_000;
 
 const NEWER = 'This state is from a newer version; only its known settings were loaded';
-const RANGES: Partial<Record<string, Range>> = LIMITS;
+const RANGES: Partial<Record<string, Range>> = { ...LIMITS, noteAmounts: NOTE_AMOUNT_RANGE };
 
 export interface ParsedState {
   state: PluginState;
@@ -27,20 +27,16 @@ export class InvalidStateError extends Error {
   }
 }
 
-/** Changes `fields` in place, at every depth. */
-function holdWithinLimits(fields: object, place: string, warnings: string[]) {
+/** Clamps every number that has a range, in place and at every depth. */
+function holdWithinLimits(fields: object, place: string, warnings: string[], listRange?: Range) {
   for (const [field, value] of Object.entries(fields)) {
-    const range = RANGES[field];
-    if (range && clampTo(value, range) !== value) {
+    const path = Array.isArray(fields) ? `${place}[${field}]` : place ? `${place}.${field}` : field;
+    const range = listRange ?? RANGES[field];
+    if (value && typeof value === 'object') holdWithinLimits(value, path, warnings, range);
+    else if (range && typeof value === 'number' && clampTo(value, range) !== value) {
       const held = clampTo(value, range);
       Object.assign(fields, { [field]: held });
-      warnings.push(`${place}${field} ${value} is out of range, and became ${held}`);
-    } else if (Array.isArray(value)) {
-      value.forEach((item, i) => {
-        if (typeof item === 'object') holdWithinLimits(item, `${place}${field}[${i}].`, warnings);
-      });
-    } else if (value && typeof value === 'object') {
-      holdWithinLimits(value, `${place}${field}.`, warnings);
+      warnings.push(`${path} ${value} is out of range, and became ${held}`);
     }
   }
 }

@@ -16,6 +16,9 @@ const whole = (min: number, max: number, message = `a whole number from ${min} t
     v.check((value) => Number.isInteger(value) && value >= min && value <= max, message),
   );
 
+const perNote = <S extends v.GenericSchema>(item: S) =>
+  v.pipe(list(item), v.length(12, '12 notes long'));
+
 const limiter = group({ enabled: flag, ceilingDb: number });
 
 export const dynamicsSchema = group({
@@ -50,7 +53,8 @@ export const slotSchema = group({
   scale: group({
     root: whole(0, 11),
     name: text,
-    notes: v.pipe(list(flag), v.length(12, '12 notes long')),
+    notes: perNote(flag),
+    noteAmounts: v.optional(perNote(number)),
     tuningA4Hz: number,
   }),
   label: text,
@@ -74,6 +78,7 @@ export const stateSchema = group({
     widthPct: number,
     bassMono: flag,
     bassMonoHz: number,
+    autoGain: v.optional(flag),
   }),
   bypass: flag,
 });

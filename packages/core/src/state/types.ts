@@ -58,6 +58,8 @@ export interface Scale {
   name: string;
   /** Twelve flags; the first is C, whatever the root. */
   notes: boolean[];
+  /** Twelve factors on the harmonic bands' gains, 0 to 2, from C. Absent means 1 for every note. */
+  noteAmounts?: number[];
   tuningA4Hz: number;
 }
 
@@ -80,6 +82,8 @@ export interface MasterSettings {
   widthPct: number;
   bassMono: boolean;
   bassMonoHz: number;
+  /** Matches the loudness with the bands to that without them. Absent means off. */
+  autoGain?: boolean;
 }
 
 /** Never changed in place: an edit returns a new state that shares the untouched parts. */
@@ -91,6 +95,9 @@ export interface PluginState {
   master: MasterSettings;
   bypass: boolean;
 }
+
+/** The part of a state that belongs to a song: its scale slots, and which of them is heard. */
+export type Keys = Pick<PluginState, 'scaleSlots' | 'activeSlot'>;
 
 export interface TimelineChange {
   atSec: number;
