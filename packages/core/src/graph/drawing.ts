@@ -3,7 +3,7 @@ import type { Band, Channel, Scale } from '../state/types';
 import { areaPath, envelopePaths, tracePath } from './paths';
 import type { Plot } from './plot';
 import type { Samples } from './sampling';
-import { createTracer } from './tracer';
+import { createCurveSum } from './curve-sum';
 
 /** A path is empty when there is nothing to show. */
 export interface CurveDrawing {
@@ -19,7 +19,7 @@ export interface CurveDrawing {
 
 /** Gives a function that turns bands into the graph's paths: all the work of one drag step. */
 export function createCurveDrawer() {
-  const tracers = { mid: createTracer(), side: createTracer(), shape: createTracer() };
+  const sums = { mid: createCurveSum(), side: createCurveSum(), shape: createCurveSum() };
 
   return (
     bands: Band[],
@@ -30,8 +30,8 @@ export function createCurveDrawer() {
   ): CurveDrawing => {
     const heard = bands.filter((band) => band.enabled);
     const but = (channel: Channel) => heard.filter((band) => band.channel !== channel);
-    const draw = (name: keyof typeof tracers, these: Band[]) =>
-      tracePath(tracers[name](these, scale, samples), plot);
+    const draw = (name: keyof typeof sums, these: Band[]) =>
+      tracePath(sums[name](these, scale, samples), plot);
 
     const mid = draw('mid', but('side'));
     const side = heard.every((band) => band.channel === 'stereo') ? mid : draw('side', but('mid'));

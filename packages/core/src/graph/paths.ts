@@ -1,7 +1,7 @@
 import { harmonicWeight } from '../dsp';
 import type { Band } from '../state/types';
 import { pointsPerDb, pointsPerOctave, type Plot } from './plot';
-import type { Trace } from './tracer';
+import type { Trace } from './curve-sum';
 import { hzToOctave, octaveToHz } from './viewport';
 
 /** Paths are in whole tenths of a point, since integers turn into text much faster. */

@@ -103,7 +103,7 @@ function withTips(sum: Float64Array, samples: Samples, tips: Tip[]): Trace {
  * Gives a function that sums the curves of some bands. It keeps its last sum, so a drag costs one
  * band however many there are. A trace holds until the next call.
  */
-export function createTracer() {
+export function createCurveSum() {
   let last: Samples | null = null;
   let parts: Float64Array[] = [];
   let sum = new Float64Array(0);
