@@ -16,6 +16,9 @@ export interface Plot {
 /** Room above and below the gain range, so that a node at its end shows whole. */
 const MARGIN = 20;
 
+/** Room on each side of the plot, so that a node at its edge is whole and clear of a back gesture. */
+export const PLOT_GUTTER = 0;
+
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 export const pointsPerOctave = (plot: Plot): number => plot.width / plot.viewport.span;

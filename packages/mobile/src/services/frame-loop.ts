@@ -30,3 +30,11 @@ export function requestDraw(draw: () => void) {
   if (pending.size === 0) requestAnimationFrame(drawPending);
   pending.add(draw);
 }
+
+/** Reports the changes of all these sources. */
+export const anyOf =
+  (...sources: ChangeSource[]): ChangeSource =>
+  (changed) => {
+    const stops = sources.map((source) => source(changed));
+    return () => stops.forEach((stop) => stop());
+  };

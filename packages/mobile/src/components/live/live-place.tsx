@@ -4,10 +4,16 @@ import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { LiveProps } from './live';
 
-export type LivePlaceProps = Omit<ViewProps, 'className'> & LiveProps<Point>;
+export interface Placement extends Point {
+  /** Stretches the view about its centre. */
+  scaleX?: number;
+  opacity?: number;
+}
+
+export type LivePlaceProps = Omit<ViewProps, 'className'> & LiveProps<Placement>;
 
 /** Out of sight until it is first placed. */
-const NOWHERE = { x: -9999, y: 0 };
+const NOWHERE = { x: -9999, y: 0, scaleX: 1, opacity: 1 };
 
 /** A view that is moved from where its style puts it. */
 export function LivePlace({ ref, style, ...view }: LivePlaceProps) {
@@ -15,12 +21,13 @@ export function LivePlace({ ref, style, ...view }: LivePlaceProps) {
   useImperativeHandle(
     ref,
     () =>
-      ({ x, y }: Point) =>
-        place.set({ x, y }),
+      ({ x, y, scaleX = 1, opacity = 1 }: Placement) =>
+        place.set({ x, y, scaleX, opacity }),
     [place],
   );
-  const moved = useAnimatedStyle(() => ({
-    transform: [{ translateX: place.get().x }, { translateY: place.get().y }],
-  }));
+  const moved = useAnimatedStyle(() => {
+    const { x, y, scaleX, opacity } = place.get();
+    return { opacity, transform: [{ translateX: x }, { translateY: y }, { scaleX }] };
+  });
   return <Animated.View style={[style, moved]} {...view} />;
 }

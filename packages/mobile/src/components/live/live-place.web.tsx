@@ -1,13 +1,17 @@
-import type { Point } from '@musical-eq/core';
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import type { LivePlaceProps } from './live-place';
+import type { LivePlaceProps, Placement } from './live-place';
 
 export function LivePlace({ ref, ...view }: LivePlaceProps) {
   const element = useRef<View>(null);
   useImperativeHandle(ref, () => {
     const { style } = element.current as unknown as HTMLElement;
-    return ({ x, y }: Point) => (style.transform = `translate(${x}px, ${y}px)`);
+    const shown = { transform: '', opacity: 1 };
+    return ({ x, y, scaleX = 1, opacity = 1 }: Placement) => {
+      const transform = `matrix(${scaleX},0,0,1,${x},${y})`;
+      if (transform !== shown.transform) style.transform = shown.transform = transform;
+      if (opacity !== shown.opacity) style.opacity = `${(shown.opacity = opacity)}`;
+    };
   }, []);
   return <View ref={element} {...view} />;
 }

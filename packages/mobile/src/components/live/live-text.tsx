@@ -1,13 +1,55 @@
-import { useImperativeHandle, useState, type ComponentProps } from 'react';
-import { Label } from '../label';
+import { useContext, useImperativeHandle, useState, type ComponentProps } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import { usePalette } from '../../theme/theme';
+import { Label, TextGrowth } from '../label';
 import type { LiveProps } from './live';
 
-export type LiveTextProps = Omit<ComponentProps<typeof Label>, 'ref' | 'children'> &
-  LiveProps<string>;
+type LabelProps = Omit<ComponentProps<typeof Label>, 'ref' | 'children'>;
 
-/** Native text changes only by a render, so this one renders alone. */
-export function LiveText({ ref, ...label }: LiveTextProps) {
+export interface LiveTextProps extends LabelProps, LiveProps<string> {
+  /** A box for one line. With it phones need no render, which would repaint every live path. */
+  box?: { width: number | `${number}%`; textAlign: 'left' | 'center' | 'right' };
+}
+
+const AnimatedInput = Animated.createAnimatedComponent(TextInput);
+
+/** Label's sizes, for a view that takes no class name. */
+const FONTS = {
+  title: { fontSize: 15, fontWeight: '600' },
+  body: { fontSize: 14 },
+  value: { fontSize: 13, fontWeight: '600' },
+  caption: { fontSize: 12 },
+  pill: { fontSize: 11, fontWeight: '600' },
+  section: { fontSize: 10, fontWeight: '600' },
+  axis: { fontSize: 10 },
+} as const;
+
+/** Only an input's text can change with no render, and its size does not follow. */
+function BoxedText({ ref, box, size = 'body', tone = 'ink', style, testID }: LiveTextProps) {
+  const shown = useSharedValue('');
+  useImperativeHandle(ref, () => (text: string) => shown.set(text), [shown]);
+  const text = useAnimatedProps(
+    () => ({ text: shown.get(), defaultValue: shown.get() }) as TextInputProps,
+  );
+  const color = usePalette()[tone];
+  return (
+    <AnimatedInput
+      testID={testID}
+      editable={false}
+      pointerEvents="none"
+      maxFontSizeMultiplier={Math.min(1.2, useContext(TextGrowth))}
+      animatedProps={text}
+      style={[FONTS[size], box, { padding: 0, color, fontVariant: ['tabular-nums'] }, style]}
+    />
+  );
+}
+
+function FlowingText({ ref, ...label }: LiveTextProps) {
   const [text, setText] = useState('');
   useImperativeHandle(ref, () => setText, []);
   return <Label {...label}>{text}</Label>;
 }
+
+export const LiveText = (props: LiveTextProps) =>
+  props.box ? <BoxedText {...props} /> : <FlowingText {...props} />;

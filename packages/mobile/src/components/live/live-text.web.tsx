@@ -3,7 +3,7 @@ import type { Text } from 'react-native';
 import { Label } from '../label';
 import type { LiveTextProps } from './live-text';
 
-export function LiveText({ ref, ...label }: LiveTextProps) {
+export function LiveText({ ref, box, style, ...label }: LiveTextProps) {
   const element = useRef<Text>(null);
   useImperativeHandle(ref, () => {
     const node = document.createTextNode('');
@@ -12,5 +12,5 @@ export function LiveText({ ref, ...label }: LiveTextProps) {
       if (node.data !== text) node.data = text;
     };
   }, []);
-  return <Label ref={element} {...label} />;
+  return <Label ref={element} style={[box, style]} {...label} />;
 }
