@@ -22,7 +22,7 @@ export class Player {
   private readonly slots = new SlotKeeper((slot, serial) =>
     this.emit({ type: 'slot', slot, serial }),
   );
-  private readonly key = silentBlock(2, BLOCK_FRAMES);
+  private readonly sidechainBlock = silentBlock(2, BLOCK_FRAMES);
   private live = false;
   private monitoring = false;
   /** What the engine is fed now. It lags `live` by a fade. */
@@ -107,9 +107,9 @@ export class Player {
     if (wasQuiet || (wantsLive !== this.runsLive && this.outputFade.isShut))
       this.startAfresh(wantsLive);
 
-    const key = this.readSource(microphone, output);
+    const sidechain = this.readSource(microphone, output);
     taps.record('before', output);
-    engine.process(output, key);
+    engine.process(output, sidechain);
     taps.record('after', output);
     this.outputFade.apply(output, wantsLive === this.runsLive && (!wantsLive || this.monitoring));
 
@@ -120,15 +120,15 @@ export class Player {
 
   /** Fills `sound`, and returns the sidechain. */
   private readSource(microphone: Float32Array[], sound: Float32Array[]) {
-    const { transport, key } = this;
+    const { transport, sidechainBlock } = this;
     if (this.runsLive) {
       for (let side = 0; side < microphone.length; side++) sound[side].set(microphone[side]);
       return undefined;
     }
-    key[0].fill(0);
-    key[1].fill(0);
-    transport.read(sound, key);
-    return transport.hasSidechain ? key : undefined;
+    sidechainBlock[0].fill(0);
+    sidechainBlock[1].fill(0);
+    transport.read(sound, sidechainBlock);
+    return transport.hasSidechain ? sidechainBlock : undefined;
   }
 
   /** Drops what still rings, and any glide toward edits that were made in silence. */

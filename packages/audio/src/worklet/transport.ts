@@ -58,7 +58,7 @@ export class Transport {
   }
 
   /** Writes the next block of each track into stereo blocks that are silent. */
-  read(sound: Float32Array[], key: Float32Array[]): void {
+  read(sound: Float32Array[], sidechainBlock: Float32Array[]): void {
     this.settle();
     const { main, sidechain, fade } = this;
     if (!main || !this.isSounding) return;
@@ -70,7 +70,7 @@ export class Transport {
 
     // If the worker falls behind, playback fades out and waits for it.
     const open = this.playing && !this.next && this.isLoaded(main);
-    const complete = this.copy(main, sound, key);
+    const complete = this.copy(main, sound, sidechainBlock);
     fade.apply(sound, open);
     if (!complete) fade.jump(false);
   }
@@ -84,12 +84,12 @@ export class Transport {
   }
 
   /** False if the track has ended. */
-  private copy(main: PagedTrack, sound: Float32Array[], key: Float32Array[]): boolean {
+  private copy(main: PagedTrack, sound: Float32Array[], sidechainBlock: Float32Array[]): boolean {
     for (let at = 0; at < sound[0].length;) {
       const pageLeft = PAGE_FRAMES - (this.frame % PAGE_FRAMES);
       const count = Math.min(sound[0].length - at, pageLeft, main.frames - this.frame);
       main.copy(this.frame, count, sound, at);
-      this.sidechain?.copy(this.frame, count, key, at);
+      this.sidechain?.copy(this.frame, count, sidechainBlock, at);
       at += count;
       this.frame = (this.frame + count) % main.frames;
       if (this.frame > 0 || this.loop) continue;

@@ -1,5 +1,5 @@
 export { harmonicWeight } from './design/envelope';
-export type { MeterReading } from './engine/chain';
+export type { MeterReading } from './engine/signal-chain';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
 export type { Levels } from './engine/meter';
 export { warmUpEngine } from './engine/warm-up';

@@ -33,12 +33,12 @@ export function soundsTheSame(a: Setting | null, b: Setting | null): boolean {
   );
 }
 
-/** A filter that swept further than this at once would drag what rings in it along, as a chirp. */
+/** The largest frequency ratio to glide over. A longer sweep would turn the ringing into a chirp. */
 const FARTHEST_GLIDE = 2;
 /** A shelf's poles move with its gain, so the same goes for a large jump in that. */
 const LARGEST_GLIDE_DB = 12;
 
-/** A detector that is given something new to hear attacks as suddenly as a gain that is set. */
+/** Switching the detector's source counts as a jump, because it can attack at once. */
 const gainJumps = (from: Band, to: Band): boolean =>
   Math.abs(from.gainDb - to.gainDb) > LARGEST_GLIDE_DB ||
   (to.dynamics !== null && from.dynamics?.source !== to.dynamics.source);

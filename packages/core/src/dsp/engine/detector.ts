@@ -14,18 +14,18 @@ const SETTLED_DB = 0.002;
 const SHORTEST_HOLD_SEC = 0.002;
 
 const shape = new Shape();
-const heard = createPeriod();
+const regionAudio = createPeriod();
 
 /**
- * An eighth of the time constant of the band's own ringing. A resonance that is shaken faster than
- * that can be pumped up like a swing.
+ * An eighth of the time constant of the band's own ringing. Modulating a resonance faster than
+ * that can feed it energy (parametric resonance).
  */
-function quickestSec(band: Band): number {
+function shortestTimeConstantSec(band: Band): number {
   const hasQ = !hasSlope(band) || (band.slopeDbOct > 6 && !isHarmonic(band.type));
   return hasQ ? band.q / (8 * Math.PI * band.freqHz) : 0;
 }
 
-/** Listens to a band's region, and turns its level into the band's gain change. */
+/** Peak detector and gain computer: turns the level of a band's region into its gain change. */
 export class Detector {
   changeDb = 0;
   dynamics: Dynamics | null = null;
@@ -57,8 +57,14 @@ export class Detector {
     this.channel = band.channel;
     this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
     this.setLaw(dynamics);
-    this.attack = lagStep(tickSec, Math.max(dynamics.attackMs / 1000, quickestSec(band)));
-    this.release = lagStep(tickSec, Math.max(dynamics.releaseMs / 1000, quickestSec(band)));
+    this.attack = lagStep(
+      tickSec,
+      Math.max(dynamics.attackMs / 1000, shortestTimeConstantSec(band)),
+    );
+    this.release = lagStep(
+      tickSec,
+      Math.max(dynamics.releaseMs / 1000, shortestTimeConstantSec(band)),
+    );
     this.hold.setWindow(holdSec / tickSec);
   }
 
@@ -69,23 +75,23 @@ export class Detector {
     this.hold.clear();
   }
 
-  /** Picks the region out of these frames, for `listen`. */
+  /** Filters these frames down to the band's region, for `listen`. */
   filter(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
-    if (sidechain && this.dynamics?.source === 'sidechain') heard.set(sidechain);
-    else takeChannel(this.channel, input, heard, from, to);
-    runStill(this.coefs, this.memory, this.sectionCount, heard, from, to);
+    if (sidechain && this.dynamics?.source === 'sidechain') regionAudio.set(sidechain);
+    else takeChannel(this.channel, input, regionAudio, from, to);
+    runStill(this.coefs, this.memory, this.sectionCount, regionAudio, from, to);
   }
 
   listen(from: number, to: number): void {
-    this.crests.search(heard, 0, from, to);
-    this.crests.search(heard, 1, from, to);
+    this.crests.search(regionAudio, 0, from, to);
+    this.crests.search(regionAudio, 1, from, to);
   }
 
-  /** Acts on what it has heard since the last tick. */
+  /** Moves the gain change one attack or release step toward its goal. */
   tick(): void {
     this.hold.step();
-    this.aim();
+    this.updateGoal();
     const { goalDb } = this;
     const distanceDb = goalDb - this.changeDb;
     if (Math.abs(distanceDb) < SETTLED_DB) {
@@ -96,18 +102,18 @@ export class Detector {
     this.changeDb += distanceDb * (isAttack ? this.attack : this.release);
   }
 
-  tidy(): void {
+  flushDenormals(): void {
     tidyMemory(this.memory, this.sectionCount);
   }
 
   /** Sets the goal from the level that is held now. */
-  private aim(): void {
+  private updateGoal(): void {
     const overDb = Math.max(0, DB_PER_NEPER * Math.log(this.hold.peak) - this.thresholdDb);
     this.goalDb = Math.sign(this.slope) * Math.min(overDb * Math.abs(this.slope), this.rangeDb);
   }
 
   /**
-   * The change jumps as far as the new law moves its goal, and the voice glides over that jump.
+   * The change jumps as far as the new law moves its goal, and the cascade glides over that jump.
    * Left to a fast attack, each step of a slider would click.
    */
   private setLaw({ thresholdDb, ratio, rangeDb }: Dynamics): void {
@@ -115,7 +121,7 @@ export class Detector {
     this.thresholdDb = thresholdDb;
     this.rangeDb = rangeDb;
     this.slope = 1 / ratio - 1;
-    this.aim();
+    this.updateGoal();
     const { goalDb } = this;
     const movedDb = changeDb + goalDb - lastGoalDb;
     const nearerDb = clamp(movedDb, Math.min(changeDb, goalDb), Math.max(changeDb, goalDb));

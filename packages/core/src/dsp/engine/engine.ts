@@ -1,6 +1,6 @@
 import { detectKey, type KeyDetection } from '../../analysis/key';
 import { defaultState, type PluginState } from '../../state';
-import { Chain, type MeterReading } from './chain';
+import { SignalChain, type MeterReading } from './signal-chain';
 import { PERIOD_FRAMES } from './timing';
 
 export interface AudioEngine {
@@ -10,17 +10,17 @@ export interface AudioEngine {
   process(buffer: Float32Array[], sidechain?: Float32Array[]): void;
   detectKey(buffer: Float32Array[]): KeyDetection;
   readMeters(): MeterReading;
-  /** Forgets all that it has heard, and ends every glide. */
+  /** Ends every glide, and clears the filters, limiters and meters. */
   reset(): void;
 }
 
 class Engine implements AudioEngine {
-  private readonly chain: Chain;
+  private readonly chain: SignalChain;
   private hasState = false;
   private frameInPeriod = 0;
 
   constructor(private readonly sampleRate: number) {
-    this.chain = new Chain(sampleRate);
+    this.chain = new SignalChain(sampleRate);
     this.chain.setState(defaultState());
   }
 

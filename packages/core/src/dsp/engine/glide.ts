@@ -6,8 +6,8 @@ const SETTLE_SEC = 20 * LAG_SEC;
 const NEGLIGIBLE = 1e-20;
 
 /**
- * Hides jumps in a list of numbers: it holds the distance from the new values back to the old, and
- * lets that die away through three lags in a row, which start and end with no corner.
+ * Smooths jumps in a list of parameters. It keeps each one's offset from its new value, and decays
+ * that through three one-pole filters in series, so that the glide starts and ends with no corner.
  */
 export class Glide {
   readonly offsets: Float64Array;
@@ -29,7 +29,7 @@ export class Glide {
     return this.stepsLeft > 0;
   }
 
-  /** Takes up the jump of one value, given as the old value less the new. */
+  /** Starts to smooth a jump of one value: `distance` = old value − new value. */
   absorb(index: number, distance: number): void {
     if (distance === 0) return;
     this.first[index] += distance;

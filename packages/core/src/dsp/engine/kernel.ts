@@ -18,7 +18,7 @@ export const createMemory = (sectionCount: number): Float64Array =>
 const QUIETEST = 1e-40;
 const LOUDEST = 1e100;
 
-/** Empties the taps that have died away, or blown up. */
+/** Zeroes the filter memory that is near denormal, or has blown up. */
 export function tidyMemory(memory: Float64Array, sectionCount: number): void {
   for (let at = 0; at < (sectionCount + 1) * TAP_SIZE; at += 2) {
     const size = Math.abs(memory[at]) + Math.abs(memory[at + 1]);

@@ -1,7 +1,7 @@
 import { dbToGain } from '../../math';
 import type { Limiter } from '../../state';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
-import type { Port } from './port';
+import type { MeteredIo } from './metered-io';
 import { lagStep } from './timing';
 
 const RELEASE_SEC = 0.06;
@@ -33,11 +33,9 @@ export class PeakLimiter {
     this.hold.clear();
   }
 
-  /** Whether it would leave what last went through the port as it is. */
-  passes(port: Port): boolean {
-    return (
-      this.gain === 1 && Math.max(port.leftPeak, port.rightPeak) <= this.ceiling * this.ceiling
-    );
+  /** Whether the frames that `io` last moved need no limiting. */
+  passes(io: MeteredIo): boolean {
+    return this.gain === 1 && Math.max(io.leftPeak, io.rightPeak) <= this.ceiling * this.ceiling;
   }
 
   process(audio: Float64Array, from: number, to: number): void {

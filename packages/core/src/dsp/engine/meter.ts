@@ -1,5 +1,5 @@
 import { powerToDb } from '../sections';
-import { Port } from './port';
+import { MeteredIo } from './metered-io';
 import { PERIOD_FRAMES } from './timing';
 
 const METER_FLOOR_DB = -120;
@@ -17,8 +17,8 @@ export interface Levels {
 const levelDb = (power: number): number => Math.max(METER_FLOOR_DB, powerToDb(power));
 
 export class Meter {
-  readonly port = new Port();
-  private readonly peaks = this.port.heldPeaks;
+  readonly io = new MeteredIo();
+  private readonly peaks = this.io.heldPeaks;
   /** A ring with each period's sum of squares, left and right. */
   private readonly energies: Float64Array;
   private at = 0;
@@ -29,17 +29,17 @@ export class Meter {
     this.energies = new Float64Array(2 * periodCount);
   }
 
-  /** Counts the frames that last went through the port. */
+  /** Adds the frames that `io` last moved. */
   add(from: number, to: number): void {
-    const { port, peaks, energies } = this;
+    const { io, peaks, energies } = this;
     if (from === 0) {
       this.at = (this.at + 2) % energies.length;
       energies[this.at] = energies[this.at + 1] = 0;
     }
-    peaks[0] = port.leftPeak;
-    peaks[1] = port.rightPeak;
-    energies[this.at] += port.leftEnergy;
-    energies[this.at + 1] += port.rightEnergy;
+    peaks[0] = io.leftPeak;
+    peaks[1] = io.rightPeak;
+    energies[this.at] += io.leftEnergy;
+    energies[this.at + 1] += io.rightEnergy;
     this.framesInPeriod = to;
   }
 

@@ -5,8 +5,8 @@ export const LOUDEST_OUTPUT = 1e30;
 /** 84 dB. A sample this far over the limit is broken data, not an overload. */
 const GARBAGE_RATIO = 2 ** 14;
 
-/** Holds samples within ±`limit`, and makes silence of those that are no sound at all. */
-export function holdWithin(limit: number, audio: Float64Array, from: number, to: number): void {
+/** Clamps samples to ±`limit`, and replaces NaN, infinity and garbage with silence. */
+export function sanitize(limit: number, audio: Float64Array, from: number, to: number): void {
   for (let i = 2 * from; i < 2 * to; i++) {
     const size = Math.abs(audio[i]);
     if (!(size <= limit)) audio[i] = size < limit * GARBAGE_RATIO ? limit * Math.sign(audio[i]) : 0;

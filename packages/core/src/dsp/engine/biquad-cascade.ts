@@ -11,10 +11,10 @@ import { createPeriod, nextTick } from './timing';
 const channelAudio = createPeriod();
 
 /**
- * One running filter of a fixed type, slope and channel. While it moves it is designed anew at
+ * A running cascade of biquads, of a fixed type, slope and channel. While it moves it is designed anew at
  * every tick, and its coefficients go there in a straight line, frame by frame.
  */
-export class Voice {
+export class BiquadCascade {
   /** The dynamics' change that it was last designed for. */
   changeDb = 0;
   private channel: Channel = 'stereo';
@@ -28,7 +28,7 @@ export class Voice {
   private readonly slopes: Float64Array;
   private readonly memory: Float64Array;
 
-  /** With `subtracts`, the voice takes what its filter passes out of the audio. */
+  /** With `subtracts`, the cascade takes what its filter passes out of the audio. */
   constructor(
     private readonly design: Design,
     private readonly subtracts: boolean,
@@ -69,7 +69,7 @@ export class Voice {
     for (let i = 0; i < params.length; i++) this.glide.absorb(i, before[i] - params[i]);
   }
 
-  /** Sets the course for the next `tickFrames` frames. */
+  /** Computes the coefficient ramp for the next `tickFrames` frames. */
   tick(change: GainChange): void {
     const { params, glided, glide, coefs, goal, slopes } = this;
     if (this.isRamping) coefs.set(goal);
@@ -87,7 +87,7 @@ export class Voice {
   }
 
   /** Plays on with no detector, to be faded out. Its glide goes on: a sudden stop would click. */
-  coast(audio: Float64Array, from: number, to: number): void {
+  processFadingOut(audio: Float64Array, from: number, to: number): void {
     for (let start = from, end; start < to; start = end) {
       end = Math.min(to, nextTick(start, this.tickFrames));
       if (start % this.tickFrames === 0) this.tick(this);
@@ -102,7 +102,7 @@ export class Voice {
     returnChannel(this.channel, audio, channelAudio, this.subtracts, from, to);
   }
 
-  tidy(): void {
+  flushDenormals(): void {
     tidyMemory(this.memory, this.sectionCount);
   }
 

@@ -4,9 +4,9 @@ import { planOf } from '../design/setting';
 import { GlidingValue } from './gliding-value';
 import { PeakLimiter } from './limiter';
 import { Meter, type Levels } from './meter';
-import { Port } from './port';
-import { Rack } from './rack';
-import { holdWithin, LOUDEST_INPUT, LOUDEST_OUTPUT } from './sample-limits';
+import { MeteredIo } from './metered-io';
+import { BandChain } from './band-chain';
+import { sanitize, LOUDEST_INPUT, LOUDEST_OUTPUT } from './sample-limits';
 import { createPeriod, PERIOD_FRAMES } from './timing';
 
 export interface MeterReading {
@@ -18,7 +18,7 @@ export interface MeterReading {
 }
 
 // Working space. Nothing in it outlives a call to `process`, so all engines share it.
-const sidechainPort = new Port();
+const sidechainIo = new MeteredIo();
 const audio = createPeriod();
 const sidechainAudio = createPeriod();
 const values = new Float64Array(PERIOD_FRAMES);
@@ -33,7 +33,7 @@ function amplify(gain: GlidingValue, from: number, to: number): void {
 }
 
 /** Input gain → input limiter → bands → width → bass mono → output gain → output limiter. */
-export class Chain {
+export class SignalChain {
   private readonly inputGain: GlidingValue;
   private readonly outputGain: GlidingValue;
   private readonly width: GlidingValue;
@@ -42,9 +42,9 @@ export class Chain {
   private readonly bypass: GlidingValue;
   private readonly inLimiter: PeakLimiter;
   private readonly outLimiter: PeakLimiter;
-  private readonly bands: Rack;
-  private readonly solos: Rack;
-  private readonly bassMono: Rack;
+  private readonly bands: BandChain;
+  private readonly solos: BandChain;
+  private readonly bassMono: BandChain;
   private readonly inputMeter: Meter;
   private readonly outputMeter: Meter;
 
@@ -56,9 +56,9 @@ export class Chain {
     this.bypass = new GlidingValue(0, sampleRate);
     this.inLimiter = new PeakLimiter(sampleRate);
     this.outLimiter = new PeakLimiter(sampleRate);
-    this.bands = new Rack('bands', MAX_BANDS, sampleRate);
-    this.solos = new Rack('regions', MAX_BANDS, sampleRate);
-    this.bassMono = new Rack('plainBands', 1, sampleRate);
+    this.bands = new BandChain('bands', MAX_BANDS, sampleRate);
+    this.solos = new BandChain('regions', MAX_BANDS, sampleRate);
+    this.bassMono = new BandChain('plainBands', 1, sampleRate);
     this.inputMeter = new Meter(sampleRate);
     this.outputMeter = new Meter(sampleRate);
   }
@@ -73,16 +73,16 @@ export class Chain {
     this.bypass.set(state.bypass ? 1 : 0);
     this.inLimiter.set(master.inLimiter);
     this.outLimiter.set(master.outLimiter);
-    this.bands.want(plan.bands);
-    this.solos.want(plan.solos);
-    this.bassMono.want([plan.bassMono]);
+    this.bands.setTarget(plan.bands);
+    this.solos.setTarget(plan.solos);
+    this.bassMono.setTarget([plan.bassMono]);
   }
 
-  /** Ends every glide, and forgets all that it has heard. */
+  /** Ends every glide, and clears the filters, limiters and meters. */
   restart(): void {
     const { inputGain, outputGain, width, bandsLevel, bypass } = this;
     for (const value of [inputGain, outputGain, width, bandsLevel, bypass]) value.finish();
-    for (const rack of [this.bands, this.solos, this.bassMono]) rack.restart();
+    for (const chain of [this.bands, this.solos, this.bassMono]) chain.restart();
     for (const part of [this.inLimiter, this.outLimiter, this.inputMeter, this.outputMeter]) {
       part.clear();
     }
@@ -93,7 +93,7 @@ export class Chain {
     return {
       input: this.inputMeter.read(),
       output: this.outputMeter.read(),
-      gainChangeDb: this.bands.slots.map((slot) => (isBypassed ? 0 : slot.changeDb)),
+      gainChangeDb: this.bands.processors.map((processor) => (isBypassed ? 0 : processor.changeDb)),
     };
   }
 
@@ -111,52 +111,51 @@ export class Chain {
       this.bassMono.startPeriod();
     }
     if (sidechain?.length) {
-      sidechainPort.read(sidechain, start, sidechainAudio, from, to);
-      if (!sidechainPort.isWithin(LOUDEST_INPUT))
-        holdWithin(LOUDEST_INPUT, sidechainAudio, from, to);
+      sidechainIo.read(sidechain, start, sidechainAudio, from, to);
+      if (!sidechainIo.isWithin(LOUDEST_INPUT)) sanitize(LOUDEST_INPUT, sidechainAudio, from, to);
     }
-    this.takeIn(buffer, start, from, to);
+    this.processInput(buffer, start, from, to);
     this.equalize(sidechain?.length ? sidechainAudio : null, from, to);
     if (!this.width.restsAt(1)) this.widen(from, to);
     this.bassMono.process(audio, null, from, to);
-    this.giveOut(buffer, start, from, to);
+    this.processOutput(buffer, start, from, to);
   }
 
-  /** Most audio needs no mending or limiting. What does goes through the port again, to be metered. */
-  private takeIn(buffer: Float32Array[], start: number, from: number, to: number): void {
+  /** Audio that gain or limiting changes is written back, so that the meter measures the result. */
+  private processInput(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { inputGain, inLimiter, bypass } = this;
-    const { port } = this.inputMeter;
-    port.read(buffer, start, audio, from, to);
-    if (!port.isWithin(LOUDEST_INPUT)) {
-      holdWithin(LOUDEST_INPUT, audio, from, to);
-      port.write(buffer, start, audio, from, to);
+    const { io } = this.inputMeter;
+    io.read(buffer, start, audio, from, to);
+    if (!io.isWithin(LOUDEST_INPUT)) {
+      sanitize(LOUDEST_INPUT, audio, from, to);
+      io.write(buffer, start, audio, from, to);
     }
     // The chain runs on under a bypass, so that it comes back as it would have sounded.
     if (!bypass.restsAt(0)) dry.set(audio);
-    if (!inputGain.restsAt(1) || !inLimiter.passes(port)) {
+    if (!inputGain.restsAt(1) || !inLimiter.passes(io)) {
       amplify(inputGain, from, to);
       inLimiter.process(audio, from, to);
-      if (!bypass.restsAt(1)) port.write(buffer, start, audio, from, to);
+      if (!bypass.restsAt(1)) io.write(buffer, start, audio, from, to);
     }
     this.inputMeter.add(from, to);
   }
 
-  private giveOut(buffer: Float32Array[], start: number, from: number, to: number): void {
-    const { port } = this.outputMeter;
+  private processOutput(buffer: Float32Array[], start: number, from: number, to: number): void {
+    const { io } = this.outputMeter;
     amplify(this.outputGain, from, to);
-    port.write(buffer, start, audio, from, to);
-    const isWild = !port.isWithin(LOUDEST_OUTPUT);
+    io.write(buffer, start, audio, from, to);
+    const isOutOfRange = !io.isWithin(LOUDEST_OUTPUT);
     const needsDry = !this.bypass.restsAt(0);
-    if (isWild || needsDry || !this.outLimiter.passes(port)) {
-      if (isWild) holdWithin(LOUDEST_OUTPUT, audio, from, to);
+    if (isOutOfRange || needsDry || !this.outLimiter.passes(io)) {
+      if (isOutOfRange) sanitize(LOUDEST_OUTPUT, audio, from, to);
       this.outLimiter.process(audio, from, to);
       if (needsDry) this.mixDry(from, to);
-      port.write(buffer, start, audio, from, to);
+      io.write(buffer, start, audio, from, to);
     }
     this.outputMeter.add(from, to);
   }
 
-  /** Solo adds the input less what is left of it without the soloed regions, and mutes the bands. */
+  /** Solo output = input − (input with the soloed regions removed). Solo mutes the bands. */
   private equalize(sidechain: Float64Array | null, from: number, to: number): void {
     const hasSolo = !this.solos.isIdle;
     if (hasSolo) {

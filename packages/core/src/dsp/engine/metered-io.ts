@@ -4,7 +4,7 @@ import { INDEX_MASK } from './timing';
  * Moves frames between a caller's channels and the engine's interleaved period, and measures them
  * on the way: the conversion leaves the processor idle enough that this costs next to nothing.
  */
-export class Port {
+export class MeteredIo {
   /** The squares that each search for a peak starts from, so that its branch is seldom taken. */
   readonly heldPeaks = new Float64Array(2);
   // Of the last move: each side's largest square, and its sum of squares.

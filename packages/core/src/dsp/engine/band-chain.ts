@@ -1,0 +1,99 @@
+import { CombDesign } from '../design/comb-design';
+import { PlainDesign } from '../design/design';
+import { PeakSolver } from '../design/peak-solver';
+import { writePlain } from '../design/plain';
+import { writeRegion } from '../design/region';
+import type { Setting } from '../design/setting';
+import { Detector } from './detector';
+import { BandProcessor } from './band-processor';
+import { tickFrames } from './timing';
+import { BiquadCascade } from './biquad-cascade';
+
+const PLAIN_TICK_SEC = 1 / 3000;
+const COMB_TICK_SEC = 1 / 750;
+/** When the scale changes under many combs, they take turns, so that no block runs late. */
+const COMB_DESIGNS_PER_PERIOD = 2;
+const PERIODS_PER_FLUSH = 8;
+
+const twice = <T>(create: () => T): [T, T] => [create(), create()];
+
+/**
+ * Band processors in series. A chain of `regions` removes each band's region from the audio, which
+ * is how solo is computed.
+ */
+export class BandChain {
+  readonly processors: BandProcessor[];
+  /** The processors from here on are idle. */
+  private usedCount = 0;
+  private hasPendingChange = false;
+  private nextTurn = 0;
+  private periodCount = 0;
+
+  /** Only a chain of `bands` has the large cascades that harmonic types need. */
+  constructor(kind: 'bands' | 'plainBands' | 'regions', bandCount: number, sampleRate: number) {
+    const solver = kind === 'bands' ? new PeakSolver(sampleRate) : null;
+    const isRegion = kind === 'regions';
+    const plainCascade = () => {
+      const design = new PlainDesign(sampleRate, isRegion ? writeRegion : writePlain);
+      return new BiquadCascade(
+        design,
+        isRegion,
+        tickFrames(PLAIN_TICK_SEC, sampleRate),
+        sampleRate,
+      );
+    };
+    const combTick = tickFrames(COMB_TICK_SEC, sampleRate);
+    this.processors = Array.from({ length: bandCount }, () => {
+      const comb =
+        solver &&
+        twice(() => new BiquadCascade(new CombDesign(solver), false, combTick, sampleRate));
+      return new BandProcessor(
+        { plain: twice(plainCascade), comb },
+        new Detector(sampleRate),
+        sampleRate,
+      );
+    });
+  }
+
+  get isIdle(): boolean {
+    return this.usedCount === 0;
+  }
+
+  setTarget(settings: (Setting | null)[]): void {
+    this.processors.forEach((processor, i) => processor.setTarget(settings[i]));
+    this.hasPendingChange = true;
+  }
+
+  restart(): void {
+    for (const processor of this.processors) processor.restart();
+    this.periodCount = 0;
+    this.hasPendingChange = true;
+  }
+
+  startPeriod(): void {
+    const isFlushDue = this.periodCount === 0;
+    this.periodCount = (this.periodCount + 1) % PERIODS_PER_FLUSH;
+    if (this.hasPendingChange || (isFlushDue && !this.isIdle)) this.applyTargets(isFlushDue);
+  }
+
+  process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
+    const { processors } = this;
+    for (let i = 0; i < this.usedCount; i++) processors[i].process(audio, sidechain, from, to);
+  }
+
+  /** Starts each processor toward its target setting, and counts those in use. */
+  private applyTargets(isFlushDue: boolean): void {
+    const { processors } = this;
+    for (let i = 0, designs = 0; i < processors.length && designs < COMB_DESIGNS_PER_PERIOD; i++) {
+      if (processors[this.nextTurn].update()) designs++;
+      this.nextTurn = (this.nextTurn + 1) % processors.length;
+    }
+    this.hasPendingChange = false;
+    this.usedCount = 0;
+    for (let i = 0; i < processors.length; i++) {
+      if (isFlushDue) processors[i].flushDenormals();
+      if (processors[i].hasPendingChange) this.hasPendingChange = true;
+      if (!processors[i].isIdle) this.usedCount = i + 1;
+    }
+  }
+}
