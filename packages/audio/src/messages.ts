@@ -8,6 +8,7 @@
 // Commands take effect in the order sent, except that a job (`open`, `detect`, `export`) takes
 // time: wait for `opened` before seeking in the new track or playing it.
 import type {
+  EngineListening,
   KeyDetection,
   MeterReading,
   PluginState,
@@ -55,6 +56,8 @@ export type Command =
    * `ready`. While it lags, `state.activeSlot` is out of date and the host keeps its own.
    */
   | { type: 'state'; state: PluginState; slotSerial: number }
+  /** Changes the fields that are given. Delta and held notes never reach an export. */
+  | { type: 'listening'; listening: Partial<EngineListening> }
   /** In order of time. It acts on the main track, not on live input. */
   | { type: 'timeline'; timeline: TimelineChange[] }
   /** Ends live input. On the web, send it from within the tap: Safari starts sound only there. */

@@ -48,6 +48,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
       case 'timeline':
         edits.timeline = command.timeline;
         return threads.tell(command);
+      case 'listening':
       case 'seek':
       case 'loop':
         return threads.tell(command);

@@ -49,6 +49,8 @@ export class Player {
     switch (command.type) {
       case 'state':
         return this.slots.setState(command.state, command.slotSerial);
+      case 'listening':
+        return this.engine.setListening(command.listening);
       case 'timeline': {
         const slot = this.follower.edit(command.timeline);
         return this.slots.switchTo(this.live ? null : slot);

@@ -10,7 +10,7 @@ export const PAGE_FRAMES = 2 ** 14;
 
 export type WorkletCommand =
   | Extract<Command, { type: 'state' | 'timeline' | 'play' | 'pause' | 'seek' | 'loop' }>
-  | Extract<Command, { type: 'live' | 'monitor' | 'closeSidechain' }>
+  | Extract<Command, { type: 'listening' | 'live' | 'monitor' | 'closeSidechain' }>
   /** `pages` takes a `PageRequest` and answers with a `Page`. */
   | { type: 'track'; role: TrackRole; frames: number; pages: MessagePort }
   /** Stop with no fade: the device has already gone silent. */

@@ -1,6 +1,7 @@
 export { harmonicWeight } from './design/envelope';
 export type { MeterReading } from './engine/signal-chain';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
+export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';
 export { warmUpEngine } from './engine/warm-up';
 export { bandCurveDb } from './response/curve';

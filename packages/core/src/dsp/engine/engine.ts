@@ -1,11 +1,14 @@
 import { detectKey, type KeyDetection } from '../../analysis/key';
 import { defaultState, type PluginState } from '../../state';
+import type { EngineListening } from './listening';
 import { SignalChain, type MeterReading } from './signal-chain';
 import { PERIOD_FRAMES } from './timing';
 
 export interface AudioEngine {
   /** The first call applies at once, and later ones glide. The state is copied. */
   setState(state: PluginState): void;
+  /** Changes the fields that are given. They glide, unless the first `setState` is still to come. */
+  setListening(listening: Partial<EngineListening>): void;
   /** One or two channels of any length, in place. A sidechain that ends early goes on silent. */
   process(buffer: Float32Array[], sidechain?: Float32Array[]): void;
   detectKey(buffer: Float32Array[]): KeyDetection;
@@ -28,6 +31,10 @@ class Engine implements AudioEngine {
     this.chain.setState(state);
     if (!this.hasState) this.reset();
     this.hasState = true;
+  }
+
+  setListening(listening: Partial<EngineListening>): void {
+    this.chain.setListening(listening);
   }
 
   process(buffer: Float32Array[], sidechain?: Float32Array[]): void {

@@ -3,6 +3,7 @@ import { MAX_BANDS, type PluginState } from '../../state';
 import { planOf } from '../design/setting';
 import { GlidingValue } from './gliding-value';
 import { PeakLimiter } from './limiter';
+import { defaultListening, type EngineListening } from './listening';
 import { Meter, type Levels } from './meter';
 import { MeteredIo } from './metered-io';
 import { BandChain } from './band-chain';
@@ -23,7 +24,7 @@ const audio = createPeriod();
 const sidechainAudio = createPeriod();
 const values = new Float64Array(PERIOD_FRAMES);
 const dry = createPeriod();
-const soloInput = createPeriod();
+const bandsInput = createPeriod();
 const soloRest = createPeriod();
 
 function amplify(gain: GlidingValue, from: number, to: number): void {
@@ -32,13 +33,18 @@ function amplify(gain: GlidingValue, from: number, to: number): void {
   for (let i = 2 * from; i < 2 * to; i++) audio[i] *= values[i >> 1];
 }
 
-/** Input gain → input limiter → bands → width → bass mono → output gain → output limiter. */
+/**
+ * Input gain → input limiter → bands → width → bass mono → output gain and auto gain → output
+ * limiter.
+ */
 export class SignalChain {
   private readonly inputGain: GlidingValue;
   private readonly outputGain: GlidingValue;
+  private readonly autoGain: GlidingValue;
   private readonly width: GlidingValue;
   /** 0 while any band is soloed. */
   private readonly bandsLevel: GlidingValue;
+  private readonly delta: GlidingValue;
   private readonly bypass: GlidingValue;
   private readonly inLimiter: PeakLimiter;
   private readonly outLimiter: PeakLimiter;
@@ -47,12 +53,16 @@ export class SignalChain {
   private readonly bassMono: BandChain;
   private readonly inputMeter: Meter;
   private readonly outputMeter: Meter;
+  private listening = defaultListening();
+  private hasAutoGain = false;
 
   constructor(sampleRate: number) {
     this.inputGain = new GlidingValue(1, sampleRate);
     this.outputGain = new GlidingValue(1, sampleRate);
+    this.autoGain = new GlidingValue(1, sampleRate);
     this.width = new GlidingValue(1, sampleRate);
     this.bandsLevel = new GlidingValue(1, sampleRate);
+    this.delta = new GlidingValue(0, sampleRate);
     this.bypass = new GlidingValue(0, sampleRate);
     this.inLimiter = new PeakLimiter(sampleRate);
     this.outLimiter = new PeakLimiter(sampleRate);
@@ -76,12 +86,20 @@ export class SignalChain {
     this.bands.setTarget(plan.bands);
     this.solos.setTarget(plan.solos);
     this.bassMono.setTarget([plan.bassMono]);
+    this.hasAutoGain = 'autoGain' in master && master.autoGain === true;
+    this.applyListening();
+  }
+
+  setListening(listening: Partial<EngineListening>): void {
+    this.listening = { ...this.listening, ...listening };
+    this.applyListening();
   }
 
   /** Ends every glide, and clears the filters, limiters and meters. */
   restart(): void {
-    const { inputGain, outputGain, width, bandsLevel, bypass } = this;
-    for (const value of [inputGain, outputGain, width, bandsLevel, bypass]) value.finish();
+    const { inputGain, outputGain, autoGain, width, bandsLevel, delta, bypass } = this;
+    for (const value of [inputGain, outputGain, autoGain, width, bandsLevel, delta, bypass])
+      value.finish();
     for (const chain of [this.bands, this.solos, this.bassMono]) chain.restart();
     for (const part of [this.inLimiter, this.outLimiter, this.inputMeter, this.outputMeter]) {
       part.clear();
@@ -121,6 +139,12 @@ export class SignalChain {
     this.processOutput(buffer, start, from, to);
   }
 
+  private applyListening(): void {
+    const { delta, autoGainDb } = this.listening;
+    this.delta.set(delta ? 1 : 0);
+    this.autoGain.set(this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(autoGainDb) : 1);
+  }
+
   /** Audio that gain or limiting changes is written back, so that the meter measures the result. */
   private processInput(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { inputGain, inLimiter, bypass } = this;
@@ -143,6 +167,7 @@ export class SignalChain {
   private processOutput(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { io } = this.outputMeter;
     amplify(this.outputGain, from, to);
+    amplify(this.autoGain, from, to);
     io.write(buffer, start, audio, from, to);
     const isOutOfRange = !io.isWithin(LOUDEST_OUTPUT);
     const needsDry = !this.bypass.restsAt(0);
@@ -158,14 +183,21 @@ export class SignalChain {
   /** Solo output = input − (input with the soloed regions removed). Solo mutes the bands. */
   private equalize(sidechain: Float64Array | null, from: number, to: number): void {
     const hasSolo = !this.solos.isIdle;
+    const hasDelta = !this.delta.restsAt(0);
+    if (hasSolo || hasDelta) bandsInput.set(audio);
     if (hasSolo) {
-      soloInput.set(audio);
       soloRest.set(audio);
       this.solos.process(soloRest, null, from, to);
     }
     this.bands.process(audio, sidechain, from, to);
+    if (hasDelta) this.subtractInput(from, to);
     amplify(this.bandsLevel, from, to);
-    if (hasSolo) for (let i = 2 * from; i < 2 * to; i++) audio[i] += soloInput[i] - soloRest[i];
+    if (hasSolo) for (let i = 2 * from; i < 2 * to; i++) audio[i] += bandsInput[i] - soloRest[i];
+  }
+
+  private subtractInput(from: number, to: number): void {
+    this.delta.render(values, from, to);
+    for (let i = 2 * from; i < 2 * to; i++) audio[i] -= values[i >> 1] * bandsInput[i];
   }
 
   private widen(from: number, to: number): void {
