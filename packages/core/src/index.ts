@@ -1,5 +1,6 @@
 export * from './analysis/spectrum';
 export * from './analysis/key';
+export * from './analysis/song';
 export * from './dsp';
 export * from './graph';
 export * from './math';

@@ -13,11 +13,16 @@ const SIGNAL_LEVEL = dbToGain(-50);
 const MAX_SAMPLE = 1e6;
 const SAMPLE_RATES = { min: 3000, max: 768_000 };
 
+export interface TimedPartials extends Partials {
+  /** The middle of the frame, counted from the first sample that was pushed. */
+  atSec: number;
+}
+
 interface PartialTracker {
   push(buffer: Float32Array[]): void;
   readonly signalSec: number;
   /** One for each step that held signal. */
-  readonly frames: readonly Partials[];
+  readonly frames: readonly TimedPartials[];
 }
 
 interface Lane {
@@ -64,7 +69,8 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
   const { history, resample } = createResampler(blockLength, HOP);
   const findPartials = createPartialFinder((sampleRate * HOP) / blockLength);
   const lanes: Lane[] = [];
-  const frames: Partials[] = [];
+  const frames: TimedPartials[] = [];
+  let pushedLength = 0;
   let started = false;
   let filled = 0;
 
@@ -75,7 +81,7 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
         2 * (sumOfSquares / filled - (sum / filled) ** 2) > SIGNAL_LEVEL ** 2,
     );
 
-  function finishBlock(): void {
+  function finishBlock(endSec: number): void {
     const sounding = hasSignal();
     for (const lane of lanes) {
       const newest = lane.frame.copyWithin(0, HOP).subarray(-HOP);
@@ -84,7 +90,8 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
       lane.input.copyWithin(0, blockLength).fill(0, history);
       lane.sum = lane.sumOfSquares = 0;
     }
-    if (sounding) frames.push(findPartials(lanes.map((lane) => lane.frame)));
+    const atSec = endSec - FRAME_LENGTH / HOP / FRAMES_PER_SEC / 2;
+    if (sounding) frames.push({ ...findPartials(lanes.map((lane) => lane.frame)), atSec });
     filled = 0;
   }
 
@@ -109,8 +116,9 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
         }
         filled += to - from;
         from = to;
-        if (filled === blockLength) finishBlock();
+        if (filled === blockLength) finishBlock((pushedLength + to) / sampleRate);
       }
+      pushedLength += length;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { clamp } from '../../math';
-import { SPECTRUM_BINS, SPECTRUM_FLOOR_DB, spectrumBinAt, spectrumBinHz } from './grid';
+import { SPECTRUM_BINS, spectrumBinAt, toSpectrumDb } from './grid';
 import { HalfRate } from './half-rate';
 import { SpectrumTier } from './tier';
 
@@ -17,14 +17,11 @@ const HANDOVERS_HZ = [2000, 450, 130];
 /** A half-rate signal is free of aliases up to this part of its rate. */
 const CLEAN_PART = 0.12;
 const BLEND_BINS = 36;
-const TILT_DB_PER_OCTAVE = 4.5;
 const RISE_SEC = 0.025;
 const FALL_SEC = 0.1;
 
 const perBin = (value: (bin: number) => number): Float64Array =>
   Float64Array.from({ length: SPECTRUM_BINS }, (_, bin) => value(bin));
-
-const TILT_DB = perBin((bin) => TILT_DB_PER_OCTAVE * Math.log2(spectrumBinHz(bin) / 1000));
 
 /** Each tier's share of each bin. The shares of a bin add up to 1. */
 function tierShares(sampleRate: number): Float64Array[] {
@@ -67,8 +64,7 @@ export function createSpectrumAnalyser(sampleRate: number): SpectrumAnalyser {
       pushedSec = 0;
       return Array.from(power, (now, bin) => {
         smoothed[bin] += (now - smoothed[bin]) * (now > smoothed[bin] ? rise : fall);
-        const db = Math.max(10 * Math.log10(smoothed[bin]) + TILT_DB[bin], SPECTRUM_FLOOR_DB);
-        return Math.round(db * 10) / 10;
+        return toSpectrumDb(smoothed[bin], bin);
       });
     },
   };

@@ -1,0 +1,86 @@
+import { roundTo } from '../../math';
+import { createPartialTracker } from '../key/partial-tracker';
+import { findSections, type SongKeys } from '../key/sections';
+import { strongestPeaks, type SpectrumPeak } from '../spectrum/peaks';
+import { averageSpectrum } from './average-spectrum';
+import { findResonances, type Resonance } from './resonances';
+import { SpectrogramRecorder, type Spectrogram } from './spectrogram';
+import { WaveformRecorder } from './waveform';
+
+/** Where a peak is heard as a note. */
+const PEAK_RANGE_HZ = { min: 60, max: 4200 };
+const PEAK_COUNT = 48;
+
+/** What is known of a song, as about 10 kB of JSON. */
+export interface SongSummary extends SongKeys {
+  durationSec: number;
+  /** Narrow regions that stand out all through the song. Up to five, worst first. */
+  resonances: Resonance[];
+  /** The mean level at each bin, on the grid and scale of a `SpectrumFrame`. */
+  spectrum: number[];
+  /** The clear peaks of `spectrum`, in key or not, strongest first. */
+  peaks: SpectrumPeak[];
+  /** `WAVEFORM_POINTS` levels from 0 to 1, in equal steps over `durationSec`. */
+  waveform: number[];
+}
+
+export interface SongAnalysis extends SongSummary {
+  /** What auto gain and the in-key share are computed from. It is large, and not JSON. */
+  spectrogram: Spectrogram;
+}
+
+export interface SongAnalyser {
+  /** Takes the next samples of one or two channels, in blocks of any length. */
+  push(channels: Float32Array[]): void;
+  /** How much of what was pushed is above −50 dBFS. */
+  readonly signalSec: number;
+  /** The analysis of everything pushed so far. More can be pushed afterwards. */
+  result(): SongAnalysis;
+}
+
+export function createSongAnalyser(sampleRate: number): SongAnalyser {
+  const tracker = createPartialTracker(sampleRate);
+  const spectrogramRecorder = new SpectrogramRecorder(sampleRate);
+  const waveformRecorder = new WaveformRecorder(sampleRate);
+  let length = 0;
+
+  return {
+    push(channels) {
+      if (channels.length === 0) return;
+      const [left, right = left] = channels;
+      tracker.push(channels);
+      spectrogramRecorder.push(left, right);
+      waveformRecorder.push(left, right);
+      length += left.length;
+    },
+    get signalSec() {
+      return tracker.signalSec;
+    },
+    result() {
+      const spectrogram = spectrogramRecorder.result();
+      const spectrum = averageSpectrum(spectrogram);
+      const peaks = strongestPeaks(spectrum, PEAK_RANGE_HZ.min, PEAK_RANGE_HZ.max, PEAK_COUNT);
+      return {
+        ...findSections(tracker.frames),
+        durationSec: length / sampleRate,
+        resonances: findResonances(spectrogram),
+        spectrum,
+        peaks: peaks.map(({ freqHz, db }) => ({ freqHz: roundTo(freqHz, 1), db: roundTo(db, 1) })),
+        waveform: waveformRecorder.result(),
+        spectrogram,
+      };
+    },
+  };
+}
+
+export function analyseSong(channels: Float32Array[], sampleRate: number): SongAnalysis {
+  const analyser = createSongAnalyser(sampleRate);
+  analyser.push(channels);
+  return analyser.result();
+}
+
+export function summariseSong(analysis: SongAnalysis): SongSummary {
+  const summary: SongSummary & Partial<SongAnalysis> = { ...analysis };
+  delete summary.spectrogram;
+  return summary;
+}

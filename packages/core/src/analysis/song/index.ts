@@ -1,0 +1,3 @@
+export * from './analyser';
+export type { Resonance } from './resonances';
+export { WAVEFORM_POINTS } from './waveform';
