@@ -1,3 +1,4 @@
 export * from './analyser';
 export type { Resonance } from './resonances';
 export { WAVEFORM_POINTS } from './waveform';
+export * from './eq-effect';
