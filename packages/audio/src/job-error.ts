@@ -11,3 +11,6 @@ export class JobError extends Error {
 /** True also for a `JobError` that came from a worker, and so has lost its class. */
 export const isJobError = (error: unknown): error is { message: JobErrorCode } =>
   error instanceof Error && error.name === 'JobError';
+
+export const errorCode = (error: unknown): JobErrorCode =>
+  isJobError(error) ? error.message : 'unexpected';

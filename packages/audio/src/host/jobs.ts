@@ -55,7 +55,7 @@ export class Jobs {
     const listen = (taps = threads.openTap('key')) =>
       job.worker.detectInLiveInput(transfer(taps, [taps]), sampleRate, report);
     job.run(
-      () => (main && !isLive ? job.worker.detectInTrack(main, report) : listen()),
+      () => (main && !isLive ? job.worker.detectInTrack(main.share(), report) : listen()),
       (detection) => ({ type: 'detected', id, detection }),
     );
   }
@@ -67,7 +67,8 @@ export class Jobs {
     const job = this.start('export', id);
     const inChunks = delivery === 'chunks';
     job.run(
-      () => exportTrack(job, { ...edits, main, sidechain }, inChunks),
+      () =>
+        exportTrack(job, { ...edits, main: main.share(), sidechain: sidechain?.share() }, inChunks),
       (blob) => ({ type: 'exported', id, sizeBytes: blob.size, ...(!inChunks && { blob }) }),
     );
   }

@@ -7,6 +7,7 @@ import { JobError } from '../job-error';
 import { CHUNK_BYTES, MAX_FILE_BYTES, type TrackSource } from '../messages';
 import type { Track } from '../track/track';
 import type { Job } from './job';
+import { SharedTrack } from './shared-track';
 
 type FileSource = Exclude<TrackSource, { kind: 'demo' }>;
 
@@ -28,7 +29,7 @@ function chunkReader(job: Job, source: FileSource, sizeBytes: number): ReadChunk
   };
 }
 
-export async function openTrack(job: Job, source: TrackSource, sampleRate: number): Promise<Track> {
+async function decodeSource(job: Job, source: TrackSource, sampleRate: number): Promise<Track> {
   if (source.kind === 'demo') return job.worker.openDemo(sampleRate);
 
   const sizeBytes = source.kind === 'blob' ? source.blob.size : source.sizeBytes;
@@ -42,3 +43,9 @@ export async function openTrack(job: Job, source: TrackSource, sampleRate: numbe
     proxy((fraction: number) => job.report(fraction)),
   );
 }
+
+export const openTrack = (
+  job: Job,
+  source: TrackSource,
+  sampleRate: number,
+): Promise<SharedTrack> => SharedTrack.from(() => decodeSource(job, source, sampleRate));

@@ -1,14 +1,14 @@
 import type { HostEvent, PlayerStatus, StopReason, TrackRole } from '../messages';
-import type { Track } from '../track/track';
 import { Microphone } from './microphone';
 import { Output, setAudioSession } from './output';
+import type { SharedTrack } from './shared-track';
 import { Threads } from './threads';
 
 const STOPPED: PlayerStatus = { input: 'file', playing: false, monitoring: false };
 
 /** What sounds: it owns the tracks, the devices and the status. */
 export class Playback {
-  readonly tracks: Partial<Record<TrackRole, Track>> = {};
+  readonly tracks: Partial<Record<TrackRole, SharedTrack>> = {};
   readonly threads: Threads;
   private readonly output = new Output(() => this.loseOutput());
   private readonly microphone: Microphone;
@@ -31,7 +31,7 @@ export class Playback {
     return this.status.input === 'live';
   }
 
-  load(role: TrackRole, track: Track): void {
+  load(role: TrackRole, track: SharedTrack): void {
     if (role === 'main') this.stop();
     this.tracks[role] = track;
     this.threads.load(role, track);

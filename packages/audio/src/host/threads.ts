@@ -1,10 +1,10 @@
 import type { HostEvent, TrackRole } from '../messages';
 import { framesAtRate } from '../track/resample';
-import type { Track } from '../track/track';
 import type { StreamCommand } from '../workers/stream';
 import { PROCESSOR_NAME } from '../worklet/wire';
 import type { TapListener, WorkletCommand, WorkletEvent } from '../worklet/wire';
 import { scriptUrl } from './scripts';
+import { portsOf, type SharedTrack } from './shared-track';
 
 /** The two threads that make and watch the sound: the worklet, and the stream worker beside it. */
 export class Threads {
@@ -50,10 +50,15 @@ export class Threads {
   }
 
   /** Each track gets a channel of its own, so no page of an earlier track can arrive late. */
-  load(role: TrackRole, track: Track): void {
+  load(role: TrackRole, shared: SharedTrack): void {
+    const track = shared.share();
     const { sampleRate } = this.context;
     const { port1, port2 } = new MessageChannel();
-    this.tellStream({ type: 'track', role, sampleRate, track, pages: port1 }, port1);
+    this.tellStream(
+      { type: 'track', role, sampleRate, track, pages: port1 },
+      port1,
+      ...portsOf(track),
+    );
     this.tell(
       { type: 'track', role, frames: framesAtRate(track, sampleRate), pages: port2 },
       port2,

@@ -1,5 +1,5 @@
 import { mod } from '@musical-eq/core';
-import { readFrames, silentBlock, type Block, type Track } from './track';
+import { isStored, readFrames, silentBlock, type Block, type Track } from './track';
 
 // A Kaiser-windowed sinc, read from a table (Julius O. Smith, "Digital Audio Resampling").
 const ZERO_CROSSINGS = 40;
@@ -23,10 +23,10 @@ const buildKernel = (): Float64Array =>
   });
 let builtKernel: Float64Array | undefined;
 
-/** Reads on from the start past the end, and the other way round. */
+/** Wraps around both ends. Before the start is silence until the track's end has been decoded. */
 async function readAround(track: Track, start: number, count: number): Promise<Block> {
   const block = silentBlock(track.channels, count);
-  for (let done = 0; done < count;) {
+  for (let done = start < 0 && !isStored(track) ? -start : 0; done < count;) {
     const from = mod(start + done, track.frames);
     const piece = await readFrames(track, from, Math.min(count - done, track.frames - from));
     piece.forEach((samples, channel) => block[channel].set(samples, done));

@@ -8,6 +8,9 @@ export interface DecodedBlock {
   sampleRate: number;
 }
 
+/** Takes the track so far, each time that more of it is stored. */
+export type OnStored = (track: Track) => void;
+
 const PART_SAMPLES = 2 ** 20;
 /** Encoders pad a track, so one of exactly the limit decodes a little longer. */
 const PADDING_SEC = 1;

@@ -1,16 +1,31 @@
-import type { TrackInfo } from '../messages';
+import { JobError } from '../job-error';
+import type { JobErrorCode, TrackInfo } from '../messages';
+
+/** What an export carries over from its source. */
+export interface Tags {
+  title?: string;
+  artist?: string;
+  album?: string;
+  /** BWF's time stamp: the first sample's time, in samples since midnight. */
+  timeReference?: bigint;
+}
 
 /**
  * Decoded audio at the file's own rate. The samples are in a Blob, which the browser keeps outside
  * the page's memory and which any worker can read in pieces.
  */
 export interface Track {
-  /** Interleaved 32-bit floats. */
+  /** Interleaved 32-bit floats. Fewer than `frames` while the track is still being stored. */
   samples: Blob;
   frames: number;
   channels: 1 | 2;
   info: TrackInfo;
+  tags?: Tags;
+  /** Brings a `TrackUpdate` each time that more is stored. */
+  updates?: MessagePort;
 }
+
+export type TrackUpdate = Pick<Track, 'samples' | 'frames'> | JobErrorCode;
 
 /** A piece of audio, one array for each channel. */
 export type Block = Float32Array<ArrayBuffer>[];
@@ -20,11 +35,46 @@ export type ReportProgress = (fraction: number) => void;
 export const silentBlock = (channels: number, frames: number): Block =>
   Array.from({ length: channels }, () => new Float32Array(frames));
 
-/** Frames past the end of the track are silent. */
+const frameBytes = (track: Track): number => track.channels * Float32Array.BYTES_PER_ELEMENT;
+
+/** Whether the frames before `end` can be read without waiting. */
+export const isStored = (track: Track, end = track.frames): boolean =>
+  track.samples.size >= Math.min(end, track.frames) * frameBytes(track);
+
+const awaitedUpdates = new WeakMap<Track, Promise<void>>();
+
+/** Resolves once more of the track is stored. If storing fails, it rejects from then on. */
+export function nextUpdate(track: Track): Promise<void> {
+  const { updates } = track;
+  if (!updates) return Promise.reject(new Error('The track was not shared while it was stored'));
+  const update =
+    awaitedUpdates.get(track) ??
+    new Promise<void>((resolve, reject) => {
+      updates.onmessage = ({ data }: MessageEvent<TrackUpdate>) => {
+        if (typeof data === 'string') {
+          const error = new JobError(data);
+          const failure = Promise.reject(error);
+          failure.catch(reject);
+          return void awaitedUpdates.set(track, failure);
+        }
+        Object.assign(track, data);
+        awaitedUpdates.delete(track);
+        resolve();
+      };
+    });
+  awaitedUpdates.set(track, update);
+  return update;
+}
+
+export async function waitUntilStored(track: Track, end = Infinity): Promise<void> {
+  while (!isStored(track, end)) await nextUpdate(track);
+}
+
+/** Waits for frames that are not stored yet. Frames past the end of the track are silent. */
 export async function readFrames(track: Track, start: number, count: number): Promise<Block> {
+  await waitUntilStored(track, start + count);
   const { channels } = track;
-  const frameBytes = channels * Float32Array.BYTES_PER_ELEMENT;
-  const bytes = track.samples.slice(start * frameBytes, (start + count) * frameBytes);
+  const bytes = track.samples.slice(start * frameBytes(track), (start + count) * frameBytes(track));
   const interleaved = new Float32Array(await bytes.arrayBuffer());
   const block = silentBlock(channels, count);
   block.forEach((samples, channel) => {
@@ -35,15 +85,18 @@ export async function readFrames(track: Track, start: number, count: number): Pr
   return block;
 }
 
+const READ_FRAMES = 2 ** 18;
+
 /** The whole track, in order, in blocks of a size that is quick to read and light to hold. */
 export async function* readBlocks(
   track: Track,
   report: ReportProgress,
 ): AsyncGenerator<{ start: number; block: Block }> {
-  const blockFrames = 2 ** 18;
-  for (let start = 0; start < track.frames; start += blockFrames) {
+  for (let start = 0; ; start += READ_FRAMES) {
+    await waitUntilStored(track, start + READ_FRAMES);
+    if (start >= track.frames) return;
     report(start / track.frames);
-    const count = Math.min(blockFrames, track.frames - start);
+    const count = Math.min(READ_FRAMES, track.frames - start);
     yield { start, block: await readFrames(track, start, count) };
   }
 }

@@ -19,7 +19,8 @@ export class PagedTrack {
   ) {
     port.onmessage = ({ data }: MessageEvent<Page>) => {
       this.requested.delete(data.index);
-      this.pages.set(data.index, data.block);
+      // An empty page is not decoded yet, and is asked for again.
+      if (data.block.length > 0) this.pages.set(data.index, data.block);
       this.request();
     };
   }
