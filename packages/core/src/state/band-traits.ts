@@ -45,3 +45,7 @@ export function shapeFields({ type, slopeDbOct }: Band): ShapeField[] {
 /** The field that a pinch or the wheel changes. */
 export const widthField = (band: Band): 'q' | 'slopeDbOct' =>
   !isCut(band.type) && shapeFields(band).includes('q') ? 'q' : 'slopeDbOct';
+
+export const isResonator = (band: Band): boolean => band.type === 'harmonicResonator';
+
+export const hasResonator = (bands: readonly Band[]): boolean => bands.some(isResonator);

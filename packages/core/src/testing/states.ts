@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { BAND_TYPES, CHANNELS, DYNAMICS_SOURCES, LIMITS, SLOPES } from '../state';
+import {
+  BAND_TYPES,
+  CHANNELS,
+  DYNAMICS_SOURCES,
+  LIMITS,
+  NOTE_AMOUNT_RANGE,
+  SLOPES,
+} from '../state';
 import { defaultBand, defaultState } from '../state';
 
 /** A state with these bands, each given by what differs from a flat bell, and this scale. */
@@ -17,12 +24,24 @@ export const logarithmic = ({ min, max }) => unit.map((u) => Math.min(max, min *
 
 const record = (fields) => fc.record(fields, { noNullPrototype: true });
 
-export const anyScale = record({
+const anyNoteAmounts = fc.array(fc.oneof(fc.constantFrom(0, 1, 2), linear(NOTE_AMOUNT_RANGE)), {
+  minLength: 12,
+  maxLength: 12,
+});
+
+const anyPlainScale = record({
   root: fc.integer({ min: 0, max: 11 }),
   name: fc.constant('major'),
   notes: fc.array(fc.boolean(), { minLength: 12, maxLength: 12 }),
   tuningA4Hz: linear(LIMITS.tuningA4Hz),
 });
+
+export const anyScale = fc.oneof(
+  anyPlainScale,
+  fc
+    .tuple(anyPlainScale, anyNoteAmounts)
+    .map(([scale, noteAmounts]) => ({ ...scale, noteAmounts })),
+);
 
 const anyDynamics = record({
   enabled: fc.boolean(),

@@ -1,8 +1,7 @@
-import { pitchClassOf } from '../../music';
 import type { Band, Scale } from '../../state';
 import { applyPower, createSections, DB_PER_NEPER } from '../sections';
 import { writeBell } from './bell';
-import { writeWeights } from './envelope';
+import { writeNoteGains } from './note-gains';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from './note-table';
 import { Shape } from './shape';
 
@@ -46,11 +45,8 @@ export function writeTargets(
   changeDb: number,
 ): void {
   writeFloorPower(floorPower, band, notes.xs, notes.sampleRate);
-  writeWeights(targetsDb, band, notes.freqsHz);
+  writeNoteGains(targetsDb, band, scale, notes.freqsHz, LOWEST_MIDI, changeDb);
   for (let note = notes.first; note < notes.end; note++) {
-    if (scale.notes[pitchClassOf(LOWEST_MIDI + note)])
-      targetsDb[note] *= band.inKeyGainDb + changeDb;
-    else targetsDb[note] *= band.outKeyGainDb;
     if (floorPower[note] !== 1) targetsDb[note] -= DB_PER_NEPER * Math.log(floorPower[note]);
   }
 }

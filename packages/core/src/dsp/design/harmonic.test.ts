@@ -14,7 +14,8 @@ function lawDb(band, scale, midi) {
   const low = 1 / (1 + ratio ** (band.slopeDbOct / 3));
   const bell = 1 / (1 + band.q ** 2 * (ratio - 1 / ratio) ** 2);
   const weight = { harmonicShelfLow: low, harmonicShelfHigh: 1 - low }[band.type] ?? bell;
-  return weight * (scale.notes[midi % 12] ? band.inKeyGainDb : band.outKeyGainDb);
+  const gainDb = scale.notes[midi % 12] ? band.inKeyGainDb : band.outKeyGainDb;
+  return Math.max(-24, Math.min(24, weight * (scale.noteAmounts?.[midi % 12] ?? 1) * gainDb));
 }
 
 describe('harmonic bands', () => {
@@ -27,7 +28,7 @@ describe('harmonic bands', () => {
     }
   });
 
-  it('are within 0.05 dB of their law at every note, for any scale, tuning, width and rate', () => {
+  it('are within 0.05 dB of their law at every note, for any scale, amounts, tuning, width and rate', () => {
     const gain = fc.oneof(fc.constantFrom(-24, 24), linear(LIMITS.gainDb));
     const extremes = fc.record({
       type: fc.constantFrom(...HARMONIC_TYPES),

@@ -1,3 +1,4 @@
+import { noteAmount } from '../../music';
 import {
   activeScale,
   defaultBand,
@@ -27,7 +28,11 @@ export const isSilenced = ({ band, scale }: Setting): boolean =>
 
 export function planOf(state: PluginState): Plan {
   const active = activeScale(state);
-  const scale = { ...active, notes: [...active.notes] };
+  const scale = {
+    ...active,
+    notes: [...active.notes],
+    noteAmounts: active.notes.map((_, note) => noteAmount(active, note)),
+  };
   const settings = new Array<Setting | null>(MAX_BANDS).fill(null);
   for (const band of state.bands) {
     if (!band.enabled) continue;

@@ -1,3 +1,4 @@
+import { noteAmount } from '../../music';
 import { isHarmonic, type Band, type Dynamics } from '../../state';
 import { hasSlope } from '../design/region';
 import type { Setting } from '../design/setting';
@@ -29,7 +30,10 @@ export function soundsTheSame(a: Setting | null, b: Setting | null): boolean {
     DYNAMICS_FIELDS.every((field) => a.band.dynamics?.[field] === b.band.dynamics?.[field]) &&
     (!isHarmonic(a.band.type) ||
       (a.scale.tuningA4Hz === b.scale.tuningA4Hz &&
-        a.scale.notes.every((isOn, note) => isOn === b.scale.notes[note])))
+        a.scale.notes.every(
+          (isOn, note) =>
+            isOn === b.scale.notes[note] && noteAmount(a.scale, note) === noteAmount(b.scale, note),
+        )))
   );
 }
 
