@@ -1,5 +1,6 @@
 import { createKeyListener, type KeyDetection } from '@musical-eq/core';
-import { readBlocks, type ReportProgress, type Track } from './track/track';
+import type { TimeSpan } from './messages';
+import { readFrames, type ReportProgress, type Track } from './track/track';
 import type { Tap } from './worklet/wire';
 
 /** Live detection ends once it has heard this much signal, or has waited this long for more. */
@@ -8,9 +9,22 @@ const LIVE_PATIENCE_SEC = 6;
 /** Half way through, a result this confident is not worth more waiting. */
 const CLEAR_CONFIDENCE = 0.75;
 
-export async function detectInTrack(track: Track, report: ReportProgress): Promise<KeyDetection> {
-  const listener = createKeyListener(track.info.sampleRate);
-  for await (const { block } of readBlocks(track, report)) listener.push(block);
+const READ_SEC = 5;
+
+export async function detectInTrack(
+  track: Track,
+  span: TimeSpan | undefined,
+  report: ReportProgress,
+): Promise<KeyDetection> {
+  const { sampleRate, durationSec } = track.info;
+  const listener = createKeyListener(sampleRate);
+  const first = Math.max(0, Math.round((span?.fromSec ?? 0) * sampleRate));
+  const end = Math.round(Math.min(span?.toSec ?? Infinity, durationSec) * sampleRate);
+  const step = READ_SEC * sampleRate;
+  for (let start = first; start < end; start += step) {
+    report((start - first) / (end - first));
+    listener.push(await readFrames(track, start, Math.min(step, end - start)));
+  }
   return listener.result();
 }
 

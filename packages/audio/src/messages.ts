@@ -9,9 +9,11 @@
 // time: wait for `opened` before seeking in the new track or playing it.
 import type {
   EngineListening,
+  EqEffect,
   KeyDetection,
   MeterReading,
   PluginState,
+  SongSummary,
   SpectrumFrame,
   TimelineChange,
 } from '@musical-eq/core';
@@ -40,6 +42,11 @@ export interface TrackInfo {
   sampleRate: number;
   /** As in the file. More than two have been mixed down to stereo: tell the user. */
   channels: number;
+}
+
+export interface TimeSpan {
+  fromSec: number;
+  toSec: number;
 }
 
 export interface PlayerStatus {
@@ -78,10 +85,10 @@ export type Command =
   | { type: 'live'; enabled: boolean }
   | { type: 'monitor'; enabled: boolean }
   /**
-   * Ends in `detected`. Hears the input before the EQ: the main track, or 10 to 20 s of live input.
-   * It is cancelled if that input is replaced.
+   * Ends in `detected`. Hears the input before the EQ: the main track or a `span` of it, or 10 to 20 s
+   * of live input. It is cancelled if that input is replaced.
    */
-  | { type: 'detect'; id: JobId }
+  | { type: 'detect'; id: JobId; span?: TimeSpan }
   /** Ends in `exported`. Renders the main track with the state, timeline and sidechain of now. */
   | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks' }
   /** The answer to `writeChunk`. If the chunk can't be written, send `cancel`. */
@@ -139,6 +146,16 @@ export type HostEvent =
   | { type: 'spectrum'; spectrum: SpectrumFrame }
   /** The timeline has switched slot. Set `activeSlot`, and send `serial` with each later `state`. */
   | { type: 'slot'; slot: number; serial: number }
+  /**
+   * Unasked: once after each main track has opened, and a few times in the first 30 s of live
+   * input. `summary` is null if the analysis failed.
+   */
+  | { type: 'analysed'; input: PlayerStatus['input']; summary: SongSummary | null }
+  /**
+   * What the state does to the input, whenever that changes. Null until the input is analysed. The
+   * host itself gives the auto gain to the engine and to exports.
+   */
+  | { type: 'effect'; effect: EqEffect | null }
   | { type: 'liveFailed'; code: LiveErrorCode }
   /** From 0 to 1, for any job. */
   | { type: 'progress'; id: JobId; fraction: number }

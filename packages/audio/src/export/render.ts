@@ -20,6 +20,8 @@ export interface Session {
   sidechain: Track | undefined;
   state: PluginState;
   timeline: TimelineChange[];
+  /** Applied if the state has auto gain on. */
+  autoGainDb: number;
 }
 
 /** Ringing is rendered in steps this long, until a whole step is too quiet for 24 bits to hold. */
@@ -39,6 +41,7 @@ export async function* render(session: Session, report: ReportProgress): AsyncGe
   const engine = createAudioEngine(sampleRate);
   const follower = new TimelineFollower(session.timeline);
   let state = { ...session.state, activeSlot: follower.jumpTo(0) ?? session.state.activeSlot };
+  engine.setListening({ autoGainDb: session.autoGainDb });
   engine.setState(state);
 
   for await (const { start, block } of readBlocks(main, report)) {

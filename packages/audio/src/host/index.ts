@@ -1,5 +1,6 @@
 import { defaultState, type TimelineChange } from '@musical-eq/core';
 import type { AudioHost, Command, HostEvent } from '../messages';
+import { Analysis } from './analysis';
 import { Jobs } from './jobs';
 import { Playback } from './playback';
 
@@ -18,7 +19,8 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
 
   const edits = { state: defaultState(), timeline: [] as TimelineChange[] };
   const playback = new Playback(emit);
-  const jobs = new Jobs(playback, emit);
+  const analysis = new Analysis(playback, edits, emit);
+  const jobs = new Jobs(playback, analysis, emit);
   const { threads, sampleRate } = playback;
   /** Holds back events until `ready`, which comes first. */
   let early: HostEvent[] | null = [];
@@ -35,6 +37,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
     if (event.type === 'opened' && event.role === 'main') edits.timeline = [];
     if (early) early.push(event);
     else deliver(event);
+    if (event.type === 'opened' || event.type === 'status') analysis.followInput();
     if (event.type === 'status')
       jobs.cancel(event.status.input === 'live' ? 'detect' : 'detectLive');
   }
@@ -44,9 +47,10 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
     switch (command.type) {
       case 'state':
         edits.state = command.state;
-        return threads.tell(command);
+        return analysis.passState(command);
       case 'timeline':
         edits.timeline = command.timeline;
+        analysis.remeasure();
         return threads.tell(command);
       case 'listening':
       case 'seek':
@@ -82,6 +86,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
     close() {
       closed = true;
       jobs.cancelAll();
+      analysis.close();
       playback.close();
     },
   };

@@ -1,6 +1,7 @@
 import { proxy, transfer } from 'comlink';
 import type { Session } from '../export/render';
 import type { Command, HostEvent, JobId, TrackRole } from '../messages';
+import type { Analysis } from './analysis';
 import { exportTrack } from './export-track';
 import { Job } from './job';
 import { openTrack } from './open-track';
@@ -16,6 +17,7 @@ export class Jobs {
 
   constructor(
     private readonly playback: Playback,
+    private readonly analysis: Analysis,
     private readonly emit: (event: HostEvent) => void,
   ) {}
 
@@ -44,7 +46,7 @@ export class Jobs {
     );
   }
 
-  detect({ id }: CommandOf<'detect'>): void {
+  detect({ id, span }: CommandOf<'detect'>): void {
     const { isLive, tracks, threads, sampleRate } = this.playback;
     const { main } = tracks;
     if (!isLive && !main) return this.emit({ type: 'failed', id, code: 'noTrack' });
@@ -55,7 +57,7 @@ export class Jobs {
     const listen = (taps = threads.openTap('key')) =>
       job.worker.detectInLiveInput(transfer(taps, [taps]), sampleRate, report);
     job.run(
-      () => (main && !isLive ? job.worker.detectInTrack(main.share(), report) : listen()),
+      () => (main && !isLive ? job.worker.detectInTrack(main.share(), span, report) : listen()),
       (detection) => ({ type: 'detected', id, detection }),
     );
   }
@@ -67,8 +69,12 @@ export class Jobs {
     const job = this.start('export', id);
     const inChunks = delivery === 'chunks';
     job.run(
-      () =>
-        exportTrack(job, { ...edits, main: main.share(), sidechain: sidechain?.share() }, inChunks),
+      async () => {
+        const { state, timeline } = edits;
+        const autoGainDb = await this.analysis.exportGainDb(state, timeline);
+        const tracks = { main: main.share(), sidechain: sidechain?.share() };
+        return exportTrack(job, { state, timeline, autoGainDb, ...tracks }, inChunks);
+      },
       (blob) => ({ type: 'exported', id, sizeBytes: blob.size, ...(!inChunks && { blob }) }),
     );
   }

@@ -1,5 +1,6 @@
 // The worker for one long job. Each job gets its own, so that cancelling is just ending it.
 import { expose } from 'comlink';
+import { analyseLiveInput, analyseTrack, measureEffect } from '../analyse';
 import { decodeFile, type DecodeWhole } from '../decode/decode-file';
 import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
@@ -17,6 +18,9 @@ const jobs = {
     encodeWav(render(session, report), session.main.info.sampleRate),
   detectInTrack,
   detectInLiveInput,
+  analyseTrack,
+  analyseLiveInput,
+  measureEffect,
 };
 
 export type JobWorker = typeof jobs;

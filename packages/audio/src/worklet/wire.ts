@@ -18,7 +18,7 @@ export type WorkletCommand =
   /** Each port is sent a `Tap` with each frame. Null ends that. */
   | { type: 'tap'; listener: TapListener; port: MessagePort | null };
 
-export type TapListener = 'spectrum' | 'key';
+export type TapListener = 'spectrum' | 'key' | 'analysis';
 
 export type WorkletEvent =
   | Extract<HostEvent, { type: 'frame' | 'slot' }>

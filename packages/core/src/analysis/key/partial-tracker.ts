@@ -33,6 +33,11 @@ interface Lane {
   sumOfSquares: number;
 }
 
+/** Whether the samples' RMS is above −50 dBFS, where a full-scale sine is 0 dBFS. */
+export const hasSignal = (samples: Float32Array): boolean =>
+  2 * samples.reduce((sum, sample) => sum + sample * sample, 0) >
+  samples.length * SIGNAL_LEVEL ** 2;
+
 /** The first sample that is above the signal level in any channel. */
 function firstSound(buffer: Float32Array[], length: number): number {
   let first = length;
@@ -75,14 +80,14 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
   let filled = 0;
 
   /** The level is RMS without DC, on the scale where a full-scale sine is 0 dBFS. */
-  const hasSignal = (): boolean =>
+  const blockHasSignal = (): boolean =>
     lanes.some(
       ({ sum, sumOfSquares }) =>
         2 * (sumOfSquares / filled - (sum / filled) ** 2) > SIGNAL_LEVEL ** 2,
     );
 
   function finishBlock(endSec: number): void {
-    const sounding = hasSignal();
+    const sounding = blockHasSignal();
     for (const lane of lanes) {
       const newest = lane.frame.copyWithin(0, HOP).subarray(-HOP);
       if (lane.sumOfSquares > 0) resample(lane.input, newest);
@@ -98,7 +103,10 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
   return {
     frames,
     get signalSec() {
-      return roundTo((frames.length * blockLength + (hasSignal() ? filled : 0)) / sampleRate, 2);
+      return roundTo(
+        (frames.length * blockLength + (blockHasSignal() ? filled : 0)) / sampleRate,
+        2,
+      );
     },
     push(buffer) {
       while (lanes.length < buffer.length) {

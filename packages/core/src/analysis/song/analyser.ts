@@ -32,8 +32,6 @@ export interface SongAnalysis extends SongSummary {
 export interface SongAnalyser {
   /** Takes the next samples of one or two channels, in blocks of any length. */
   push(channels: Float32Array[]): void;
-  /** How much of what was pushed is above −50 dBFS. */
-  readonly signalSec: number;
   /** The analysis of everything pushed so far. More can be pushed afterwards. */
   result(): SongAnalysis;
 }
@@ -52,9 +50,6 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
       spectrogramRecorder.push(left, right);
       waveformRecorder.push(left, right);
       length += left.length;
-    },
-    get signalSec() {
-      return tracker.signalSec;
     },
     result() {
       const spectrogram = spectrogramRecorder.result();
