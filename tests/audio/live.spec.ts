@@ -108,3 +108,19 @@ test('a refusal is told from no microphone, and a file still plays', async () =>
   host.send({ type: 'play' });
   await expectOutput(host, -20);
 });
+
+test('auto gain settles on live input, and the file keeps its own @realtime', async () => {
+  const { host } = await withMicrophone(SINE);
+  const state = withBands({ freqHz: 1000, gainDb: 6, q: 4 });
+  const gainDb = () => host.last('effect')?.effect?.autoGainDb;
+  await host.open(wav(48_000, tone(100, -20, 2, 48_000)));
+  host.setState({ ...state, master: { ...state.master, autoGain: true } });
+  await host.next('status', LIVE);
+  host.send(MONITOR);
+  await expect.poll(gainDb).toBeCloseTo(-6, 0);
+  expect(host.last('analysed').input).toBe('live');
+  await expectOutput(host, -20);
+
+  host.send({ type: 'live', enabled: false });
+  await expect.poll(gainDb).toBeCloseTo(0, 1);
+});

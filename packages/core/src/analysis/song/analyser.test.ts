@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { add, atLevel, drums, join, music, noise, RATE } from '../key/testing/sounds';
+import { add, atLevel, drums, join, noise, piece, RATE } from '../key/testing/sounds';
 import { room, silence, tone } from '../key/testing/sounds';
 import { spectrumBinAt } from '../spectrum';
 import { analyseSong, createSongAnalyser, summariseSong, WAVEFORM_POINTS } from '.';
 
-/** Eight seconds a round. */
-const piece = (root, mode, rounds, options?) =>
-  join(...Array(rounds).fill(music({ root, mode }, options)));
 const keysOf = ({ sections }) => sections.map(({ root, mode }) => `${root} ${mode}`);
 const total = (values) => values.reduce((sum, value) => sum + value);
 

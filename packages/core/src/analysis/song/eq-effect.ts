@@ -1,10 +1,16 @@
-import { bandCurveDb, createCurveGrid, responseDb, type CurveGrid } from '../../dsp';
+import {
+  bandCurveDb,
+  createCurveGrid,
+  kWeightingPower,
+  responseDb,
+  type CurveGrid,
+} from '../../dsp';
 import { clampTo, roundTo } from '../../math';
 import { hzToMidi, pitchClassOf } from '../../music';
 import { isHarmonic, slotAt } from '../../state';
 import type { Band, PluginState, Scale, TimelineChange } from '../../state';
 import type { SongAnalysis } from './analyser';
-import { ABSOLUTE_GATE, gatedPower, kWeights } from './loudness';
+import { ABSOLUTE_GATE, gatedPower } from './gating';
 import { sumFrames, type Spectrogram, type SpectrogramFrame } from './spectrogram';
 
 /** A curve that leaves almost nothing is not brought all the way back up. */
@@ -57,7 +63,7 @@ export class EqEffectMeter {
 
   constructor(private readonly spectrogram: Spectrogram) {
     this.grid = createCurveGrid(spectrogram.freqsHz, spectrogram.sampleRate);
-    this.kWeights = kWeights(spectrogram.freqsHz);
+    this.kWeights = kWeightingPower(spectrogram.freqsHz, spectrogram.sampleRate);
   }
 
   /** With no timeline, the active slot plays all through. */

@@ -92,3 +92,7 @@ export function music({ root, mode }, options = {}) {
   );
   return atLevel(join(...round, ...round), -20);
 }
+
+/** `music` repeated, at eight seconds a round. */
+export const piece = (root, mode, rounds, options?) =>
+  join(...Array(rounds).fill(music({ root, mode }, options)));
