@@ -12,6 +12,19 @@ const forbid = (files, message, ...group) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 const ACROSS_PACKAGES = ['**/core/src/**', '**/audio/src/**', '**/mobile/src/**'];
+const SERVICES = 'packages/mobile/src/services/**';
+const EDITOR = ['packages/mobile/src/panels/**', 'packages/mobile/src/screens/main-eq/graph/**'];
+const PLAYER = [
+  '**/player-store',
+  '**/track-actions',
+  '**/timeline-actions',
+  '**/live-actions',
+  '**/export-store',
+  '**/recent-songs',
+  '**/screens/player/**',
+  '**/transport/**',
+];
+const ROOT = '**/connect/**';
 const UI = ['react', 'react-*', 'expo', 'expo-*', '@musical-eq/mobile'];
 
 export default tseslint.config(
@@ -46,5 +59,27 @@ export default tseslint.config(
     ['packages/mobile/src/**'],
     'The app imports the other packages by their public entries.',
     ...ACROSS_PACKAGES,
+  ),
+  forbid(
+    ['packages/mobile/src/{stores,components,screens,hooks,theme}/**'],
+    'Only the app root imports the composition root, and other packages by their public entries.',
+    ...ACROSS_PACKAGES,
+    ROOT,
+  ),
+  forbid(
+    [SERVICES],
+    'A service knows no store and no screen: connect/ joins them.',
+    ...ACROSS_PACKAGES,
+    ROOT,
+    '**/stores/**',
+    '**/screens/**',
+    '**/panels/**',
+  ),
+  forbid(
+    EDITOR,
+    'The graph and the panels also run without the player. Its parts come by usePlayerParts.',
+    ...ACROSS_PACKAGES,
+    ROOT,
+    ...PLAYER,
   ),
 );

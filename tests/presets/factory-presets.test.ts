@@ -8,7 +8,7 @@ const { RATE, lastHalf, peakOf, render, rmsDb, scaled, sine } = sound;
 
 const stateOf = (preset, root = 9) =>
   eq.updateLimiter(
-    eq.factoryState(preset, eq.setKey(eq.defaultState(), root, 'minor')),
+    { ...eq.setKey(eq.defaultState(), root, 'minor'), ...eq.factoryEq(preset) },
     'outLimiter',
     { enabled: false },
   );

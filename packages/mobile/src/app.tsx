@@ -2,11 +2,14 @@ import './locales/i18n';
 import './theme/global.css';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PlayerPartsContext } from './components/player-parts';
 import { Toasts } from './components/toasts';
 import { FileDrop } from './components/transport/file-drop';
+import { AudioRoot } from './connect/audio-root';
+import { PLAYER_PARTS } from './connect/player-parts';
+import { useRestored } from './connect/use-restored';
 import { RootStack } from './navigation/root-stack';
-import { AudioRoot } from './services/audio/audio-root';
-import { useRestored } from './stores/restore';
+import { ErrorBoundary } from './screens/error/error-boundary';
 import { SystemChrome } from './theme/system-chrome';
 import { ThemeScope } from './theme/theme';
 
@@ -17,7 +20,11 @@ export function App() {
       <SafeAreaProvider>
         <ThemeScope>
           <SystemChrome />
-          <RootStack />
+          <PlayerPartsContext value={PLAYER_PARTS}>
+            <ErrorBoundary>
+              <RootStack />
+            </ErrorBoundary>
+          </PlayerPartsContext>
           <FileDrop />
           <Toasts />
           <AudioRoot />

@@ -1,5 +1,5 @@
 import { defaultBand, defaultDynamics, defaultState } from '../state';
-import type { Band, Dynamics, MasterSettings, PluginState } from '../state';
+import type { Band, Dynamics, Eq, MasterSettings } from '../state';
 import recipes from './factory-presets.json' with { type: 'json' };
 
 /** A factory preset has no key of its own. Its bands and master list what differs from the default. */
@@ -15,16 +15,11 @@ export interface FactoryPreset {
 
 export const FACTORY_PRESETS = recipes as FactoryPreset[];
 
-/** The preset's sound, in the key and with the scale slots of `current`. */
-export function factoryState({ bands, master }: FactoryPreset, current: PluginState): PluginState {
-  return {
-    ...current,
-    bands: bands.map(({ dynamics, ...band }, index) => ({
-      ...defaultBand(index),
-      ...band,
-      dynamics: dynamics ? { ...defaultDynamics(), ...dynamics } : null,
-    })),
-    master: { ...defaultState().master, ...master },
-    bypass: false,
-  };
-}
+export const factoryEq = ({ bands, master }: FactoryPreset): Eq => ({
+  bands: bands.map(({ dynamics, ...band }, index) => ({
+    ...defaultBand(index),
+    ...band,
+    dynamics: dynamics ? { ...defaultDynamics(), ...dynamics } : null,
+  })),
+  master: { ...defaultState().master, ...master },
+});

@@ -25,12 +25,14 @@ export function nameProblem(typed: string, otherNames: string[]): NameProblem | 
   return otherNames.some((name) => identity(name) === wanted) ? 'taken' : null;
 }
 
-/** Takes the name if it is free, else "Name 2", "Name 3" and so on, cut to fit. */
+/** Takes the name if it is free, else counts on: "Name 2", "Name 3" and so on, cut to fit. */
 function claim(name: string, taken: Set<string>): string {
+  // A longer number, as in "Kick 808", is part of the name.
+  const [, stem = name, count = 1] = /^(.+) (\d{1,2})$/.exec(name) ?? [];
   let free = name;
-  for (let n = 2; taken.has(identity(free)); n++) {
+  for (let n = Number(count) + 1; taken.has(identity(free)); n++) {
     const room = MAX_PRESET_NAME_LENGTH - ` ${n}`.length;
-    free = `${[...name].slice(0, room).join('').trimEnd()} ${n}`;
+    free = `${[...stem].slice(0, room).join('').trimEnd()} ${n}`;
   }
   taken.add(identity(free));
   return free;
@@ -51,10 +53,10 @@ export function withDistinctNames<T extends { name: string }>(items: T[]): T[] {
 const searchable = (text: string): string =>
   fold(text)
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f\u2010-\u2015'’-]/g, '')
     .replace(/ς/g, 'σ');
 
-/** A test for texts that hold every word of the query, whatever their case and accents. */
+/** A test for texts that hold every word of the query, whatever their case, accents and hyphens. */
 export function matcher(query: string): (text: string) => boolean {
   const words = searchable(query).split(/\s+/).filter(Boolean);
   return (text) => words.every((word) => searchable(text).includes(word));

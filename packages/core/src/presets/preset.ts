@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import type { PluginState } from '../state';
+import type { Eq, PluginState } from '../state';
 
 export interface Preset {
   id: string;
@@ -21,11 +21,8 @@ export function createPreset(name: string, state: PluginState, now = new Date())
   return { id, name, category, factory: false, createdAt, updatedAt: createdAt, state };
 }
 
-/**
- * Whether a state has been edited since it was `origin`. Bypass and a change of slot are ways to
- * listen, not edits, and neither is a change of key in a preset that follows the key.
- */
-export const isEdited = (state: PluginState, origin: PluginState, followsKey: boolean): boolean =>
-  !dequal(state.bands, origin.bands) ||
-  !dequal(state.master, origin.master) ||
-  (!followsKey && !dequal(state.scaleSlots, origin.scaleSlots));
+/** An absent `autoGain` means off. */
+const masterOf = ({ master }: Eq) => ({ ...master, autoGain: master.autoGain ?? false });
+
+export const sameEq = (a: Eq, b: Eq): boolean =>
+  dequal(a.bands, b.bands) && dequal(masterOf(a), masterOf(b));

@@ -3,41 +3,51 @@ import type { Band, BandType } from './types';
 export type ShapeField =
   'gainDb' | 'inKeyGainDb' | 'outKeyGainDb' | 'harmonicWidthCents' | 'q' | 'slopeDbOct';
 
+interface Traits {
+  /** The fields that act on the type, besides its frequency. */
+  fields: ShapeField[];
+  /** The field that holds its main gain. */
+  gain: 'gainDb' | 'inKeyGainDb' | null;
+  /** It acts on the scale's notes. */
+  harmonic: boolean;
+  /** What Q sets: a bandwidth, or the bump at the corner of a shelf or a cut. */
+  q: 'bandwidth' | 'shelfCorner' | 'cutCorner' | null;
+}
+
 const COMB: ShapeField[] = ['inKeyGainDb', 'outKeyGainDb', 'harmonicWidthCents'];
 
-const FIELDS: Record<BandType, ShapeField[]> = {
-  bell: ['gainDb', 'q'],
-  lowShelf: ['gainDb', 'q', 'slopeDbOct'],
-  highShelf: ['gainDb', 'q', 'slopeDbOct'],
-  lowCut: ['q', 'slopeDbOct'],
-  highCut: ['q', 'slopeDbOct'],
-  notch: ['q'],
-  bandPass: ['q'],
-  tilt: ['gainDb', 'q'],
-  magicLowShelf: ['gainDb', 'q'],
-  magicHighShelf: ['gainDb', 'q'],
-  harmonicBell: [...COMB, 'q'],
-  harmonicShelfLow: [...COMB, 'slopeDbOct'],
-  harmonicShelfHigh: [...COMB, 'slopeDbOct'],
-  harmonicResonator: [...COMB, 'q'],
+// prettier-ignore
+const TRAITS: Record<BandType, Traits> = {
+  bell:              { harmonic: false, gain: 'gainDb',      q: 'bandwidth',   fields: ['gainDb', 'q'] },
+  lowShelf:          { harmonic: false, gain: 'gainDb',      q: 'shelfCorner', fields: ['gainDb', 'q', 'slopeDbOct'] },
+  highShelf:         { harmonic: false, gain: 'gainDb',      q: 'shelfCorner', fields: ['gainDb', 'q', 'slopeDbOct'] },
+  lowCut:            { harmonic: false, gain: null,          q: 'cutCorner',   fields: ['q', 'slopeDbOct'] },
+  highCut:           { harmonic: false, gain: null,          q: 'cutCorner',   fields: ['q', 'slopeDbOct'] },
+  notch:             { harmonic: false, gain: null,          q: 'bandwidth',   fields: ['q'] },
+  bandPass:          { harmonic: false, gain: null,          q: 'bandwidth',   fields: ['q'] },
+  tilt:              { harmonic: false, gain: 'gainDb',      q: 'shelfCorner', fields: ['gainDb', 'q'] },
+  magicLowShelf:     { harmonic: false, gain: 'gainDb',      q: 'shelfCorner', fields: ['gainDb', 'q'] },
+  magicHighShelf:    { harmonic: false, gain: 'gainDb',      q: 'shelfCorner', fields: ['gainDb', 'q'] },
+  harmonicBell:      { harmonic: true,  gain: 'inKeyGainDb', q: 'bandwidth',   fields: [...COMB, 'q'] },
+  harmonicShelfLow:  { harmonic: true,  gain: 'inKeyGainDb', q: null,          fields: [...COMB, 'slopeDbOct'] },
+  harmonicShelfHigh: { harmonic: true,  gain: 'inKeyGainDb', q: null,          fields: [...COMB, 'slopeDbOct'] },
+  harmonicResonator: { harmonic: true,  gain: 'inKeyGainDb', q: 'bandwidth',   fields: [...COMB, 'q'] },
 };
 
-export const isHarmonic = (type: BandType): boolean => FIELDS[type][0] === 'inKeyGainDb';
+export const isHarmonic = (type: BandType): boolean => TRAITS[type].harmonic;
+
+export const isCut = (type: BandType): boolean => TRAITS[type].q === 'cutCorner';
+
+export const gainField = (type: BandType): Traits['gain'] => TRAITS[type].gain;
+
+export const meaningOfQ = (type: BandType): Traits['q'] => TRAITS[type].q;
 
 /** A band that is switched off is not soloed, whatever its flag says. */
 export const isSoloed = (band: Band): boolean => band.solo && band.enabled;
 
-export const isCut = (type: BandType): boolean => type === 'lowCut' || type === 'highCut';
-
-/** The field that holds a type's main gain. Cuts, the notch and the band-pass have none. */
-export function gainField(type: BandType): 'gainDb' | 'inKeyGainDb' | null {
-  const [first] = FIELDS[type];
-  return first === 'gainDb' || first === 'inKeyGainDb' ? first : null;
-}
-
 /** The fields that act on this band, besides its frequency. A 6 dB slope has no resonance. */
 export function shapeFields({ type, slopeDbOct }: Band): ShapeField[] {
-  const fields = FIELDS[type];
+  const { fields } = TRAITS[type];
   const firstOrder = slopeDbOct === 6 && fields.includes('slopeDbOct');
   return firstOrder ? fields.filter((field) => field !== 'q') : fields;
 }

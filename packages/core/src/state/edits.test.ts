@@ -42,6 +42,35 @@ describe('bands', () => {
     }
   });
 
+  it('gives a band its old values when its type is changed and changed back', () => {
+    const type = fc.constantFrom(...eq.BAND_TYPES);
+    const withBands = anyState.filter(({ bands }) => bands.length > 0);
+    fc.assert(
+      fc.property(withBands, fc.array(type, { maxLength: 4 }), (state, detour) => {
+        const [band] = state.bands;
+        const retype = (next, each) => eq.setBandType(next, band.index, each);
+        expect([...detour, band.type].reduce(retype, state).bands[0]).toEqual(band);
+      }),
+    );
+  });
+
+  it('keeps what was edited in another type, and restores the rest', () => {
+    const comb = stateWith([{ type: 'harmonicBell', inKeyGainDb: 0, outKeyGainDb: -12, q: 3 }]);
+    const shelf = eq.updateBand(eq.setBandType(comb, 0, 'lowShelf'), 0, { gainDb: 4 });
+    expect(eq.setBandType(shelf, 0, 'harmonicBell').bands[0]).toMatchObject({
+      inKeyGainDb: 4,
+      outKeyGainDb: -12,
+      q: 3,
+    });
+  });
+
+  it('patches several bands in one edit, and shares the others', () => {
+    const state = stateWith([{}, {}, {}]);
+    const { bands } = eq.updateBands(state, { 0: { gainDb: 1 }, 2: { gainDb: 3 }, 9: { q: 2 } });
+    expect(bands.map(({ gainDb }) => gainDb)).toEqual([1, 0, 3]);
+    expect(bands[1]).toBe(state.bands[1]);
+  });
+
   it('starts a cut without resonance', () => {
     expect(eq.setBandType(stateWith([{ q: 8 }]), 0, 'lowCut').bands[0].q).toBeCloseTo(0.71, 2);
   });
@@ -74,6 +103,16 @@ it('reads back every legal state as it was written', () => {
   fc.assert(
     fc.property(anyState, (state) => {
       expect(eq.parseState(JSON.stringify(state))).toEqual({ state, warnings: [] });
+    }),
+  );
+});
+
+it('composes every state from its parts, whose EQ has no solo', () => {
+  fc.assert(
+    fc.property(anyState, (state) => {
+      const parts = eq.splitState(state);
+      expect(parts.eq.bands.some(({ solo }) => solo)).toBe(false);
+      expect(eq.composeState(parts)).toEqual(state);
     }),
   );
 });

@@ -1,5 +1,6 @@
 export * from './band-edits';
 export * from './band-traits';
+export * from './compose';
 export * from './defaults';
 export * from './limits';
 export * from './master-edits';

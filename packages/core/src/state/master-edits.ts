@@ -1,14 +1,14 @@
+import type { Eq } from './compose';
 import { applyPatch } from './patch';
-import type { Limiter, MasterSettings, PluginState } from './types';
+import type { Limiter, MasterSettings } from './types';
 
-export const updateMaster = (state: PluginState, patch: Partial<MasterSettings>): PluginState =>
-  applyPatch(state, { master: applyPatch(state.master, patch) });
+export function updateMaster<S extends Eq>(eq: S, patch: Partial<MasterSettings>): S {
+  const master = applyPatch(eq.master, patch);
+  return master === eq.master ? eq : { ...eq, master };
+}
 
-export const updateLimiter = (
-  state: PluginState,
+export const updateLimiter = <S extends Eq>(
+  eq: S,
   which: 'inLimiter' | 'outLimiter',
   patch: Partial<Limiter>,
-): PluginState => updateMaster(state, { [which]: applyPatch(state.master[which], patch) });
-
-export const setBypass = (state: PluginState, bypass: boolean): PluginState =>
-  applyPatch(state, { bypass });
+): S => updateMaster(eq, { [which]: applyPatch(eq.master[which], patch) });

@@ -10,3 +10,9 @@ export function slotAt(timeline: readonly TimelineChange[], atSec: number): numb
   for (let i = 0; i < timeline.length && timeline[i].atSec <= atSec; i++) slot = timeline[i].slot;
   return slot;
 }
+
+/** The changes in order of time. Of those that share a time, the last one stays. */
+export const tidyTimeline = (changes: readonly TimelineChange[]): TimelineChange[] =>
+  [...new Map(changes.map((change) => [change.atSec, change])).values()].sort(
+    (a, b) => a.atSec - b.atSec,
+  );

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { METER_FLOOR_DB, onLevel, type MeterStage } from '../services/audio/ballistics';
+import { METER_FLOOR_DB, onLevel, type MeterStage } from '../stores/ballistics';
 import { yieldToFinger } from '../services/pace';
 import { usePalette } from '../theme/theme';
 import { SlidingView } from './live/sliding-view';

@@ -1,6 +1,6 @@
 import { activeScale, formatValue, parseValue, type Range, type Unit } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
-import { currentEq } from '../stores/eq-store';
+import { heardState } from '../stores/heard-state';
 import { EntryDialog } from './entry-dialog';
 
 interface ValueDialogProps {
@@ -32,7 +32,7 @@ export function ValueDialog({
   };
 
   const apply = (text: string) => {
-    const parsed = parseValue(text, unit, range, activeScale(currentEq()).tuningA4Hz);
+    const parsed = parseValue(text, unit, range, activeScale(heardState()).tuningA4Hz);
     if (choices && !('value' in parsed && choices.includes(parsed.value))) {
       return t('typing.notAChoice', { choices: choices.join(', ') });
     }

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, View } from 'react-native';
 import { createBand } from '../stores/band-actions';
-import { currentEq } from '../stores/eq-store';
+import { heardState } from '../stores/heard-state';
 import { openPanel, PANELS, useViewStore } from '../stores/view-store';
 import { PanelStack } from './panel-stack';
 
@@ -31,7 +31,7 @@ it('takes a typed value, with all panels open', async () => {
   const field = screen.getByDisplayValue('1.00 kHz');
   fireEvent.changeText(field, 'A4');
   fireEvent(field, 'submitEditing');
-  expect(currentEq().bands[0].freqHz).toBe(440);
+  expect(heardState().bands[0].freqHz).toBe(440);
 });
 
 if (Platform.OS === 'android') {

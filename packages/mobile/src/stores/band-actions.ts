@@ -4,34 +4,45 @@ import {
   freeBandIndex,
   freeSpotHz,
   MAX_BANDS,
-  removeBand,
+  removeBands,
   snapHz,
   viewRangeHz,
   type BandPatch,
+  type BandType,
 } from '@musical-eq/core';
 import i18next from 'i18next';
-import { currentEq, editEq } from './eq-store';
+import { editEq, editedEq } from './eq-actions';
 import { useGraphStore } from './graph-store';
+import { heardState } from './heard-state';
+import { setSolo } from './listening-store';
 import { notify } from './notice-store';
 import { selectBand } from './view-store';
 
 function freeSpot() {
   const { snap, viewport } = useGraphStore.getState();
-  const state = currentEq();
+  const state = heardState();
   return snapHz(freeSpotHz(viewport, state.bands), snap, activeScale(state), viewRangeHz(viewport));
 }
 
 /** Adds and selects a band, and returns its index. With no room it says so, and returns null. */
-export function createBand(patch: BandPatch = { freqHz: freeSpot() }): number | null {
-  const index = freeBandIndex(currentEq());
+export function createBand(
+  patch: BandPatch & { type?: BandType } = { freqHz: freeSpot() },
+): number | null {
+  const index = freeBandIndex(editedEq());
   if (index === null) {
     notify(i18next.t('maxBands', { count: MAX_BANDS }), 'error');
     return null;
   }
   editEq((state) => addBand(state, patch));
+  setSolo([index], false);
   selectBand(index);
   return index;
 }
 
-/** The selection stays on the index, so that undo brings the band back selected. */
-export const deleteBand = (index: number) => editEq((state) => removeBand(state, index));
+/** The selection stays on the indices, so that undo brings the bands back selected. */
+export function deleteBands(indices: readonly number[]) {
+  editEq((eq) => removeBands(eq, indices));
+  setSolo(indices, false);
+}
+
+export const deleteBand = (index: number) => deleteBands([index]);

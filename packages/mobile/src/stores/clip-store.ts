@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { MeterStage } from '../services/audio/ballistics';
+import type { MeterStage } from './ballistics';
 import { onMeters } from '../services/audio/frames';
 
 /** Whether each stage has clipped since its light was reset. */

@@ -2,7 +2,8 @@ import { activeScale } from '@musical-eq/core';
 import { act } from '@testing-library/react-native';
 import { mountPlayer, page, pick } from '../testing/phone-player';
 import { cancelDetection, startDetection, useDetectionStore } from './detection-store';
-import { currentEq, useEqStore } from './eq-store';
+import { heardState } from './heard-state';
+import { undo } from './history';
 
 beforeEach(async () => {
   await mountPlayer();
@@ -15,24 +16,25 @@ const answer = (confidence) =>
   page.say({
     type: 'detected',
     id: page.last('detect').id,
-    detection: { state: 'done', root: 9, mode: 'minor', confidence, tuningA4Hz: 432 },
+    detection: { state: 'done', root: 4, mode: 'minor', confidence, tuningA4Hz: 432 },
   });
 
 it('sets the key only when it is confident, as one undo step, and leaves the tuning', async () => {
   await start();
   await answer(0.49);
-  expect([shown(), activeScale(currentEq()).root]).toEqual(['done', 0]);
+  expect([shown(), activeScale(heardState()).root]).toEqual(['done', 9]);
   await start();
   await answer(0.5);
-  expect(activeScale(currentEq())).toMatchObject({ root: 9, name: 'minor', tuningA4Hz: 440 });
-  expect(useEqStore.getState().past).toHaveLength(1);
+  expect(activeScale(heardState())).toMatchObject({ root: 4, name: 'minor', tuningA4Hz: 440 });
+  act(undo);
+  expect(activeScale(heardState()).root).toBe(9);
 });
 
 it('takes no result after a cancel', async () => {
   await start();
   act(cancelDetection);
   await answer(0.9);
-  expect([shown(), activeScale(currentEq()).root]).toEqual(['idle', 0]);
+  expect([shown(), activeScale(heardState()).root]).toEqual(['idle', 9]);
 });
 
 it('waits for the file that is being opened, and forgets its key with the next one', async () => {

@@ -9,10 +9,11 @@ import {
 import i18next from 'i18next';
 import { create } from 'zustand';
 import { runJob } from '../services/audio/jobs';
-import { editEq } from './eq-store';
+import { heardSlot } from './heard-state';
 import { hostReady } from './host-store';
 import { usePlayerStore } from './player-store';
-import { until } from './until';
+import { chooseKey, editKeys } from './song-actions';
+import { waitForState } from './wait-for-state';
 
 interface DetectionStore {
   /** `listening` is to live input, `analysing` is of a file. */
@@ -49,8 +50,9 @@ export function forgetDetection() {
 export async function startDetection() {
   running?.abort();
   const { signal } = (running = new AbortController());
+  const slot = heardSlot();
   show({ state: usePlayerStore.getState().live ? 'listening' : 'analysing' });
-  await until(usePlayerStore, ({ opening }) => opening.main === null);
+  await waitForState(usePlayerStore, ({ opening }) => opening.main === null);
   if (!(await hostReady())) return cancelDetection();
 
   const result = await runJob('detected', (id) => ({ type: 'detect', id }), {
@@ -65,13 +67,14 @@ export async function startDetection() {
   const { detection } = result;
   if (detection.state !== 'done') return show({ state: 'failed', error: detection.error });
   show({ state: 'done', detection });
-  if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection);
+  if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection, slot);
 }
 
 /** Sets the active slot to the detection, or to its runner-up, as one undo step. */
-export const applyDetection = ({ root, mode }: Key) => editEq((state) => setKey(state, root, mode));
+export const applyDetection = ({ root, mode }: Key, slot = heardSlot()) =>
+  chooseKey(slot, (keys) => setKey(keys, root, mode));
 
 export function applyDetectedTuning() {
   const { detection } = useDetectionStore.getState();
-  if (detection) editEq((state) => setTuning(state, roundTo(detection.tuningA4Hz, 1)));
+  if (detection) editKeys(heardSlot(), (keys) => setTuning(keys, roundTo(detection.tuningA4Hz, 1)));
 }

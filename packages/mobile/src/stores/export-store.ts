@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
-import { sendEq } from '../services/audio/eq-feed';
+import { flushState } from '../services/audio/state-sender';
 import { runJob } from '../services/audio/jobs';
 import { shareFile } from '../services/files';
 import { hostReady } from './host-store';
@@ -31,7 +31,7 @@ export async function startExport() {
   let failure = 'unwritable';
 
   async function render(writeChunk: (base64: string) => void) {
-    sendEq();
+    flushState();
     const result = await runJob('exported', (id) => ({ type: 'export', id, delivery: DELIVERY }), {
       signal,
       writeChunk,

@@ -6,12 +6,14 @@ import { usePlayerStore } from './player-store';
 import { notify } from './notice-store';
 
 let latest: SpectrumFrame | null = null;
-onSpectrum((frame) => (latest = frame));
 
-// A frozen spectrum belongs to the sound that it was taken from.
-usePlayerStore.subscribe(({ track, live }, before) => {
-  if (track.file !== before.track.file || live !== before.live) changeGraph({ frozen: null });
-});
+export const followSpectrum = () => [
+  onSpectrum((frame) => (latest = frame)),
+  // A frozen spectrum belongs to the sound that it was taken from.
+  usePlayerStore.subscribe(({ track, live }, before) => {
+    if (track.file !== before.track.file || live !== before.live) changeGraph({ frozen: null });
+  }),
+];
 
 export const latestSpectrum = () => latest;
 

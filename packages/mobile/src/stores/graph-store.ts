@@ -18,6 +18,8 @@ interface GraphStore {
   zoomLayout: boolean;
   snap: SnapMode;
   fine: boolean;
+  /** The Select tool is on. */
+  selecting: boolean;
   shiftHeld: boolean;
   frozen: SpectrumFrame | null;
   grip: Grip | null;
@@ -30,6 +32,7 @@ export const useGraphStore = create<GraphStore>(() => ({
   zoomLayout: false,
   snap: 'off',
   fine: false,
+  selecting: false,
   shiftHeld: false,
   frozen: null,
   grip: null,

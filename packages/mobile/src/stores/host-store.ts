@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { create } from 'zustand';
 import { notify } from './notice-store';
-import { until } from './until';
+import { waitForState } from './wait-for-state';
 
 interface HostStore {
   /**
@@ -11,9 +11,17 @@ interface HostStore {
   phase: 'starting' | 'ready' | 'failed' | 'unavailable';
   /** Counts the hosts started so far. A new number mounts a new one. */
   generation: number;
+  /** The rate that the engine runs at. */
+  sampleRate: number;
 }
 
-export const useHostStore = create<HostStore>(() => ({ phase: 'starting', generation: 0 }));
+export const USUAL_RATE = 48_000;
+
+export const useHostStore = create<HostStore>(() => ({
+  phase: 'starting',
+  generation: 0,
+  sampleRate: USUAL_RATE,
+}));
 
 export const startNewHost = () =>
   useHostStore.setState(({ generation }) => ({ phase: 'starting', generation: generation + 1 }));
@@ -24,7 +32,7 @@ export const startNewHost = () =>
  */
 export async function hostReady(): Promise<boolean> {
   if (useHostStore.getState().phase === 'failed') startNewHost();
-  const { phase } = await until(useHostStore, (host) => host.phase !== 'starting');
+  const { phase } = await waitForState(useHostStore, (host) => host.phase !== 'starting');
   if (phase === 'unavailable') notify(i18next.t('player:host.unavailable'), 'error');
   return phase === 'ready';
 }

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { showPlayhead } from '../services/audio/frames';
 import { send } from '../services/audio/link';
 import type { PickedFile } from '../services/files';
-import { hostReady, useHostStore } from './host-store';
+import { hostReady, USUAL_RATE, useHostStore } from './host-store';
 
 export interface Track extends TrackInfo {
   /** Null for the demo loop. */
@@ -13,8 +13,6 @@ export interface Track extends TrackInfo {
 }
 
 interface PlayerStore {
-  /** The rate that the engine runs at. */
-  sampleRate: number;
   /** Its length is 0 until the host has opened it. */
   track: Track;
   sidechain: Track | null;
@@ -30,8 +28,6 @@ interface PlayerStore {
   liveError: LiveErrorCode | null;
 }
 
-const USUAL_RATE = 48_000;
-
 export const DEMO_TRACK: Track = {
   file: null,
   durationSec: 0,
@@ -40,7 +36,6 @@ export const DEMO_TRACK: Track = {
 };
 
 export const usePlayerStore = create<PlayerStore>(() => ({
-  sampleRate: USUAL_RATE,
   track: DEMO_TRACK,
   sidechain: null,
   opening: { main: null, sidechain: null },

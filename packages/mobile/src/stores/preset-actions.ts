@@ -1,21 +1,27 @@
 import {
+  activeScale,
+  composeState,
   createPreset,
-  factoryState,
   freeName,
+  isHarmonic,
   MAX_PRESET_NAME_LENGTH,
   MAX_PRESETS_BYTES,
   nameProblem,
+  PLAIN_LISTENING,
+  setScale,
   tidyName,
-  type FactoryPreset,
   type NameProblem,
   type Preset,
 } from '@musical-eq/core';
+import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
-import { currentEq, loadEq, useEqStore } from './eq-store';
-import { keepPresets, usePresetStore } from './preset-store';
-import { notify } from './notice-store';
-
-export type AnyPreset = Preset | FactoryPreset;
+import { keyName } from '../locales/key-name';
+import { loadEq } from './eq-actions';
+import { heardSide, useEqStore } from './eq-store';
+import { heardScale, heardSlot, heardState } from './heard-state';
+import { notify, withdrawActions } from './notice-store';
+import { eqOf, keepPresets, usePresetStore, type AnyPreset } from './preset-store';
+import { chooseKey } from './song-actions';
 
 /** Why an action was refused, in words for the user. Null when it was done. */
 type Refusal = string | null;
@@ -27,48 +33,81 @@ const ownPresets = () => usePresetStore.getState().presets;
 const without = (id?: string) => ownPresets().filter((preset) => preset.id !== id);
 const namesBesides = (id?: string) => without(id).map(({ name }) => name);
 
-const stateOf = (preset: AnyPreset) =>
-  'state' in preset ? preset.state : factoryState(preset, currentEq());
+const withChange = (id: string, change: Partial<Preset>) =>
+  ownPresets().map((each) =>
+    each.id === id ? { ...each, ...change, updatedAt: new Date().toISOString() } : each,
+  );
+
+/** What a preset holds: an EQ with the keys of now, and no way of listening. */
+const stateToKeep = (eq = heardSide().eq) =>
+  composeState({ eq, keys: heardState(), listening: PLAIN_LISTENING });
+
+const sizeBytes = (presets: Preset[]) => new TextEncoder().encode(JSON.stringify(presets)).length;
 
 /** Saves at once, and says that it is done only when it is. */
-function commit(presets: Preset[], done: 'saved' | 'renamed' | 'deleted', name: string) {
+function commit(presets: Preset[], done: 'saved' | 'renamed' | 'deleted', name: string): Refusal {
+  if (done === 'saved' && sizeBytes(presets) > MAX_PRESETS_BYTES) return refusal('full');
   const { saveNow } = keepPresets();
   usePresetStore.setState({ presets });
   void saveNow().then((saved) => saved && notify(i18next.t(`library:presets.${done}`, { name })));
-}
-
-function add(preset: Preset): Refusal {
-  const presets = [...ownPresets(), preset];
-  const sizeBytes = new TextEncoder().encode(JSON.stringify(presets)).length;
-  if (sizeBytes > MAX_PRESETS_BYTES) return refusal('full');
-  commit(presets, 'saved', preset.name);
   return null;
 }
 
-/** One undo step. */
+const markSavedAs = (presetId: string) =>
+  useEqStore.setState(({ side }) => ({ [side]: { ...heardSide(), origin: { presetId } } }));
+
+/** The scale goes to the slot that is heard now, whichever is heard when the offer is taken. */
+function offerScale({ name, state }: Preset) {
+  const scale = activeScale(state);
+  if (!state.bands.some(({ type }) => isHarmonic(type)) || dequal(scale, heardScale())) return;
+  const slot = heardSlot();
+  const key = keyName(scale);
+  const sameName = key === keyName(heardScale());
+  notify(
+    i18next.t(`library:presets.${sameName ? 'otherNotes' : 'otherKey'}`, { name, key }),
+    'info',
+    {
+      label: i18next.t(`library:presets.${sameName ? 'useNotes' : 'useKey'}`, { key }),
+      run: () => chooseKey(slot, (keys) => setScale(keys, slot, scale)),
+    },
+  );
+}
+
+/** Sets the bands and the master, as one undo step. */
 export function loadPreset(preset: AnyPreset) {
-  const state = stateOf(preset);
-  loadEq({ state, preset: { id: preset.id, state } });
+  loadEq({ eq: eqOf(preset), origin: { presetId: preset.id } });
+  withdrawActions();
+  if ('state' in preset) offerScale(preset);
 }
 
 export function savePresetAs(typed: string): Refusal {
-  const preset = createPreset(tidyName(typed), currentEq());
-  const problem = refusal(nameProblem(typed, namesBesides())) ?? add(preset);
-  if (!problem) useEqStore.setState({ preset: { id: preset.id, state: preset.state } });
+  const preset = createPreset(tidyName(typed), stateToKeep());
+  const problem =
+    refusal(nameProblem(typed, namesBesides())) ??
+    commit([...ownPresets(), preset], 'saved', preset.name);
+  if (!problem) markSavedAs(preset.id);
   return problem;
 }
 
-/** A copy of a factory preset takes the current key for good. */
-export const duplicatePreset = (preset: AnyPreset) =>
-  add(createPreset(freeName(preset.name, namesBesides()), stateOf(preset)));
-
-export function renamePreset(id: string, typed: string): Refusal {
-  const problem = nameProblem(typed, namesBesides(id));
-  if (problem) return refusal(problem);
-  const change = { name: tidyName(typed), updatedAt: new Date().toISOString() };
-  const renamed = ownPresets().map((each) => (each.id === id ? { ...each, ...change } : each));
-  commit(renamed, 'renamed', change.name);
-  return null;
+/** Replaces an own preset's sound with the one that is heard. */
+export function updatePreset({ id, name }: AnyPreset): Refusal {
+  const problem = commit(withChange(id, { state: stateToKeep() }), 'saved', name);
+  if (!problem) markSavedAs(id);
+  return problem;
 }
 
-export const deletePreset = ({ id, name }: AnyPreset) => commit(without(id), 'deleted', name);
+export function duplicatePreset(preset: AnyPreset): Refusal {
+  const state = 'state' in preset ? preset.state : stateToKeep(eqOf(preset));
+  const copy = createPreset(freeName(preset.name, namesBesides()), state);
+  return commit([...ownPresets(), copy], 'saved', copy.name);
+}
+
+export function renamePreset(id: string, typed: string): Refusal {
+  const name = tidyName(typed);
+  return (
+    refusal(nameProblem(typed, namesBesides(id))) ??
+    commit(withChange(id, { name }), 'renamed', name)
+  );
+}
+
+export const deletePreset = ({ id, name }: AnyPreset) => void commit(without(id), 'deleted', name);

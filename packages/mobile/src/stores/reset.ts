@@ -1,12 +1,18 @@
-import { defaultState } from '@musical-eq/core';
-import { loadEq, useEqStore } from './eq-store';
+import { PLAIN_LISTENING } from '@musical-eq/core';
+import { FLAT_SIDE, heardSide, onlySide, useEqStore } from './eq-store';
+import { asUndoStep, forgetHistory } from './history';
+import { changeListening } from './listening-store';
 import { changeSettings, DEFAULT_SETTINGS } from './settings-store';
-import { setChanges } from './timeline-store';
+import { currentSong, newSong, useSongStore } from './song-store';
 
-/** Presets and other songs' timelines are kept. Undo brings back the EQ that was heard. */
+/** Presets and other songs are kept. Undo brings back the EQ that was heard, and the song's keys. */
 export function resetApp() {
   changeSettings(DEFAULT_SETTINGS);
-  setChanges([]);
-  loadEq({ state: defaultState(), preset: null });
-  useEqStore.setState({ side: 'A', other: null });
+  changeListening({ ...PLAIN_LISTENING, delta: false });
+  useEqStore.setState(onlySide(heardSide()));
+  forgetHistory(['A', 'B']);
+  asUndoStep(() => {
+    useEqStore.setState({ A: FLAT_SIDE });
+    useSongStore.setState(newSong(currentSong().id));
+  });
 }

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { keepStored } from '../services/storage';
+import { keep } from './stored/keep';
 
 export const THEMES = ['dark', 'light', 'system'] as const;
 export const GRAPH_RANGES_DB = [6, 12, 24] as const;
@@ -41,9 +41,8 @@ function readSettings(json: unknown, lostPart: () => void): AppSettings {
 }
 
 export const keepSettings = () =>
-  keepStored({
+  keep(i18next.t('library:stored.settings'), {
     key: 'settings',
-    what: i18next.t('library:stored.settings'),
     store: useSettingsStore,
     select: (settings) => settings,
     read: readSettings,

@@ -1,10 +1,27 @@
-import { formatState, InvalidStateError, MAX_STATE_FILE_BYTES, parseState } from '@musical-eq/core';
+import {
+  formatState,
+  InvalidStateError,
+  MAX_STATE_FILE_BYTES,
+  parseState,
+  splitState,
+  type ParsedState,
+} from '@musical-eq/core';
+import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
 import { pickFile, shareFile, type PickedFile } from '../services/files';
-import { currentEq, loadEq } from './eq-store';
+import { loadEq } from './eq-actions';
+import { heardState } from './heard-state';
+import { beginGesture, endGesture } from './history';
+import { changeListening } from './listening-store';
 import { notify } from './notice-store';
+import { editSong } from './song-actions';
+import { currentSong } from './song-store';
 
 const SHOWN_WARNINGS = 2;
+
+export interface StateFile extends ParsedState {
+  name: string;
+}
 
 function warningText(warnings: string[]): string {
   const count = warnings.length - SHOWN_WARNINGS;
@@ -12,29 +29,47 @@ function warningText(warnings: string[]): string {
   return `${[...warnings.slice(0, SHOWN_WARNINGS), ...rest].join('. ')}.`;
 }
 
-async function load(file: PickedFile) {
+async function read(file: PickedFile): Promise<StateFile> {
   if (file.sizeBytes > MAX_STATE_FILE_BYTES) {
     throw new InvalidStateError(i18next.t('library:file.tooLarge'));
   }
-  const { state, warnings } = parseState(await file.readText());
-  loadEq({ state, preset: null });
-  notify(i18next.t('library:file.imported', { name: file.name }));
-  if (warnings.length > 0) notify(warningText(warnings), 'error');
+  return { name: file.name, ...parseState(await file.readText()) };
 }
 
-/** Replaces the EQ with a state file's, as one undo step. A bad file changes nothing. */
-export async function importState() {
+/** Null if the user cancels, or if the file is no state, which they are then told. */
+export async function pickStateFile(): Promise<StateFile | null> {
   try {
     const file = await pickFile();
-    if (file) await load(file).finally(file.release);
+    return file && (await read(file).finally(file.release));
   } catch (error) {
     const reason =
       error instanceof InvalidStateError ? error.reason : i18next.t('library:file.unreadable');
     notify(i18next.t('library:file.invalid', { reason }), 'error');
+    return null;
   }
 }
 
-export const exportState = (name: string) =>
-  shareFile({ name, kind: 'json', content: formatState(currentEq()) }).catch((error: Error) =>
+/** Whether the file's slots would take the place of keys, labels or amounts that the user set. */
+export function replacesChosenKeys({ state }: StateFile): boolean {
+  const { scaleSlots, keySource } = currentSong();
+  const setByHand =
+    keySource === 'chosen' || scaleSlots.some(({ label, scale }) => label || scale.noteAmounts);
+  return setByHand && !dequal(scaleSlots, state.scaleSlots);
+}
+
+/** Loads a state file as one undo step, with its keys or without. The song's timeline stays. */
+export function importState({ name, state, warnings }: StateFile, withKeys: boolean) {
+  const { eq, keys, listening } = splitState(state);
+  beginGesture();
+  loadEq({ eq, origin: { fileName: name.replace(/(.)\.json$/i, '$1'), eq } });
+  if (withKeys) editSong(keys);
+  endGesture();
+  changeListening(listening);
+  notify(i18next.t('library:file.imported', { name }));
+  if (warnings.length > 0) notify(warningText(warnings), 'error');
+}
+
+export const exportState = (name: string, state = heardState()) =>
+  shareFile({ name, kind: 'json', content: formatState(state) }).catch((error: Error) =>
     notify(i18next.t('library:file.exportFailed', { reason: error.message }), 'error'),
   );

@@ -2,14 +2,15 @@ import type { TrackRole } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
 import { showPlayhead } from '../services/audio/frames';
 import { send } from '../services/audio/link';
-import { openInHost } from '../services/audio/open-in-host';
 import { pickFile, type PickedFile } from '../services/files';
 import { forgetDetection } from './detection-store';
 import { hostReady } from './host-store';
+import { openInHost } from './open-in-host';
+import { isRecorded, openSong, prepareSong } from './open-song';
 import { playIfAsked, trackName, usePlayerStore, type Track } from './player-store';
-import { recallScales } from './song-scales';
-import { showTimeline } from './timeline-store';
 import { notify } from './notice-store';
+import { cacheSong } from './song-cache';
+import { songIdOf } from './song-store';
 
 const requestCount = { main: 0, sidechain: 0 };
 let sidechainRequests = new AbortController();
@@ -20,9 +21,9 @@ const showOpening = (role: TrackRole, name: string | null) =>
 /** Makes a track the app's own, and lets go of all that belonged to the last. */
 export function adoptTrack(track: Track) {
   usePlayerStore.getState().track.file?.release();
-  usePlayerStore.setState({ track });
   showPlayhead(0);
-  showTimeline();
+  openSong(songIdOf(track.file));
+  usePlayerStore.setState({ track });
   forgetDetection();
 }
 
@@ -37,13 +38,19 @@ export async function openTrack(role: TrackRole, file: PickedFile | null) {
   const request = ++requestCount[role];
   const signal = role === 'sidechain' ? sidechainRequests.signal : undefined;
   showOpening(role, trackName(file));
-  const track = (await hostReady()) ? await openInHost(role, file, signal) : null;
+  if (role === 'main') await prepareSong(songIdOf(file));
+  const ready = await hostReady();
+  const track =
+    ready && request === requestCount[role] ? await openInHost(role, file, signal) : null;
 
   if (!track) file?.release();
   else if (role === 'main') adoptTrack(track);
   else adoptSidechain(track);
-  if (track && role === 'main') recallScales();
 
+  if (role === 'main' && track?.file && isRecorded(songIdOf(file))) {
+    // Without a copy the song only asks for its file again.
+    cacheSong(track.file).catch((error) => console.warn('A song was not copied:', error));
+  }
   if (track && track.channels > 2) {
     notify(i18next.t('player:mixedDown', { name: trackName(file), count: track.channels }));
   }

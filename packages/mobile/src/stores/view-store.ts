@@ -3,17 +3,31 @@ import { create } from 'zustand';
 export const PANELS = ['band', 'key', 'master'] as const;
 export type PanelName = (typeof PANELS)[number];
 
+export interface Selection {
+  /** Band indices. One may outlive its band, so that undo brings the band back selected. */
+  indices: readonly number[];
+  /** The one of them that the bar and the Band editor show. */
+  primary: number | null;
+}
+
 /** What is on screen. None of it is saved, and none of it is an undo step. */
 interface ViewStore {
-  selectedIndex: number | null;
+  selection: Selection;
   /** In the order in which they were opened. */
   openPanels: PanelName[];
 }
 
-export const useViewStore = create<ViewStore>(() => ({ selectedIndex: null, openPanels: [] }));
+export const useViewStore = create<ViewStore>(() => ({
+  selection: { indices: [], primary: null },
+  openPanels: [],
+}));
 
-export const selectBand = (selectedIndex: number | null) =>
-  useViewStore.setState({ selectedIndex });
+export const currentSelection = () => useViewStore.getState().selection;
+
+export const selectBands = (indices: readonly number[], primary = indices.at(-1) ?? null) =>
+  useViewStore.setState({ selection: { indices, primary } });
+
+export const selectBand = (index: number | null) => selectBands(index === null ? [] : [index]);
 
 const without = (name: PanelName) =>
   useViewStore.getState().openPanels.filter((each) => each !== name);

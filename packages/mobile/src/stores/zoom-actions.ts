@@ -13,8 +13,8 @@ import { AccessibilityInfo, Dimensions, Easing } from 'react-native';
 import { eachFrame } from '../services/frame-loop';
 import { isPhone } from '../theme/device';
 import { TOUCH } from '../theme/theme';
-import { currentEq } from './eq-store';
 import { changeGraph, currentPlot, useGraphStore } from './graph-store';
+import { heardState } from './heard-state';
 import { useViewStore, type PanelName } from './view-store';
 
 const GLIDE_MS = 220;
@@ -82,7 +82,7 @@ export function closeView(x?: number): Viewport {
   const plot = currentPlot();
   const span = closeSpan(plot.width);
   if (x !== undefined) return viewAround(octaveAt(plot, x), x / plot.width, span);
-  const band = findBand(currentEq(), useViewStore.getState().selectedIndex);
+  const band = findBand(heardState(), useViewStore.getState().selection.primary);
   return viewAround(band ? hzToOctave(band.freqHz) : FULL_VIEW.span / 2, 0.5, span);
 }
 

@@ -8,14 +8,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { WebView } from 'react-native-webview';
 import { Toasts } from '../components/toasts';
 import { PlayerScreen } from '../screens/player/player-screen';
-import { AudioRoot } from '../services/audio/audio-root';
+import { AudioRoot } from '../connect/audio-root';
 import { showPlayhead } from '../services/audio/frames';
 import { disconnect } from '../services/audio/link';
 import { useDetectionStore } from '../stores/detection-store';
 import { useEqStore } from '../stores/eq-store';
 import { useHostStore } from '../stores/host-store';
 import { usePlayerStore } from '../stores/player-store';
-import { useTimelineStore } from '../stores/timeline-store';
+import { useSongStore } from '../stores/song-store';
+import { useListeningStore } from '../stores/listening-store';
+import { forgetHistory } from '../stores/history';
+import { listRecords, removeRecord } from '../stores/stored/song-library';
 import { useNoticeStore } from '../stores/notice-store';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -88,11 +91,14 @@ export async function mountPlayer() {
     useEqStore,
     useHostStore,
     usePlayerStore,
-    useTimelineStore,
+    useSongStore,
+    useListeningStore,
     useNoticeStore,
   ]) {
     store.setState(store.getInitialState());
   }
+  forgetHistory();
+  for (const { song } of await listRecords()) await removeRecord(song.id);
   disconnect();
   showPlayhead(0);
   WebView.mounted.length = 0;

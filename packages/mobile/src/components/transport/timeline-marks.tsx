@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTimelineStore } from '../../stores/timeline-store';
+import { useSongStore } from '../../stores/song-store';
 import { formatClock } from '@musical-eq/core';
 import { Label, TextGrowth } from '../label';
 
 /** A tick and a slot number at each scale change, across a box as wide as the track is long. */
 export function TimelineMarks({ durationSec }: { durationSec: number }) {
   const { t } = useTranslation('player');
-  const changes = useTimelineStore((timeline) => timeline.changes);
+  const changes = useSongStore((song) => song.timeline);
   return (
     <TextGrowth value={1}>
       {changes

@@ -1,11 +1,10 @@
-import { updateBand } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Label, TextGrowth } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { createBand, deleteBand } from '../../stores/band-actions';
-import { changeListening } from '../../stores/eq-store';
+import { setSolo } from '../../stores/listening-store';
 import { useBand, type BandProps } from './band-state';
 
 /** The band's number, as on its node. It is hollow while the band is off. */
@@ -32,7 +31,7 @@ export function SoloButton({ index }: BandProps) {
       icon="headphones"
       label={t('band.solo')}
       on={solo}
-      onPress={() => changeListening((state) => updateBand(state, index, { solo: !solo }))}
+      onPress={() => setSolo([index], !solo)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { PillChoice } from '../../components/pill-choice';
-import { useEqStore } from '../../stores/eq-store';
+import { useHeard } from '../../stores/heard-state';
 import { MenuButton } from '../parts/menu-button';
 import { Warning } from '../parts/warning';
 import { AddBandPill, BandBadge, DeleteButton, SoloButton } from './band-buttons';
@@ -29,7 +29,7 @@ export function BandEditor() {
 
 function NoBand() {
   const { t } = useTranslation('panels');
-  const hasBands = useEqStore(({ state }) => state.bands.length > 0);
+  const hasBands = useHeard((state) => state.bands.length > 0);
   return (
     <View className="items-center gap-1 pb-1 pt-3">
       <Label size="title">{t(hasBands ? 'band.noneSelected' : 'band.none')}</Label>

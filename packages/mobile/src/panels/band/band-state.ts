@@ -1,5 +1,6 @@
 import { findBand, updateBand, type Band, type BandPatch, type ShapeField } from '@musical-eq/core';
-import { editEq, useEqStore } from '../../stores/eq-store';
+import { editEq } from '../../stores/eq-actions';
+import { useHeard } from '../../stores/heard-state';
 import { useViewStore } from '../../stores/view-store';
 import type { FieldBinding } from '../parts/use-field';
 
@@ -9,14 +10,14 @@ export interface BandProps {
 
 /** One fact about a band, so that a drag renders only what shows the facts that it changes. */
 export const useBand = <T>(index: number | null, pick: (band: Band) => T): T | undefined =>
-  useEqStore(({ state }) => {
+  useHeard((state) => {
     const band = findBand(state, index);
     return band && pick(band);
   });
 
 /** Undefined when nothing is selected, or the selected band has been deleted. */
 export function useSelectedIndex(): number | undefined {
-  const selected = useViewStore((view) => view.selectedIndex);
+  const selected = useViewStore((view) => view.selection.primary);
   return useBand(selected, (band) => band.index);
 }
 

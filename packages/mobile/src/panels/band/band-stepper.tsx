@@ -1,7 +1,7 @@
 import { mod } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/icon-button';
-import { currentEq, useEqStore } from '../../stores/eq-store';
+import { heardState, useHeard } from '../../stores/heard-state';
 import { selectBand } from '../../stores/view-store';
 import { useSelectedIndex } from './band-state';
 
@@ -9,11 +9,11 @@ import { useSelectedIndex } from './band-state';
 export function BandStepper() {
   const { t } = useTranslation('panels');
   const selected = useSelectedIndex();
-  const count = useEqStore(({ state }) => state.bands.length);
+  const count = useHeard((state) => state.bands.length);
   const disabled = count <= (selected === undefined ? 0 : 1);
 
   const step = (by: 1 | -1) => {
-    const { bands } = currentEq();
+    const { bands } = heardState();
     const position = bands.findIndex(({ index }) => index === selected);
     const next = position < 0 ? Math.min(0, by) : position + by;
     selectBand(bands[mod(next, bands.length)].index);

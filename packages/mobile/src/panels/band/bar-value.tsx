@@ -5,7 +5,7 @@ import { Label } from '../../components/label';
 import { Tappable } from '../../components/tappable';
 import { positionOf, valueAt } from '../../components/travel';
 import { useSideDrag } from '../../components/use-side-drag';
-import { beginGesture, endGesture } from '../../stores/eq-store';
+import { beginGesture, endGesture } from '../../stores/history';
 import { StateText } from '../parts/state-text';
 import { useField } from '../parts/use-field';
 import { bindBand, type BandField, type BandProps } from './band-state';

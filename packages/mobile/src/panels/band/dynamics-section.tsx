@@ -1,12 +1,12 @@
 import { DYNAMICS_SOURCES, findBand, updateDynamics, type Dynamics } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
+import { usePlayerParts } from '../../components/player-parts';
 import { ToggleRow } from '../../components/toggle-row';
-import { editEq } from '../../stores/eq-store';
+import { editEq } from '../../stores/eq-actions';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { useBand, type BandProps } from './band-state';
 import { GainChangeMeter } from './gain-change-meter';
-import { SidechainRow } from './sidechain-row';
 
 const FIELDS = ['thresholdDb', 'ratio', 'attackMs', 'releaseMs', 'rangeDb'] as const;
 
@@ -14,6 +14,7 @@ export function DynamicsSection({ index }: BandProps) {
   const { t } = useTranslation('panels');
   const enabled = useBand(index, (band) => band.dynamics?.enabled) ?? false;
   const source = useBand(index, (band) => band.dynamics?.source) ?? 'self';
+  const { SidechainSource } = usePlayerParts();
   const edit = (patch: Partial<Dynamics>) => editEq((state) => updateDynamics(state, index, patch));
 
   return (
@@ -41,7 +42,7 @@ export function DynamicsSection({ index }: BandProps) {
             nameOf={(each) => t(`dynamics.sources.${each}`)}
             onChange={(next) => edit({ source: next })}
           />
-          {source === 'sidechain' && <SidechainRow />}
+          {source === 'sidechain' && SidechainSource && <SidechainSource />}
         </>
       )}
     </>

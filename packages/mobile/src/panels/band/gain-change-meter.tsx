@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { SlidingView } from '../../components/live/sliding-view';
 import { onMeters } from '../../services/audio/frames';
-import { currentEq } from '../../stores/eq-store';
+import { heardState } from '../../stores/heard-state';
 import { usePalette } from '../../theme/theme';
 import { MeterText } from '../../components/live/meter-text';
 import type { BandProps } from './band-state';
@@ -36,7 +36,7 @@ export function GainChangeMeter({ index }: BandProps) {
   const follow = useMemo(() => {
     const half = (sign: number) => (slideTo: (fraction: number) => void) =>
       onGainChange(index, (changeDb) => {
-        const rangeDb = findBand(currentEq(), index)?.dynamics?.rangeDb;
+        const rangeDb = findBand(heardState(), index)?.dynamics?.rangeDb;
         slideTo(rangeDb ? clamp((sign * changeDb) / rangeDb, 0, 1) : 0);
       });
     const text = (show: (text: string) => void) =>

@@ -9,7 +9,7 @@ import {
 } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { useEqStore, useScale } from '../../stores/eq-store';
+import { useHeard, useScale } from '../../stores/heard-state';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { Warning } from '../parts/warning';
@@ -25,8 +25,8 @@ export function ShapeRows({ index }: BandProps) {
   const { t } = useTranslation();
   const scale = useScale();
   const harmonic = useBand(index, ({ type }) => isHarmonic(type));
-  const fields = useEqStore(
-    useShallow(({ state }) => {
+  const fields = useHeard(
+    useShallow((state) => {
       const band = findBand(state, index);
       return band ? shapeFields(band) : [];
     }),

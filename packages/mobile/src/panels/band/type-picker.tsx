@@ -1,6 +1,6 @@
 import { setBandType, type BandType } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
-import { editEq } from '../../stores/eq-store';
+import { editEq } from '../../stores/eq-actions';
 import { Picker } from '../parts/picker';
 import { useBand, type BandProps } from './band-state';
 import { TypeGlyph } from './type-glyph';

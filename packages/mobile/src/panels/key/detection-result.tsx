@@ -15,7 +15,7 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { keyName } from '../../locales/key-name';
 import { applyDetectedTuning, applyDetection, cancelDetection } from '../../stores/detection-store';
-import { useScale } from '../../stores/eq-store';
+import { useScale } from '../../stores/heard-state';
 import { Warning } from '../parts/warning';
 
 interface OfferProps {

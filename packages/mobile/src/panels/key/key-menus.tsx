@@ -8,9 +8,11 @@ import {
   setRoot,
   type ScaleType,
 } from '@musical-eq/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { currentEq, editEq, useScale } from '../../stores/eq-store';
+import { useScale, heardSlot, useHeard } from '../../stores/heard-state';
+import { chooseKey } from '../../stores/song-actions';
 import { MenuButton } from '../parts/menu-button';
 import { Picker } from '../parts/picker';
 
@@ -24,8 +26,49 @@ const GROUP_STARTS = [
   ['chords', 'majorTriad'],
 ] as const satisfies [string, ScaleType][];
 
-/** Spelled as it would be once chosen: D♭ major, but C♯ minor. */
-const rootName = (root: number) => pitchClassName(root, activeScale(setRoot(currentEq(), root)));
+/** A list stays with the slot that was heard when it opened, even if the timeline moves on. */
+function useSlotAtOpening() {
+  const [slot] = useState(heardSlot);
+  const scaleSlots = useHeard((state) => state.scaleSlots);
+  return { slot, scale: scaleSlots[slot].scale, keys: { scaleSlots, activeSlot: slot } };
+}
+
+function RootPicker({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('panels');
+  const { slot, scale, keys } = useSlotAtOpening();
+  return (
+    <Picker
+      title={t('key.root')}
+      columns={4}
+      groups={[{ options: ROOTS }]}
+      value={scale.root}
+      // Spelled as it would be once chosen: D♭ major, but C♯ minor.
+      nameOf={(root) => pitchClassName(root, activeScale(setRoot(keys, root)))}
+      onPick={(root) => chooseKey(slot, (each) => setRoot(each, root))}
+      onClose={onClose}
+    />
+  );
+}
+
+function ScalePicker({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(['panels', 'common']);
+  const { slot, scale } = useSlotAtOpening();
+  const starts = GROUP_STARTS.map(([, first]) => SCALE_TYPES.indexOf(first));
+  return (
+    <Picker
+      title={t('key.scale')}
+      columns={2}
+      groups={GROUP_STARTS.map(([group], i) => ({
+        title: t(`key.groups.${group}`),
+        options: SCALE_TYPES.slice(starts[i], starts[i + 1]),
+      }))}
+      value={scaleTypeOf(scale)}
+      nameOf={(type) => t(`common:scales.${type}`)}
+      onPick={(type) => chooseKey(slot, (keys) => setKey(keys, scale.root, type))}
+      onClose={onClose}
+    />
+  );
+}
 
 /** The root and the scale, each with its list. */
 export function KeyMenus() {
@@ -33,44 +76,20 @@ export function KeyMenus() {
   const scale = useScale();
   const listed = scaleTypeOf(scale);
   const scaleName = (type: ScaleType) => t(`common:scales.${type}`);
-  const starts = GROUP_STARTS.map(([, first]) => SCALE_TYPES.indexOf(first));
 
   return (
     <View className="shrink flex-row gap-1">
       <MenuButton
         label={t('key.root')}
         text={pitchClassName(scale.root, scale)}
-        picker={(close) => (
-          <Picker
-            title={t('key.root')}
-            columns={4}
-            groups={[{ options: ROOTS }]}
-            value={scale.root}
-            nameOf={rootName}
-            onPick={(root) => editEq((state) => setRoot(state, root))}
-            onClose={close}
-          />
-        )}
+        picker={(close) => <RootPicker onClose={close} />}
       />
       <MenuButton
         label={t('key.scale')}
         text={
           listed ? scaleName(listed) : t('key.edited', { name: scaleName(baseScaleType(scale)) })
         }
-        picker={(close) => (
-          <Picker
-            title={t('key.scale')}
-            columns={2}
-            groups={GROUP_STARTS.map(([group], i) => ({
-              title: t(`key.groups.${group}`),
-              options: SCALE_TYPES.slice(starts[i], starts[i + 1]),
-            }))}
-            value={listed}
-            nameOf={scaleName}
-            onPick={(type) => editEq((state) => setKey(state, scale.root, type))}
-            onClose={close}
-          />
-        )}
+        picker={(close) => <ScalePicker onClose={close} />}
       />
     </View>
   );

@@ -1,13 +1,14 @@
 import { activeScale, setTuning } from '@musical-eq/core';
 import { View } from 'react-native';
+import { usePlayerParts } from '../../components/player-parts';
 import { ValueRow } from '../parts/value-row';
 import { DetectButton, DetectionStatus } from './detection';
 import { KeyMenus } from './key-menus';
 import { NoteKeyboard } from './note-keyboard';
 import { SlotGrid } from './slot-grid';
-import { TimelineList } from './timeline-list';
 
 export function KeyPanel() {
+  const { Timeline } = usePlayerParts();
   return (
     <>
       <View className="flex-row items-center justify-between gap-2">
@@ -19,10 +20,10 @@ export function KeyPanel() {
       <ValueRow
         field="tuningA4Hz"
         read={(state) => activeScale(state).tuningA4Hz}
-        write={setTuning}
+        writeKeys={setTuning}
       />
       <SlotGrid />
-      <TimelineList />
+      {Timeline && <Timeline />}
     </>
   );
 }

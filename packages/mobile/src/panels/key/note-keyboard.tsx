@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, TextGrowth } from '../../components/label';
 import { Tappable } from '../../components/tappable';
-import { editEq, useScale } from '../../stores/eq-store';
+import { useScale, heardSlot } from '../../stores/heard-state';
+import { editKeys } from '../../stores/song-actions';
 import { TOUCH } from '../../theme/theme';
 import { Warning } from '../parts/warning';
 
@@ -41,7 +42,7 @@ export function NoteKeyboard() {
           width: `${100 / WHITE_KEYS}%`,
           minWidth: 0,
         }}
-        onPress={() => editEq((state) => toggleNote(state, pitchClass))}
+        onPress={() => editKeys(heardSlot(), (keys) => toggleNote(keys, pitchClass))}
       >
         <View className={`grow items-center justify-center rounded-md border ${face}`}>
           <Label size="value" tone={tone}>

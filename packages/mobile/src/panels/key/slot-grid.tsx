@@ -1,9 +1,4 @@
-import {
-  MAX_SLOT_LABEL_LENGTH,
-  setActiveSlot,
-  setSlotLabel,
-  type ScaleSlot,
-} from '@musical-eq/core';
+import { MAX_SLOT_LABEL_LENGTH, setSlotLabel, type ScaleSlot } from '@musical-eq/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,13 +8,14 @@ import { Label } from '../../components/label';
 import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
-import { editEq, useEqStore } from '../../stores/eq-store';
+import { useHeard } from '../../stores/heard-state';
+import { editKeys, pickSlot } from '../../stores/song-actions';
 import { slotName } from './slot-name';
 
 export function SlotGrid() {
   const { t } = useTranslation('panels');
-  const slots = useEqStore(({ state }) => state.scaleSlots);
-  const active = useEqStore(({ state }) => state.activeSlot);
+  const slots = useHeard((state) => state.scaleSlots);
+  const active = useHeard((state) => state.activeSlot);
   // Held here, since the timeline may switch slots while a label is being typed.
   const [renaming, setRenaming] = useState<ScaleSlot | null>(null);
 
@@ -31,13 +27,18 @@ export function SlotGrid() {
         aria-label={t('slots.named', { number: each.slot + 1, name: slotName(each) })}
         on={on}
         className="w-1/4 p-0.5"
-        onPress={() => editEq((state) => setActiveSlot(state, each.slot))}
+        onPress={() => pickSlot(each.slot)}
       >
         <View
           className={`grow items-center justify-center rounded-lg px-1 ${on ? 'bg-chosen' : 'bg-raised'}`}
         >
-          <Label size="value" tone={on ? 'on-chosen' : 'ink'}>
-            {each.slot + 1}
+          <Label
+            size="value"
+            tone={on ? 'on-chosen' : 'ink'}
+            numberOfLines={1}
+            className="max-w-full"
+          >
+            {each.label ? `${each.slot + 1} ${each.label}` : each.slot + 1}
           </Label>
           <Label
             size="axis"
@@ -45,7 +46,7 @@ export function SlotGrid() {
             numberOfLines={1}
             className="max-w-full"
           >
-            {slotName(each)}
+            {keyName(each.scale)}
           </Label>
         </View>
       </Tappable>
@@ -76,7 +77,7 @@ export function SlotGrid() {
           }}
           initialText={renaming.label}
           apply={(label) => {
-            editEq((state) => setSlotLabel(state, renaming.slot, label));
+            editKeys(renaming.slot, (keys) => setSlotLabel(keys, renaming.slot, label));
             return null;
           }}
           onClose={() => setRenaming(null)}

@@ -1,6 +1,6 @@
 import { formatSigned } from '@musical-eq/core';
 import { useCallback } from 'react';
-import { METER_FLOOR_DB, onLevel, type MeterStage } from '../../services/audio/ballistics';
+import { METER_FLOOR_DB, onLevel, type MeterStage } from '../../stores/ballistics';
 import { MeterText } from '../../components/live/meter-text';
 
 export const READOUT_WIDTH = 42;

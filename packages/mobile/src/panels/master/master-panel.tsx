@@ -2,13 +2,14 @@ import { updateLimiter, updateMaster } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components/section-title';
 import { ToggleRow } from '../../components/toggle-row';
-import { editEq, useEqStore } from '../../stores/eq-store';
+import { editEq } from '../../stores/eq-actions';
+import { useHeard } from '../../stores/heard-state';
 import { ValueRow } from '../parts/value-row';
 import { Meters } from './meters';
 
 export function MasterPanel() {
   const { t } = useTranslation('panels');
-  const bassMono = useEqStore(({ state }) => state.master.bassMono);
+  const bassMono = useHeard((state) => state.master.bassMono);
   return (
     <>
       <Meters />
@@ -43,7 +44,7 @@ function MasterRow({ field }: { field: MasterField }) {
 
 function LimiterRows({ which }: { which: 'inLimiter' | 'outLimiter' }) {
   const { t } = useTranslation('panels');
-  const enabled = useEqStore(({ state }) => state.master[which].enabled);
+  const enabled = useHeard((state) => state.master[which].enabled);
   return (
     <>
       <ToggleRow

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Label, TextGrowth } from '../../components/label';
 import { LevelBar } from '../../components/level-bar';
 import { Tappable } from '../../components/tappable';
-import type { MeterStage } from '../../services/audio/ballistics';
+import type { MeterStage } from '../../stores/ballistics';
 import { resetClip, useClipStore } from '../../stores/clip-store';
 import { LevelReadout, READOUT_WIDTH } from './level-readout';
 

@@ -3,17 +3,17 @@ import { useLive } from '../../components/live/live';
 import { LiveText, type LiveTextProps } from '../../components/live/live-text';
 import { useRedraw } from '../../hooks/use-redraw';
 import { yielding } from '../../services/pace';
-import { currentEq, useEqStore } from '../../stores/eq-store';
+import { heardState, onHeardChange } from '../../stores/heard-state';
 
 interface StateTextProps extends Omit<LiveTextProps, 'ref'> {
   of: (state: PluginState) => string;
 }
 
-const onEdit = yielding(useEqStore.subscribe);
+const onEdit = yielding(onHeardChange);
 
 /** Text made from the state. When it changes, nothing around it renders. */
 export function StateText({ of, ...label }: StateTextProps) {
   const text = useLive<string>();
-  useRedraw(onEdit, () => text.current?.(of(currentEq())));
+  useRedraw(onEdit, () => text.current?.(of(heardState())));
   return <LiveText ref={text} {...label} />;
 }

@@ -1,32 +1,45 @@
-import { formatValue, type PluginState } from '@musical-eq/core';
+import { formatValue, type Eq, type Keys, type PluginState } from '@musical-eq/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueDialog } from '../../components/value-dialog';
-import { editEq } from '../../stores/eq-store';
+import { editEq } from '../../stores/eq-actions';
+import { heardSlot } from '../../stores/heard-state';
+import { editedSlot } from '../../stores/history';
+import { editKeys } from '../../stores/song-actions';
 import { CONTROLS, nearestLegal, type Field } from './fields';
 import { useLiveValue } from './use-live-value';
 
-export interface FieldBinding {
+interface FieldReader {
   field: Field;
   /** In place of the field's own name. */
   label?: string;
   /** Always reads the same number: give the control a new key for another. */
   read: (state: PluginState) => number | undefined;
-  write: (state: PluginState, value: number) => PluginState;
   /** Shown after the value, as a frequency's note is. */
   remark?: (value: number) => string;
 }
 
+/** A number belongs to the EQ, or to the scale of the slot that is heard. */
+export type FieldBinding = FieldReader &
+  ({ write: (eq: Eq, value: number) => Eq } | { writeKeys: (keys: Keys, value: number) => Keys });
+
 /** All that a control needs to show one number of the state, change it and let it be typed. */
-export function useField({ field, label: ownLabel, read, write, remark }: FieldBinding) {
+export function useField(binding: FieldBinding) {
+  const { field, label: ownLabel, read, remark } = binding;
   const { t } = useTranslation('panels');
-  const [typing, setTyping] = useState(false);
+  // The slot that typing began in, since the timeline may switch slots under the dialog.
+  const [typingSlot, setTypingSlot] = useState<number | null>(null);
   const { live, settled } = useLiveValue(read);
   const control = CONTROLS[field];
   const label = ownLabel ?? t(`fields.${field}`);
   const textOf = (value: number) =>
     formatValue(value, control.unit) + (remark ? ` · ${remark(value)}` : '');
-  const onChange = (value: number) => editEq((state) => write(state, nearestLegal(value, field)));
+
+  function onChange(wanted: number) {
+    const value = nearestLegal(wanted, field);
+    if ('write' in binding) editEq((eq) => binding.write(eq, value));
+    else editKeys(typingSlot ?? editedSlot(), (keys) => binding.writeKeys(keys, value));
+  }
 
   return {
     slider: {
@@ -39,8 +52,8 @@ export function useField({ field, label: ownLabel, read, write, remark }: FieldB
     },
     buttonLabel: `${label}: ${textOf(settled)}`,
     textIn: (state: PluginState) => textOf(read(state) ?? settled),
-    startTyping: () => setTyping(true),
-    dialog: typing && (
+    startTyping: () => setTypingSlot(heardSlot()),
+    dialog: typingSlot !== null && (
       <ValueDialog
         title={label}
         unit={control.unit}
@@ -48,7 +61,7 @@ export function useField({ field, label: ownLabel, read, write, remark }: FieldB
         choices={control.choices}
         value={settled}
         onChange={onChange}
-        onClose={() => setTyping(false)}
+        onClose={() => setTypingSlot(null)}
       />
     ),
   };

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Slider } from '../../components/slider';
 import { Tappable } from '../../components/tappable';
-import { beginGesture, endGesture } from '../../stores/eq-store';
+import { beginGesture, endGesture } from '../../stores/history';
 import { StateText } from './state-text';
 import { useField, type FieldBinding } from './use-field';
 

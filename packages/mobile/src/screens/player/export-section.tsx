@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { ProgressLine } from '../../components/progress-line';
-import { useEqStore } from '../../stores/eq-store';
 import { cancelExport, startExport, useExportStore } from '../../stores/export-store';
+import { useHeard } from '../../stores/heard-state';
 import { usePlayerStore } from '../../stores/player-store';
 import { Actions, Note, Section } from './parts';
 
@@ -24,7 +24,7 @@ export function ExportSection() {
   const { t } = useTranslation('player');
   const { track, opening } = usePlayerStore();
   const percent = useExportStore((store) => store.percent);
-  const warning = useEqStore(({ state }) => {
+  const warning = useHeard((state) => {
     if (state.bypass) return 'bypassed';
     return state.bands.some(isSoloed) ? 'soloed' : null;
   });

@@ -10,9 +10,11 @@ import {
   deletePreset,
   duplicatePreset,
   renamePreset,
-  type AnyPreset,
+  updatePreset,
 } from '../../stores/preset-actions';
 import { notify } from '../../stores/notice-store';
+import { type AnyPreset } from '../../stores/preset-store';
+import { exportState } from '../../stores/state-file-actions';
 import type { Tone } from '../../theme/theme';
 
 interface MenuItemProps {
@@ -34,11 +36,10 @@ function MenuItem({ icon, label, tone, onPress }: MenuItemProps) {
 /** Its steps share one dialog: iOS can't present a modal while another is being dismissed. */
 export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: () => void }) {
   const { t } = useTranslation('library', { keyPrefix: 'presets' });
-  const [step, setStep] = useState<'rename' | 'delete' | null>(null);
+  const [step, setStep] = useState<'update' | 'rename' | 'delete' | null>(null);
   const [name, setName] = useState(preset.name);
 
-  function duplicate() {
-    const problem = duplicatePreset(preset);
+  function finish(problem: string | null) {
     if (problem) notify(problem, 'error');
     onClose();
   }
@@ -50,20 +51,42 @@ export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: ()
 
   return (
     <DialogCard title={step ? t(`${step}Title`) : preset.name} onClose={onClose}>
-      {!step && <MenuItem icon="copy" label={t('duplicate')} onPress={duplicate} />}
+      {!step && (
+        <MenuItem
+          icon="copy"
+          label={t('duplicate')}
+          onPress={() => finish(duplicatePreset(preset))}
+        />
+      )}
       {preset.factory && (
         <Label size="caption" tone="muted">
           {t('readOnly')}
         </Label>
       )}
-      {!step && !preset.factory && (
+      {!step && 'state' in preset && (
         <>
+          <MenuItem icon="save" label={t('update')} onPress={() => setStep('update')} />
+          <MenuItem
+            icon="upload"
+            label={t('export')}
+            onPress={() => exportState(preset.name, preset.state)}
+          />
           <MenuItem icon="edit-2" label={t('rename')} onPress={() => setStep('rename')} />
           <MenuItem
             icon="trash-2"
             tone="alert"
             label={t('delete')}
             onPress={() => setStep('delete')}
+          />
+        </>
+      )}
+      {step === 'update' && (
+        <>
+          <Label>{t('updateQuestion', { name: preset.name })}</Label>
+          <DialogButtons
+            action={t('update')}
+            onAction={() => finish(updatePreset(preset))}
+            onCancel={onClose}
           />
         </>
       )}

@@ -7,8 +7,8 @@ import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
-import { useEqStore } from '../../stores/eq-store';
-import { loadPreset, type AnyPreset } from '../../stores/preset-actions';
+import { loadPreset } from '../../stores/preset-actions';
+import { useLoadedPresetId, type AnyPreset } from '../../stores/preset-store';
 
 interface PresetRowProps {
   preset: AnyPreset;
@@ -18,7 +18,7 @@ interface PresetRowProps {
 /** A tap loads the preset and stays in the list, so that one after another can be heard. */
 export const PresetRow = memo(function PresetRow({ preset, onMore }: PresetRowProps) {
   const { t } = useTranslation('library', { keyPrefix: 'presets' });
-  const loaded = useEqStore((store) => store.preset?.id === preset.id);
+  const loaded = useLoadedPresetId() === preset.id;
   const detail =
     'state' in preset
       ? t('summary', { count: preset.state.bands.length, key: keyName(activeScale(preset.state)) })

@@ -4,14 +4,13 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { receive } from './link';
-import { replaceHost } from './recovery';
 
 const SOURCE = { html: AUDIO_PAGE_HTML, baseUrl: PAGE_BASE_URL };
 /** An address outside this list would be opened in the browser, not refused. */
 const ANY_ORIGIN = ['*'];
 
 /** The audio host in a web view. It must stay visible: hidden, it is throttled and gets no microphone. */
-export function HostView() {
+export function HostView({ onLost }: { onLost: () => void }) {
   const page = useRef<WebView>(null);
   const reply = (command: Command) => page.current?.postMessage(JSON.stringify(command));
   return (
@@ -30,8 +29,8 @@ export function HostView() {
         autoManageStatusBarEnabled={false}
         mediaCapturePermissionGrantType="grant"
         onMessage={({ nativeEvent }) => receive(JSON.parse(nativeEvent.data), reply)}
-        onContentProcessDidTerminate={replaceHost}
-        onRenderProcessGone={replaceHost}
+        onContentProcessDidTerminate={onLost}
+        onRenderProcessGone={onLost}
       />
     </View>
   );

@@ -1,12 +1,9 @@
-import '../../locales/i18n';
 import fc from 'fast-check';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
-import { notify } from '../../stores/notice-store';
 import { keepStored, mergeEntries } from '.';
 import { memoryStorage } from './testing/memory-storage';
 
-jest.mock('../../stores/notice-store');
 jest.useFakeTimers();
 afterEach(() => {
   jest.clearAllTimers();
@@ -14,7 +11,8 @@ afterEach(() => {
 });
 
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
-const messages = () => notify.mock.calls.map(([text]) => text);
+const report = jest.fn();
+const problems = () => report.mock.calls.flat();
 const merge = (versions) => mergeEntries(versions, String);
 
 /** Keeps a list of numbers under the key `list`. */
@@ -26,7 +24,7 @@ async function open(storage, options = {}) {
     return json.filter(Number.isFinite);
   }
   const keeper = keepStored(
-    { key: 'list', what: 'list', store, select: ({ list }) => list, read, apply: set, ...options },
+    { key: 'list', report, store, select: ({ list }) => list, read, apply: set, ...options },
     storage,
   );
   await keeper.restored;
@@ -45,7 +43,7 @@ it('restores, and saves 300 ms after the last change', async () => {
   expect(storage.contents()).toEqual({ list: '[ 1 ]' });
   await wait(1);
   expect(storage.contents()).toEqual({ list: '[3]' });
-  expect(messages()).toEqual([]);
+  expect(problems()).toEqual([]);
 });
 
 it('saves at once when the app leaves the screen', async () => {
@@ -62,24 +60,24 @@ it('tells of failing autosaves once and of each failed request, and retries unti
   storage.broken.add('set');
   app.set([1]);
   await wait(20_000);
-  expect(messages()).toEqual([expect.stringContaining('Could not save your list')]);
+  expect(problems()).toEqual(['writeFailed']);
   expect(await app.saveNow()).toBe(false);
-  expect(messages()).toHaveLength(2);
+  expect(problems()).toHaveLength(2);
   storage.broken.clear();
   await wait(5000);
   expect(storage.contents()).toEqual({ list: '[1]' });
 });
 
 it.each([
-  ['[1,', [], 'Your saved list could not be read'],
-  ['{}', [], 'Your saved list could not be read'],
-  ['[1,"x"]', [1], 'Part of your saved list'],
-])('copies %s aside, beside earlier copies', async (text, list, message) => {
+  ['[1,', [], 'unreadable'],
+  ['{}', [], 'unreadable'],
+  ['[1,"x"]', [1], 'partlyRead'],
+])('copies %s aside, beside earlier copies', async (text, list, problem) => {
   const storage = memoryStorage({ list: text, 'list.backup.1': 'older' });
   const app = await open(storage);
   await wait(300);
   expect(app.get()).toEqual(list);
-  expect(messages()).toEqual([expect.stringContaining(message)]);
+  expect(problems()).toEqual([problem]);
   expect(storage.contents()).toEqual({
     list: JSON.stringify(list),
     'list.backup.1': 'older',
@@ -104,7 +102,7 @@ it.each([
   const storage = memoryStorage({ list: '[1]' });
   storage.broken.add('get');
   const app = await open(storage, options);
-  expect(messages()).toEqual([expect.stringContaining('could not be opened')]);
+  expect(problems()).toEqual(['readFailed']);
   app.set([2]);
   await wait(1000);
   expect(storage.contents()).toEqual({ list: '[1]' });

@@ -1,17 +1,14 @@
-import i18next from 'i18next';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
-import { notify } from '../../stores/notice-store';
 import { onForeignWrite, onLeaving } from './app-events';
 import { deviceStorage, type Storage } from './storage';
-import { linkToStorage, type Damage, type StoredValue } from './stored-value';
+import { linkToStorage, type Problem, type StoredValue } from './stored-value';
 
 const AUTOSAVE_MS = 300;
 const RETRY_MS = 5000;
 
-interface KeptValue<S, T> extends StoredValue<T> {
-  /** What messages call it, as in "Your saved presets could not be read". */
-  what: string;
+export interface KeptValue<S, T> extends StoredValue<T> {
+  report: (problem: Problem) => void;
   store: Pick<StoreApi<S>, 'getState' | 'subscribe'>;
   /** The JSON value to store. It runs on each change of the store, and is compared shallowly. */
   select: (state: S) => T;
@@ -22,14 +19,16 @@ export interface Keeper {
   restored: Promise<void>;
   /** Saves without the delay, and says whether that worked. A failure is shown and retried. */
   saveNow: () => Promise<boolean>;
+  /** Takes in what another tab has stored. */
+  refresh: () => Promise<unknown>;
+  /** Ends autosave. Once it settles, the key is not written again. */
+  stop: () => Promise<unknown>;
 }
 
 /** Restores a part of a store from its key, and from then on saves each change to it. */
 export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = deviceStorage): Keeper {
-  const { key, what, store, select, merge } = kept;
-  const tell = (problem: Damage | 'readFailed' | 'writeFailed') =>
-    notify(i18next.t(`library:storage.${problem}`, { what }), 'error');
-  const link = linkToStorage(kept, storage, () => select(store.getState()), tell);
+  const { key, report, store, select, merge } = kept;
+  const link = linkToStorage(kept, storage, () => select(store.getState()), report);
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failing = false;
@@ -40,7 +39,7 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
   }
 
   function saveFailed() {
-    if (!failing) tell('writeFailed');
+    if (!failing) report('writeFailed');
     failing = true;
     saveIn(RETRY_MS);
     return false;
@@ -53,7 +52,7 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
 
   const restored = link.load().then(
     () => saveIn(AUTOSAVE_MS),
-    () => tell('readFailed'),
+    () => report('readFailed'),
   );
   let queue: Promise<unknown> = restored;
 
@@ -62,11 +61,19 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
     return (queue = queue.then(link.save).then(saveWorked, saveFailed));
   }
 
-  store.subscribe((now, before) => {
-    if (!shallow(select(now), select(before))) saveIn(AUTOSAVE_MS);
-  });
-  onLeaving(saveNow);
-  if (merge) onForeignWrite(key, saveNow);
+  const subscriptions = [
+    store.subscribe((now, before) => {
+      if (!shallow(select(now), select(before))) saveIn(AUTOSAVE_MS);
+    }),
+    onLeaving(saveNow),
+    ...(merge ? [onForeignWrite(key, saveNow)] : []),
+  ];
+
+  function stop() {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearTimeout(timer);
+    return queue.then(() => clearTimeout(timer));
+  }
 
   function saveOnRequest() {
     // The user waits for this one, so a failure is told again.
@@ -74,5 +81,5 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
     return saveNow();
   }
 
-  return { restored, saveNow: saveOnRequest };
+  return { restored, saveNow: saveOnRequest, refresh: saveNow, stop };
 }

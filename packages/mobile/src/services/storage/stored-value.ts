@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { copyAside } from './copy-aside';
-import type { Versions } from './merge-entries';
+import type { Versions } from './merge';
 import type { Storage } from './storage';
 
 export interface StoredValue<T> {
@@ -13,7 +13,22 @@ export interface StoredValue<T> {
   merge?: (versions: Versions<T>) => T;
 }
 
-export type Damage = 'unreadable' | 'partlyRead';
+type Damage = 'unreadable' | 'partlyRead';
+
+export type Problem = Damage | 'readFailed' | 'writeFailed';
+
+export function decode<T>(
+  text: string,
+  read: StoredValue<T>['read'],
+): { value?: T; damage?: Damage } {
+  let damage: Damage | undefined;
+  try {
+    const value = read(JSON.parse(text), () => (damage = 'partlyRead'));
+    return { value, damage };
+  } catch {
+    return { damage: 'unreadable' };
+  }
+}
 
 /**
  * Keeps a value in memory and its key in step. Every write looks at the key first, and copies aside
@@ -30,27 +45,16 @@ export function linkToStorage<T>(
   /** The value that `seen` stands for. */
   let base = current();
   /** `seen` holds something that the app doesn't. */
-  let precious = false;
-
-  function decode(text: string): T | undefined {
-    try {
-      const value = read(JSON.parse(text), () => (precious = true));
-      if (precious) report('partlyRead');
-      return value;
-    } catch {
-      precious = true;
-      report('unreadable');
-      return undefined;
-    }
-  }
+  let needsBackup = false;
 
   async function load() {
     const text = await storage.get(key);
     if (text === seen) return;
     const first = seen === undefined;
     seen = text;
-    precious = false;
-    const theirs = text === null ? undefined : decode(text);
+    const { value: theirs, damage } = text === null ? {} : decode(text, read);
+    needsBackup = damage !== undefined;
+    if (damage) report(damage);
     if (theirs === undefined) return;
     const ours = current();
     if (first && shallow(ours, base)) {
@@ -61,15 +65,15 @@ export function linkToStorage<T>(
       base = theirs;
     } else if (first) {
       // The first read failed, and the user has worked on since.
-      precious = true;
+      needsBackup = true;
     }
   }
 
   async function save() {
     await load();
-    if (!precious && shallow(current(), base)) return;
-    if (precious && seen) await copyAside(storage, key, seen);
-    precious = false;
+    if (!needsBackup && shallow(current(), base)) return;
+    if (needsBackup && seen) await copyAside(storage, key, seen);
+    needsBackup = false;
     const value = current();
     const text = JSON.stringify(value);
     if (text !== seen) await storage.set(key, text);

@@ -1,16 +1,17 @@
-import { setBypass } from '@musical-eq/core';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
 import { Label } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
-import { changeListening, useEqStore } from '../../../stores/eq-store';
-import { copyToOtherSide, redo, switchSide, undo } from '../../../stores/history-actions';
+import { copyToOtherSide, switchSide } from '../../../stores/eq-actions';
+import { otherSideName, useEqStore } from '../../../stores/eq-store';
+import { redo, undo, useHasStep } from '../../../stores/history';
+import { changeListening, useListeningStore } from '../../../stores/listening-store';
 import { notify } from '../../../stores/notice-store';
 
 export function useSides() {
   const from = useEqStore((store) => store.side);
-  return { from, to: from === 'A' ? 'B' : 'A' };
+  return { from, to: otherSideName(from) };
 }
 
 export function copySide(sides: ReturnType<typeof useSides>) {
@@ -20,8 +21,8 @@ export function copySide(sides: ReturnType<typeof useSides>) {
 
 export function HistoryButtons() {
   const { t } = useTranslation('graph');
-  const canUndo = useEqStore((store) => store.past.length > 0);
-  const canRedo = useEqStore((store) => store.future.length > 0);
+  const canUndo = useHasStep('past');
+  const canRedo = useHasStep('future');
   return (
     <>
       <IconButton icon="corner-up-left" label={t('undo')} disabled={!canUndo} onPress={undo} />
@@ -63,13 +64,13 @@ export function CopyButton() {
 
 export function BypassButton() {
   const { t } = useTranslation('graph');
-  const bypass = useEqStore(({ state }) => state.bypass);
+  const bypass = useListeningStore((listening) => listening.bypass);
   return (
     <IconButton
       icon="power"
       label={t('bypass')}
       on={bypass}
-      onPress={() => changeListening((state) => setBypass(state, !bypass))}
+      onPress={() => changeListening({ bypass: !bypass })}
     />
   );
 }

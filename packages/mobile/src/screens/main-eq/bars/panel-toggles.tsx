@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../../components/pill';
 import { keyName } from '../../../locales/key-name';
-import { useScale } from '../../../stores/eq-store';
+import { useScale } from '../../../stores/heard-state';
 import { PANELS, togglePanel, useViewStore } from '../../../stores/view-store';
 
 export function KeyChip() {

@@ -8,7 +8,7 @@ import {
 } from '@musical-eq/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useScale } from '../../../stores/eq-store';
+import { useScale } from '../../../stores/heard-state';
 import { AxisLabel } from './axis-label';
 import type { PlotProps } from './use-plot';
 

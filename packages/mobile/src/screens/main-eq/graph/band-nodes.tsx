@@ -2,8 +2,8 @@ import { findBand, isHarmonic, type Band } from '@musical-eq/core';
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useEqStore, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
+import { useHeard, useScale } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 import { HandleSpot } from './handle-spot';
 import { nodeAccess } from './node-access';
@@ -21,14 +21,14 @@ const DIAMOND = (
 function useBandAtRest(index: number) {
   const gripped = useGraphStore(({ grip }) => grip?.index === index);
   const atRest = useRef<Band>(undefined);
-  const band = useEqStore(({ state }) => (gripped && atRest.current) || findBand(state, index));
+  const band = useHeard((state) => (gripped && atRest.current) || findBand(state, index));
   atRest.current = band;
   return band;
 }
 
 const BandNode = memo(function BandNode({ index }: { index: number }) {
   const band = useBandAtRest(index);
-  const selected = useViewStore((view) => view.selectedIndex === index);
+  const selected = useViewStore((view) => view.selection.primary === index);
   const scale = useScale();
   if (!band) return null;
   const spot = { index, selected };
@@ -53,6 +53,6 @@ const BandNode = memo(function BandNode({ index }: { index: number }) {
 });
 
 export const BandNodes = memo(function BandNodes() {
-  const indexes = useEqStore(useShallow(({ state }) => state.bands.map((band) => band.index)));
+  const indexes = useHeard(useShallow((state) => state.bands.map((band) => band.index)));
   return indexes.map((index) => <BandNode key={index} index={index} />);
 });

@@ -14,7 +14,7 @@ import { useLive } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { useSettled } from '../../../hooks/use-settled';
-import { currentEq, useEqStore, useScale } from '../../../stores/eq-store';
+import { heardState, onHeardChange, useHeard, useScale } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
 import { ChannelLegend } from './channel-legend';
@@ -41,8 +41,8 @@ function paintFacts(state: PluginState, selectedIndex: number | null) {
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const palette = usePalette();
   const scale = useScale();
-  const selectedIndex = useViewStore((view) => view.selectedIndex);
-  const facts = useEqStore(useShallow(({ state }) => paintFacts(state, selectedIndex)));
+  const selectedIndex = useViewStore((view) => view.selection.primary);
+  const facts = useHeard(useShallow((state) => paintFacts(state, selectedIndex)));
   // A moving view reuses the curves of the whole axis, and gets finer ones when it comes to rest.
   const resting = useSettled(plot.viewport) === plot.viewport;
   const samples = useSamples(plot.width, resting ? plot.viewport : FULL_VIEW);
@@ -56,8 +56,8 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
     outOfKey: useLive<string>(),
   };
 
-  useRedraw(useEqStore.subscribe, () => {
-    const state = currentEq();
+  useRedraw(onHeardChange, () => {
+    const state = heardState();
     const paths = draw(state.bands, findBand(state, selectedIndex), scale, samples, plot);
     for (const name of Object.keys(live) as (keyof typeof live)[])
       live[name].current?.(paths[name]);

@@ -1,14 +1,15 @@
-import { defaultState, FULL_VIEW, handleOf } from '@musical-eq/core';
+import { FULL_VIEW, handleOf } from '@musical-eq/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../../../app';
-import { currentEq, freshSide, useEqStore } from '../../../stores/eq-store';
+import { useEqStore } from '../../../stores/eq-store';
 import { changeGraph, currentPlot, useGraphStore } from '../../../stores/graph-store';
+import { heardState } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 
 const KINDS = { down: 'onTouchesDown', move: 'onTouchesMove', up: 'onTouchesUp' };
 const manager = { activate: jest.fn(), end: jest.fn(), fail: jest.fn() };
-const band = () => currentEq().bands[0];
+const band = () => heardState().bands[0];
 const node = () => handleOf(currentPlot(), band());
 const wait = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
@@ -31,7 +32,7 @@ beforeEach(async () => {
   render(<App />);
   const plot = await screen.findByTestId('eq-graph', {}, { timeout: 60_000 });
   act(() => {
-    useEqStore.setState(freshSide({ state: defaultState(), preset: null }));
+    useEqStore.setState(useEqStore.getInitialState());
     changeGraph({ viewport: FULL_VIEW, zoomLayout: false });
   });
   fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 390, height: 520 } } });
@@ -64,7 +65,7 @@ it('zooms with a two-finger tap', async () => {
   ]);
   expect(screen.getByTestId('overview-strip')).toBeTruthy();
   while (useGraphStore.getState().viewport.span > 2) await wait(50);
-  expect(currentEq().bands).toHaveLength(1);
+  expect(heardState().bands).toHaveLength(1);
 });
 
 it('opens the Band editor with a long press', async () => {
@@ -85,6 +86,6 @@ it('lets a screen reader hear and adjust a node', () => {
     fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName } });
   }
   expect(slider()).toHaveAccessibilityValue({
-    text: /^E5 \+28¢, 3rd · in key, 670.1 Hz, \+1.0 dB/,
+    text: /^E5 \+28¢, 5th · in key, 670.1 Hz, \+1.0 dB/,
   });
 });

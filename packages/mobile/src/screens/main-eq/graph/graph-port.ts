@@ -2,15 +2,12 @@ import { activeScale, toggleNote, updateBand, type GraphPort } from '@musical-eq
 import i18next from 'i18next';
 import { eachFrame } from '../../../services/frame-loop';
 import { createBand } from '../../../stores/band-actions';
-import {
-  beginGesture,
-  currentEq,
-  editEq,
-  endGesture,
-  revertGesture,
-} from '../../../stores/eq-store';
+import { editEq } from '../../../stores/eq-actions';
 import { changeGraph, currentPlot, useGraphStore } from '../../../stores/graph-store';
+import { heardState, heardSlot } from '../../../stores/heard-state';
+import { beginGesture, endGesture, revertGesture } from '../../../stores/history';
 import { notify } from '../../../stores/notice-store';
+import { editKeys } from '../../../stores/song-actions';
 import { openPanel, selectBand, useViewStore } from '../../../stores/view-store';
 import { setViewport, toggleZoom, zoomIn } from '../../../stores/zoom-actions';
 
@@ -20,9 +17,9 @@ export const graphPort: GraphPort = {
     const { snap, fine, shiftHeld } = useGraphStore.getState();
     return {
       plot: currentPlot(),
-      bands: currentEq().bands,
-      scale: activeScale(currentEq()),
-      selectedIndex: useViewStore.getState().selectedIndex,
+      bands: heardState().bands,
+      scale: activeScale(heardState()),
+      selectedIndex: useViewStore.getState().selection.primary,
       snap,
       fine: fine || shiftHeld,
     };
@@ -33,7 +30,7 @@ export const graphPort: GraphPort = {
   beginEdit: beginGesture,
   endEdit: endGesture,
   revertEdit: revertGesture,
-  toggleNote: (pitchClass) => editEq((state) => toggleNote(state, pitchClass)),
+  toggleNote: (pitchClass) => editKeys(heardSlot(), (keys) => toggleNote(keys, pitchClass)),
   openEditor: () => openPanel('band'),
   askForBand: () => notify(i18next.t('graph:selectBandFirst')),
   setViewport,

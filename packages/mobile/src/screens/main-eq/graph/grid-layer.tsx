@@ -1,7 +1,7 @@
 import { gainTicks, keyWidth, noteMarks, yOfDb, type NoteRole } from '@musical-eq/core';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { useScale } from '../../../stores/eq-store';
+import { useScale } from '../../../stores/heard-state';
 import { usePalette } from '../../../theme/theme';
 import { Layer, units } from './layer';
 import type { PlotProps } from './use-plot';

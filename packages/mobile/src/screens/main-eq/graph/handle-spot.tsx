@@ -3,8 +3,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { OWN_LAYER, useLive } from '../../../components/live/live';
 import { LivePlace } from '../../../components/live/live-place';
 import { useRedraw } from '../../../hooks/use-redraw';
-import { currentEq, useEqStore } from '../../../stores/eq-store';
+import { anyOf } from '../../../services/frame-loop';
 import { currentPlot, useGraphStore } from '../../../stores/graph-store';
+import { onHeardChange, heardState } from '../../../stores/heard-state';
 import { useSettingsStore } from '../../../stores/settings-store';
 import { TOUCH } from '../../../theme/theme';
 
@@ -14,12 +15,7 @@ interface HandleSpotProps extends ViewProps {
   selected: boolean;
 }
 
-function onBandsOrPlot(changed: () => void) {
-  const stops = [useEqStore, useGraphStore, useSettingsStore].map((store) =>
-    store.subscribe(changed),
-  );
-  return () => stops.forEach((stop) => stop());
-}
+const onBandsOrPlot = anyOf(onHeardChange, useGraphStore.subscribe, useSettingsStore.subscribe);
 
 /** A 44-point target that follows a handle, with a halo that grows while a finger is on it. */
 export function HandleSpot({ index, kind, selected, children, ...view }: HandleSpotProps) {
@@ -29,7 +25,7 @@ export function HandleSpot({ index, kind, selected, children, ...view }: HandleS
   );
   let placed: Point | undefined;
   useRedraw(onBandsOrPlot, () => {
-    const band = findBand(currentEq(), index);
+    const band = findBand(heardState(), index);
     const handle = band && handleOf(currentPlot(), band, kind);
     if (handle && (handle.x !== placed?.x || handle.y !== placed.y))
       place.current?.((placed = handle));

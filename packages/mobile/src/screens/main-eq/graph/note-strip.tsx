@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { keyName } from '../../../locales/key-name';
-import { useScale } from '../../../stores/eq-store';
+import { useScale } from '../../../stores/heard-state';
 import { TOUCH, usePalette, type Tone } from '../../../theme/theme';
 import { AxisLabel } from './axis-label';
 import { Layer, units } from './layer';

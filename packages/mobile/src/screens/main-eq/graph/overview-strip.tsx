@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { adjustableProps } from '../../../components/adjustable';
 import { useSettled } from '../../../hooks/use-settled';
-import { useEqStore, useScale } from '../../../stores/eq-store';
+import { useHeard, useScale } from '../../../stores/heard-state';
 import { setViewport } from '../../../stores/zoom-actions';
 import { TOUCH, usePalette } from '../../../theme/theme';
 import { Layer, units } from './layer';
@@ -50,7 +50,7 @@ const Miniature = memo(function Miniature(props: MiniatureProps & { bands: Band[
 
 /** Waits for a drag to pause, so that each step computes one curve and not two. */
 const RestingMiniature = memo(function RestingMiniature(props: MiniatureProps) {
-  return <Miniature {...props} bands={useSettled(useEqStore(({ state }) => state.bands))} />;
+  return <Miniature {...props} bands={useSettled(useHeard((state) => state.bands))} />;
 });
 
 /** The whole axis in small, with a window on the part in view. */

@@ -15,7 +15,7 @@ import { Label } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
 import { useSettled } from '../../../hooks/use-settled';
 import { createBand } from '../../../stores/band-actions';
-import { useEqStore, useScale } from '../../../stores/eq-store';
+import { useHeard, useScale } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 import { roleText } from './band-text';
 import { graphPort } from './graph-port';
@@ -32,8 +32,8 @@ const HALF = PEAK_LABEL_SIZE / 2;
 /** Labels find places clear of the handles and keep them. One hides while a handle rests on it. */
 function usePeaks({ plot, frozen }: PeaksProps) {
   const scale = useScale();
-  const bands = useSettled(useEqStore(({ state }) => state.bands));
-  const selectedIndex = useViewStore((view) => view.selectedIndex);
+  const bands = useSettled(useHeard((state) => state.bands));
+  const selectedIndex = useViewStore((view) => view.selection.primary);
   const placed = useMemo(() => {
     const scene = graphPort.scene();
     return peakLabels(frozen.after, plot, visibleHandles(plot, scene.bands, scene.selectedIndex));

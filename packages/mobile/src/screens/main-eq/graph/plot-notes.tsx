@@ -3,16 +3,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../../components/label';
-import { useEqStore, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
+import { useHeard, useScale } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 
 /** The empty graph's hint, and whatever makes the sound differ from the curve. */
 export const PlotNotes = memo(function PlotNotes() {
   const { t } = useTranslation(['graph', 'common']);
-  const empty = useEqStore(({ state }) => state.bands.length === 0);
-  const bypass = useEqStore(({ state }) => state.bypass);
-  const numbers = useEqStore(({ state }) =>
+  const empty = useHeard((state) => state.bands.length === 0);
+  const bypass = useHeard((state) => state.bypass);
+  const numbers = useHeard((state) =>
     state.bands.flatMap((band) => (isSoloed(band) ? [band.index + 1] : [])).join(', '),
   );
   const frozen = useGraphStore((graph) => graph.frozen !== null);

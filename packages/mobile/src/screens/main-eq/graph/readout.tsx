@@ -14,8 +14,8 @@ import { LivePlace } from '../../../components/live/live-place';
 import { LiveText } from '../../../components/live/live-text';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { yielding } from '../../../services/pace';
-import { currentEq, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
+import { heardState, useScale } from '../../../stores/heard-state';
 import { pitchText, roleText, valueTexts } from './band-text';
 import type { PlotProps } from './use-plot';
 
@@ -23,7 +23,7 @@ const onNewValues = yielding(useGraphStore.subscribe);
 
 function gripped() {
   const { grip } = useGraphStore.getState();
-  return { grip, band: findBand(currentEq(), grip?.index ?? null) };
+  return { grip, band: findBand(heardState(), grip?.index ?? null) };
 }
 
 /** What the band under the finger is, in the key's terms and in numbers. */

@@ -1,7 +1,7 @@
 import { findBand, NODE_RADIUS, xOfHz } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/pill';
-import { useEqStore } from '../../../stores/eq-store';
+import { useHeard } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 import { focusBand } from './nudge-band';
 import type { PlotProps } from './use-plot';
@@ -9,8 +9,8 @@ import type { PlotProps } from './use-plot';
 /** Points to the selected band when it is out of view, and pans there on a tap. */
 export function StrayBand({ plot }: PlotProps) {
   const { t } = useTranslation('graph');
-  const index = useViewStore((view) => view.selectedIndex);
-  const side = useEqStore(({ state }) => {
+  const index = useViewStore((view) => view.selection.primary);
+  const side = useHeard((state) => {
     const band = findBand(state, index);
     const x = band ? xOfHz(plot, band.freqHz) : 0;
     return x < -NODE_RADIUS ? 'left' : x > plot.width + NODE_RADIUS ? 'right' : null;

@@ -2,10 +2,10 @@ import { createWheel, type Nudge } from '@musical-eq/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { usePlayerParts } from '../../../components/player-parts';
 import { deleteBand } from '../../../stores/band-actions';
-import { redo, undo } from '../../../stores/history-actions';
+import { redo, undo } from '../../../stores/history';
 import { changeGraph } from '../../../stores/graph-store';
-import { pause, play, usePlayerStore } from '../../../stores/player-store';
 import { graphPort } from './graph-port';
 import { nudgeBand } from './nudge-band';
 
@@ -21,7 +21,11 @@ const POINTS_PER_LINE = 32;
 /** Browsers report a trackpad's pinch as a wheel with Ctrl held, in small steps. */
 const PINCH_BOOST = 5;
 
-function actionFor(event: KeyboardEvent, plot: HTMLElement): (() => void) | undefined {
+function actionFor(
+  event: KeyboardEvent,
+  plot: HTMLElement,
+  togglePlayback?: () => void,
+): (() => void) | undefined {
   const target = event.target as HTMLElement;
   if (target.closest('input, textarea, [aria-modal]')) return undefined;
   if (event.ctrlKey || event.metaKey) {
@@ -30,7 +34,7 @@ function actionFor(event: KeyboardEvent, plot: HTMLElement): (() => void) | unde
     return letter === 'y' ? redo : undefined;
   }
   if (event.key === ' ' && !target.closest('[role=button], [role=switch]')) {
-    return usePlayerStore.getState().playing ? pause : play;
+    return togglePlayback;
   }
   const { selectedIndex: index } = graphPort.scene();
   const onNode = plot.contains(target);
@@ -43,6 +47,7 @@ function actionFor(event: KeyboardEvent, plot: HTMLElement): (() => void) | unde
 
 /** The wheel, Shift and the keys, while the Main EQ is the screen in front. */
 export function useDesktopInput(plotRef: RefObject<View | null>) {
+  const { togglePlayback } = usePlayerParts();
   useFocusEffect(
     useCallback(() => {
       const plot = plotRef.current as unknown as HTMLElement;
@@ -66,7 +71,7 @@ export function useDesktopInput(plotRef: RefObject<View | null>) {
       }
       function onKeyDown(event: KeyboardEvent) {
         trackShift(event);
-        const action = actionFor(event, plot);
+        const action = actionFor(event, plot, togglePlayback);
         if (!action) return;
         event.preventDefault();
         action();
@@ -91,6 +96,6 @@ export function useDesktopInput(plotRef: RefObject<View | null>) {
         listening.abort();
         trackShift({ shiftKey: false });
       };
-    }, [plotRef]),
+    }, [plotRef, togglePlayback]),
   );
 }

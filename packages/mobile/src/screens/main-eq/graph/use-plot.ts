@@ -1,9 +1,9 @@
 import { FULL_VIEW, narrowestPeakCents, samplesFor, type Plot } from '@musical-eq/core';
 import { useMemo, useSyncExternalStore } from 'react';
 import { requestDraw } from '../../../services/frame-loop';
-import { useEqStore, useScale } from '../../../stores/eq-store';
 import { useGraphStore } from '../../../stores/graph-store';
-import { usePlayerStore } from '../../../stores/player-store';
+import { useHeard, useScale } from '../../../stores/heard-state';
+import { useHostStore } from '../../../stores/host-store';
 import { useSettingsStore } from '../../../stores/settings-store';
 
 export interface PlotProps {
@@ -23,8 +23,8 @@ export function usePlot(): Plot {
 
 export function useSamples(width: number, viewport = FULL_VIEW) {
   const { tuningA4Hz } = useScale();
-  const narrowestCents = useEqStore(({ state }) => narrowestPeakCents(state.bands));
-  const sampleRate = usePlayerStore((player) => player.sampleRate);
+  const narrowestCents = useHeard((state) => narrowestPeakCents(state.bands));
+  const sampleRate = useHostStore((host) => host.sampleRate);
   return useMemo(
     () => samplesFor({ viewport, width, tuningA4Hz, narrowestCents, sampleRate }),
     [viewport, width, tuningA4Hz, narrowestCents, sampleRate],

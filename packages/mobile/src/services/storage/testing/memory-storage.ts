@@ -1,4 +1,4 @@
-import type { Storage } from '../storage';
+import { isUnder, type Storage } from '../storage';
 
 /** A `Storage` in a Map. Calls whose names are in `broken` reject. */
 export function memoryStorage(initial: Record<string, string> = {}) {
@@ -10,6 +10,10 @@ export function memoryStorage(initial: Record<string, string> = {}) {
   };
   const storage: Storage = {
     get: (key) => unlessBroken('get', () => entries.get(key) ?? null),
+    getAll: (prefix) =>
+      unlessBroken('get', () =>
+        [...entries].flatMap(([key, text]) => (isUnder(prefix, key) ? text : [])),
+      ),
     set: (key, text) => unlessBroken('set', () => void entries.set(key, text)),
     remove: (key) => unlessBroken('remove', () => void entries.delete(key)),
   };

@@ -5,10 +5,10 @@ import {
   type TrackSource,
 } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
-import { trackName, type Track } from '../../stores/player-store';
-import { notify } from '../../stores/notice-store';
-import type { PickedFile } from '../files';
-import { runJob, type JobFailure } from './jobs';
+import { trackName, type Track } from './player-store';
+import { notify } from './notice-store';
+import type { PickedFile } from '../services/files';
+import { runJob, type JobFailure } from '../services/audio/jobs';
 
 function sourceOf(file: PickedFile | null): TrackSource {
   if (!file) return { kind: 'demo' };

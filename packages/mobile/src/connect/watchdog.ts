@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
-import { useHostStore } from '../../stores/host-store';
-import { usePlayerStore } from '../../stores/player-store';
-import { isConnected, onHost } from './link';
+import { useHostStore } from '../stores/host-store';
+import { usePlayerStore } from '../stores/player-store';
+import { isConnected, onHost } from '../services/audio/link';
 import { replaceHost } from './recovery';
 
 // Checks are counted rather than timed, so that a busy or sleeping app doesn't blame the host.

@@ -4,7 +4,7 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { usePlayerStore } from '../../stores/player-store';
 import { chooseSidechain } from '../../stores/track-actions';
-import { Warning } from '../parts/warning';
+import { Warning } from '../../panels/parts/warning';
 
 /** The file that a band set to Sidechain listens to, and a way to load one. */
 export function SidechainRow() {

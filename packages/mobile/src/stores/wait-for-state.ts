@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 /** Resolves with a store's state once a condition holds for it, which may be at once. */
-export function until<S>(store: StoreApi<S>, holds: (state: S) => boolean): Promise<S> {
+export function waitForState<S>(store: StoreApi<S>, holds: (state: S) => boolean): Promise<S> {
   return new Promise((resolve) => {
     const check = (state: S) => {
       if (!holds(state)) return;

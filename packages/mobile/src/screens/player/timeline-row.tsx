@@ -1,22 +1,22 @@
 import { formatValue, type TimelineChange } from '@musical-eq/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Pill } from '../../components/pill';
 import { ValueDialog } from '../../components/value-dialog';
 import { playheadSec } from '../../services/audio/frames';
-import { useEqStore } from '../../stores/eq-store';
+import { useHeard } from '../../stores/heard-state';
 import { usePlayerStore } from '../../stores/player-store';
-import { moveChange, removeChange, setChangeSlot } from '../../stores/timeline-store';
-import { MenuButton } from '../parts/menu-button';
-import { Picker } from '../parts/picker';
-import { slotName } from './slot-name';
+import { moveChange, removeChange, setChangeSlot } from '../../stores/timeline-actions';
+import { MenuButton } from '../../panels/parts/menu-button';
+import { Picker } from '../../panels/parts/picker';
+import { slotName } from '../../panels/key/slot-name';
 
-export function TimelineRow({ index, change }: { index: number; change: TimelineChange }) {
+export const TimelineRow = memo(function TimelineRow({ change }: { change: TimelineChange }) {
   const { t } = useTranslation('panels');
   const [typing, setTyping] = useState(false);
-  const slots = useEqStore(({ state }) => state.scaleSlots);
+  const slots = useHeard((state) => state.scaleSlots);
   const durationSec = usePlayerStore(({ track }) => track.durationSec);
   const time = formatValue(change.atSec, 'clock');
   const nameOf = (slot: number) => `${slot + 1} · ${slotName(slots[slot])}`;
@@ -40,7 +40,7 @@ export function TimelineRow({ index, change }: { index: number; change: Timeline
               groups={[{ options: slots.map(({ slot }) => slot) }]}
               value={change.slot}
               nameOf={nameOf}
-              onPick={(slot) => setChangeSlot(index, slot)}
+              onPick={(slot) => setChangeSlot(change.atSec, slot)}
               onClose={close}
             />
           )}
@@ -50,13 +50,13 @@ export function TimelineRow({ index, change }: { index: number; change: Timeline
         icon="crosshair"
         tone="muted"
         label={t('timeline.move', { time })}
-        onPress={() => moveChange(index, playheadSec())}
+        onPress={() => moveChange(change.atSec, playheadSec())}
       />
       <IconButton
         icon="trash-2"
         tone="muted"
         label={t('timeline.delete', { time })}
-        onPress={() => removeChange(index)}
+        onPress={() => removeChange(change.atSec)}
       />
       {typing && (
         <ValueDialog
@@ -64,10 +64,10 @@ export function TimelineRow({ index, change }: { index: number; change: Timeline
           unit="clock"
           range={{ min: 0, max: durationSec }}
           value={change.atSec}
-          onChange={(atSec) => moveChange(index, atSec)}
+          onChange={(atSec) => moveChange(change.atSec, atSec)}
           onClose={() => setTyping(false)}
         />
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
-import { changeSettings } from '../../stores/settings-store';
+import { changeSettings } from './settings-store';
 import { onLevel } from './ballistics';
-import { receive } from './link';
+import { receive } from '../services/audio/link';
 
 let shown;
 let stop;

@@ -1,13 +1,16 @@
 import { PAGE_BASE_URL } from '@musical-eq/audio/messages';
 import { AUDIO_PAGE_HTML } from '@musical-eq/audio/page';
-import { addBand, setTuning } from '@musical-eq/core';
-import { act, screen } from '@testing-library/react-native';
+import { addBand, updateMaster } from '@musical-eq/core';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { currentEq, editEq, useEqStore } from '../../stores/eq-store';
-import { usePlayerStore } from '../../stores/player-store';
-import { addChange } from '../../stores/timeline-store';
-import { mountPlayer, page, pick, press, wait } from '../../testing/phone-player';
+import { editEq } from '../stores/eq-actions';
+import { heardState } from '../stores/heard-state';
+import { useHasStep } from '../stores/history';
+import { useHostStore } from '../stores/host-store';
+import { useSongStore } from '../stores/song-store';
+import { addChange } from '../stores/timeline-actions';
+import { mountPlayer, page, pick, press, wait } from '../testing/phone-player';
 
 beforeEach(mountPlayer);
 
@@ -33,30 +36,31 @@ describe('the web view', () => {
     expect(page.sent()).toEqual([]);
     await page.start();
     expect(page.sent()).toMatchObject([
-      { type: 'state', state: currentEq(), slotSerial: 0 },
+      { type: 'state', state: heardState(), slotSerial: 0 },
       { type: 'loop', enabled: true },
       { type: 'open', role: 'main', source: { kind: 'demo' } },
       { type: 'timeline', timeline: [] },
       { type: 'play' },
     ]);
-    expect(usePlayerStore.getState().sampleRate).toBe(44100);
+    expect(useHostStore.getState().sampleRate).toBe(44100);
     await page.frame(2.4);
     expect(screen.getByText('0:02 / 0:16')).toBeTruthy();
   });
 
   it('gets a burst of edits as one state, the last', async () => {
     await page.start();
-    for (let hz = 420; hz <= 460; hz++) edit((state) => setTuning(state, hz));
+    for (let hz = 420; hz <= 460; hz++) edit((eq) => updateMaster(eq, { widthPct: hz - 400 }));
     await wait(20);
-    expect(page.sent('state').slice(1)).toMatchObject([{ state: currentEq() }]);
+    expect(page.sent('state').slice(1)).toMatchObject([{ state: heardState() }]);
   });
 
   it('switches the slot with no undo step, and is told that the app knows', async () => {
     await page.start();
+    act(() => useSongStore.setState({ timeline: [{ atSec: 5, slot: 3 }] }));
     await page.say({ type: 'slot', slot: 3, serial: 7 });
     await wait(20);
     expect(page.last('state')).toMatchObject({ state: { activeSlot: 3 }, slotSerial: 7 });
-    expect(useEqStore.getState().past).toEqual([]);
+    expect(renderHook(() => useHasStep('past')).result.current).toBe(false);
   });
 
   it('says so when the device has no Web Audio', async () => {

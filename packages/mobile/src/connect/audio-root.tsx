@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { latchClips } from '../../stores/clip-store';
-import { useHostStore } from '../../stores/host-store';
+import { latchClips } from '../stores/clip-store';
+import { followSpectrum } from '../stores/freeze-actions';
+import { useHostStore } from '../stores/host-store';
 import { feedEq } from './eq-feed';
-import { HostView } from './host-view';
+import { HostView } from '../services/audio/host-view';
 import { feedPlayer } from './player-feed';
-import { recoverHosts } from './recovery';
+import { recoverHosts, replaceHost } from './recovery';
 import { watchHost } from './watchdog';
 
 /** Runs the audio host for as long as it is mounted: once, at the app's root. */
@@ -17,8 +18,9 @@ export function AudioRoot() {
       ...recoverHosts(),
       ...watchHost(),
       latchClips(),
+      ...followSpectrum(),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, []);
-  return phase === 'failed' ? null : <HostView key={generation} />;
+  return phase === 'failed' ? null : <HostView key={generation} onLost={replaceHost} />;
 }

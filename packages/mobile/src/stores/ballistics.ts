@@ -1,5 +1,5 @@
-import { useSettingsStore, type AppSettings } from '../../stores/settings-store';
-import { onMeters } from './frames';
+import { useSettingsStore, type AppSettings } from './settings-store';
+import { onMeters } from '../services/audio/frames';
 
 export type MeterStage = 'input' | 'output';
 

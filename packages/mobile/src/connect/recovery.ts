@@ -1,13 +1,12 @@
 import i18next from 'i18next';
-import { startNewHost, useHostStore } from '../../stores/host-store';
-import { DEMO_TRACK, seekTo, usePlayerStore } from '../../stores/player-store';
-import { notify } from '../../stores/notice-store';
-import { adoptTrack, clearSidechain } from '../../stores/track-actions';
-import { playheadSec } from './frames';
-import { abandonJobs } from './jobs';
-import { disconnect, onHost, send } from './link';
-import { openInHost } from './open-in-host';
-import { sendTimeline } from './player-feed';
+import { startNewHost, useHostStore } from '../stores/host-store';
+import { DEMO_TRACK, seekTo, usePlayerStore } from '../stores/player-store';
+import { notify } from '../stores/notice-store';
+import { adoptTrack, clearSidechain } from '../stores/track-actions';
+import { playheadSec } from '../services/audio/frames';
+import { abandonJobs } from '../services/audio/jobs';
+import { disconnect, onHost, send } from '../services/audio/link';
+import { openInHost } from '../stores/open-in-host';
 
 /** After this many hosts in a row have died while starting, wait for the user to try again. */
 const MAX_FAILED_STARTS = 3;
@@ -20,7 +19,7 @@ async function restore(sampleRate: number) {
   restoring?.abort();
   const { signal } = (restoring = new AbortController());
   const { track, loop } = usePlayerStore.getState();
-  usePlayerStore.setState({ sampleRate });
+  useHostStore.setState({ sampleRate });
   send({ type: 'loop', enabled: loop });
 
   const reopened = await openInHost('main', track.file, signal);
@@ -33,7 +32,6 @@ async function restore(sampleRate: number) {
   else if (demo) adoptTrack(demo);
   else return replaceHost();
   if (sidechainLost) clearSidechain();
-  sendTimeline();
   if (playheadSec() > 0) seekTo(playheadSec());
   failedStarts = 0;
   useHostStore.setState({ phase: 'ready' });

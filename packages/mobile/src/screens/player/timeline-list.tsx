@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
-import { currentEq } from '../../stores/eq-store';
 import { usePlayerStore } from '../../stores/player-store';
-import { addChange, useTimelineStore } from '../../stores/timeline-store';
+import { useSongStore } from '../../stores/song-store';
+import { addChange } from '../../stores/timeline-actions';
 import { TimelineRow } from './timeline-row';
 
 /** The slot changes along the current track. */
 export function TimelineList() {
   const { t } = useTranslation('panels');
-  const changes = useTimelineStore((timeline) => timeline.changes);
+  const changes = useSongStore((song) => song.timeline);
   const live = usePlayerStore((player) => player.live);
   const loaded = usePlayerStore(({ track }) => track.durationSec > 0);
   return (
@@ -22,7 +22,7 @@ export function TimelineList() {
           icon="plus"
           label={t('timeline.add')}
           disabled={live || !loaded}
-          onPress={() => addChange(currentEq().activeSlot)}
+          onPress={() => addChange()}
         />
       </View>
       {(live || changes.length === 0) && (
@@ -30,8 +30,8 @@ export function TimelineList() {
           {t(live ? 'timeline.live' : 'timeline.empty')}
         </Label>
       )}
-      {changes.map((change, index) => (
-        <TimelineRow key={index} index={index} change={change} />
+      {changes.map((change) => (
+        <TimelineRow key={change.atSec} change={change} />
       ))}
     </View>
   );

@@ -1,0 +1,14 @@
+import { createContext, useContext, type ComponentType } from 'react';
+
+/** What the player adds to the graph and the panels, which also run where there is no player. */
+export interface PlayerParts {
+  /** The song's key changes, in Key & Scale. */
+  Timeline?: ComponentType;
+  /** What a band that is set to Sidechain listens to. */
+  SidechainSource?: ComponentType;
+  togglePlayback?: () => void;
+}
+
+export const PlayerPartsContext = createContext<PlayerParts>({});
+
+export const usePlayerParts = () => useContext(PlayerPartsContext);

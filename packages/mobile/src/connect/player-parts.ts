@@ -1,0 +1,10 @@
+import type { PlayerParts } from '../components/player-parts';
+import { SidechainRow } from '../screens/player/sidechain-row';
+import { TimelineList } from '../screens/player/timeline-list';
+import { pause, play, usePlayerStore } from '../stores/player-store';
+
+export const PLAYER_PARTS: PlayerParts = {
+  Timeline: TimelineList,
+  SidechainSource: SidechainRow,
+  togglePlayback: () => (usePlayerStore.getState().playing ? pause() : play()),
+};

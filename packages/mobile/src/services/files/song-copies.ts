@@ -1,0 +1,44 @@
+// Copies of opened songs, in the cache folder, which the system may empty.
+import { Directory, File, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import type { PickedFile } from './types';
+
+type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
+
+const folder = () => new Directory(Paths.cache, 'songs');
+
+/** A song's own name may be too long for a file name, or hold a slash. */
+function copyOf({ name, sizeBytes }: FileIdentity) {
+  const hash = [...name.normalize()].reduce(
+    (sum, char) => (sum * 31 + char.charCodeAt(0)) >>> 0,
+    0,
+  );
+  return new File(folder(), `${sizeBytes}-${hash}`);
+}
+
+export async function findCopy(identity: FileIdentity): Promise<PickedFile | null> {
+  const copy = copyOf(identity);
+  // A copy of another size was cut short.
+  if (!copy.exists || copy.size !== identity.sizeBytes) return null;
+  const found = {
+    ...identity,
+    uri: copy.uri,
+    readText: () => copy.text(),
+    readBase64: (position: number, length: number) =>
+      readAsStringAsync(copy.uri, { encoding: 'base64', position, length }),
+    release: () => undefined,
+  };
+  return found;
+}
+
+export async function removeCopy(identity: FileIdentity) {
+  const copy = copyOf(identity);
+  if (copy.exists) copy.delete();
+}
+
+export async function storeCopy(file: PickedFile) {
+  if (!('uri' in file)) return;
+  folder().create({ idempotent: true });
+  await removeCopy(file);
+  await new File(String(file.uri)).copy(copyOf(file));
+}

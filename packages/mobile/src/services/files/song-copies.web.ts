@@ -1,0 +1,25 @@
+// Copies of opened songs, in the browser's Cache Storage, which it may empty.
+import { fromBrowserFile } from './browser-file';
+import type { PickedFile } from './types';
+
+type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
+
+const openCache = async () => caches.open('musical-eq-songs');
+
+/** Only a name in the cache: nothing is ever requested from it. */
+const addressOf = ({ name, sizeBytes }: FileIdentity) =>
+  `/song?${new URLSearchParams({ name: name.normalize(), size: String(sizeBytes) })}`;
+
+export async function findCopy(identity: FileIdentity): Promise<PickedFile | null> {
+  const response = await (await openCache()).match(addressOf(identity));
+  if (!response) return null;
+  return fromBrowserFile(new File([await response.blob()], identity.name));
+}
+
+export async function removeCopy(identity: FileIdentity) {
+  await (await openCache()).delete(addressOf(identity));
+}
+
+export async function storeCopy(file: PickedFile) {
+  if ('blob' in file) await (await openCache()).put(addressOf(file), new Response(file.blob));
+}

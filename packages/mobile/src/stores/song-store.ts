@@ -1,0 +1,50 @@
+import {
+  buildScale,
+  defaultState,
+  setScale,
+  type Keys,
+  type Scale,
+  type TimelineChange,
+} from '@musical-eq/core';
+import { create } from 'zustand';
+
+export const KEY_SOURCES = ['default', 'detected', 'chosen'] as const;
+
+export interface LoopRegion {
+  startSec: number;
+  endSec: number;
+}
+
+/** What belongs to the music, whichever EQ is used on it. `activeSlot` acts without a timeline. */
+export interface Song extends Keys {
+  /** The file's size and name, or "demo". */
+  id: string;
+  /** In order of time, and one change a time. */
+  timeline: TimelineChange[];
+  loopRegion: LoopRegion | null;
+  /** Only `default` keys may be replaced by the analysis. */
+  keySource: (typeof KEY_SOURCES)[number];
+}
+
+export const DEMO_ID = 'demo';
+
+export const songIdOf = (file: { name: string; sizeBytes: number } | null) =>
+  file ? `${file.sizeBytes} ${file.name.normalize()}` : DEMO_ID;
+
+export function fileOfSong(id: string) {
+  const [, size, name] = /^(\d+) ([^]*)$/.exec(id) ?? [];
+  return size ? { name, sizeBytes: Number(size) } : null;
+}
+
+/** A song that has not been opened before. It has `scale` until its key is known. */
+export function newSong(id: string, scale?: Scale): Song {
+  const { scaleSlots, activeSlot } = defaultState();
+  const song = { id, scaleSlots, activeSlot, timeline: [], loopRegion: null };
+  if (id !== DEMO_ID) return { ...(scale ? setScale(song, 0, scale) : song), keySource: 'default' };
+  return { ...setScale(song, 0, buildScale(9, 'minor')), keySource: 'detected' };
+}
+
+/** The open song. Change it through song-actions and timeline-actions. */
+export const useSongStore = create<Song>(() => newSong(DEMO_ID));
+
+export const currentSong = () => useSongStore.getState();
