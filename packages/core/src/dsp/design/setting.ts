@@ -1,12 +1,5 @@
 import { noteAmount } from '../../music';
-import {
-  activeScale,
-  defaultBand,
-  defaultDynamics,
-  FLAT_Q,
-  isHarmonic,
-  MAX_BANDS,
-} from '../../state';
+import { activeScale, defaultBand, defaultDynamics, isHarmonic, MAX_BANDS } from '../../state';
 import type { Band, PluginState, Scale } from '../../state';
 
 /** All that decides one filter. The scale matters only to harmonic bands. */
@@ -20,7 +13,8 @@ interface Plan {
   /** By band index; null where nothing sounds. */
   bands: (Setting | null)[];
   solos: (Setting | null)[];
-  bassMono: Setting | null;
+  /** The crossover's filters for the mid and the side. */
+  bassMono: (Setting | null)[];
 }
 
 export const isSilenced = ({ band, scale }: Setting): boolean =>
@@ -44,14 +38,13 @@ export function planOf(state: PluginState): Plan {
     settings[place] = { band: { ...defaultBand(place), ...band, dynamics }, scale };
   }
   const { bassMono, bassMonoHz } = state.master;
-  const sideCut = { type: 'lowCut', channel: 'side', slopeDbOct: 24, q: FLAT_Q } as const;
   return {
     bands: settings.map((setting) => (setting && !isSilenced(setting) ? setting : null)),
     solos: settings.map((setting) =>
       setting?.band.solo ? { band: { ...setting.band, dynamics: null }, scale } : null,
     ),
-    bassMono: bassMono
-      ? { band: { ...defaultBand(0), ...sideCut, freqHz: bassMonoHz }, scale }
-      : null,
+    bassMono: (['mid', 'side'] as const).map((channel) =>
+      bassMono ? { band: { ...defaultBand(0), channel, freqHz: bassMonoHz }, scale } : null,
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import { CombDesign } from '../design/comb-design';
+import { writeCrossover } from '../design/crossover';
 import { PlainDesign } from '../design/design';
 import { PeakSolver } from '../design/peak-solver';
 import { writePlain } from '../design/plain';
@@ -15,6 +16,8 @@ const COMB_TICK_SEC = 1 / 750;
 const COMB_DESIGNS_PER_PERIOD = 2;
 const PERIODS_PER_FLUSH = 8;
 
+const WRITERS = { bands: writePlain, regions: writeRegion, crossover: writeCrossover };
+
 const twice = <T>(create: () => T): [T, T] => [create(), create()];
 
 /**
@@ -30,11 +33,11 @@ export class BandChain {
   private periodCount = 0;
 
   /** Only a chain of `bands` has the large cascades that harmonic types need. */
-  constructor(kind: 'bands' | 'plainBands' | 'regions', bandCount: number, sampleRate: number) {
+  constructor(kind: keyof typeof WRITERS, bandCount: number, sampleRate: number) {
     const solver = kind === 'bands' ? new PeakSolver(sampleRate) : null;
     const isRegion = kind === 'regions';
     const plainCascade = () => {
-      const design = new PlainDesign(sampleRate, isRegion ? writeRegion : writePlain);
+      const design = new PlainDesign(sampleRate, WRITERS[kind]);
       return new BiquadCascade(
         design,
         isRegion,

@@ -170,6 +170,11 @@ describe('nothing above 4 kHz passes −90 dBFS', () => {
     expectNoClick(changes.map(withMaster));
   });
 
+  it('while the bass-mono crossover is dragged', () => {
+    const step = (x) => withMaster({ bassMono: true, bassMonoHz: 77 * 3.8 ** x });
+    expectNoClick(drag(step), AT_60_HZ);
+  });
+
   it('between any two presets', () => {
     const preset = fc
       .tuple(fc.array(anyShape, { maxLength: 3 }), anyScale)

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { dbToGain, gainToDb } from '../../math';
 import { defaultState, LIMITS } from '../../state';
-import { linear, stateWith } from '../../testing/states';
+import { linear, logarithmic, stateWith } from '../../testing/states';
 import {
   engineWith,
   largestGap,
@@ -81,15 +81,57 @@ describe('the stereo tools', () => {
     expect(largestGap(left, leftOf(widthPct / 100))).toBeLessThan(1e-6);
     expect(largestGap(right, leftOf(-widthPct / 100))).toBeLessThan(1e-6);
   });
+});
 
-  it('cut the side at 24 dB an octave under the bass-mono crossover, and leave the mid', () => {
-    const state = withMaster({ bassMono: true, bassMonoHz: 200 });
-    const sideDb = (freqHz) => {
-      const tone = sine(freqHz, -20, 1);
-      return rmsDb(lastHalf(render(state, [tone, scaled(tone, -1)])[0])) - rmsDb(tone);
-    };
-    expect(largestGap([50, 100, 200, 2000].map(sideDb), [-48.2, -24.1, -3, 0])).toBeLessThan(0.1);
-    expect(sineGainDb(state, 50)).toBe(0);
+describe('bass mono', () => {
+  /** The gains at which a tone with these gains in the left and the right comes out. */
+  function gainsDb(bassMonoHz, freqHz, [leftGain, rightGain], rate = RATE) {
+    const tone = sine(freqHz, -20, 1, rate);
+    const state = withMaster({ bassMono: true, bassMonoHz });
+    const output = render(state, [scaled(tone, leftGain), scaled(tone, rightGain)], rate);
+    return output.map((side) => rmsDb(lastHalf(side)) - rmsDb(lastHalf(tone)));
+  }
+  /** Even, so that the half second that is measured holds whole cycles. */
+  const anyFreq = logarithmic({ min: 20, max: 10000 }).map((hz) => 2 * Math.round(hz / 2));
+  const anyCrossover = logarithmic(LIMITS.bassMonoHz);
+
+  it('shares a left tone at the crossover three to one, and centres one far under it', () => {
+    expect(largestGap(gainsDb(120, 120, [1, 0]), [-2.5, -12.04])).toBeLessThan(0.02);
+    expect(largestGap(gainsDb(120, 20, [1, 0]), [-6.02, -6.02])).toBeLessThan(0.02);
+    expect(gainsDb(120, 1000, [1, 0])[1]).toBeLessThan(-79);
+  });
+
+  it('cuts the side at 24 dB an octave', () => {
+    const sideDb = [50, 100, 200, 2000].map((freqHz) => gainsDb(200, freqHz, [1, -1])[0]);
+    expect(largestGap(sideDb, [-48.2, -24.6, -6.02, 0])).toBeLessThan(0.05);
+  });
+
+  it('never leans a panned tone the other way, and keeps it 40 dB apart two octaves up', () => {
+    const rates = fc.constantFrom(32000, 44100, 96000);
+    fc.assert(
+      fc.property(
+        anyCrossover,
+        anyFreq,
+        linear({ min: 0, max: 1 }),
+        rates,
+        (hz, freqHz, right, rate) => {
+          const [leftDb, rightDb] = gainsDb(hz, freqHz, [1, right], rate);
+          expect(leftDb).toBeGreaterThanOrEqual(rightDb - 1e-4);
+          const [nearDb, farDb] = gainsDb(hz, 4 * hz, [0, 1], rate).reverse();
+          expect(nearDb - farDb).toBeGreaterThan(40);
+        },
+      ),
+      { numRuns: 20 },
+    );
+  });
+
+  it('keeps the level of mono', () => {
+    fc.assert(
+      fc.property(anyCrossover, anyFreq, (bassMonoHz, freqHz) => {
+        expect(largestGap(gainsDb(bassMonoHz, freqHz, [1, 1]), [0, 0])).toBeLessThan(0.01);
+      }),
+      { numRuns: 20 },
+    );
   });
 });
 

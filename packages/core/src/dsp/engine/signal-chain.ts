@@ -68,7 +68,7 @@ export class SignalChain {
     this.outLimiter = new PeakLimiter(sampleRate);
     this.bands = new BandChain('bands', MAX_BANDS, sampleRate);
     this.solos = new BandChain('regions', MAX_BANDS, sampleRate);
-    this.bassMono = new BandChain('plainBands', 1, sampleRate);
+    this.bassMono = new BandChain('crossover', 2, sampleRate);
     this.inputMeter = new Meter(sampleRate);
     this.outputMeter = new Meter(sampleRate);
   }
@@ -85,7 +85,7 @@ export class SignalChain {
     this.outLimiter.set(master.outLimiter);
     this.bands.setTarget(plan.bands);
     this.solos.setTarget(plan.solos);
-    this.bassMono.setTarget([plan.bassMono]);
+    this.bassMono.setTarget(plan.bassMono);
     this.hasAutoGain = 'autoGain' in master && master.autoGain === true;
     this.applyListening();
   }

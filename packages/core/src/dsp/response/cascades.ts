@@ -1,5 +1,6 @@
 import { isHarmonic } from '../../state';
 import { CombDesign } from '../design/comb-design';
+import { writeCrossover } from '../design/crossover';
 import { PlainDesign, restingCascade, type Cascade } from '../design/design';
 import { PeakSolver } from '../design/peak-solver';
 import { writePlain } from '../design/plain';
@@ -25,3 +26,7 @@ export function bandCascade(setting: Setting, sampleRate: number, changeDb = 0):
 /** The sections that the engine runs for a soloed band. */
 export const regionCascade = (setting: Setting, sampleRate: number): Cascade =>
   restingCascade(new PlainDesign(sampleRate, writeRegion), setting);
+
+/** The sections that the engine runs on one channel for bass mono. */
+export const crossoverCascade = (setting: Setting, sampleRate: number): Cascade =>
+  restingCascade(new PlainDesign(sampleRate, writeCrossover), setting);

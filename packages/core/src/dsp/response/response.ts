@@ -2,7 +2,7 @@ import type { PluginState } from '../../state';
 import type { Cascade } from '../design/design';
 import { planOf, type Setting } from '../design/setting';
 import { applyPower, halfSineSquared, powerToDb, SECTION_SIZE } from '../sections';
-import { bandCascade, regionCascade } from './cascades';
+import { bandCascade, crossoverCascade, regionCascade } from './cascades';
 
 type Complex = [re: number, im: number];
 
@@ -51,9 +51,10 @@ export function responseDb(
   const regions = solos.filter(acts).map((setting) => regionCascade(setting, sampleRate));
   const width = channel === 'side' ? widthPct / 100 : 1;
   const power = xs.map((x) => width * width * (hasSolo ? soloPower(regions, x) : 1));
-  for (const setting of [...(hasSolo ? [] : bands), bassMono].filter(acts)) {
-    const { coefs, sectionCount } = bandCascade(setting, sampleRate);
-    applyPower(coefs, sectionCount, xs, power);
-  }
+  const cascades = [
+    ...(hasSolo ? [] : bands).filter(acts).map((setting) => bandCascade(setting, sampleRate)),
+    ...bassMono.filter(acts).map((setting) => crossoverCascade(setting, sampleRate)),
+  ];
+  for (const { coefs, sectionCount } of cascades) applyPower(coefs, sectionCount, xs, power);
   return power.map((value) => powerToDb(value) + inputGainDb + outputGainDb);
 }

@@ -2,7 +2,7 @@ import type { PluginState } from '../../state';
 import type { Cascade } from '../design/design';
 import { planOf } from '../design/setting';
 import { SECTION_SIZE } from '../sections';
-import { bandCascade, regionCascade } from './cascades';
+import { bandCascade, crossoverCascade, regionCascade } from './cascades';
 
 /** −60 dB. */
 const FAINT = 1e-3;
@@ -28,7 +28,8 @@ export function ringTimeSec(state: PluginState, sampleRate: number): number {
   if (state.bypass) return 0;
   const { bands, solos, bassMono } = planOf(state);
   const cascades = [
-    ...[...bands, bassMono].map((setting) => setting && bandCascade(setting, sampleRate)),
+    ...bands.map((setting) => setting && bandCascade(setting, sampleRate)),
+    ...bassMono.map((setting) => setting && crossoverCascade(setting, sampleRate)),
     ...solos.map((setting) => setting && regionCascade(setting, sampleRate)),
   ];
   return Math.max(...cascades.map((cascade) => (cascade ? ringFrames(cascade) : 0))) / sampleRate;
