@@ -1,40 +1,62 @@
 import { noteAmount } from '../../music';
-import { isHarmonic, type Band, type Dynamics } from '../../state';
+import { isHarmonic, type Band, type Dynamics, type Scale } from '../../state';
 import { hasSlope } from '../design/region';
 import type { Setting } from '../design/setting';
 
-const BAND_FIELDS: (keyof Band)[] = [
-  'type',
-  'channel',
-  'slopeDbOct',
-  'freqHz',
-  'q',
-  'gainDb',
-  'inKeyGainDb',
-  'outKeyGainDb',
-  'harmonicWidthCents',
-];
-const DYNAMICS_FIELDS: (keyof Dynamics)[] = [
-  'thresholdDb',
-  'ratio',
-  'attackMs',
-  'releaseMs',
-  'source',
-  'rangeDb',
-];
+/**
+ * How a change of each field is noticed: by its value, by a test of its own, or not at all. Every
+ * field must be listed, so a new one is a type error until it is.
+ */
+type Comparisons<T> = Record<keyof T, 'value' | 'ignored' | ((a: T, b: T) => boolean)>;
+
+function comparing<T>(comparisons: Comparisons<T>): (a: T, b: T) => boolean {
+  const fields = Object.keys(comparisons) as (keyof T)[];
+  return (a, b) =>
+    fields.every((field) => {
+      const how: Comparisons<T>[keyof T] = comparisons[field];
+      return typeof how === 'function' ? how(a, b) : how === 'ignored' || a[field] === b[field];
+    });
+}
+
+// `planOf` has dealt with `index`, `enabled` and `solo` by the time that settings are compared.
+const sameDynamics = comparing<Dynamics>({
+  enabled: 'ignored',
+  thresholdDb: 'value',
+  ratio: 'value',
+  attackMs: 'value',
+  releaseMs: 'value',
+  source: 'value',
+  rangeDb: 'value',
+});
+
+const sameBand = comparing<Band>({
+  id: 'ignored',
+  index: 'ignored',
+  enabled: 'ignored',
+  solo: 'ignored',
+  type: 'value',
+  channel: 'value',
+  slopeDbOct: 'value',
+  freqHz: 'value',
+  q: 'value',
+  gainDb: 'value',
+  inKeyGainDb: 'value',
+  outKeyGainDb: 'value',
+  harmonicWidthCents: 'value',
+  dynamics: ({ dynamics: a }, { dynamics: b }) => (a && b ? sameDynamics(a, b) : a === b),
+});
+
+const sameScale = comparing<Scale>({
+  root: 'ignored',
+  name: 'ignored',
+  tuningA4Hz: 'value',
+  notes: (a, b) => a.notes.every((isOn, note) => isOn === b.notes[note]),
+  noteAmounts: (a, b) => a.notes.every((_, note) => noteAmount(a, note) === noteAmount(b, note)),
+});
 
 export function soundsTheSame(a: Setting | null, b: Setting | null): boolean {
   if (!a || !b) return a === b;
-  return (
-    BAND_FIELDS.every((field) => a.band[field] === b.band[field]) &&
-    DYNAMICS_FIELDS.every((field) => a.band.dynamics?.[field] === b.band.dynamics?.[field]) &&
-    (!isHarmonic(a.band.type) ||
-      (a.scale.tuningA4Hz === b.scale.tuningA4Hz &&
-        a.scale.notes.every(
-          (isOn, note) =>
-            isOn === b.scale.notes[note] && noteAmount(a.scale, note) === noteAmount(b.scale, note),
-        )))
-  );
+  return sameBand(a.band, b.band) && (!isHarmonic(a.band.type) || sameScale(a.scale, b.scale));
 }
 
 /** The largest frequency ratio to glide over. A longer sweep would turn the ringing into a chirp. */

@@ -74,19 +74,22 @@ export class SignalChain {
   }
 
   setState(state: PluginState): void {
-    const { master } = state;
+    const { inputGainDb, outputGainDb, widthPct, inLimiter, outLimiter, autoGain, ...others } =
+      state.master;
+    // `planOf` takes these two. Any other master field is a type error here, until it is dealt with.
+    void (others satisfies Record<Exclude<keyof typeof others, 'bassMono' | 'bassMonoHz'>, never>);
     const plan = planOf(state);
-    this.inputGain.set(dbToGain(master.inputGainDb));
-    this.outputGain.set(dbToGain(master.outputGainDb));
-    this.width.set(master.widthPct / 100);
+    this.inputGain.set(dbToGain(inputGainDb));
+    this.outputGain.set(dbToGain(outputGainDb));
+    this.width.set(widthPct / 100);
     this.bandsLevel.set(plan.solos.some(Boolean) ? 0 : 1);
     this.bypass.set(state.bypass ? 1 : 0);
-    this.inLimiter.set(master.inLimiter);
-    this.outLimiter.set(master.outLimiter);
+    this.inLimiter.set(inLimiter);
+    this.outLimiter.set(outLimiter);
     this.bands.setTarget(plan.bands);
     this.solos.setTarget(plan.solos);
     this.bassMono.setTarget(plan.bassMono);
-    this.hasAutoGain = 'autoGain' in master && master.autoGain === true;
+    this.hasAutoGain = autoGain === true;
     this.applyListening();
   }
 
