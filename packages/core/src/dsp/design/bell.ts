@@ -18,8 +18,10 @@ const angles = Float64Array.of(0, 2.7, 0);
 const xs = angles.map((angle) => Math.sin(angle / 2) ** 2);
 const ys = new Float64Array(3);
 
-export function writeBell(coefs: Float64Array, section: number, shape: Shape): void {
-  const { centre, q } = shape;
+/** x₀, and the line y by its slope and its value at Nyquist. */
+const fit = { centreX: 0.5, slope: 0.5, nyquistY: 0.5 };
+
+function fitLine({ centre }: Shape): void {
   const anchor = Math.min(centre, LAST_CENTRE);
   const halfSine = Math.sin(anchor / 2);
   const anchorX = halfSine * halfSine;
@@ -39,23 +41,57 @@ export function writeBell(coefs: Float64Array, section: number, shape: Shape): v
   const anchorY = ys[2];
   const chord = (ys[1] - ys[0]) / (xs[1] - xs[0]);
   const slope = Math.max(chord, (-0.9 * anchorY) / (1 - anchorX));
-  const nyquistY = anchorY + slope * (1 - anchorX);
+  fit.centreX = centreX;
+  fit.slope = slope;
+  fit.nyquistY = anchorY + slope * (1 - anchorX);
+}
 
-  // The minimum-phase factors of (x − x₀)² + k·x·y, for the numerator's k and the denominator's.
-  const gain = Math.exp(shape.gainDb * NEPERS_PER_DB);
-  const numK = gain / (q * q);
-  const denK = 1 / (gain * q * q);
-  const pastCentre = (1 - centreX) * (1 - centreX);
-  const numSum = (centreX + Math.sqrt(pastCentre + numK * nyquistY)) / 2;
-  const denSum = (centreX + Math.sqrt(pastCentre + denK * nyquistY)) / 2;
-  const numOdd = Math.sqrt(numSum * numSum - (1 + numK * slope) / 4);
-  const denOdd = Math.sqrt(denSum * denSum - (1 + denK * slope) / 4);
+/** The minimum-phase factor of w·(x − x₀)² + k·x·y, as c₀, c₁, c₂. Set w (0 or 1) and k first. */
+class Factor {
+  w = 1;
+  k = 0.5;
+  c0 = 0.5;
+  c1 = 0.5;
+  c2 = 0.5;
 
-  const a0 = denSum + denOdd;
+  solve(): void {
+    const { w, k } = this;
+    const centreX = w * fit.centreX;
+    const sum = (centreX + Math.sqrt((w - centreX) * (w - centreX) + k * fit.nyquistY)) / 2;
+    const odd = Math.sqrt(sum * sum - (w + k * fit.slope) / 4);
+    this.c0 = sum + odd;
+    this.c1 = 2 * (centreX - sum);
+    this.c2 = sum - odd;
+  }
+}
+
+const num = new Factor();
+const den = new Factor();
+
+function writeSection(coefs: Float64Array, section: number, shape: Shape): void {
+  fitLine(shape);
+  num.solve();
+  den.solve();
   const at = section * SECTION_SIZE;
-  coefs[at] = (numSum + numOdd) / a0;
-  coefs[at + 1] = (2 * (centreX - numSum)) / a0;
-  coefs[at + 2] = (numSum - numOdd) / a0;
-  coefs[at + 3] = (2 * (centreX - denSum)) / a0;
-  coefs[at + 4] = (denSum - denOdd) / a0;
+  coefs[at] = num.c0 / den.c0;
+  coefs[at + 1] = num.c1 / den.c0;
+  coefs[at + 2] = num.c2 / den.c0;
+  coefs[at + 3] = den.c1 / den.c0;
+  coefs[at + 4] = den.c2 / den.c0;
+}
+
+export function writeBell(coefs: Float64Array, section: number, shape: Shape): void {
+  const gain = Math.exp(shape.gainDb * NEPERS_PER_DB);
+  num.w = 1;
+  num.k = gain / (shape.q * shape.q);
+  den.k = 1 / (gain * shape.q * shape.q);
+  writeSection(coefs, section, shape);
+}
+
+/** The band-pass of power 1 / (U + 1), in the first section. Returns the number of sections. */
+export function writeBellRegion(coefs: Float64Array, shape: Shape): number {
+  num.w = 0;
+  num.k = den.k = 1 / (shape.q * shape.q);
+  writeSection(coefs, 0, shape);
+  return 1;
 }

@@ -6,8 +6,9 @@ import {
   type Band,
   type BandType,
 } from '../../state';
+import { writeBellRegion } from './bell';
 import { orderOf, type SectionWriter } from './plain';
-import { writeBandPass, writePass } from './prototypes';
+import { writePass } from './prototypes';
 
 const REGIONS: Record<BandType, 'around' | 'low' | 'high' | 'all'> = {
   bell: 'around',
@@ -36,7 +37,7 @@ export const hasSlope = (band: Band): boolean => SLOPED.includes(band.type);
 export const writeRegion: SectionWriter = (coefs, band, shape) => {
   const region = REGIONS[band.type];
   if (region === 'all') return 0;
-  if (region === 'around') return writeBandPass(coefs, shape);
+  if (region === 'around') return writeBellRegion(coefs, shape);
   shape.q = FLAT_Q;
   return writePass(coefs, region, hasSlope(band) ? Math.max(2, orderOf(band)) : 2, shape);
 };

@@ -7,11 +7,9 @@ import { writeRegion } from '../design/region';
 import type { Setting } from '../design/setting';
 import { Detector } from './detector';
 import { BandProcessor } from './band-processor';
-import { tickFrames } from './timing';
+import { LONGEST_TICK_SEC, SHORTEST_TICK_SEC, tickFrames } from './timing';
 import { BiquadCascade } from './biquad-cascade';
 
-const PLAIN_TICK_SEC = 1 / 3000;
-const COMB_TICK_SEC = 1 / 750;
 /** When the scale changes under many combs, they take turns, so that no block runs late. */
 const COMB_DESIGNS_PER_PERIOD = 2;
 const PERIODS_PER_FLUSH = 8;
@@ -41,11 +39,11 @@ export class BandChain {
       return new BiquadCascade(
         design,
         isRegion,
-        tickFrames(PLAIN_TICK_SEC, sampleRate),
+        tickFrames(SHORTEST_TICK_SEC, sampleRate),
         sampleRate,
       );
     };
-    const combTick = tickFrames(COMB_TICK_SEC, sampleRate);
+    const combTick = tickFrames(LONGEST_TICK_SEC, sampleRate);
     this.processors = Array.from({ length: bandCount }, () => {
       const comb =
         solver &&

@@ -24,6 +24,7 @@ export class BandProcessor {
   private fadingOut: BiquadCascade | null = null;
   private readonly fadeFrames: number;
   private fadeLeft = 0;
+  private isMetered = false;
 
   constructor(
     private readonly cascades: Cascades,
@@ -49,6 +50,20 @@ export class BandProcessor {
     if (!soundsTheSame(setting, this.target)) this.target = setting;
   }
 
+  /** A metered band measures its region's level even while it has no dynamics. */
+  setMetered(isMetered: boolean): void {
+    const { detector } = this;
+    if (isMetered && !this.isMetered) {
+      if (detector.dynamics) detector.region.readPeakDb();
+      else detector.region.clear();
+    }
+    this.isMetered = isMetered;
+  }
+
+  readRegionPeakDb(): number {
+    return this.detector.region.readPeakDb();
+  }
+
   /** Takes up the target setting at once, with empty memory. */
   restart(): void {
     this.detector.clear();
@@ -62,7 +77,7 @@ export class BandProcessor {
     if (target === current) return false;
     if (target && current && cascade && canGlide(current.band, target.band)) {
       this.current = target;
-      detector.set(target.band, cascade.tickFrames, false);
+      detector.set(target.band, false);
       cascade.glideTo(target, detector);
     } else {
       if (this.fadeLeft > 0) return false;
@@ -75,23 +90,33 @@ export class BandProcessor {
 
   flushDenormals(): void {
     this.cascade?.flushDenormals();
-    if (this.detector.dynamics) this.detector.flushDenormals();
+    if (this.detector.dynamics || this.isMetered) this.detector.region.flushDenormals();
   }
 
   process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     const { cascade, detector } = this;
     const dynamics = cascade && detector.dynamics;
+    if (this.isMetered && cascade && !dynamics) this.meterRegion(audio, from, to);
     if (!cascade || !(dynamics || cascade.isMoving)) return this.play(audio, from, to);
-    if (dynamics) detector.filter(audio, sidechain, from, to);
+    if (from === 0) cascade.chooseTick(detector.longestTickFrames);
+    if (dynamics) detector.setTickFrames(cascade.tickFrames);
+    if (dynamics) detector.region.filter(audio, sidechain, from, to);
     for (let start = from, end; start < to; start = end) {
       end = Math.min(to, nextTick(start, cascade.tickFrames));
       if (start % cascade.tickFrames === 0) {
         if (dynamics) detector.tick();
         cascade.tick(detector);
       }
-      if (dynamics) detector.listen(start, end);
+      if (dynamics) detector.region.scan(start, end);
       this.play(audio, start, end);
     }
+  }
+
+  private meterRegion(audio: Float64Array, from: number, to: number): void {
+    const { region } = this.detector;
+    region.filter(audio, null, from, to);
+    region.scan(from, to);
+    region.measure();
   }
 
   private cascadesFor(band: Band): [BiquadCascade, BiquadCascade] {
@@ -107,7 +132,7 @@ export class BandProcessor {
     }
     const pair = this.cascadesFor(target.band);
     this.cascade = pair[0] === this.cascade ? pair[1] : pair[0];
-    detector.set(target.band, this.cascade.tickFrames, true);
+    detector.set(target.band, true);
     this.cascade.start(target, detector);
   }
 

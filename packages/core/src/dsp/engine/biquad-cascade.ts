@@ -17,6 +17,7 @@ const channelAudio = createPeriod();
 export class BiquadCascade {
   /** The dynamics' change that it was last designed for. */
   changeDb = 0;
+  tickFrames: number;
   private channel: Channel = 'stereo';
   private sectionCount = 0;
   private isRamping = false;
@@ -32,12 +33,13 @@ export class BiquadCascade {
   constructor(
     private readonly design: Design,
     private readonly subtracts: boolean,
-    readonly tickFrames: number,
+    private readonly glideTickFrames: number,
     sampleRate: number,
   ) {
+    this.tickFrames = glideTickFrames;
     this.params = new Float64Array(design.paramCount);
     this.glided = new Float64Array(design.paramCount);
-    this.glide = new Glide(design.paramCount, tickFrames / sampleRate);
+    this.glide = new Glide(design.paramCount, glideTickFrames / sampleRate);
     this.coefs = createSections(design.maxSections);
     this.goal = createSections(design.maxSections);
     this.slopes = createSections(design.maxSections);
@@ -67,6 +69,11 @@ export class BiquadCascade {
     this.design.load(setting);
     this.design.readParams(change, params);
     for (let i = 0; i < params.length; i++) this.glide.absorb(i, before[i] - params[i]);
+  }
+
+  /** Between periods. While only dynamics move the filter, it may tick as slowly as they allow. */
+  chooseTick(longestFrames: number): void {
+    this.tickFrames = Math.max(this.glideTickFrames, this.glide.isMoving ? 0 : longestFrames);
   }
 
   /** Computes the coefficient ramp for the next `tickFrames` frames. */

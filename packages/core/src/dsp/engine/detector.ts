@@ -1,20 +1,16 @@
 import { clamp } from '../../math';
-import { isHarmonic, type Band, type Channel, type Dynamics } from '../../state';
-import { hasSlope, regionFloorHz, writeRegion } from '../design/region';
-import { Shape } from '../design/shape';
-import { createSections, DB_PER_NEPER, MAX_PLAIN_SECTIONS } from '../sections';
-import { takeChannel } from './channels';
-import { CrestFinder } from './crest-finder';
-import { createMemory, runStill, tidyMemory } from './kernel';
+import { isHarmonic, type Band, type Dynamics } from '../../state';
+import { hasSlope, regionFloorHz } from '../design/region';
+import { DB_PER_NEPER } from '../sections';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
-import { createPeriod, lagStep } from './timing';
+import { RegionPeak } from './region-peak';
+import { lagStep, LONGEST_TICK_SEC, tickFrames } from './timing';
 
 /** Nearer than this to its goal, the change stops, and the band costs what a still one does. */
 const SETTLED_DB = 0.002;
 const SHORTEST_HOLD_SEC = 0.002;
-
-const shape = new Shape();
-const regionAudio = createPeriod();
+/** The gain is set about this often in the shorter of the attack and the release. */
+const TICKS_PER_TIME_CONSTANT = 8;
 
 /**
  * An eighth of the time constant of the band's own ringing. Modulating a resonance faster than
@@ -29,8 +25,13 @@ function shortestTimeConstantSec(band: Band): number {
 export class Detector {
   changeDb = 0;
   dynamics: Dynamics | null = null;
-  private channel: Channel = 'stereo';
-  private sectionCount = 0;
+  readonly region: RegionPeak;
+  /** The longest tick that still follows the attack and the release. */
+  longestTickFrames = 0;
+  private tickFrames = 0;
+  private attackSec = 0;
+  private releaseSec = 0;
+  private holdSec = 0;
   /** Where the attack or the release is taking the change. */
   private goalDb = 0;
   private attack = 0;
@@ -39,58 +40,48 @@ export class Detector {
   private rangeDb = 0;
   /** Decibels of change for each decibel over the threshold. */
   private slope = 0;
-  private readonly coefs = createSections(MAX_PLAIN_SECTIONS);
-  private readonly memory = createMemory(MAX_PLAIN_SECTIONS);
   private readonly hold = new PeakHold();
-  private readonly crests = new CrestFinder(this.hold);
 
-  constructor(private readonly sampleRate: number) {}
+  constructor(private readonly sampleRate: number) {
+    this.region = new RegionPeak(sampleRate);
+  }
 
   /** `isNewShape` says that the region has jumped, so that the filter's memory is of no use. */
-  set(band: Band, tickFrames: number, isNewShape: boolean): void {
+  set(band: Band, isNewShape: boolean): void {
     const { dynamics } = band;
     this.dynamics = dynamics;
-    if (!dynamics) return this.clear();
-    if (isNewShape) this.memory.fill(0);
-    const tickSec = tickFrames / this.sampleRate;
-    const holdSec = clamp(0.5 / regionFloorHz(band), SHORTEST_HOLD_SEC, LONGEST_HALF_CYCLE_SEC);
-    this.channel = band.channel;
-    this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
+    this.region.set(band, isNewShape);
+    if (!dynamics) return this.rest();
     this.setLaw(dynamics);
-    this.attack = lagStep(
-      tickSec,
-      Math.max(dynamics.attackMs / 1000, shortestTimeConstantSec(band)),
-    );
-    this.release = lagStep(
-      tickSec,
-      Math.max(dynamics.releaseMs / 1000, shortestTimeConstantSec(band)),
-    );
-    this.hold.setWindow(holdSec / tickSec);
+    this.holdSec = clamp(0.5 / regionFloorHz(band), SHORTEST_HOLD_SEC, LONGEST_HALF_CYCLE_SEC);
+    this.attackSec = Math.max(dynamics.attackMs / 1000, shortestTimeConstantSec(band));
+    this.releaseSec = Math.max(dynamics.releaseMs / 1000, shortestTimeConstantSec(band));
+    const tickSec = Math.min(this.attackSec, this.releaseSec) / TICKS_PER_TIME_CONSTANT;
+    this.longestTickFrames = tickFrames(Math.min(tickSec, LONGEST_TICK_SEC), this.sampleRate);
+    this.tickFrames = 0;
+  }
+
+  /** Sets how many frames there are from one `tick` to the next. */
+  setTickFrames(frames: number): void {
+    if (frames === this.tickFrames) return;
+    this.tickFrames = frames;
+    const tickSec = frames / this.sampleRate;
+    this.attack = lagStep(tickSec, this.attackSec);
+    this.release = lagStep(tickSec, this.releaseSec);
+    this.hold.setWindow(this.holdSec / tickSec);
   }
 
   clear(): void {
-    this.changeDb = this.goalDb = 0;
-    this.memory.fill(0);
-    this.crests.clear();
-    this.hold.clear();
-  }
-
-  /** Filters these frames down to the band's region, for `listen`. */
-  filter(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
-    // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
-    if (sidechain && this.dynamics?.source === 'sidechain') regionAudio.set(sidechain);
-    else takeChannel(this.channel, input, regionAudio, from, to);
-    runStill(this.coefs, this.memory, this.sectionCount, regionAudio, from, to);
-  }
-
-  listen(from: number, to: number): void {
-    this.crests.search(regionAudio, 0, from, to);
-    this.crests.search(regionAudio, 1, from, to);
+    this.rest();
+    this.region.clear();
   }
 
   /** Moves the gain change one attack or release step toward its goal. */
   tick(): void {
-    this.hold.step();
+    const { region, hold } = this;
+    region.measure();
+    if (region.power > hold.filling) hold.filling = region.power;
+    hold.step();
     this.updateGoal();
     const { goalDb } = this;
     const distanceDb = goalDb - this.changeDb;
@@ -102,8 +93,9 @@ export class Detector {
     this.changeDb += distanceDb * (isAttack ? this.attack : this.release);
   }
 
-  flushDenormals(): void {
-    tidyMemory(this.memory, this.sectionCount);
+  private rest(): void {
+    this.changeDb = this.goalDb = this.longestTickFrames = 0;
+    this.hold.clear();
   }
 
   /** Sets the goal from the level that is held now. */

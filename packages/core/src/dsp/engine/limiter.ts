@@ -1,4 +1,4 @@
-import { dbToGain } from '../../math';
+import { dbToGain, gainToDb } from '../../math';
 import type { Limiter } from '../../state';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
 import type { MeteredIo } from './metered-io';
@@ -15,6 +15,8 @@ const ROUNDING_ROOM = 1 - 2 ** -23;
 export class PeakLimiter {
   private ceiling = Infinity;
   private gain = 1;
+  /** Since the last reading. */
+  private lowestGain = 1;
   private readonly release: number;
   private readonly hold = new PeakHold();
 
@@ -29,8 +31,15 @@ export class PeakLimiter {
   }
 
   clear(): void {
-    this.gain = 1;
+    this.gain = this.lowestGain = 1;
     this.hold.clear();
+  }
+
+  /** The deepest gain reduction since the last reading, as a positive number. */
+  readReductionDb(): number {
+    const reductionDb = gainToDb(1 / this.lowestGain);
+    this.lowestGain = 1;
+    return reductionDb;
   }
 
   /** Whether the frames that `io` last moved need no limiting. */
@@ -40,7 +49,7 @@ export class PeakLimiter {
 
   process(audio: Float64Array, from: number, to: number): void {
     const { ceiling, hold, release } = this;
-    let { gain } = this;
+    let { gain, lowestGain } = this;
     if (gain === 1 && ceiling === Infinity) return;
     for (let i = 2 * from; i < 2 * to; i += 2) {
       const left = Math.abs(audio[i]);
@@ -51,9 +60,11 @@ export class PeakLimiter {
       const allowed = hold.peak > ceiling ? ceiling / hold.peak : 1;
       gain = allowed - gain < 1e-7 ? allowed : gain + release * (allowed - gain);
       if (gain === 1) hold.clear();
+      if (gain < lowestGain) lowestGain = gain;
       audio[i] *= gain;
       audio[i + 1] *= gain;
     }
     this.gain = gain;
+    this.lowestGain = lowestGain;
   }
 }

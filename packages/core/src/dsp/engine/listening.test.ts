@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { gainToDb } from '../../math';
+import { defaultDynamics } from '../../state';
 import { anyScale, anyShape, stateWith } from '../../testing/states';
 import { createAudioEngine } from '..';
 import {
@@ -69,6 +70,49 @@ describe('auto gain', () => {
     expect(peakDb(stateWith(), -3)).toBeCloseTo(-6, 3);
     expect(peakDb({ ...on, bypass: true }, -3)).toBeCloseTo(-6, 3);
     expect(peakDb(on, NaN)).toBeCloseTo(-6, 3);
+  });
+});
+
+describe('the metered band', () => {
+  function levelDb(bands, input, sidechain = undefined) {
+    const engine = listeningTo(stateWith(bands), { meteredBand: 1 });
+    const play = () => run(engine, [input], sidechain && [sidechain]);
+    play();
+    engine.readMeters();
+    play();
+    return engine.readMeters().bandLevel.peakDb;
+  }
+  const tone = sine(12000, -18, 0.1, RATE, Math.PI / 4);
+
+  it.each([null, defaultDynamics()])(
+    'reads its region after the bands before it: %#',
+    (dynamics) => {
+      const bands = [6, -12].map((gainDb) => ({
+        freqHz: 12000,
+        gainDb,
+        dynamics: gainDb < 0 ? dynamics : null,
+      }));
+      expect(levelDb(bands, tone)).toBeCloseTo(-12, 1);
+      expect(levelDb([{}, { freqHz: 100, dynamics }], tone)).toBeLessThan(-58);
+    },
+  );
+
+  it('reads the sidechain when its dynamics do, and nothing when it is off', () => {
+    const dynamics = { ...defaultDynamics(), source: 'sidechain' };
+    expect(levelDb([{}, { freqHz: 1000, dynamics }], tone, sine(1000, -30, 0.1))).toBeCloseTo(
+      -30,
+      1,
+    );
+    expect(levelDb([{}, { freqHz: 12000, enabled: false }], tone)).toBe(-120);
+  });
+
+  it('sounds as it does unmetered', () => {
+    const state = stateWith([{ gainDb: 6, dynamics: defaultDynamics() }, { gainDb: -3 }]);
+    const input = stereoNoise(3000, 0.5);
+    for (const meteredBand of [0, 1]) {
+      expect(run(listeningTo(state, { meteredBand }), input)).toEqual(render(state, input));
+    }
+    expect(listeningTo(state, {}).readMeters().bandLevel).toBeUndefined();
   });
 });
 

@@ -6,10 +6,13 @@ export interface EngineListening {
   heldNotes: readonly number[] | null;
   /** The gain before the output limiter while `master.autoGain` is on. */
   autoGainDb: number;
+  /** The index of the band whose level the meters report, or null. */
+  meteredBand: number | null;
 }
 
 export const defaultListening = (): EngineListening => ({
   delta: false,
   heldNotes: null,
   autoGainDb: 0,
+  meteredBand: null,
 });

@@ -67,6 +67,23 @@ describe('the limiters', () => {
     expect(largestGap(right.subarray(101), right.subarray(100))).toBeLessThan(2e-4);
   });
 
+  it('each report their deepest reduction since the last reading, and none under a bypass', () => {
+    const state = withMaster({ inLimiter: limiter(-2), outputGainDb: 3, outLimiter: limiter(-4) });
+    const spike = new Float32Array(2 * RATE).fill(1, 500, 501);
+    const engine = engineWith(state);
+    run(engine, [spike]);
+    expect(engine.readMeters().limitingDb).toEqual({
+      input: expect.closeTo(2, 3),
+      output: expect.closeTo(5, 3),
+    });
+    run(engine, [sine(1000, -20, 0.1)]);
+    expect(engine.readMeters().limitingDb).toEqual({ input: 0, output: 0 });
+
+    const bypassed = engineWith({ ...state, bypass: true });
+    run(bypassed, [spike]);
+    expect(bypassed.readMeters().limitingDb).toEqual({ input: 0, output: 0 });
+  });
+
   it('come after their own gain', () => {
     const state = withMaster({ inputGainDb: 12, inLimiter: limiter(-6), outputGainDb: -3 });
     expect(sineGainDb(state, 1000, { levelDb: -6 })).toBeCloseTo(-3, 2);

@@ -14,7 +14,7 @@ export interface Levels {
   clipped: boolean;
 }
 
-const levelDb = (power: number): number => Math.max(METER_FLOOR_DB, powerToDb(power));
+export const meterDb = (power: number): number => Math.max(METER_FLOOR_DB, powerToDb(power));
 
 export class Meter {
   readonly io = new MeteredIo();
@@ -48,7 +48,7 @@ export class Meter {
     const [left, right] = this.peaks.map((power) => Math.fround(Math.sqrt(power)));
     this.peaks.fill(0);
     return {
-      peakDb: [levelDb(left * left), levelDb(right * right)],
+      peakDb: [meterDb(left * left), meterDb(right * right)],
       rmsDb: [this.rmsDb(0), this.rmsDb(1)],
       clipped: left > 1 || right > 1,
     };
@@ -63,6 +63,6 @@ export class Meter {
     const { energies } = this;
     let energy = 0;
     for (let at = side; at < energies.length; at += 2) energy += energies[at];
-    return levelDb(energy / ((energies.length / 2 - 1) * PERIOD_FRAMES + this.framesInPeriod || 1));
+    return meterDb(energy / ((energies.length / 2 - 1) * PERIOD_FRAMES + this.framesInPeriod || 1));
   }
 }

@@ -16,6 +16,10 @@ export interface MeterReading {
   output: Levels;
   /** What each band's dynamics add to its gain, by band index. Negative is reduction. */
   gainChangeDb: number[];
+  /** Each limiter's deepest gain reduction since the last reading, as a positive number. */
+  limitingDb: { input: number; output: number };
+  /** The highest level since the last reading that the metered band's threshold is compared with. */
+  bandLevel?: { index: number; peakDb: number };
 }
 
 // Working space. Nothing in it outlives a call to `process`, so all engines share it.
@@ -111,10 +115,18 @@ export class SignalChain {
 
   readMeters(): MeterReading {
     const isBypassed = this.bypass.restsAt(1);
+    const limitingDb = {
+      input: this.inLimiter.readReductionDb(),
+      output: this.outLimiter.readReductionDb(),
+    };
+    const index = this.listening.meteredBand ?? -1;
+    const peakDb = this.bands.processors[index]?.readRegionPeakDb();
     return {
       input: this.inputMeter.read(),
       output: this.outputMeter.read(),
       gainChangeDb: this.bands.processors.map((processor) => (isBypassed ? 0 : processor.changeDb)),
+      limitingDb: isBypassed ? { input: 0, output: 0 } : limitingDb,
+      bandLevel: peakDb === undefined ? undefined : { index, peakDb },
     };
   }
 
@@ -143,7 +155,8 @@ export class SignalChain {
   }
 
   private applyListening(): void {
-    const { delta, autoGainDb } = this.listening;
+    const { delta, autoGainDb, meteredBand } = this.listening;
+    this.bands.processors.forEach((processor, i) => processor.setMetered(i === meteredBand));
     this.delta.set(delta ? 1 : 0);
     this.autoGain.set(this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(autoGainDb) : 1);
   }

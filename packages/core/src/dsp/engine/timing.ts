@@ -12,6 +12,10 @@ export const createPeriod = (): Float64Array => new Float64Array(2 * PERIOD_FRAM
 /** Changes no index of a period, but shows the compiler that none can overflow. */
 export const INDEX_MASK = 0xffff;
 
+/** How often a moving filter is designed anew: a plain one while it glides, and any at the least. */
+export const SHORTEST_TICK_SEC = 1 / 3000;
+export const LONGEST_TICK_SEC = 1 / 750;
+
 /** The frames in a tick of about `seconds`: a power of two, so that ticks fill a period. */
 export const tickFrames = (seconds: number, sampleRate: number): number =>
   clamp(2 ** Math.round(Math.log2(seconds * sampleRate)), 2, PERIOD_FRAMES) | 0;

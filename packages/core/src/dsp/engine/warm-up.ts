@@ -50,6 +50,7 @@ export function warmUpEngine(sampleRate: number): void {
   const block = [sound.slice(), sound.slice()];
   for (const { types, blockCount } of SCENES) {
     const engine = createAudioEngine(sampleRate);
+    engine.setListening({ meteredBand: 1 });
     for (let count = 0; count < blockCount; count++) {
       if (count % BLOCKS_PER_CHANGE === 0)
         engine.setState(stateAt(types, count / BLOCKS_PER_CHANGE));
