@@ -66,6 +66,20 @@ describe('auto gain', () => {
     expect(peakDb(on, 12)).toBeCloseTo(0, 3);
   });
 
+  it.each([
+    [-18, 12],
+    [12, -18],
+    [6, -6],
+    [-6, 6],
+  ])('makes no burst when a bell goes from %i to %i dB', (fromDb, toDb) => {
+    const bell = (gainDb) => withMaster(stateWith([{ freqHz: 1000, gainDb }]), { autoGain: true });
+    const engine = listeningTo(bell(fromDb), { autoGainDb: -fromDb });
+    run(engine, [sine(1000, -30, 0.1)]);
+    engine.setState(bell(toDb));
+    engine.setListening({ autoGainDb: -toDb });
+    expect(gainToDb(peakOf(run(engine, [sine(1000, -30, 0.3)])[0]))).toBeLessThan(-28.5);
+  });
+
   it('does nothing when it is off, under a bypass, or with a value that is no number', () => {
     expect(peakDb(stateWith(), -3)).toBeCloseTo(-6, 3);
     expect(peakDb({ ...on, bypass: true }, -3)).toBeCloseTo(-6, 3);

@@ -44,7 +44,8 @@ function amplify(gain: GlidingValue, from: number, to: number): void {
 export class SignalChain {
   private readonly inputGain: GlidingValue;
   private readonly outputGain: GlidingValue;
-  private readonly autoGain: GlidingValue;
+  /** 1 / auto gain. It glides as the bands' gain does, so their quotient has no burst on the way. */
+  private readonly autoDivisor: GlidingValue;
   private readonly width: GlidingValue;
   /** 0 while any band is soloed. */
   private readonly bandsLevel: GlidingValue;
@@ -63,7 +64,7 @@ export class SignalChain {
   constructor(sampleRate: number) {
     this.inputGain = new GlidingValue(1, sampleRate);
     this.outputGain = new GlidingValue(1, sampleRate);
-    this.autoGain = new GlidingValue(1, sampleRate);
+    this.autoDivisor = new GlidingValue(1, sampleRate);
     this.width = new GlidingValue(1, sampleRate);
     this.bandsLevel = new GlidingValue(1, sampleRate);
     this.delta = new GlidingValue(0, sampleRate);
@@ -104,8 +105,8 @@ export class SignalChain {
 
   /** Ends every glide, and clears the filters, limiters and meters. */
   restart(): void {
-    const { inputGain, outputGain, autoGain, width, bandsLevel, delta, bypass } = this;
-    for (const value of [inputGain, outputGain, autoGain, width, bandsLevel, delta, bypass])
+    const { inputGain, outputGain, autoDivisor, width, bandsLevel, delta, bypass } = this;
+    for (const value of [inputGain, outputGain, autoDivisor, width, bandsLevel, delta, bypass])
       value.finish();
     for (const chain of [this.bands, this.solos, this.bassMono]) chain.restart();
     for (const part of [this.inLimiter, this.outLimiter, this.inputMeter, this.outputMeter]) {
@@ -158,7 +159,9 @@ export class SignalChain {
     const { delta, autoGainDb, meteredBand } = this.listening;
     this.bands.processors.forEach((processor, i) => processor.setMetered(i === meteredBand));
     this.delta.set(delta ? 1 : 0);
-    this.autoGain.set(this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(autoGainDb) : 1);
+    this.autoDivisor.set(
+      this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(-autoGainDb) : 1,
+    );
   }
 
   /** Audio that gain or limiting changes is written back, so that the meter measures the result. */
@@ -183,7 +186,7 @@ export class SignalChain {
   private processOutput(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { io } = this.outputMeter;
     amplify(this.outputGain, from, to);
-    amplify(this.autoGain, from, to);
+    if (!this.autoDivisor.restsAt(1)) this.applyAutoGain(from, to);
     io.write(buffer, start, audio, from, to);
     const isOutOfRange = !io.isWithin(LOUDEST_OUTPUT);
     const needsDry = !this.bypass.restsAt(0);
@@ -223,6 +226,15 @@ export class SignalChain {
       const side = (values[i >> 1] * (audio[i] - audio[i + 1])) / 2;
       audio[i] = mid + side;
       audio[i + 1] = mid - side;
+    }
+  }
+
+  private applyAutoGain(from: number, to: number): void {
+    this.autoDivisor.render(values, from, to);
+    for (let i = 2 * from; i < 2 * to; i += 2) {
+      const gain = 1 / values[i >> 1];
+      audio[i] *= gain;
+      audio[i + 1] *= gain;
     }
   }
 
