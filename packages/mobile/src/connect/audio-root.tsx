@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { latchClips } from '../stores/clip-store';
-import { followSpectrum } from '../stores/freeze-actions';
 import { useHostStore } from '../stores/host-store';
 import { feedEq } from './eq-feed';
 import { HostView } from '../services/audio/host-view';
 import { feedPlayer } from './player-feed';
 import { recoverHosts, replaceHost } from './recovery';
+import { feedSpectrum } from './spectrum-feed';
 import { watchHost } from './watchdog';
 
 /** Runs the audio host for as long as it is mounted: once, at the app's root. */
@@ -18,7 +18,7 @@ export function AudioRoot() {
       ...recoverHosts(),
       ...watchHost(),
       latchClips(),
-      ...followSpectrum(),
+      ...feedSpectrum(),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, []);

@@ -5,8 +5,9 @@ import graph from './en/graph.json';
 import library from './en/library.json';
 import panels from './en/panels.json';
 import player from './en/player.json';
+import plot from './en/plot.json';
 
-const en = { common, graph, library, panels, player };
+const en = { common, graph, library, panels, player, plot };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

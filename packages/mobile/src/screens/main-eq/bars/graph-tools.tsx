@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/icon-button';
 import { Label } from '../../../components/label';
 import { Pill } from '../../../components/pill';
-import { toggleFreeze } from '../../../stores/freeze-actions';
+import { setSpectrumMode, useSpectrumStore } from '../../../stores/spectrum-store';
 import { changeGraph, useGraphStore } from '../../../stores/graph-store';
 import { changeSettings, GRAPH_RANGES_DB, useSettingsStore } from '../../../stores/settings-store';
 import { toggleZoom } from '../../../stores/zoom-actions';
@@ -48,13 +48,17 @@ export function SnapControl({ roomy }: { roomy: boolean }) {
 export function ViewPills() {
   const { t } = useTranslation('graph');
   const fine = useGraphStore((graph) => graph.fine);
-  const frozen = useGraphStore((graph) => graph.frozen !== null);
+  const frozen = useSpectrumStore(({ mode }) => mode === 'frozen');
   const rangeDb = useSettingsStore((settings) => settings.graphRangeDb);
   const range = t('range', { db: rangeDb });
   return (
     <View className="flex-row gap-1">
       <Pill label={t('fine')} on={fine} onPress={() => changeGraph({ fine: !fine })} />
-      <Pill label={t('freeze')} on={frozen} onPress={toggleFreeze} />
+      <Pill
+        label={t('freeze')}
+        on={frozen}
+        onPress={() => setSpectrumMode(frozen ? 'live' : 'frozen')}
+      />
       <Pill
         label={range}
         aria-label={t('rangeIs', { range })}

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { changeGraph, useGraphStore } from '../../../stores/graph-store';
+import { useSpectrumStore } from '../../../stores/spectrum-store';
 import { AxisLabels } from './axis-labels';
 import { BandNodes } from './band-nodes';
 import { CurveLayer } from './curve-layer';
@@ -27,7 +28,7 @@ export function EqGraph() {
   const { t } = useTranslation('graph');
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
-  const frozen = useGraphStore((graph) => graph.frozen);
+  const frozen = useSpectrumStore((spectrum) => spectrum.frozen);
   const gripped = useGraphStore((graph) => graph.grip !== null);
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);

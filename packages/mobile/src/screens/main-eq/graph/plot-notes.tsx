@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../../components/label';
-import { useGraphStore } from '../../../stores/graph-store';
 import { useHeard, useScale } from '../../../stores/heard-state';
+import { useSpectrumStore } from '../../../stores/spectrum-store';
 import { useViewStore } from '../../../stores/view-store';
 
 /** The empty graph's hint, and whatever makes the sound differ from the curve. */
@@ -15,7 +15,7 @@ export const PlotNotes = memo(function PlotNotes() {
   const numbers = useHeard((state) =>
     state.bands.flatMap((band) => (isSoloed(band) ? [band.index + 1] : [])).join(', '),
   );
-  const frozen = useGraphStore((graph) => graph.frozen !== null);
+  const frozen = useSpectrumStore(({ mode }) => mode === 'frozen');
   const noNotes = !useScale().notes.includes(true);
   const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
   const notes = [

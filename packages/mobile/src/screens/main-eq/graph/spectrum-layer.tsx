@@ -5,8 +5,7 @@ import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { onSpectrum } from '../../../services/audio/frames';
 import { yielding } from '../../../services/pace';
-import { latestSpectrum } from '../../../stores/freeze-actions';
-import { useGraphStore } from '../../../stores/graph-store';
+import { liveSpectrum, useSpectrumStore } from '../../../stores/spectrum-store';
 import { usePalette } from '../../../theme/theme';
 import { Layer, units } from './layer';
 import type { PlotProps } from './use-plot';
@@ -17,12 +16,12 @@ const never = () => () => undefined;
 /** The sound before the equalizer is a plain fill, and the sound after it has an outline. */
 export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
   const { ink } = usePalette();
-  const frozen = useGraphStore((graph) => graph.frozen);
+  const frozen = useSpectrumStore((spectrum) => spectrum.frozen);
   const before = useLive<string>();
   const after = useLive<string>();
 
   useRedraw(frozen ? never : onNewSpectrum, () => {
-    const frame = frozen ?? latestSpectrum();
+    const frame = frozen ?? liveSpectrum.getState();
     if (!frame) return;
     before.current?.(spectrumPath(frame.before, plot));
     after.current?.(spectrumPath(frame.after, plot));
