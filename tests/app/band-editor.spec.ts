@@ -79,8 +79,9 @@ test('text that is no legal value gets a message, and changes nothing', async ({
   }
   await editor.dialog.getByRole('button', { name: 'Cancel' }).tap();
 
-  // The dialog shows 1.23 kHz: confirming that must not round the band.
   await editor.value('Frequency').tap();
+  await expect(editor.dialog.getByRole('textbox')).toHaveValue('1.2345 kHz');
+  await expect(editor.dialog.getByRole('textbox')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(editor.dialog).toBeHidden();
   await expect(editor.slider('Frequency')).toHaveAttribute('aria-valuenow', '1234.5');

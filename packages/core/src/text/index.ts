@@ -1,2 +1,3 @@
 export * from './format';
 export * from './parse-value';
+export * from './examples';

@@ -1,4 +1,11 @@
-import { activeScale, formatValue, parseValue, type Range, type Unit } from '@musical-eq/core';
+import {
+  activeScale,
+  formatValue,
+  parseValue,
+  type Range,
+  type Unit,
+  valueExamples,
+} from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { heardState } from '../stores/heard-state';
 import { EntryDialog } from './entry-dialog';
@@ -14,6 +21,9 @@ interface ValueDialogProps {
   onClose: () => void;
 }
 
+/** A field has more room than a row, so it shows all that was typed. */
+const EXTRA_DECIMALS = 4;
+
 /** Takes a typed value. Text that is no legal value gets a message, and changes nothing. */
 export function ValueDialog({
   unit,
@@ -28,7 +38,7 @@ export function ValueDialog({
   const words = {
     min: formatValue(range.min, unit),
     max: formatValue(range.max, unit),
-    examples: t(`typing.examples.${unit}`),
+    examples: valueExamples(unit, range).join(t('typing.or')),
   };
 
   const apply = (text: string) => {
@@ -44,7 +54,7 @@ export function ValueDialog({
   return (
     <EntryDialog
       {...dialog}
-      initialText={formatValue(value, unit)}
+      initialText={formatValue(value, unit, EXTRA_DECIMALS)}
       apply={apply}
       field={{
         label: t(spansNotes ? 'typing.rangeOrNote' : 'typing.range', words),
