@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { centre } from './touch';
+import { centre, whenClear } from './touch';
 
 /** Reads the graph from the screen alone: from its nodes, its overview and its paths. */
 export function readGraph(page, app) {
@@ -10,7 +10,7 @@ export function readGraph(page, app) {
     /** A place on the plot, by shares of its width and height. */
     async at(across, down) {
       const { x, y, width, height } = await graph.box();
-      return { x: x + across * width, y: y + down * height };
+      return whenClear(page, { x: x + across * width, y: y + down * height });
     },
 
     /** The part of the axis in view, in octaves above 20 Hz. */

@@ -43,8 +43,12 @@ export function controlsIn(app, root) {
 export const panelRegion = (page, name) =>
   page.getByRole('region', { name: TITLES[name], exact: true });
 
+/** The button that opens and closes a panel. */
+export const panelButton = (app, name) =>
+  name === 'Key' ? app.graph.page().getByTestId('key-chip') : app.button(name);
+
 export async function openPanel(app, name) {
-  await app.button(name).tap();
+  await panelButton(app, name).tap();
   const region = panelRegion(app.graph.page(), name);
   await region.waitFor();
   return controlsIn(app, region);

@@ -50,9 +50,16 @@ export async function createTouch(page) {
   return touch;
 }
 
+/** Waits until a touch at the point would not count as the second half of a double tap. */
+export async function whenClear(page, point) {
+  const clear = ({ x, y }) => document.elementFromPoint(x, y)?.dataset.testid !== 'tap-shield';
+  if (!(await page.evaluate(clear, point))) await page.waitForFunction(clear, point);
+  return point;
+}
+
 export async function centre(locator) {
   const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  return whenClear(locator.page(), { x: x + width / 2, y: y + height / 2 });
 }
 
 export const offset = ({ x, y }, dx, dy = 0) => ({ x: x + dx, y: y + dy });

@@ -3,6 +3,7 @@ import './theme/global.css';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlayerPartsContext } from './components/player-parts';
+import { TapShield } from './components/tap-shield';
 import { Toasts } from './components/toasts';
 import { FileDrop } from './components/transport/file-drop';
 import { AudioRoot } from './connect/audio-root';
@@ -28,6 +29,7 @@ export function App() {
           <FileDrop />
           <Toasts />
           <AudioRoot />
+          <TapShield />
         </ThemeScope>
       </SafeAreaProvider>
     </GestureHandlerRootView>

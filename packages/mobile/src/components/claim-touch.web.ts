@@ -12,6 +12,9 @@ export function claimTouch() {
   const drag = new AbortController();
   const options = { signal: drag.signal, capture: true, passive: false };
   addEventListener('touchmove', swallow, options);
-  addEventListener('pointerup', () => drag.abort(), options);
-  addEventListener('pointercancel', () => drag.abort(), options);
+  // The other hand may tap a button meanwhile, so the claim lasts until the last finger lifts.
+  const release = ({ touches }: TouchEvent) => touches.length === 0 && drag.abort();
+  addEventListener('touchend', release, options);
+  addEventListener('touchcancel', release, options);
+  addEventListener('pointerup', (event) => event.pointerType === 'mouse' && drag.abort(), options);
 }

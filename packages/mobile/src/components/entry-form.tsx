@@ -1,5 +1,7 @@
-import { useState, type ComponentProps } from 'react';
+import { useContext, useEffect, useRef, useState, type ComponentProps } from 'react';
+import type { TextInput } from 'react-native';
 import { DialogButtons } from './dialog-buttons';
+import { DialogShown } from './dialog-card';
 import { TextField } from './text-field';
 
 interface EntryFormProps extends ComponentProps<typeof TextField> {
@@ -12,6 +14,11 @@ interface EntryFormProps extends ComponentProps<typeof TextField> {
 /** The inside of a dialog that asks for one line of text. */
 export function EntryForm({ action, onSubmit, onClose, onChangeText, ...field }: EntryFormProps) {
   const [error, setError] = useState<string | null>(null);
+  const input = useRef<TextInput>(null);
+  const shown = useContext(DialogShown);
+  useEffect(() => {
+    if (shown) input.current?.focus();
+  }, [shown]);
 
   function submit() {
     const problem = onSubmit();
@@ -23,7 +30,7 @@ export function EntryForm({ action, onSubmit, onClose, onChangeText, ...field }:
     <>
       <TextField
         {...field}
-        autoFocus
+        ref={input}
         selectTextOnFocus
         autoComplete="off"
         returnKeyType="done"

@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '../theme/theme';
 import { Label } from './label';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string | null;
 }

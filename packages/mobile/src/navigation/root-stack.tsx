@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
+import { shieldLastTap } from '../components/tap-shield';
 import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
 import { PlayerScreen } from '../screens/player/player-screen';
 import { PresetsScreen } from '../screens/presets/presets-screen';
@@ -36,6 +37,7 @@ export function RootStack() {
     <NavigationContainer
       theme={{ ...DarkTheme, dark: useScheme() === 'dark', colors }}
       linking={BROWSER_HISTORY}
+      onStateChange={() => shieldLastTap()}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,0 +1,57 @@
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+import { Pressable } from './pressable';
+import type { Contact } from './pressable-props';
+
+/** The second tap of a double tap lands within this time and distance of the first. */
+const DOUBLE_TAP = { ms: 400, radius: 40 };
+/** A slow device may take this long to show what a tap asked for. */
+const RESPONSE_MS = 1000;
+
+const useShield = create<{ at: Contact | null }>(() => ({ at: null }));
+let lastTap: { contact: Contact; button?: object; seenAtMs: number } | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function lowerAfter(ms: number) {
+  clearTimeout(timer);
+  timer = setTimeout(() => useShield.setState({ at: null }), ms);
+}
+
+/** Every button reports its taps. `button` is anything that stands for it. */
+export function noteTap(contact?: Contact, button?: object) {
+  lastTap = contact ? { contact, button, seenAtMs: Date.now() } : null;
+}
+
+/**
+ * Covers the place of the last tap for a moment, because something else is there now. With a
+ * `button`, only if the tap was on that one.
+ */
+export function shieldLastTap(button?: object) {
+  if (!lastTap || Date.now() - lastTap.seenAtMs > RESPONSE_MS) return;
+  if (button && button !== lastTap.button) return;
+  useShield.setState({ at: lastTap.contact });
+  lowerAfter(DOUBLE_TAP.ms);
+}
+
+/** In a browser a tap would also take the focus from a dialog's field. */
+const KEEP_FOCUS: object =
+  Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : {};
+
+/** Swallows the second tap of a double tap. It goes last in the app's root and in each modal. */
+export function TapShield() {
+  const at = useShield((shield) => shield.at);
+  if (!at) return null;
+  const { radius } = DOUBLE_TAP;
+  return (
+    <Pressable
+      aria-hidden
+      testID="tap-shield"
+      tabIndex={-1}
+      className="absolute"
+      style={{ left: at.x - radius, top: at.y - radius, width: 2 * radius, height: 2 * radius }}
+      onPressIn={() => lowerAfter(RESPONSE_MS)}
+      onPressOut={() => lowerAfter(DOUBLE_TAP.ms)}
+      {...KEEP_FOCUS}
+    />
+  );
+}
