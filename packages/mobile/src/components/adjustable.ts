@@ -1,6 +1,6 @@
 import type { KeyboardEvent } from 'react';
 import { Platform, type ViewProps } from 'react-native';
-import { stepValue, type Travel } from './travel';
+import { stepValue, type SliderRange } from './slider-range';
 
 export interface Adjustable {
   /** What a screen reader calls it. */
@@ -8,7 +8,7 @@ export interface Adjustable {
   value: number;
   /** The value as a screen reader says it. */
   valueText: string;
-  travel: Travel;
+  range: SliderRange;
   onChange: (value: number) => void;
 }
 
@@ -25,10 +25,10 @@ const KEY_STEPS: Partial<Record<string, number>> = {
 
 /** Makes a view a slider for screen readers and the keyboard. */
 export function adjustableProps(
-  { label, value, valueText, travel, onChange }: Adjustable,
+  { label, value, valueText, range, onChange }: Adjustable,
   currentValue = () => value,
 ) {
-  const step = (steps: number) => onChange(stepValue(currentValue(), steps, travel));
+  const step = (steps: number) => onChange(stepValue(currentValue(), steps, range));
   const named = { 'aria-label': label, 'aria-valuetext': valueText };
   if (Platform.OS !== 'web') {
     // Phones take only whole numbers as a range, so they get the text alone.
@@ -52,8 +52,8 @@ export function adjustableProps(
     ...named,
     role: 'slider',
     tabIndex: 0,
-    'aria-valuemin': travel.min,
-    'aria-valuemax': travel.max,
+    'aria-valuemin': range.min,
+    'aria-valuemax': range.max,
     'aria-valuenow': value,
     ...({ onKeyDown } as object),
   } satisfies ViewProps;

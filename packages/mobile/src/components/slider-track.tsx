@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { usePalette } from '../theme/theme';
 import { OWN_LAYER } from './live/live';
-import { positionOf, type Travel } from './travel';
+import { positionOf, type SliderRange } from './slider-range';
 
 export const THUMB = 18;
 
@@ -14,24 +14,24 @@ function percent(fraction: number) {
 
 interface SliderTrackProps {
   value: SharedValue<number>;
-  travel: Travel;
+  range: SliderRange;
   held: boolean;
   marks?: ReactNode;
 }
 
 /** Fill and thumb move by transforms in percent, so a change needs no render and no layout. */
-export function SliderTrack({ value, travel, held, marks }: SliderTrackProps) {
+export function SliderTrack({ value, range, held, marks }: SliderTrackProps) {
   const { track, chosen } = usePalette();
   const paint = { backgroundColor: chosen };
-  const from = positionOf(travel.origin ?? travel.min, travel);
+  const from = positionOf(range.origin ?? range.min, range);
   const fill = useAnimatedStyle(() => {
-    const to = positionOf(value.get(), travel);
+    const to = positionOf(value.get(), range);
     return {
       transform: [{ translateX: percent((from + to - 1) / 2) }, { scaleX: Math.abs(to - from) }],
     };
   });
   const thumb = useAnimatedStyle(() => ({
-    transform: [{ translateX: percent(positionOf(value.get(), travel) - 1) }],
+    transform: [{ translateX: percent(positionOf(value.get(), range) - 1) }],
   }));
   return (
     <>

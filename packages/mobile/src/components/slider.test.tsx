@@ -9,8 +9,8 @@ import { THUMB } from './slider-track';
 const GAIN = { min: -24, max: 24, step: 0.5, decimals: 1, origin: 0 };
 const FREQUENCY = { min: 20, max: 20000, step: 2, decimals: 1, log: true };
 
-/** A slider with 240 points of travel. */
-function mount(value, travel) {
+/** A slider with 240 points of track. */
+function mount(value, range) {
   const calls = [];
   render(
     <Slider
@@ -18,7 +18,7 @@ function mount(value, travel) {
       value={value}
       liveValue={makeMutable(value)}
       valueText="Loud"
-      travel={travel}
+      range={range}
       onBegin={() => calls.push('begin')}
       onChange={(next) => calls.push(next)}
       onEnd={() => calls.push('end')}
@@ -41,10 +41,10 @@ const drag = (gesture, distance, ending = State.END) =>
 
 it.each([
   ['from its value, wherever it is grabbed', 6, GAIN, 50, 16],
-  ['by equal ratios on a log travel', 100, FREQUENCY, 80, 1000],
+  ['by equal ratios on a log scale', 100, FREQUENCY, 80, 1000],
   ['into its neutral value', 6, GAIN, -29, 0],
-])('moves %s', (_, value, travel, distance, expected) => {
-  const { calls, gesture } = mount(value, travel);
+])('moves %s', (_, value, range, distance, expected) => {
+  const { calls, gesture } = mount(value, range);
   drag(gesture, distance);
   expect(calls).toEqual(['begin', expected, 'end']);
 });

@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { TOUCH } from '../theme/theme';
 import { adjustableProps, type Adjustable } from './adjustable';
 import { SliderTrack, THUMB } from './slider-track';
-import { positionOf, valueAt } from './travel';
+import { positionOf, valueAt } from './slider-range';
 import { useSideDrag } from './use-side-drag';
 
 interface SliderProps extends Adjustable {
@@ -22,16 +22,16 @@ interface SliderProps extends Adjustable {
 
 /** A drag anywhere on it moves the value from where it is, so a touch never makes it jump. */
 export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustable }: SliderProps) {
-  const { travel, onChange } = adjustable;
+  const { range, onChange } = adjustable;
   const [held, setHeld] = useState(false);
   const grab = useRef({ length: 1, position: 0 }).current;
   const { gesture, unlessDragged } = useSideDrag({
     onBegin: () => {
-      grab.position = positionOf(liveValue.get(), travel);
+      grab.position = positionOf(liveValue.get(), range);
       setHeld(true);
       onBegin?.();
     },
-    onMove: (distance) => onChange(valueAt(grab.position + distance / grab.length, travel)),
+    onMove: (distance) => onChange(valueAt(grab.position + distance / grab.length, range)),
     onEnd: () => {
       setHeld(false);
       onEnd?.();
@@ -50,7 +50,7 @@ export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustabl
         />
         {heading?.(unlessDragged)}
         <View style={styles.track}>
-          <SliderTrack value={liveValue} travel={travel} held={held} marks={marks} />
+          <SliderTrack value={liveValue} range={range} held={held} marks={marks} />
         </View>
       </View>
     </GestureDetector>

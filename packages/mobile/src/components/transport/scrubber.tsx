@@ -37,7 +37,7 @@ export function Scrubber() {
     });
   }, [durationSec, thumbSec]);
 
-  const travel = useMemo(
+  const range = useMemo(
     () => ({ min: 0, max: durationSec, step: durationSec < 60 ? 1 : 5 }),
     [durationSec],
   );
@@ -62,7 +62,7 @@ export function Scrubber() {
           value={seconds}
           valueText={formatClock(seconds)}
           liveValue={thumbSec}
-          travel={travel}
+          range={range}
           marks={durationSec > 0 && <TimelineMarks durationSec={durationSec} />}
           onBegin={() => (draggedSec.current = playheadSec())}
           onChange={(positionSec) =>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Label } from '../../components/label';
 import { Tappable } from '../../components/tappable';
-import { positionOf, valueAt } from '../../components/travel';
+import { positionOf, valueAt } from '../../components/slider-range';
 import { useSideDrag } from '../../components/use-side-drag';
 import { beginGesture, endGesture } from '../../stores/history';
 import { StateText } from '../parts/state-text';
@@ -20,15 +20,15 @@ const dragLength = (field: BandField) => (field === 'slopeDbOct' ? 120 : 480);
 /** A value in the band bar: drag it sideways, or tap it to type. */
 export function BarValue({ index, field }: BandProps & { field: BandField }) {
   const { slider, buttonLabel, textIn, startTyping, dialog } = useField(bindBand(index, field));
-  const { label, liveValue, travel, onChange } = slider;
+  const { label, liveValue, range, onChange } = slider;
   const grabbedAt = useRef(0);
   const { gesture, unlessDragged } = useSideDrag({
     onBegin: () => {
-      grabbedAt.current = positionOf(liveValue.get(), travel);
+      grabbedAt.current = positionOf(liveValue.get(), range);
       beginGesture();
     },
     onMove: (distance) =>
-      onChange(valueAt(grabbedAt.current + distance / dragLength(field), travel)),
+      onChange(valueAt(grabbedAt.current + distance / dragLength(field), range)),
     onEnd: endGesture,
   });
 

@@ -1,9 +1,9 @@
 import { LIMITS, SLOPES, type NumericField, type Unit } from '@musical-eq/core';
-import type { Travel } from '../../components/travel';
+import type { SliderRange } from '../../components/slider-range';
 
 export type Field = NumericField | 'slopeDbOct';
 
-interface Control extends Travel {
+interface Control extends SliderRange {
   unit: Unit;
   /** The state holds whole numbers only. */
   whole?: boolean;

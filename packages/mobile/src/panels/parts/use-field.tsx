@@ -47,7 +47,7 @@ export function useField(binding: FieldBinding) {
       value: settled,
       liveValue: live,
       valueText: textOf(settled),
-      travel: control,
+      range: control,
       onChange,
     },
     buttonLabel: `${label}: ${textOf(settled)}`,

@@ -67,7 +67,7 @@ export function OverviewStrip({ plot }: PlotProps) {
         label: t('overview'),
         value: viewport.start,
         valueText: t('viewRange', { low: formatHz(min), high: formatHz(max) }),
-        travel: { min: 0, max: FULL_VIEW.span - viewport.span, step: 0.25 },
+        range: { min: 0, max: FULL_VIEW.span - viewport.span, step: 0.25 },
         onChange: (start) => setViewport(viewAround(start, 0, viewport.span)),
       })}
     >

@@ -1,10 +1,10 @@
 import { clampTo, roundTo, type Range } from '@musical-eq/core';
 
 /** How a control's movement maps to its value. */
-export interface Travel extends Range {
+export interface SliderRange extends Range {
   /** Equal distances multiply the value equally. */
   log?: boolean;
-  /** What one arrow key adds to the value or, on a log travel, multiplies it by. */
+  /** What one arrow key adds to the value or, on a log scale, multiplies it by. */
   step: number;
   /** A drag rounds to these. Without them it keeps every digit. */
   decimals?: number;
@@ -15,23 +15,20 @@ export interface Travel extends Range {
 const DETENT = 0.005;
 
 /** From 0 to 1. */
-export function positionOf(value: number, { min, max, log }: Travel): number {
+export function positionOf(value: number, { min, max, log }: SliderRange): number {
   'worklet';
   const position = log ? Math.log(value / min) / Math.log(max / min) : (value - min) / (max - min);
   return Math.min(1, Math.max(0, position || 0));
 }
 
-export function valueAt(position: number, travel: Travel): number {
-  const { min, max, log, decimals, origin } = travel;
-  if (origin !== undefined && Math.abs(position - positionOf(origin, travel)) < DETENT) {
+export function valueAt(position: number, range: SliderRange): number {
+  const { min, max, log, decimals, origin } = range;
+  if (origin !== undefined && Math.abs(position - positionOf(origin, range)) < DETENT) {
     return origin;
   }
   const value = log ? min * (max / min) ** position : min + (max - min) * position;
-  return clampTo(decimals === undefined ? value : roundTo(value, decimals), travel);
+  return clampTo(decimals === undefined ? value : roundTo(value, decimals), range);
 }
 
-export const stepValue = (value: number, steps: number, travel: Travel): number =>
-  clampTo(
-    travel.log ? value * travel.step ** steps : roundTo(value + travel.step * steps, 6),
-    travel,
-  );
+export const stepValue = (value: number, steps: number, range: SliderRange): number =>
+  clampTo(range.log ? value * range.step ** steps : roundTo(value + range.step * steps, 6), range);
