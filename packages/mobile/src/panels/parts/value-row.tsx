@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Slider } from '../../components/slider';
@@ -11,12 +12,13 @@ const OWN_LAYOUT =
   'text-right web:absolute web:right-0 web:top-1.5 web:h-[18px] web:w-full web:whitespace-nowrap web:[contain:size_layout]';
 
 /** One number of the state: a slider, and its value to tap and type. */
-export function ValueRow(binding: FieldBinding) {
+export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNode }) {
   const { slider, buttonLabel, textIn, startTyping, dialog } = useField(binding);
   return (
     <>
       <Slider
         {...slider}
+        marks={marks}
         onBegin={beginGesture}
         onEnd={endGesture}
         heading={(unlessDragged) => (
