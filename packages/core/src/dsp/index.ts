@@ -1,6 +1,7 @@
 export { harmonicWeight } from './design/envelope';
 export type { MeterReading } from './engine/signal-chain';
 export { noteGainDb } from './design/note-gains';
+export { resonatorRingRange, resonatorRingSec, tuneResonator } from './design/resonator-ring';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
 export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';

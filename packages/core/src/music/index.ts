@@ -1,3 +1,4 @@
+export * from './chords';
 export * from './pitch';
 export * from './scales';
 export * from './spelling';

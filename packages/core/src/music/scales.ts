@@ -48,6 +48,13 @@ export const baseScaleType = (scale: Scale): ScaleType =>
   SCALE_TYPES.find((type) => type === scale.name) ??
   (scale.notes[pitchClassOf(scale.root + 3)] ? 'minor' : 'major');
 
+/** The seven degrees of a scale's key. Chords and pentatonics sit in a major or minor key. */
+export function keyIntervals(scale: Scale): string[] {
+  const own = intervalsOf(baseScaleType(scale));
+  if (own.length === 7) return own;
+  return intervalsOf(own.includes('3m') && !own.includes('3M') ? 'minor' : 'major');
+}
+
 /** The factor on a harmonic band's gain at this pitch class: 0 leaves the note alone. */
 export const noteAmount = (scale: Scale, pitchClass: number): number =>
   scale.noteAmounts?.[pitchClass] ?? 1;

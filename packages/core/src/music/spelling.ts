@@ -2,7 +2,7 @@ import { get as readInterval } from '@tonaljs/interval';
 import { fromMidi, fromMidiSharps, get as readNote, simplify, transpose } from '@tonaljs/note';
 import type { Scale } from '../state/types';
 import { hzToMidi, pitchClassOf } from './pitch';
-import { baseScaleType, intervalsOf, noteRole, type NoteRole } from './scales';
+import { baseScaleType, intervalsOf, keyIntervals, noteRole, type NoteRole } from './scales';
 
 interface Spelling {
   name: string;
@@ -24,8 +24,7 @@ const signature = (root: string, intervals: string[]): number =>
 function spell(scale: Scale): Spelling[] {
   const type = baseScaleType(scale);
   const own = type === 'chromatic' ? [] : intervalsOf(type);
-  // Chords and pentatonics take the signature of the major or minor key that they sit in.
-  const key = own.length === 7 ? own : intervalsOf(own.includes('3m') ? 'minor' : 'major');
+  const key = keyIntervals(scale);
   const [sharp, flat] = [sharpName(scale.root), flatName(scale.root)];
   const excess = Math.abs(signature(sharp, key)) - Math.abs(signature(flat, key));
   // Six sharps or six flats: musicians say F♯ major, and E♭ minor.

@@ -8,7 +8,8 @@ export const NOTE_COUNT = 122;
 
 /** A peak needs a little room under Nyquist. */
 const HIGHEST_SHARE_OF_RATE = 0.4999;
-const SEMITONE = Math.LN2 / 12;
+/** The natural logarithm of a semitone's frequency ratio. */
+export const SEMITONE = Math.LN2 / 12;
 
 /** Where the notes of one tuning lie at one sample rate. Every array is indexed by note. */
 export class NoteTable {

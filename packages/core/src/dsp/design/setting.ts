@@ -1,5 +1,12 @@
 import { noteAmount } from '../../music';
-import { activeScale, defaultBand, defaultDynamics, isHarmonic, MAX_BANDS } from '../../state';
+import {
+  activeScale,
+  defaultBand,
+  defaultDynamics,
+  isHarmonic,
+  isResonator,
+  MAX_BANDS,
+} from '../../state';
 import type { Band, PluginState, Scale } from '../../state';
 
 /** All that decides one filter. The scale matters only to harmonic bands. */
@@ -9,10 +16,12 @@ export interface Setting {
 }
 
 /** The filters of a state. Nothing in it is shared with that state, which its owner may change. */
-interface Plan {
+export interface Plan {
   /** By band index; null where nothing sounds. */
   bands: (Setting | null)[];
   solos: (Setting | null)[];
+  /** What the keyboard can play, even when the scale has no notes. */
+  resonators: (Setting | null)[];
   /** The crossover's filters for the mid and the side. */
   bassMono: (Setting | null)[];
 }
@@ -40,6 +49,7 @@ export function planOf(state: PluginState): Plan {
   const { bassMono, bassMonoHz } = state.master;
   return {
     bands: settings.map((setting) => (setting && !isSilenced(setting) ? setting : null)),
+    resonators: settings.map((setting) => (setting && isResonator(setting.band) ? setting : null)),
     solos: settings.map((setting) =>
       setting?.band.solo ? { band: { ...setting.band, dynamics: null }, scale } : null,
     ),

@@ -1,11 +1,12 @@
 import { dbToGain } from '../../math';
 import { MAX_BANDS, type PluginState } from '../../state';
-import { planOf } from '../design/setting';
+import { planOf, type Plan } from '../design/setting';
 import { GlidingValue } from './gliding-value';
 import { PeakLimiter } from './limiter';
 import { defaultListening, type EngineListening } from './listening';
 import { Meter, type Levels } from './meter';
 import { MeteredIo } from './metered-io';
+import { PlayedResonators } from './played-resonators';
 import { BandChain } from './band-chain';
 import { sanitize, LOUDEST_INPUT, LOUDEST_OUTPUT } from './sample-limits';
 import { createPeriod, PERIOD_FRAMES } from './timing';
@@ -54,10 +55,12 @@ export class SignalChain {
   private readonly inLimiter: PeakLimiter;
   private readonly outLimiter: PeakLimiter;
   private readonly bands: BandChain;
+  private readonly resonators: PlayedResonators;
   private readonly solos: BandChain;
   private readonly bassMono: BandChain;
   private readonly inputMeter: Meter;
   private readonly outputMeter: Meter;
+  private plan!: Plan;
   private listening = defaultListening();
   private hasAutoGain = false;
 
@@ -72,6 +75,7 @@ export class SignalChain {
     this.inLimiter = new PeakLimiter(sampleRate);
     this.outLimiter = new PeakLimiter(sampleRate);
     this.bands = new BandChain('bands', MAX_BANDS, sampleRate);
+    this.resonators = new PlayedResonators(sampleRate);
     this.solos = new BandChain('regions', MAX_BANDS, sampleRate);
     this.bassMono = new BandChain('crossover', 2, sampleRate);
     this.inputMeter = new Meter(sampleRate);
@@ -91,7 +95,7 @@ export class SignalChain {
     this.bypass.set(state.bypass ? 1 : 0);
     this.inLimiter.set(inLimiter);
     this.outLimiter.set(outLimiter);
-    this.bands.setTarget(plan.bands);
+    this.plan = plan;
     this.solos.setTarget(plan.solos);
     this.bassMono.setTarget(plan.bassMono);
     this.hasAutoGain = autoGain === true;
@@ -108,7 +112,7 @@ export class SignalChain {
     const { inputGain, outputGain, autoDivisor, width, bandsLevel, delta, bypass } = this;
     for (const value of [inputGain, outputGain, autoDivisor, width, bandsLevel, delta, bypass])
       value.finish();
-    for (const chain of [this.bands, this.solos, this.bassMono]) chain.restart();
+    for (const chain of [this.bands, this.resonators, this.solos, this.bassMono]) chain.restart();
     for (const part of [this.inLimiter, this.outLimiter, this.inputMeter, this.outputMeter]) {
       part.clear();
     }
@@ -141,6 +145,7 @@ export class SignalChain {
   ): void {
     if (from === 0) {
       this.bands.startPeriod();
+      this.resonators.startPeriod(this.bands.processors);
       this.solos.startPeriod();
       this.bassMono.startPeriod();
     }
@@ -156,12 +161,12 @@ export class SignalChain {
   }
 
   private applyListening(): void {
-    const { delta, autoGainDb, meteredBand } = this.listening;
+    const { delta, heldNotes, autoGainDb, meteredBand } = this.listening;
     this.bands.processors.forEach((processor, i) => processor.setMetered(i === meteredBand));
     this.delta.set(delta ? 1 : 0);
-    this.autoDivisor.set(
-      this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(-autoGainDb) : 1,
-    );
+    const divisor = this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(-autoGainDb) : 1;
+    this.autoDivisor.set(divisor);
+    this.bands.setTarget(this.resonators.setTarget(this.plan, heldNotes, divisor));
   }
 
   /** Audio that gain or limiting changes is written back, so that the meter measures the result. */
@@ -208,7 +213,9 @@ export class SignalChain {
       soloRest.set(audio);
       this.solos.process(soloRest, null, from, to);
     }
+    this.resonators.listen(audio, from, to);
     this.bands.process(audio, sidechain, from, to);
+    this.resonators.process(audio, from, to);
     if (hasDelta) this.subtractInput(from, to);
     amplify(this.bandsLevel, from, to);
     if (hasSolo) for (let i = 2 * from; i < 2 * to; i++) audio[i] += bandsInput[i] - soloRest[i];
