@@ -8,6 +8,8 @@ interface ListeningStore extends Listening {
   playingSlot: number | null;
   /** The pitch classes that are held on the resonator's keyboard. */
   heldNotes: number[] | null;
+  /** The band whose level the engine measures, for its threshold's slider. */
+  meteredBand: number | null;
 }
 
 export const useListeningStore = create<ListeningStore>(() => ({
@@ -15,6 +17,7 @@ export const useListeningStore = create<ListeningStore>(() => ({
   delta: false,
   playingSlot: null,
   heldNotes: null,
+  meteredBand: null,
 }));
 
 export const changeListening = (patch: Partial<ListeningStore>) =>
