@@ -19,6 +19,7 @@ const PLAYER = [
   '**/track-actions',
   '**/timeline-actions',
   '**/live-actions',
+  '**/detect-in-player',
   '**/export-store',
   '**/recent-songs',
   '**/screens/player/**',

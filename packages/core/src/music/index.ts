@@ -2,3 +2,4 @@ export * from './chords';
 export * from './pitch';
 export * from './scales';
 export * from './spelling';
+export * from './wheel';

@@ -6,6 +6,8 @@ export interface PlayerParts {
   Timeline?: ComponentType;
   /** What a band that is set to Sidechain listens to. */
   SidechainSource?: ComponentType;
+  /** Detect, in Key & Scale. It reports to detection-store. */
+  detectKey?: () => void;
   togglePlayback?: () => void;
 }
 

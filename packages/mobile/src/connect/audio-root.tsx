@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { latchClips } from '../stores/clip-store';
 import { useHostStore } from '../stores/host-store';
+import { feedAnalysis } from './analysis-feed';
 import { feedEq } from './eq-feed';
 import { HostView } from '../services/audio/host-view';
 import { feedPlayer } from './player-feed';
@@ -15,6 +16,7 @@ export function AudioRoot() {
     const subscriptions = [
       ...feedEq(),
       ...feedPlayer(),
+      ...feedAnalysis(),
       ...recoverHosts(),
       ...watchHost(),
       latchClips(),

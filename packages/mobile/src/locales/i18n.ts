@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import analysis from './en/analysis.json';
 import common from './en/common.json';
 import graph from './en/graph.json';
 import library from './en/library.json';
@@ -7,7 +8,7 @@ import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
 
-const en = { common, graph, library, panels, player, plot };
+const en = { analysis, common, graph, library, panels, player, plot };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

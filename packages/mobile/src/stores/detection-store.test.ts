@@ -1,7 +1,8 @@
 import { activeScale } from '@musical-eq/core';
 import { act } from '@testing-library/react-native';
 import { mountPlayer, page, pick } from '../testing/phone-player';
-import { cancelDetection, startDetection, useDetectionStore } from './detection-store';
+import { detectInPlayer } from './detect-in-player';
+import { cancelDetection, useDetectionStore } from './detection-store';
 import { heardState } from './heard-state';
 import { undo } from './history';
 
@@ -10,7 +11,7 @@ beforeEach(async () => {
   await page.start();
 });
 
-const start = () => act(async () => void startDetection());
+const start = () => act(async () => void detectInPlayer());
 const shown = () => useDetectionStore.getState().state;
 const answer = (confidence) =>
   page.say({

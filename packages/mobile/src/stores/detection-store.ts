@@ -1,23 +1,20 @@
-import {
-  LOW_CONFIDENCE,
-  roundTo,
-  setKey,
-  setTuning,
-  type Key,
-  type KeyDetection,
-} from '@musical-eq/core';
-import i18next from 'i18next';
+// Detect, pressed by hand. The analysis of a song as it opens is in analysis-store.
+import { LOW_CONFIDENCE, roundTo, setKey, setTuning } from '@musical-eq/core';
+import type { Key, KeyDetection } from '@musical-eq/core';
 import { create } from 'zustand';
-import { runJob } from '../services/audio/jobs';
 import { heardSlot } from './heard-state';
-import { hostReady } from './host-store';
-import { usePlayerStore } from './player-store';
 import { chooseKey, editKeys } from './song-actions';
-import { waitForState } from './wait-for-state';
+
+/** What Detect hears. */
+export type DetectionSource =
+  | { kind: 'live' }
+  | { kind: 'track' }
+  | { kind: 'loop' | 'section'; fromSec: number; toSec: number };
 
 interface DetectionStore {
   /** `listening` is to live input, `analysing` is of a file. */
   state: KeyDetection['state'];
+  source: DetectionSource;
   /** From 0 to 1, while listening or analysing. */
   progress: number;
   /** The result, when the state is `done`. */
@@ -26,7 +23,13 @@ interface DetectionStore {
   error: string | null;
 }
 
-const IDLE: DetectionStore = { state: 'idle', progress: 0, detection: null, error: null };
+const IDLE: DetectionStore = {
+  state: 'idle',
+  source: { kind: 'track' },
+  progress: 0,
+  detection: null,
+  error: null,
+};
 
 export const useDetectionStore = create<DetectionStore>(() => IDLE);
 
@@ -40,37 +43,33 @@ export function cancelDetection() {
   show(IDLE);
 }
 
-/** For when the track changes. The host cancels a detection that is still hearing the old one. */
+/** For when the song changes. The host cancels a detection that is still hearing the old one. */
 export function forgetDetection() {
   const { state } = useDetectionStore.getState();
   if (state === 'done' || state === 'failed') show(IDLE);
 }
 
-/** Waits for a file that is being opened. A confident result sets the active slot. */
-export async function startDetection() {
+/** Shows a detection as running, in place of any other. The signal tells if it is cancelled. */
+export function beginDetection(source: DetectionSource): AbortSignal {
   running?.abort();
-  const { signal } = (running = new AbortController());
-  const slot = heardSlot();
-  show({ state: usePlayerStore.getState().live ? 'listening' : 'analysing' });
-  await waitForState(usePlayerStore, ({ opening }) => opening.main === null);
-  if (!(await hostReady())) return cancelDetection();
+  running = new AbortController();
+  show({ state: source.kind === 'live' ? 'listening' : 'analysing', source });
+  return running.signal;
+}
 
-  const result = await runJob('detected', (id) => ({ type: 'detect', id }), {
-    signal,
-    onProgress: (progress) => useDetectionStore.setState({ progress }),
-  });
-  if (signal.aborted) return;
-  if (result.type === 'failed') {
-    if (result.code === 'cancelled') return show(IDLE);
-    return show({ state: 'failed', error: i18next.t('player:detectionFailed') });
-  }
-  const { detection } = result;
-  if (detection.state !== 'done') return show({ state: 'failed', error: detection.error });
-  show({ state: 'done', detection });
+export const showDetectionProgress = (progress: number) => useDetectionStore.setState({ progress });
+
+export const failDetection = (error: string | null) =>
+  useDetectionStore.setState({ state: 'failed', error });
+
+/** A confident result sets the slot that the detection was begun for. */
+export function finishDetection(detection: KeyDetection, slot: number) {
+  if (detection.state !== 'done') return failDetection(detection.error ?? null);
+  useDetectionStore.setState({ state: 'done', detection });
   if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection, slot);
 }
 
-/** Sets the active slot to the detection, or to its runner-up, as one undo step. */
+/** Sets a slot to the detection, or to its runner-up, as one undo step. */
 export const applyDetection = ({ root, mode }: Key, slot = heardSlot()) =>
   chooseKey(slot, (keys) => setKey(keys, root, mode));
 

@@ -3,7 +3,6 @@ import i18next from 'i18next';
 import { showPlayhead } from '../services/audio/frames';
 import { send } from '../services/audio/link';
 import { pickFile, type PickedFile } from '../services/files';
-import { forgetDetection } from './detection-store';
 import { hostReady } from './host-store';
 import { openInHost } from './open-in-host';
 import { isRecorded, openSong, prepareSong } from './open-song';
@@ -24,7 +23,6 @@ export function adoptTrack(track: Track) {
   showPlayhead(0);
   openSong(songIdOf(track.file));
   usePlayerStore.setState({ track });
-  forgetDetection();
 }
 
 function adoptSidechain(sidechain: Track | null) {

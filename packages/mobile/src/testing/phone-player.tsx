@@ -11,6 +11,7 @@ import { PlayerScreen } from '../screens/player/player-screen';
 import { AudioRoot } from '../connect/audio-root';
 import { showPlayhead } from '../services/audio/frames';
 import { disconnect } from '../services/audio/link';
+import { useAnalysisStore } from '../stores/analysis-store';
 import { useDetectionStore } from '../stores/detection-store';
 import { useEqStore } from '../stores/eq-store';
 import { useHostStore } from '../stores/host-store';
@@ -87,6 +88,7 @@ export async function pick(button, name, bytes = Buffer.from('some audio')) {
 export async function mountPlayer() {
   jest.useFakeTimers();
   for (const store of [
+    useAnalysisStore,
     useDetectionStore,
     useEqStore,
     useHostStore,

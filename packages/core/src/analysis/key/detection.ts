@@ -6,6 +6,8 @@ export interface Key {
   mode: 'major' | 'minor';
 }
 
+export const sameKey = (a: Key, b: Key): boolean => a.root === b.root && a.mode === b.mode;
+
 export interface KeyDetection extends Key {
   state: 'idle' | 'listening' | 'analysing' | 'done' | 'failed';
   /** Silence is not counted. */
@@ -37,5 +39,5 @@ export const failedDetection = (error: string, secondsAnalysed: number): KeyDete
 });
 
 /** Whether the music is clearly not tuned to 440 Hz. */
-export const isRetuned = ({ tuningA4Hz }: KeyDetection): boolean =>
+export const isRetuned = ({ tuningA4Hz }: { tuningA4Hz: number }): boolean =>
   Math.abs(1200 * Math.log2(tuningA4Hz / CONCERT_A4_HZ)) >= RETUNED_CENTS;

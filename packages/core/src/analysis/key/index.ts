@@ -1,5 +1,13 @@
-export { isRetuned, LOW_CONFIDENCE, MORE_SIGNAL_NEEDED, NO_SIGNAL } from './detection';
+export {
+  isRetuned,
+  LOW_CONFIDENCE,
+  MIN_SIGNAL_SEC,
+  MORE_SIGNAL_NEEDED,
+  NO_SIGNAL,
+} from './detection';
 export type { Key, KeyDetection } from './detection';
+export * from './key-plan';
 export * from './listener';
+export * from './notes-heard';
 export { hasSignal } from './partial-tracker';
 export type { KeySection } from './sections';

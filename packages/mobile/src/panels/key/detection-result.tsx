@@ -62,7 +62,7 @@ export function DetectionResult({ detection }: { detection: KeyDetection }) {
     onApply: () => applyDetection(key),
   });
   // A slot left retuned by another song needs the way back to 440 Hz too.
-  const offersTuning = isRetuned(detection) || isRetuned({ ...detection, ...scale });
+  const offersTuning = isRetuned(detection) || isRetuned(scale);
 
   return (
     <View className="mb-1 flex-row items-start rounded-lg bg-raised py-1 pl-3">

@@ -4,7 +4,9 @@ import { usePlayerParts } from '../../components/player-parts';
 import { ValueRow } from '../parts/value-row';
 import { DetectButton, DetectionStatus } from './detection';
 import { KeyMenus } from './key-menus';
+import { KeyOrigin } from './key-origin';
 import { NoteKeyboard } from './note-keyboard';
+import { NotesHeard } from './notes-heard';
 import { SlotGrid } from './slot-grid';
 
 export function KeyPanel() {
@@ -15,8 +17,10 @@ export function KeyPanel() {
         <KeyMenus />
         <DetectButton />
       </View>
+      <KeyOrigin />
       <DetectionStatus />
       <NoteKeyboard />
+      <NotesHeard />
       <ValueRow
         field="tuningA4Hz"
         read={(state) => activeScale(state).tuningA4Hz}

@@ -1,0 +1,34 @@
+import { formatClock, wheelCode } from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { Label } from '../../components/label';
+import { keyName } from '../../locales/key-name';
+import { useAnalysisStore } from '../../stores/analysis-store';
+import { useHeard, useScale } from '../../stores/heard-state';
+import { useSongStore } from '../../stores/song-store';
+import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
+
+/** "9B · Detected · 95% · changes to A major at 1:58". */
+export function KeyOrigin() {
+  const { t } = useTranslation('analysis');
+  const status = useKeyStatus();
+  const section = useHeardSection();
+  const slots = useHeard((state) => state.scaleSlots);
+  const timeline = useSongStore((song) => song.timeline);
+  const isLive = useAnalysisStore(({ live }) => live !== null);
+  const next = useAtPlayhead((positionSec) => timeline.find(({ atSec }) => atSec > positionSec));
+  const isDetected = status === 'detected' || status === 'unsure';
+
+  const parts = [
+    t(`origin.${status}`),
+    isDetected && section && `${Math.floor(100 * section.confidence)}%`,
+    wheelCode(useScale()),
+    next &&
+      !isLive &&
+      t('origin.changes', { key: keyName(slots[next.slot].scale), time: formatClock(next.atSec) }),
+  ];
+  return (
+    <Label testID="key-origin" size="caption" tone="muted" className="pb-1">
+      {parts.filter(Boolean).join(' · ')}
+    </Label>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  baseScaleType,
+  betterScale,
+  noteAmount,
+  pitchClassName,
+  setKey,
+  setNoteAmount,
+  strayNote,
+  type KeySection,
+  type Scale,
+} from '@musical-eq/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label } from '../../components/label';
+import { Pill } from '../../components/pill';
+import { SectionTitle } from '../../components/section-title';
+import { keyName } from '../../locales/key-name';
+import { useHeard, useScale } from '../../stores/heard-state';
+import { chooseKey, editKeys } from '../../stores/song-actions';
+import { NoteBars } from './note-bars';
+import { useHeardSection } from './use-heard-key';
+
+/** What to do about notes that the song plays and the scale lacks. */
+function Offers({ scale, section }: { scale: Scale; section: KeySection }) {
+  const { t } = useTranslation('analysis');
+  const slot = useHeard((state) => state.activeSlot);
+  const better = betterScale(scale, section.noteShares, section.root);
+  const stray = strayNote(scale, section.noteShares);
+  const name = stray === null ? null : pitchClassName(stray, better ?? scale);
+  const isLeftAlone = stray !== null && noteAmount(scale, stray) === 0;
+  if (!better && stray === null) return null;
+
+  const sentences = [
+    name && t(isLeftAlone ? 'notes.leftAlone' : 'notes.stray', { name }),
+    better && t('notes.fits', { key: keyName(better) }),
+  ];
+  return (
+    <>
+      <Label size="caption" tone="muted" className="pt-1">
+        {sentences.filter(Boolean).join(' ')}
+      </Label>
+      <View className="flex-row flex-wrap gap-x-2">
+        {better && (
+          <Pill
+            label={t('notes.use')}
+            onPress={() =>
+              chooseKey(slot, (keys) => setKey(keys, better.root, baseScaleType(better)))
+            }
+          />
+        )}
+        {stray !== null && !isLeftAlone && (
+          <Pill
+            label={t('notes.leave', { name })}
+            onPress={() => editKeys(slot, (keys) => setNoteAmount(keys, stray, 0))}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+/** The notes of the section that is playing, against the scale. A sound with no key has none. */
+export function NotesHeard() {
+  const { t } = useTranslation('analysis');
+  const scale = useScale();
+  const section = useHeardSection();
+  if (!section) return null;
+  return (
+    <View testID="notes-heard">
+      <SectionTitle>{t('notes.title')}</SectionTitle>
+      <NoteBars scale={scale} noteShares={section.noteShares} />
+      <Offers scale={scale} section={section} />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { LOW_CONFIDENCE, sectionAt, type KeySection } from '@musical-eq/core';
+import { useSyncExternalStore } from 'react';
+import { onPlayhead, playheadSec } from '../../services/audio/frames';
+import { inputSummary, useAnalysisStore } from '../../stores/analysis-store';
+import { useSongStore } from '../../stores/song-store';
+
+/** Renders again only when what is picked at the playhead changes. */
+export const useAtPlayhead = <T>(pick: (positionSec: number) => T): T =>
+  useSyncExternalStore(onPlayhead, () => pick(playheadSec()));
+
+/** The section that is playing, or the latest one of live input. */
+export function useHeardSection(): KeySection | undefined {
+  const sections = useAnalysisStore(inputSummary)?.sections ?? [];
+  const isLive = useAnalysisStore(({ live }) => live !== null);
+  return useAtPlayhead((positionSec) => sectionAt(sections, isLive ? Infinity : positionSec));
+}
+
+export type KeyStatus = 'listening' | 'detected' | 'unsure' | 'chosen' | 'noKey' | 'undetected';
+
+/** Where the key that is heard comes from. */
+export function useKeyStatus(): KeyStatus {
+  const keySource = useSongStore((song) => song.keySource);
+  const status = useAnalysisStore((analysis) => (analysis.live ? 'none' : analysis.status));
+  const confidence = useHeardSection()?.confidence ?? 1;
+  if (keySource === 'chosen') return 'chosen';
+  if (status === 'none') return 'undetected';
+  if (keySource === 'detected') return confidence < LOW_CONFIDENCE ? 'unsure' : 'detected';
+  if (status === 'listening') return 'listening';
+  return status === 'done' ? 'noKey' : 'undetected';
+}
