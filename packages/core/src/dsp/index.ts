@@ -1,7 +1,13 @@
 export { harmonicWeight } from './design/envelope';
 export type { MeterReading } from './engine/signal-chain';
 export { noteGainDb } from './design/note-gains';
-export { resonatorRingRange, resonatorRingSec, tuneResonator } from './design/resonator-ring';
+export { isTooMildToSing, makeResonatorSing, setRingTime } from './design/resonator-edits';
+export {
+  resonatorRingRange,
+  resonatorRingSec,
+  RING_SEC_RANGE,
+  tuneResonator,
+} from './design/resonator-ring';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
 export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';

@@ -12,7 +12,8 @@ interface Spelling {
 }
 
 const CHROMATIC = intervalsOf('chromatic');
-const spellings = new WeakMap<Scale, Spelling[]>();
+/** By the scale's notes, which stay the same array while an amount or the tuning is dragged. */
+const spellings = new WeakMap<boolean[], { scale: Scale; all: Spelling[] }>();
 
 const sharpName = (pitchClass: number) => readNote(fromMidiSharps(60 + pitchClass)).pc;
 const flatName = (pitchClass: number) => readNote(fromMidi(60 + pitchClass)).pc;
@@ -45,9 +46,11 @@ function spell(scale: Scale): Spelling[] {
 }
 
 function spellingOf(midi: number, scale: Scale): Spelling {
-  let all = spellings.get(scale);
-  if (!all) spellings.set(scale, (all = spell(scale)));
-  return all[pitchClassOf(midi)];
+  let known = spellings.get(scale.notes);
+  if (known?.scale.root !== scale.root || known.scale.name !== scale.name) {
+    spellings.set(scale.notes, (known = { scale, all: spell(scale) }));
+  }
+  return known.all[pitchClassOf(midi)];
 }
 
 /** A pitch class as the key spells it: "B♭" in F major, "A♯" in B major. */

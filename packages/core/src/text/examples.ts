@@ -9,6 +9,7 @@ const EXAMPLES: Partial<Record<Unit, string[]>> = {
   q: ['0.7', '4'],
   ratio: ['4:1', '1:2'],
   ms: ['20 ms', '0.15 s'],
+  sec: ['2', '800 ms', '0.3', '6'],
   cents: ['40', '12.5 cents'],
   percent: ['100', '150%'],
   slope: ['12', '24 dB/oct'],

@@ -68,6 +68,7 @@ const FORMATS = {
   q: formatQ,
   ratio: formatRatio,
   ms: formatMs,
+  sec: (sec: number) => `${roundTo(sec, sec < 1 ? 2 : 1)} s`,
   cents: formatCents,
   percent: (percent: number) => `${Math.round(percent)}%`,
   slope: (dbPerOctave: number) => `${dbPerOctave} dB/oct`,

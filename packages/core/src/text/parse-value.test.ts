@@ -13,6 +13,7 @@ const RANGES = {
   q: LIMITS.q,
   ratio: LIMITS.ratio,
   ms: { min: LIMITS.attackMs.min, max: LIMITS.releaseMs.max },
+  sec: { min: 0.1, max: 10 },
   cents: LIMITS.harmonicWidthCents,
   percent: LIMITS.widthPct,
   slope: { min: 6, max: 48 },

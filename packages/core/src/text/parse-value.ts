@@ -27,6 +27,11 @@ const SUFFIXES: Record<Unit, [RegExp, number][]> = {
     [MILLISECONDS, 1],
     [SECONDS, 1000],
   ],
+  sec: [
+    [/^$/, 1],
+    [SECONDS, 1],
+    [MILLISECONDS, 0.001],
+  ],
   cents: [[CENTS, 1]],
   percent: [[/^(%|percent)?$/, 1]],
   slope: [[/^(db( ?(\/|per)? ?oct(ave)?)?)?$/, 1]],

@@ -4,11 +4,12 @@ import analysis from './en/analysis.json';
 import common from './en/common.json';
 import graph from './en/graph.json';
 import library from './en/library.json';
+import notes from './en/notes.json';
 import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
 
-const en = { analysis, common, graph, library, panels, player, plot };
+const en = { analysis, common, graph, library, notes, panels, player, plot };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

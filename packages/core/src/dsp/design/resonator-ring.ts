@@ -14,7 +14,7 @@ const WIDEST_CENTS = 60;
 const POLE_WIDTHS: Range = { min: 0.0025, max: 0.1 };
 /** What a triad loses where the band's envelope falls away. */
 const MAKE_UP_DB = 1;
-const RING_SEC: Range = { min: 0.1, max: 10 };
+export const RING_SEC_RANGE: Range = { min: 0.1, max: 10 };
 
 const peaks = new Peaks();
 const gainsDb = new Float64Array(NOTE_COUNT);
@@ -37,8 +37,8 @@ export const resonatorRingSec = (band: Band): number =>
 
 /** The ring times that `tuneResonator` can give a resonator at this frequency. */
 export const resonatorRingRange = (freqHz: number): Range => ({
-  min: clampTo(widthTimesRing(freqHz) / POLE_WIDTHS.max, RING_SEC),
-  max: clampTo(widthTimesRing(freqHz) / POLE_WIDTHS.min, RING_SEC),
+  min: clampTo(widthTimesRing(freqHz) / POLE_WIDTHS.max, RING_SEC_RANGE),
+  max: clampTo(widthTimesRing(freqHz) / POLE_WIDTHS.min, RING_SEC_RANGE),
 });
 
 /** The lowest value in the range that passes a test which all higher values pass too. */

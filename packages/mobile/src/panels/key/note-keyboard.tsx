@@ -6,11 +6,9 @@ import { Tappable } from '../../components/tappable';
 import { useScale, heardSlot } from '../../stores/heard-state';
 import { editKeys } from '../../stores/song-actions';
 import { TOUCH } from '../../theme/theme';
+import { KEY_COLUMNS, WHITE_KEY_COUNT } from '../parts/piano-layout';
 import { Warning } from '../parts/warning';
 
-/** Where each pitch class starts, in white keys. The black keys sit between, in the upper row. */
-const COLUMNS = [0, 0.5, 1, 1.5, 2, 3, 3.5, 4, 4.5, 5, 5.5, 6];
-const WHITE_KEYS = 7;
 const MIDDLE_C = 60;
 
 const LOOKS = {
@@ -37,9 +35,9 @@ export function NoteKeyboard() {
         on={role !== 'outOfKey'}
         className="absolute p-[1.5px]"
         style={{
-          left: `${(100 * column) / WHITE_KEYS}%`,
+          left: `${(100 * column) / WHITE_KEY_COUNT}%`,
           top: Number.isInteger(column) ? TOUCH : 0,
-          width: `${100 / WHITE_KEYS}%`,
+          width: `${100 / WHITE_KEY_COUNT}%`,
           minWidth: 0,
         }}
         onPress={() => editKeys(heardSlot(), (keys) => toggleNote(keys, pitchClass))}
@@ -68,7 +66,7 @@ export function NoteKeyboard() {
         className="-mx-[1.5px]"
         style={{ height: 2 * TOUCH }}
       >
-        <TextGrowth value={1.3}>{COLUMNS.map(key)}</TextGrowth>
+        <TextGrowth value={1.3}>{KEY_COLUMNS.map(key)}</TextGrowth>
       </View>
       {count === 0 && <Warning>{t('common:emptyScale')}</Warning>}
     </View>

@@ -1,7 +1,14 @@
-import { LIMITS, SLOPES, type NumericField, type Unit } from '@musical-eq/core';
+import {
+  LIMITS,
+  NOTE_AMOUNT_RANGE,
+  RING_SEC_RANGE,
+  SLOPES,
+  type NumericField,
+  type Unit,
+} from '@musical-eq/core';
 import type { SliderRange } from '../../components/slider-range';
 
-export type Field = NumericField | 'slopeDbOct';
+export type Field = NumericField | 'slopeDbOct' | 'noteAmountPct' | 'ringSec';
 
 interface Control extends SliderRange {
   unit: Unit;
@@ -29,6 +36,15 @@ export const CONTROLS: Record<Field, Control> = {
   releaseMs: { ...LIMITS.releaseMs, ...TIME, decimals: 0 },
   rangeDb: { ...LIMITS.rangeDb, ...LEVEL, unit: 'dbSpan' },
   tuningA4Hz: { ...LIMITS.tuningA4Hz, unit: 'hz', step: 1, decimals: 1, origin: 440 },
+  noteAmountPct: {
+    min: 0,
+    max: 100 * NOTE_AMOUNT_RANGE.max,
+    unit: 'percent',
+    step: 5,
+    origin: 100,
+    whole: true,
+  },
+  ringSec: { ...RING_SEC_RANGE, unit: 'sec', log: true, step: 2 ** (1 / 4) },
   inputGainDb: { ...LIMITS.inputGainDb, ...GAIN },
   outputGainDb: { ...LIMITS.outputGainDb, ...GAIN },
   ceilingDb: { ...LIMITS.ceilingDb, ...LEVEL, step: 0.1 },

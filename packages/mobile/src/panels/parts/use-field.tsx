@@ -1,4 +1,4 @@
-import { formatValue, type Eq, type Keys, type PluginState } from '@musical-eq/core';
+import { formatValue, type Eq, type Keys, type PluginState, type Range } from '@musical-eq/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueDialog } from '../../components/value-dialog';
@@ -13,6 +13,8 @@ interface FieldReader {
   field: Field;
   /** In place of the field's own name. */
   label?: string;
+  /** In place of the field's own range. */
+  range?: Range;
   /** Always reads the same number: give the control a new key for another. */
   read: (state: PluginState) => number | undefined;
   /** Shown after the value, as a frequency's note is. */
@@ -30,7 +32,7 @@ export function useField(binding: FieldBinding) {
   // The slot that typing began in, since the timeline may switch slots under the dialog.
   const [typingSlot, setTypingSlot] = useState<number | null>(null);
   const { live, settled } = useLiveValue(read);
-  const control = CONTROLS[field];
+  const control = binding.range ? { ...CONTROLS[field], ...binding.range } : CONTROLS[field];
   const label = ownLabel ?? t(`fields.${field}`);
   const textOf = (value: number) =>
     formatValue(value, control.unit) + (remark ? ` · ${remark(value)}` : '');

@@ -1,0 +1,72 @@
+import {
+  diatonicTriads,
+  pitchClassName,
+  scaleOfNotes,
+  setScale,
+  setSlotLabel,
+  type Scale,
+  type ScaleSlot,
+} from '@musical-eq/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/pill';
+import { heardScale, useHeard } from '../../stores/heard-state';
+import { notify } from '../../stores/notice-store';
+import { editKeys } from '../../stores/song-actions';
+import { slotName } from '../key/slot-name';
+import { Picker } from '../parts/picker';
+import { areSameNotes, useHeldNotesStore } from './held-notes';
+
+/** "Em" for a triad of the key, else the notes: "C E♭ F♯". */
+const chordName = (notes: readonly number[], key: Scale): string =>
+  diatonicTriads(key).find((triad) => areSameNotes(triad.notes, notes))?.symbol ??
+  notes.map((note) => pitchClassName(note, key)).join(' ');
+
+const fillSlot = ({ slot, scale, label }: ScaleSlot) =>
+  editKeys(slot, (keys) => setSlotLabel(setScale(keys, slot, scale), slot, label));
+
+/** Stores the latched notes as the scale of a slot, where they are saved and exported. */
+export function KeepButton() {
+  const { t } = useTranslation('notes');
+  const latched = useHeldNotesStore((held) => held.latched);
+  const [chord, setChord] = useState<Omit<ScaleSlot, 'slot'> | null>(null);
+  const slots = useHeard((state) => state.scaleSlots);
+
+  function keep(kept: ScaleSlot) {
+    const before = slots[kept.slot];
+    fillSlot(kept);
+    notify(t('play.kept', { number: kept.slot + 1, name: kept.label }), 'info', {
+      label: t('play.undo'),
+      run: () => fillSlot(before),
+    });
+  }
+
+  return (
+    <>
+      <Pill
+        label={t('play.keep')}
+        aria-label={t('play.keepLabel')}
+        disabled={!latched?.length}
+        onPress={() => {
+          if (!latched?.length) return;
+          const key = heardScale();
+          setChord({
+            label: chordName(latched, key),
+            scale: scaleOfNotes(latched, key.tuningA4Hz),
+          });
+        }}
+      />
+      {chord && (
+        <Picker
+          title={t('play.keepTitle', { name: chord.label })}
+          groups={[{ options: slots.map(({ slot }) => slot) }]}
+          columns={2}
+          value={null}
+          nameOf={(slot) => `${slot + 1}  ${slotName(slots[slot])}`}
+          onPick={(slot) => keep({ ...chord, slot })}
+          onClose={() => setChord(null)}
+        />
+      )}
+    </>
+  );
+}

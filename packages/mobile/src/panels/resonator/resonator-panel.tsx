@@ -1,0 +1,64 @@
+import { isResonator, type Band } from '@musical-eq/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TextGrowth } from '../../components/label';
+import { Pill } from '../../components/pill';
+import { useHeard } from '../../stores/heard-state';
+import { useViewStore } from '../../stores/view-store';
+import { ChordPads } from './chord-pads';
+import { stopPlaying, toggleLatch, useHeldNotesStore } from './held-notes';
+import { KeepButton } from './keep-button';
+import { PianoKeys } from './piano-keys';
+import { RingRow } from './ring-row';
+import { usePlayAdvice } from './use-play-advice';
+
+/** From this width on, the pads go beside the keys, for the other hand. */
+const SIDE_BY_SIDE_WIDTH = 600;
+
+/** The keys play every resonator. Ring sets the selected one, or else the first that is on. */
+function editedResonator(bands: Band[], selected: number | null): number | undefined {
+  const resonators = bands.filter(isResonator);
+  const chosen = resonators.find(({ index }) => index === selected);
+  return (chosen ?? resonators.find(({ enabled }) => enabled) ?? resonators[0])?.index;
+}
+
+function Instrument({ index }: { index: number }) {
+  const { t } = useTranslation('notes');
+  const isLatched = useHeldNotesStore(({ latched }) => latched !== null);
+  const [isWide, setWide] = useState(false);
+  useEffect(() => stopPlaying, []);
+  usePlayAdvice(index);
+
+  return (
+    <View
+      className="min-h-[200px] flex-1"
+      onLayout={({ nativeEvent }) => setWide(nativeEvent.layout.width >= SIDE_BY_SIDE_WIDTH)}
+    >
+      <View className="flex-row items-center justify-between gap-2 px-0.5">
+        <View className="max-w-[360px] flex-1 pr-2">
+          <RingRow key={index} index={index} />
+        </View>
+        <View className="flex-row gap-2">
+          <KeepButton />
+          <Pill label={t('play.latch')} on={isLatched} onPress={toggleLatch} />
+        </View>
+      </View>
+      <TextGrowth value={1.2}>
+        <View className={`flex-1 pt-1 ${isWide ? 'flex-row gap-4' : 'flex-col gap-1'}`}>
+          <View className={isWide ? 'h-auto w-[40%]' : 'h-[28%] max-h-20 min-h-12 w-auto'}>
+            <ChordPads rowCount={isWide ? 2 : 1} />
+          </View>
+          <PianoKeys />
+        </View>
+      </TextGrowth>
+    </View>
+  );
+}
+
+/** Chord pads and a keyboard that play the resonator. Closing it gives that back to the scale. */
+export function ResonatorPanel() {
+  const selected = useViewStore(({ selection }) => selection.primary);
+  const index = useHeard(({ bands }) => editedResonator(bands, selected));
+  return index === undefined ? null : <Instrument index={index} />;
+}
