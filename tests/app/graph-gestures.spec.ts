@@ -1,12 +1,9 @@
 import { expect, stateWith, test } from '../support/fixtures';
+import { near } from '../support/near';
 import { centre, offset } from '../support/touch';
 
 /** In the middle of the axis, so that it is in the middle of the zoomed view too. */
 const MIDDLE_HZ = 632;
-const near = (value, within) => ({
-  asymmetricMatch: (other) => Math.abs(other - value) <= within,
-  toString: () => `${value} ± ${within}`,
-});
 const around = (point, half) => [offset(point, -half), offset(point, half)];
 
 for (const zoomed of [false, true]) {
@@ -264,7 +261,7 @@ for (const zoomed of [false, true]) {
           .poll(async () => (await app.stored()).scaleSlots[0].scale.notes[10])
           .toBe(true);
       await app.touch.up();
-      await expect(app.button('Undo')).toBeEnabled({ enabled: zoomed });
+      await expect(app.button('Undo').first()).toBeEnabled({ enabled: zoomed });
     });
 
     test('a swipe down closes a panel, and leaves the view', async ({ app, graph, page }) => {

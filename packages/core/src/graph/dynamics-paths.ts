@@ -11,7 +11,7 @@ const HALF_MARKER = (NODE_RADIUS + 6) * PATH_UNITS;
 
 /** A marker at the height to which its dynamics have moved each band, and the selected band's curve. */
 export function dynamicsPaths(
-  { plot, bands, scale, selectedIndex }: Omit<GraphScene, 'snap' | 'fine'>,
+  { plot, bands, scale, selection }: GraphScene,
   gainChangeDb: ArrayLike<number>,
   { grid, octaves }: Samples,
 ) {
@@ -25,7 +25,7 @@ export function dynamicsPaths(
     );
     const [x, from, to] = [rest.x, rest.y, now.y].map((points) => Math.round(points * PATH_UNITS));
     markers += `M${x} ${from}V${to}M${x - HALF_MARKER} ${to}H${x + HALF_MARKER}`;
-    if (band.index === selectedIndex) {
+    if (band.index === selection.primary) {
       shape = tracePath({ octaves, db: bandCurveDb(band, scale, grid, changeDb) }, plot);
     }
   }

@@ -2,7 +2,7 @@ import { clamp } from '../math';
 import { isHarmonic } from '../state/band-traits';
 import type { Band } from '../state/types';
 import { heightDb, type HandleKind } from './band-axes';
-import { distance, xOfHz, yOfDb, type Plot, type Point } from './plot';
+import { distance, PLOT_GUTTER, xOfHz, yOfDb, type Plot, type Point } from './plot';
 
 export interface Handle extends Point {
   band: Band;
@@ -20,21 +20,33 @@ export const pointOnPlot = (plot: Plot, freqHz: number, db: number): Point => ({
   y: yOfDb(plot, clamp(db, -plot.rangeDb, plot.rangeDb)),
 });
 
-export function handleOf(plot: Plot, band: Band, kind: HandleKind = 'node'): Handle {
-  const { x, y } = pointOnPlot(plot, band.freqHz, heightDb(band, kind));
-  if (kind === 'node') return { band, kind, x, y };
-  // The second handle swings round the node as their gains meet, so both stay in reach.
-  const rise = y - handleOf(plot, band).y;
-  const aside = Math.sqrt(Math.max(0, HANDLE_GAP ** 2 - rise ** 2));
-  return { band, kind, y, x: x + HANDLE_GAP + REACH > plot.width ? x - aside : x + aside };
+/** The nearest x in a direction at which a point is `HANDLE_GAP` from each of the others. */
+function clearOf({ x, y }: Point, others: Point[], direction: 1 | -1): number {
+  const shifts = others
+    .filter((other) => Math.abs(y - other.y) < HANDLE_GAP)
+    .map((other) => direction * (other.x - x) + Math.sqrt(HANDLE_GAP ** 2 - (y - other.y) ** 2));
+  return x + direction * Math.max(0, ...shifts);
 }
 
-/** The handles that show: each band's node, and the selected band's second handle. */
+/** A band's other handles swing round its node as their heights meet, so all stay in reach. */
+export function handleOf(plot: Plot, band: Band, kind: HandleKind = 'node'): Handle {
+  const point = pointOnPlot(plot, band.freqHz, heightDb(band, kind));
+  if (kind === 'node') return { band, kind, ...point };
+  const others = [handleOf(plot, band)];
+  if (kind === 'range' && isHarmonic(band.type)) others.push(handleOf(plot, band, 'outOfKey'));
+  const room = HANDLE_GAP + REACH;
+  const toTheRight = kind === 'outOfKey' ? point.x + room <= plot.width : point.x < room;
+  return { band, kind, y: point.y, x: clearOf(point, others, toTheRight ? 1 : -1) };
+}
+
+/** The handles that show: each band's node, and the selected band's other handles. */
 export function visibleHandles(plot: Plot, bands: Band[], selectedIndex: number | null): Handle[] {
   const handles = bands.map((band) => handleOf(plot, band));
   const selected = bands.find((band) => band.index === selectedIndex);
   if (selected && isHarmonic(selected.type)) handles.push(handleOf(plot, selected, 'outOfKey'));
-  return handles.filter(({ x }) => x > -NODE_RADIUS && x < plot.width + NODE_RADIUS);
+  if (selected?.dynamics?.enabled) handles.push(handleOf(plot, selected, 'range'));
+  const overhang = PLOT_GUTTER + NODE_RADIUS;
+  return handles.filter(({ x }) => x > -overhang && x < plot.width + overhang);
 }
 
 /** The selected band is drawn on top, so it wins unless another is this much nearer. */

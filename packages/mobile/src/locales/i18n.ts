@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import analysis from './en/analysis.json';
 import common from './en/common.json';
+import gestures from './en/gestures.json';
 import graph from './en/graph.json';
 import library from './en/library.json';
 import notes from './en/notes.json';
@@ -9,7 +10,7 @@ import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
 
-const en = { analysis, common, graph, library, notes, panels, player, plot };
+const en = { analysis, common, gestures, graph, library, notes, panels, player, plot };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

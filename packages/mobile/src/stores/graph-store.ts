@@ -2,6 +2,7 @@ import {
   FULL_VIEW,
   type Grip,
   type Plot,
+  type Point,
   type SnapMode,
   type SpectrumFrame,
   type Viewport,
@@ -22,7 +23,11 @@ interface GraphStore {
   selecting: boolean;
   shiftHeld: boolean;
   frozen: SpectrumFrame | null;
-  grip: Grip | null;
+  /** One for each finger that holds something. The readout shows the last. */
+  grips: Grip[];
+  lasso: Point[] | null;
+  /** The MIDI note of the key that a finger is holding. */
+  heldKey: number | null;
 }
 
 export const useGraphStore = create<GraphStore>(() => ({
@@ -35,7 +40,9 @@ export const useGraphStore = create<GraphStore>(() => ({
   selecting: false,
   shiftHeld: false,
   frozen: null,
-  grip: null,
+  grips: [],
+  lasso: null,
+  heldKey: null,
 }));
 
 export const changeGraph = (patch: Partial<GraphStore>) => useGraphStore.setState(patch);

@@ -1,14 +1,8 @@
+import type { Selection } from '@musical-eq/core';
 import { create } from 'zustand';
 
 export const PANELS = ['band', 'key', 'master'] as const;
 export type PanelName = (typeof PANELS)[number];
-
-export interface Selection {
-  /** Band indices. One may outlive its band, so that undo brings the band back selected. */
-  indices: readonly number[];
-  /** The one of them that the bar and the Band editor show. */
-  primary: number | null;
-}
 
 /** What is on screen. None of it is saved, and none of it is an undo step. */
 interface ViewStore {

@@ -1,22 +1,41 @@
 import { clamp } from '../../math';
-import type { BandPatch } from '../../state/band-edits';
 import { LIMITS } from '../../state/limits';
+import type { Band } from '../../state/types';
 import { heightDb, withHeight } from '../band-axes';
+import { moveGroup } from '../group-move';
 import type { Handle } from '../handles';
 import { distance, pointsPerDb, pointsPerOctave, type Plot, type Point } from '../plot';
 import { snapHz } from '../snap';
 import { hzToOctave, octaveToHz, viewRangeHz } from '../viewport';
-import { TAP_SLOP, type GraphScene } from './port';
+import { TAP_SLOP, type GraphPort } from './port';
+
+/** Turns one finger's path into edits of what it holds. */
+export interface DragTrack {
+  follow(finger: Point, plot: Plot, speed: number): void;
+  /** Makes the edit for the path so far. */
+  apply(): void;
+  movesSideways?(): boolean;
+  /** The view scrolled under the finger. */
+  scroll?(octaves: number): void;
+  /** Another finger took this band, so it follows no longer. */
+  dropFollower?(index: number): void;
+}
 
 /** How far a vertical drag may stray before it counts as moving sideways: points, plus a share. */
 const STRAY = 20;
 const STRAY_PER_RISE = 0.08;
 
 /**
- * Turns a finger's path into edits of one handle. It adds up movements instead of reading
+ * Drags a handle, and the `group` of bands that follow it. It adds up movements instead of reading
  * positions, so the handle never jumps: not at the grab, and not when the speed changes.
  */
-export function trackDrag({ band, kind }: Handle, origin: Point, { rangeDb }: Plot) {
+export function trackHandle(
+  port: GraphPort,
+  { band, kind }: Handle,
+  origin: Point,
+  group: Band[],
+): DragTrack {
+  const { rangeDb } = port.scene().plot;
   const startDb = heightDb(band, kind);
   // Beyond the range shown the node waits at the edge, so that stretch passes at full-range speed.
   const beyondSpeed = LIMITS.gainDb.max / rangeDb;
@@ -25,6 +44,7 @@ export function trackDrag({ band, kind }: Handle, origin: Point, { rangeDb }: Pl
     return shown + (db - shown) * factor;
   };
 
+  let followers = group;
   let last = origin;
   let axis: 'undecided' | 'vertical' | 'free' = kind === 'node' ? 'undecided' : 'vertical';
   let octaves = 0;
@@ -50,7 +70,7 @@ export function trackDrag({ band, kind }: Handle, origin: Point, { rangeDb }: Pl
   return {
     movesSideways: () => axis === 'free',
 
-    follow(finger: Point, plot: Plot, speed: number) {
+    follow(finger, plot, speed) {
       decideAxis(finger);
       const step = (speed * (finger.x - last.x)) / pointsPerOctave(plot);
       const paid = axis === 'free' ? step + clamp(owedOctaves, -Math.abs(step), Math.abs(step)) : 0;
@@ -61,18 +81,26 @@ export function trackDrag({ band, kind }: Handle, origin: Point, { rangeDb }: Pl
       last = finger;
     },
 
-    /** The view scrolled under the finger. */
-    carry(scrolledOctaves: number) {
+    scroll(scrolledOctaves) {
       octaves += scrolledOctaves;
     },
 
-    patch({ plot, snap, scale }: GraphScene): BandPatch {
+    dropFollower(index) {
+      followers = followers.filter((each) => each.index !== index);
+    },
+
+    apply() {
+      const { plot, bands, snap, scale } = port.scene();
+      // The other hand may have changed the band's dynamics since the grab.
+      const current = bands.find(({ index }) => index === band.index) ?? band;
       const db = stretch(stretch(startDb, 1 / beyondSpeed) + risenDb, beyondSpeed);
       const held = clamp(db, Math.min(startDb, -rangeDb), Math.max(startDb, rangeDb));
-      const vertical = hasRisen ? withHeight(band, kind, held) : {};
-      if (axis !== 'free') return vertical;
-      const freqHz = octaveToHz(hzToOctave(band.freqHz) + octaves);
-      return { ...vertical, freqHz: snapHz(freqHz, snap, scale, viewRangeHz(plot.viewport)) };
+      const move = hasRisen ? withHeight(current, kind, held) : {};
+      if (axis === 'free') {
+        const freqHz = octaveToHz(hzToOctave(band.freqHz) + octaves);
+        move.freqHz = snapHz(freqHz, snap, scale, viewRangeHz(plot.viewport));
+      }
+      port.edit(moveGroup(band, followers, move));
     },
   };
 }

@@ -1,76 +1,144 @@
 import { clamp } from '../../math';
-import type { Handle } from '../handles';
+import { followersOf } from '../group-move';
 import { distance, pointsPerOctave, type Point } from '../plot';
+import { withPrimary } from '../selection';
 import { panView } from '../viewport';
-import { trackDrag } from './drag-track';
-import { SPENT, type Phase } from './phases';
-import { twoFingers } from './pinch';
-import { FINE_SPEED, TAP_SLOP, type GraphPort } from './port';
+import { trackHandle, type DragTrack } from './drag-track';
+import type { Phase } from './phases';
+import { FINE_SPEED, TAP_SLOP, type Finger, type GraphPort } from './port';
+import { gripOn, targetAt, type Target } from './target';
+import { trackTooth } from './tooth-track';
+import { resting, twoFingers } from './two-fingers';
 
 /** A finger that has come to rest on a handle carries it once it moves this far. */
 export const DRAG_SLOP = 4;
 const EDGE_ZONE = 36;
 const EDGE_POINTS_PER_MS = 0.45;
 
+/** A target, and where a finger landed on it. */
+export interface Grab {
+  origin: Finger;
+  target: Target;
+}
+
+interface Hold extends Grab {
+  track: DragTrack;
+  finger: Point;
+  /** It edits nothing until the finger has gone this far from `origin`. */
+  slop: number;
+  farthest: number;
+}
+
 /**
- * A finger holds a handle. The caller has begun the edit, and this stage ends it.
- * `formerIndex` is the selection to go back to if the touch turns out to be half of a pinch.
+ * Each finger drags what it grabbed, all as one undo step. A finger that holds nothing makes the
+ * others slow. `formerSelection` comes back if the touch turns out to be half of a pinch.
  */
 export function dragging(
   port: GraphPort,
-  handle: Handle,
-  origin: Point,
-  formerIndex: number | null,
+  grabs: Grab[],
+  fingers: Finger[],
+  formerSelection = port.scene().selection,
 ): Phase {
-  const { index } = handle.band;
-  const track = trackDrag(handle, origin, port.scene().plot);
-  let finger = origin;
-  let fingerCount = 1;
-  let farthest = 0;
+  const { abSide } = port.scene();
+  const holds = new Map<number, Hold>();
+  let fingerCount = fingers.length;
 
-  const speed = () => (fingerCount > 1 || port.scene().fine ? FINE_SPEED : 1);
-  function show() {
-    if (farthest >= DRAG_SLOP) port.edit(index, track.patch(port.scene()));
-    port.showGrip({ index, kind: handle.kind, finger, phase: speed() < 1 ? 'fine' : 'moving' });
+  const speed = () => (fingerCount > holds.size || port.scene().fine ? FINE_SPEED : 1);
+  /** While the other hand plays the other half of A/B, the drag waits. */
+  const isPaused = () => port.scene().abSide !== abSide;
+
+  function grab({ origin, target }: Grab, isAlone: boolean) {
+    const { index } = target.band;
+    if ([...holds.values()].some((hold) => hold.target.band.index === index)) return;
+    for (const { track } of holds.values()) track.dropFollower?.(index);
+    const { bands, selection } = port.scene();
+    const followers = isAlone && target.kind === 'node' ? followersOf(index, bands, selection) : [];
+    const track =
+      target.kind === 'tooth'
+        ? trackTooth(port, target, origin)
+        : trackHandle(port, target, origin, followers);
+    const slop = isAlone ? DRAG_SLOP : TAP_SLOP;
+    holds.set(origin.id, { origin, target, track, finger: origin, slop, farthest: 0 });
   }
 
+  function follow(hold: Hold, finger: Point) {
+    if (finger.x === hold.finger.x && finger.y === hold.finger.y) return;
+    const { plot, selection } = port.scene();
+    hold.finger = finger;
+    hold.track.follow(finger, plot, isPaused() ? 0 : speed());
+    if (isPaused()) return;
+    const wasStill = hold.farthest < hold.slop;
+    hold.farthest = Math.max(hold.farthest, distance(finger, hold.origin));
+    if (hold.farthest < hold.slop) return;
+    if (wasStill) port.select(withPrimary(selection, hold.target.band.index));
+    hold.track.apply();
+  }
+
+  function show() {
+    const scene = port.scene();
+    const phase = speed() < 1 ? 'fine' : 'moving';
+    const grips = [...holds.values()].map((hold) => gripOn(scene, hold.target, hold.finger, phase));
+    // The readout shows the last grip, which should be the band that the bar shows too.
+    const isPrimary = ({ index }: { index: number }) => Number(index === scene.selection.primary);
+    port.showGrips(grips.sort((a, b) => isPrimary(a) - isPrimary(b)));
+  }
+
+  const onlyHold = () => (holds.size === 1 ? [...holds.values()][0] : undefined);
+  let canTakeBack = fingers.length === 1;
   function takeBackIfUnmoved() {
-    if (farthest >= TAP_SLOP) return false;
+    if (!canTakeBack || (onlyHold()?.farthest ?? 0) >= TAP_SLOP) return false;
     port.revertEdit();
-    port.select(formerIndex);
+    port.select(formerSelection);
     return true;
   }
 
+  /** Only for one hold: scrolling would pull other nodes from under their fingers. */
   function scrollAtEdge(elapsedMs: number) {
+    const hold = onlyHold();
+    if (!hold?.track.movesSideways?.() || isPaused()) return;
+    const { finger, origin, track } = hold;
     const { plot } = port.scene();
     const depth = finger.x - clamp(finger.x, EDGE_ZONE, plot.width - EDGE_ZONE);
-    if (!track.movesSideways() || depth * (finger.x - origin.x) <= 0) return;
+    if (hold.farthest < hold.slop || depth * (finger.x - origin.x) <= 0) return;
     const points = clamp(depth / EDGE_ZONE, -1, 1) * EDGE_POINTS_PER_MS * elapsedMs * speed();
     const next = panView(plot.viewport, points / pointsPerOctave(plot));
     if (next.start === plot.viewport.start) return;
     port.setViewport(next);
-    track.carry(next.start - plot.viewport.start);
+    track.scroll?.(next.start - plot.viewport.start);
+    track.apply();
     show();
   }
+
+  function move(moved: Finger[]) {
+    for (const finger of moved) {
+      const hold = holds.get(finger.id);
+      if (hold) follow(hold, finger);
+    }
+    show();
+    return undefined;
+  }
+
+  port.beginEdit();
+  for (const each of grabs) grab(each, grabs.length === 1);
   const stopScrolling = port.eachFrame(scrollAtEdge);
+  move(fingers);
 
   return {
-    move(fingers) {
-      [finger] = fingers;
-      farthest = Math.max(farthest, distance(finger, origin));
-      track.follow(finger, port.scene().plot, speed());
+    move,
+    down(touching) {
+      if (takeBackIfUnmoved()) return twoFingers(port, touching);
+      canTakeBack = false;
+      fingerCount = touching.length;
+      const origin = touching[touching.length - 1];
+      const target = targetAt(port.scene(), origin);
+      if (target?.kind === 'node' && !isPaused()) grab({ origin, target }, false);
       show();
       return undefined;
     },
-    down(fingers) {
-      if (takeBackIfUnmoved()) return twoFingers(port, fingers);
-      fingerCount = fingers.length;
-      show();
-      return undefined;
-    },
-    up(place, fingers) {
-      if (place === 0) return SPENT;
-      fingerCount = fingers.length;
+    up(id, left) {
+      holds.delete(id);
+      if (holds.size === 0) return resting(port);
+      fingerCount = left.length;
       show();
       return undefined;
     },
@@ -78,7 +146,7 @@ export function dragging(
     leave() {
       stopScrolling();
       port.endEdit();
-      port.showGrip(null);
+      port.showGrips([]);
     },
   };
 }

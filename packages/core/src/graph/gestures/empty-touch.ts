@@ -1,24 +1,25 @@
-import { bandCurveDb, createCurveGrid } from '../../dsp';
+import { isHarmonic } from '../../state/band-traits';
+import { bandsOnCurve, curveHeightsDb } from '../curve-height';
 import { handleOf, REACH } from '../handles';
-import { distance, hzAt, yOfDb, type Point } from '../plot';
+import { distance, hzAt, keyWidth, yOfDb, type Point } from '../plot';
+import { selectionOf } from '../selection';
 import { snapHz } from '../snap';
-import { viewRangeHz } from '../viewport';
+import { isZoomed, MIN_KEY_WIDTH, viewRangeHz } from '../viewport';
 import { dragging } from './drag';
+import { lassoing } from './lasso';
 import { panning } from './pan';
 import { SPENT, type Go, type Phase } from './phases';
-import { twoFingers } from './pinch';
-import { HOLD_MS, TAP_SLOP, type GraphPort } from './port';
+import { HOLD_MS, TAP_SLOP, type Finger, type GraphPort, type GraphScene } from './port';
 import type { Taps } from './taps';
+import { twoFingers } from './two-fingers';
 
-/** Near enough to any rate for telling whether a finger is on the curve. */
-const SAMPLE_RATE = 48_000;
-
-function isOnCurve(port: GraphPort, { x, y }: Point): boolean {
-  const { plot, bands, scale } = port.scene();
-  const grid = createCurveGrid([hzAt(plot, x)], SAMPLE_RATE);
-  const heard = bands.filter((band) => band.enabled);
-  const db = heard.reduce((sum, band) => sum + bandCurveDb(band, scale, grid)[0], 0);
-  return Math.abs(y - yOfDb(plot, db)) <= REACH;
+/** Mid and side each have a curve. Where keys are narrow, harmonic bands are stems and no part of it. */
+function isOnCurve({ plot, bands, scale }: GraphScene, { x, y }: Point): boolean {
+  const drawn = bands.filter(({ type }) => keyWidth(plot) >= MIN_KEY_WIDTH || !isHarmonic(type));
+  return [bandsOnCurve(drawn, 'mid'), bandsOnCurve(drawn, 'side')].some((curve) => {
+    const [db] = curveHeightsDb(curve, scale, [hzAt(plot, x)]);
+    return Math.abs(y - yOfDb(plot, db)) <= REACH;
+  });
 }
 
 function addAt(port: GraphPort, { x }: Point) {
@@ -26,38 +27,40 @@ function addAt(port: GraphPort, { x }: Point) {
   return port.add(snapHz(hzAt(plot, x), snap, scale, viewRangeHz(plot.viewport)));
 }
 
-function addAndDrag(port: GraphPort, origin: Point, finger: Point): Phase {
-  const formerIndex = port.scene().selectedIndex;
+function addAndDrag(port: GraphPort, origin: Finger, finger: Finger): Phase {
+  const formerSelection = port.scene().selection;
+  // Begun here, so that adding the band is part of the drag's undo step.
   port.beginEdit();
   const index = addAt(port, origin);
   const { plot, bands } = port.scene();
   const band = bands.find((each) => each.index === index);
-  if (!band) {
-    port.endEdit();
-    return SPENT;
-  }
-  const next = dragging(port, handleOf(plot, band), origin, formerIndex);
-  next.move?.([finger]);
+  const grab = band && { origin, target: handleOf(plot, band) };
+  const next = grab ? dragging(port, [grab], [finger], formerSelection) : SPENT;
+  port.endEdit();
   return next;
 }
 
 /** A finger is down on the plot, away from any handle. */
-export function onEmpty(port: GraphPort, taps: Taps, origin: Point, go: Go): Phase {
+export function onEmpty(port: GraphPort, taps: Taps, origin: Finger, go: Go): Phase {
+  const scene = port.scene();
+  const { selecting, selection, plot } = scene;
   let latest = origin;
+  const addHere = () => go(addAndDrag(port, latest, latest));
   return {
     move([finger]) {
       latest = finger;
       if (distance(finger, origin) < TAP_SLOP) return undefined;
+      if (selecting) return lassoing(port, origin, finger);
       const upright = Math.abs(finger.y - origin.y) > 2 * Math.abs(finger.x - origin.x);
-      return upright && isOnCurve(port, origin)
-        ? addAndDrag(port, origin, finger)
-        : panning(port, origin, finger);
+      if (upright && isOnCurve(scene, origin)) return addAndDrag(port, origin, finger);
+      return (isZoomed(plot.viewport) ? panning : lassoing)(port, origin, finger);
     },
     down: (fingers) => twoFingers(port, fingers),
     up() {
-      taps.tapEmpty(origin, () => addAt(port, origin));
+      const deselects = selecting || selection.indices.length > 1;
+      taps.tapEmpty(origin, () => (deselects ? port.select(selectionOf([])) : addAt(port, origin)));
       return SPENT;
     },
-    leave: port.after(HOLD_MS, () => go(addAndDrag(port, latest, latest))),
+    leave: selecting ? undefined : port.after(HOLD_MS, addHere),
   };
 }

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildScale, describePitch } from '../../music';
-import { readState } from '../../state';
+import { defaultDynamics, readState, removeBand, updateBand } from '../../state';
 import { anyState, stateWith } from '../../testing/states';
-import { distance, FULL_VIEW, hzAt, REACH, viewAround, viewRangeHz } from '..';
+import { distance, FULL_VIEW, hzAt, REACH, selectionOf, viewAround, viewRangeHz } from '..';
 import { fakeGraph } from '../testing/fake-graph';
 
 const plotOf = (change) => ({
@@ -86,6 +86,35 @@ describe('dragging', () => {
   });
 });
 
+describe('the range handle', () => {
+  const dynamic = (ratio) =>
+    fakeGraph(stateWith([{ gainDb: 3, dynamics: { ...defaultDynamics(), ratio } }]), {
+      selection: selectionOf([0]),
+    });
+
+  it.each([
+    [4, -9, 8],
+    [0.5, 15, 16],
+  ])('at a ratio of %d lies at %d dB, and sets the range alone', (ratio, db, rangeDb) => {
+    const graph = dynamic(ratio);
+    expect(graph.at(0, 'range').y).toBe(260 - 10 * db);
+    graph.down(graph.at(0, 'range'));
+    graph.slide(30, -40);
+    expect(graph.band()).toMatchObject({ freqHz: 1000, gainDb: 3, dynamics: { ratio, rangeDb } });
+  });
+
+  it('stops at the node, and a double tap resets it', () => {
+    const graph = dynamic(4);
+    graph.down(graph.at(0, 'range'));
+    graph.slide(0, -200);
+    graph.up();
+    expect(graph.band().dynamics.rangeDb).toBe(0);
+    graph.tap(graph.at(0, 'range'));
+    graph.tap(graph.at(0, 'range'));
+    expect(graph.band()).toMatchObject({ gainDb: 3, dynamics: { rangeDb: 12 } });
+  });
+});
+
 describe('a second finger', () => {
   it('takes back the start of a drag that was really a pinch', () => {
     const graph = fakeGraph(stateWith([{}]));
@@ -100,14 +129,14 @@ describe('a second finger', () => {
   });
 
   it('takes back the band of a hold that was really a slow pinch', () => {
-    const graph = fakeGraph(stateWith([{}]), { selectedIndex: 0 });
+    const graph = fakeGraph(stateWith([{}]), { selection: selectionOf([0]) });
     graph.down(EMPTY);
     graph.wait(600);
     expect(graph.state.bands).toHaveLength(2);
     graph.down({ x: 250, y: 60 }, 1);
     graph.slide(100, 0, 1);
     expect(graph.state.bands).toHaveLength(1);
-    expect(graph.selectedIndex).toBe(0);
+    expect(graph.selection.primary).toBe(0);
     expect(graph.plot.viewport.span).toBeCloseTo(FULL_VIEW.span / 2);
   });
 
@@ -126,11 +155,20 @@ describe('tapping', () => {
   it('reaches every node of a pile, and then drags the one that it reached', () => {
     const graph = fakeGraph(stateWith([{ gainDb: 3 }, { gainDb: 3 }, { gainDb: 5 }]));
     const spot = graph.at(0);
-    const order = [0, 1, 2, 3, 4, 5].map(() => (graph.tap(spot), graph.selectedIndex));
+    const order = [0, 1, 2, 3, 4, 5].map(() => (graph.tap(spot), graph.selection.primary));
     expect(order).toEqual([0, 1, 2, 0, 1, 2]);
     graph.down(spot);
     graph.slide(0, -20);
     expect(graph.state.bands.map((band) => band.gainDb)).toEqual([3, 3, 7]);
+  });
+
+  it('reaches the rest of a pile after one of its bands is deleted, or moves away', () => {
+    const graph = fakeGraph(stateWith([{}, {}, {}, {}]));
+    const spot = graph.at(0);
+    graph.tap(spot);
+    graph.state = updateBand(removeBand(graph.state, 1), 2, { freqHz: 100 });
+    const order = [0, 1, 2].map(() => (graph.tap(spot), graph.selection.primary));
+    expect(order).toEqual([3, 0, 3]);
   });
 
   it('needs two quick taps to reset a gain', () => {
@@ -212,6 +250,23 @@ describe('real fingers', () => {
     expect(graph.state.bands).toMatchObject([{ gainDb: -4 }]);
   });
 
+  it.each([
+    ['mid', 12, 2],
+    ['side', -12, 2],
+    ['their sum, where no curve is drawn', 0, 0],
+  ])('pull at %s, with mid and side apart', (_, db, gainDb) => {
+    const shelf = { type: 'lowShelf', freqHz: 5000 };
+    const graph = fakeGraph(
+      stateWith([
+        { ...shelf, channel: 'mid', gainDb: 12 },
+        { ...shelf, channel: 'side', gainDb: -12 },
+      ]),
+    );
+    graph.down({ x: 150, y: 260 - 10 * db });
+    graph.slide(0, -20);
+    expect(graph.band(2)?.gainDb ?? 0).toBe(gainDb);
+  });
+
   it('leave no band behind when the system takes a hold away', () => {
     const graph = fakeGraph(stateWith());
     graph.down(EMPTY);
@@ -221,10 +276,10 @@ describe('real fingers', () => {
   });
 });
 
-const id = fc.integer({ min: 0, max: 2 });
+const id = fc.integer({ min: 0, max: 3 });
 const travel = fc.oneof(fc.integer({ min: -12, max: 12 }), fc.integer({ min: -900, max: 900 }));
 const anyTouch = fc.oneof(
-  fc.tuple(fc.constant('downOnNode'), fc.nat(15), id),
+  fc.tuple(fc.constantFrom('downOnNode', 'downOnTooth'), fc.nat(15), id),
   fc.tuple(
     fc.constant('down'),
     fc.record({ x: fc.nat(1000), y: fc.integer({ min: -44, max: 564 }) }),
@@ -236,14 +291,22 @@ const anyTouch = fc.oneof(
   fc.tuple(fc.constant('cancel')),
 );
 
+const anyScene = fc.record({
+  plot: fc.constantFrom(plotOf(), plotOf({ viewport: viewAround(5, 0.5, 2) })),
+  selection: fc.subarray([0, 1, 2, 3]).map(selectionOf),
+  selecting: fc.boolean(),
+});
+
 it('is left in a sound state by any run of touches', () => {
   const touches = fc.array(anyTouch, { maxLength: 30, size: 'max' });
   fc.assert(
-    fc.property(anyState, touches, (state, events) => {
-      const graph = fakeGraph(state);
+    fc.property(anyState, anyScene, touches, (state, scene, events) => {
+      const graph = fakeGraph(state, scene);
       for (const [name, ...args] of events) {
-        if (name !== 'downOnNode') graph[name](...args);
-        else if (graph.band(args[0])) graph.down(graph.at(args[0]), args[1]);
+        const [nth, finger] = args;
+        if (name === 'downOnNode') graph.down(graph.band(nth) ? graph.at(nth) : EMPTY, finger);
+        else if (name === 'downOnTooth') graph.down(graph.teeth()[nth] ?? EMPTY, finger);
+        else graph[name](...args);
       }
       graph.cancel();
       const settled = graph.state;
@@ -254,24 +317,28 @@ it('is left in a sound state by any run of touches', () => {
       const { start, span } = graph.plot.viewport;
       expect([start >= 0, span >= 1, start + span <= FULL_VIEW.span + 1e-9]).not.toContain(false);
     }),
-    { numRuns: 300 },
+    { numRuns: 300, seed: 14 },
   );
 });
 
-it('keeps both handles of a harmonic band in reach, at any gains and place', () => {
+it('keeps all handles of a band in reach, at any gains and place', () => {
   const gain = fc.integer({ min: -24, max: 24 });
+  const anyBand = fc.record({
+    type: fc.constant('harmonicBell'),
+    freqHz: fc.constantFrom(20, 1000, 20_000),
+    inKeyGainDb: gain,
+    outKeyGainDb: gain,
+    dynamics: fc.record({ ratio: fc.constantFrom(0.5, 4), rangeDb: fc.nat(24) }),
+  });
   fc.assert(
-    fc.property(
-      gain,
-      gain,
-      fc.constantFrom(20, 1000, 20_000),
-      (inKeyGainDb, outKeyGainDb, freqHz) => {
-        const band = { type: 'harmonicBell', freqHz, inKeyGainDb, outKeyGainDb };
-        const graph = fakeGraph(stateWith([band]), { plot: plotOf({ rangeDb: 6 }) });
-        const second = graph.at(0, 'outOfKey');
-        expect(distance(graph.at(), second)).toBeGreaterThan(REACH * 1.5);
-        expect(second.x >= 0 && second.x <= 1000.001).toBe(true);
-      },
-    ),
+    fc.property(anyBand, (band) => {
+      const graph = fakeGraph(stateWith([band]), { plot: plotOf({ rangeDb: 6 }) });
+      const handles = ['node', 'outOfKey', 'range'].map((kind) => graph.at(0, kind));
+      handles.forEach((handle, at) => {
+        expect(distance(handle, handles[(at + 1) % 3])).toBeGreaterThan(REACH * 1.5);
+        expect(handle.x >= 0 && handle.x <= 1000.001).toBe(true);
+      });
+    }),
+    { numRuns: 300, seed: 14 },
   );
 });

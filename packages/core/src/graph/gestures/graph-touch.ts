@@ -1,5 +1,5 @@
 import { onEmpty } from './empty-touch';
-import { onHandle } from './handle-touch';
+import { onTarget } from './handle-touch';
 import { runPhases } from './phases';
 import type { GraphPort, TouchInput } from './port';
 import { onKey, onOverview } from './strip-touch';
@@ -14,7 +14,7 @@ export function createGraphTouch(port: GraphPort): TouchInput {
   return runPhases((origin, go) => {
     if (origin.y < 0) return onOverview(port, origin);
     if (origin.y > port.scene().plot.height) return onKey(port, origin, go);
-    const handle = taps.target(origin);
-    return handle ? onHandle(port, taps, handle, origin) : onEmpty(port, taps, origin, go);
+    const target = taps.target(origin);
+    return target ? onTarget(port, taps, target, origin) : onEmpty(port, taps, origin, go);
   });
 }

@@ -1,31 +1,32 @@
-import type { Handle } from '../handles';
 import { distance, type Point } from '../plot';
+import { withPrimary } from '../selection';
 import { DRAG_SLOP, dragging } from './drag';
+import { panning } from './pan';
 import { SPENT, type Phase } from './phases';
-import { twoFingers } from './pinch';
-import { HOLD_MS, TAP_SLOP, type GraphPort } from './port';
+import { HOLD_MS, TAP_SLOP, type Finger, type GraphPort } from './port';
 import type { Taps } from './taps';
+import { gripOn, isUpright, type Target } from './target';
+import { twoFingers } from './two-fingers';
 
 /** A fingertip rolls as it lands. After this long, a small move is meant. */
 const LANDING_MS = 220;
 
-/** A finger is down on a handle: a tap, a long press or the start of a drag. */
-export function onHandle(port: GraphPort, taps: Taps, handle: Handle, origin: Point): Phase {
-  const { index } = handle.band;
-  const grip = { index, kind: handle.kind, finger: origin };
+/** A finger is down on a handle or a tooth: a tap, a long press or the start of a drag. */
+export function onTarget(port: GraphPort, taps: Taps, target: Target, origin: Finger): Phase {
+  const grip = gripOn(port.scene(), target, origin, 'pressed');
+  const isTooth = target.kind === 'tooth';
   let latest = origin;
   let landed: Point | null = null;
   let held = false;
   let dragged = false;
 
-  port.showGrip({ ...grip, phase: 'pressed' });
-  const timers = [
-    port.after(LANDING_MS, () => (landed = latest)),
-    port.after(HOLD_MS, () => {
-      held = true;
-      port.showGrip({ ...grip, phase: 'held' });
-    }),
-  ];
+  function hold() {
+    held = true;
+    port.showGrips([{ ...grip, phase: 'held' }]);
+  }
+  port.showGrips([grip]);
+  const timers = [port.after(LANDING_MS, () => (landed = latest))];
+  if (!isTooth) timers.push(port.after(HOLD_MS, hold));
 
   // A finger that rests for a long press drifts a little too.
   const hasMoved = () =>
@@ -36,28 +37,25 @@ export function onHandle(port: GraphPort, taps: Taps, handle: Handle, origin: Po
     move(fingers) {
       [latest] = fingers;
       if (!hasMoved()) return undefined;
-      const formerIndex = port.scene().selectedIndex;
-      dragged = true;
       taps.forget();
-      port.select(index);
-      port.beginEdit();
-      const next = dragging(port, handle, origin, formerIndex);
-      next.move?.(fingers);
-      return next;
+      // Teeth fill the zoomed view, so a sideways drag from one still pans.
+      if (isTooth && !isUpright(landed ?? origin, latest)) return panning(port, origin, latest);
+      dragged = true;
+      return dragging(port, [{ origin, target }], fingers);
     },
     down: (fingers) => twoFingers(port, fingers),
     up() {
       if (held) {
-        port.select(index);
+        port.select(withPrimary(port.scene().selection, grip.index));
         port.openEditor();
       } else {
-        taps.tap(handle, origin);
+        taps.tap(target, origin);
       }
       return SPENT;
     },
     leave() {
       for (const stop of timers) stop();
-      if (!dragged) port.showGrip(null);
+      if (!dragged) port.showGrips([]);
     },
   };
 }

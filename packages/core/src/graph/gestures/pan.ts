@@ -1,7 +1,7 @@
 import { pointsPerOctave, type Point } from '../plot';
 import { panView } from '../viewport';
 import { SPENT, type Phase } from './phases';
-import { twoFingers } from './pinch';
+import { twoFingers } from './two-fingers';
 import type { GraphPort } from './port';
 
 /** One finger slides the frequency axis. */

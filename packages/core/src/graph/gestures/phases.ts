@@ -1,4 +1,3 @@
-import type { Point } from '../plot';
 import type { Finger, TouchInput } from './port';
 
 /**
@@ -7,10 +6,10 @@ import type { Finger, TouchInput } from './port';
  */
 export interface Phase {
   /** Another finger came down. */
-  down?(fingers: Point[]): Phase | undefined;
-  move?(fingers: Point[]): Phase | undefined;
-  /** The finger at this place in the order lifted; `fingers` are those left. */
-  up?(place: number, fingers: Point[]): Phase | undefined;
+  down?(fingers: Finger[]): Phase | undefined;
+  move?(fingers: Finger[]): Phase | undefined;
+  /** The finger with this id lifted; `fingers` are those left. */
+  up?(id: number, fingers: Finger[]): Phase | undefined;
   /** The system took the touches away. */
   cancel?(): void;
   /** Runs once, however the stage ends. */
@@ -24,11 +23,11 @@ export type Go = (next: Phase) => void;
 export const SPENT: Phase = {};
 
 /** Follows the fingers on a surface through the stages that begin with `first`. */
-export function runPhases(first: (finger: Point, go: Go) => Phase): TouchInput {
-  const fingers = new Map<number, Point>();
+export function runPhases(first: (finger: Finger, go: Go) => Phase): TouchInput {
+  const fingers = new Map<number, Finger>();
   let phase = SPENT;
 
-  const points = () => [...fingers.values()];
+  const touching = () => [...fingers.values()];
   function go(next: Phase | undefined) {
     if (!next) return;
     const left = phase;
@@ -46,21 +45,20 @@ export function runPhases(first: (finger: Point, go: Go) => Phase): TouchInput {
     down(changed) {
       // The same finger can't land twice, so its lift was lost.
       if (changed.some(known)) cancel();
-      for (const { id, x, y } of changed) {
-        fingers.set(id, { x, y });
-        go(fingers.size === 1 ? first({ x, y }, go) : phase.down?.(points()));
+      for (const finger of changed) {
+        fingers.set(finger.id, finger);
+        go(fingers.size === 1 ? first(finger, go) : phase.down?.(touching()));
       }
     },
     move(changed) {
       const moved = changed.filter(known);
-      for (const { id, x, y } of moved) fingers.set(id, { x, y });
-      if (moved.length > 0) go(phase.move?.(points()));
+      for (const finger of moved) fingers.set(finger.id, finger);
+      if (moved.length > 0) go(phase.move?.(touching()));
     },
     up(changed) {
       for (const { id } of changed.filter(known)) {
-        const place = [...fingers.keys()].indexOf(id);
         fingers.delete(id);
-        go(phase.up?.(place, points()));
+        go(phase.up?.(id, touching()));
       }
       if (fingers.size === 0) go(SPENT);
     },

@@ -1,50 +1,47 @@
 import { widened } from '../band-axes';
-import { handleNear, REACH, visibleHandles, type Handle } from '../handles';
+import { handleNear, handleOf, REACH, type Handle } from '../handles';
 import { distance, octaveAt, type Point } from '../plot';
+import { withPrimary } from '../selection';
 import { viewAround } from '../viewport';
 import { SPENT, type Phase } from './phases';
-import { FINE_SPEED, TAP_SLOP, type GraphPort } from './port';
+import { FINE_SPEED, TAP_SLOP, type Finger, type GraphPort } from './port';
+import { gripOn, handlesOf } from './target';
 
-const TAP_MS = 500;
-/** Two fingers that land and lift in one quick move slide further than one, and still mean a tap. */
-const QUICK_MS = 250;
-const QUICK_SLOP = 20;
 /** Q spans a ratio of 300 and a pinch about 4, so the band widens faster than the fingers. */
 const WIDTH_EXPONENT = 1.5;
 
-const midpoint = ([a, b]: Point[]): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
-const spread = ([a, b]: Point[]): number => Math.max(TAP_SLOP, distance(a, b));
+export const midpoint = ([a, b]: Point[]): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+export const spread = ([a, b]: Point[]): number => Math.max(TAP_SLOP, distance(a, b));
 
-/** The node that a pinch belongs to: one under either finger, or near their midpoint. */
-function pinchedNode(port: GraphPort, fingers: Point[]): Handle | null {
-  const { plot, bands, selectedIndex } = port.scene();
-  const handles = visibleHandles(plot, bands, selectedIndex);
+/** The handle that a pinch belongs to: one under either finger, or near their midpoint. */
+function pinchedHandle(port: GraphPort, fingers: Point[]): Handle | null {
+  const handles = handlesOf(port.scene());
+  const { primary } = port.scene().selection;
   const found = [
-    handleNear(handles, fingers[0], selectedIndex),
-    handleNear(handles, fingers[1], selectedIndex),
-    handleNear(handles, midpoint(fingers), selectedIndex, 1.5 * REACH),
+    handleNear(handles, fingers[0], primary),
+    handleNear(handles, fingers[1], primary),
+    handleNear(handles, midpoint(fingers), primary, 1.5 * REACH),
   ].filter((handle) => handle !== null);
-  return found.find(({ band }) => band.index === selectedIndex) ?? found[0] ?? null;
+  return found.find(({ band }) => band.index === primary) ?? found[0] ?? null;
 }
 
 function widening(port: GraphPort, { band }: Handle, start: Point[]): Phase {
+  const { plot, selection, abSide } = port.scene();
   let last = spread(start);
   let factor = 1;
-  port.select(band.index);
-  port.beginEdit();
+  port.select(withPrimary(selection, band.index));
   return {
     move(fingers) {
-      const { fine } = port.scene();
-      factor *= (spread(fingers) / last) ** (WIDTH_EXPONENT * (fine ? FINE_SPEED : 1));
+      const scene = port.scene();
+      const ratio = spread(fingers) / last;
       last = spread(fingers);
-      port.edit(band.index, widened(band, factor));
+      if (scene.abSide !== abSide) return undefined;
+      factor *= ratio ** (WIDTH_EXPONENT * (scene.fine ? FINE_SPEED : 1));
+      port.edit({ [band.index]: widened(band, factor) });
       const finger = { x: midpoint(fingers).x, y: Math.min(fingers[0].y, fingers[1].y) };
-      port.showGrip({ index: band.index, kind: 'node', finger, phase: fine ? 'fine' : 'moving' });
+      const phase = scene.fine ? 'fine' : 'moving';
+      port.showGrips([gripOn(port.scene(), handleOf(plot, band), finger, phase)]);
       return undefined;
-    },
-    leave() {
-      port.endEdit();
-      port.showGrip(null);
     },
   };
 }
@@ -62,57 +59,16 @@ function zooming(port: GraphPort, start: Point[]): Phase {
   };
 }
 
-/** Two fingers are down and have not moved yet: a tap, or the start of a pinch. */
-export function twoFingers(port: GraphPort, start: Point[]): Phase {
-  const { plot, selectedIndex } = port.scene();
-  const node = pinchedNode(port, start);
-  let pinch: Phase | undefined;
-  let farthest = 0;
-  /** How far the fingers may have moved if lifting them is to count as a tap. */
-  let slop = QUICK_SLOP;
-  const timers = [
-    port.after(QUICK_MS, () => (slop = TAP_SLOP)),
-    port.after(TAP_MS, () => (slop = 0)),
-  ];
-
-  function lastFinger(from: Point): Phase {
-    let quick = true;
-    return {
-      move: ([finger]) => (distance(finger, from) < QUICK_SLOP ? undefined : SPENT),
-      down: (fingers) => twoFingers(port, fingers),
-      up() {
-        if (quick) port.toggleZoom(midpoint(start).x);
-        return SPENT;
-      },
-      leave: port.after(TAP_MS, () => (quick = false)),
-    };
-  }
-
+/** Two fingers change a band's width if they are on or around its node, and else the zoom. */
+export function pinching(port: GraphPort, start: Finger[]): Phase {
+  const handle = pinchedHandle(port, start);
+  port.beginEdit();
   return {
-    move(fingers) {
-      const travels = start.map((from, place) => distance(from, fingers[place]));
-      if (Math.max(...travels) >= TAP_SLOP) {
-        pinch ??= node ? widening(port, node, start) : zooming(port, start);
-      }
-      farthest = Math.max(
-        farthest,
-        ...travels,
-        pinch ? Math.abs(spread(fingers) - spread(start)) : 0,
-      );
-      return pinch?.move?.(fingers);
-    },
-    down: () => (pinch ? undefined : SPENT),
-    up(place) {
-      if (place > 1) return undefined;
-      if (farthest >= slop) return SPENT;
-      if (pinch && node) port.revertEdit();
-      port.select(selectedIndex);
-      port.setViewport(plot.viewport);
-      return lastFinger(start[1 - place]);
-    },
+    ...(handle ? widening(port, handle, start) : zooming(port, start)),
+    up: (id) => (start.some((finger) => finger.id === id) ? SPENT : undefined),
     leave() {
-      for (const stop of timers) stop();
-      pinch?.leave?.();
+      port.endEdit();
+      port.showGrips([]);
     },
   };
 }

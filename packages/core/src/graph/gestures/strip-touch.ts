@@ -5,30 +5,36 @@ import { snapHz } from '../snap';
 import { FULL_VIEW, MIN_KEY_WIDTH, panView, viewAround } from '../viewport';
 import { panning } from './pan';
 import { SPENT, type Go, type Phase } from './phases';
-import { twoFingers } from './pinch';
-import { HOLD_MS, TAP_SLOP, type GraphPort } from './port';
+import { KEY_HOLD_MS, TAP_SLOP, type GraphPort } from './port';
+import { twoFingers } from './two-fingers';
 
 /** The note strip, which shares the plot's frequency axis. */
 export function onKey(port: GraphPort, origin: Point, go: Go): Phase {
-  const { plot, scale, bands, selectedIndex } = port.scene();
+  const { plot, scale, slot, bands, selection } = port.scene();
   const roomy = keyWidth(plot) >= MIN_KEY_WIDTH;
   const noteHz = snapHz(hzAt(plot, origin.x), 'notes', scale, LIMITS.freqHz);
-  const band = bands.find(({ index }) => index === selectedIndex);
+  const band = bands.find(({ index }) => index === selection.primary);
+  const midi = Math.round(hzToMidi(noteHz, scale.tuningA4Hz));
   const toggle = () => {
-    port.toggleNote(pitchClassOf(Math.round(hzToMidi(noteHz, scale.tuningA4Hz))));
+    port.toggleNote(slot, pitchClassOf(midi));
     go(SPENT);
   };
+  const stopHold = roomy ? port.after(KEY_HOLD_MS, toggle) : undefined;
+  if (roomy) port.showHeldKey(midi);
   return {
     move: ([finger]) =>
       distance(finger, origin) < TAP_SLOP ? undefined : panning(port, origin, finger),
     down: (fingers) => twoFingers(port, fingers),
     up() {
       if (!roomy) port.zoomIn(origin.x);
-      else if (band) port.edit(band.index, { freqHz: noteHz });
+      else if (band) port.edit({ [band.index]: { freqHz: noteHz } });
       else port.askForBand();
       return SPENT;
     },
-    leave: roomy ? port.after(HOLD_MS, toggle) : undefined,
+    leave() {
+      stopHold?.();
+      port.showHeldKey(null);
+    },
   };
 }
 

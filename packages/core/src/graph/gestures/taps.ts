@@ -1,70 +1,88 @@
-import { withHeight } from '../band-axes';
-import { handleNear, overlapping, visibleHandles, type Handle } from '../handles';
+import { pitchClassOf } from '../../music/pitch';
+import { resetHandle } from '../band-axes';
+import { handleNear, overlapping, type Handle } from '../handles';
 import { distance, type Point } from '../plot';
-import type { Cancel, GraphPort } from './port';
+import { selectionOf, toggleSelected } from '../selection';
+import { type Cancel, type GraphPort } from './port';
+import { handlesOf, targetAt, type Target } from './target';
 
 const DOUBLE_TAP_MS = 350;
 const SAME_SPOT = 12;
 
 export type Taps = ReturnType<typeof createTaps>;
 
-/** Decides which handle a finger means, and what a tap on it does, from the taps before it. */
+const idOf = (target: Target) =>
+  `${target.band.index} ${target.kind === 'tooth' ? target.midi : target.kind}`;
+
+/** Decides which target a finger means, and what a tap on it does, from the taps before it. */
 export function createTaps(port: GraphPort) {
-  /** While taps cycle through a pile of nodes: where, and which nodes. */
-  let pile: { at: Point; indexes: number[] } | null = null;
-  let justTapped: Handle | null = null;
-  let justAddedAt: Point | null = null;
+  /** Where taps are cycling through a pile of nodes. Its members are looked up at each tap. */
+  let pileSpot: Point | null = null;
+  let justTappedId: string | null = null;
+  let justTappedEmptyAt: Point | null = null;
   let stopTimer: Cancel | undefined;
 
-  const handles = () => {
-    const { plot, bands, selectedIndex } = port.scene();
-    return visibleHandles(plot, bands, selectedIndex);
-  };
-  const onPile = (point: Point) => (pile && distance(point, pile.at) <= SAME_SPOT ? pile : null);
+  const earlierSpot = (point: Point) =>
+    pileSpot && distance(point, pileSpot) <= SAME_SPOT ? pileSpot : null;
+
+  /** The node nearest to a point, with those that overlap it. */
+  function pileAt(point: Point): Handle[] {
+    const handles = handlesOf(port.scene());
+    const nearest = handleNear(handles, point, null);
+    return nearest ? overlapping(handles, nearest) : [];
+  }
 
   function forget() {
     stopTimer?.();
-    pile = justTapped = justAddedAt = null;
+    pileSpot = justTappedId = justTappedEmptyAt = null;
   }
 
   /** The node that taps chose from a pile is the one that a finger on that spot grabs. */
-  function target(point: Point): Handle | null {
-    const { selectedIndex } = port.scene();
-    const all = handles();
-    const nearest = handleNear(all, point, selectedIndex);
-    if (nearest?.kind !== 'node' || !onPile(point)) return nearest;
-    return overlapping(all, nearest).find(({ band }) => band.index === selectedIndex) ?? nearest;
+  function target(point: Point): Target | null {
+    const scene = port.scene();
+    const nearest = targetAt(scene, point);
+    const spot = earlierSpot(point);
+    if (nearest?.kind !== 'node' || !spot) return nearest;
+    return pileAt(spot).find(({ band }) => band.index === scene.selection.primary) ?? nearest;
   }
 
-  function tap(handle: Handle, point: Point) {
-    const { band, kind } = handle;
-    const twice = justTapped?.band.index === band.index && justTapped.kind === kind;
-    const neighbours = kind === 'node' ? overlapping(handles(), handle) : [];
-    const earlier = onPile(point)?.indexes;
+  function reset(tapped: Target) {
+    if (tapped.kind === 'tooth')
+      port.setNoteAmount(port.scene().slot, pitchClassOf(tapped.midi), 1);
+    else port.edit({ [tapped.band.index]: resetHandle(tapped.band, tapped.kind) });
+  }
+
+  function tap(tapped: Target, point: Point) {
+    const { selection, selecting } = port.scene();
+    const { index } = tapped.band;
+    const isNode = tapped.kind === 'node';
+    const twice = justTappedId === idOf(tapped);
+    const spot = earlierSpot(point) ?? point;
+    const pile = isNode ? pileAt(spot).map(({ band }) => band.index) : [];
     forget();
 
-    if (neighbours.length > 1) {
-      const indexes = earlier ?? neighbours.map((node) => node.band.index);
-      const again = band.index === port.scene().selectedIndex;
-      const next = indexes.find((index) => index > band.index) ?? indexes[0];
-      port.select(again ? next : band.index);
-      pile = { at: point, indexes };
+    if (isNode && selecting) {
+      port.select(toggleSelected(selection, [index, ...pile]));
+    } else if (pile.length > 1) {
+      const next = pile.find((each) => each > index) ?? pile[0];
+      port.select(selectionOf([index === selection.primary ? next : index]));
+      pileSpot = spot;
     } else if (twice) {
-      port.edit(band.index, withHeight(band, kind, 0));
+      reset(tapped);
     } else {
-      port.select(band.index);
-      justTapped = handle;
+      if (isNode) port.select(selectionOf([index]));
+      justTappedId = idOf(tapped);
       stopTimer = port.after(DOUBLE_TAP_MS, forget);
     }
   }
 
-  /** A double tap on the empty graph adds one band, and not two in a pile. */
-  function tapEmpty(point: Point, add: () => void) {
-    const twice = justAddedAt && distance(point, justAddedAt) <= SAME_SPOT;
+  /** A double tap on the empty graph acts once, so that it adds one band and not a pile. */
+  function tapEmpty(point: Point, act: () => void) {
+    const twice = justTappedEmptyAt && distance(point, justTappedEmptyAt) <= SAME_SPOT;
     forget();
     if (twice) return;
-    add();
-    justAddedAt = point;
+    act();
+    justTappedEmptyAt = point;
     stopTimer = port.after(DOUBLE_TAP_MS, forget);
   }
 

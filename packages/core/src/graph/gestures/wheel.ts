@@ -1,9 +1,11 @@
 import { widened } from '../band-axes';
-import { handleNear, visibleHandles, type Handle } from '../handles';
+import { handleNear, handleOf, visibleHandles, type Handle } from '../handles';
 import { octaveAt, pointsPerOctave, type Point } from '../plot';
+import { withPrimary } from '../selection';
 import { panView, viewAround } from '../viewport';
 import { widthField } from '../../state/band-traits';
 import { FINE_SPEED, type Cancel, type GraphPort } from './port';
+import { gripOn } from './target';
 
 const PAUSE_MS = 300;
 /** Wheel travel, in points, that doubles each thing. A mouse's notch is about 100. */
@@ -16,15 +18,16 @@ export function createWheel(port: GraphPort) {
 
   // A trackpad's pinch comes as a wheel whose spreading is upward; on a node it must widen.
   return (point: Point, delta: Point, isPinch = false) => {
-    const { plot, bands, selectedIndex, fine } = port.scene();
-    const hit = handleNear(visibleHandles(plot, bands, selectedIndex), point, selectedIndex);
+    const { plot, bands, selection, fine } = port.scene();
+    const { primary } = selection;
+    const hit = handleNear(visibleHandles(plot, bands, primary), point, primary);
     if (!turn || (turn.node && turn.node.band.index !== hit?.band.index)) {
-      port.showGrip(null);
+      port.showGrips([]);
       turn = { node: hit, factor: 1 };
     }
     stopTimer?.();
     stopTimer = port.after(PAUSE_MS, () => {
-      if (turn?.node) port.showGrip(null);
+      if (turn?.node) port.showGrips([]);
       turn = null;
     });
 
@@ -34,9 +37,9 @@ export function createWheel(port: GraphPort) {
       // With Shift held, browsers report a wheel's turn as sideways.
       const travel = (delta.y || delta.x) * (fine && field === 'q' ? FINE_SPEED : 1);
       turn.factor *= 2 ** ((isPinch ? -travel : travel) / DOUBLING[field]);
-      port.select(band.index);
-      port.edit(band.index, widened(band, turn.factor), `wheel ${band.index}`);
-      port.showGrip({ index: band.index, kind: 'node', finger: point, phase: 'moving' });
+      port.select(withPrimary(selection, band.index));
+      port.edit({ [band.index]: widened(band, turn.factor) }, `wheel ${band.index}`);
+      port.showGrips([gripOn(port.scene(), handleOf(plot, band), point, 'moving')]);
     } else if (Math.abs(delta.x) > Math.abs(delta.y)) {
       port.setViewport(panView(plot.viewport, delta.x / pointsPerOctave(plot)));
     } else {

@@ -1,5 +1,6 @@
-import { activeScale, addBand, freeBandIndex, toggleNote, updateBand } from '../../state';
-import { createGraphTouch, FULL_VIEW, handleOf } from '..';
+import { activeScale, addBand, freeBandIndex, setActiveSlot, setNoteAmount } from '../../state';
+import { toggleNote, updateBands } from '../../state';
+import { createGraphTouch, FULL_VIEW, handleOf, selectionOf, visibleTeeth } from '..';
 
 /** The app as the gestures see it, with a clock that the test turns. */
 export function fakeGraph(state, scene = {}) {
@@ -10,16 +11,23 @@ export function fakeGraph(state, scene = {}) {
   const graph = {
     state,
     plot: { width: 1000, height: 520, viewport: FULL_VIEW, rangeDb: 24 },
-    selectedIndex: null,
+    selection: selectionOf([]),
+    selecting: false,
+    abSide: 'A',
     snap: 'off',
     fine: false,
     ...scene,
     openEdits: 0,
-    grip: null,
+    undoSteps: 0,
+    grips: [],
+    lasso: null,
+    heldKey: null,
     calls: [],
     band: (index = 0) => graph.state.bands.find((band) => band.index === index),
     at: (index = 0, kind = 'node') => handleOf(graph.plot, graph.band(index), kind),
-    busy: () => loops.size > 0 || graph.openEdits !== 0 || graph.grip !== null,
+    teeth: () => visibleTeeth(graph.port.scene(), graph.selection.primary),
+    busy: () =>
+      [loops.size, graph.openEdits, graph.grips.length, graph.lasso, graph.heldKey].some(Boolean),
     wait(ms) {
       for (const end = nowMs + ms; nowMs < end; nowMs += 10) {
         const due = timers.filter(({ atMs }) => atMs <= nowMs + 10);
@@ -30,24 +38,40 @@ export function fakeGraph(state, scene = {}) {
     },
   };
   const record = (name) => () => graph.calls.push(name);
+  function edit(state) {
+    if (graph.openEdits === 0 && state !== graph.state) graph.undoSteps++;
+    graph.state = state;
+  }
+  const editSlot = (slot, change) =>
+    edit(setActiveSlot(change(setActiveSlot(graph.state, slot)), graph.state.activeSlot));
   graph.port = {
-    scene: () => ({ ...graph, bands: graph.state.bands, scale: activeScale(graph.state) }),
-    select: (index) => (graph.selectedIndex = index),
+    scene: () => ({
+      ...graph,
+      bands: graph.state.bands,
+      scale: activeScale(graph.state),
+      slot: graph.state.activeSlot,
+    }),
+    select: (selection) => (graph.selection = selection),
     add(freqHz) {
       const index = freeBandIndex(graph.state);
-      graph.state = addBand(graph.state, { freqHz });
-      graph.selectedIndex = index ?? graph.selectedIndex;
+      edit(addBand(graph.state, { freqHz }));
+      if (index !== null) graph.selection = selectionOf([index]);
       return index;
     },
-    edit: (index, patch) => (graph.state = updateBand(graph.state, index, patch)),
+    edit: (patches) => edit(updateBands(graph.state, patches)),
     beginEdit() {
       if (graph.openEdits++ === 0) editStart = graph.state;
     },
-    endEdit: () => graph.openEdits--,
+    endEdit() {
+      if (--graph.openEdits === 0 && graph.state !== editStart) graph.undoSteps++;
+    },
     revertEdit: () => (graph.state = editStart),
-    toggleNote: (note) => (graph.state = toggleNote(graph.state, note)),
+    toggleNote: (slot, note) => editSlot(slot, (state) => toggleNote(state, note)),
+    setNoteAmount: (slot, ...change) => editSlot(slot, (state) => setNoteAmount(state, ...change)),
     setViewport: (viewport) => (graph.plot = { ...graph.plot, viewport }),
-    showGrip: (grip) => (graph.grip = grip),
+    showGrips: (grips) => (graph.grips = grips),
+    showLasso: (outline) => (graph.lasso = outline),
+    showHeldKey: (midi) => (graph.heldKey = midi),
     openEditor: record('openEditor'),
     askForBand: record('askForBand'),
     zoomIn: record('zoomIn'),
@@ -78,6 +102,12 @@ export function fakeGraph(state, scene = {}) {
       for (let step = 1; step <= steps; step++) {
         places.set(id, { x: from.x + (dx * step) / steps, y: from.y + (dy * step) / steps });
         input.move([{ id, ...places.get(id) }]);
+      }
+    },
+    /** Slides the fingers 0, 1, … together, each by its own [dx, dy]. */
+    slideAll(...moves) {
+      for (let step = 0; step < 20; step++) {
+        moves.forEach(([dx, dy], id) => graph.slide(dx / 20, dy / 20, id));
       }
     },
     up: (id = 0) => input.up([{ id, x: 0, y: 0 }]),

@@ -3,11 +3,11 @@ import { Platform, View } from 'react-native';
 import { Label } from '../../../components/label';
 import { SectionTitle } from '../../../components/section-title';
 
-const TOUCH_SECTIONS = ['bands', 'view', 'keys'] as const;
+const TOUCH_SECTIONS = ['bands', 'keys', 'several', 'view'] as const;
 const SECTIONS = Platform.OS === 'web' ? ([...TOUCH_SECTIONS, 'desktop'] as const) : TOUCH_SECTIONS;
 
 export function GestureGuide() {
-  const { t } = useTranslation('graph');
+  const { t } = useTranslation('gestures');
   return (
     <>
       {SECTIONS.map((section) => (

@@ -19,7 +19,7 @@ const DIAMOND = (
 
 /** The band as it was before the finger that is on it, since a drag changes only a node's place. */
 function useBandAtRest(index: number) {
-  const gripped = useGraphStore(({ grip }) => grip?.index === index);
+  const gripped = useGraphStore(({ grips }) => grips.some((grip) => grip.index === index));
   const atRest = useRef<Band>(undefined);
   const band = useHeard((state) => (gripped && atRest.current) || findBand(state, index));
   atRest.current = band;
@@ -28,18 +28,27 @@ function useBandAtRest(index: number) {
 
 const BandNode = memo(function BandNode({ index }: { index: number }) {
   const band = useBandAtRest(index);
-  const selected = useViewStore((view) => view.selection.primary === index);
+  const primary = useViewStore((view) => view.selection.primary === index);
+  const groupSize = useViewStore(({ selection: { indices } }) =>
+    indices.includes(index) ? indices.length : 0,
+  );
+  const selected = groupSize > 0;
   const scale = useScale();
   if (!band) return null;
   const spot = { index, selected };
   return (
     <>
-      {selected && isHarmonic(band.type) && (
+      {primary && isHarmonic(band.type) && (
         <HandleSpot aria-hidden testID={`out-of-key-handle-${index}`} kind="outOfKey" {...spot}>
           {DIAMOND}
         </HandleSpot>
       )}
-      <HandleSpot testID={`band-node-${index}`} kind="node" {...spot} {...nodeAccess(band, scale)}>
+      <HandleSpot
+        testID={`band-node-${index}`}
+        kind="node"
+        {...spot}
+        {...nodeAccess(band, scale, groupSize)}
+      >
         <NodeFace
           number={index + 1}
           selected={selected}

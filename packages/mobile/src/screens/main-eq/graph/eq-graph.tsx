@@ -6,6 +6,7 @@ import { useSpectrumStore } from '../../../stores/spectrum-store';
 import { AxisLabels } from './axis-labels';
 import { BandNodes } from './band-nodes';
 import { CurveLayer } from './curve-layer';
+import { GestureOverlays } from './gesture-overlays';
 import { GridLayer } from './grid-layer';
 import { NoteStrip } from './note-strip';
 import { OverviewStrip } from './overview-strip';
@@ -29,7 +30,7 @@ export function EqGraph() {
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
   const frozen = useSpectrumStore((spectrum) => spectrum.frozen);
-  const gripped = useGraphStore((graph) => graph.grip !== null);
+  const gripped = useGraphStore((graph) => graph.grips.length > 0);
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);
   const measured = plot.width > 0;
@@ -55,6 +56,7 @@ export function EqGraph() {
                 <CurveLayer plot={plot} />
                 {frozen && <PeakStems plot={plot} frozen={frozen} />}
                 <PlotNotes />
+                <GestureOverlays plot={plot} />
                 <BandNodes />
               </>
             )}

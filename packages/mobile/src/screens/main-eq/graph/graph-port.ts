@@ -1,42 +1,56 @@
-import { activeScale, toggleNote, updateBand, type GraphPort } from '@musical-eq/core';
+import { activeScale, setNoteAmount, updateBands, type GraphPort } from '@musical-eq/core';
 import i18next from 'i18next';
 import { eachFrame } from '../../../services/frame-loop';
 import { createBand } from '../../../stores/band-actions';
 import { editEq } from '../../../stores/eq-actions';
+import { useEqStore } from '../../../stores/eq-store';
 import { changeGraph, currentPlot, useGraphStore } from '../../../stores/graph-store';
-import { heardState, heardSlot } from '../../../stores/heard-state';
+import { heardState } from '../../../stores/heard-state';
 import { beginGesture, endGesture, revertGesture } from '../../../stores/history';
+import { toggleNoteAndTell } from '../../../stores/note-actions';
 import { notify } from '../../../stores/notice-store';
 import { editKeys } from '../../../stores/song-actions';
-import { openPanel, selectBand, useViewStore } from '../../../stores/view-store';
+import { currentSelection, openPanel, selectBands } from '../../../stores/view-store';
 import { setViewport, toggleZoom, zoomIn } from '../../../stores/zoom-actions';
 
 /** Joins core's gestures to the stores. */
 export const graphPort: GraphPort = {
   scene() {
-    const { snap, fine, shiftHeld } = useGraphStore.getState();
+    const { snap, fine, shiftHeld, selecting } = useGraphStore.getState();
+    const state = heardState();
     return {
       plot: currentPlot(),
-      bands: heardState().bands,
-      scale: activeScale(heardState()),
-      selectedIndex: useViewStore.getState().selection.primary,
+      bands: state.bands,
+      abSide: useEqStore.getState().side,
+      scale: activeScale(state),
+      slot: state.activeSlot,
+      selection: currentSelection(),
       snap,
       fine: fine || shiftHeld,
+      selecting,
     };
   },
-  select: selectBand,
+  select(selection) {
+    const { indices, primary } = currentSelection();
+    if (selection.indices !== indices || selection.primary !== primary)
+      selectBands(selection.indices, selection.primary);
+  },
   add: (freqHz) => createBand({ freqHz }),
-  edit: (index, patch, run) => editEq((state) => updateBand(state, index, patch), run),
+  edit: (patches, run) => editEq((eq) => updateBands(eq, patches), run),
   beginEdit: beginGesture,
   endEdit: endGesture,
   revertEdit: revertGesture,
-  toggleNote: (pitchClass) => editKeys(heardSlot(), (keys) => toggleNote(keys, pitchClass)),
+  toggleNote: toggleNoteAndTell,
+  setNoteAmount: (slot, pitchClass, amount) =>
+    editKeys(slot, (keys) => setNoteAmount(keys, pitchClass, amount)),
   openEditor: () => openPanel('band'),
   askForBand: () => notify(i18next.t('graph:selectBandFirst')),
   setViewport,
   zoomIn,
   toggleZoom,
-  showGrip: (grip) => changeGraph({ grip }),
+  showGrips: (grips) => changeGraph({ grips }),
+  showLasso: (lasso) => changeGraph({ lasso }),
+  showHeldKey: (heldKey) => changeGraph({ heldKey }),
   after(ms, run) {
     const timer = setTimeout(run, ms);
     return () => clearTimeout(timer);

@@ -20,8 +20,8 @@ const onBandsOrPlot = anyOf(onHeardChange, useGraphStore.subscribe, useSettingsS
 /** A 44-point target that follows a handle, with a halo that grows while a finger is on it. */
 export function HandleSpot({ index, kind, selected, children, ...view }: HandleSpotProps) {
   const place = useLive<Point>();
-  const phase = useGraphStore(({ grip }) =>
-    grip?.index === index && grip.kind === kind ? grip.phase : null,
+  const phase = useGraphStore(
+    ({ grips }) => grips.find((grip) => grip.index === index && grip.kind === kind)?.phase,
   );
   let placed: Point | undefined;
   useRedraw(onBandsOrPlot, () => {

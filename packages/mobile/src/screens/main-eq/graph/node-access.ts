@@ -1,12 +1,16 @@
 import { describePitch, heightDb, LIMITS, type Band, type Scale } from '@musical-eq/core';
 import i18next from 'i18next';
+import type { KeyboardEvent } from 'react';
 import { Platform, type ViewProps } from 'react-native';
 import { deleteBand } from '../../../stores/band-actions';
+import { useGraphStore } from '../../../stores/graph-store';
 import { openPanel } from '../../../stores/view-store';
 import { pitchText, roleText, valueTexts } from './band-text';
-import { focusBand, nudgeBand } from './nudge-band';
+import { focusBand, nudgeBand, revealBand, toggleBandSelected } from './nudge-band';
 
 const nudge = (name: Parameters<typeof nudgeBand>[1]) => (index: number) => nudgeBand(index, name);
+
+const isSelecting = () => useGraphStore.getState().selecting;
 
 const ACTIONS = {
   increment: nudge('up'),
@@ -15,8 +19,10 @@ const ACTIONS = {
   lower: nudge('lower'),
   wider: nudge('wider'),
   narrower: nudge('narrower'),
+  toggleSelected: toggleBandSelected,
   remove: deleteBand,
   activate(index: number) {
+    if (isSelecting()) return toggleBandSelected(index);
     focusBand(index);
     openPanel('band');
   },
@@ -25,15 +31,24 @@ type ActionName = keyof typeof ACTIONS;
 
 let actionList: ViewProps['accessibilityActions'];
 
-/** Makes a node a slider that says its type, note, frequency and gain. Keys are in use-desktop-input. */
-export function nodeAccess(band: Band, scale: Scale): ViewProps {
+/**
+ * Makes a node a slider that says its type, note, frequency and gain. `groupSize` is the number of
+ * selected bands if it is one of them, and else 0. The arrow keys are in use-desktop-input.
+ */
+export function nodeAccess(band: Band, scale: Scale, groupSize: number): ViewProps {
   const { t } = i18next;
   const pitch = describePitch(band.freqHz, scale);
   const spoken = {
     'aria-label': t('graph:node', { number: band.index + 1, type: t(`bandTypes.${band.type}`) }),
-    'aria-valuetext': [pitchText(pitch), roleText(pitch), ...valueTexts(band, 'node')].join(', '),
+    'aria-valuetext': [
+      pitchText(pitch),
+      roleText(pitch),
+      ...valueTexts(band, 'node'),
+      ...(groupSize > 1 ? [t('gestures:inGroup', { count: groupSize })] : []),
+    ].join(', '),
   };
   if (Platform.OS === 'web') {
+    const onKeyDown = ({ key }: KeyboardEvent) => key === 'Enter' && ACTIONS.activate(band.index);
     return {
       ...spoken,
       role: 'slider',
@@ -41,12 +56,14 @@ export function nodeAccess(band: Band, scale: Scale): ViewProps {
       'aria-valuemin': LIMITS.gainDb.min,
       'aria-valuemax': LIMITS.gainDb.max,
       'aria-valuenow': heightDb(band),
-      onFocus: () => focusBand(band.index),
+      // With the Select tool on, Tab must pass nodes without changing the selection.
+      onFocus: () => (isSelecting() ? revealBand : focusBand)(band.index),
+      ...({ onKeyDown } as object),
     };
   }
   actionList ??= (Object.keys(ACTIONS) as ActionName[]).map((name) => ({
     name,
-    label: t(`graph:actions.${name}`),
+    label: t(`gestures:actions.${name}`),
   }));
   return {
     ...spoken,

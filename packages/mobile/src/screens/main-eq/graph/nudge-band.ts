@@ -1,19 +1,37 @@
-import { findBand, FINE_SPEED, nudged, revealHz, type Nudge } from '@musical-eq/core';
+import {
+  findBand,
+  FINE_SPEED,
+  followersOf,
+  moveGroup,
+  nudged,
+  revealHz,
+  toggleSelected,
+  withPrimary,
+  type Nudge,
+} from '@musical-eq/core';
 import { heardState } from '../../../stores/heard-state';
 import { graphPort } from './graph-port';
 
-/** Selects a band and pans to it, for those who reach it without seeing where it is. */
-export function focusBand(index: number) {
+/** Pans to a band, for those who reach it without seeing where it is. */
+export function revealBand(index: number) {
   const band = findBand(heardState(), index);
-  if (!band) return;
-  graphPort.select(index);
-  graphPort.setViewport(revealHz(graphPort.scene().plot.viewport, band.freqHz));
+  if (band) graphPort.setViewport(revealHz(graphPort.scene().plot.viewport, band.freqHz));
 }
 
+export function focusBand(index: number) {
+  graphPort.select(withPrimary(graphPort.scene().selection, index));
+  revealBand(index);
+}
+
+export const toggleBandSelected = (index: number) =>
+  graphPort.select(toggleSelected(graphPort.scene().selection, [index]));
+
+/** One step of a drag or a pinch. As in a drag, the other selected bands follow. */
 export function nudgeBand(index: number, nudge: Nudge) {
   const band = findBand(heardState(), index);
   if (!band) return;
-  const { snap, scale, fine } = graphPort.scene();
-  graphPort.edit(index, nudged(band, nudge, snap, scale, fine ? FINE_SPEED : 1));
+  const { bands, selection, snap, scale, fine } = graphPort.scene();
+  const move = nudged(band, nudge, snap, scale, fine ? FINE_SPEED : 1);
+  graphPort.edit(moveGroup(band, followersOf(index, bands, selection), move));
   focusBand(index);
 }

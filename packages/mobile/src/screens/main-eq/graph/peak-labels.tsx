@@ -36,7 +36,11 @@ function usePeaks({ plot, frozen }: PeaksProps) {
   const selectedIndex = useViewStore((view) => view.selection.primary);
   const placed = useMemo(() => {
     const scene = graphPort.scene();
-    return peakLabels(frozen.after, plot, visibleHandles(plot, scene.bands, scene.selectedIndex));
+    return peakLabels(
+      frozen.after,
+      plot,
+      visibleHandles(plot, scene.bands, scene.selection.primary),
+    );
   }, [frozen, plot]);
   return useMemo(() => {
     const handles = visibleHandles(plot, bands, selectedIndex);

@@ -1,11 +1,4 @@
-import {
-  describePitch,
-  findBand,
-  handleOf,
-  placeReadout,
-  READOUT,
-  type Point,
-} from '@musical-eq/core';
+import { findBand, placeReadout, READOUT, type Point } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '../../../components/label';
@@ -16,13 +9,13 @@ import { useRedraw } from '../../../hooks/use-redraw';
 import { yielding } from '../../../services/pace';
 import { useGraphStore } from '../../../stores/graph-store';
 import { heardState, useScale } from '../../../stores/heard-state';
-import { pitchText, roleText, valueTexts } from './band-text';
+import { gripTexts } from './grip-text';
 import type { PlotProps } from './use-plot';
 
 const onNewValues = yielding(useGraphStore.subscribe);
 
 function gripped() {
-  const { grip } = useGraphStore.getState();
+  const grip = useGraphStore.getState().grips.at(-1);
   return { grip, band: findBand(heardState(), grip?.index ?? null) };
 }
 
@@ -41,21 +34,17 @@ export function Readout({ plot }: PlotProps) {
   useRedraw(useGraphStore.subscribe, () => {
     const { grip, band } = gripped();
     if (!grip || !band) return;
-    place.current?.(placeReadout(grip.finger, handleOf(plot, band, grip.kind), plot.width));
+    place.current?.(placeReadout(grip.finger, grip.at, plot.width));
   });
 
   useRedraw(onNewValues, () => {
     const { grip, band } = gripped();
     if (!grip || !band) return;
-    const pitch = grip.kind === 'node' ? describePitch(band.freqHz, scale) : null;
-    const role = pitch ? `  ${roleText(pitch)}` : '';
-    const outside = pitch?.role === 'outOfKey';
-    live.title.current?.(pitch ? pitchText(pitch) : t('outOfKeyGain'));
+    const { title, role, outside, values } = gripTexts(grip, band, scale);
+    live.title.current?.(title);
     live.inKey.current?.(outside ? '' : role);
     live.remark.current?.((outside ? role : '') + (grip.phase === 'fine' ? ` · ${t('fine')}` : ''));
-    live.values.current?.(
-      grip.phase === 'held' ? t('releaseToEdit') : valueTexts(band, grip.kind).join(' · '),
-    );
+    live.values.current?.(grip.phase === 'held' ? t('releaseToEdit') : values);
   });
 
   return (

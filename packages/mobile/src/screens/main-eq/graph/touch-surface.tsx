@@ -1,6 +1,6 @@
-import { createGraphTouch, type Finger, type TouchInput } from '@musical-eq/core';
+import { createGraphTouch, PLOT_GUTTER, type Finger, type TouchInput } from '@musical-eq/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { claimTouch } from '../../../components/claim-touch';
@@ -23,7 +23,7 @@ function connect() {
       claimTouch();
     }
     const top = plotTop(useGraphStore.getState().zoomLayout);
-    input[kind](fingers.map(({ id, x, y }) => ({ id, x, y: y - top })));
+    input[kind](fingers.map(({ id, x, y }) => ({ id, x: x - PLOT_GUTTER, y: y - top })));
     if (fingersLeft > 0) return;
     for (const release of releases.splice(0)) release();
   }
@@ -54,9 +54,13 @@ function connect() {
 export function TouchSurface({ children }: { children: ReactElement }) {
   const [{ gesture, cancel }] = useState(connect);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', cancel);
+    // Rotation moves the surface under a resting finger, which would read as a long drag.
+    const subscriptions = [
+      AppState.addEventListener('change', cancel),
+      Dimensions.addEventListener('change', cancel),
+    ];
     return () => {
-      subscription.remove();
+      for (const subscription of subscriptions) subscription.remove();
       cancel();
     };
   }, [cancel]);

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { usePlayerParts } from '../../../components/player-parts';
-import { deleteBand } from '../../../stores/band-actions';
+import { deleteBands } from '../../../stores/band-actions';
 import { redo, undo } from '../../../stores/history';
 import { changeGraph } from '../../../stores/graph-store';
 import { graphPort } from './graph-port';
@@ -36,13 +36,14 @@ function actionFor(
   if (event.key === ' ' && !target.closest('[role=button], [role=switch]')) {
     return togglePlayback;
   }
-  const { selectedIndex: index } = graphPort.scene();
+  const { indices, primary: index } = graphPort.scene().selection;
   const onNode = plot.contains(target);
   if (index === null || event.altKey || (!onNode && target.role === 'slider')) return undefined;
   const nudge = NUDGES[event.key];
   if (nudge) return () => nudgeBand(index, nudge);
-  if (event.key === 'Delete' || event.key === 'Backspace') return () => deleteBand(index);
-  return event.key === 'Enter' && onNode ? graphPort.openEditor : undefined;
+  return event.key === 'Delete' || event.key === 'Backspace'
+    ? () => deleteBands(indices)
+    : undefined;
 }
 
 /** The wheel, Shift and the keys, while the Main EQ is the screen in front. */

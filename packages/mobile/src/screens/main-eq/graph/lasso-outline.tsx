@@ -1,0 +1,30 @@
+import { useLive } from '../../../components/live/live';
+import { LivePath } from '../../../components/live/live-path';
+import { useRedraw } from '../../../hooks/use-redraw';
+import { useGraphStore } from '../../../stores/graph-store';
+import { usePalette } from '../../../theme/theme';
+import { Layer, units } from './layer';
+import type { PlotProps } from './use-plot';
+
+export function LassoOutline({ plot }: PlotProps) {
+  const { chosen } = usePalette();
+  const outline = useLive<string>();
+  useRedraw(useGraphStore.subscribe, () => {
+    const points = useGraphStore.getState().lasso?.map(({ x, y }) => `${units(x)} ${units(y)}`);
+    if (points) outline.current?.(`M${points.join('L')}Z`);
+  });
+  return (
+    <Layer {...plot}>
+      <LivePath
+        ref={outline}
+        testID="lasso"
+        fill={chosen}
+        fillOpacity={0.08}
+        fillRule="evenodd"
+        stroke={chosen}
+        strokeWidth={units(1)}
+        strokeDasharray={[units(4), units(4)]}
+      />
+    </Layer>
+  );
+}

@@ -1,0 +1,162 @@
+import { defaultDynamics } from '../../packages/core/src';
+import { expect, stateWith, test } from '../support/fixtures';
+import { near } from '../support/near';
+import { centre, offset } from '../support/touch';
+
+const row = (...gainsDb) =>
+  stateWith(gainsDb.map((gainDb, at) => ({ freqHz: 80 * 4 ** at, gainDb })));
+const withGains = (...gainsDb) => gainsDb.map((db) => ({ gainDb: near(db, 0.1), q: 1 }));
+
+async function expectOneStep(app, graph, before) {
+  await app.button('Undo').tap();
+  await graph.expectBands().toEqual(before.bands);
+  await expect(app.button('Undo')).toBeDisabled();
+}
+
+test('four fingers drag four nodes, as one undo step', async ({ app, graph }) => {
+  const state = row(0, 0, 0, 0);
+  await app.open({ state });
+  const perDb = await graph.pointsPerDb();
+  const nodes = await Promise.all([0, 1, 2, 3].map(graph.node));
+  const gainsDb = [6, -9, 12, -3];
+  await app.touch.drag(
+    nodes,
+    nodes.map((node, at) => offset(node, 0, -gainsDb[at] * perDb)),
+  );
+  await graph.expectBands().toMatchObject(withGains(...gainsDb));
+  await expectOneStep(app, graph, state);
+});
+
+test('a finger that lands on another node during a drag takes it, at full speed', async ({
+  app,
+  graph,
+}) => {
+  await app.open({ state: row(0, 0) });
+  const perDb = await graph.pointsPerDb();
+  const [first, second] = [await graph.node(0), await graph.node(1)];
+  await app.touch.down(first);
+  await app.touch.move(offset(first, 0, -3 * perDb));
+  await app.touch.down(second);
+  await app.touch.move([offset(first, 0, -6 * perDb), offset(second, 0, 6 * perDb)]);
+  await app.touch.up();
+  await graph.expectBands().toMatchObject(withGains(6, -6));
+});
+
+test('a resting finger means Fine, whether it lands with the other or first', async ({
+  app,
+  graph,
+}) => {
+  await app.open({ state: row(0) });
+  const rise = -10 * (await graph.pointsPerDb());
+  const rest = await graph.at(0.8, 0.85);
+  let node = await graph.node();
+  await app.touch.drag([node, rest], [offset(node, 0, rise), rest]);
+  await graph.expectBands().toMatchObject(withGains(1));
+
+  node = await graph.node();
+  await app.touch.down(rest);
+  await app.touch.hold();
+  await app.touch.down(node);
+  await app.touch.move([rest, offset(node, 0, rise)]);
+  await app.touch.up();
+  await graph.expectBands().toMatchObject(withGains(2));
+});
+
+test('a lasso selects bands, which then move, scale and go together', async ({
+  app,
+  graph,
+  page,
+}) => {
+  const state = row(4, -6, 5);
+  await app.open({ state });
+  const [first, second] = [await graph.node(0), await graph.node(1)];
+  await app.touch.down(offset(first, -30, -70));
+  await app.touch.move(offset(second, 30, -70), 2);
+  await app.touch.move(offset(second, 30, 50));
+  await app.touch.move(offset(first, -30, 50));
+  await expect(page.getByTestId('lasso')).toBeVisible();
+  await app.touch.up();
+  await expect(page.getByTestId('lasso')).toBeHidden();
+  await expect(app.node(0)).toHaveAttribute('aria-valuetext', /one of 2 selected/);
+  await expect(app.node(2)).not.toHaveAttribute('aria-valuetext', /selected/);
+
+  const to = { x: await graph.xOf(240), y: first.y - 2 * (await graph.pointsPerDb()) };
+  await app.touch.drag(first, to);
+  await graph
+    .expectBands()
+    .toMatchObject([
+      { freqHz: near(240, 2), gainDb: near(6, 0.1) },
+      { freqHz: near(960, 8), gainDb: near(-9, 0.15) },
+      state.bands[2],
+    ]);
+  await expectOneStep(app, graph, state);
+
+  await page.keyboard.press('ArrowUp');
+  await graph.expectBands().toMatchObject(withGains(4.5, -6.75, 5));
+  await page.keyboard.press('Delete');
+  await graph.expectBands().toMatchObject([{ index: 2 }]);
+});
+
+test('taps reach the rest of a pile after one of its bands is deleted', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({ state: stateWith([{}, {}, {}]) });
+  const spot = await graph.node();
+  await app.touch.tap(spot);
+  await app.touch.tap(spot);
+  await page.getByRole('button', { name: /^Delete/ }).tap();
+  for (const number of [1, 3, 1]) {
+    await app.touch.tap(spot);
+    await expect(app.button(`Edit band ${number}`)).toBeVisible();
+  }
+});
+
+test('the side curve can be pulled where it is drawn', async ({ app, graph }) => {
+  const shelf = { type: 'lowShelf', freqHz: 8000 };
+  await app.open({
+    state: stateWith([
+      { ...shelf, channel: 'mid', gainDb: 12 },
+      { ...shelf, channel: 'side', gainDb: -12 },
+    ]),
+  });
+  const perDb = await graph.pointsPerDb();
+  const spot = offset(await graph.at(0.3, 0.5), 0, 12 * perDb);
+  await Promise.all([app.touch.down(spot), app.touch.move(offset(spot, 0, 4 * perDb), 1)]);
+  await app.touch.up();
+  await graph.expectBand(2).toMatchObject({ gainDb: near(-4, 0.1) });
+});
+
+test('the triangle sets a dynamic band’s range', async ({ app, graph, page }) => {
+  const state = stateWith([{ gainDb: 3, dynamics: defaultDynamics() }]);
+  await app.open({ state });
+  const perDb = await graph.pointsPerDb();
+  const node = await graph.node();
+  await app.touch.tap(node);
+  const triangle = page.getByTestId('range-handle-0');
+  await expect.poll(async () => (await centre(triangle)).y).toBeCloseTo(node.y + 12 * perDb, 0);
+  await app.touch.down(await centre(triangle));
+  await app.touch.move(offset(node, 0, 18 * perDb));
+  await expect(page.getByTestId('readout')).toHaveText(/Dynamic range.*−18\.0 dB/);
+  await app.touch.up();
+  await graph.expectBand().toMatchObject({ gainDb: 3, dynamics: { rangeDb: near(18, 0.1) } });
+  await expectOneStep(app, graph, state);
+});
+
+test('rotation ends a drag where it was', async ({ app, graph, page }) => {
+  const state = row(0);
+  await app.open({ state });
+  const node = await graph.node();
+  const held = offset(node, 0, -6 * (await graph.pointsPerDb()));
+  await app.touch.down(node);
+  await app.touch.move(held);
+  await graph.expectBands().toMatchObject(withGains(6));
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: height, height: width });
+  await expect(page.getByTestId('readout')).toBeHidden();
+  await app.touch.move(offset(held, 40, 60));
+  await app.touch.up();
+  expect(await graph.savedBands()).toMatchObject([{ freqHz: 80, gainDb: near(6, 0.1) }]);
+  await expectOneStep(app, graph, state);
+});
