@@ -51,6 +51,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: dark.screen },
     ],
+    // An app built with Xcode 27 ends at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/with-debug-internet.js',
   ],
   // The web export sets it to ".", so that it runs from any folder of any server.

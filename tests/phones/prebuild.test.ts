@@ -100,3 +100,14 @@ it('iOS has the name and icon, and runs on iPhone and iPad in every orientation'
     '.png',
   );
 });
+
+it('iOS starts React Native from a scene, as Xcode 27 demands', () => {
+  const info = plist.parse(read('ios/MusicalEqualizer/Info.plist'));
+  const scenes = info.UIApplicationSceneManifest.UISceneConfigurations;
+  expect(scenes.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+  const delegate = read('ios/MusicalEqualizer/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('UIWindow(frame');
+});
