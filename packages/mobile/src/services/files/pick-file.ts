@@ -1,34 +1,61 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 import type { PickedFile } from './types';
 
-let swept = false;
+/** Where iOS's picker puts its copies. Android's go there too. */
+const copies = () => new Directory(Paths.cache, 'DocumentPicker');
 
-/** The picker's copies from earlier runs of the app have no owner left to release them. */
-function sweepOldCopies() {
-  if (swept) return;
-  swept = true;
-  const copies = new Directory(Paths.cache, 'DocumentPicker');
-  if (copies.exists) copies.delete();
+let pickCount = 0;
+
+function remove(entry: File | Directory) {
+  if (entry.exists) entry.delete();
 }
 
-/** Null if the user cancels. There is no filter, as it would hide files with no extension. */
+/** A provider's file may be a stream that can't seek, so it is read through a copy. */
+async function copyToCache(uri: string, name: string): Promise<File> {
+  copies().create({ idempotent: true });
+  const copy = new File(copies(), name);
+  try {
+    await new File(uri).copy(copy);
+    return copy;
+  } catch (error) {
+    remove(copy);
+    throw error;
+  }
+}
+
+/**
+ * Null if the user cancels. There is no filter, as it would hide files with no extension.
+ *
+ * Android's picker would copy the file on the UI thread. So it is copied here, at its first read,
+ * and a file that is refused for its size is never copied.
+ */
 export async function pickFile(): Promise<PickedFile | null> {
-  sweepOldCopies();
-  const { assets } = await getDocumentAsync();
+  // Copies from earlier runs of the app have no owner left to release them.
+  if (pickCount === 0) remove(copies());
+  const copyName = String(++pickCount);
+  const pickerCopies = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: pickerCopies });
   if (!assets) return null;
-  const [{ name, uri }] = assets;
-  const copy = new File(uri);
+  const [{ name, uri, size }] = assets;
+
+  let copy = pickerCopies ? new File(uri) : null;
+  let copying = copy && Promise.resolve(copy);
+  const copied = () => (copying ??= copyToCache(uri, copyName).then((file) => (copy = file)));
   return {
     name,
-    sizeBytes: copy.size,
-    readText: () => copy.text(),
-    // Only the legacy API encodes a range natively; in Hermes that would block the UI.
-    readBase64: (position, length) =>
-      readAsStringAsync(uri, { encoding: 'base64', position, length }),
-    release() {
-      if (copy.exists) copy.delete();
+    // A cloud provider may not know the size.
+    sizeBytes: size || (await copied()).size,
+    get uri() {
+      return copy?.uri ?? uri;
     },
+    readText: async () => (await copied()).text(),
+    // Only the legacy API encodes a range natively; in Hermes that would block the UI.
+    readBase64: async (position, length) =>
+      readAsStringAsync((await copied()).uri, { encoding: 'base64', position, length }),
+    // A copy that failed has removed itself.
+    release: () => void copying?.then(remove, () => undefined),
   };
 }

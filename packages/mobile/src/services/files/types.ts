@@ -6,9 +6,18 @@ interface FileFacts {
   release(): void;
 }
 
-/** The web has the file as a Blob. Phones read it in chunks, so that it is never whole in memory. */
+/**
+ * The web has the file as a Blob. Phones read it in chunks, so that it is never whole in memory.
+ * Their `uri` is one that `File.copy` takes: the app's copy once there is one, else the provider's.
+ */
 export type PickedFile = FileFacts &
-  ({ blob: Blob } | { readBase64(offsetBytes: number, lengthBytes: number): Promise<string> });
+  (
+    | { blob: Blob }
+    | {
+        readonly uri: string;
+        readBase64(offsetBytes: number, lengthBytes: number): Promise<string>;
+      }
+  );
 
 export interface OutgoingFile {
   /** Any text: it is made safe for a file name. */
