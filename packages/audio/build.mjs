@@ -6,7 +6,8 @@ import { build } from 'esbuild';
 const ROOT = import.meta.dirname;
 
 /** The page may run its own code and nothing else, and can reach no network. */
-const POLICY = "default-src 'none'; script-src 'unsafe-inline' blob:; worker-src blob:";
+const POLICY =
+  "default-src 'none'; script-src 'unsafe-inline' blob:; worker-src blob:; media-src blob:";
 
 async function bundle(entry, options) {
   const { outputFiles } = await build({

@@ -70,6 +70,10 @@ export type Command =
   /** Ends live input. On the web, send it from within the tap: Safari starts sound only there. */
   | { type: 'play' }
   | { type: 'pause' }
+  /** The system wants silence. Whatever sounds stops, with the reason `interrupted`. */
+  | { type: 'interrupt' }
+  /** On while the user plays keys. Live input has low latency without it. Off at first. */
+  | { type: 'lowLatency'; enabled: boolean }
   | { type: 'seek'; positionSec: number }
   /** Off at first. */
   | { type: 'loop'; enabled: boolean }

@@ -60,6 +60,10 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
         return playback.play();
       case 'pause':
         return playback.pause();
+      case 'interrupt':
+        return playback.interrupt();
+      case 'lowLatency':
+        return playback.wantLowLatency(command.enabled);
       case 'live':
         return command.enabled ? void playback.startLive() : playback.endLive();
       case 'monitor':

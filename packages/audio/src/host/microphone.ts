@@ -21,7 +21,7 @@ export class Microphone {
   private request = 0;
 
   constructor(
-    private readonly input: AudioNode,
+    private input: AudioNode,
     private readonly onLost: () => void,
   ) {}
 
@@ -36,8 +36,7 @@ export class Microphone {
         return 'withdrawn';
       }
       stream.getTracks().forEach((track) => (track.onended = this.onLost));
-      this.source = (this.input.context as AudioContext).createMediaStreamSource(stream);
-      this.source.connect(this.input);
+      this.connect(stream);
       return 'open';
     } catch (error) {
       if (request !== this.request) return 'withdrawn';
@@ -46,12 +45,23 @@ export class Microphone {
     }
   }
 
+  /** Feeds another node from now on, which may be in another context. */
+  moveTo(input: AudioNode): void {
+    this.input = input;
+    if (this.source) this.connect(this.source.mediaStream);
+  }
+
   close(): void {
     this.request++;
     if (this.source) stopTracks(this.source.mediaStream);
     this.source?.disconnect();
     this.source = null;
     setAudioSession('playback');
+  }
+
+  private connect(stream: MediaStream): void {
+    this.source = (this.input.context as AudioContext).createMediaStreamSource(stream);
+    this.source.connect(this.input);
   }
 }
 

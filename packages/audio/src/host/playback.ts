@@ -1,6 +1,8 @@
 import type { HostEvent, PlayerStatus, StopReason, TrackRole } from '../messages';
+import { onUnplugged } from './device-watch';
+import { DropoutDetector } from './dropout-detector';
 import { Microphone } from './microphone';
-import { Output, setAudioSession } from './output';
+import { Output, setAudioSession, type Latency } from './output';
 import type { SharedTrack } from './shared-track';
 import { Threads } from './threads';
 
@@ -10,13 +12,20 @@ const STOPPED: PlayerStatus = { input: 'file', playing: false, monitoring: false
 export class Playback {
   readonly tracks: Partial<Record<TrackRole, SharedTrack>> = {};
   readonly threads: Threads;
-  private readonly output = new Output(() => this.loseOutput());
+  private output = this.openOutput('playback');
   private readonly microphone: Microphone;
   private status = STOPPED;
+  private positionSec = 0;
+  private keysInUse = false;
+  private dropouts = new DropoutDetector();
+  /** Low latency has been tried on this device, and the sound dropped out. */
+  private tooSlow = false;
+  private stopWatchingDevices: (() => void) | undefined;
 
   constructor(private readonly emit: (event: HostEvent) => void) {
     this.threads = new Threads(this.output.context, (event) => {
       if (event.type === 'ended') return this.endTrack();
+      if (event.type === 'frame') this.followFrame(event.positionSec);
       if (event.type !== 'quiet') return emit(event);
       if (!this.status.playing && !this.isLive) this.output.sleep();
     });
@@ -46,6 +55,7 @@ export class Playback {
     if (!this.tracks.main) return;
     this.endLive();
     setAudioSession('playback');
+    if (!this.status.playing) this.prepareOutput(this.keysInUse);
     this.output.wake();
     if (!this.status.playing) this.threads.tell({ type: 'play' });
     this.setStatus({ ...STOPPED, playing: true });
@@ -61,10 +71,11 @@ export class Playback {
     const outcome = await this.microphone.open();
     if (outcome === 'withdrawn') return;
     if (outcome !== 'open') return this.emit({ type: 'liveFailed', code: outcome });
-    this.output.wake();
     this.threads.tell({ type: 'pause' });
     this.threads.tell({ type: 'live', enabled: true });
     this.setStatus({ ...STOPPED, input: 'live' });
+    this.prepareOutput(true);
+    this.output.wake();
   }
 
   endLive(): void {
@@ -80,7 +91,18 @@ export class Playback {
     this.setStatus({ ...this.status, monitoring: enabled });
   }
 
+  /** Going back to deep buffers waits for the next Play, since a change leaves a short gap. */
+  wantLowLatency(enabled: boolean): void {
+    this.keysInUse = enabled;
+    if (enabled) this.prepareOutput(true);
+  }
+
+  interrupt(): void {
+    if (this.status.playing || this.isLive) this.stop('interrupted');
+  }
+
   close(): void {
+    this.stopWatchingDevices?.();
     this.microphone.close();
     this.threads.close();
     this.output.close();
@@ -98,11 +120,42 @@ export class Playback {
     this.emit({ type: 'stopped', reason: 'ended' });
   }
 
-  private loseOutput(): void {
-    if (this.output.context.state === 'closed') {
-      return this.emit({ type: 'crashed', detail: 'The audio context was closed' });
+  private openOutput(latency: Latency, sampleRate?: number): Output {
+    return new Output(latency, (how) => this.loseOutput(how), sampleRate);
+  }
+
+  /** A context keeps the latency that it was made with, so another latency takes a new context. */
+  private prepareOutput(lowLatency: boolean): void {
+    const latency = lowLatency && !this.tooSlow ? 'interactive' : 'playback';
+    const old = this.output;
+    if (latency === old.latency && !old.openedInCall) return;
+    this.output = this.openOutput(latency, this.sampleRate);
+    old.close();
+    this.dropouts = new DropoutDetector();
+    this.threads.moveTo(this.output.context, this.tracks, this.positionSec);
+    this.microphone.moveTo(this.threads.input);
+    if (this.status.playing) this.threads.tell({ type: 'play' });
+    if (this.status.playing || this.isLive) this.output.wake();
+  }
+
+  private followFrame(positionSec: number): void {
+    this.positionSec = positionSec;
+    const { latency, context } = this.output;
+    if (latency === 'playback' || context.state !== 'running') return;
+    if (!this.dropouts.read(performance.now() / 1000, context.currentTime)) return;
+    this.tooSlow = true;
+    this.prepareOutput(false);
+  }
+
+  private loseOutput(how: 'stopped' | 'neverStarted'): void {
+    // After a lock or a call, iOS may never start this context again, or any other in this page.
+    if (how === 'neverStarted' || this.output.context.state === 'closed') {
+      return this.emit({
+        type: 'crashed',
+        detail: `The audio context is ${this.output.context.state}`,
+      });
     }
-    if (this.status.playing || this.isLive) this.stop('interrupted');
+    this.interrupt();
     this.threads.tell({ type: 'halt' });
   }
 
@@ -110,6 +163,10 @@ export class Playback {
     const fields = Object.keys(status) as (keyof PlayerStatus)[];
     if (fields.every((field) => status[field] === this.status[field])) return;
     this.status = status;
+    this.stopWatchingDevices?.();
+    // Or the speaker would take over from the headphones, and howl into the microphone.
+    if (status.playing || status.monitoring)
+      this.stopWatchingDevices = onUnplugged(() => this.interrupt());
     this.emit({ type: 'status', status });
   }
 }

@@ -1,9 +1,20 @@
 // The host inside a phone's web view: the same messages, as JSON text.
 import { startHost } from '../host/index';
+import { createAudioFocus } from './audio-focus';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
 
-const host = startHost((event) => ReactNativeWebView.postMessage(JSON.stringify(event)));
+const interrupt = () => host.send({ type: 'interrupt' });
+/** iOS interrupts the audio context by itself. */
+const wantFocus = /Android/.test(navigator.userAgent) ? createAudioFocus(interrupt) : null;
+
+const host = startHost((event) => {
+  if (event.type === 'status') wantFocus?.(event.status.playing || event.status.input === 'live');
+  ReactNativeWebView.postMessage(JSON.stringify(event));
+});
 
 // iOS fires messages on the window and Android on the document. Capturing hears each one once.
 addEventListener('message', ({ data }) => host.send(JSON.parse(data)), { capture: true });
+
+// The app can't do this: on Android its messages wait while it is in the background.
+document.addEventListener('visibilitychange', () => document.hidden && interrupt());

@@ -71,6 +71,7 @@ export class Player {
         const track = new PagedTrack(command.frames, command.pages);
         if (command.role === 'sidechain') return transport.setSidechain(track);
         transport.load(track);
+        transport.seek(command.startSec);
         this.follower.edit([]);
         return this.announceJump();
       }
