@@ -59,6 +59,16 @@ for (const rate of [44_100, 48_000, 8000]) {
   });
 }
 
+test('a loop region turns in mid-cycle with no click @realtime', async ({ host }) => {
+  await host.open(wav(44_100, tone(100, -20, 30, 44_100)));
+  host.send({ ...LOOP, region: { startSec: 20, endSec: 20.4025 } }, seek(20), PLAY);
+  await host.until(() => host.output[0].at(-1));
+  const [heard] = await host.listen(2);
+  expect(sineDb(heard)).toBeCloseTo(-20, 0);
+  expect(clickDb(heard)).toBeLessThan(-100);
+  expect(host.last('frame').positionSec).toBeLessThan(20.4025);
+});
+
 test('pause, play, seek and a new track make no click', async ({ host }) => {
   const file = wav(48_000, tone(100, -20, 30, 48_000));
   await host.open(file);

@@ -49,6 +49,11 @@ export interface TimeSpan {
   toSec: number;
 }
 
+export interface LoopRegion {
+  startSec: number;
+  endSec: number;
+}
+
 export interface PlayerStatus {
   input: 'file' | 'live';
   /** The file is playing. Always false on live input. */
@@ -75,8 +80,8 @@ export type Command =
   /** On while the user plays keys. Live input has low latency without it. Off at first. */
   | { type: 'lowLatency'; enabled: boolean }
   | { type: 'seek'; positionSec: number }
-  /** Off at first. */
-  | { type: 'loop'; enabled: boolean }
+  /** Off at first. With no `region`, the whole track loops. */
+  | { type: 'loop'; enabled: boolean; region?: LoopRegion | null }
   /**
    * Ends in `opened`. A new main track starts paused at 0 with an empty timeline, and ends live
    * input. On failure what was loaded stays. A later `open` for the same role cancels this one.

@@ -1,6 +1,9 @@
 import { clamp } from '@musical-eq/core';
 
-const FADE_SEC = 0.015;
+export const FADE_SEC = 0.015;
+
+/** From 0 to 1 as `progress` does, with no corner at either end. */
+export const raisedCosine = (progress: number): number => (1 - Math.cos(Math.PI * progress)) / 2;
 
 /** A gain that opens and shuts along a raised cosine, so that it makes no click. */
 export class Fade {
@@ -24,7 +27,7 @@ export class Fade {
     if (open && this.progress === 1) return;
     for (let i = 0; i < block[0].length; i++) {
       this.progress = clamp(this.progress + (open ? this.step : -this.step), 0, 1);
-      const gain = (1 - Math.cos(Math.PI * this.progress)) / 2;
+      const gain = raisedCosine(this.progress);
       block[0][i] *= gain;
       block[1][i] *= gain;
     }

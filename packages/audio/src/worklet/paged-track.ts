@@ -6,12 +6,15 @@ const PAGES_AHEAD = 12;
 /** Few, so that a burst of seeks leaves the worker no backlog. */
 const MAX_REQUESTS = 2;
 
+const pageOf = (frame: number) => Math.floor(frame / PAGE_FRAMES);
+
 /** The few pages of a track that playback needs next, fetched from the stream worker. */
 export class PagedTrack {
   private readonly pages = new Map<number, Block>();
   private readonly requested = new Set<number>();
   private wanted: number[] = [];
-  private loopFrames = 0;
+  private lastPage = 0;
+  private restartPage = 0;
 
   constructor(
     readonly frames: number,
@@ -25,28 +28,37 @@ export class PagedTrack {
     };
   }
 
-  /** Asks for the pages from a frame on, and for those after the turn of a loop. */
-  prepare(frame: number, loopFrames: number): void {
-    const first = Math.floor(frame / PAGE_FRAMES);
-    if (first === this.wanted[0] && loopFrames === this.loopFrames) return;
-    const loopPages = Math.ceil(loopFrames / PAGE_FRAMES);
-    this.loopFrames = loopFrames;
-    this.wanted = Array.from({ length: PAGES_AHEAD }, (_, ahead) => (first + ahead) % loopPages);
+  /** Asks for the pages from `frame` to `lastFrame`, and then for those from `restartFrame` on. */
+  prepare(frame: number, lastFrame: number, restartFrame: number): void {
+    const first = pageOf(frame);
+    const last = pageOf(lastFrame);
+    const restart = pageOf(restartFrame);
+    if (first === this.wanted[0] && last === this.lastPage && restart === this.restartPage) return;
+    this.lastPage = last;
+    this.restartPage = restart;
+    this.wanted = [first];
+    for (let page = first; this.wanted.length < PAGES_AHEAD;) {
+      page = page < last ? page + 1 : restart;
+      this.wanted.push(page);
+    }
     this.request();
   }
 
   has(frame: number): boolean {
-    return this.pages.has(Math.floor(frame / PAGE_FRAMES));
+    return this.pages.has(pageOf(frame));
   }
 
-  /** Copies frames of one page into a stereo block. A mono track goes to both sides. */
+  /** Copies frames into a stereo block, if their pages are here. A mono track goes to both channels. */
   copy(frame: number, count: number, into: Float32Array[], at: number): void {
-    const page = this.pages.get(Math.floor(frame / PAGE_FRAMES));
-    if (!page) return;
-    const from = frame % PAGE_FRAMES;
-    for (let side = 0; side < 2; side++) {
-      const samples = page[Math.min(side, page.length - 1)];
-      for (let i = 0; i < count; i++) into[side][at + i] = samples[from + i];
+    for (let done = 0; done < count;) {
+      const page = this.pages.get(pageOf(frame + done));
+      const from = (frame + done) % PAGE_FRAMES;
+      const length = Math.min(count - done, PAGE_FRAMES - from);
+      for (let channel = 0; page && channel < 2; channel++) {
+        const samples = page[Math.min(channel, page.length - 1)];
+        for (let i = 0; i < length; i++) into[channel][at + done + i] = samples[from + i];
+      }
+      done += length;
     }
   }
 

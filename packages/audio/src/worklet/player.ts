@@ -65,8 +65,7 @@ export class Player {
         transport.seek(command.positionSec);
         return this.announceJump();
       case 'loop':
-        transport.loop = command.enabled;
-        return;
+        return transport.setLoop(command.enabled, command.region ?? null);
       case 'track': {
         const track = new PagedTrack(command.frames, command.pages);
         if (command.role === 'sidechain') return transport.setSidechain(track);
