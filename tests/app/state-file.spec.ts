@@ -32,9 +32,12 @@ test('a bad file names its fault and changes nothing @phone', async ({ app, page
   await app.open({ state: STATE });
   await presets.open();
   for (const [content, reason] of [
-    ['RIFF\0\0\0\0WAVE', 'the file is not JSON text'],
-    [JSON.stringify(STATE).slice(0, 500), 'the JSON is damaged or cut short'],
-    [JSON.stringify({ ...STATE, bypass: 'no' }), 'bypass should be true or false, not "no"'],
+    ['RIFF\0\0\0\0WAVE', 'this is some other kind of file'],
+    [JSON.stringify(STATE).slice(0, 500), 'the file is damaged or cut short'],
+    [
+      JSON.stringify({ ...STATE, bypass: 'no' }),
+      'the bypass switch can’t be read (bypass should be',
+    ],
     [JSON.stringify(STATE).padEnd(1_000_001), 'the file is larger than 1 MB'],
   ]) {
     await presets.importFile(content);

@@ -9,6 +9,8 @@ import {
   LIMITS,
   parseState,
   readState,
+  setKey,
+  updateMaster,
 } from '.';
 
 const sample = () => stateWith([{ gainDb: 3 }, { type: 'notch', dynamics: defaultDynamics() }]);
@@ -39,18 +41,23 @@ it('reads an exported file the same with a byte-order mark and CRLF', () => {
 
 it.each([
   [' \n', 'the file is empty'],
-  ['ID3\x04', 'the file is not JSON text'],
-  ['{\0"\0v\0', 'the file is not JSON text'],
-  ['{"version": 1,', 'the JSON is damaged or cut short'],
-  ['null', 'the file should be an object, not null'],
-  ['{"version": 3, "sources": []}', 'bands is missing'],
-  [fileWith((s) => delete s.master.widthPct), 'master.widthPct is missing'],
-  [fileWith((s) => (s.bands[1].q = '2')), 'bands[1].q should be a number, not "2"'],
+  ['ID3\x04', 'this is some other kind of file (not UTF-8 JSON that starts with "{")'],
+  ['{\0"\0v\0', 'not UTF-8 JSON'],
+  ['{"version": 1,', 'the file is damaged or cut short ('],
+  ['null', 'some other kind of file (the top level should be an object, not null)'],
+  ['{"version": 3, "sources": []}', 'some other kind of file (no bands)'],
+  ['{"name": "x"}', 'some other kind of file (no version)'],
+  [fileWith(() => {}, '2'), 'the version number can’t be read'],
+  [fileWith((s) => delete s.master.widthPct), 'the stereo width is missing (no master.widthPct)'],
+  [
+    fileWith((s) => (s.bands[1].q = '2')),
+    'band 2’s Q can’t be read (bands[1].q should be a number, not "2")',
+  ],
   [fileWith((s) => (s.bands[0].type = 'comb')), 'should be a known band type, not "comb"'],
-  [fileWith((s) => (s.bands[1].index = 0)), 'two bands have the same "index"'],
-  [fileWith((s) => (s.scaleSlots[1].slot = 0)), 'two scale slots have the same "slot"'],
-  [fileWith((s) => s.scaleSlots[2].scale.notes.pop()), 'notes should be 12 notes long, not 11'],
-  [JSON.stringify(stateWith(Array(17).fill({}))), 'should be at most 16 bands long, not 17'],
+  [fileWith((s) => (s.bands[1].index = 0)), 'two bands can’t be told apart ("index" is 0 twice)'],
+  [fileWith((s) => (s.scaleSlots[1].slot = 0)), 'two scale slots can’t be told apart'],
+  [fileWith((s) => s.scaleSlots[2].scale.notes.pop()), 'slot 3’s set of notes can’t be read'],
+  [JSON.stringify(stateWith(Array(17).fill({}))), 'it has more than 16 bands'],
 ])('names the cause of refusal %#', (text, reason) => expect(reasonFor(text)).toContain(reason));
 
 it('refuses a text of over 1 MB, even one that holds a state', () => {
@@ -66,8 +73,8 @@ it('holds values within their limits, and says which', () => {
   expect(state.bands[1].dynamics.ratio).toBe(0.1);
   expect(state.master.outLimiter.ceilingDb).toBe(0);
   expect(warnings).toEqual([
-    'bands[1].dynamics.ratio 0 is out of range, and became 0.1',
-    'master.outLimiter.ceilingDb Infinity is out of range, and became 0',
+    'Band 2’s ratio was out of range, and is now 0.1 (bands[1].dynamics.ratio was 0)',
+    'The limiter ceiling was out of range, and is now 0 (master.outLimiter.ceilingDb was Infinity)',
   ]);
 });
 
@@ -107,9 +114,29 @@ describe('a newer version', () => {
     (patch) => {
       const { state, warnings } = parseState(fileWith((s) => Object.assign(s.bands[0], patch), 3));
       expect(state.bands).toEqual([sample().bands[1]]);
-      expect(warnings[1]).toContain(`Left out: bands[0].${Object.keys(patch)}`);
+      expect(warnings[1]).toContain(`Band 1 was left out (bands[0].${Object.keys(patch)}`);
     },
   );
+
+  it.each(['scaleSlots', 'master', 'bands'])('loads what it has when %s is missing', (part) => {
+    const whole = setKey(updateMaster(sample(), { widthPct: 150 }), 9, 'minor');
+    const parsed = readState({ ...whole, version: 3, [part]: undefined });
+    expect(parsed.state).toEqual({ ...whole, [part]: defaultState()[part] });
+    expect(parsed.warnings[1]).toContain(`is not in the file (no ${part})`);
+    expect(parsed.lacksKeys ?? false).toBe(part === 'scaleSlots');
+  });
+
+  it('says once that a band of a new type is left out, whatever fields it lacks', () => {
+    const { warnings } = readState({ ...sample(), version: 3, bands: [{ type: 'spectral' }] });
+    expect(warnings.slice(1)).toEqual([
+      'Band 1 was left out (bands[0].type should be a known band type, not "spectral")',
+    ]);
+  });
+
+  it('loads 16 bands of a file that has more', () => {
+    const parsed = readState({ ...stateWith(Array(18).fill({ gainDb: 2 })), version: 3 });
+    expect(parsed.state.bands).toHaveLength(16);
+  });
 
   it('puts defaults in place of values that it does not know, and keeps their neighbours', () => {
     const text = fileWith((s) => {

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { clampTo, type Range } from '../math';
 import { defaultSlot } from './defaults';
 import { LIMITS, NOTE_AMOUNT_RANGE, SLOT_COUNT, STATE_VERSION } from './limits';
-import { knownPart, newerStateSchema } from './newer-state';
+import { describeUnknownParts, isNewerState, knownPart } from './newer-state';
 import { setSlotLabel } from './scale-edits';
-import { describeIssue, stateSchema } from './state-schema';
+import { describeClamp, describeRefusal, otherKindOfFile, type Path } from './state-messages';
+import { stateSchema } from './state-schema';
 import type { PluginState } from './types';
 
 export const MAX_STATE_FILE_BYTES = 1_000_000;
@@ -15,6 +16,8 @@ const RANGES: Partial<Record<string, Range>> = { ...LIMITS, noteAmounts: NOTE_AM
 export interface ParsedState {
   state: PluginState;
   warnings: string[];
+  /** A newer file had no scale slots that this version can read: the state's are only defaults. */
+  lacksKeys?: true;
 }
 
 export class InvalidStateError extends Error {
@@ -28,34 +31,31 @@ export class InvalidStateError extends Error {
 }
 
 /** Clamps every number that has a range, in place and at every depth. */
-function holdWithinLimits(fields: object, place: string, warnings: string[], listRange?: Range) {
+function clampNumbers(fields: object, parent: Path, warnings: string[], listRange?: Range) {
   for (const [field, value] of Object.entries(fields)) {
-    const path = Array.isArray(fields) ? `${place}[${field}]` : place ? `${place}.${field}` : field;
+    const path = [...parent, Array.isArray(fields) ? Number(field) : field];
     const range = listRange ?? RANGES[field];
-    if (value && typeof value === 'object') holdWithinLimits(value, path, warnings, range);
+    if (value && typeof value === 'object') clampNumbers(value, path, warnings, range);
     else if (range && typeof value === 'number' && clampTo(value, range) !== value) {
-      const held = clampTo(value, range);
-      Object.assign(fields, { [field]: held });
-      warnings.push(`${path} ${value} is out of range, and became ${held}`);
+      Object.assign(fields, { [field]: clampTo(value, range) });
+      warnings.push(describeClamp(path, value, clampTo(value, range)));
     }
   }
 }
 
 function requireDistinct<T>(items: T[], field: keyof T & string, plural: string) {
-  if (new Set(items.map((item) => item[field])).size < items.length) {
-    throw new InvalidStateError(`two ${plural} have the same "${field}"`);
-  }
+  const values = items.map((item) => item[field]);
+  const repeated = values.find((value, i) => values.indexOf(value) < i);
+  if (repeated === undefined) return;
+  const cause = `"${field}" is ${JSON.stringify(repeated)} twice`;
+  throw new InvalidStateError(`two ${plural} can’t be told apart (${cause})`);
 }
 
 function checkShape(value: unknown, warnings: string[]): PluginState {
-  const known = v.is(newerStateSchema, value) ? knownPart(value) : value;
-  if (known !== value) {
-    const { issues = [] } = v.safeParse(stateSchema, value);
-    warnings.push(...issues.map((issue) => `Left out: ${describeIssue(issue)}`));
-  }
-  const result = v.safeParse(stateSchema, known, { abortEarly: true });
-  if (!result.success) throw new InvalidStateError(describeIssue(result.issues[0]));
-  if (result.output.version > STATE_VERSION) warnings.unshift(NEWER);
+  const isNewer = isNewerState(value);
+  if (isNewer) warnings.push(NEWER, ...describeUnknownParts(value));
+  const result = v.safeParse(stateSchema, isNewer ? knownPart(value) : value, { abortEarly: true });
+  if (!result.success) throw new InvalidStateError(describeRefusal(result.issues[0]));
   return result.output;
 }
 
@@ -66,7 +66,7 @@ export function readState(value: unknown): ParsedState {
   requireDistinct(read.bands, 'id', 'bands');
   requireDistinct(read.bands, 'index', 'bands');
   requireDistinct(read.scaleSlots, 'slot', 'scale slots');
-  holdWithinLimits(read, '', warnings);
+  clampNumbers(read, [], warnings);
   const state = {
     ...read,
     version: STATE_VERSION,
@@ -82,6 +82,7 @@ export function readState(value: unknown): ParsedState {
       state,
     ),
     warnings,
+    ...(read.version > STATE_VERSION && read.scaleSlots.length === 0 && { lacksKeys: true }),
   };
 }
 
@@ -98,8 +99,8 @@ export function parseState(text: string): ParsedState {
   } catch (error) {
     throw new InvalidStateError(
       json.startsWith('{') && !json.includes('\0')
-        ? `the JSON is damaged or cut short (${(error as Error).message.replace(/\s+/g, ' ')})`
-        : 'the file is not JSON text (UTF-8 that starts with "{")',
+        ? `the file is damaged or cut short (${(error as Error).message.replace(/\s+/g, ' ')})`
+        : otherKindOfFile('not UTF-8 JSON that starts with "{"'),
     );
   }
   return readState(value);

@@ -82,15 +82,3 @@ export const stateSchema = group({
   }),
   bypass: flag,
 });
-
-const MAX_QUOTED_LENGTH = 24;
-
-/** `bands[2].type should be a known band type, not "comb"` */
-export function describeIssue(issue: v.BaseIssue<unknown>): string {
-  const place = v.getDotPath(issue)?.replace(/\.(\d+)/g, '[$1]') ?? 'the file';
-  if (issue.input === undefined) return `${place} is missing`;
-  const { message, received } = issue;
-  const found =
-    received.length > MAX_QUOTED_LENGTH ? `${received.slice(0, MAX_QUOTED_LENGTH)}…` : received;
-  return `${place} should be ${message}, not ${found}`;
-}

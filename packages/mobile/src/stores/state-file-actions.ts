@@ -50,19 +50,19 @@ export async function pickStateFile(): Promise<StateFile | null> {
 }
 
 /** Whether the file's slots would take the place of keys, labels or amounts that the user set. */
-export function replacesChosenKeys({ state }: StateFile): boolean {
+export function replacesChosenKeys({ state, lacksKeys }: StateFile): boolean {
   const { scaleSlots, keySource } = currentSong();
   const setByHand =
     keySource === 'chosen' || scaleSlots.some(({ label, scale }) => label || scale.noteAmounts);
-  return setByHand && !dequal(scaleSlots, state.scaleSlots);
+  return setByHand && !lacksKeys && !dequal(scaleSlots, state.scaleSlots);
 }
 
 /** Loads a state file as one undo step, with its keys or without. The song's timeline stays. */
-export function importState({ name, state, warnings }: StateFile, withKeys: boolean) {
+export function importState({ name, state, warnings, lacksKeys }: StateFile, withKeys: boolean) {
   const { eq, keys, listening } = splitState(state);
   beginGesture();
   loadEq({ eq, origin: { fileName: name.replace(/(.)\.json$/i, '$1'), eq } });
-  if (withKeys) editSong(keys);
+  if (withKeys && !lacksKeys) editSong(keys);
   endGesture();
   changeListening(listening);
   notify(i18next.t('library:file.imported', { name }));

@@ -5,6 +5,7 @@ import { ValueRow } from '../parts/value-row';
 import { DetectButton, DetectionStatus } from './detection';
 import { KeyMenus } from './key-menus';
 import { KeyOrigin } from './key-origin';
+import { NoteAmounts } from './note-amounts';
 import { NoteKeyboard } from './note-keyboard';
 import { NotesHeard } from './notes-heard';
 import { SlotGrid } from './slot-grid';
@@ -26,6 +27,7 @@ export function KeyPanel() {
         read={(state) => activeScale(state).tuningA4Hz}
         writeKeys={setTuning}
       />
+      <NoteAmounts />
       <SlotGrid />
       {Timeline && <Timeline />}
     </>
