@@ -1,4 +1,4 @@
-import { defaultState } from '../../packages/core/src';
+import { defaultState, setKey } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
 import { userPreset } from '../support/user-preset';
 
@@ -40,6 +40,6 @@ test('reset asks first, and keeps the user’s presets', async ({ app, page }) =
   await app.button('Reset').tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Reset' }).tap();
   await expect.poll(() => app.stored('settings')).toEqual(DEFAULTS);
-  await expect.poll(app.stored).toEqual(defaultState());
+  await expect.poll(app.stored).toEqual(setKey(defaultState(), 9, 'minor'));
   expect(await app.stored('presets')).toEqual(presets);
 });

@@ -1,14 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { defaultState } from '../../packages/core/src';
+import { defaultState, setKey } from '../../packages/core/src';
 import { expect, test } from '../support/fixtures';
 import { drivePresets } from '../support/library';
 import { userPreset } from '../support/user-preset';
 
-const STATE = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
+const V1 = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
+const STATE = { ...V1, version: 2 };
 
 test('an exported state comes back the same on a fresh install', async ({ app, page }) => {
   const presets = drivePresets(page);
-  await app.open({ presets: [userPreset('../Åir: 声?', STATE)] });
+  await app.open({ state: STATE, presets: [userPreset('../Åir: 声?', STATE)] });
   await presets.open();
   await presets.row('../Åir: 声?').tap();
   const [download] = await Promise.all([page.waitForEvent('download'), app.button('Export').tap()]);
@@ -24,7 +25,7 @@ test('an exported state comes back the same on a fresh install', async ({ app, p
   await expect.poll(app.stored).toEqual(STATE);
   await app.button('Back').tap();
   await app.button('Undo').tap();
-  await expect.poll(app.stored).toEqual(defaultState());
+  await expect.poll(app.stored).toEqual(setKey(defaultState(), 9, 'minor'));
 });
 
 test('a bad file names its fault and changes nothing @phone', async ({ app, page }) => {

@@ -23,6 +23,16 @@ export async function driveApp(page, url) {
 
     /** What autosave last wrote under a key. Poll it. */
     stored: (key = 'state') => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key),
+
+    /** What is stored under a key once autosave has nothing left to write, as when the page closes. */
+    async saved(key = 'state') {
+      await page.evaluate(async () => {
+        await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => setTimeout(resolve));
+        dispatchEvent(new Event('pagehide'));
+      });
+      return app.stored(key);
+    },
   };
   return app;
 }

@@ -20,14 +20,17 @@ export async function uncache(id: string) {
   if (identity) await removeCopy(identity);
 }
 
-/** Copies the song that has just opened, after removing the oldest copies to make room. */
-export async function cacheSong(file: PickedFile) {
-  if (copies.has(file) || file.sizeBytes > MAX_CACHE_BYTES) return;
+async function removeOldestCopies() {
   let totalBytes = 0;
   for (const { song } of await listRecords()) {
     const sizeBytes = fileOfSong(song.id)?.sizeBytes ?? 0;
     if (sizeBytes <= MAX_CACHE_BYTES) totalBytes += sizeBytes;
     if (totalBytes > MAX_CACHE_BYTES) await uncache(song.id);
   }
-  await storeCopy(file);
+}
+
+/** Copies the song that has just opened, and makes room for it. */
+export async function cacheSong(file: PickedFile) {
+  if (copies.has(file) || file.sizeBytes > MAX_CACHE_BYTES) return;
+  await Promise.all([storeCopy(file), removeOldestCopies()]);
 }

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { SubScreen } from '../../components/sub-screen';
 import { ExportSection } from './export-section';
 import { LiveSection } from './live-section';
+import { RecentSection } from './recent-section';
 import { SidechainSection } from './sidechain-section';
 import { TrackSection } from './track-section';
 
@@ -13,6 +14,7 @@ export function PlayerScreen() {
       <ScrollView>
         <View className="gap-2 px-4 pb-6">
           <TrackSection />
+          <RecentSection />
           <LiveSection />
           <SidechainSection />
           <ExportSection />

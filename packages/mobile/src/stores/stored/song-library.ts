@@ -8,7 +8,7 @@ import { mergeRecords, readSongRecord, type SongRecord } from './song-record';
 
 const PREFIX = 'song.';
 /** With the presets' 1.9 MB, this fits a browser's 5 MB and Android's 6 MB. */
-export const MAX_RECORDS_BYTES = 2_500_000;
+const MAX_RECORDS_BYTES = 2_500_000;
 
 interface Entry {
   store: StoreApi<{ record: SongRecord | null }>;
@@ -77,6 +77,9 @@ export async function removeRecord(id: string) {
   await deviceStorage.remove(PREFIX + id);
 }
 
+/** If storage fails, each song's own key reports that. */
+const storedTexts = () => deviceStorage.getAll(PREFIX).catch(() => []);
+
 /** A record that can't be read is left out here, and reported when its song is opened. */
 function readQuietly(text: string): SongRecord[] {
   try {
@@ -88,13 +91,13 @@ function readQuietly(text: string): SongRecord[] {
 
 /** Every record, the last opened first. */
 export async function listRecords(): Promise<SongRecord[]> {
-  const stored = (await deviceStorage.getAll(PREFIX)).flatMap(readQuietly);
+  const stored = (await storedTexts()).flatMap(readQuietly);
   const loaded = [...entries.keys()].flatMap((id) => loadedRecord(id) ?? []);
   const byId = new Map([...stored, ...loaded].map((record) => [record.song.id, record]));
   return [...byId.values()].sort((a, b) => b.openedAt - a.openedAt);
 }
 
 export async function hasRoomForRecord(): Promise<boolean> {
-  const texts = await deviceStorage.getAll(PREFIX).catch(() => []);
+  const texts = await storedTexts();
   return new TextEncoder().encode(texts.join('')).length < MAX_RECORDS_BYTES;
 }

@@ -1,0 +1,228 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import * as core from '../../packages/core/src';
+import { audioFile, createBrowser, settle } from './browser';
+
+vi.useFakeTimers();
+afterEach(() => vi.clearAllTimers());
+
+function samples(version) {
+  const folder = `tests/stored-samples/${version}`;
+  return Object.fromEntries(
+    readdirSync(folder).map((file) => [
+      decodeURIComponent(file.replace(/\.json$/, '')),
+      JSON.parse(readFileSync(`${folder}/${file}`, 'utf8')),
+    ]),
+  );
+}
+
+const addBand = (tab, freqHz) => tab.editEq((eq) => core.addBand(eq, { freqHz }));
+const freqs = (tab) => tab.heardState().bands.map(({ freqHz }) => freqHz);
+const chooseRoot = (tab, slot, root) => tab.chooseKey(slot, (keys) => core.setRoot(keys, root));
+const presetNames = (tab) => tab.usePresetStore.getState().presets.map(({ name }) => name);
+
+describe('what version 1 stored', () => {
+  const v1 = samples('v1');
+  const MY_SONG = audioFile('My song.wav', 1764044);
+
+  async function expectWhole(tab) {
+    const { otherState, preset, otherPreset } = v1.comparison;
+    expect(tab.heardState()).toEqual({ ...v1.state, version: 2, activeSlot: 0 });
+    expect(tab.currentSong()).toMatchObject({ timeline: v1.timeline, keySource: 'chosen' });
+    expect(tab.useEqStore.getState()).toEqual({
+      side: 'B',
+      A: { eq: core.splitState(otherState).eq, origin: { presetId: otherPreset.id } },
+      B: { eq: core.splitState(v1.state).eq, origin: { presetId: preset.id } },
+    });
+    expect(tab.usePresetStore.getState().presets.slice(0, v1.presets.length)).toEqual(
+      v1.presets.map((each) => ({ ...each, state: { ...each.state, version: 2 } })),
+    );
+    await tab.openTrack('main', MY_SONG);
+    expect(tab.currentSong()).toMatchObject({
+      scaleSlots: v1.songScales[0].scaleSlots,
+      timeline: v1.timelines[0].changes,
+      keySource: 'chosen',
+    });
+    expect([tab.heardState().bands.length, tab.messages()]).toEqual([v1.state.bands.length, []]);
+  }
+
+  it('opens whole, and its old keys go', async () => {
+    const browser = createBrowser(v1);
+    await (await browser.openTab()).close();
+    expect(browser.stored('comparison') ?? browser.stored('timelines')).toBeNull();
+    await expectWhole(await browser.openTab());
+  });
+
+  it('keeps the other side as a preset where its scales differ, once', async () => {
+    const otherState = core.setKey(v1.comparison.otherState, 3, 'lydian');
+    const browser = createBrowser({ ...v1, comparison: { ...v1.comparison, otherState } });
+    browser.isFull = (key) => key.startsWith('song.');
+    await (await browser.openTab()).close();
+    browser.isFull = () => false;
+    const { presets } = (await browser.openTab()).usePresetStore.getState();
+    expect(presets.slice(v1.presets.length)).toMatchObject([
+      { name: 'Side A with its scales', state: { ...otherState, version: 2 } },
+    ]);
+  });
+
+  it('gives the demo loop its own scales, and keeps those last heard as a preset', async () => {
+    const { scaleSlots } = core.setKey(core.defaultState(), 2, 'minor');
+    const { state, timelines } = v1;
+    const tab = await createBrowser({
+      state,
+      timelines: [timelines[1]],
+      songScales: [{ song: 'demo', scaleSlots }],
+    }).openTab();
+    expect(tab.currentSong().scaleSlots).toEqual(scaleSlots);
+    expect(presetNames(tab)).toEqual(['Side A with its scales']);
+  });
+
+  it('stays in place while storage is full, and opens whole later', async () => {
+    const browser = createBrowser(v1);
+    browser.isFull = () => true;
+    const tab = await browser.openTab();
+    expect(tab.useEqStore.getState().side).toBe('B');
+    await tab.close();
+    expect(browser.stored('timelines')).toEqual(v1.timelines);
+    browser.isFull = () => false;
+    await expectWhole(await browser.openTab());
+  });
+
+  it('loses only the bad entry of a list, and keeps a copy of it', async () => {
+    const timelines = [{ song: '5 bad.wav', changes: 'none' }, ...v1.timelines];
+    const browser = createBrowser({ ...v1, timelines });
+    expect((await browser.openTab()).currentSong().timeline).toEqual(v1.timeline);
+    expect(browser.stored('timelines.backup.1')).toEqual(timelines);
+  });
+});
+
+describe('two tabs on one song', () => {
+  async function twoTabs() {
+    const browser = createBrowser();
+    const busy = await browser.openTab();
+    await busy.openTrack('main', audioFile('song.wav'));
+    addBand(busy, 100);
+    await settle();
+    return { browser, busy, stale: await browser.openTab({ stale: true }) };
+  }
+
+  it('keeps what each changed, down to a slot and a band', async () => {
+    const { browser, busy, stale } = await twoTabs();
+    chooseRoot(busy, 0, 2);
+    busy.switchSide();
+    addBand(busy, 200);
+    await settle();
+    chooseRoot(stale, 1, 5);
+    stale.switchSide();
+    stale.editEq((eq) => core.updateBand(eq, 0, { gainDb: 3 }));
+    await settle();
+    for (const tab of [busy, stale, await browser.openTab()]) {
+      const { bands, scaleSlots } = tab.heardState();
+      expect(bands).toMatchObject([{ gainDb: 3 }, { freqHz: 200 }]);
+      expect(scaleSlots.slice(0, 2).map(({ scale }) => scale.root)).toEqual([2, 5]);
+    }
+  });
+
+  it('lets a key that was chosen win over the other tab’s analysis', async () => {
+    const { busy, stale } = await twoTabs();
+    chooseRoot(busy, 0, 2);
+    await settle();
+    const keys = [{ root: 7, type: 'major' }];
+    const timeline = [{ atSec: 9, slot: 1 }];
+    stale.setDetectedKeys(stale.currentSong().id, { keys, tuningA4Hz: 440, timeline });
+    await settle();
+    for (const tab of [busy, stale]) {
+      expect([tab.heardScale().root, tab.currentSong().timeline]).toEqual([2, []]);
+    }
+  });
+
+  it('writes nothing from a tab that only follows', async () => {
+    const { browser, busy } = await twoTabs();
+    const idle = await browser.openTab();
+    await settle();
+    browser.writes.length = 0;
+    addBand(busy, 200);
+    await settle();
+    await idle.close();
+    expect(freqs(idle)).toEqual([100, 200]);
+    expect(browser.writes.sort()).toEqual(['lastSong', 'song.10 song.wav', 'state']);
+  });
+});
+
+describe('records', () => {
+  async function withSongs(...files) {
+    const browser = createBrowser();
+    const tab = await browser.openTab();
+    for (const [n, file] of files.entries()) {
+      await tab.openTrack('main', file);
+      addBand(tab, 100 * (n + 1));
+      chooseRoot(tab, 0, n + 1);
+      await settle();
+    }
+    return { browser, tab };
+  }
+
+  it('costs no other song when one is damaged, and no other part of that one', async () => {
+    const files = ['a', 'b', 'c'].map((name) => audioFile(name));
+    const { browser, tab } = await withSongs(...files);
+    await tab.close();
+    browser.storage.set('song.10 a', '{"version":');
+    const record = browser.stored('song.10 b');
+    record.sides.A.eq.bands = 7;
+    browser.storage.set('song.10 b', JSON.stringify(record));
+
+    const next = await browser.openTab();
+    expect(freqs(next)).toEqual([100, 200, 300]);
+    await next.openTrack('main', files[1]);
+    expect([freqs(next), next.heardScale().root]).toEqual([[], 2]);
+    await next.openTrack('main', files[0]);
+    expect(next.messages()).toContainEqual(expect.stringMatching(/for “a” could not be read/));
+    await settle();
+    expect(browser.storage.get('song.10 a.backup.1')).toBe('{"version":');
+    expect(browser.stored('song.10 b.backup.1')).toEqual(record);
+  });
+
+  it('keeps copies of the last 500 MB, and a song without one asks for its file', async () => {
+    const files = ['a', 'b', 'c'].map((name) => audioFile(name, 200e6));
+    const { browser, tab } = await withSongs(...files);
+    expect([...browser.copies.keys()].map((address) => address.match(/name=(\w)/)[1])).toEqual([
+      'b',
+      'c',
+    ]);
+    await tab.openRecent(tab.songIdOf(files[0]));
+    expect(tab.offer().text).toMatch(/“a” needs its file/);
+    await tab.openTrack('main', files[0]);
+    expect(freqs(tab)).toEqual([100]);
+  });
+
+  it('says so when there is no room for a new song, drops no old one, and takes it once there is', async () => {
+    const { browser, tab } = await withSongs(audioFile('old'));
+    const old = browser.storage.get('song.10 old');
+    browser.storage.set('song.10 old', old.padEnd(2_500_000));
+    await tab.openTrack('main', audioFile('new'));
+    expect(tab.messages()).toContainEqual(expect.stringMatching(/no room to remember “new”/));
+    await settle();
+    expect([browser.stored('song.10 old'), browser.stored('song.10 new')]).toEqual([
+      JSON.parse(old),
+      null,
+    ]);
+    await tab.removeSong('10 old');
+    await settle();
+    expect([browser.stored('song.10 old'), browser.stored('song.10 new').song.id]).toEqual([
+      null,
+      '10 new',
+    ]);
+  });
+
+  it('forgets the open song for good when it is removed', async () => {
+    const { browser, tab } = await withSongs(audioFile('a'));
+    await tab.removeSong('10 a');
+    await settle();
+    await tab.close();
+    expect([tab.currentSong().id, browser.stored('song.10 a'), browser.copies.size]).toEqual([
+      'demo',
+      null,
+      0,
+    ]);
+  });
+});
