@@ -7,7 +7,7 @@ const ROOT = import.meta.dirname;
 
 /** The page may run its own code and nothing else, and can reach no network. */
 const POLICY =
-  "default-src 'none'; script-src 'unsafe-inline' blob:; worker-src blob:; media-src blob:";
+  "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:; worker-src blob:; media-src blob:";
 
 async function bundle(entry, options) {
   const { outputFiles } = await build({

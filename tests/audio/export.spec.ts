@@ -1,6 +1,9 @@
+import { MAX_RING_SEC } from '../../packages/audio/src/messages';
+import { convert, decode, loudnessOf, tagsOf } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
+import { makeFile } from './support/formats';
 import { DUCKING_BAND, twoKeys } from './support/sessions';
-import { differenceDb, noise, peakDb, readWav, tone, wav, withBands } from './support/sound';
+import { differenceDb, noise, peakDb, readWav, rmsDb, tone, wav, withBands } from './support/sound';
 
 test("a flat export is the same sound, as 24-bit WAV at the file's own rate", async ({ host }) => {
   const sides = [noise(3, 96_000, 1), noise(3, 96_000, 2)];
@@ -27,14 +30,134 @@ test('export matches playback, with the timeline and the sidechain', async ({ ho
   }
 });
 
-test('ringing is not cut off', async ({ host }) => {
-  await host.open(wav(48_000, tone(440, -6, 0.5, 48_000)));
-  const band = { type: 'harmonicResonator', freqHz: 440, inKeyGainDb: 6, outKeyGainDb: -24 };
-  host.setState(withBands({ ...band, harmonicWidthCents: 5 }));
-  const [sound] = readWav(await host.export()).channels;
-  expect(peakDb(sound.slice(24_000, 28_800))).toBeGreaterThan(-30);
+const RESONATOR = { type: 'harmonicResonator', freqHz: 440, inKeyGainDb: 6, outKeyGainDb: -24 };
+
+const withMaster = (state, master) => ({ ...state, master: { ...state.master, ...master } });
+
+test("an export keeps the source's length to the sample, unless it is let ring", async ({
+  host,
+}) => {
+  await host.open(wav(48_000, tone(440, -12, 0.5, 48_000)));
+  host.setState(withBands({ ...RESONATOR, harmonicWidthCents: 5 }));
+  const [cut] = readWav(await host.export()).channels;
+  expect(cut).toHaveLength(24_000);
+
+  const [sound] = readWav(await host.export({ letRing: true })).channels;
+  expect(differenceDb(cut, sound)).toBe(-Infinity);
+  expect(peakDb(sound.slice(24_000, 28_800))).toBeGreaterThan(-36);
   expect(peakDb(sound.slice(-2400))).toBeLessThan(-100);
   expect(sound.length / 48_000).toBeLessThan(30);
+});
+
+test('a tail that would ring for minutes fades out at the limit', async ({ host }) => {
+  await host.open(wav(8000, tone(27.5, -30, 4, 8000)));
+  host.setState(withBands({ ...RESONATOR, freqHz: 27.5, inKeyGainDb: 24, harmonicWidthCents: 5 }));
+  const [sound] = readWav(await host.export({ letRing: true })).channels;
+  expect(sound).toHaveLength((4 + MAX_RING_SEC) * 8000);
+  expect(peakDb(sound.slice(-80))).toBeLessThan(peakDb(sound.slice(-24_000, -16_000)) - 40);
+});
+
+test('once the limiter has acted, the true peak keeps to the ceiling, as reported', async ({
+  host,
+}) => {
+  for (const rate of [44_100, 48_000, 96_000]) {
+    // Its samples are 3 dB under its crests, and so under the ceiling.
+    const between = tone(rate / 4, 0, 1, rate).map(
+      (_, i) => 0.3 * Math.sin((Math.PI * (i + 0.5)) / 2),
+    );
+    const sounds = {
+      noise: noise(1, rate).map((x) => 8 * x),
+      late: [...between, ...tone(50, 0, 0.2, rate)],
+    };
+    for (const [name, sound] of Object.entries(sounds)) {
+      await host.open(wav(rate, sound, sound.toReversed()));
+      const outLimiter = { enabled: true, ceilingDb: -1 };
+      host.setState(withMaster(withBands(), { outputGainDb: 11, outLimiter }));
+      const file = await host.export();
+      const [theirs, { report }] = [loudnessOf(file), host.last('exported')];
+      expect(readWav(file).channels[0]).toHaveLength(sound.length);
+      expect.soft(Math.abs(theirs.truePeakDb + 1), `${name} ${rate}`).toBeLessThan(0.2);
+      expect.soft(Math.abs(report.truePeakDb - theirs.truePeakDb)).toBeLessThan(0.2);
+      expect.soft(Math.abs(report.integratedLufs - theirs.integratedLufs)).toBeLessThan(0.2);
+    }
+  }
+});
+
+test('a flat export at full scale is bit-exact in 16 and 24 bits, whatever its true peak', async ({
+  host,
+}) => {
+  const sources = {
+    'wav pcm_s16le': 24,
+    'aiff pcm_s16be': 16,
+    'flac flac -sample_fmt s16': 16,
+    'flac flac -sample_fmt s32': 24,
+  };
+  for (const [kind, bits] of Object.entries(sources)) {
+    const source = makeFile(`${kind} -af volume=2`);
+    await host.open(source);
+    const file = await host.export({ bits });
+    expect(readWav(file).bitDepth).toBe(String(bits));
+    expect(differenceDb(decode(source), decode(file)), kind).toBe(-Infinity);
+  }
+  expect(host.last('exported').report.truePeakDb).toBeGreaterThan(0.1);
+});
+
+test('with the limiter off or bypassed, sound past full scale is written as float', async ({
+  host,
+}) => {
+  // The overload comes after several blocks have been written as integers.
+  const sound = Float32Array.from([...noise(12, 48_000), ...tone(1000, 6, 0.1, 48_000)]);
+  await host.open(wav(48_000, sound));
+  const limiterOff = withMaster(withBands(), { outLimiter: { enabled: false, ceilingDb: 0 } });
+  for (const state of [limiterOff, { ...withBands({ gainDb: 6 }), bypass: true }]) {
+    host.setState(state);
+    expect(differenceDb(sound, decode(await host.export({ bits: 16 })))).toBe(-Infinity);
+    expect(host.last('exported').report.bits).toBe(32);
+  }
+});
+
+test('16 bits are dithered, so a tone under the last bit lives on in even noise', async ({
+  host,
+}) => {
+  const sound = tone(1000, -102, 2, 48_000);
+  await host.open(wav(48_000, sound));
+  const [written] = readWav(await host.export({ bits: 16 })).channels;
+  const dot = (a, b) => a.reduce((sum, x, i) => sum + x * b[i], 0);
+  expect(dot(written, sound) / dot(sound, sound)).toBeCloseTo(1, 1);
+  expect(rmsDb(written.map((x, i) => x - sound[i]))).toBeCloseTo(-96.3, 0);
+});
+
+test('title, artist, album and a BWF time stamp are carried over', async ({ host }) => {
+  const tags = { title: 'Où ça? 夜', artist: 'Björk & Co', album: 'Odd' };
+  const metadata = Object.entries(tags).flatMap((tag) => ['-metadata', tag.join('=')]);
+  const source = makeFile('wav pcm_s16le');
+  const kinds = [
+    'wav',
+    'wav -c:a adpcm_ms',
+    'aiff -write_id3v2 1',
+    'caf',
+    'mp3',
+    'flac',
+    'm4a',
+    'ogg',
+    'opus',
+  ];
+  for (const kind of kinds) {
+    await host.open(convert(source, ...kind.split(' '), ...metadata));
+    expect.soft(tagsOf(await host.export()), kind).toEqual(tags);
+  }
+  await host.open(
+    convert(source, 'wav', '-write_bext', '1', '-metadata', 'time_reference=5000000001'),
+  );
+  expect(tagsOf(await host.export())).toEqual({ time_reference: '5000000001' });
+});
+
+test('delta is for listening, and is not exported', async ({ host }) => {
+  await host.open(wav(48_000, noise(0.5, 48_000)));
+  host.setState(withBands({ gainDb: 3 }));
+  const plain = await host.export();
+  host.send({ type: 'listening', listening: { delta: true } });
+  expect((await host.export()).equals(plain)).toBe(true);
 });
 
 test('export reports progress, can be cancelled, and needs a track', async ({ host }) => {

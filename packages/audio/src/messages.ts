@@ -22,6 +22,8 @@ import type {
 export const PAGE_BASE_URL = 'https://localhost/';
 export const MAX_TRACK_MINUTES = 20;
 export const MAX_FILE_BYTES = 2 ** 30;
+/** The longest tail that `letRing` adds to an export. */
+export const MAX_RING_SEC = 30;
 /** The size of a chunk before base64: a multiple of 3, so that only the last has padding. */
 export const CHUNK_BYTES = 768 * 1024;
 
@@ -52,6 +54,17 @@ export interface TimeSpan {
 export interface LoopRegion {
   startSec: number;
   endSec: number;
+}
+
+/** 16 bits are dithered. */
+export type ExportBits = 16 | 24;
+
+export interface ExportReport {
+  /** 32 is float, which takes the place of what was asked for if that would have clipped. */
+  bits: ExportBits | 32;
+  /** Each is null for silence. */
+  integratedLufs: number | null;
+  truePeakDb: number | null;
 }
 
 export interface PlayerStatus {
@@ -98,8 +111,11 @@ export type Command =
    * of live input. It is cancelled if that input is replaced.
    */
   | { type: 'detect'; id: JobId; span?: TimeSpan }
-  /** Ends in `exported`. Renders the main track with the state, timeline and sidechain of now. */
-  | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks' }
+  /**
+   * Ends in `exported`. Renders the main track with the state, timeline and sidechain of now, in
+   * 24 bits unless told otherwise. It keeps the track's length, unless `letRing` adds the tail.
+   */
+  | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks'; bits?: ExportBits; letRing?: boolean }
   /** The answer to `writeChunk`. If the chunk can't be written, send `cancel`. */
   | { type: 'chunkWritten'; id: JobId }
   /** The job ends in `failed`, with the code `cancelled`. */
@@ -114,6 +130,8 @@ export type JobErrorCode =
   | 'unsupportedFormat'
   /** The file ends before its header says, or is damaged. */
   | 'cutShort'
+  /** The sample rate or the channel count changes part way through. */
+  | 'formatChanges'
   /** Longer than `MAX_TRACK_MINUTES`. */
   | 'tooLong'
   /** Larger than `MAX_FILE_BYTES`. */
@@ -175,10 +193,12 @@ export type HostEvent =
   | { type: 'opened'; id: JobId; role: TrackRole; track: TrackInfo }
   /** Silence and too little signal are results too: see `detection.state`. */
   | { type: 'detected'; id: JobId; detection: KeyDetection }
-  /** A 24-bit WAV file. `blob` is there when the delivery was `blob`. */
-  | { type: 'exported'; id: JobId; sizeBytes: number; blob?: Blob }
-  /** `detail` is for logs, not for users. */
-  | { type: 'failed'; id: JobId; code: JobErrorCode; detail?: string };
+  /** A WAV file. `blob` is there when the delivery was `blob`. */
+  | { type: 'exported'; id: JobId; sizeBytes: number; report: ExportReport; blob?: Blob }
+  /** `format` names what is unsupported. `detail` is for logs, not for users. */
+  | { type: 'failed'; id: JobId; code: JobErrorCode; format?: string; detail?: string }
+  /** An MP3 file is `opened` while it still decodes. That has failed, so open another track. */
+  | { type: 'trackLost'; role: TrackRole; code: JobErrorCode };
 
 export interface AudioHost {
   /** May be called at once, before `ready`. */

@@ -65,9 +65,9 @@ export class Driver {
     return this.job({ type: 'open', role: 'main', source: { kind: 'demo' } });
   }
 
-  async export() {
+  async export(options = {}) {
     const chunks = [];
-    const end = await this.job({ type: 'export', delivery: 'chunks' }, chunks);
+    const end = await this.job({ type: 'export', delivery: 'chunks', ...options }, chunks);
     const file = Buffer.concat(chunks);
     expect(end).toMatchObject({ type: 'exported', sizeBytes: file.length });
     return file;

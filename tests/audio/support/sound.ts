@@ -23,12 +23,12 @@ export function wav(rate, ...channels) {
   return Buffer.from(file.toBuffer());
 }
 
-/** Reads a 24-bit WAV file. */
 export function readWav(bytes) {
   const file = new wavefile.WaveFile(bytes);
   const samples = file.getSamples();
+  const fullScale = file.bitDepth === '32f' ? 1 : 2 ** (file.bitDepth - 1);
   const channels = (file.fmt.numChannels > 1 ? samples : [samples]).map((channel) =>
-    channel.map((sample) => sample / 2 ** 23),
+    channel.map((sample) => sample / fullScale),
   );
   return { sampleRate: file.fmt.sampleRate, bitDepth: file.bitDepth, channels };
 }

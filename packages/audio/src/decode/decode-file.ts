@@ -1,51 +1,50 @@
 import { isJobError, JobError } from '../job-error';
-import { refuseTooLong, storeTrack } from '../track/store-track';
+import { storeTrack, type OnStored } from '../track/store-track';
 import type { ReportProgress, Track } from '../track/track';
-import { refuseMissingBytes, refuseMissingSound } from './checks';
-import { readSignature, type FileBytes } from './file-bytes';
-import type { FileFacts, Probe } from './probe';
-import { probeMedia } from './probe-media';
-import { probeOther } from './probe-other';
+import type { FileBytes } from './file-bytes';
+import { refuseTooLong, type FileFacts } from './probe';
+import { probeFile } from './probe-file';
 
 /** Decodes the whole file with the platform's decoder, which only a page can reach. */
 export type DecodeWhole = (facts: FileFacts) => Promise<Track>;
 
-/** The signatures of CAF, Sun AU, Wave64 and WMA: audio, but none that is read here. */
-const UNREAD_AUDIO = ['caff', '.snd', 'riff', '0&\xb2u'];
+/** In a file whose format is known, a parser's own error means damage. */
+const asDamage = (error: unknown) =>
+  Promise.reject(isJobError(error) ? error : new JobError('cutShort'));
 
-/** A library's own error means that the next reader gets a turn. Ours end the job. */
-function passOver(error: unknown): null {
-  if (isJobError(error)) throw error;
-  return null;
+/** Decoders report no shortfall. The margin allows for the padding that they drop. */
+function refuseMissingSound({ info }: Track, facts: FileFacts): void {
+  if (facts.statesDuration && info.durationSec < 0.99 * facts.durationSec - 0.15) {
+    throw new JobError('cutShort');
+  }
 }
 
-async function probeFile(file: FileBytes): Promise<Probe> {
-  let damaged = false;
-  const media = await probeMedia(file).catch((error) => {
-    damaged = true;
-    return passOver(error);
-  });
-  const probe = media ?? (await probeOther(file));
-  if (probe) return probe;
-
-  const signature = await readSignature(file);
-  if (UNREAD_AUDIO.includes(signature)) throw new JobError('unsupportedFormat');
-  throw new JobError(damaged || signature.startsWith('ID3') ? 'cutShort' : 'notAudio');
-}
-
-/** The content decides how a file is read. Its name plays no part. */
+/**
+ * The content decides how a file is read. Its name plays no part. `onPlayable` gets the track while
+ * it grows, but only once nothing in the file can make it fail or change its length.
+ */
 export async function decodeFile(
   file: FileBytes,
   decodeWhole: DecodeWhole,
   report: ReportProgress,
+  onPlayable: OnStored,
 ): Promise<Track> {
-  await refuseMissingBytes(file);
-  const { facts, stream } = await probeFile(file);
+  const { facts, stream, exactFrames, readTags } = await probeFile(file).catch(asDamage);
   refuseTooLong(facts.durationSec);
+  // Broken tags are no reason to refuse the sound.
+  const tags = await readTags().catch(() => undefined);
 
-  const reportSec = (storedSec: number) => report(storedSec / facts.durationSec);
-  const streamed = stream && (await storeTrack(stream(), reportSec).catch(passOver));
-  const track = streamed ?? (await decodeWhole(facts));
+  function onStored(track: Track): void {
+    if (exactFrames) return onPlayable(track);
+    refuseTooLong(track.info.durationSec);
+    report(track.info.durationSec / facts.durationSec);
+  }
+  const options = { layout: facts.layout, tags, expectedFrames: exactFrames, onStored };
+  // If a library fails on a file that is not playing yet, the platform gets a turn.
+  const passOver = (error: unknown) => (isJobError(error) || exactFrames ? asDamage(error) : null);
+  const streamed = stream && (await storeTrack(stream(), options).catch(passOver));
+  const track = streamed ?? { ...(await decodeWhole(facts)), tags };
+  refuseTooLong(track.info.durationSec);
   refuseMissingSound(track, facts);
   return track;
 }

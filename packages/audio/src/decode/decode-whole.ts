@@ -1,7 +1,7 @@
 import { JobError } from '../job-error';
 import { storeTrack, type DecodedBlock } from '../track/store-track';
 import { silentBlock, type Track } from '../track/track';
-import type { FileBytes } from './file-bytes';
+import { readAll, type FileBytes } from './file-bytes';
 import type { FileFacts } from './probe';
 
 const BLOCK_FRAMES = 2 ** 17;
@@ -17,9 +17,11 @@ function* blocksOf(buffer: AudioBuffer): Generator<DecodedBlock> {
 
 /** The platform's decoder, in a context at the file's own rate so that nothing is resampled. */
 export async function decodeWhole(file: FileBytes, facts: FileFacts): Promise<Track> {
-  const { buffer } = await file.read(0, file.sizeBytes);
+  const { buffer } = await readAll(file);
   const decode = async () =>
     new OfflineAudioContext(1, 1, facts.sampleRate).decodeAudioData(buffer);
-  const decoded = await decode().catch(() => Promise.reject(new JobError(facts.ifUndecodable)));
-  return storeTrack(blocksOf(decoded));
+  const { rareFormat, layout } = facts;
+  const failure = new JobError(rareFormat ? 'unsupportedFormat' : 'cutShort', rareFormat);
+  const decoded = await decode().catch(() => Promise.reject(failure));
+  return storeTrack(blocksOf(decoded), { layout });
 }

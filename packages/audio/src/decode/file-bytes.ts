@@ -34,7 +34,7 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
   return {
     sizeBytes,
     async read(start, end) {
-      const bytes = new Uint8Array(Math.min(end, sizeBytes) - start);
+      const bytes = new Uint8Array(Math.max(0, Math.min(end, sizeBytes) - start));
       for (let done = 0; done < bytes.length;) {
         const within = (start + done) % CHUNK_BYTES;
         const count = Math.min(bytes.length - done, CHUNK_BYTES - within);
@@ -50,6 +50,22 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
   };
 }
 
-/** The first four bytes, by which most formats name themselves. */
-export const readSignature = async (file: FileBytes): Promise<string> =>
-  String.fromCharCode(...(await file.read(0, 4)));
+export const sliceFile = (file: FileBytes, offset: number, sizeBytes = Infinity): FileBytes => {
+  const size = Math.max(0, Math.min(sizeBytes, file.sizeBytes - offset));
+  return {
+    sizeBytes: size,
+    read: (start, end) => file.read(offset + start, offset + Math.min(end, size)),
+  };
+};
+
+/** Reading past its end throws a `RangeError`, so a header that is cut short can't pass. */
+export const readView = async (file: FileBytes, start: number, end: number): Promise<DataView> =>
+  new DataView((await file.read(start, end)).buffer);
+
+/** One character for each byte, for signatures and chunk names. */
+export const byteText = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
+
+export const readText = async (file: FileBytes, start: number, end: number): Promise<string> =>
+  byteText(await file.read(start, end));
+
+export const readAll = (file: FileBytes) => file.read(0, file.sizeBytes);

@@ -1,18 +1,33 @@
+import { JobError } from '../job-error';
+import { MAX_TRACK_MINUTES } from '../messages';
+import type { ChannelLayout } from '../track/mix-down';
 import type { DecodedBlock } from '../track/store-track';
+import type { Tags } from '../track/track';
 
 /** What is known of a file before it is decoded. */
 export interface FileFacts {
   sampleRate: number;
   /** The best estimate. Past the length limit it may be too low, but stays past it. */
   durationSec: number;
-  /** The header gives the length, so a file that decodes to less is cut short. */
-  statesDuration: boolean;
-  /** What it means if the platform fails to decode the file. */
-  ifUndecodable: 'cutShort' | 'unsupportedFormat';
+  /** The duration is certain, so a file that decodes to less is cut short. */
+  statesDuration?: boolean;
+  layout?: ChannelLayout;
+  /** The encoding's name, if a device may lack its decoder. Otherwise a failure means damage. */
+  rareFormat?: string;
 }
 
 export interface Probe {
   facts: FileFacts;
   /** Decodes the file piece by piece. Without it, the platform decodes the file whole. */
   stream?: () => AsyncIterable<DecodedBlock>;
+  /** Set if `stream` reads no more of the file and gives exactly this many frames. */
+  exactFrames?: number;
+  readTags(): Promise<Tags>;
+}
+
+/** Encoders pad a track, so one of exactly the limit decodes a little longer. */
+const PADDING_SEC = 1;
+
+export function refuseTooLong(durationSec: number): void {
+  if (durationSec > MAX_TRACK_MINUTES * 60 + PADDING_SEC) throw new JobError('tooLong');
 }

@@ -1,55 +1,79 @@
-import {
-  AudioSample,
-  AudioSampleSource,
-  Output,
-  StreamTarget,
-  WavOutputFormat,
-  type StreamTargetChunk,
-} from 'mediabunny';
+import { TIME_REFERENCE_OFFSET } from '../decode/tags';
+import type { ExportReport } from '../messages';
+import { chunkHeader, concatBytes, formatChunk, riffChunk } from '../riff';
 import { storeBytes } from '../track/store-track';
-import type { Block } from '../track/track';
+import type { Block, Tags, Track } from '../track/track';
 
-const PART_BYTES = 4 * 2 ** 20;
+type Bits = ExportReport['bits'];
 
-/** Writes a 24-bit WAV file into a Blob, holding only a few megabytes of it at a time. */
-export async function encodeWav(blocks: AsyncIterable<Block>, sampleRate: number): Promise<Blob> {
-  let file = new Blob();
-  // Writes come in order, but for the sizes in the header, which are filled in last.
-  const write = async ({ data, position }: StreamTargetChunk) => {
-    const parts = [
-      file.slice(0, position),
-      await storeBytes(data),
-      file.slice(position + data.length),
-    ];
-    file = new Blob(parts, { type: 'audio/wav' });
-  };
-  const output = new Output({
-    format: new WavOutputFormat(),
-    target: new StreamTarget(new WritableStream({ write }), {
-      chunked: true,
-      chunkSize: PART_BYTES,
-    }),
-  });
-  const source = new AudioSampleSource({ codec: 'pcm-s24' });
-  output.addAudioTrack(source);
-  await output.start();
+const BEXT_BYTES = 602;
+const INFO_CHUNKS = { title: 'INAM', artist: 'IART', album: 'IPRD' } as const;
 
-  let written = 0;
-  for await (const block of blocks) {
-    const frames = block[0].length;
-    const data = new Float32Array(block.length * frames);
-    block.forEach((samples, channel) => data.set(samples, channel * frames));
-    const sample = new AudioSample({
-      data,
-      format: 'f32-planar',
-      numberOfChannels: block.length,
-      sampleRate,
-      timestamp: written / sampleRate,
-    });
-    await source.add(sample);
-    sample.close();
-    written += frames;
+/** Rounds to whole steps of an integer format, in place. */
+function roundTo(samples: Float32Array, bits: number, withDither: boolean): void {
+  const steps = 2 ** (bits - 1);
+  for (let i = 0; i < samples.length; i++) {
+    const dither = withDither ? Math.random() - Math.random() : 0;
+    const rounded = Math.floor(samples[i] * steps + dither + 0.5);
+    samples[i] = Math.max(-steps, Math.min(steps - 1, rounded)) / steps;
   }
-  await output.finalize();
-  return file;
+}
+
+/** 16 bits get triangular dither, unless they hold the block exactly, as in a flat export of a CD. */
+export function quantize(block: Block, bits: Bits): void {
+  if (bits === 32) return;
+  const needsRounding = (samples: Float32Array) =>
+    samples.some((x) => !Number.isInteger(x * 2 ** 15));
+  const withDither = bits === 16 && block.some(needsRounding);
+  for (const samples of block) roundTo(samples, bits, withDither);
+}
+
+function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
+  const frameBytes = (block.length * bits) / 8;
+  const view = new DataView(new ArrayBuffer(block[0].length * frameBytes));
+  block.forEach((samples, channel) => {
+    for (let i = 0, at = (channel * bits) / 8; i < samples.length; i++, at += frameBytes) {
+      if (bits === 32) view.setFloat32(at, samples[i], true);
+      else if (bits === 16) view.setInt16(at, samples[i] * 2 ** 15, true);
+      else {
+        const value = (samples[i] * 2 ** 23) | 0;
+        view.setUint16(at, value, true);
+        view.setUint8(at + 2, value >> 16);
+      }
+    }
+  });
+  return view;
+}
+
+function tagChunks(tags: Tags): Uint8Array[] {
+  const texts = Object.entries(INFO_CHUNKS).flatMap(([name, id]) => {
+    const text = tags[name as keyof typeof INFO_CHUNKS];
+    return text ? [riffChunk(id, text, '\0')] : [];
+  });
+  const chunks = texts.length > 0 ? [riffChunk('LIST', 'INFO', ...texts)] : [];
+  if (tags.timeReference === undefined) return chunks;
+  const bext = new Uint8Array(BEXT_BYTES);
+  new DataView(bext.buffer).setBigUint64(TIME_REFERENCE_OFFSET, tags.timeReference, true);
+  return [riffChunk('bext', bext), ...chunks];
+}
+
+/** Writes quantized blocks as a WAV file with a track's format and tags, one block at a time. */
+export async function encodeWav(
+  blocks: AsyncIterable<Block>,
+  track: Track,
+  bits: Bits,
+): Promise<Blob> {
+  const parts: Blob[] = [];
+  for await (const block of blocks) parts.push(await storeBytes(packSamples(block, bits)));
+
+  const data = new Blob(parts);
+  const padding = new Uint8Array(data.size % 2);
+  const header = concatBytes([
+    new TextEncoder().encode('WAVE'),
+    formatChunk(track.info.sampleRate, track.channels, bits),
+    ...tagChunks(track.tags ?? {}),
+    chunkHeader('data', data.size),
+  ]);
+  const riff = chunkHeader('RIFF', header.length + data.size + padding.length);
+  return new Blob([riff, header, data, padding], { type: 'audio/wav' });
 }

@@ -1,6 +1,6 @@
 import { clamp } from '@musical-eq/core';
 import { wrap, type Remote } from 'comlink';
-import { isJobError, JobError } from '../job-error';
+import { failureOf, JobError } from '../job-error';
 import type { Command, HostEvent, JobId } from '../messages';
 import type { JobWorker } from '../workers/job';
 import { scriptUrl } from './scripts';
@@ -11,7 +11,7 @@ type Question = Extract<HostEvent, { type: 'readChunk' | 'writeChunk' }>;
 /** One long task, with a worker of its own. It ends once: in a result, a failure or a cancel. */
 export class Job {
   readonly worker: Remote<JobWorker>;
-  private readonly thread = new Worker(scriptUrl('job'));
+  private readonly threads: Worker[] = [];
   private ended = false;
   private percent = -1;
   private lastAnswer: Promise<unknown> = Promise.resolve();
@@ -22,8 +22,20 @@ export class Job {
     private readonly emit: (event: HostEvent) => void,
     private readonly onEnd: () => void,
   ) {
-    this.worker = wrap(this.thread);
-    this.thread.onerror = ({ message }) => this.fail(new Error(message));
+    this.worker = this.addWorker();
+  }
+
+  addWorker(): Remote<JobWorker> {
+    const thread = new Worker(scriptUrl('job'));
+    thread.onerror = ({ message }) => this.fail(new Error(message));
+    this.threads.push(thread);
+    return wrap(thread);
+  }
+
+  /** Lets the workers outlive the job, until `work` is done. */
+  keepWorkersUntil(work: Promise<unknown>): void {
+    const threads = this.threads.splice(0);
+    void work.then(() => threads.forEach((thread) => thread.terminate()));
   }
 
   /** `finish` turns the result into the last event. It is not called if the job has ended. */
@@ -62,19 +74,15 @@ export class Job {
   }
 
   fail(error: unknown): void {
-    const { id } = this;
-    this.end(() =>
-      isJobError(error)
-        ? { type: 'failed', id, code: error.message }
-        : { type: 'failed', id, code: 'unexpected', detail: String(error) },
-    );
+    this.end(() => ({ type: 'failed', id: this.id, ...failureOf(error) }));
   }
 
   private end(lastEvent: () => HostEvent): void {
     if (this.ended) return;
     this.ended = true;
-    this.thread.terminate();
     this.onEnd();
-    this.emit(lastEvent());
+    const event = lastEvent();
+    for (const thread of this.threads) thread.terminate();
+    this.emit(event);
   }
 }

@@ -6,6 +6,7 @@ import { exportTrack } from './export-track';
 import { Job } from './job';
 import { openTrack } from './open-track';
 import type { Playback } from './playback';
+import type { SharedTrack } from './shared-track';
 
 /** A new job in a lane cancels the one that is there. */
 type Lane = TrackRole | 'detect' | 'detectLive' | 'export';
@@ -14,6 +15,8 @@ type CommandOf<Type> = Extract<Command, { type: Type }>;
 /** Starts the long tasks, and keeps those that are running. */
 export class Jobs {
   private readonly lanes = new Map<Lane, Job>();
+  /** Tracks that are open and still being decoded. */
+  private readonly decoding = new Set<SharedTrack>();
 
   constructor(
     private readonly playback: Playback,
@@ -31,6 +34,7 @@ export class Jobs {
 
   cancelAll(): void {
     this.cancel(...this.lanes.keys());
+    for (const track of this.decoding) track.cancel();
   }
 
   open({ id, role, source }: CommandOf<'open'>): void {
@@ -41,6 +45,7 @@ export class Jobs {
         // The key of the track that has gone would be taken for the new one's.
         if (role === 'main') this.cancel('detect');
         this.playback.load(role, track);
+        this.decodeOn(job, role, track);
         return { type: 'opened', id, role, track: track.info };
       },
     );
@@ -62,21 +67,35 @@ export class Jobs {
     );
   }
 
-  export({ id, delivery }: CommandOf<'export'>, edits: Pick<Session, 'state' | 'timeline'>): void {
+  export(command: CommandOf<'export'>, edits: Pick<Session, 'state' | 'timeline'>): void {
+    const { id } = command;
     const { main, sidechain } = this.playback.tracks;
     if (!main) return this.emit({ type: 'failed', id, code: 'noTrack' });
 
     const job = this.start('export', id);
-    const inChunks = delivery === 'chunks';
     job.run(
       async () => {
         const { state, timeline } = edits;
         const autoGainDb = await this.analysis.exportGainDb(state, timeline);
         const tracks = { main: main.share(), sidechain: sidechain?.share() };
-        return exportTrack(job, { state, timeline, autoGainDb, ...tracks }, inChunks);
+        return exportTrack(job, command, { state, timeline, autoGainDb, ...tracks });
       },
-      (blob) => ({ type: 'exported', id, sizeBytes: blob.size, ...(!inChunks && { blob }) }),
+      (exported) => exported,
     );
+  }
+
+  /** Keeps a track's decoder going after its job, and ends those of tracks that nothing reads now. */
+  private decodeOn(job: Job, role: TrackRole, track: SharedTrack): void {
+    const { tracks } = this.playback;
+    for (const other of this.lanes.has('export') ? [] : this.decoding) {
+      if (other !== tracks.main && other !== tracks.sidechain) other.cancel();
+    }
+    this.decoding.add(track);
+    job.keepWorkersUntil(track.finished);
+    void track.finished.then((code) => {
+      this.decoding.delete(track);
+      if (code && tracks[role] === track) this.emit({ type: 'trackLost', role, code });
+    });
   }
 
   private start(lane: Lane, id: JobId): Job {

@@ -5,6 +5,7 @@ import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import type { FileFacts } from '../decode/probe';
 import { JobError } from '../job-error';
 import { CHUNK_BYTES, MAX_FILE_BYTES, type TrackSource } from '../messages';
+import type { OnStored } from '../track/store-track';
 import type { Track } from '../track/track';
 import type { Job } from './job';
 import { SharedTrack } from './shared-track';
@@ -29,7 +30,12 @@ function chunkReader(job: Job, source: FileSource, sizeBytes: number): ReadChunk
   };
 }
 
-async function decodeSource(job: Job, source: TrackSource, sampleRate: number): Promise<Track> {
+async function decodeSource(
+  job: Job,
+  source: TrackSource,
+  sampleRate: number,
+  onPlayable: OnStored,
+): Promise<Track> {
   if (source.kind === 'demo') return job.worker.openDemo(sampleRate);
 
   const sizeBytes = source.kind === 'blob' ? source.blob.size : source.sizeBytes;
@@ -41,6 +47,7 @@ async function decodeSource(job: Job, source: TrackSource, sampleRate: number): 
     proxy(readChunk),
     proxy((facts: FileFacts) => decodeWhole(openFileBytes(sizeBytes, readChunk), facts)),
     proxy((fraction: number) => job.report(fraction)),
+    onPlayable,
   );
 }
 
@@ -48,4 +55,5 @@ export const openTrack = (
   job: Job,
   source: TrackSource,
   sampleRate: number,
-): Promise<SharedTrack> => SharedTrack.from(() => decodeSource(job, source, sampleRate));
+): Promise<SharedTrack> =>
+  SharedTrack.from((onStored) => decodeSource(job, source, sampleRate, onStored));

@@ -1,5 +1,5 @@
 import { proxy, transfer } from 'comlink';
-import { errorCode } from '../job-error';
+import { failureOf } from '../job-error';
 import type { JobErrorCode, TrackInfo } from '../messages';
 import type { OnStored } from '../track/store-track';
 import { isStored, type Track, type TrackUpdate } from '../track/track';
@@ -18,12 +18,14 @@ export class SharedTrack {
     const stopped = new Promise<JobErrorCode>((resolve) => {
       this.cancel = () => resolve('cancelled');
     });
-    this.finished = Promise.race([storing.catch(errorCode), stopped]).then((end) => {
-      this.update(end);
-      this.outcome = end;
-      this.readers = [];
-      return typeof end === 'string' ? end : null;
-    });
+    this.finished = Promise.race([storing.catch((error) => failureOf(error).code), stopped]).then(
+      (end) => {
+        this.update(end);
+        this.outcome = end;
+        this.readers = [];
+        return typeof end === 'string' ? end : null;
+      },
+    );
   }
 
   /** Resolves as soon as `store` has reported a first part, or has finished. */

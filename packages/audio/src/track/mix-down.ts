@@ -1,32 +1,47 @@
 import { silentBlock, type Block } from './track';
 
-const LEFT = [1, 0];
-const RIGHT = [0, 1];
-const CENTRE = [Math.SQRT1_2, Math.SQRT1_2];
-const LOW = [0.5, 0.5];
-const LEFT_BACK = [Math.SQRT1_2, 0];
-const RIGHT_BACK = [0, Math.SQRT1_2];
-
-/** The usual speakers for each channel count, in the order that WAV files and decoders use. */
-const LAYOUTS: Record<number, number[][] | undefined> = {
-  3: [LEFT, RIGHT, CENTRE],
-  4: [LEFT, RIGHT, LEFT_BACK, RIGHT_BACK],
-  5: [LEFT, RIGHT, CENTRE, LEFT_BACK, RIGHT_BACK],
-  6: [LEFT, RIGHT, CENTRE, LOW, LEFT_BACK, RIGHT_BACK],
-  7: [LEFT, RIGHT, CENTRE, LOW, CENTRE, LEFT_BACK, RIGHT_BACK],
-  8: [LEFT, RIGHT, CENTRE, LOW, LEFT_BACK, RIGHT_BACK, LEFT_BACK, RIGHT_BACK],
+/** Each speaker's gain into left and right: ITU-R BS.775's, which leaves the LFE out, as FFmpeg does. */
+const GAINS = {
+  L: [1, 0],
+  R: [0, 1],
+  C: [Math.SQRT1_2, Math.SQRT1_2],
+  LFE: [0, 0],
+  Ls: [Math.SQRT1_2, 0],
+  Rs: [0, Math.SQRT1_2],
+  Cs: [0.5, 0.5],
 };
 
-/** Mixes more than two channels to stereo. Each side's weights add up to 1, so it can't clip. */
-export function mixDown(block: Block): Block {
+/** The speaker of each channel, in order, as in `'L R C LFE Ls Rs'`. */
+export type ChannelLayout = string;
+
+/** For a file that states no layout: the order that WAV, FLAC and most decoders use. */
+const USUAL_LAYOUTS: Record<number, ChannelLayout | undefined> = {
+  3: 'L R C',
+  4: 'L R Ls Rs',
+  5: 'L R C Ls Rs',
+  6: 'L R C LFE Ls Rs',
+  7: 'L R C LFE Cs Ls Rs',
+  8: 'L R C LFE Ls Rs Ls Rs',
+};
+
+function gainsOf(channels: number, stated?: ChannelLayout): number[][] {
+  const speakers = [stated, USUAL_LAYOUTS[channels]]
+    .map((layout) => layout?.split(' ') as (keyof typeof GAINS)[] | undefined)
+    .find((names) => names?.length === channels);
+  return Array.from({ length: channels }, (_, i) => GAINS[speakers?.[i] ?? (i % 2 ? 'R' : 'L')]);
+}
+
+/** Mixes more than two channels to stereo. Neither side's gains add up to over 1, so it can't clip. */
+export function mixDown(block: Block, layout?: ChannelLayout): Block {
   if (block.length <= 2) return block;
-  const layout = LAYOUTS[block.length] ?? block.map((_, channel) => (channel % 2 ? RIGHT : LEFT));
+  const gains = gainsOf(block.length, layout);
+  const sumOf = (side: number) => gains.reduce((sum, pair) => sum + pair[side], 0);
+  const total = Math.max(1, sumOf(0), sumOf(1));
   const stereo = silentBlock(2, block[0].length);
   stereo.forEach((mix, side) => {
-    const total = layout.reduce((sum, weights) => sum + weights[side], 0);
     block.forEach((samples, channel) => {
-      const weight = layout[channel][side] / total;
-      for (let i = 0; i < mix.length; i++) mix[i] += weight * samples[i];
+      const gain = gains[channel][side] / total;
+      if (gain > 0) for (let i = 0; i < mix.length; i++) mix[i] += gain * samples[i];
     });
   });
   return stereo;

@@ -1,7 +1,6 @@
 import { JobError } from '../job-error';
-import { MAX_TRACK_MINUTES } from '../messages';
-import { mixDown } from './mix-down';
-import type { Block, Track } from './track';
+import { mixDown, type ChannelLayout } from './mix-down';
+import type { Block, Tags, Track } from './track';
 
 export interface DecodedBlock {
   block: Block;
@@ -11,13 +10,15 @@ export interface DecodedBlock {
 /** Takes the track so far, each time that more of it is stored. */
 export type OnStored = (track: Track) => void;
 
-const PART_SAMPLES = 2 ** 20;
-/** Encoders pad a track, so one of exactly the limit decodes a little longer. */
-const PADDING_SEC = 1;
-
-export function refuseTooLong(durationSec: number): void {
-  if (durationSec > MAX_TRACK_MINUTES * 60 + PADDING_SEC) throw new JobError('tooLong');
+export interface StoreOptions {
+  layout?: ChannelLayout;
+  tags?: Tags;
+  /** The length that the track is given until all of it is stored. */
+  expectedFrames?: number;
+  onStored?: OnStored;
 }
+
+const PART_SAMPLES = 2 ** 20;
 
 /** Reading a Blob back waits until the browser has stored it, and shows whether it had room. */
 export async function storeBytes(bytes: ArrayBufferView<ArrayBuffer>): Promise<Blob> {
@@ -43,40 +44,42 @@ function interleave(block: Block, start: number, count: number, into: Float32Arr
 /** Gathers a decoder's output into a track, holding only a few megabytes of it at a time. */
 export async function storeTrack(
   decoded: AsyncIterable<DecodedBlock> | Iterable<DecodedBlock>,
-  reportSec: (storedSec: number) => void = () => undefined,
+  { layout, tags, expectedFrames, onStored }: StoreOptions = {},
 ): Promise<Track> {
   const parts: Blob[] = [];
   const part = new Float32Array(PART_SAMPLES);
   let format: { sampleRate: number; channels: number } | undefined;
   let filled = 0;
-  let frames = 0;
+  let storedFrames = 0;
+
+  const trackOf = (source: NonNullable<typeof format>, frames: number): Track => ({
+    samples: new Blob(parts),
+    frames,
+    channels: source.channels === 1 ? 1 : 2,
+    info: { ...source, durationSec: frames / source.sampleRate },
+    tags,
+  });
 
   for await (const { block, sampleRate } of decoded) {
     format ??= { sampleRate, channels: block.length };
     if (format.sampleRate !== sampleRate || format.channels !== block.length) {
-      throw new Error('The format changes within the file');
+      throw new JobError('formatChanges');
     }
-    const mixed = mixDown(block);
+    const mixed = mixDown(block, layout);
     for (let start = 0; start < mixed[0].length;) {
       const count = Math.min(mixed[0].length - start, (PART_SAMPLES - filled) / mixed.length);
       interleave(mixed, start, count, part.subarray(filled));
       start += count;
-      frames += count;
+      storedFrames += count;
       filled += count * mixed.length;
       if (filled < PART_SAMPLES) continue;
-      refuseTooLong(frames / sampleRate);
       parts.push(await storeBytes(part));
       filled = 0;
-      reportSec(frames / sampleRate);
+      onStored?.(trackOf(format, expectedFrames ?? storedFrames));
     }
   }
-  if (!format || frames === 0) throw new JobError('empty');
+  if (!format || storedFrames === 0) throw new JobError('empty');
 
   parts.push(await storeBytes(part.subarray(0, filled)));
-  return {
-    samples: new Blob(parts),
-    frames,
-    channels: format.channels === 1 ? 1 : 2,
-    info: { ...format, durationSec: frames / format.sampleRate },
-  };
+  return trackOf(format, storedFrames);
 }

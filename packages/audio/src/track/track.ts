@@ -90,12 +90,12 @@ const READ_FRAMES = 2 ** 18;
 /** The whole track, in order, in blocks of a size that is quick to read and light to hold. */
 export async function* readBlocks(
   track: Track,
-  report: ReportProgress,
+  report?: ReportProgress,
 ): AsyncGenerator<{ start: number; block: Block }> {
   for (let start = 0; ; start += READ_FRAMES) {
     await waitUntilStored(track, start + READ_FRAMES);
     if (start >= track.frames) return;
-    report(start / track.frames);
+    report?.(start / track.frames);
     const count = Math.min(READ_FRAMES, track.frames - start);
     yield { start, block: await readFrames(track, start, count) };
   }

@@ -5,17 +5,22 @@ import { decodeFile, type DecodeWhole } from '../decode/decode-file';
 import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
 import { detectInLiveInput, detectInTrack } from '../detect';
-import { encodeWav } from '../export/encode-wav';
-import { render, type Session } from '../export/render';
-import { storeTrack } from '../track/store-track';
+import { render } from '../export/render';
+import { writeWav } from '../export/write-wav';
+import { storeTrack, type OnStored } from '../track/store-track';
 import type { ReportProgress } from '../track/track';
 
 const jobs = {
   openDemo: (sampleRate: number) => storeTrack([{ block: renderDemoLoop(sampleRate), sampleRate }]),
-  openFile: (sizeBytes: number, read: ReadChunk, whole: DecodeWhole, report: ReportProgress) =>
-    decodeFile(openFileBytes(sizeBytes, read), whole, report),
-  exportWav: (session: Session, report: ReportProgress) =>
-    encodeWav(render(session, report), session.main.info.sampleRate),
+  openFile: (
+    sizeBytes: number,
+    read: ReadChunk,
+    whole: DecodeWhole,
+    report: ReportProgress,
+    onPlayable: OnStored,
+  ) => decodeFile(openFileBytes(sizeBytes, read), whole, report, onPlayable),
+  render,
+  writeWav,
   detectInTrack,
   detectInLiveInput,
   analyseTrack,

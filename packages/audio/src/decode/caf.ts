@@ -1,0 +1,50 @@
+import type { Tags } from '../track/track';
+import { findChunks, readChunks, type ChunkFormat } from './chunks';
+import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
+import { readCoreAudioLayout } from './layouts';
+import { probePcm } from './pcm';
+import type { Probe } from './probe';
+
+const CHUNKS: ChunkFormat = {
+  firstOffset: 8,
+  headerBytes: 12,
+  isPadded: false,
+  sizeOf: (header) => (header.getInt32(4) < 0 ? Infinity : Number(header.getBigInt64(4))),
+};
+
+/** After a count come keys and values by turns, each ended by a zero byte. */
+async function readInfo(chunk?: FileBytes): Promise<Tags> {
+  const words = chunk
+    ? new TextDecoder().decode(await readAll(sliceFile(chunk, 4))).split('\0')
+    : [];
+  const valueOf = (key: string) => words.find((_, i) => i % 2 === 1 && words[i - 1] === key);
+  return { title: valueOf('title'), artist: valueOf('artist'), album: valueOf('album') };
+}
+
+export async function probeCaf(file: FileBytes): Promise<Probe> {
+  const { desc, data, chan, info, pakt } = await findChunks(
+    readChunks(file, CHUNKS),
+    'desc',
+    'data',
+  );
+  const view = await readView(desc, 0, 32);
+  const [sampleRate, codec] = [Math.round(view.getFloat64(0)), await readText(desc, 8, 12)];
+  const [flags, packetBytes, channels] = [12, 16, 24].map((offset) => view.getUint32(offset));
+  const readTags = () => readInfo(info);
+
+  if (codec === 'lpcm' || codec === 'alaw' || codec === 'ulaw' || codec === 'ima4') {
+    const bits = (8 * packetBytes) / channels;
+    const encoding = {
+      codec,
+      bits,
+      isFloat: (flags & 1) > 0,
+      isLittleEndian: (flags & 2) > 0,
+    } as const;
+    // The samples follow a count of edits.
+    const { facts, stream } = probePcm({ ...encoding, sampleRate, channels }, sliceFile(data, 4));
+    return { facts: { ...facts, layout: await readCoreAudioLayout(chan) }, stream, readTags };
+  }
+  const frames = pakt ? Number((await readView(pakt, 8, 16)).getBigInt64(0)) : 0;
+  const rareFormat = `${codec.trim().toUpperCase()} in CAF`;
+  return { facts: { sampleRate, durationSec: frames / sampleRate, rareFormat }, readTags };
+}

@@ -1,0 +1,170 @@
+// Compressed audio in the containers that Mediabunny reads.
+import { OggVorbisDecoder } from '@wasm-audio-decoders/ogg-vorbis';
+import {
+  ADTS,
+  AudioSampleSink,
+  CustomSource,
+  EncodedPacketSink,
+  FLAC,
+  Input,
+  MATROSKA,
+  MP4,
+  OGG,
+  QTFF,
+  WEBM,
+  type InputAudioTrack,
+  type InputFormat,
+} from 'mediabunny';
+import { JobError } from '../job-error';
+import { MAX_TRACK_MINUTES } from '../messages';
+import type { DecodedBlock } from '../track/store-track';
+import { silentBlock } from '../track/track';
+import { decodeAlacPacket, readAlacConfig, type AlacConfig } from './alac';
+import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
+import { alacLayout, layoutOfMask, vorbisLayout } from './layouts';
+import { PACKET_DECODERS, streamPackets } from './packet-decoders';
+import type { Probe } from './probe';
+import { streamThrough } from './stream-through';
+import { readInputTags } from './tags';
+
+/**
+ * Up to this size a compressed file goes to the platform's whole-file decoder, which trims the
+ * encoder's padding so that loops are gapless, but needs several times the track's size in memory.
+ */
+const WHOLE_FILE_BYTES = 120 * 2 ** 20;
+/** WebKit's streaming decoder crashes the page on AAC (seen in WebKitGTK 2.50), so it is not used. */
+const IS_WEBKIT = /AppleWebKit(?!.*Chrome\/)/.test(navigator.userAgent);
+const CODEC_NAMES: Record<string, string | undefined> = {
+  opus: 'Opus',
+  vorbis: 'Vorbis',
+  ac3: 'AC-3',
+  eac3: 'E-AC-3',
+};
+
+export const openInput = (
+  file: FileBytes,
+  formats: InputFormat[] = [MP4, QTFF, MATROSKA, WEBM, OGG, FLAC, ADTS],
+): Input =>
+  new Input({
+    formats,
+    source: new CustomSource({
+      getSize: () => file.sizeBytes,
+      read: file.read,
+      prefetchProfile: 'fileSystem',
+    }),
+  });
+
+async function* streamTrack(track: InputAudioTrack): AsyncGenerator<DecodedBlock> {
+  for await (const sample of new AudioSampleSink(track).samples()) {
+    const { sampleRate, numberOfChannels, numberOfFrames, timestamp } = sample;
+    // Frames before time 0 only prime the decoder.
+    const frameOffset = Math.max(0, Math.round(-timestamp * sampleRate));
+    if (frameOffset < numberOfFrames) {
+      const block = silentBlock(numberOfChannels, numberOfFrames - frameOffset);
+      block.forEach((samples, planeIndex) =>
+        sample.copyTo(samples, { format: 'f32-planar', planeIndex, frameOffset }),
+      );
+      yield { block, sampleRate };
+    }
+    sample.close();
+  }
+}
+
+/** Mediabunny gives no settings for a codec that it doesn't know, so they are sought in `moov`. */
+async function findAlacConfig(file: FileBytes): Promise<AlacConfig> {
+  const header = await readView(file, 0, 16);
+  const boxBytes = header.getUint32(0) === 1 ? Number(header.getBigUint64(8)) : header.getUint32(0);
+  if ((await readText(file, 4, 8)) !== 'moov')
+    return findAlacConfig(sliceFile(file, boxBytes || Infinity));
+  const moov = await readAll(sliceFile(file, 0, boxBytes || Infinity));
+  const marker = '\0\0\0$alac\0\0\0\0';
+  const at = new TextDecoder('latin1').decode(moov).indexOf(marker);
+  if (at < 0) throw new JobError('cutShort');
+  return readAlacConfig(new DataView(moov.buffer, at + marker.length));
+}
+
+/** Where no length is stated, it counts packets, and stops just past the length limit. */
+async function durationOf(track: InputAudioTrack): Promise<number> {
+  // A piece of a longer stream keeps that stream's times.
+  const startSec = Math.max(0, await track.getFirstTimestamp());
+  const endSec = await track.getDurationFromMetadata();
+  if (endSec) return endSec - startSec;
+  const pastLimitSec = startSec + (MAX_TRACK_MINUTES + 1) * 60;
+  const last = await new EncodedPacketSink(track).getPacket(pastLimitSec, { metadataOnly: true });
+  return last ? last.timestamp + last.duration - startSec : 0;
+}
+
+/** The layout of what the decoder gives, where that is not the usual one. */
+async function decodedLayout(track: InputAudioTrack) {
+  const channels = await track.getNumberOfChannels();
+  if (channels <= 2) return undefined;
+  const codec = await track.getCodec();
+  if (codec === 'vorbis') return vorbisLayout(channels);
+  if (codec === 'aac' && channels === 4) return 'L R C Cs';
+  const { raw } = await track.input.getMetadataTags();
+  return layoutOfMask(Number(raw?.WAVEFORMATEXTENSIBLE_CHANNEL_MASK));
+}
+
+/** `measuredFrames` takes the place of the length that the header states. */
+export async function probeMedia(file: FileBytes, measuredFrames?: number | null): Promise<Probe> {
+  const input = openInput(file);
+  const track = await input.getPrimaryAudioTrack();
+  const hasVideo = Boolean(await input.getPrimaryVideoTrack());
+  if (!track) throw new JobError(hasVideo ? 'notAudio' : 'cutShort');
+
+  const sampleRate = await track.getSampleRate();
+  const durationSec = measuredFrames ? measuredFrames / sampleRate : await durationOf(track);
+  // A film's stated length may be its picture's.
+  const facts = { sampleRate, durationSec, statesDuration: !hasVideo };
+  const readTags = () => readInputTags(input);
+
+  const codecId = await track.getInternalCodecId();
+  if (codecId === 'alac') {
+    const config = await findAlacConfig(file);
+    const layout = alacLayout(config.channels);
+    const decode = (packet: Uint8Array) => ({
+      channelData: decodeAlacPacket(packet, config),
+      sampleRate: config.sampleRate,
+    });
+    return {
+      facts: { ...facts, layout },
+      stream: () => streamPackets(track, () => decode),
+      readTags,
+    };
+  }
+
+  const codec = await track.getCodec();
+  const layout = await decodedLayout(track);
+  const startDecoder = PACKET_DECODERS[codec ?? ''];
+  if (startDecoder) {
+    return {
+      facts: { ...facts, layout },
+      stream: () => streamPackets(track, startDecoder),
+      readTags,
+    };
+  }
+  if (codec === 'vorbis') {
+    // Chromium's decoder loses channels of surround Vorbis, and the end of the last packet.
+    if ((await input.getFormat()) === OGG && !hasVideo) {
+      return {
+        facts: { ...facts, layout },
+        stream: () => streamThrough(new OggVorbisDecoder(), file),
+        readTags,
+      };
+    }
+    if (layout) throw new JobError('unsupportedFormat', 'surround Vorbis outside Ogg audio');
+  }
+
+  const samples = durationSec * sampleRate * (await track.getNumberOfChannels());
+  const bytes = Math.max(file.sizeBytes, samples * Float32Array.BYTES_PER_ELEMENT);
+  const wantsStream = codec?.startsWith('pcm-') || (bytes > WHOLE_FILE_BYTES && !IS_WEBKIT);
+  const isDecodable = await track.canDecode();
+  // Every platform decodes AAC, so there a failure is the file's fault.
+  const isRare = !isDecodable && codec !== 'aac';
+  const rareFormat = isRare ? (CODEC_NAMES[codec ?? ''] ?? String(codec ?? codecId)) : undefined;
+  return {
+    facts: { ...facts, layout, rareFormat },
+    stream: wantsStream && isDecodable ? () => streamTrack(track) : undefined,
+    readTags,
+  };
+}

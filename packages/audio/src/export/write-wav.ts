@@ -1,0 +1,72 @@
+import { dbToGain, LoudnessMeter } from '@musical-eq/core';
+import type { ExportBits, ExportReport } from '../messages';
+import { readBlocks, type Block, type ReportProgress, type Track } from '../track/track';
+import { encodeWav, quantize } from './encode-wav';
+import { limitTruePeaks } from './true-peak-limiter';
+
+export interface WavOptions {
+  bits: ExportBits;
+  /** The output limiter's. Null if it is off or bypassed. */
+  ceilingDb: number | null;
+}
+
+export interface WavFile {
+  blob: Blob;
+  report: ExportReport;
+}
+
+class Overload extends Error {}
+
+function exceeds(samples: Float32Array, limit: number): boolean {
+  for (let i = 0; i < samples.length; i++) if (Math.abs(samples[i]) > limit) return true;
+  return false;
+}
+
+async function write(
+  blocks: AsyncIterable<Block>,
+  track: Track,
+  bits: ExportReport['bits'],
+): Promise<WavFile> {
+  const meter = new LoudnessMeter(track.info.sampleRate);
+  async function* measured() {
+    for await (const block of blocks) {
+      quantize(block, bits);
+      meter.process(block);
+      yield block;
+    }
+  }
+  const blob = await encodeWav(measured(), track, bits);
+  const { integratedLufs, truePeakDb } = meter.finish();
+  return { blob, report: { bits, integratedLufs, truePeakDb } };
+}
+
+/**
+ * Writes a rendered track as it is, unless a sample passes the ceiling, or full scale if there is
+ * none. Then it starts again, and limits the whole file's true peak or else writes floats.
+ */
+export async function writeWav(
+  track: Track,
+  { bits, ceilingDb }: WavOptions,
+  report: ReportProgress,
+): Promise<WavFile> {
+  async function* blocksWithin(limit: number) {
+    for await (const { block } of readBlocks(track, report)) {
+      if (block.some((samples) => exceeds(samples, limit))) throw new Overload();
+      yield block;
+    }
+  }
+
+  const ceiling = dbToGain(ceilingDb ?? 0);
+  try {
+    return await write(blocksWithin(ceiling), track, bits);
+  } catch (error) {
+    if (!(error instanceof Overload)) throw error;
+    const blocks = blocksWithin(Infinity);
+    if (ceilingDb === null) return write(blocks, track, 32);
+    return write(
+      limitTruePeaks(blocks, ceiling, track.channels, track.info.sampleRate),
+      track,
+      bits,
+    );
+  }
+}

@@ -1,0 +1,68 @@
+// Files of many kinds, made by FFmpeg, and the check that each opens as FFmpeg decodes it.
+import { expect } from '@playwright/test';
+import { defaultState } from '../../../packages/core/src';
+import { decode, make } from './ffmpeg';
+import { rmsDb } from './sound';
+
+const CHANNELS = {
+  mono: 1,
+  stereo: 2,
+  2.1: 3,
+  '3.0': 3,
+  '4.0': 4,
+  quad: 4,
+  3.1: 4,
+  '5.0': 5,
+  5.1: 6,
+  '6.0': 6,
+  6.1: 7,
+  7.1: 8,
+};
+
+/** Of a tone for each channel, with `t` in seconds. A square wave decodes past full scale once lossy. */
+const CONTENTS = {
+  quiet: (tone) => `0.002*${tone}+0.00002*random(0)`,
+  fading: (tone) => `0.8*exp(-14*t)*${tone}`,
+  loud: (tone) => `0.98*tanh(40*${tone})`,
+};
+
+/** The three contents in a row, or one of them alone. No two channels have the same pitch. */
+export function makeFile(
+  kind,
+  { layout = 'stereo', rate = 48_000, content = null, seconds = 1.23 } = {},
+) {
+  const [extension, codec, ...more] = kind.split(' ');
+  const channels = Array.from({ length: CHANNELS[layout] }, (_, channel) => {
+    const tone = `sin(2*PI*${[220, 330, 415, 70, 587, 740, 880, 1175][channel]}*t)`;
+    const [quiet, fading, loud] = Object.values(CONTENTS).map((of) => of(tone));
+    const all = `if(lt(t,0.3),${quiet},if(lt(t,0.6),${loud},${fading.replace('*t)', '*(t-0.6))')}))`;
+    return content ? CONTENTS[content](tone) : all;
+  });
+  const source = `aevalsrc='${channels.join('|')}':c=${layout}:s=${rate}:d=${seconds}`;
+  return make(extension, '-f', 'lavfi', '-i', source, '-c:a', codec, ...more);
+}
+
+/** The open track's samples, interleaved: an export with nothing in its way. */
+export async function decodedBy(host) {
+  host.setState({ ...defaultState(), bypass: true });
+  return decode(await host.export());
+}
+
+/** `slackFrames` allows for padding at the end, which decoders trim differently. */
+export async function expectAsFfmpeg(
+  host,
+  name,
+  file,
+  { errorDb = -110, slackFrames = 0, alignEnds = false } = {},
+) {
+  const end = await host.open(file);
+  expect.soft(end, name).toMatchObject({ type: 'opened' });
+  if (!end.track) return;
+  const [ours, theirs] = [await decodedBy(host), decode(file)];
+  const extraFrames = (ours.length - theirs.length) / Math.min(2, end.track.channels);
+  expect.soft(Math.abs(extraFrames), `${name}: frames`).toBeLessThanOrEqual(slackFrames);
+  const difference = (alignEnds ? theirs.slice(-ours.length) : theirs.slice(0, ours.length)).map(
+    (sample, i) => sample - ours[i],
+  );
+  expect.soft(rmsDb(difference), `${name}: error`).toBeLessThan(errorDb);
+}
