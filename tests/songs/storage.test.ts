@@ -96,6 +96,21 @@ describe('what version 1 stored', () => {
   });
 });
 
+it('opens what version 2 stored, unchanged', async () => {
+  const v2 = samples('v2');
+  const browser = createBrowser(v2);
+  const tab = await browser.openTab();
+  expect(tab.heardState()).toEqual(v2.state);
+  expect(tab.usePresetStore.getState().presets).toEqual(v2.presets);
+  for (const file of [audioFile('My song.wav', 1764044), null]) {
+    await tab.openTrack('main', file);
+    const { song, sides } = v2[`song.${tab.songIdOf(file)}`];
+    expect([tab.currentSong(), tab.useEqStore.getState()]).toEqual([song, sides]);
+  }
+  await settle();
+  expect([...browser.storage.keys()]).toEqual(Object.keys(v2));
+});
+
 describe('two tabs on one song', () => {
   async function twoTabs() {
     const browser = createBrowser();

@@ -59,11 +59,7 @@ export function readGraph(page, app) {
     expectBands: () => expect.poll(async () => (await app.stored())?.bands),
     expectBand: (index = 0) => expect.poll(async () => (await app.stored())?.bands[index]),
 
-    /** The saved bands once autosave has had time to show any change. */
-    async savedBands() {
-      await page.waitForTimeout(600);
-      return (await app.stored())?.bands ?? [];
-    },
+    savedBands: async () => (await app.saved()).bands,
   };
   return graph;
 }
