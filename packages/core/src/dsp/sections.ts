@@ -1,5 +1,5 @@
 /**
- * Every filter is a cascade of second-order sections, packed in one array:
+ * Every filter is a cascade of biquads (second-order sections), packed in one array:
  * b0, b1, b2, a1, a2 for each, with a0 = 1.
  */
 export const SECTION_SIZE = 5;

@@ -13,7 +13,7 @@ const WIDTH = NOTE_COUNT;
 const TUNING = NOTE_COUNT + 1;
 const FLOOR = NOTE_COUNT + 2;
 
-/** Dynamics move too fast to solve for: they blend solutions this far apart, found when needed. */
+/** Solving at every tick is too slow, so dynamics interpolate between solutions this far apart. */
 const KNOT_DB = 3;
 const RESTING_KNOT = LIMITS.rangeDb.max / KNOT_DB;
 const KNOT_COUNT = 2 * RESTING_KNOT + 1;

@@ -5,7 +5,7 @@ import { writeNoteGains } from './note-gains';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from './note-table';
 import { Shape } from './shape';
 
-/** In decibels a small bell has the envelope's shape and a large one does not, hence several. */
+/** Only a shallow bell has the envelope's shape in decibels, so the floor is four shallow ones. */
 const FLOOR_SECTIONS = 4;
 
 /** One of the floor's bells. */
@@ -36,7 +36,7 @@ export function writeFloorPower(
   applyPower(floor, count, xs, power.fill(1));
 }
 
-/** What the peaks must add up to on each note: the band's law, less what its floor gives. */
+/** The peaks' target at each note = the band's law − its floor, in decibels. */
 export function writeTargets(
   targetsDb: Float64Array,
   band: Band,

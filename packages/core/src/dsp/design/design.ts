@@ -5,8 +5,8 @@ import type { Setting } from './setting';
 import { Shape, SHAPE_GAIN, SHAPE_SIZE, type GainChange } from './shape';
 
 /**
- * Turns a setting into sections in two steps, with a list of numbers between them. Any blend of
- * two such lists is a stable filter, so that is where the engine glides.
+ * Turns a setting into parameters, and those into biquad coefficients. The engine glides the
+ * parameters, because any interpolation between two sets of them is a stable filter.
  */
 export interface Design {
   readonly paramCount: number;
@@ -52,8 +52,8 @@ export interface Cascade {
   sectionCount: number;
 }
 
-/** The sections that a setting comes to rest on. */
-export function restingCascade(design: Design, setting: Setting, changeDb = 0): Cascade {
+/** A setting's biquads once all glides have ended. */
+export function steadyCascade(design: Design, setting: Setting, changeDb = 0): Cascade {
   const params = new Float64Array(design.paramCount);
   const coefs = createSections(design.maxSections);
   design.load(setting);

@@ -1,16 +1,99 @@
 import type { Band } from '../../state';
-import { NOTE_COUNT } from './note-table';
-import { PeakSums } from './peak-sums';
-import { Peaks, WIDEST_ROOT } from './peaks';
+import { DB_PER_NEPER } from '../sections';
+import { NOTE_COUNT, NoteTable } from './note-table';
+import { Peaks, MAX_WIDTH_SQUARED } from './peaks';
+
+const BLOCK = 12;
+/** Peaks within this many notes of a block count one by one on each of its notes. */
+const REACH = 8;
+/** The far peaks' sum is smooth, so it is computed at these notes of a block and interpolated. */
+const NODES = [0, 3, 8, 11];
+
+/** Lagrange's weights, from the nodes to each note of a block. */
+const WEIGHTS = Float64Array.from({ length: BLOCK * NODES.length }, (_, at) => {
+  const node = NODES[at % NODES.length];
+  const note = Math.floor(at / NODES.length);
+  return NODES.reduce(
+    (w, other) => (other === node ? w : (w * (note - other)) / (node - other)),
+    1,
+  );
+});
+
+const farDb = new Float64Array(NODES.length);
+
+/** Computes the summed gain of all peaks at each note. */
+class PeakSums {
+  readonly notes: NoteTable;
+  /** For each note, its squared distance to each peak, in semitones. */
+  readonly distances = Array.from({ length: NOTE_COUNT }, () => new Float64Array(NOTE_COUNT));
+
+  constructor(sampleRate: number) {
+    this.notes = new NoteTable(sampleRate);
+  }
+
+  tune(tuningA4Hz: number): void {
+    if (tuningA4Hz === this.notes.tuningA4Hz) return;
+    this.notes.tune(tuningA4Hz);
+    const { xs, semitones, first, end } = this.notes;
+    for (let note = first; note < end; note++) {
+      const row = this.distances[note];
+      const x = xs[note];
+      const normalizer = 1 / (x - x * x);
+      for (let peak = first; peak < end; peak++) {
+        const distance = (x - xs[peak]) / semitones[peak];
+        row[peak] = distance * distance * normalizer;
+      }
+    }
+  }
+
+  write({ zeros, poles }: Peaks, sumsDb: Float64Array): void {
+    const { first, end } = this.notes;
+    for (let next = first; next < end; next += BLOCK) {
+      const block = Math.min(next, end - BLOCK);
+      const nearFrom = Math.max(first, block - REACH);
+      const nearTo = Math.min(end, block + BLOCK + REACH);
+      for (let node = 0; node < NODES.length; node++) {
+        const row = this.distances[block + NODES[node]];
+        const below = peaksPower(row, zeros, poles, first, nearFrom);
+        farDb[node] = DB_PER_NEPER * Math.log(below * peaksPower(row, zeros, poles, nearTo, end));
+      }
+      for (let note = block, at = 0; note < block + BLOCK; note++, at += NODES.length) {
+        sumsDb[note] =
+          DB_PER_NEPER *
+            Math.log(peaksPower(this.distances[note], zeros, poles, nearFrom, nearTo)) +
+          WEIGHTS[at] * farDb[0] +
+          WEIGHTS[at + 1] * farDb[1] +
+          WEIGHTS[at + 2] * farDb[2] +
+          WEIGHTS[at + 3] * farDb[3];
+      }
+    }
+  }
+}
+
+/** The power of the peaks from `from` up to `to`, at these squared distances from them. */
+export function peaksPower(
+  distances: Float64Array,
+  zeros: Float64Array,
+  poles: Float64Array,
+  from: number,
+  to: number,
+): number {
+  let power = 1;
+  for (let peak = from; peak < to; peak++) {
+    const distance = distances[peak];
+    power *= (distance + zeros[peak]) / (distance + poles[peak]);
+  }
+  return power;
+}
 
 const TOLERANCE_DB = 0.008;
-/** No step is trusted to leave less than this share of the error. */
+/** The stop test assumes that a step leaves at least this share of the error. */
 const BEST_PROGRESS = 0.15;
 const MAX_STEPS = 30;
 
 /** The sum of a²/(n² + a²) over all whole n but 0, given a²: close to πa·coth(πa) − 1. */
-function spill(root: number): number {
-  const t = Math.PI * Math.PI * root;
+function skirtSum(widthSquared: number): number {
+  const t = Math.PI * Math.PI * widthSquared;
   return Math.sqrt(1 + (t * (4 + t)) / (6 + t)) - 1;
 }
 
@@ -43,7 +126,7 @@ export class PeakSolver {
     this.sums = new PeakSums(sampleRate);
   }
 
-  /** Moves any solution for the same notes to these targets. A near one takes fewer steps. */
+  /** Updates the solution in place. The closer it starts to these targets, the fewer steps. */
   solve(targetsDb: Float64Array, band: Band, { gainsDb, sumsDb }: Solution): void {
     const { errorsDb, peaks, sums } = this;
     const { first, end } = sums.notes;
@@ -79,9 +162,9 @@ export class PeakSolver {
     for (let note = first; note < end; note++) {
       const wide = Math.max(zeros[note], poles[note]);
       const narrow = Math.min(zeros[note], poles[note]);
-      const share = (1 - (wide / WIDEST_ROOT) ** 2) / 2;
+      const share = (1 - (wide / MAX_WIDTH_SQUARED) ** 2) / 2;
       couplings[note] =
-        ((share * spill(wide) + (1 - share) * spill(narrow)) * (1 - fall)) / (2 * fall);
+        ((share * skirtSum(wide) + (1 - share) * skirtSum(narrow)) * (1 - fall)) / (2 * fall);
     }
     let lastError = 0;
     let lastSweep = 0;

@@ -2,16 +2,16 @@ import { NEPERS_PER_DB, SECTION_SIZE } from '../sections';
 import { NOTE_COUNT, type NoteTable } from './note-table';
 
 /*
- * A note's peak is a bilinear bell of exact bandwidth. At d semitones from its note, its power is
- * (d² + zero) / (d² + pole), where zero / pole is its power on the note, and zero × pole is the
- * fourth power of its half width.
+ * A note's peak is one biquad: a bilinear bell of exact bandwidth. At d semitones from its note,
+ * its power is (d² + zero) / (d² + pole), where zero / pole is its power on the note, and
+ * zero × pole is the fourth power of its half width.
  */
 
 /**
- * The larger of the two is held softly under this, in semitones². Wide peaks that have to fight
- * their neighbours would otherwise grow skirts that span octaves.
+ * A soft limit on the zero and the pole, in semitones². Without it, wide peaks that must cancel
+ * their neighbours' overlap would grow skirts that span octaves.
  */
-export const WIDEST_ROOT = 9;
+export const MAX_WIDTH_SQUARED = 9;
 
 export class Peaks {
   widthCents = 0;
@@ -24,10 +24,10 @@ export class Peaks {
     const halfWidthSquared = (this.widthCents / 200) * (this.widthCents / 200);
     for (let note = 0; note < NOTE_COUNT; note++) {
       const gain = Math.exp(gainsDb[note] * NEPERS_PER_DB);
-      const excess = (halfWidthSquared / WIDEST_ROOT) * (gain > 1 ? gain : 1 / gain);
-      const held = halfWidthSquared / Math.sqrt(1 + excess * excess);
-      zeros[note] = held * gain;
-      poles[note] = held / gain;
+      const excess = (halfWidthSquared / MAX_WIDTH_SQUARED) * (gain > 1 ? gain : 1 / gain);
+      const limitedWidthSquared = halfWidthSquared / Math.sqrt(1 + excess * excess);
+      zeros[note] = limitedWidthSquared * gain;
+      poles[note] = limitedWidthSquared / gain;
     }
   }
 
@@ -36,11 +36,11 @@ export class Peaks {
     for (let note = 0, at = section * SECTION_SIZE; note < NOTE_COUNT; note++, at += SECTION_SIZE) {
       const zero = Math.sqrt(this.zeros[note]) * notes.semitones[note];
       const pole = Math.sqrt(this.poles[note]) * notes.semitones[note];
-      const scale = 1 / (1 + pole);
-      coefs[at] = (1 + zero) * scale;
-      coefs[at + 1] = coefs[at + 3] = (4 * notes.xs[note] - 2) * scale;
-      coefs[at + 2] = (1 - zero) * scale;
-      coefs[at + 4] = (1 - pole) * scale;
+      const normalizer = 1 / (1 + pole);
+      coefs[at] = (1 + zero) * normalizer;
+      coefs[at + 1] = coefs[at + 3] = (4 * notes.xs[note] - 2) * normalizer;
+      coefs[at + 2] = (1 - zero) * normalizer;
+      coefs[at + 4] = (1 - pole) * normalizer;
     }
   }
 }

@@ -27,12 +27,12 @@ const MAGIC = {
 
 const bell = new Shape();
 
-function writeMagicShelf(coefs: Float64Array, side: 'low' | 'high', shape: Shape): number {
-  const { q, bells } = MAGIC[side];
+function writeMagicShelf(coefs: Float64Array, kind: 'low' | 'high', shape: Shape): number {
+  const { q, bells } = MAGIC[kind];
   // Q acts gently, so that the bells never get wide enough to reach the far end of the shelf.
   bell.q = 1.2 * Math.cbrt(shape.q);
   shape.q = q;
-  const shelfCount = writeShelf(coefs, side, 2, shape);
+  const shelfCount = writeShelf(coefs, kind, 2, shape);
   for (let i = 0; i < bells.length; i++) {
     bell.centre = shape.centre * bells[i].ratio;
     bell.gainDb = shape.gainDb * bells[i].share;
@@ -42,8 +42,8 @@ function writeMagicShelf(coefs: Float64Array, side: 'low' | 'high', shape: Shape
 }
 
 /**
- * The ten types that know no key. For those with no gain, `shape.gainDb` is the dynamics' change:
- * the corner or the width moves until what the band removes is that much louder.
+ * The ten non-harmonic types. For those with no gain, `shape.gainDb` is the dynamics' change: the
+ * corner or Q moves so that the stop band changes by that many decibels.
  */
 export const writePlain: SectionWriter = (coefs, band, shape) => {
   const nepers = shape.gainDb * NEPERS_PER_DB;

@@ -1,6 +1,6 @@
 import { FLAT_Q } from '../../state';
 import { NEPERS_PER_DB } from '../sections';
-import { AnalogSection, AT_DC, FAR } from './analog';
+import { AnalogSection, AT_DC, AT_INFINITY } from './analog';
 import type { Shape } from './shape';
 
 // Each of these writes from the first section on, and returns the number of sections.
@@ -11,13 +11,13 @@ const SLOW_CORNER = 0.07;
 const analog = new AnalogSection();
 const { zeros, poles } = analog;
 
-/** Butterworth's pattern at the frequencies in `analog`. The sharpest pair takes the resonance. */
+/** A Butterworth filter at the frequencies in `analog`. Q scales its highest-Q pole pair. */
 function writeButterworth(coefs: Float64Array, order: number, shape: Shape): number {
   if (order === 1) analog.writeFirstOrder(coefs, 0);
   for (let section = 0; section + 1 < order; section += 2) {
     const flat = 0.5 / Math.cos((Math.PI * (section + 1)) / (2 * order));
     poles.q = section === order - 2 ? (flat * shape.q) / FLAT_Q : flat;
-    zeros.q = zeros.omega === FAR ? 0.5 : poles.q;
+    zeros.q = zeros.omega === AT_INFINITY ? 0.5 : poles.q;
     analog.writeSecondOrder(coefs, section);
   }
   return Math.max(2, order);
@@ -26,13 +26,13 @@ function writeButterworth(coefs: Float64Array, order: number, shape: Shape): num
 /** A low-pass or a high-pass. Above first order, its gain at the corner is Q. */
 export function writePass(
   coefs: Float64Array,
-  side: 'low' | 'high',
+  kind: 'low' | 'high',
   order: number,
   shape: Shape,
 ): number {
-  poles.aimAt(shape);
-  zeros.omega = side === 'low' ? FAR : 0;
-  const ratio = side === 'low' ? poles.omega / FAR : 1;
+  poles.prewarp(shape);
+  zeros.omega = kind === 'low' ? AT_INFINITY : 0;
+  const ratio = kind === 'low' ? poles.omega / AT_INFINITY : 1;
   analog.gain = order === 1 ? ratio : ratio * ratio;
   return writeButterworth(coefs, order, shape);
 }
@@ -40,27 +40,27 @@ export function writePass(
 /** A shelf that is half way at the corner. With `both`, the highs get half and the lows minus half. */
 export function writeShelf(
   coefs: Float64Array,
-  side: 'low' | 'high' | 'both',
+  kind: 'low' | 'high' | 'both',
   order: number,
   shape: Shape,
 ): number {
   const nepers = (shape.gainDb * NEPERS_PER_DB) / order;
-  const spread = Math.exp(side === 'low' ? nepers / 2 : -nepers / 2);
-  poles.aimAt(shape);
+  const spread = Math.exp(kind === 'low' ? nepers / 2 : -nepers / 2);
+  poles.prewarp(shape);
   zeros.omega = poles.omega * spread;
   poles.omega /= spread;
-  const topNepers = side === 'low' ? 0 : side === 'high' ? nepers : nepers / 2;
+  const topNepers = kind === 'low' ? 0 : kind === 'high' ? nepers : nepers / 2;
   analog.gain = Math.exp(topNepers * Math.min(order, 2));
-  // Slow poles thump when the highs' level moves through them, so a low corner sets it after them.
+  // A gain change ahead of low poles makes them thump, so a low corner applies its gain after them.
   const slowness = 1 / (1 + (shape.centre * shape.centre) / (SLOW_CORNER * SLOW_CORNER));
-  analog.lateGain = Math.exp(slowness * topNepers * Math.min(order, 2));
+  analog.secondSectionGain = Math.exp(slowness * topNepers * Math.min(order, 2));
   const count = writeButterworth(coefs, order, shape);
-  analog.lateGain = 1;
+  analog.secondSectionGain = 1;
   return count;
 }
 
 export function writeNotch(coefs: Float64Array, shape: Shape): number {
-  poles.aimAt(shape, true);
+  poles.prewarp(shape, true);
   poles.q = shape.q;
   zeros.omega = poles.omega;
   zeros.q = Infinity;
@@ -69,13 +69,13 @@ export function writeNotch(coefs: Float64Array, shape: Shape): number {
   return 2;
 }
 
-/** Unity at the centre. Its zeros are s(s + FAR): a pair with next to no frequency or Q. */
+/** Unity at the centre. Its zeros are s(s + AT_INFINITY): a pair whose frequency and Q tend to 0. */
 export function writeBandPass(coefs: Float64Array, shape: Shape): number {
-  poles.aimAt(shape, true);
+  poles.prewarp(shape, true);
   poles.q = shape.q;
   zeros.omega = AT_DC;
-  zeros.q = AT_DC / FAR;
-  analog.gain = poles.omega / (shape.q * FAR);
+  zeros.q = AT_DC / AT_INFINITY;
+  analog.gain = poles.omega / (shape.q * AT_INFINITY);
   analog.writeSecondOrder(coefs, 0);
   return 2;
 }

@@ -26,7 +26,7 @@ export interface Plan {
   bassMono: (Setting | null)[];
 }
 
-export const isSilenced = ({ band, scale }: Setting): boolean =>
+export const hasEmptyScale = ({ band, scale }: Setting): boolean =>
   isHarmonic(band.type) && !scale.notes.includes(true);
 
 export function planOf(state: PluginState): Plan {
@@ -48,7 +48,7 @@ export function planOf(state: PluginState): Plan {
   }
   const { bassMono, bassMonoHz } = state.master;
   return {
-    bands: settings.map((setting) => (setting && !isSilenced(setting) ? setting : null)),
+    bands: settings.map((setting) => (setting && !hasEmptyScale(setting) ? setting : null)),
     resonators: settings.map((setting) => (setting && isResonator(setting.band) ? setting : null)),
     solos: settings.map((setting) =>
       setting?.band.solo ? { band: { ...setting.band, dynamics: null }, scale } : null,

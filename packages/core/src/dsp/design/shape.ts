@@ -21,7 +21,7 @@ export class Shape {
     return this;
   }
 
-  /** Stores it as three numbers that glide evenly to the ear. */
+  /** Stores log frequency, log Q and gain in decibels, which glide evenly to the ear. */
   save(params: Float64Array, at: number): void {
     params[at] = Math.log(this.centre);
     params[at + 1] = Math.log(this.q);

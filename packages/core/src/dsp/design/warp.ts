@@ -14,7 +14,7 @@ const B = -1.1968122130029746;
 const C = 0.2680776204261441;
 const FIT_END = 2.85;
 
-/** The analog frequency that lands on Nyquist. */
+/** The analog frequency that maps to Nyquist. */
 export const NYQUIST = Math.sqrt((4 * (1 + A)) / (1 + B + C));
 
 class Complex {
@@ -30,10 +30,13 @@ class Complex {
   }
 }
 
-const [square, lead, middle, root, near, far] = Array.from({ length: 6 }, () => new Complex());
+const [square, lead, middle, root, mainRoot, extraRoot] = Array.from(
+  { length: 6 },
+  () => new Complex(),
+);
 
 /** The z inside the unit circle at which x = n/d: d / (d − 2n ± 2√(n(n − d))). */
-function placeImage(z: Complex, n: Complex, d: Complex): void {
+function mapToZPlane(z: Complex, n: Complex, d: Complex): void {
   root.re = n.re * (n.re - d.re) - n.im * (n.im - d.im);
   root.im = n.re * (n.im - d.im) + n.im * (n.re - d.re);
   root.takeSquareRoot();
@@ -44,8 +47,8 @@ function placeImage(z: Complex, n: Complex, d: Complex): void {
   z.im = (d.im * re - d.re * im) / (re * re + im * im);
 }
 
-/** Solves 4x(1 + Ax) + s²(1 + Bx + Cx²) = 0, with s² in `square`, for `near` and `far`. */
-function findImages(): void {
+/** Solves 4x(1 + Ax) + s²(1 + Bx + Cx²) = 0, with s² in `square`, for `mainRoot` and `extraRoot`. */
+function solveDigitalRoots(): void {
   const { re, im } = square;
   lead.re = 4 * A + C * re;
   lead.im = C * im;
@@ -57,22 +60,22 @@ function findImages(): void {
   const sign = bRe * root.re + bIm * root.im < 0 ? -1 : 1;
   middle.re = -(bRe + sign * root.re) / 2;
   middle.im = -(bIm + sign * root.im) / 2;
-  placeImage(sign > 0 ? near : far, square, middle);
-  placeImage(sign > 0 ? far : near, middle, lead);
+  mapToZPlane(sign > 0 ? mainRoot : extraRoot, square, middle);
+  mapToZPlane(sign > 0 ? extraRoot : mainRoot, middle, lead);
 }
 
 /** The roots of s² + sω/Q + ω², or of s + ω. */
 export class Roots {
   omega = 0;
   q = 0;
-  /** Their digital images, as two polynomials 1 + c₁z⁻¹ + c₂z⁻²: c₁, c₂, c₁, c₂. */
-  readonly images = new Float64Array(4);
+  /** The digital roots, as two polynomials 1 + c₁z⁻¹ + c₂z⁻²: c₁, c₂, c₁, c₂. */
+  readonly polynomials = new Float64Array(4);
 
   /**
-   * Sets ω to the analog frequency that lands exactly on the shape's centre. Past the fit, that
-   * would shift the whole curve, so only a narrow filter's centre is followed up to Nyquist.
+   * Sets ω to the analog frequency that maps exactly to the shape's centre. Above the fitted range
+   * that would shift the whole curve, so there only narrow filters are prewarped.
    */
-  aimAt({ centre }: Shape, isNarrow = false): void {
+  prewarp({ centre }: Shape, isNarrow = false): void {
     const anchor = Math.min(centre, isNarrow ? Math.PI : FIT_END);
     const x = Math.sin(anchor / 2) * Math.sin(anchor / 2);
     this.omega = (Math.sqrt((4 * x * (1 + A * x)) / (1 + x * (B + C * x))) * centre) / anchor;
@@ -82,55 +85,55 @@ export class Roots {
   mapSingle(): void {
     square.re = this.omega * this.omega;
     square.im = 0;
-    findImages();
-    this.images[0] = -near.re - far.re;
-    this.images[1] = near.re * far.re;
-    this.images[2] = this.images[3] = 0;
+    solveDigitalRoots();
+    this.polynomials[0] = -mainRoot.re - extraRoot.re;
+    this.polynomials[1] = mainRoot.re * extraRoot.re;
+    this.polynomials[2] = this.polynomials[3] = 0;
   }
 
   mapPair(): void {
-    const { images, omega } = this;
+    const { polynomials, omega } = this;
     const damping = 0.5 / this.q;
     if (damping < 1) {
       square.re = omega * omega * (2 * damping * damping - 1);
       square.im = omega * omega * 2 * damping * Math.sqrt(1 - damping * damping);
-      findImages();
-      images[0] = -2 * near.re;
-      images[1] = near.re * near.re + near.im * near.im;
-      images[2] = -2 * far.re;
-      images[3] = far.re * far.re + far.im * far.im;
+      solveDigitalRoots();
+      polynomials[0] = -2 * mainRoot.re;
+      polynomials[1] = mainRoot.re * mainRoot.re + mainRoot.im * mainRoot.im;
+      polynomials[2] = -2 * extraRoot.re;
+      polynomials[3] = extraRoot.re * extraRoot.re + extraRoot.im * extraRoot.im;
       return;
     }
     const spread = damping + Math.sqrt(damping * damping - 1);
     square.re = (omega / spread) * (omega / spread);
     square.im = 0;
-    findImages();
-    const firstNear = near.re;
-    const firstFar = far.re;
+    solveDigitalRoots();
+    const firstMain = mainRoot.re;
+    const firstExtra = extraRoot.re;
     square.re = omega * spread * (omega * spread);
-    findImages();
-    images[0] = -firstNear - near.re;
-    images[1] = firstNear * near.re;
-    images[2] = -firstFar - far.re;
-    images[3] = firstFar * far.re;
+    solveDigitalRoots();
+    polynomials[0] = -firstMain - mainRoot.re;
+    polynomials[1] = firstMain * mainRoot.re;
+    polynomials[2] = -firstExtra - extraRoot.re;
+    polynomials[3] = firstExtra * extraRoot.re;
   }
 
   /**
-   * Near Nyquist the two images can trade places. A running filter would click at that, so the
-   * second is made the one nearest to the last design's, whose c₁ is at `coefs[at]`.
+   * Near Nyquist the two polynomials can swap, which would click in a running filter. This puts
+   * second the one that is closer to the last design's second, whose c₁ is at `coefs[at]`.
    */
-  keepOrder(coefs: Float64Array, at: number, isNumerator: boolean): void {
-    const { images } = this;
-    const scale = isNumerator ? 1 / coefs[at - 1] : 1;
-    const c1 = images[0];
-    const c2 = images[1];
+  keepRootOrder(coefs: Float64Array, at: number, isNumerator: boolean): void {
+    const { polynomials } = this;
+    const normalizer = isNumerator ? 1 / coefs[at - 1] : 1;
+    const c1 = polynomials[0];
+    const c2 = polynomials[1];
     const sideOfMidline =
-      (c1 - images[2]) * (2 * scale * coefs[at] - c1 - images[2]) +
-      (c2 - images[3]) * (2 * scale * coefs[at + 1] - c2 - images[3]);
+      (c1 - polynomials[2]) * (2 * normalizer * coefs[at] - c1 - polynomials[2]) +
+      (c2 - polynomials[3]) * (2 * normalizer * coefs[at + 1] - c2 - polynomials[3]);
     if (sideOfMidline <= 0) return;
-    images[0] = images[2];
-    images[1] = images[3];
-    images[2] = c1;
-    images[3] = c2;
+    polynomials[0] = polynomials[2];
+    polynomials[1] = polynomials[3];
+    polynomials[2] = c1;
+    polynomials[3] = c2;
   }
 }

@@ -18,7 +18,7 @@ const FADED = 1e-8;
 const QUIETEST = 1e-40;
 /** The inlet's half width, as a share of the note's frequency: half a semitone. */
 const INLET_WIDTH = SEMITONE / 2;
-/** Each note has two complex poles, the inlet's and the ring's, and a memory of each for both sides. */
+/** A note has two complex poles, the inlet's and the ring's, and their memories for left and right. */
 const POLES_SIZE = 4;
 const MEMORY_SIZE = 8;
 
@@ -154,10 +154,16 @@ export class ResonatorBank {
     }
   }
 
-  /** One side of one note. The band-pass is the real part of the ring. */
-  private addNote(note: number, side: number, audio: Float64Array, from: number, to: number): void {
+  /** One note, on the left (0) or the right (1). The band-pass is the real part of the ring. */
+  private addNote(
+    note: number,
+    leftOrRight: number,
+    audio: Float64Array,
+    from: number,
+    to: number,
+  ): void {
     const { memory, poles } = this;
-    const at = note * MEMORY_SIZE + (side * MEMORY_SIZE) / 2;
+    const at = note * MEMORY_SIZE + (leftOrRight * MEMORY_SIZE) / 2;
     const inletPoleRe = poles[POLES_SIZE * note];
     const inletPoleIm = poles[POLES_SIZE * note + 1];
     const ringPoleRe = poles[POLES_SIZE * note + 2];
@@ -169,14 +175,14 @@ export class ResonatorBank {
     let ringRe = memory[at + 2];
     let ringIm = memory[at + 3];
     for (let frame = from; frame < to; frame++) {
-      const driven = (startDrive + driveSlope * frame) * input[2 * frame + side];
+      const driven = (startDrive + driveSlope * frame) * input[2 * frame + leftOrRight];
       const nextInletRe = driven + inletPoleRe * inletRe - inletPoleIm * inletIm;
       inletIm = inletPoleIm * inletRe + inletPoleRe * inletIm;
       inletRe = nextInletRe;
       const nextRingRe = inletRe + ringPoleRe * ringRe - ringPoleIm * ringIm;
       ringIm = inletIm + ringPoleIm * ringRe + ringPoleRe * ringIm;
       ringRe = nextRingRe;
-      audio[2 * frame + side] += ringRe;
+      audio[2 * frame + leftOrRight] += ringRe;
     }
     memory[at] = inletRe;
     memory[at + 1] = inletIm;

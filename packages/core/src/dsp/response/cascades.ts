@@ -1,7 +1,7 @@
 import { isHarmonic } from '../../state';
 import { CombDesign } from '../design/comb-design';
 import { writeCrossover } from '../design/crossover';
-import { PlainDesign, restingCascade, type Cascade } from '../design/design';
+import { PlainDesign, steadyCascade, type Cascade } from '../design/design';
 import { PeakSolver } from '../design/peak-solver';
 import { writePlain } from '../design/plain';
 import { writeRegion } from '../design/region';
@@ -10,7 +10,7 @@ import type { Setting } from '../design/setting';
 let lastSolver: PeakSolver | undefined;
 
 /** A solver's tables are costly, and callers seldom change the rate. */
-export function solverFor(sampleRate: number): PeakSolver {
+export function cachedSolver(sampleRate: number): PeakSolver {
   if (lastSolver?.sums.notes.sampleRate !== sampleRate) lastSolver = new PeakSolver(sampleRate);
   return lastSolver;
 }
@@ -18,15 +18,15 @@ export function solverFor(sampleRate: number): PeakSolver {
 /** The sections that the engine runs for a band. */
 export function bandCascade(setting: Setting, sampleRate: number, changeDb = 0): Cascade {
   const design = isHarmonic(setting.band.type)
-    ? new CombDesign(solverFor(sampleRate))
+    ? new CombDesign(cachedSolver(sampleRate))
     : new PlainDesign(sampleRate, writePlain);
-  return restingCascade(design, setting, changeDb);
+  return steadyCascade(design, setting, changeDb);
 }
 
 /** The sections that the engine runs for a soloed band. */
 export const regionCascade = (setting: Setting, sampleRate: number): Cascade =>
-  restingCascade(new PlainDesign(sampleRate, writeRegion), setting);
+  steadyCascade(new PlainDesign(sampleRate, writeRegion), setting);
 
 /** The sections that the engine runs on one channel for bass mono. */
 export const crossoverCascade = (setting: Setting, sampleRate: number): Cascade =>
-  restingCascade(new PlainDesign(sampleRate, writeCrossover), setting);
+  steadyCascade(new PlainDesign(sampleRate, writeCrossover), setting);

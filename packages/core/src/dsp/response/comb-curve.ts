@@ -3,10 +3,9 @@ import { CONCERT_A4_HZ } from '../../music';
 import type { Band, Scale } from '../../state';
 import { writeFloorPower, writeTargets } from '../design/comb';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from '../design/note-table';
-import { createSolution, type PeakSolver, type Solution } from '../design/peak-solver';
-import { powerOf } from '../design/peak-sums';
+import { createSolution, peaksPower, type PeakSolver, type Solution } from '../design/peak-solver';
 import { DB_PER_NEPER } from '../sections';
-import { solverFor } from './cascades';
+import { cachedSolver } from './cascades';
 import type { CurveGrid } from './grid';
 
 /** Besides the peaks of a cubic's four notes, this many more on each side count as near. */
@@ -17,14 +16,15 @@ const OVERHANG = 0.25;
 const targetsDb = new Float64Array(NOTE_COUNT);
 const farDb = new Float64Array(4);
 
-/** Each band's last solution, at rest and as its dynamics move it: the next one is close to it. */
-const lastSolved = new Map<string, { key: string; solution: Solution }>();
+/** Each band's last solution, with and without dynamics: the solver starts from it next time. */
+const lastSolved = new Map<string, { layout: string; solution: Solution }>();
 
-function startingPoint(band: Band, scale: Scale, notes: NoteTable, isAtRest: boolean): Solution {
+function warmStart(band: Band, scale: Scale, notes: NoteTable, isAtRest: boolean): Solution {
   const owner = `${band.index} ${isAtRest}`;
-  const key = `${band.type} ${scale.notes} ${notes.first} ${notes.end}`;
+  const layout = `${band.type} ${scale.notes} ${notes.first} ${notes.end}`;
   let last = lastSolved.get(owner);
-  if (last?.key !== key) lastSolved.set(owner, (last = { key, solution: createSolution() }));
+  if (last?.layout !== layout)
+    lastSolved.set(owner, (last = { layout, solution: createSolution() }));
   return last.solution;
 }
 
@@ -34,10 +34,10 @@ export function combCurveDb(
   grid: CurveGrid,
   changeDb: number,
 ): Float64Array {
-  const solver = solverFor(grid.sampleRate);
+  const solver = cachedSolver(grid.sampleRate);
   solver.sums.tune(scale.tuningA4Hz);
   writeTargets(targetsDb, band, scale, solver.sums.notes, changeDb);
-  const solution = startingPoint(band, scale, solver.sums.notes, changeDb === 0);
+  const solution = warmStart(band, scale, solver.sums.notes, changeDb === 0);
   solver.solve(targetsDb, band, solution);
   solver.peaks.shape(solution.gainsDb);
 
@@ -48,7 +48,7 @@ export function combCurveDb(
 }
 
 /**
- * Takes the floor's power at each point, and leaves the whole band's decibels.
+ * `curve` comes in as the floor's power at each point, and goes out as the band's decibels.
  *
  * Between two notes only the near peaks change quickly. The others add up to something smooth,
  * which is known on the notes: the target that the solver met, less the near peaks. So a point
@@ -76,7 +76,7 @@ function addPeaks({ sums, peaks }: PeakSolver, grid: CurveGrid, curve: Float64Ar
         from = Math.max(first, Math.min(base - MARGIN, end - 6 - MARGIN));
         to = Math.min(end, Math.max(base + 4 + MARGIN, first + 6 + MARGIN));
         for (let k = 0; k < 4; k++) {
-          const near = powerOf(sums.distances[base + k], zeros, poles, from, to);
+          const near = peaksPower(sums.distances[base + k], zeros, poles, from, to);
           farDb[k] = targetsDb[base + k] - DB_PER_NEPER * Math.log(near);
         }
         c0 = farDb[0];

@@ -1,5 +1,5 @@
 import { isHarmonic, type Band, type Scale } from '../../state';
-import { isSilenced } from '../design/setting';
+import { hasEmptyScale } from '../design/setting';
 import { applyPower, powerToDb } from '../sections';
 import { bandCascade } from './cascades';
 import { combCurveDb } from './comb-curve';
@@ -13,7 +13,7 @@ export function bandCurveDb(
   gainChangeDb = 0,
 ): Float64Array {
   const setting = { band, scale };
-  if (isSilenced(setting)) return new Float64Array(grid.xs.length);
+  if (hasEmptyScale(setting)) return new Float64Array(grid.xs.length);
   if (isHarmonic(band.type)) return combCurveDb(band, scale, grid, gainChangeDb);
   const { coefs, sectionCount } = bandCascade(setting, grid.sampleRate, gainChangeDb);
   const power = new Float64Array(grid.xs.length).fill(1);

@@ -23,7 +23,7 @@ function complexGain({ coefs, sectionCount }: Cascade, x: number): Complex {
   return gain;
 }
 
-/** Solo plays what is missing once each region has been taken out in turn. */
+/** Solo's response = 1 − ∏(1 − each region's response). */
 function soloPower(regions: Cascade[], x: number): number {
   const rest = regions.map((region) => oneMinus(complexGain(region, x))).reduce(times, [1, 0]);
   const [re, im] = oneMinus(rest);
