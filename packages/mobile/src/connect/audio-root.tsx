@@ -7,6 +7,8 @@ import { HostView } from '../services/audio/host-view';
 import { feedPlayer } from './player-feed';
 import { recoverHosts, replaceHost } from './recovery';
 import { feedSpectrum } from './spectrum-feed';
+import { keepAwakeWhileBusy } from './keep-awake';
+import { renewAfterBackground } from './renew-after-background';
 import { watchHost } from './watchdog';
 
 /** Runs the audio host for as long as it is mounted: once, at the app's root. */
@@ -19,6 +21,8 @@ export function AudioRoot() {
       ...feedAnalysis(),
       ...recoverHosts(),
       ...watchHost(),
+      ...renewAfterBackground(),
+      ...keepAwakeWhileBusy(),
       latchClips(),
       ...feedSpectrum(),
     ];

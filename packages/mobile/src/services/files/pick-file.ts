@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
+import { readersOf } from './local-file';
 import type { PickedFile } from './types';
 
 /** Where iOS's picker puts its copies. Android's go there too. */
@@ -51,10 +51,7 @@ export async function pickFile(): Promise<PickedFile | null> {
     get uri() {
       return copy?.uri ?? uri;
     },
-    readText: async () => (await copied()).text(),
-    // Only the legacy API encodes a range natively; in Hermes that would block the UI.
-    readBase64: async (position, length) =>
-      readAsStringAsync((await copied()).uri, { encoding: 'base64', position, length }),
+    ...readersOf(copied),
     // A copy that failed has removed itself.
     release: () => void copying?.then(remove, () => undefined),
   };

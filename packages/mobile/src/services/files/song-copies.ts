@@ -1,6 +1,6 @@
 // Copies of opened songs, in the cache folder, which the system may empty.
 import { Directory, File, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { readersOf } from './local-file';
 import type { PickedFile } from './types';
 
 type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
@@ -20,15 +20,7 @@ export async function findCopy(identity: FileIdentity): Promise<PickedFile | nul
   const copy = copyOf(identity);
   // A copy of another size was cut short.
   if (!copy.exists || copy.size !== identity.sizeBytes) return null;
-  const found = {
-    ...identity,
-    uri: copy.uri,
-    readText: () => copy.text(),
-    readBase64: (position: number, length: number) =>
-      readAsStringAsync(copy.uri, { encoding: 'base64', position, length }),
-    release: () => undefined,
-  };
-  return found;
+  return { ...identity, uri: copy.uri, ...readersOf(() => copy), release: () => undefined };
 }
 
 export async function removeCopy(identity: FileIdentity) {
@@ -40,5 +32,5 @@ export async function storeCopy(file: PickedFile) {
   if (!('uri' in file)) return;
   folder().create({ idempotent: true });
   await removeCopy(file);
-  await new File(String(file.uri)).copy(copyOf(file));
+  await new File(file.uri).copy(copyOf(file));
 }
