@@ -2,6 +2,7 @@ import { isHarmonic, type Band } from '../../state';
 import type { Setting } from '../design/setting';
 import { canGlide, soundsTheSame } from './changes';
 import type { Detector } from './detector';
+import type { RegionLevel } from './region-peak';
 import { createPeriod, nextTick } from './timing';
 import type { BiquadCascade } from './biquad-cascade';
 
@@ -54,14 +55,14 @@ export class BandProcessor {
   setMetered(isMetered: boolean): void {
     const { detector } = this;
     if (isMetered && !this.isMetered) {
-      if (detector.dynamics) detector.region.readPeakDb();
+      if (detector.dynamics) detector.region.read();
       else detector.region.clear();
     }
     this.isMetered = isMetered;
   }
 
-  readRegionPeakDb(): number {
-    return this.detector.region.readPeakDb();
+  readRegion(): RegionLevel {
+    return this.detector.region.read();
   }
 
   /** Takes up the target setting at once, with empty memory. */

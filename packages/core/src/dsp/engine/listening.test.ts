@@ -111,6 +111,14 @@ describe('the metered band', () => {
     },
   );
 
+  it.each([3, 4, 6, 8])('reads a tone at 1/%i of the rate alike at every phase', (divisor) => {
+    for (let step = 0; step < 24; step++) {
+      const input = sine(RATE / divisor, -18, 0.01, RATE, (step * Math.PI) / 24);
+      const bands = [{}, { freqHz: RATE / divisor, dynamics: defaultDynamics() }];
+      expect(levelDb(bands, input)).toBeCloseTo(-18, 1);
+    }
+  });
+
   it('reads the sidechain when its dynamics do, and nothing when it is off', () => {
     const dynamics = { ...defaultDynamics(), source: 'sidechain' };
     expect(levelDb([{}, { freqHz: 1000, dynamics }], tone, sine(1000, -30, 0.1))).toBeCloseTo(

@@ -5,13 +5,33 @@ import { createSections, MAX_PLAIN_SECTIONS } from '../sections';
 import { takeChannel } from './channels';
 import { createMemory, runStill, tidyMemory } from './kernel';
 import { meterDb } from './meter';
-import { createPeriod, INDEX_MASK } from './timing';
+import { createPeriod, INDEX_MASK, PERIOD_FRAMES } from './timing';
+
+export interface RegionLevel {
+  /** The highest since the last reading. */
+  peakDb: number;
+  /** False also when the band asks for a sidechain, and there is none. */
+  isSidechain: boolean;
+}
 
 const shape = new Shape();
 const regionAudio = createPeriod();
 
+const regionWords = new Int32Array(regionAudio.buffer);
+const INDEX_BITS = 2 * PERIOD_FRAMES - 1;
+
+/*
+ * Samples are ranked as integers, whose larger can be taken with no branch. On noise a branch is
+ * often mispredicted, which costs more than the filter. A rank is the high word of the sample's
+ * float with no sign, and with its index in the low byte. It tells sizes apart to 0.002 dB.
+ */
+const rankOf = (i: number): number => (regionWords[2 * i + 1] & 0x7fffff00) | i;
+const larger = (a: number, b: number): number => (a - ((a - b) & ((a - b) >> 31))) | 0;
+
 // Each side's place in `scans`: its last two samples, and its largest one with both neighbours.
-const [LAST, BEFORE_LAST, LARGEST, BEFORE_LARGEST, AFTER_LARGEST, SCAN_SIZE] = [0, 1, 2, 3, 4, 5];
+const [LAST, BEFORE_LAST, LAST_RANK] = [0, 1, 2];
+const [LARGEST, BEFORE_LARGEST, AFTER_LARGEST, LARGEST_RANK] = [3, 4, 5, 6];
+const SCAN_SIZE = 7;
 
 /** Measures the peak level of a band's region, in the band's input or in the sidechain. */
 export class RegionPeak {
@@ -20,7 +40,8 @@ export class RegionPeak {
   /** The highest `power` since the last reading. */
   private highest = 0;
   private channel: Channel = 'stereo';
-  private usesSidechain = false;
+  private wantsSidechain = false;
+  private isSidechain = false;
   private sectionCount = 0;
   private readonly coefs = createSections(MAX_PLAIN_SECTIONS);
   private readonly memory = createMemory(MAX_PLAIN_SECTIONS);
@@ -32,20 +53,21 @@ export class RegionPeak {
   set(band: Band, isNewShape: boolean): void {
     if (isNewShape) this.memory.fill(0);
     this.channel = band.channel;
-    this.usesSidechain = band.dynamics?.source === 'sidechain';
+    this.wantsSidechain = band.dynamics?.source === 'sidechain';
     this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
   }
 
   clear(): void {
     this.power = this.highest = 0;
+    this.isSidechain = false;
     this.memory.fill(0);
     this.scans.fill(0);
   }
 
-  readPeakDb(): number {
+  read(): RegionLevel {
     const peakDb = meterDb(this.highest);
     this.highest = 0;
-    return peakDb;
+    return { peakDb, isSidechain: this.isSidechain };
   }
 
   flushDenormals(): void {
@@ -55,35 +77,24 @@ export class RegionPeak {
   /** Filters these frames down to the region. Scan them before another region is filtered. */
   filter(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
-    if (sidechain && this.usesSidechain) regionAudio.set(sidechain);
+    this.isSidechain = sidechain !== null && this.wantsSidechain;
+    if (sidechain && this.wantsSidechain) regionAudio.set(sidechain);
     else takeChannel(this.channel, input, regionAudio, from, to);
     runStill(this.coefs, this.memory, this.sectionCount, regionAudio, from, to);
   }
 
   /** Finds each side's largest sample. The last frame waits until the one after it is known. */
   scan(from: number, to: number): void {
-    const { scans } = this;
-    const audio = regionAudio;
     const first = (2 * from) & INDEX_MASK;
     const last = (2 * to - 2) & INDEX_MASK;
-    let left = scans[LARGEST] * scans[LARGEST];
-    let right = scans[SCAN_SIZE + LARGEST] * scans[SCAN_SIZE + LARGEST];
-    let leftAt = -1;
-    let rightAt = -1;
+    let left = 0;
+    let right = 0;
     for (let i = first; i < last; i += 2) {
-      const leftPower = audio[i] * audio[i];
-      const rightPower = audio[i + 1] * audio[i + 1];
-      if (leftPower > left) {
-        left = leftPower;
-        leftAt = i;
-      }
-      if (rightPower > right) {
-        right = rightPower;
-        rightAt = i + 1;
-      }
+      left = larger(left, rankOf(i));
+      right = larger(right, rankOf(i + 1));
     }
-    this.keepLargest(0, leftAt, first, last);
-    this.keepLargest(SCAN_SIZE, rightAt, first + 1, last + 1);
+    this.keepLargest(0, left, first, last);
+    this.keepLargest(SCAN_SIZE, right, first + 1, last + 1);
   }
 
   /**
@@ -97,34 +108,40 @@ export class RegionPeak {
       const before = scans[at + BEFORE_LARGEST];
       const after = scans[at + AFTER_LARGEST];
       let power = scans[at + LARGEST] * scans[at + LARGEST];
-      if (power >= after * after && power > before * before) {
+      const sum = before + after;
+      // Samples of one rank can differ a little. Under about 1 kHz, none misses a crest by much.
+      const isLocalPeak = Math.max(before * before, after * after) <= 1.002 * power;
+      if (isLocalPeak && sum * sum < 3.92 * power) {
         // The tangent, squared, of the phase by which the sample misses the crest.
-        const sum = before + after;
         const lean = ((after - before) * (after - before)) / (4 * power - sum * sum);
         power *= lean < 1 ? 1 + lean : 2;
       }
       if (power > this.power) this.power = power;
-      scans[at + LARGEST] = 0;
+      scans[at + LARGEST] = scans[at + LARGEST_RANK] = 0;
     }
     if (this.power > this.highest) this.highest = this.power;
   }
 
-  /** `found` is the index of a new largest sample, or −1. `first` and `last` bound the scan. */
-  private keepLargest(at: number, found: number, first: number, last: number): void {
+  /** `rank` is the highest among one side's samples from index `first` up to `last`. */
+  private keepLargest(at: number, rank: number, first: number, last: number): void {
     const { scans } = this;
     const audio = regionAudio;
     const waiting = scans[at + LAST];
-    if (Math.abs(waiting) > Math.abs(scans[at + LARGEST])) {
+    if (scans[at + LAST_RANK] > scans[at + LARGEST_RANK]) {
+      scans[at + LARGEST_RANK] = scans[at + LAST_RANK];
       scans[at + LARGEST] = waiting;
       scans[at + BEFORE_LARGEST] = scans[at + BEFORE_LAST];
       scans[at + AFTER_LARGEST] = audio[first];
     }
-    if (found >= 0 && Math.abs(audio[found]) > Math.abs(scans[at + LARGEST])) {
+    if (rank > scans[at + LARGEST_RANK]) {
+      const found = rank & INDEX_BITS;
+      scans[at + LARGEST_RANK] = rank;
       scans[at + LARGEST] = audio[found];
       scans[at + BEFORE_LARGEST] = found > first ? audio[found - 2] : waiting;
       scans[at + AFTER_LARGEST] = audio[found + 2];
     }
     scans[at + BEFORE_LAST] = last > first ? audio[last - 2] : waiting;
     scans[at + LAST] = audio[last];
+    scans[at + LAST_RANK] = rankOf(last);
   }
 }

@@ -8,6 +8,7 @@ import { Meter, type Levels } from './meter';
 import { MeteredIo } from './metered-io';
 import { PlayedResonators } from './played-resonators';
 import { BandChain } from './band-chain';
+import type { RegionLevel } from './region-peak';
 import { sanitize, LOUDEST_INPUT, LOUDEST_OUTPUT } from './sample-limits';
 import { createPeriod, PERIOD_FRAMES } from './timing';
 
@@ -19,8 +20,8 @@ export interface MeterReading {
   gainChangeDb: number[];
   /** Each limiter's deepest gain reduction since the last reading, as a positive number. */
   limitingDb: { input: number; output: number };
-  /** The highest level since the last reading that the metered band's threshold is compared with. */
-  bandLevel?: { index: number; peakDb: number };
+  /** The level that the metered band's threshold is compared with. */
+  bandLevel?: RegionLevel & { index: number };
 }
 
 // Working space. Nothing in it outlives a call to `process`, so all engines share it.
@@ -125,13 +126,13 @@ export class SignalChain {
       output: this.outLimiter.readReductionDb(),
     };
     const index = this.listening.meteredBand ?? -1;
-    const peakDb = this.bands.processors[index]?.readRegionPeakDb();
+    const region = this.bands.processors[index]?.readRegion();
     return {
       input: this.inputMeter.read(),
       output: this.outputMeter.read(),
       gainChangeDb: this.bands.processors.map((processor) => (isBypassed ? 0 : processor.changeDb)),
       limitingDb: isBypassed ? { input: 0, output: 0 } : limitingDb,
-      bandLevel: peakDb === undefined ? undefined : { index, peakDb },
+      bandLevel: region && { ...region, index },
     };
   }
 
