@@ -1,3 +1,4 @@
+import { defaultDynamics } from '../../packages/core/src';
 import { expect, stateWith } from '../support/fixtures';
 import { toneFile } from '../support/listen';
 import { openBandEditor, openPanel, expectSaved } from '../support/panels';
@@ -53,12 +54,93 @@ test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
   await playTone(app, player, -30, stateWith([{}]));
   const editor = await openBandEditor(app);
   await editor.toggle('Dynamics').tap();
+  await editor.type('Threshold', '-24');
   await editor.button('Sidechain').tap();
   await expect(editor.root.getByText('No sidechain')).toBeVisible();
   await ear.expectLevel(-30);
   await player.pick(toneFile('kick.wav', { db: -12 }), 'Load file');
   await expect(editor.root.getByText('kick.wav')).toBeVisible();
   await ear.expectLevel(-36);
+});
+
+test('the threshold starts from the band’s live level, which its slider shows @tablet', async ({
+  app,
+  page,
+  player,
+  ear,
+}) => {
+  await playTone(app, player, -40, stateWith([{ q: 12 }]));
+  const editor = await openBandEditor(app);
+  await ear.expectLevel(-40);
+  await editor.toggle('Dynamics').tap();
+  await expect(editor.value('Threshold')).toHaveAccessibleName(/−4\d/);
+  await editor.type('Threshold', '-46');
+  await ear.expectLevel(-43);
+  await expect.poll(() => filled(page.getByTestId('band-level'))).toBeCloseTo(20 / 60, 2);
+});
+
+test('dynamics that are turned on in a pause act once the song plays @phone', async ({
+  app,
+  page,
+  player,
+}) => {
+  await player.start({ state: stateWith([{ freqHz: 2500, q: 12 }]) });
+  await expect.poll(() => page.getByTestId('key-chip').textContent()).toContain('%');
+  const editor = await openBandEditor(app);
+  await editor.toggle('Dynamics').tap();
+  await app.button('Play').tap();
+  await expect
+    .poll(() => readDb(page.getByTestId('gain-change')), { timeout: 40_000, intervals: [50] })
+    .toBeLessThan(-1);
+});
+
+test('a sidechain with nothing in the band’s region says so @tablet', async ({ app, player }) => {
+  const dynamics = { ...defaultDynamics(), source: 'sidechain' };
+  await playTone(app, player, -20, stateWith([{ freqHz: 5000, dynamics }]));
+  const editor = await openBandEditor(app);
+  await player.pick(toneFile('kick.wav', { freqHz: 60, db: -6 }), 'Load file');
+  const warning = editor.root.getByText(/sidechain has nothing/);
+  await expect(warning).toBeVisible({ timeout: 40_000 });
+  await editor.type('Frequency', '60');
+  await expect(warning).toBeHidden();
+});
+
+test('the transport shows the output limiter at work, and Master shows both', async ({
+  app,
+  page,
+  player,
+}) => {
+  const state = stateWith();
+  Object.assign(state.master, { inputGainDb: 6, outputGainDb: 5 });
+  state.master.inLimiter = { enabled: true, ceilingDb: -2 };
+  await playTone(app, player, -6, state);
+  await expect(page.getByTestId('limiting')).toHaveText(/^Lim\w* −3\.0$/, { timeout: 40_000 });
+  await expect(page.getByTestId('limiting')).toBeInViewport({ ratio: 1 });
+  expect(await filled(page.getByTestId('limiting-bar-output'))).toBeCloseTo(3 / 12, 1);
+  await expect(page.getByRole('img', { name: /limiter is turning it down/ })).toBeVisible();
+
+  await openPanel(app, 'Master');
+  await expectDb(page.getByTestId('input-limiting'), -2);
+  await expectDb(page.getByTestId('output-limiting'), -3);
+  await app.button('Pause').tap();
+  await expect(page.getByTestId('limiting')).toHaveText('', { timeout: 40_000 });
+});
+
+test('Master shows loudness and true peak, which outlast a pause until they are reset', async ({
+  app,
+  page,
+  player,
+}) => {
+  await playTone(app, player, -20);
+  const master = await openPanel(app, 'Master');
+  await expectDb(page.getByTestId('shortTermLufs'), -23);
+  await expectDb(page.getByTestId('integratedLufs'), -23);
+  await app.button('Pause').tap();
+  await expect(page.getByTestId('shortTermLufs')).toHaveText('–', { timeout: 40_000 });
+  await expect(page.getByTestId('truePeakDb')).toHaveText('−20.0');
+  await master.button(/^Reset loudness/).tap();
+  await expect(page.getByTestId('integratedLufs')).toHaveText('–');
+  await expect(page.getByTestId('truePeakDb')).toHaveText('–');
 });
 
 test('a band set to Side has no effect on mono input', async ({ app, player, ear }) => {
@@ -87,7 +169,7 @@ test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes 
     window.peaks = [];
     new MutationObserver(() =>
       window.peaks.push(parseFloat(readout.textContent.replace('−', '-'))),
-    ).observe(readout, { childList: true });
+    ).observe(readout, { characterData: true, subtree: true });
   });
   await app.button('Play').tap();
   await ear.expectLevel(-1);

@@ -11,6 +11,7 @@ import type {
   EngineListening,
   EqEffect,
   KeyDetection,
+  Loudness,
   MeterReading,
   PluginState,
   SongSummary,
@@ -106,6 +107,8 @@ export type Command =
   /** On: asks for the microphone and pauses the file. Answered by `status` or `liveFailed`. */
   | { type: 'live'; enabled: boolean }
   | { type: 'monitor'; enabled: boolean }
+  /** Starts the integrated loudness and the true peak again. Answered by a `frame`. */
+  | { type: 'resetLoudness' }
   /**
    * Ends in `detected`. Hears the input before the EQ: the main track or a `span` of it, or 10 to 20 s
    * of live input. It is cancelled if that input is replaced.
@@ -168,7 +171,7 @@ export type HostEvent =
    * At least 30 a second while the file plays or input is live, and until the meters have fallen
    * after that; also once after a seek. If they stop during playback, the host is dead.
    */
-  | { type: 'frame'; positionSec: number; meters: MeterReading }
+  | { type: 'frame'; positionSec: number; meters: MeterReading; loudness: Loudness }
   /** As often as `frame`. The last one before a silence is all at the floor. */
   | { type: 'spectrum'; spectrum: SpectrumFrame }
   /** The timeline has switched slot. Set `activeSlot`, and send `serial` with each later `state`. */

@@ -52,6 +52,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
         edits.timeline = command.timeline;
         analysis.remeasure();
         return threads.tell(command);
+      case 'resetLoudness':
       case 'listening':
       case 'seek':
       case 'loop':

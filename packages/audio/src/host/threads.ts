@@ -81,7 +81,14 @@ export class Threads {
       ...portsOf(track),
     );
     this.tell(
-      { type: 'track', role, frames: framesAtRate(track, sampleRate), startSec, pages: port2 },
+      {
+        type: 'track',
+        role,
+        frames: framesAtRate(track, sampleRate),
+        channels: track.channels,
+        startSec,
+        pages: port2,
+      },
       port2,
     );
   }

@@ -2,6 +2,7 @@ import { createAudioEngine, defaultState, type AudioEngine } from '@musical-eq/c
 import { TimelineFollower } from '../timeline-follower';
 import { silentBlock } from '../track/track';
 import { Fade } from './fade';
+import { OutputLoudness } from './output-loudness';
 import { PagedTrack } from './paged-track';
 import { SlotKeeper } from './slot-keeper';
 import { Taps } from './taps';
@@ -17,6 +18,7 @@ export class Player {
   private readonly engine: AudioEngine;
   private readonly transport: Transport;
   private readonly taps: Taps;
+  private readonly loudness: OutputLoudness;
   private readonly outputFade: Fade;
   private readonly follower = new TimelineFollower();
   private readonly slots = new SlotKeeper((slot, serial) =>
@@ -40,12 +42,14 @@ export class Player {
       emit({ type: 'ended' });
     });
     this.taps = new Taps(sampleRate);
+    this.loudness = new OutputLoudness(sampleRate);
     this.outputFade = new Fade(sampleRate);
     this.slots.setState(defaultState(), 0);
   }
 
   receive(command: WorkletCommand): void {
     const { transport } = this;
+    this.loudness.notice(command, transport.positionSec);
     switch (command.type) {
       case 'state':
         return this.slots.setState(command.state, command.slotSerial);
@@ -83,6 +87,8 @@ export class Player {
       case 'monitor':
         this.monitoring = command.enabled;
         return;
+      case 'resetLoudness':
+        return this.sendFrame();
       case 'halt':
         transport.halt();
         return this.goQuiet();
@@ -113,6 +119,7 @@ export class Player {
     taps.record('before', output);
     engine.process(output, sidechain);
     taps.record('after', output);
+    this.loudness.measure(output, this.runsLive);
     this.outputFade.apply(output, wantsLive === this.runsLive && (!wantsLive || this.monitoring));
 
     if (taps.endBlock()) this.sendFrame();
@@ -153,13 +160,15 @@ export class Player {
   private sendFrame(): void {
     const meters = this.engine.readMeters();
     if (this.lingerFrames > 0 && Math.max(...meters.output.peakDb) > INAUDIBLE_DB) this.linger();
-    this.emit({ type: 'frame', positionSec: this.transport.positionSec, meters });
+    const { positionSec } = this.transport;
+    this.emit({ type: 'frame', positionSec, meters, loudness: this.loudness.read() });
   }
 
   private goQuiet(): void {
     this.lingerFrames = 0;
     this.engine.reset();
     this.engine.readMeters();
+    this.loudness.goQuiet();
     this.sendFrame();
     this.taps.send(null);
     this.emit({ type: 'quiet' });

@@ -10,9 +10,19 @@ export const PAGE_FRAMES = 2 ** 14;
 
 export type WorkletCommand =
   | Extract<Command, { type: 'state' | 'timeline' | 'play' | 'pause' | 'seek' | 'loop' }>
-  | Extract<Command, { type: 'listening' | 'live' | 'monitor' | 'closeSidechain' }>
+  | Extract<
+      Command,
+      { type: 'listening' | 'live' | 'monitor' | 'closeSidechain' | 'resetLoudness' }
+    >
   /** `pages` takes a `PageRequest` and answers with a `Page`. */
-  | { type: 'track'; role: TrackRole; frames: number; startSec: number; pages: MessagePort }
+  | {
+      type: 'track';
+      role: TrackRole;
+      frames: number;
+      channels: number;
+      startSec: number;
+      pages: MessagePort;
+    }
   /** Stop with no fade: the device has already gone silent. */
   | { type: 'halt' }
   /** Each port is sent a `Tap` with each frame. Null ends that. */

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { latchClips } from '../stores/clip-store';
 import { useHostStore } from '../stores/host-store';
 import { feedAnalysis } from './analysis-feed';
 import { feedEq } from './eq-feed';
 import { HostView } from '../services/audio/host-view';
+import { feedMeters } from './meter-feed';
 import { feedPlayer } from './player-feed';
 import { recoverHosts, replaceHost } from './recovery';
 import { feedSpectrum } from './spectrum-feed';
@@ -23,7 +23,7 @@ export function AudioRoot() {
       ...watchHost(),
       ...renewAfterBackground(),
       ...keepAwakeWhileBusy(),
-      latchClips(),
+      ...feedMeters(),
       ...feedSpectrum(),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -6,11 +6,12 @@ import gestures from './en/gestures.json';
 import graph from './en/graph.json';
 import library from './en/library.json';
 import notes from './en/notes.json';
+import meters from './en/meters.json';
 import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
 
-const en = { analysis, common, gestures, graph, library, notes, panels, player, plot };
+const en = { analysis, common, gestures, graph, library, meters, notes, panels, player, plot };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

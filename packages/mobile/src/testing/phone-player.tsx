@@ -40,7 +40,12 @@ export const page = {
     page.say({
       type: 'frame',
       positionSec,
-      meters: { input: LEVELS, output: LEVELS, gainChangeDb: [] },
+      meters: {
+        input: LEVELS,
+        output: LEVELS,
+        gainChangeDb: [],
+        limitingDb: { input: 0, output: 0 },
+      },
     }),
   status: (status) =>
     page.say({

@@ -1,4 +1,5 @@
-import { SPECTRUM_BINS, spectrumBinHz, toSpectrumDb } from '../spectrum/grid';
+import { clampTo } from '../../math';
+import { fromSpectrumDb, SPECTRUM_BINS, spectrumBinHz, toSpectrumDb } from '../spectrum/grid';
 import { sumFrames, type Spectrogram } from './spectrogram';
 
 /** The live analyser's narrowest and widest bandwidths. Keeping to them gives noise its level. */
@@ -21,3 +22,10 @@ export function averageSpectrum({ freqsHz, frames }: Spectrogram): number[] {
     return toSpectrumDb(meanPower * Math.min(1, BANDWIDTH_HZ.max / reachHz), bin);
   });
 }
+
+/** Undoes that scale: each bin's own part of the song's power, where a full-scale sine has 1. */
+export const binPowers = (spectrum: number[]): number[] =>
+  spectrum.map((db, bin) => {
+    const widthHz = spectrumBinHz(bin + 1) - spectrumBinHz(bin);
+    return (fromSpectrumDb(db, bin) * widthHz) / clampTo(widthHz, BANDWIDTH_HZ);
+  });

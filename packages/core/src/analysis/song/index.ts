@@ -2,3 +2,4 @@ export * from './analyser';
 export type { Resonance } from './resonances';
 export { WAVEFORM_POINTS } from './waveform';
 export * from './eq-effect';
+export { estimateBandLevelDb } from './region-level';

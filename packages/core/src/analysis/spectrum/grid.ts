@@ -21,11 +21,15 @@ export const SPECTRUM_FLOOR_DB = -120;
 const TILT_DB_PER_OCTAVE = 4.5;
 const UNTILTED_BIN = spectrumBinAt(1000);
 
+const tiltDb = (bin: number): number =>
+  (TILT_DB_PER_OCTAVE * (bin - UNTILTED_BIN)) / SPECTRUM_BINS_PER_OCTAVE;
+
 /** The level that is drawn for a power at a bin, to a tenth of a decibel. */
 export function toSpectrumDb(power: number, bin: number): number {
-  const tiltDb = (TILT_DB_PER_OCTAVE * (bin - UNTILTED_BIN)) / SPECTRUM_BINS_PER_OCTAVE;
-  return Math.round(10 * Math.max(10 * Math.log10(power) + tiltDb, SPECTRUM_FLOOR_DB)) / 10;
+  return Math.round(10 * Math.max(10 * Math.log10(power) + tiltDb(bin), SPECTRUM_FLOOR_DB)) / 10;
 }
+
+export const fromSpectrumDb = (db: number, bin: number): number => 10 ** ((db - tiltDb(bin)) / 10);
 
 /**
  * The sound before and after the equalizer, one level in dB for each bin. Levels are smoothed in

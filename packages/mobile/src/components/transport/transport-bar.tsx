@@ -6,7 +6,7 @@ import { chooseTrack } from '../../stores/track-actions';
 import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
 import { TextGrowth } from '../label';
-import { LevelBar } from '../level-bar';
+import { OutputMeter } from '../meters/output-meter';
 import { Tappable } from '../tappable';
 import { LiveButton, MonitorButton } from './live-button';
 import { LoopButton } from './loop-button';
@@ -41,15 +41,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
           </>
         )}
         <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
-        <View
-          accessible
-          role="img"
-          aria-label={t('outputLevel')}
-          className={`gap-1 ${wide ? 'w-28' : 'w-14'}`}
-        >
-          <LevelBar stage="output" side={0} />
-          <LevelBar stage="output" side={1} />
-        </View>
+        <OutputMeter wide={wide} />
       </View>
     </TextGrowth>
   );

@@ -2,9 +2,11 @@ import { DYNAMICS_SOURCES, findBand, updateDynamics, type Dynamics } from '@musi
 import { useTranslation } from 'react-i18next';
 import { usePlayerParts } from '../../components/player-parts';
 import { ToggleRow } from '../../components/toggle-row';
+import { setDynamicsEnabled } from '../../stores/dynamics-actions';
 import { editEq } from '../../stores/eq-actions';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
+import { BandLevelBar, IdleSidechainWarning, useMeteredBand } from './band-level';
 import { useBand, type BandProps } from './band-state';
 import { GainChangeMeter } from './gain-change-meter';
 
@@ -15,6 +17,7 @@ export function DynamicsSection({ index }: BandProps) {
   const enabled = useBand(index, (band) => band.dynamics?.enabled) ?? false;
   const source = useBand(index, (band) => band.dynamics?.source) ?? 'self';
   const { SidechainSource } = usePlayerParts();
+  useMeteredBand(index);
   const edit = (patch: Partial<Dynamics>) => editEq((state) => updateDynamics(state, index, patch));
 
   return (
@@ -22,7 +25,7 @@ export function DynamicsSection({ index }: BandProps) {
       <ToggleRow
         label={t('dynamics.title')}
         value={enabled}
-        onChange={(on) => edit({ enabled: on })}
+        onChange={(on) => setDynamicsEnabled(index, on)}
       />
       {enabled && (
         <>
@@ -31,6 +34,7 @@ export function DynamicsSection({ index }: BandProps) {
             <ValueRow
               key={field}
               field={field}
+              marks={field === 'thresholdDb' && <BandLevelBar index={index} />}
               read={(state) => findBand(state, index)?.dynamics?.[field]}
               write={(state, value) => updateDynamics(state, index, { [field]: value })}
             />
@@ -43,6 +47,7 @@ export function DynamicsSection({ index }: BandProps) {
             onChange={(next) => edit({ source: next })}
           />
           {source === 'sidechain' && SidechainSource && <SidechainSource />}
+          <IdleSidechainWarning index={index} />
         </>
       )}
     </>

@@ -1,61 +1,36 @@
-import { clamp, findBand, formatDb } from '@musical-eq/core';
-import { useMemo } from 'react';
+import { findBand, formatDb } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
-import { SlidingView } from '../../components/live/sliding-view';
-import { onMeters } from '../../services/audio/frames';
+import { FROM_RIGHT, MeterFill, MeterNumber } from '../../components/meters/meter-parts';
 import { heardState } from '../../stores/heard-state';
-import { usePalette } from '../../theme/theme';
-import { MeterText } from '../../components/live/meter-text';
+import type { ShownMeters } from '../../stores/meter-store';
 import type { BandProps } from './band-state';
-
-/** Frames end with the sound, perhaps in the middle of a long release. */
-const NO_FRAME_MS = 500;
-const MIRRORED = { transform: [{ scaleX: -1 }] };
-
-function onGainChange(index: number, listener: (changeDb: number) => void) {
-  const rest = () => listener(0);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  rest();
-  const stop = onMeters(({ gainChangeDb }) => {
-    clearTimeout(timer);
-    timer = setTimeout(rest, NO_FRAME_MS);
-    listener(gainChangeDb[index]);
-  });
-  return () => {
-    clearTimeout(timer);
-    stop();
-  };
-}
 
 /** Reduction grows to the left of the middle and expansion to the right, each up to the range. */
 export function GainChangeMeter({ index }: BandProps) {
   const { t } = useTranslation('panels');
-  const fill = { backgroundColor: usePalette().fine };
-  const follow = useMemo(() => {
-    const half = (sign: number) => (slideTo: (fraction: number) => void) =>
-      onGainChange(index, (changeDb) => {
-        const rangeDb = findBand(heardState(), index)?.dynamics?.rangeDb;
-        slideTo(rangeDb ? clamp((sign * changeDb) / rangeDb, 0, 1) : 0);
-      });
-    const text = (show: (text: string) => void) =>
-      onGainChange(index, (changeDb) => show(formatDb(changeDb)));
-    return { reduction: half(-1), expansion: half(1), text };
-  }, [index]);
+  const changeDb = ({ gainChangeDb }: ShownMeters) => gainChangeDb[index] ?? 0;
+  const share = (meters: ShownMeters) =>
+    changeDb(meters) / (findBand(heardState(), index)?.dynamics?.rangeDb || Infinity);
 
   return (
     <View role="group" aria-label={t('dynamics.change')} className="gap-1.5 pb-1">
       <View className="flex-row items-center justify-between">
         <Label tone="muted">{t('dynamics.change')}</Label>
-        <MeterText follow={follow.text} width={72} testID="gain-change" />
+        <MeterNumber
+          read={(meters) => formatDb(changeDb(meters))}
+          size="value"
+          box={{ width: 72, textAlign: 'right' }}
+          testID="gain-change"
+        />
       </View>
       <View className="h-1.5 flex-row gap-0.5 overflow-hidden rounded-full">
-        <View testID="reduction-bar" className="flex-1 overflow-hidden bg-track" style={MIRRORED}>
-          <SlidingView follow={follow.reduction} style={fill} />
+        <View testID="reduction-bar" className="flex-1 overflow-hidden bg-track" style={FROM_RIGHT}>
+          <MeterFill read={(meters) => -share(meters)} />
         </View>
         <View testID="expansion-bar" className="flex-1 overflow-hidden bg-track">
-          <SlidingView follow={follow.expansion} style={fill} />
+          <MeterFill read={share} />
         </View>
       </View>
       <View className="flex-row justify-between">

@@ -5,6 +5,8 @@ import { ToggleRow } from '../../components/toggle-row';
 import { editEq } from '../../stores/eq-actions';
 import { useHeard } from '../../stores/heard-state';
 import { ValueRow } from '../parts/value-row';
+import { LimitingRow } from './limiting-row';
+import { LoudnessRow } from './loudness-row';
 import { Meters } from './meters';
 
 export function MasterPanel() {
@@ -13,6 +15,7 @@ export function MasterPanel() {
   return (
     <>
       <Meters />
+      <LoudnessRow />
       <MasterRow field="inputGainDb" />
       <MasterRow field="outputGainDb" />
       <SectionTitle>{t('master.limiters')}</SectionTitle>
@@ -52,6 +55,7 @@ function LimiterRows({ which }: { which: 'inLimiter' | 'outLimiter' }) {
         value={enabled}
         onChange={(on) => editEq((state) => updateLimiter(state, which, { enabled: on }))}
       />
+      {enabled && <LimitingRow stage={which === 'inLimiter' ? 'input' : 'output'} />}
       {enabled && (
         <ValueRow
           field="ceilingDb"

@@ -1,29 +1,41 @@
+import { formatSigned } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, TextGrowth } from '../../components/label';
-import { LevelBar } from '../../components/level-bar';
+import { LevelBar } from '../../components/meters/level-bar';
+import { levelFraction, levelText, MeterNumber } from '../../components/meters/meter-parts';
 import { Tappable } from '../../components/tappable';
-import type { MeterStage } from '../../stores/ballistics';
-import { resetClip, useClipStore } from '../../stores/clip-store';
-import { LevelReadout, READOUT_WIDTH } from './level-readout';
+import type { MeterStage } from '../../services/audio/meter-model';
+import { resetClip, useMeterStore } from '../../stores/meter-store';
 
 const SIDES = [0, 1] as const;
-const KINDS = ['peakDb', 'rmsDb'] as const;
+const SCALE_DB = [-48, -36, -24, -12, 0];
+const NUMBER_BOX = { width: 42, textAlign: 'right' } as const;
 
+const placeAt = (levelDb: number) => ({ left: `${100 * levelFraction(levelDb)}%` as const });
+
+/** The level into the bands and at the output, under a scale in dBFS. */
 export function Meters() {
-  const { t } = useTranslation('panels');
+  const { t } = useTranslation('meters');
   return (
     <TextGrowth value={1.2}>
-      <View className="flex-row justify-end pr-touch pt-1">
-        {KINDS.map((kind) => (
-          <Label
-            key={kind}
-            size="axis"
-            tone="muted"
-            className="text-right"
-            style={{ width: READOUT_WIDTH }}
-          >
-            {t(`meters.${kind}`)}
+      <View className="flex-row pl-touch pr-touch pt-1">
+        <View aria-hidden testID="meter-scale" className="flex-1">
+          {SCALE_DB.map((db) => (
+            <Label
+              key={db}
+              size="axis"
+              tone="muted"
+              className="absolute -ml-3.5 w-7 text-center"
+              style={placeAt(db)}
+            >
+              {formatSigned(db)}
+            </Label>
+          ))}
+        </View>
+        {(['peak', 'rms'] as const).map((kind) => (
+          <Label key={kind} size="axis" tone="muted" style={NUMBER_BOX}>
+            {t(kind)}
           </Label>
         ))}
       </View>
@@ -34,39 +46,65 @@ export function Meters() {
 }
 
 function Stage({ stage }: { stage: MeterStage }) {
-  const { t } = useTranslation('panels');
-  const clipped = useClipStore((lights) => lights[stage]);
+  const { t } = useTranslation('meters');
   return (
-    <View role="group" aria-label={t(`meters.${stage}.title`)} className="flex-row items-center">
+    <View role="group" aria-label={t(`${stage}.title`)} className="flex-row items-center">
       <Label size="value" className="w-[32px]">
-        {t(`meters.${stage}.short`)}
+        {t(`${stage}.short`)}
       </Label>
       <View className="flex-1">
         {SIDES.map((side) => (
-          <View key={side} className="flex-row items-center">
-            <Label size="axis" tone="muted" className="w-3">
-              {t(`meters.sides.${side}`)}
-            </Label>
-            <LevelBar stage={stage} side={side} className="h-1.5 flex-1" />
-            {KINDS.map((kind) => (
-              <LevelReadout key={kind} stage={stage} side={side} kind={kind} />
-            ))}
-          </View>
+          <SideRow key={side} stage={stage} side={side} />
         ))}
       </View>
-      <Tappable
-        aria-label={t(`meters.${stage}.${clipped ? 'clipped' : 'clear'}`)}
-        className="items-end justify-center"
-        onPress={() => resetClip(stage)}
-      >
-        <View
-          className={`h-7 w-[34px] items-center justify-center rounded-md border ${clipped ? 'border-alert bg-alert' : 'border-edge bg-transparent'}`}
-        >
-          <Label size="axis" tone={clipped ? 'on-chosen' : 'muted'}>
-            {t('meters.clip')}
-          </Label>
-        </View>
-      </Tappable>
+      <ClipLight stage={stage} />
     </View>
+  );
+}
+
+function SideRow({ stage, side }: { stage: MeterStage; side: 0 | 1 }) {
+  const { t } = useTranslation('meters');
+  return (
+    <View className="flex-row items-center">
+      <Label size="axis" tone="muted" className="w-[12px]">
+        {t(`sides.${side}`)}
+      </Label>
+      <View className="flex-1">
+        <LevelBar stage={stage} side={side} className="h-1.5" />
+        {SCALE_DB.slice(0, -1).map((db) => (
+          <View key={db} className="absolute h-1.5 w-px bg-card" style={placeAt(db)} />
+        ))}
+      </View>
+      <MeterNumber
+        read={(meters) => levelText(meters[stage].peaks[side].heldDb)}
+        box={NUMBER_BOX}
+        testID={`${stage}-peakDb-${side}`}
+      />
+      <MeterNumber
+        read={(meters) => levelText(meters[stage].rmsDb[side])}
+        box={NUMBER_BOX}
+        testID={`${stage}-rmsDb-${side}`}
+      />
+    </View>
+  );
+}
+
+function ClipLight({ stage }: { stage: MeterStage }) {
+  const { t } = useTranslation('meters');
+  const clipped = useMeterStore((meters) => meters.clipped[stage]);
+  return (
+    <Tappable
+      aria-label={t(`${stage}.${clipped ? 'clipped' : 'clear'}`)}
+      className="items-end justify-center"
+      onPress={() => resetClip(stage)}
+    >
+      <View
+        className={`h-7 w-[34px] items-center justify-center rounded-md border ${clipped ? 'border-alert bg-alert' : 'border-edge bg-transparent'}`}
+      >
+        <Label size="axis" tone={clipped ? 'on-chosen' : 'muted'}>
+          {t('clip')}
+        </Label>
+      </View>
+    </Tappable>
   );
 }

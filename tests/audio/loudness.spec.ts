@@ -1,0 +1,46 @@
+import { spawnSync } from 'node:child_process';
+import { expect, test } from './support/fixtures';
+import { differenceDb, noise, readWav, sineDb, tone, wav, withBands } from './support/sound';
+
+/** FFmpeg's reading of a WAV file, or null where FFmpeg is not installed. */
+function ebur128(file) {
+  const args = '-nostats -i - -af ebur128=peak=true -f null -'.split(' ');
+  const { stderr, error } = spawnSync('ffmpeg', args, { input: file, encoding: 'utf8' });
+  if (error) return null;
+  const last = (name) =>
+    Number([...stderr.matchAll(new RegExp(` ${name}: *(\\S+)`, 'g'))].at(-1)[1]);
+  return { integratedLufs: last('I'), truePeakDb: last('Peak') };
+}
+
+for (const channelCount of [1, 2]) {
+  test(`a ${channelCount}-channel track, played through, reads as FFmpeg reads it`, async ({
+    host,
+  }) => {
+    const rate = host.sampleRate;
+    // Noise that swells, and then a second of silence for the gate.
+    const side = (seed) => noise(4, rate, seed).map((x, i) => (i < 3 * rate ? (x * i) / rate : 0));
+    const file = wav(rate, ...[1, 2].slice(0, channelCount).map(side));
+    const expected = ebur128(file);
+    test.skip(!expected, 'FFmpeg is not installed');
+
+    await host.open(wav(rate, tone(1000, -1, 1, rate)));
+    await host.playThrough();
+    await host.open(file);
+    await host.playThrough();
+    for (const [name, value] of Object.entries(expected)) {
+      expect(Math.abs(host.last('frame').loudness[name] - value), name).toBeLessThan(0.2);
+    }
+  });
+}
+
+test('delta is heard, and is not exported', async ({ host }) => {
+  const rate = host.sampleRate;
+  await host.open(wav(rate, tone(1000, -20, 1, rate)));
+  host.setState(withBands({ freqHz: 1000, gainDb: -1 }));
+  const plain = readWav(await host.export()).channels[0];
+
+  host.send({ type: 'listening', listening: { delta: true } });
+  const [heard] = await host.playThrough();
+  expect(sineDb(heard.slice(rate / 4, rate / 2))).toBeCloseTo(-39.27, 1);
+  expect(differenceDb(plain, readWav(await host.export()).channels[0])).toBe(-Infinity);
+});
