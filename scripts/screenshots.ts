@@ -6,6 +6,7 @@ import { driveApp } from '../tests/support/app';
 import { launchOptions } from '../tests/support/browser.mjs';
 import { serve } from '../tests/support/serve';
 import { centre, offset } from '../tests/support/touch';
+import { openPanel } from '../tests/support/panels';
 
 const state = stateWith(
   [
@@ -33,8 +34,15 @@ async function grab(app) {
 }
 
 const SCENES = {
-  tablet: [TABLET, 'dark', (app) => press(app, 'Key', 'Band').then(() => grab(app))],
-  'tablet-zoomed': [TABLET, 'light', (app) => press(app, 'Zoom', 'Freeze')],
+  tablet: [
+    TABLET,
+    'dark',
+    (app) =>
+      openPanel(app, 'Key')
+        .then(() => press(app, 'Band'))
+        .then(() => grab(app)),
+  ],
+  'tablet-zoomed': [TABLET, 'light', (app) => press(app, 'Zoom', 'Spectrum: Frozen')],
   phone: [PHONE, 'dark', () => undefined],
   'phone-band': [PHONE, 'dark', (app) => press(app, 'Band')],
   'phone-zoomed': [
@@ -46,7 +54,7 @@ const SCENES = {
       await grab(app);
     },
   ],
-  'phone-landscape': [{ width: 844, height: 390 }, 'dark', (app) => press(app, 'Key')],
+  'phone-landscape': [{ width: 844, height: 390 }, 'dark', (app) => openPanel(app, 'Key')],
 };
 
 const server = await serve();

@@ -1,3 +1,4 @@
+const defaults = require('tailwindcss/defaultTheme');
 const { dark } = require('./src/theme/palettes.json');
 
 // Each of these puts variables on every element, which slows every style change in a browser.
@@ -15,6 +16,15 @@ const WITH_VARIABLES = [
   'transform',
 ];
 
+/** Rem follows a browser's text size, which is to enlarge text alone, as a phone's does. */
+const inPixels = (scale) =>
+  Object.fromEntries(
+    Object.entries(scale).map(([name, size]) => [
+      name,
+      size.endsWith('rem') ? `${16 * parseFloat(size)}px` : size,
+    ]),
+  );
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./src/**/*.tsx'],
@@ -27,6 +37,7 @@ module.exports = {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(dark).map((token) => [token, `var(--${token})`])),
     },
-    extend: { spacing: { touch: '44px' } },
+    spacing: { ...inPixels(defaults.spacing), touch: '44px' },
+    borderRadius: inPixels(defaults.borderRadius),
   },
 };

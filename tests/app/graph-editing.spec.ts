@@ -1,6 +1,7 @@
 import { expect, stateWith, test } from '../support/fixtures';
 import { expectAccessible } from '../support/library';
 import { offset } from '../support/touch';
+import { tapInToolbar } from '../support/tools';
 
 test('a tap right after a quick drag is not swallowed', async ({ app, graph }) => {
   await app.open({ state: stateWith([{}]) });
@@ -24,8 +25,7 @@ test('A and B hold two whole states, and one can be copied to the other', async 
   await app.button('A/B: B').tap();
   await expect.poll(() => app.stored()).toEqual(stateWith([{ gainDb: 6 }]));
 
-  if (await app.button('More').isVisible()) await app.button('More').tap();
-  await app.button('Copy A to B').tap();
+  await tapInToolbar(app, 'Copy A to B');
   await app.button('A/B: A').tap();
   await expect(app.node(1)).toBeHidden();
   await app.button('Undo').tap();
@@ -100,10 +100,10 @@ for (const theme of ['dark', 'light']) {
     await app.touch.tap(await graph.node());
     await graph.zoom();
     await expectAccessible(page);
-    if (await app.button('More').isVisible()) {
-      await app.button('More').tap();
-      await expectAccessible(page);
-    }
+    await app.button('Tools').tap();
+    await expectAccessible(page);
+    await app.button('More').tap();
+    await expectAccessible(page);
     await app.button('Gesture guide').tap();
     await expect(page.getByText('Tap with two fingers')).toBeVisible();
     await expectAccessible(page);
@@ -117,7 +117,7 @@ test('Add band lands in a zoomed view, and a band out of view can be fetched', a
   await app.open({ state: stateWith([{ freqHz: 60 }]) });
   await app.touch.tap(await graph.node());
   await graph.zoom();
-  await app.button('Add band').tap();
+  await tapInToolbar(app, 'Add band');
   await expect(app.node(1)).toBeInViewport({ ratio: 1 });
   await app.touch.tap(await graph.at(0.5, 0).then((top) => offset(top, 0, -20)));
   await app.button('Show band 2').tap();
@@ -136,7 +136,7 @@ test('Space plays, a right click adds nothing, and Back stays in the app @tablet
   await graph.expectBands().toHaveLength(1);
   await page.keyboard.press('Space');
   await expect(app.button('Pause')).toBeVisible();
-  await app.button('Settings').tap();
+  await tapInToolbar(app, 'Settings');
   await expect(app.graph).toBeHidden();
   await page.goBack();
   await expect(app.node(0)).toBeVisible();

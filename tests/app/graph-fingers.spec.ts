@@ -109,7 +109,7 @@ test('taps reach the rest of a pile after one of its bands is deleted', async ({
   await page.getByRole('button', { name: /^Delete/ }).tap();
   for (const number of [1, 3, 1]) {
     await app.touch.tap(spot);
-    await expect(app.button(`Edit band ${number}`)).toBeVisible();
+    await expect(app.graph.page().getByLabel(`Selected band ${number}`)).toBeVisible();
   }
 });
 

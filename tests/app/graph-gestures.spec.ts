@@ -1,6 +1,7 @@
 import { expect, stateWith, test } from '../support/fixtures';
 import { near } from '../support/near';
 import { centre, offset } from '../support/touch';
+import { setTool } from '../support/tools';
 
 /** In the middle of the axis, so that it is in the middle of the zoomed view too. */
 const MIDDLE_HZ = 632;
@@ -42,7 +43,7 @@ for (const zoomed of [false, true]) {
       const spot = await graph.node();
       for (const number of [1, 2, 1, 2]) {
         await app.touch.tap(spot);
-        await expect(app.button(`Edit band ${number}`)).toBeVisible();
+        await expect(app.graph.page().getByLabel(`Selected band ${number}`)).toBeVisible();
       }
       await app.touch.drag(spot, offset(spot, 0, 12 * (await graph.pointsPerDb())));
       await graph.expectBands().toMatchObject([{ gainDb: 6 }, { gainDb: near(-6, 0.1) }]);
@@ -103,7 +104,7 @@ for (const zoomed of [false, true]) {
       await raise();
       await page.keyboard.up('Shift');
       await graph.expectBand().toMatchObject({ gainDb: near(2.6, 0.03) });
-      await app.button('Fine').tap();
+      await setTool(app, 'Fine');
       await raise();
       await graph.expectBand().toMatchObject({ gainDb: near(2.9, 0.04), freqHz: MIDDLE_HZ });
     });
@@ -268,7 +269,7 @@ for (const zoomed of [false, true]) {
       const box = await open({ app, graph }, {});
       const view = await graph.view();
       await app.touch.tap(await graph.node());
-      await app.button('Edit band 1').tap();
+      await app.button('Band').tap();
       const editor = page.getByRole('region', { name: 'Band editor' });
       const title = await centre(editor.getByRole('heading').first());
       await app.touch.drag(title, offset(title, 0, 200));

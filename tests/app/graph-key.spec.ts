@@ -4,6 +4,7 @@ import { expect, stateWith } from '../support/fixtures';
 import { openPanel } from '../support/panels';
 import { test } from '../support/player';
 import { centre, offset } from '../support/touch';
+import { setTool } from '../support/tools';
 
 const COMB = { type: 'harmonicBell', freqHz: 632, inKeyGainDb: 12, outKeyGainDb: -12, q: 0.1 };
 
@@ -101,10 +102,7 @@ test('Snap follows the key and its tuning, and notes are spelled for it', async 
   await app.open({ state: stateWith([{ freqHz: 632 }], buildScale(5, 'major', 432)) });
   await graph.zoom();
   await expect(page.getByTestId('note-strip')).toContainText('B♭');
-  const snap = async (mode) => {
-    const pill = app.button(`Snap: ${mode}`);
-    await ((await pill.count()) ? pill : page.getByRole('button', { name: /^Snap: / })).tap();
-  };
+  const snap = (mode) => setTool(app, `Snap: ${mode}`);
   const dragTo = async (freqHz) => {
     const node = await graph.node();
     await app.touch.drag(node, { x: await graph.xOf(freqHz), y: node.y });
@@ -125,9 +123,7 @@ test('mid and side get a curve each when they differ', async ({ app, graph }) =>
 
 test('a node beyond the range waits at the edge, and can be grabbed', async ({ app, graph }) => {
   await app.open({ state: stateWith([{ gainDb: 20 }]) });
-  await app.button('Graph range: ±24 dB').tap();
-  await app.button('Graph range: ±12 dB').tap();
-  await expect(app.button('Graph range: ±6 dB')).toBeVisible();
+  await setTool(app, 'Graph range: ±6 dB');
   const node = await graph.node();
   expect(node.y).toBeCloseTo((await graph.box()).y + 20, 0);
   await app.touch.drag(node, offset(node, 0, 5.5 * (await graph.pointsPerDb(6))));
@@ -156,7 +152,7 @@ test('the spectrum shows before and after, and Freeze names its peaks', async ({
     .poll(async () => (await level(466.16, 'before')) - (await level(466.16, 'after')))
     .toBeGreaterThan(3);
 
-  await app.button('Freeze').tap();
+  await setTool(app, 'Spectrum: Frozen');
   await app.button('Pause').tap();
   const label = (name) => page.getByRole('button', { name: `narrow band at ${name}` });
   await expect(label('E1, 3rd · in key')).toBeVisible();

@@ -1,5 +1,5 @@
-import { expect, test } from '../support/fixtures';
-import { openPanel } from '../support/panels';
+import { expect, stateWith, test } from '../support/fixtures';
+import { openBandEditor, openPanel } from '../support/panels';
 import { centre, offset } from '../support/touch';
 
 const topOf = async (panel) => (await panel.root.boundingBox()).y;
@@ -61,6 +61,35 @@ test('a swipe on the body scrolls back to the top first, and closes from there',
   await app.touch.drag(from, offset(from, 0, 120));
   await expect(key.root).toBeHidden();
   await expect(master.root).toBeVisible();
-  await app.button('Key').tap();
+  await openPanel(app, 'Key');
   await expect(key.button('D')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('a panel’s button shows it when it is scrolled away, and then closes it', async ({ app }) => {
+  await app.open();
+  const master = await openPanel(app, 'Master');
+  await openPanel(app, 'Key');
+  await expect(master.button('Close Master')).not.toBeInViewport();
+  await app.button('Master').tap();
+  await expect(master.button('Close Master')).toBeInViewport();
+  await app.button('Master').tap();
+  await expect(master.root).toBeHidden();
+});
+
+test('the keyboard is offered while there is a resonator, and takes turns with the panels @phone', async ({
+  app,
+}) => {
+  await app.open({ state: stateWith([{ type: 'harmonicResonator' }]) });
+  const keys = await openPanel(app, 'Keys');
+  const editor = await openBandEditor(app);
+  await expect(keys.root).toBeHidden();
+  await app.button('Keys').tap();
+  await expect(keys.root).toBeVisible();
+  await expect(editor.root).toBeHidden();
+  await app.button('Band').tap();
+  await editor.pick('Type', 'Bell');
+  await expect(app.button('Keys')).toBeHidden();
+  await app.button('Band').tap();
+  await expect(editor.root).toBeHidden();
+  await expect(keys.root).toBeHidden();
 });

@@ -24,7 +24,7 @@ for (const theme of ['dark', 'light']) {
     };
     await app.open({ state: crowdedState(), settings: { theme } });
 
-    await openPanel(app, 'Master');
+    const master = await openPanel(app, 'Master');
     await check('[data-testid=panel-stack]');
     const key = await openPanel(app, 'Key');
     await check('[data-testid=panel-stack]');
@@ -41,8 +41,8 @@ for (const theme of ['dark', 'light']) {
     await check('[role=dialog]');
     await page.keyboard.press('Escape');
 
-    for (const name of ['Band', 'Key', 'Master']) await app.button(name).tap();
-    await check('[aria-label="Selected band"]');
+    for (const panel of [editor, key, master]) await panel.button(/^Close /).tap();
+    await check('[aria-label^="Selected band"]');
   });
 }
 

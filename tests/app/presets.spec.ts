@@ -2,6 +2,7 @@ import { buildScale } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
 import { drivePresets, expectAccessible } from '../support/library';
 import { userPreset } from '../support/user-preset';
+import { tapInToolbar } from '../support/tools';
 
 const AIRY = stateWith(
   [
@@ -173,7 +174,7 @@ for (const theme of ['dark', 'light']) {
     await expectAccessible(page);
     await app.button('Cancel').tap();
     await app.button('Back').tap();
-    await app.button('Settings').tap();
+    await tapInToolbar(app, 'Settings');
     await expect(app.button('Reset')).toBeVisible();
     await expectAccessible(page);
   });

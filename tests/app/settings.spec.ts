@@ -1,6 +1,7 @@
 import { defaultState, setKey } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
 import { userPreset } from '../support/user-preset';
+import { tapInToolbar } from '../support/tools';
 
 const DEFAULTS = {
   theme: 'dark',
@@ -14,7 +15,7 @@ const LIGHT = 'rgb(244, 244, 243)';
 
 test('settings act at once, and survive a restart', async ({ app, page }) => {
   await app.open();
-  await app.button('Settings').tap();
+  await tapInToolbar(app, 'Settings');
   for (const choice of ['Light', '±6 dB', 'Slow']) await app.button(choice).tap();
   await page.getByRole('switch', { name: 'Start zoomed in on a phone' }).tap();
   await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT);
@@ -33,7 +34,7 @@ test('the system theme follows the system @phone', async ({ app, page }) => {
 test('reset asks first, and keeps the user’s presets', async ({ app, page }) => {
   const presets = [userPreset('Mine')];
   await app.open({ settings: CHANGED, state: stateWith([{ gainDb: 5 }]), presets });
-  await app.button('Settings').tap();
+  await tapInToolbar(app, 'Settings');
   await app.button('Reset').tap();
   await app.button('Cancel').tap();
   await expect(app.button('Light')).toHaveAttribute('aria-pressed', 'true');

@@ -1,6 +1,7 @@
 import { expect, stateWith, test } from '../support/fixtures';
 import { openBandEditor, openPanel } from '../support/panels';
 import { centre, offset } from '../support/touch';
+import { setTool } from '../support/tools';
 
 const valueOf = async (slider) => Number(await slider.getAttribute('aria-valuenow'));
 
@@ -71,4 +72,12 @@ test('takes the keyboard', async ({ app }) => {
   await expect(slider).toHaveAttribute('aria-valuetext', '−24.0 dB');
   await editor.slider('Frequency').press('PageDown');
   await expect(editor.value('Frequency')).toContainText('500.0 Hz');
+});
+
+test('Fine makes it ten times slower', async ({ app }) => {
+  const { slider, farFromThumb } = await gainSlider(app);
+  const dbPerPoint = 48 / ((await slider.boundingBox()).width - 18);
+  await setTool(app, 'Fine');
+  await app.touch.drag(farFromThumb, offset(farFromThumb, 105));
+  await expect.poll(() => valueOf(slider)).toBeCloseTo(6 + 10 * dbPerPoint, 0);
 });

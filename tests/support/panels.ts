@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { centre, offset } from './touch';
 
-const TITLES = { Band: 'Band editor', Key: 'Key & Scale', Master: 'Master' };
+const TITLES = { Band: 'Band editor', Key: 'Key & Scale', Master: 'Master', Keys: 'Resonator' };
 
 /** Drives the controls within a part of the page. Names match exactly, unless they are patterns. */
 export function controlsIn(app, root) {

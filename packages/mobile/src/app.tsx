@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlayerPartsContext } from './components/player-parts';
 import { TapShield } from './components/tap-shield';
-import { Toasts } from './components/toasts';
 import { FileDrop } from './components/transport/file-drop';
 import { AudioRoot } from './connect/audio-root';
 import { PLAYER_PARTS } from './connect/player-parts';
@@ -27,7 +26,6 @@ export function App() {
             </ErrorBoundary>
           </PlayerPartsContext>
           <FileDrop />
-          <Toasts />
           <AudioRoot />
           <TapShield />
         </ThemeScope>

@@ -10,9 +10,9 @@ interface IconButtonProps extends TappableProps {
   tone?: Tone;
 }
 
-export function IconButton({ icon, label, tone, ...button }: IconButtonProps) {
+export function IconButton({ icon, label, tone, className = '', ...button }: IconButtonProps) {
   return (
-    <Tappable aria-label={label} className="items-center justify-center" {...button}>
+    <Tappable aria-label={label} className={`items-center justify-center ${className}`} {...button}>
       <View
         className={`h-9 w-9 items-center justify-center rounded-full ${button.on ? 'bg-chosen' : 'bg-transparent'}`}
       >

@@ -2,6 +2,8 @@ import { createContext, useContext, type ComponentType } from 'react';
 
 /** What the player adds to the graph and the panels, which also run where there is no player. */
 export interface PlayerParts {
+  /** The bar along the bottom of the main screen. It fills its box. */
+  Transport?: ComponentType<{ wide: boolean }>;
   /** The song's key changes, in Key & Scale. */
   Timeline?: ComponentType;
   /** What a band that is set to Sidechain listens to. */

@@ -5,7 +5,7 @@ import { Label } from './label';
 export function SectionTitle({ children }: { children: string }) {
   return (
     <View className="grow flex-row items-center gap-3 py-2">
-      <Label role="heading" aria-level={2} size="section" tone="muted">
+      <Label role="heading" aria-level={2} size="section" tone="muted" className="shrink">
         {children}
       </Label>
       <View className="h-px flex-1 bg-rule" />

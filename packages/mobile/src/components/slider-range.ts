@@ -21,9 +21,10 @@ export function positionOf(value: number, { min, max, log }: SliderRange): numbe
   return Math.min(1, Math.max(0, position || 0));
 }
 
-export function valueAt(position: number, range: SliderRange): number {
+/** A `fine` drag has no detent, so that it can reach the values next to the neutral one. */
+export function valueAt(position: number, range: SliderRange, fine = false): number {
   const { min, max, log, decimals, origin } = range;
-  if (origin !== undefined && Math.abs(position - positionOf(origin, range)) < DETENT) {
+  if (!fine && origin !== undefined && Math.abs(position - positionOf(origin, range)) < DETENT) {
     return origin;
   }
   const value = log ? min * (max / min) ** position : min + (max - min) * position;

@@ -31,7 +31,8 @@ export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustabl
       setHeld(true);
       onBegin?.();
     },
-    onMove: (distance) => onChange(valueAt(grab.position + distance / grab.length, range)),
+    onMove: (distance, fine) =>
+      onChange(valueAt(grab.position + distance / grab.length, range, fine)),
     onEnd: () => {
       setHeld(false);
       onEnd?.();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Label } from './label';
 import { SafeScreen } from './safe-screen';
+import { Toasts } from './toasts';
 
 /** A screen above the Main EQ: a way back, a title and one readable column. */
 export function SubScreen({ title, children }: { title: string; children: ReactNode }) {
@@ -19,7 +20,8 @@ export function SubScreen({ title, children }: { title: string; children: ReactN
             {title}
           </Label>
         </View>
-        {children}
+        <View className="flex-1">{children}</View>
+        <Toasts />
       </View>
     </SafeScreen>
   );

@@ -21,7 +21,7 @@ export function TextField({ label, error, ...input }: TextFieldProps) {
         autoCorrect={false}
         keyboardAppearance={useScheme()}
         placeholderTextColor={palette.muted}
-        className={`min-h-touch rounded-lg border bg-well px-3 text-[16px] text-ink ${error ? 'border-alert' : 'border-track'}`}
+        className={`min-h-touch rounded-lg border bg-well px-3 text-[1rem] text-ink ${error ? 'border-alert' : 'border-track'}`}
         {...input}
       />
       {error ? (

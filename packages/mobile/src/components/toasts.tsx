@@ -1,32 +1,36 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { View, type ViewProps } from 'react-native';
 import { runAction, useNoticeStore } from '../stores/notice-store';
 import { Icon } from './icon';
 import { Label } from './label';
 import { Pill } from './pill';
 
-const BELOW_TOOLBAR = 60;
+export const TOAST_WIDTH = 440;
 
-/** Touches pass through, so a message with no button never blocks the graph. */
-export function Toasts() {
+/**
+ * The messages, in a column. Each screen gives them a place where they cover no control. Touches
+ * pass through a message that has no button.
+ */
+export function Toasts(view: ViewProps) {
   const notices = useNoticeStore((store) => store.notices);
-  const { top } = useSafeAreaInsets();
+  if (!useIsFocused()) return null;
   return (
-    <View
-      role="status"
-      pointerEvents="box-none"
-      className="absolute inset-x-4 items-center gap-2"
-      style={{ top: top + BELOW_TOOLBAR }}
-    >
+    <View role="status" pointerEvents="box-none" className="items-center px-3" {...view}>
       {notices.map((notice) => (
         <View
           key={notice.text}
+          testID="toast"
           pointerEvents={notice.action ? 'auto' : 'none'}
-          className="max-w-full flex-row items-center gap-2 rounded-xl border border-track bg-raised px-4 py-3"
+          className={`mb-1.5 shrink flex-row items-center gap-2 rounded-xl border border-track bg-raised pl-3.5 ${notice.action ? 'pr-2' : 'pr-3.5'}`}
+          style={{ maxWidth: TOAST_WIDTH }}
         >
           {notice.kind === 'error' && <Icon name="alert-circle" size={16} tone="alert" />}
-          <Label className="max-w-[480px] shrink">{notice.text}</Label>
-          {notice.action && <Pill label={notice.action.label} onPress={() => runAction(notice)} />}
+          <Label size="caption" className="shrink py-2.5">
+            {notice.text}
+          </Label>
+          {notice.action && (
+            <Pill primary label={notice.action.label} onPress={() => runAction(notice)} />
+          )}
         </View>
       ))}
     </View>

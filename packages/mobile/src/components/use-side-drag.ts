@@ -1,12 +1,15 @@
+import { FINE_SPEED } from '@musical-eq/core';
 import { useEffect, useMemo, useRef } from 'react';
+import { Dimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { useGraphStore } from '../stores/graph-store';
 import { claimTouch } from './claim-touch';
 
 interface SideDragHandlers {
   onBegin: () => void;
-  /** How far the finger is to the right of where the drag began, in points. */
-  onMove: (distance: number) => void;
-  /** Follows every `onBegin`, also when the drag is cancelled or the control unmounts. */
+  /** How far the drag has gone to the right, in points. What Fine slowed counts a tenth. */
+  onMove: (distance: number, fine: boolean) => void;
+  /** Follows every `onBegin`, also on a cancel, a rotation or an unmount. */
   onEnd: () => void;
 }
 
@@ -21,7 +24,7 @@ export function useSideDrag(handlers: SideDragHandlers) {
   });
 
   const drag = useMemo(() => {
-    const touch = { startX: 0, active: false, dragged: false };
+    const touch = { lastX: 0, distance: 0, active: false, dragged: false };
     const finish = () => {
       if (!touch.active) return;
       touch.active = false;
@@ -33,17 +36,23 @@ export function useSideDrag(handlers: SideDragHandlers) {
       .activeOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP])
       .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
       .onBegin(({ absoluteX }) => {
-        touch.startX = absoluteX;
+        touch.lastX = absoluteX;
+        touch.distance = 0;
         touch.dragged = false;
       })
       .onStart(({ absoluteX }) => {
-        touch.startX += Math.sign(absoluteX - touch.startX) * SIDEWAYS_SLOP;
+        touch.lastX += Math.sign(absoluteX - touch.lastX) * SIDEWAYS_SLOP;
         touch.active = touch.dragged = true;
         claimTouch();
         latest.current.onBegin();
       })
       .onUpdate(({ absoluteX }) => {
-        if (touch.active) latest.current.onMove(absoluteX - touch.startX);
+        if (!touch.active) return;
+        const tools = useGraphStore.getState();
+        const fine = tools.fine || tools.shiftHeld;
+        touch.distance += (absoluteX - touch.lastX) * (fine ? FINE_SPEED : 1);
+        touch.lastX = absoluteX;
+        latest.current.onMove(touch.distance, fine);
       })
       .onFinalize(finish);
     /** A browser still clicks the button on which a drag began. */
@@ -54,6 +63,12 @@ export function useSideDrag(handlers: SideDragHandlers) {
     return { gesture, finish, unlessDragged };
   }, []);
 
-  useEffect(() => drag.finish, [drag]);
+  useEffect(() => {
+    const resizing = Dimensions.addEventListener('change', drag.finish);
+    return () => {
+      resizing.remove();
+      drag.finish();
+    };
+  }, [drag]);
   return drag;
 }

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import analysis from './en/analysis.json';
+import bars from './en/bars.json';
 import common from './en/common.json';
 import gestures from './en/gestures.json';
 import graph from './en/graph.json';
@@ -11,7 +12,19 @@ import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
 
-const en = { analysis, common, gestures, graph, library, meters, notes, panels, player, plot };
+const en = {
+  analysis,
+  bars,
+  common,
+  gestures,
+  graph,
+  library,
+  meters,
+  notes,
+  panels,
+  player,
+  plot,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

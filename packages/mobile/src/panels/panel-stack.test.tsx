@@ -5,19 +5,25 @@ import { act, fireEvent, renderAsync, screen } from '@testing-library/react-nati
 import { BackHandler, Platform, View } from 'react-native';
 import { createBand } from '../stores/band-actions';
 import { heardState } from '../stores/heard-state';
-import { openPanel, PANELS, useViewStore } from '../stores/view-store';
+import { openPanel, useViewStore } from '../stores/view-store';
 import { PanelStack } from './panel-stack';
+import { useBackToClose } from './use-back-to-close';
 
 const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
 const openPanels = () => useViewStore.getState().openPanels;
 
+function Panels() {
+  useBackToClose();
+  return <PanelStack size={{ width: 390, height: 400 }} />;
+}
+
 async function mount() {
-  PANELS.forEach(openPanel);
+  ['band', 'key', 'master'].forEach((name) => openPanel(name));
   await renderAsync(
     <NavigationContainer ref={navigation}>
       <Stack.Navigator>
-        <Stack.Screen name="MainEq" component={PanelStack} />
+        <Stack.Screen name="MainEq" component={Panels} />
         <Stack.Screen name="Settings" component={View} />
       </Stack.Navigator>
     </NavigationContainer>,

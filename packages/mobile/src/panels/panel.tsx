@@ -12,18 +12,22 @@ import { useSwipeToClose } from './use-swipe-to-close';
 interface PanelProps {
   name: PanelName;
   /** A swipe down on the body closes the panel. False while it would scroll. */
-  bodySwipes: boolean;
+  bodySwipes?: boolean;
+  /** The body fills the panel's box, with no card, and keeps every touch for itself. */
+  bare?: boolean;
   /** Buttons in the header. */
   tools?: ReactNode;
   children: ReactNode;
 }
 
-export function Panel({ name, bodySwipes, tools, children }: PanelProps) {
-  const { t } = useTranslation('panels');
+const FILL = { flex: 1 };
+
+export function Panel({ name, bodySwipes = false, bare, tools, children }: PanelProps) {
+  const { t } = useTranslation('bars');
   const { header, body, style } = useSwipeToClose(name, bodySwipes);
   const title = t(`titles.${name}`);
   return (
-    <Animated.View role="region" aria-label={title} style={style}>
+    <Animated.View role="region" aria-label={title} style={[bare && FILL, style]}>
       <GestureDetector gesture={header}>
         <View collapsable={false} className="flex-row items-center bg-screen pl-3 pr-1">
           <View className="absolute left-1/2 top-1.5 -ml-[18px] h-1 w-9 rounded-full bg-track" />
@@ -39,11 +43,15 @@ export function Panel({ name, bodySwipes, tools, children }: PanelProps) {
           />
         </View>
       </GestureDetector>
-      <GestureDetector gesture={body} touchAction="pan-down">
-        <View collapsable={false} className="px-3">
-          <Card>{children}</Card>
-        </View>
-      </GestureDetector>
+      {bare ? (
+        <View className="flex-1 px-2 pb-1">{children}</View>
+      ) : (
+        <GestureDetector gesture={body} touchAction="pan-down">
+          <View collapsable={false} className="px-2">
+            <Card>{children}</Card>
+          </View>
+        </GestureDetector>
+      )}
     </Animated.View>
   );
 }

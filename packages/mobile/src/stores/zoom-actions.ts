@@ -37,8 +37,8 @@ function fitLayout() {
   if (zoomLayout) {
     shelved = isPhone(Dimensions.get('window')) ? openPanels : [];
     if (shelved.length > 0) useViewStore.setState({ openPanels: [] });
-  } else if (openPanels.length === 0) {
-    useViewStore.setState({ openPanels: shelved });
+  } else if (shelved.length > 0) {
+    useViewStore.setState({ openPanels: [...new Set([...shelved, ...openPanels])] });
   }
 }
 

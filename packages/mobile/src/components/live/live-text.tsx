@@ -2,7 +2,7 @@ import { useContext, useImperativeHandle, useState, type ComponentProps } from '
 import { TextInput, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { usePalette } from '../../theme/theme';
-import { Label, TextGrowth } from '../label';
+import { FONTS, Label, TextGrowth } from '../label';
 import type { LiveProps } from './live';
 
 type LabelProps = Omit<ComponentProps<typeof Label>, 'ref' | 'children'>;
@@ -13,17 +13,6 @@ export interface LiveTextProps extends LabelProps, LiveProps<string> {
 }
 
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
-
-/** Label's sizes, for a view that takes no class name. */
-const FONTS = {
-  title: { fontSize: 15, fontWeight: '600' },
-  body: { fontSize: 14 },
-  value: { fontSize: 13, fontWeight: '600' },
-  caption: { fontSize: 12 },
-  pill: { fontSize: 11, fontWeight: '600' },
-  section: { fontSize: 10, fontWeight: '600' },
-  axis: { fontSize: 10 },
-} as const;
 
 /** Only an input's text can change with no render, and its size does not follow. */
 function BoxedText({ ref, box, size = 'body', tone = 'ink', style, testID }: LiveTextProps) {

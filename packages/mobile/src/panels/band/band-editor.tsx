@@ -1,27 +1,43 @@
-import { CHANNELS } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
-import { PillChoice } from '../../components/pill-choice';
 import { useHeard } from '../../stores/heard-state';
+import { textScale } from '../../theme/text-scale';
 import { MenuButton } from '../parts/menu-button';
 import { Warning } from '../parts/warning';
-import { AddBandPill, BandBadge, DeleteButton, SoloButton } from './band-buttons';
-import { editBand, useBand, useSelectedIndex, type BandProps } from './band-state';
+import {
+  AddBandPill,
+  BandBadge,
+  ChannelChoice,
+  DeleteButton,
+  DuplicateButton,
+  PowerButton,
+  SoloButton,
+} from './band-buttons';
+import {
+  useBand,
+  useSelectedIndex,
+  useSelectedIndices,
+  type BandProps,
+  type BandsProps,
+} from './band-state';
 import { DynamicsSection } from './dynamics-section';
 import { ShapeRows } from './shape-rows';
 import { TypePicker } from './type-picker';
 
+/** Room for the number and the longest word of a type's name. With less, the buttons go below. */
+const TYPE_WIDTH = 140;
+
 export function BandEditor() {
   const index = useSelectedIndex();
+  const indices = useSelectedIndices();
   if (index === undefined) return <NoBand />;
   // The key ends a drag or a dialog that belongs to the band selected before.
   return (
     <View key={index}>
-      <TitleRow index={index} />
+      <TitleRow index={index} indices={indices} />
       <ShapeRows index={index} />
-      <ChannelRow index={index} />
+      <ChannelRow indices={indices} />
       <DynamicsSection index={index} />
     </View>
   );
@@ -41,14 +57,17 @@ function NoBand() {
   );
 }
 
-function TitleRow({ index }: BandProps) {
-  const { t } = useTranslation(['panels', 'common']);
+function TitleRow({ index, indices }: BandProps & BandsProps) {
+  const { t } = useTranslation(['panels', 'common', 'bars']);
   const type = useBand(index, (band) => band.type) ?? 'bell';
   const enabled = useBand(index, (band) => band.enabled);
   return (
     <>
-      <View className="-mr-3 flex-row items-center">
-        <View className="flex-1 flex-row items-center gap-2.5">
+      <View className="-mr-3 flex-row flex-wrap items-center justify-end">
+        <View
+          className="max-w-full grow flex-row items-center gap-2.5"
+          style={{ flexBasis: TYPE_WIDTH * textScale() }}
+        >
           <BandBadge index={index} />
           <MenuButton
             label={t('band.type')}
@@ -56,33 +75,29 @@ function TitleRow({ index }: BandProps) {
             picker={(close) => <TypePicker index={index} onClose={close} />}
           />
         </View>
-        <SoloButton index={index} />
-        <IconButton
-          icon="power"
-          label={t('band.enable')}
-          role="switch"
-          aria-checked={enabled}
-          tone={enabled ? 'ink' : 'alert'}
-          onPress={() => editBand(index, { enabled: !enabled })}
-        />
+        <View className="flex-row">
+          <SoloButton indices={indices} />
+          <PowerButton indices={indices} />
+        </View>
       </View>
       {!enabled && <Warning>{t('band.off')}</Warning>}
+      {indices.length > 1 && (
+        <Label size="caption" tone="muted">
+          {t('bars:actsOnAll', { count: indices.length })}
+        </Label>
+      )}
     </>
   );
 }
 
-function ChannelRow({ index }: BandProps) {
-  const { t } = useTranslation('panels');
+function ChannelRow({ indices }: BandsProps) {
   return (
-    <View className="-mr-3 flex-row items-center justify-between">
-      <PillChoice
-        label={t('band.channel')}
-        options={CHANNELS}
-        value={useBand(index, (band) => band.channel) ?? 'stereo'}
-        nameOf={(channel) => t(`band.channels.${channel}`)}
-        onChange={(channel) => editBand(index, { channel })}
-      />
-      <DeleteButton index={index} />
+    <View className="-mr-3 flex-row flex-wrap items-center">
+      <ChannelChoice indices={indices} />
+      <View className="grow flex-row justify-end">
+        <DuplicateButton indices={indices} />
+        <DeleteButton indices={indices} />
+      </View>
     </View>
   );
 }

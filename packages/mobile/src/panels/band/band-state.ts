@@ -1,4 +1,15 @@
-import { findBand, updateBand, type Band, type BandPatch, type ShapeField } from '@musical-eq/core';
+import {
+  describePitch,
+  findBand,
+  formatSigned,
+  updateBand,
+  updateBands,
+  type Band,
+  type BandPatch,
+  type Scale,
+  type ShapeField,
+} from '@musical-eq/core';
+import { useShallow } from 'zustand/react/shallow';
 import { editEq } from '../../stores/eq-actions';
 import { useHeard } from '../../stores/heard-state';
 import { useViewStore } from '../../stores/view-store';
@@ -8,6 +19,10 @@ export interface BandProps {
   index: number;
 }
 
+export interface BandsProps {
+  indices: readonly number[];
+}
+
 /** One fact about a band, so that a drag renders only what shows the facts that it changes. */
 export const useBand = <T>(index: number | null, pick: (band: Band) => T): T | undefined =>
   useHeard((state) => {
@@ -15,14 +30,34 @@ export const useBand = <T>(index: number | null, pick: (band: Band) => T): T | u
     return band && pick(band);
   });
 
-/** Undefined when nothing is selected, or the selected band has been deleted. */
-export function useSelectedIndex(): number | undefined {
-  const selected = useViewStore((view) => view.selection.primary);
-  return useBand(selected, (band) => band.index);
+/** What the bands have in common, or null if they differ. */
+export const useShared = <T>(indices: readonly number[], pick: (band: Band) => T): T | null =>
+  useHeard(({ bands }) => {
+    const values = new Set(bands.filter(({ index }) => indices.includes(index)).map(pick));
+    return values.size === 1 ? [...values][0] : null;
+  });
+
+/** The selected bands that exist. */
+export function useSelectedIndices(): number[] {
+  const indices = useViewStore((view) => view.selection.indices);
+  return useHeard(useShallow((state) => indices.filter((index) => findBand(state, index))));
 }
 
-export const editBand = (index: number, patch: BandPatch) =>
-  editEq((state) => updateBand(state, index, patch));
+/** The primary band, or the last selected one if that is gone. Undefined if none exists. */
+export function useSelectedIndex(): number | undefined {
+  const primary = useViewStore((view) => view.selection.primary);
+  const indices = useSelectedIndices();
+  return indices.find((index) => index === primary) ?? indices.at(-1);
+}
+
+export const editBands = (indices: readonly number[], patch: BandPatch) =>
+  editEq((eq) => updateBands(eq, Object.fromEntries(indices.map((index) => [index, patch]))));
+
+/** "E5", or "E5 +12" with the cents. */
+export function nearestNote(freqHz: number, scale: Scale): string {
+  const { name, cents } = describePitch(freqHz, scale);
+  return cents === 0 ? name : `${name} ${formatSigned(cents)}`;
+}
 
 export type BandField = 'freqHz' | ShapeField;
 

@@ -1,50 +1,77 @@
+import { activeScale, formatValue, type PluginState } from '@musical-eq/core';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Label } from '../../components/label';
-import { Tappable } from '../../components/tappable';
+import { Label, TextGrowth } from '../../components/label';
 import { positionOf, valueAt } from '../../components/slider-range';
+import { Tappable } from '../../components/tappable';
 import { useSideDrag } from '../../components/use-side-drag';
 import { beginGesture, endGesture } from '../../stores/history';
+import type { Tone } from '../../theme/theme';
 import { StateText } from '../parts/state-text';
 import { useField } from '../parts/use-field';
-import { bindBand, type BandField, type BandProps } from './band-state';
+import { bindBand, nearestNote, type BandField, type BandProps } from './band-state';
 
-export const BAR_VALUE_WIDTH = 72;
-/** The out-of-key gain has the longest name. */
-export const OUT_OF_KEY_WIDTH = 88;
+const TONES: Partial<Record<BandField, Tone>> = { inKeyGainDb: 'key', outKeyGainDb: 'off-key' };
+const LINE = { width: '100%', textAlign: 'center' } as const;
+const WIDE_TILE = { flex: 1.4, maxWidth: 104 };
+const TILE = { flex: 1, minWidth: 44, maxWidth: 84 };
 
 /** The drag, in points, that crosses a field's whole range. */
 const dragLength = (field: BandField) => (field === 'slopeDbOct' ? 120 : 480);
 
-/** A value in the band bar: drag it sideways, or tap it to type. */
-export function BarValue({ index, field }: BandProps & { field: BandField }) {
-  const { slider, buttonLabel, textIn, startTyping, dialog } = useField(bindBand(index, field));
-  const { label, liveValue, range, onChange } = slider;
+interface BarValueProps extends BandProps {
+  field: BandField;
+  /** Whether there is room for "dB" after a gain. */
+  withUnit: boolean;
+}
+
+/** A value in the band bar: drag it sideways, or tap it to type. A frequency is under its note. */
+export function BarValue({ index, field, withUnit }: BarValueProps) {
+  const { t } = useTranslation('bars');
+  const binding = bindBand(index, field);
+  const { slider, buttonLabel, startTyping, dialog } = useField(binding);
+  const { liveValue, range, onChange } = slider;
   const grabbedAt = useRef(0);
   const { gesture, unlessDragged } = useSideDrag({
     onBegin: () => {
       grabbedAt.current = positionOf(liveValue.get(), range);
       beginGesture();
     },
-    onMove: (distance) =>
-      onChange(valueAt(grabbedAt.current + distance / dragLength(field), range)),
+    onMove: (distance, fine) =>
+      onChange(valueAt(grabbedAt.current + distance / dragLength(field), range, fine)),
     onEnd: endGesture,
   });
+
+  const valueIn = (state: PluginState) => binding.read(state) ?? slider.value;
+  function textIn(state: PluginState) {
+    if (field === 'freqHz') return formatValue(valueIn(state), range.unit, withUnit ? 1 : 0);
+    const text = formatValue(valueIn(state), range.unit);
+    return withUnit && field !== 'slopeDbOct' ? text : text.split(' ')[0];
+  }
 
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          style={{ width: field === 'outKeyGainDb' ? OUT_OF_KEY_WIDTH : BAR_VALUE_WIDTH }}
-        >
+        <View collapsable={false} style={field === 'freqHz' ? WIDE_TILE : TILE}>
           <Tappable aria-label={buttonLabel} onPress={unlessDragged(startTyping)}>
-            <View className="absolute inset-x-0.5 inset-y-1 items-center justify-center rounded-lg bg-raised web:[contain:strict]">
-              <Label size="axis" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
-                {label}
-              </Label>
-              <StateText size="pill" numberOfLines={1} adjustsFontSizeToFit of={textIn} />
+            <View className="absolute inset-x-px inset-y-0.5 items-center justify-center gap-px rounded-lg border border-edge bg-raised web:[contain:strict]">
+              {field === 'freqHz' ? (
+                <StateText
+                  size="axis"
+                  tone="muted"
+                  box={LINE}
+                  of={(state) => nearestNote(valueIn(state), activeScale(state))}
+                />
+              ) : (
+                <Label size="axis" tone="muted" numberOfLines={1}>
+                  {t(`values.${field}`)}
+                </Label>
+              )}
+              <TextGrowth value={1}>
+                <StateText size="number" tone={TONES[field]} box={LINE} of={textIn} />
+              </TextGrowth>
             </View>
           </Tappable>
         </View>

@@ -1,24 +1,11 @@
-import {
-  describePitch,
-  findBand,
-  formatSigned,
-  isHarmonic,
-  shapeFields,
-  SLOPES,
-  type Scale,
-} from '@musical-eq/core';
+import { findBand, isHarmonic, shapeFields, SLOPES } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useHeard, useScale } from '../../stores/heard-state';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { Warning } from '../parts/warning';
-import { bindBand, editBand, useBand, type BandProps } from './band-state';
-
-function nearestNote(freqHz: number, scale: Scale): string {
-  const { name, cents } = describePitch(freqHz, scale);
-  return cents === 0 ? name : `${name} ${formatSigned(cents)}`;
-}
+import { bindBand, editBands, nearestNote, useBand, type BandProps } from './band-state';
 
 /** The frequency, and every other field that acts on this type. */
 export function ShapeRows({ index }: BandProps) {
@@ -55,7 +42,7 @@ function SlopeRow({ index }: BandProps) {
       options={SLOPES}
       value={useBand(index, (band) => band.slopeDbOct) ?? SLOPES[0]}
       nameOf={String}
-      onChange={(slopeDbOct) => editBand(index, { slopeDbOct })}
+      onChange={(slopeDbOct) => editBands([index], { slopeDbOct })}
     />
   );
 }

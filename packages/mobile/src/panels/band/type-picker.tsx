@@ -1,30 +1,82 @@
 import { setBandType, type BandType } from '@musical-eq/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { DialogCard } from '../../components/dialog-card';
+import { Label } from '../../components/label';
+import { Tappable } from '../../components/tappable';
 import { editEq } from '../../stores/eq-actions';
-import { Picker } from '../parts/picker';
+import { useViewStore } from '../../stores/view-store';
+import { textScale } from '../../theme/text-scale';
 import { useBand, type BandProps } from './band-state';
 import { TypeGlyph } from './type-glyph';
 
-/** In two columns, with each low type beside its high one. */
-const GROUPS = [
-  ['harmonic', ['harmonicBell', 'harmonicResonator', 'harmonicShelfLow', 'harmonicShelfHigh']],
-  ['classic', ['bell', 'tilt', 'lowShelf', 'highShelf', 'lowCut', 'highCut', 'notch', 'bandPass']],
-  ['magic', ['magicLowShelf', 'magicHighShelf']],
+const HARMONIC = [
+  'harmonicBell',
+  'harmonicShelfLow',
+  'harmonicShelfHigh',
+  'harmonicResonator',
+] as const;
+// prettier-ignore
+const PLAIN = [
+  'bell', 'lowShelf', 'highShelf', 'lowCut', 'highCut',
+  'tilt', 'magicLowShelf', 'magicHighShelf', 'notch', 'bandPass',
 ] as const;
 
+/** From this width the two groups stand side by side. */
+const WIDE = 560;
+
+/** A low sheet, so that the curve stays in view. One tap picks and closes. */
 export function TypePicker({ index, onClose }: BandProps & { onClose: () => void }) {
   const { t } = useTranslation(['panels', 'common']);
   const current = useBand(index, (band) => band.type);
+  const largeText = textScale() > 1.05;
+  const wide = useWindowDimensions().width >= WIDE * textScale();
+  useEffect(() => useViewStore.setState({ typesSeen: true }), []);
+
+  const cell = (type: BandType, columns: number) => {
+    const chosen = type === current;
+    return (
+      <View key={type} className="p-0.5" style={{ width: `${100 / columns}%` }}>
+        <Tappable
+          on={chosen}
+          className={`grow items-center justify-center rounded-lg p-0.5 ${chosen ? 'bg-chosen' : 'bg-raised'}`}
+          onPress={() => {
+            onClose();
+            editEq((eq) => setBandType(eq, index, type));
+          }}
+        >
+          <TypeGlyph type={type} chosen={chosen} />
+          <Label size="axis" tone={chosen ? 'on-chosen' : 'ink'} className="text-center">
+            {t(`common:bandTypes.${type}`)}
+          </Label>
+        </Tappable>
+      </View>
+    );
+  };
+
+  const group = (types: readonly BandType[], title: string, columns: number) => (
+    <View role="group" aria-label={title} style={wide ? { flex: columns } : undefined}>
+      <Label
+        aria-hidden
+        size="section"
+        tone={types === HARMONIC ? 'key' : 'muted'}
+        className="px-1 pb-0.5"
+      >
+        {title}
+      </Label>
+      <View className="flex-row flex-wrap">
+        {types.map((type) => cell(type, largeText && !wide ? 2 : columns))}
+      </View>
+    </View>
+  );
+
   return (
-    <Picker<BandType>
-      title={t('band.type')}
-      columns={2}
-      groups={GROUPS.map(([group, options]) => ({ title: t(`band.groups.${group}`), options }))}
-      value={current ?? null}
-      nameOf={(type) => t(`common:bandTypes.${type}`)}
-      glyphOf={(type, chosen) => <TypeGlyph type={type} chosen={chosen} />}
-      onPick={(type) => editEq((state) => setBandType(state, index, type))}
-      onClose={onClose}
-    />
+    <DialogCard sheet title={t('band.type')} onClose={onClose}>
+      <View className={wide ? 'flex-row gap-3' : 'gap-1.5'}>
+        {group(HARMONIC, t('band.groups.harmonic'), wide ? 2 : 4)}
+        {group(PLAIN, t('band.groups.plain'), 5)}
+      </View>
+    </DialogCard>
   );
 }

@@ -21,7 +21,7 @@ export function MenuButton({ label, text, size = 'title', picker }: MenuButtonPr
         className="shrink flex-row items-center gap-1"
         onPress={() => setOpen(true)}
       >
-        <Label size={size} numberOfLines={2} className="shrink">
+        <Label size={size} className="shrink">
           {text}
         </Label>
         <Icon name="chevron-down" size={16} tone="muted" />

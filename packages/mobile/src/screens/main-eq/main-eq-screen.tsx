@@ -1,42 +1,93 @@
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { TextGrowth } from '../../components/label';
+import { usePlayerParts } from '../../components/player-parts';
 import { SafeScreen } from '../../components/safe-screen';
-import { TransportBar } from '../../components/transport/transport-bar';
+import { BandBar } from '../../panels/band/band-bar';
+import { KeyboardPanel } from '../../panels/keyboard-panel';
 import { PanelStack } from '../../panels/panel-stack';
-import { ControlRows } from './bars/control-rows';
-import { Toolbar } from './bars/toolbar';
+import { useBackToClose } from '../../panels/use-back-to-close';
+import { useViewStore } from '../../stores/view-store';
+import type { Size } from '../../theme/device';
+import { ButtonBar } from './bars/button-bar';
+import { ToolsTray } from './bars/tools-tray';
+import { GraphMessages } from './graph-messages';
 import { EqGraph } from './graph/eq-graph';
+import type { Box } from './plan-layout';
 import { useLayout } from './use-layout';
 import { usePhoneZoom } from './use-phone-zoom';
 
 /** The bars have fixed heights, so that the graph's size never depends on what they show. */
 const BAR_TEXT_GROWTH = 1.2;
+const WIDE_TRANSPORT = 640;
+const NOWHERE = { left: 0, top: 0, width: 0, height: 0, overflow: 'hidden' } as const;
 
+/** Laid out by its own size and not the window's, since a plugin's host gives it any box. */
 export function MainEqScreen() {
-  const layout = useLayout();
-  const { dock, transport, rowsSpanDock } = layout;
+  const [room, setRoom] = useState<Size | null>(null);
   usePhoneZoom();
+  useBackToClose();
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that is covered by another has no size on the web.
+    if (layout.width > 0) setRoom({ width: layout.width, height: layout.height });
+  }
 
   return (
     <SafeScreen>
-      <TextGrowth value={BAR_TEXT_GROWTH}>
-        <Toolbar layout={layout} />
-        <View className={`flex-1 ${dock?.side ? 'flex-row' : 'flex-col'}`}>
-          <View className="flex-1">
-            <EqGraph />
-            {!rowsSpanDock && <ControlRows layout={layout} />}
-          </View>
-          {dock && (
-            <View style={dock.side ? { width: dock.size } : { height: dock.size }}>
-              <TextGrowth value={2}>
-                <PanelStack />
-              </TextGrowth>
-            </View>
-          )}
-        </View>
-        {rowsSpanDock && <ControlRows layout={layout} />}
-      </TextGrowth>
-      {transport && <TransportBar wide={transport === 'wide'} />}
+      <View className="flex-1 overflow-hidden web:!overflow-clip" onLayout={measure}>
+        <TextGrowth value={BAR_TEXT_GROWTH}>{room && <Parts room={room} />}</TextGrowth>
+      </View>
     </SafeScreen>
+  );
+}
+
+/** Every layout has the same tree, so rotation keeps each part's dialog and its text. */
+function Parts({ room }: { room: Size }) {
+  const layout = useLayout(room);
+  const { Transport } = usePlayerParts();
+  const keyboardOpen = useViewStore((view) => view.openPanels.includes('play'));
+  const { toolbar, tabs, graph, bandBar, panels, keyboard, transport } = layout;
+  return (
+    <>
+      <Place box={toolbar.box}>
+        <ButtonBar bar={toolbar} layout={layout} />
+      </Place>
+      <Place box={graph}>
+        {GRAPH}
+        <GraphMessages aboveBandBar={bandBar?.top === graph.top + graph.height} />
+      </Place>
+      <Place box={bandBar}>
+        <BandBar width={bandBar?.width ?? room.width} />
+      </Place>
+      <TextGrowth value={2}>
+        <Place box={panels}>
+          <PanelStack size={panels} />
+        </Place>
+      </TextGrowth>
+      <Place box={keyboard}>{keyboardOpen && <KeyboardPanel inView={!!keyboard} />}</Place>
+      <Place box={tabs.box}>
+        <ButtonBar bar={tabs} layout={layout} />
+      </Place>
+      <ToolsTray layout={layout} />
+      <Place box={transport}>
+        {Transport && <Transport wide={(transport?.width ?? 0) >= WIDE_TRANSPORT} />}
+      </Place>
+    </>
+  );
+}
+
+/** One element, so that a new layout doesn't render the graph before it has its new size. */
+const GRAPH = <EqGraph />;
+
+function Place({ box, children }: { box?: Box; children: ReactNode }) {
+  return (
+    <View
+      aria-hidden={!box}
+      className={`absolute ${box ? '' : 'web:hidden'}`}
+      style={box ?? NOWHERE}
+    >
+      {children}
+    </View>
   );
 }

@@ -1,108 +1,257 @@
-import { isPhone, type Size } from '../../theme/device';
+import type { Size } from '../../theme/device';
 import { TOUCH } from '../../theme/theme';
 
-/** The controls that move between the toolbar, the rows under the graph and the More menu. */
-export type BarItem = 'play' | 'band' | 'tools' | 'key' | 'panels' | 'zoom' | 'extras' | 'settings';
+/** What a bar can hold. A control with no place in a bar is under Tools or More. */
+// prettier-ignore
+export type BarItem =
+  | 'preset' | 'undo' | 'redo' | 'compare' | 'copy' | 'autoGain' | 'delta' | 'bypass'
+  | 'key' | 'play' | 'band' | 'master' | 'zoom' | 'settings' | 'more'
+  | 'fine' | 'select' | 'snap' | 'spectrum' | 'tools' | 'rule';
 
+export interface Box extends Size {
+  left: number;
+  top: number;
+}
+
+export interface Bar {
+  box: Box;
+  items: BarItem[];
+  buttonWidth: number;
+}
+
+/** Where each part of the main screen goes. A part with no box is out of view. */
 export interface Layout {
-  toolbar: BarItem[];
-  rows: BarItem[][];
-  /** In a low window the rows run under the docked panels too. */
-  rowsSpanDock: boolean;
-  /** Whether the three snap modes each get a pill. */
-  roomyTools: boolean;
-  dock: { side: boolean; size: number } | null;
-  transport: 'wide' | 'narrow' | null;
+  toolbar: Bar;
+  /** The second bar, which has Tools. */
+  tabs: Bar;
+  graph: Box;
+  bandBar?: Box;
+  panels?: Box;
+  keyboard?: Box;
+  transport?: Box;
+  /** The room for the Tools tray, which keeps to the corner next to its button. */
+  tray: Box & { from: 'top' | 'bottom' };
 }
 
-interface Situation {
-  window: Size;
-  /** The window less its safe areas. */
+export interface Situation {
+  /** The screen less its safe areas. */
   room: Size;
-  zoomed: boolean;
+  hasTransport: boolean;
+  hasResonator: boolean;
   panelsOpen: boolean;
+  /** The resonator's keyboard, and whether it was opened after the other panels. */
+  keyboard: 'closed' | 'behind' | 'front';
 }
 
-export const TOOLBAR_HEIGHT = 48;
-const TRANSPORT_HEIGHT = 56;
-/** The share of a portrait phone's screen that a zoomed plot gets at least. */
-const ZOOMED_SHARE = 0.6;
-const LOW = 500;
-const ONE_ROW_TOOLBAR = 700;
+const ROW = 52;
+/** The least that a transport needs. With it a zoomed plot still gets 60% of 375×667. */
+const LOW_TRANSPORT = 46;
+const TRANSPORT = 64;
+const KEYBOARD_HEIGHT = 320;
+/** The note strip, and a plot in which a node can still be dragged. */
+const LEAST_GRAPH_HEIGHT = 150;
+const TRAY_WIDTH = 400;
+
+/** Cuts boxes off the edges of a room. `rest` is what is left. */
+function cutter(room: Box) {
+  const rest = { ...room };
+  const cut =
+    (axis: 'top' | 'left', length: 'height' | 'width', fromStart: boolean) =>
+    (size: number): Box => {
+      const box = { ...rest, [length]: size };
+      rest[length] -= size;
+      if (fromStart) rest[axis] += size;
+      else box[axis] += rest[length];
+      return box;
+    };
+  return {
+    rest,
+    top: cut('top', 'height', true),
+    bottom: cut('top', 'height', false),
+    right: cut('left', 'width', false),
+  };
+}
+
+type Cutter = ReturnType<typeof cutter>;
 
 const when = (condition: boolean, ...items: BarItem[]): BarItem[] => (condition ? items : []);
 
-function sideDock({ room, panelsOpen }: Situation): Layout['dock'] {
-  const size = room.width >= 900 ? 344 : room.width >= ONE_ROW_TOOLBAR ? 320 : 288;
-  return panelsOpen ? { side: true, size } : null;
+/** The preset's name and the buttons that edit and compare, for a width of 276 or more. */
+const editItems = (width: number): BarItem[] => [
+  'preset',
+  'undo',
+  ...when(width >= 316, 'redo'),
+  'compare',
+  ...when(width >= 520, 'copy'),
+  'autoGain',
+  ...when(width >= 376, 'delta'),
+  'bypass',
+];
+
+const panelItems = (withKeyboard: boolean): BarItem[] => [
+  ...when(withKeyboard, 'play'),
+  'band',
+  'master',
+];
+
+const editBar = (box: Box, items: BarItem[]): Bar => ({ box, items, buttonWidth: 46 });
+
+const tabBar = (box: Box, items: BarItem[]): Bar => ({ box, items, buttonWidth: 58 });
+
+/** With room for only one of them, the newer of the keyboard and the panels shows. */
+function oneDock(
+  { panelsOpen, keyboard }: Situation,
+  forPanels: () => Box,
+  forKeyboard: () => Box,
+) {
+  if (keyboard === 'front') return { keyboard: forKeyboard() };
+  return panelsOpen ? { panels: forPanels() } : {};
 }
 
-function tablet(situation: Situation): Layout {
-  const { room } = situation;
-  const dock = sideDock(situation);
-  const column = room.width - (dock?.size ?? 0);
+function trayIn(
+  { left, top, width, height }: Box,
+  from: Layout['tray']['from'],
+  toolsEnd = left + width,
+) {
+  const trayWidth = width < TRAY_WIDTH + TOUCH ? width : TRAY_WIDTH;
+  return { left: Math.max(left, toolsEnd - trayWidth), top, width: trayWidth, height, from };
+}
+
+const keyboardBelow = (screen: Cutter) => () =>
+  screen.bottom(Math.min(KEYBOARD_HEIGHT, screen.rest.height - LEAST_GRAPH_HEIGHT));
+
+/** One fixed row of tabs, with the band's bar or the panels above it. */
+function upright(situation: Situation, screen: Cutter): Layout {
+  const { room, hasTransport, hasResonator } = situation;
+  const short = room.height < 740;
+  const row = short ? TOUCH : ROW;
+  const toolbar = screen.top(short ? TOUCH : 48);
+  const transport = hasTransport ? screen.bottom(short ? LOW_TRANSPORT : TRANSPORT) : undefined;
+  const tabs = screen.bottom(row);
+  const tray = trayIn(screen.rest, 'bottom');
+  const dock = oneDock(
+    situation,
+    () => screen.bottom(Math.round(0.56 * screen.rest.height)),
+    keyboardBelow(screen),
+  );
   return {
-    toolbar: ['key', 'zoom', 'panels', ...when(room.width >= 860, 'extras'), 'settings'],
-    rows: column >= 780 ? [['band', 'tools']] : [['band'], ['tools']],
-    rowsSpanDock: false,
-    roomyTools: column >= 420,
-    dock,
-    transport: 'wide',
+    toolbar: editBar(toolbar, [...editItems(room.width - TOUCH), 'more']),
+    tabs: tabBar(tabs, ['key', ...panelItems(hasResonator), 'tools', 'zoom']),
+    bandBar: dock.panels || dock.keyboard ? undefined : screen.bottom(row),
+    graph: screen.rest,
+    ...dock,
+    transport,
+    tray,
   };
 }
 
-function landscapePhone(situation: Situation): Layout {
-  const wide = situation.room.width >= ONE_ROW_TOOLBAR;
+/** Two rows, each shared by two bars, and the panels at the side. */
+function low(situation: Situation, screen: Cutter): Layout {
+  const { room, hasTransport, hasResonator } = situation;
+  const [top, bottom] = [cutter(screen.top(LOW_TRANSPORT)), cutter(screen.bottom(LOW_TRANSPORT))];
+  // The tabs go beside the toolbar if both fit, and else beside the band's bar.
+  const tabsOnTop = room.width >= 640;
+  const keyInTabs = tabsOnTop || hasTransport;
+  const tabsWidth = tabsOnTop ? Math.min(368, room.width - 320) : keyInTabs ? 280 : 188;
+  const tabs = (tabsOnTop ? top : bottom).right(tabsWidth);
+  const transportWidth = tabsOnTop
+    ? Math.max(248, Math.round(0.46 * room.width) - 16)
+    : room.width - 320;
+  const transport = hasTransport ? (tabsOnTop ? bottom : top).right(transportWidth) : undefined;
+  const tray = trayIn(screen.rest, tabsOnTop ? 'top' : 'bottom');
+  const dockWidth = room.width >= 700 ? 320 : 288;
+  const dock = oneDock(
+    situation,
+    () => screen.right(dockWidth),
+    () => screen.right(Math.max(320, Math.round(room.width / 2))),
+  );
+  const keyWidth = keyInTabs ? 0 : 112;
   return {
-    toolbar: ['key', ...when(wide, 'panels'), 'settings'],
-    rows: [['play', 'band', wide ? 'tools' : 'panels', 'zoom']],
-    rowsSpanDock: true,
-    roomyTools: false,
-    dock: sideDock(situation),
-    transport: null,
+    toolbar: editBar(top.rest, [
+      ...editItems(top.rest.width - TOUCH - keyWidth),
+      ...when(!keyInTabs, 'key'),
+      'more',
+    ]),
+    tabs: tabBar(tabs, [
+      ...when(keyInTabs, 'key'),
+      ...panelItems(hasResonator && tabsOnTop),
+      'tools',
+      'zoom',
+    ]),
+    bandBar: bottom.rest,
+    graph: screen.rest,
+    ...dock,
+    transport,
+    tray,
   };
 }
 
-function portraitPhone({ window, room, zoomed, panelsOpen }: Situation): Layout {
-  const layout: Layout = {
-    toolbar: when(room.width >= 380, 'settings'),
-    rows: [['band'], ['tools'], ['key', 'panels', 'zoom']],
-    rowsSpanDock: false,
-    roomyTools: room.width >= 470,
-    dock: null,
-    transport: room.width >= 640 ? 'wide' : 'narrow',
-  };
-  // The note strip and one row are always there, and the overview when zoomed.
-  const free = room.height - TOOLBAR_HEIGHT - (zoomed ? 3 : 2) * TOUCH;
-
-  if (panelsOpen) {
-    const size = Math.round((free - TRANSPORT_HEIGHT) * 0.56);
-    return { ...layout, rows: [['key', 'panels', 'zoom']], dock: { side: false, size } };
-  }
-  if (!zoomed) return layout;
-
-  const spare = free - ZOOMED_SHARE * window.height;
-  if (spare >= TOUCH + TRANSPORT_HEIGHT) return { ...layout, rows: [['band'], ['tools', 'zoom']] };
-  if (spare >= TOUCH) {
-    return {
-      ...layout,
-      rows: [
-        ['play', 'band'],
-        ['tools', 'zoom'],
+/** The panels' buttons are in the toolbar, and the tools beside the band's bar. */
+function tablet(situation: Situation, screen: Cutter): Layout {
+  const { room, hasTransport, hasResonator, panelsOpen, keyboard } = situation;
+  const { width } = room;
+  const roomy = width >= 1080;
+  const withSnap = width >= 1300;
+  const toolbar = screen.top(ROW);
+  const transport = hasTransport ? screen.bottom(TRANSPORT) : undefined;
+  const bottom = cutter(screen.bottom(ROW));
+  const tabs = bottom.right(176 + (roomy ? 268 : 0) + (withSnap ? 196 : 0));
+  const tray = trayIn(screen.rest, 'bottom');
+  const dock =
+    width > room.height
+      ? {
+          panels: panelsOpen ? screen.right(width >= 900 ? 344 : 320) : undefined,
+          keyboard: keyboard === 'closed' ? undefined : keyboardBelow(screen)(),
+        }
+      : oneDock(
+          situation,
+          () => screen.bottom(Math.round(0.46 * screen.rest.height)),
+          keyboardBelow(screen),
+        );
+  return {
+    toolbar: {
+      box: toolbar,
+      buttonWidth: roomy ? 66 : 50,
+      items: [
+        ...editItems(width - 420),
+        'rule',
+        'key',
+        ...panelItems(hasResonator),
+        'zoom',
+        ...when(roomy, 'rule', 'settings'),
+        'more',
       ],
-      transport: null,
-    };
-  }
-  return { ...layout, toolbar: ['play'], rows: [['band', 'zoom']], transport: null };
+    },
+    tabs: {
+      box: tabs,
+      buttonWidth: 54,
+      items: [
+        'rule',
+        ...when(withSnap, 'snap'),
+        ...when(roomy, 'spectrum'),
+        'fine',
+        'select',
+        'tools',
+      ],
+    },
+    bandBar: bottom.rest,
+    graph: screen.rest,
+    ...dock,
+    transport,
+    tray,
+  };
 }
 
-/** Decides from the window alone where each control goes. What has no place goes into More. */
+/**
+ * Gives each part its box. The bars depend on the room alone, so no button moves when the graph
+ * zooms or a panel opens.
+ */
 export function planLayout(situation: Situation): Layout {
-  const { window, room } = situation;
-  if (room.height < LOW && room.width > room.height) return landscapePhone(situation);
-  if (isPhone(window) || room.width < ONE_ROW_TOOLBAR) return portraitPhone(situation);
-  return tablet(situation);
+  const { width, height } = situation.room;
+  const screen = cutter({ left: 0, top: 0, width, height });
+  if (height < 500 && width > height) return low(situation, screen);
+  return width < 720 ? upright(situation, screen) : tablet(situation, screen);
 }
 
-export const shows = (layout: Layout, item: BarItem): boolean =>
-  [layout.toolbar, ...layout.rows].some((items) => items.includes(item));
+export const shows = ({ toolbar, tabs }: Layout, item: BarItem): boolean =>
+  toolbar.items.includes(item) || tabs.items.includes(item);

@@ -1,17 +1,26 @@
-import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGraphStore } from '../../stores/graph-store';
-import { useViewStore } from '../../stores/view-store';
+import { hasResonator } from '@musical-eq/core';
+import { useEffect, useMemo } from 'react';
+import { usePlayerParts } from '../../components/player-parts';
+import { useHeard } from '../../stores/heard-state';
+import { closePanel, useViewStore } from '../../stores/view-store';
+import type { Size } from '../../theme/device';
 import { planLayout } from './plan-layout';
 
-export function useLayout() {
-  const { width, height } = useWindowDimensions();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const zoomed = useGraphStore((graph) => graph.zoomLayout);
-  const panelsOpen = useViewStore((view) => view.openPanels.length > 0);
-  return useMemo(() => {
-    const room = { width: width - left - right, height: height - top - bottom };
-    return planLayout({ window: { width, height }, room, zoomed, panelsOpen });
-  }, [width, height, top, right, bottom, left, zoomed, panelsOpen]);
+export function useLayout(room: Size) {
+  const hasTransport = usePlayerParts().Transport !== undefined;
+  const resonates = useHeard(({ bands }) => hasResonator(bands));
+  const panelsOpen = useViewStore(({ openPanels }) => openPanels.some((name) => name !== 'play'));
+  const keyboard = useViewStore(({ openPanels }) => {
+    if (!openPanels.includes('play')) return 'closed';
+    return openPanels.at(-1) === 'play' ? 'front' : 'behind';
+  });
+
+  useEffect(() => {
+    if (!resonates && keyboard !== 'closed') closePanel('play');
+  }, [resonates, keyboard]);
+
+  return useMemo(
+    () => planLayout({ room, hasTransport, hasResonator: resonates, panelsOpen, keyboard }),
+    [room, hasTransport, resonates, panelsOpen, keyboard],
+  );
 }

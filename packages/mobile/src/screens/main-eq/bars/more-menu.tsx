@@ -1,14 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, type IconName } from '../../../components/icon';
-import { Label } from '../../../components/label';
-import { Tappable } from '../../../components/tappable';
-import { createBand } from '../../../stores/band-actions';
+import { DialogCard } from '../../../components/dialog-card';
+import { IconButton } from '../../../components/icon-button';
+import { MenuItem } from '../../../components/menu-item';
+import type { IconName } from '../../../components/icon';
+import { useSelectedIndices } from '../../../panels/band/band-state';
+import { createBand, duplicateBands } from '../../../stores/band-actions';
+import { useHeard } from '../../../stores/heard-state';
+import { redo, useHasStep } from '../../../stores/history';
+import { openPanel } from '../../../stores/view-store';
+import { hasResonator } from '@musical-eq/core';
 import { shows, type Layout } from '../plan-layout';
-import { copySide, useSides } from './edit-buttons';
-import { SnapControl, ViewPills } from './graph-tools';
-import { PanelToggles } from './panel-toggles';
+import { copySide, useSides } from './compare-buttons';
+import { GestureGuide } from './gesture-guide';
+
+export function SettingsButton() {
+  const { t } = useTranslation('bars');
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="settings"
+      label={t('settings')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}
+
+/** The menu and the guide share one dialog: iOS can't present a modal while it dismisses another. */
+export function MoreButton({ layout }: { layout: Layout }) {
+  const { t } = useTranslation('bars');
+  const [page, setPage] = useState<'menu' | 'guide' | null>(null);
+  const close = () => setPage(null);
+  return (
+    <>
+      <IconButton icon="more-horizontal" label={t('more')} onPress={() => setPage('menu')} />
+      {page && (
+        <DialogCard title={t(page === 'menu' ? 'more' : 'guide')} onClose={close}>
+          {page === 'menu' ? (
+            <MoreMenu layout={layout} onGuide={() => setPage('guide')} onClose={close} />
+          ) : (
+            <GestureGuide />
+          )}
+        </DialogCard>
+      )}
+    </>
+  );
+}
 
 interface MoreMenuProps {
   layout: Layout;
@@ -17,35 +55,38 @@ interface MoreMenuProps {
 }
 
 /** Whatever the layout has no room for, so that every function exists at every size. */
-export function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
-  const { t } = useTranslation('graph');
+function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
+  const { t } = useTranslation(['bars', 'panels']);
   const navigation = useNavigation();
   const sides = useSides();
+  const selected = useSelectedIndices();
+  const canRedo = useHasStep('future');
+  const resonates = useHeard(({ bands }) => hasResonator(bands));
 
-  const entry = (icon: IconName, label: string, action: () => void) => (
-    <Tappable
-      className="flex-row items-center gap-3"
+  const entry = (icon: IconName, label: string, action: () => void, disabled = false) => (
+    <MenuItem
+      icon={icon}
+      label={label}
+      disabled={disabled}
       onPress={() => {
         onClose();
         action();
       }}
-    >
-      <Icon name={icon} tone="muted" />
-      <Label className="shrink">{label}</Label>
-    </Tappable>
+    />
   );
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-4">
-        {!shows(layout, 'tools') && <SnapControl roomy />}
-        {!shows(layout, 'tools') && <ViewPills />}
-        {!shows(layout, 'panels') && <PanelToggles onToggle={onClose} />}
-      </View>
-      {entry('plus', t('addBand'), () => createBand())}
-      {entry('copy', t('copy', sides), () => copySide(sides))}
-      {entry('disc', t('player'), () => navigation.navigate('Player'))}
-      {entry('help-circle', t('guide.title'), onGuide)}
+      {!shows(layout, 'redo') && entry('corner-up-right', t('redo'), redo, !canRedo)}
+      {entry('plus', t('panels:band.add'), () => createBand())}
+      {selected.length > 0 &&
+        entry('layers', t('duplicate', { count: selected.length }), () => duplicateBands(selected))}
+      {!shows(layout, 'copy') && entry('copy', t('copy', sides), () => copySide(sides))}
+      {resonates &&
+        !shows(layout, 'play') &&
+        entry('music', t('panels.play'), () => openPanel('play'))}
+      {layout.transport && entry('disc', t('player'), () => navigation.navigate('Player'))}
+      <MenuItem icon="help-circle" label={t('guide')} onPress={onGuide} />
       {!shows(layout, 'settings') &&
         entry('settings', t('settings'), () => navigation.navigate('Settings'))}
     </>

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { setPanelInView } from '../stores/view-store';
+import { Panel } from './panel';
+import { ResonatorPanel } from './resonator/resonator-panel';
+
+/** The resonator's keys are outside the stack, whose scrolling would take their touches. */
+export function KeyboardPanel({ inView }: { inView: boolean }) {
+  useEffect(() => setPanelInView('play', inView), [inView]);
+  return (
+    <Panel bare name="play">
+      <ResonatorPanel />
+    </Panel>
+  );
+}

@@ -1,0 +1,111 @@
+import { formatSigned, updateMaster } from '@musical-eq/core';
+import i18next from 'i18next';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label } from '../../../components/label';
+import { useLive } from '../../../components/live/live';
+import { LiveText } from '../../../components/live/live-text';
+import { Tappable } from '../../../components/tappable';
+import { useMomentary } from '../../../components/use-momentary';
+import { useRedraw } from '../../../hooks/use-redraw';
+import { yielding } from '../../../services/frame-throttle';
+import { useAnalysisStore } from '../../../stores/analysis-store';
+import { copyToOtherSide, editEq, switchSide } from '../../../stores/eq-actions';
+import { otherSideName, useEqStore } from '../../../stores/eq-store';
+import { useHeard } from '../../../stores/heard-state';
+import { changeListening, useListeningStore } from '../../../stores/listening-store';
+import { notify } from '../../../stores/notice-store';
+import { BarButton, ButtonWidth } from './bar-button';
+
+export function useSides() {
+  const from = useEqStore((store) => store.side);
+  return { from, to: otherSideName(from) };
+}
+
+export function copySide(sides: ReturnType<typeof useSides>) {
+  copyToOtherSide();
+  notify(i18next.t('bars:copied', sides));
+}
+
+export function CompareButton() {
+  const { t } = useTranslation('bars');
+  const sides = useSides();
+  const letter = (side: string) => (
+    <View
+      className={`flex-1 items-center justify-center rounded-md ${side === sides.from ? 'bg-chosen' : 'bg-transparent'}`}
+    >
+      <Label size="pill" tone={side === sides.from ? 'on-chosen' : 'muted'}>
+        {side}
+      </Label>
+    </View>
+  );
+  return (
+    <Tappable
+      aria-label={t('compare', sides)}
+      className="items-center justify-center"
+      onPress={switchSide}
+    >
+      <View className="h-[26px] w-[42px] flex-row rounded-lg border border-edge bg-raised p-px">
+        {letter('A')}
+        {letter('B')}
+      </View>
+    </Tappable>
+  );
+}
+
+export function CopyButton() {
+  const { t } = useTranslation('bars');
+  const sides = useSides();
+  return (
+    <BarButton
+      icon="copy"
+      label={t('copyShort', sides)}
+      aria-label={t('copy', sides)}
+      onPress={() => copySide(sides)}
+    />
+  );
+}
+
+const onEffect = yielding(useAnalysisStore.subscribe);
+const LINE = { width: '100%', textAlign: 'center' } as const;
+
+/** It follows a drag, so it is drawn with no render. A dash means that nothing is measured yet. */
+function AutoGainOffset() {
+  const text = useLive<string>();
+  useRedraw(onEffect, () => {
+    const db = useAnalysisStore.getState().effect?.autoGainDb;
+    text.current?.(db === undefined ? '–' : formatSigned(db, 1));
+  });
+  return <LiveText ref={text} testID="auto-gain" size="number" tone="fine" box={LINE} />;
+}
+
+/** The width from which the button shows its whole name. */
+const FITS_AUTO_GAIN = 62;
+
+export function AutoGainButton() {
+  const { t } = useTranslation('bars');
+  const on = useHeard(({ master }) => master.autoGain === true);
+  return (
+    <BarButton
+      icon={on ? () => <AutoGainOffset /> : 'volume-2'}
+      label={t(useContext(ButtonWidth) >= FITS_AUTO_GAIN ? 'autoGain' : 'auto')}
+      aria-label={t('autoGain')}
+      on={on}
+      tone={on ? 'fine' : undefined}
+      onPress={() => editEq((eq) => updateMaster(eq, { autoGain: !on }))}
+    />
+  );
+}
+
+/** A way of listening: a tap switches it, and a hold switches it until the finger lifts. */
+function ListeningButton({ way, icon }: { way: 'bypass' | 'delta'; icon: 'power' | 'triangle' }) {
+  const { t } = useTranslation('bars');
+  const on = useListeningStore((listening) => listening[way]);
+  const press = useMomentary(on, (next) => changeListening({ [way]: next }));
+  return <BarButton icon={icon} label={t(way)} {...press} />;
+}
+
+export const BypassButton = () => <ListeningButton way="bypass" icon="power" />;
+
+export const DeltaButton = () => <ListeningButton way="delta" icon="triangle" />;

@@ -1,0 +1,88 @@
+import { expect, stateWith, test } from '../support/fixtures';
+import { expectSaved } from '../support/panels';
+import { centre, offset } from '../support/touch';
+
+const expectOn = (button, on) => expect(button).toHaveAttribute('aria-pressed', String(on));
+
+/** Taps with one more finger, while the others stay down. */
+async function tapWithOtherHand(app, button) {
+  const point = await centre(button);
+  await Promise.all([app.touch.down(point), app.touch.liftLast()]);
+}
+
+test('the other hand presses Bypass, Delta, A/B and Fine, and the drag goes on', async ({
+  app,
+  graph,
+}) => {
+  await app.open({ state: stateWith([{}]) });
+  const [node, perDb] = [await graph.node(), await graph.pointsPerDb()];
+  await app.touch.down(node);
+  await app.touch.move(offset(node, 0, -6 * perDb));
+
+  await tapWithOtherHand(app, app.button('Tools'));
+  for (const name of ['Bypass', 'Delta']) {
+    for (const on of [true, false]) {
+      await tapWithOtherHand(app, app.button(name));
+      await expectOn(app.button(name), on);
+    }
+  }
+  for (const side of ['A', 'B']) await tapWithOtherHand(app, app.button(`A/B: ${side}`));
+  await app.touch.move(offset(node, 0, -9 * perDb));
+  await tapWithOtherHand(app, app.button('Fine'));
+  await expectOn(app.button('Fine'), true);
+  await app.touch.move(offset(node, 0, -19 * perDb));
+  await app.touch.up();
+  await graph.expectBands().toMatchObject([{ gainDb: expect.closeTo(10, 0) }]);
+
+  await app.button('Undo').tap();
+  await graph.expectBands().toMatchObject([{ gainDb: 0 }]);
+});
+
+for (const name of ['Bypass', 'Delta']) {
+  test(`holding ${name} is momentary, and a tap or a key latches it`, async ({ app }) => {
+    await app.open();
+    await app.button('Tools').tap();
+    const button = app.button(name);
+    async function holdAndLift(from) {
+      const point = await centre(button);
+      await app.touch.down(point);
+      await expectOn(button, !from);
+      await app.touch.move(offset(point, 0, 18));
+      await app.touch.hold(500);
+      await expectOn(button, !from);
+      await app.touch.up();
+      await expectOn(button, from);
+    }
+    await holdAndLift(false);
+    await app.touch.tap(await centre(button));
+    await expectOn(button, true);
+    await holdAndLift(true);
+    await button.press('Enter');
+    await expectOn(button, false);
+  });
+}
+
+test('a node is dragged while Bypass is held', async ({ app, graph }) => {
+  await app.open({ state: stateWith([{}]) });
+  const [bypass, node] = [await centre(app.button('Bypass')), await graph.node()];
+  await app.touch.down(bypass);
+  await app.touch.down(node);
+  await app.touch.move([bypass, offset(node, 0, -6 * (await graph.pointsPerDb()))]);
+  await app.touch.hold(500);
+  await app.touch.liftLast();
+  await expectOn(app.button('Bypass'), true);
+  await app.touch.up();
+  await expectSaved(app, (state) => state, {
+    bypass: false,
+    bands: [{ gainDb: expect.closeTo(6, 0) }],
+  });
+});
+
+test('Auto gain shows its offset, and is one undo step', async ({ app, page }) => {
+  await app.open({ state: stateWith([{ freqHz: 300, gainDb: 12, q: 0.3 }]) });
+  await app.button('Auto gain').tap();
+  await expect(page.getByTestId('auto-gain')).toHaveText(/^−\d+\.\d$/);
+  await expectSaved(app, (state) => state.master, { autoGain: true });
+  await app.button('Undo').tap();
+  await expectOn(app.button('Auto gain'), false);
+});
