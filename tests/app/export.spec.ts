@@ -26,9 +26,50 @@ test('exports what is heard, as 24-bit WAV at the file’s rate under a new name
 
   const { channels, ...facts } = await exportWav(app, page);
   expect(facts).toEqual({ name: 'Take 1.2 (EQ).wav', sampleRate: 32_000, bitDepth: '24' });
-  expect(channels[0].length).toBeGreaterThanOrEqual(4 * 32_000);
+  expect(channels[0]).toHaveLength(4 * 32_000);
   expect(sineDb(channels[0].slice(32_000, 96_000))).toBeCloseTo(-15, 1);
   await expect(app.button('Pause')).toBeVisible();
+  await expect(page.getByTestId('export-report')).toContainText(
+    /24-bit · −1\d\.\d LUFS · −1\d\.\d dBTP/,
+  );
+});
+
+test('a resonator rings on by default, and a choice by hand lasts for the track @phone', async ({
+  app,
+  page,
+  player,
+}) => {
+  const ring = player.toggle('Let it ring');
+  await player.start({
+    state: stateWith([{ type: 'harmonicResonator', freqHz: 880, inKeyGainDb: 12 }]),
+  });
+  await player.open(toneFile('loop.wav', { rate: 32_000 }));
+  await player.showScreen();
+  await expect(ring).toBeChecked();
+  expect((await exportWav(app, page)).channels[0].length).toBeGreaterThan(4 * 32_000);
+
+  await ring.tap();
+  await app.button('16-bit, dithered').tap();
+  const { bitDepth, channels } = await exportWav(app, page);
+  expect([bitDepth, channels[0].length]).toEqual(['16', 4 * 32_000]);
+
+  await player.open(toneFile('next.wav'));
+  await expect(ring).toBeChecked();
+  await expect(page.getByTestId('export-report')).toBeHidden();
+});
+
+test('says when it wrote floats so as not to clip @phone', async ({ app, page, player }) => {
+  const state = stateWith([{ freqHz: 1000, gainDb: 24 }]);
+  Object.assign(state.master, { outputGainDb: 6, outLimiter: { enabled: false, ceilingDb: 0 } });
+  await player.start({ state });
+  await player.open(toneFile('hot.wav'));
+  await player.showScreen();
+  await expect(player.toggle('Let it ring')).not.toBeChecked();
+  const { bitDepth, channels } = await exportWav(app, page);
+  expect(bitDepth).toBe('32f');
+  expect(sineDb(channels[0].slice(48_000))).toBeCloseTo(6, 1);
+  await expect(player.toast(/saved as 32-bit float/)).toBeVisible();
+  await expect(page.getByTestId('export-report')).toContainText('32-bit float · +3.0 LUFS');
 });
 
 test('shows progress, and a cancelled export saves nothing @phone', async ({

@@ -83,3 +83,19 @@ test('live input starts muted, and is heard through the EQ once monitored @table
   await app.button('Live input').tap();
   await expect(page.getByText('Monitoring muted')).toBeVisible();
 });
+
+test('export is off during live input, and says why @phone', async ({
+  app,
+  context,
+  page,
+  player,
+}) => {
+  await context.grantPermissions(['microphone']);
+  await player.start();
+  await player.showScreen();
+  await player.toggle('Live input').tap();
+  await expect(app.button('Export WAV')).toBeDisabled();
+  await expect(page.getByText(/Export is off during live input/)).toBeVisible();
+  await player.toggle('Live input').tap();
+  await expect(app.button('Export WAV')).toBeEnabled();
+});

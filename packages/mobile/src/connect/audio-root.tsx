@@ -9,6 +9,7 @@ import { recoverHosts, replaceHost } from './recovery';
 import { feedSpectrum } from './spectrum-feed';
 import { keepAwakeWhileBusy } from './keep-awake';
 import { renewAfterBackground } from './renew-after-background';
+import { followTracks } from './track-feed';
 import { watchHost } from './watchdog';
 
 /** Runs the audio host for as long as it is mounted: once, at the app's root. */
@@ -18,6 +19,7 @@ export function AudioRoot() {
     const subscriptions = [
       ...feedEq(),
       ...feedPlayer(),
+      ...followTracks(),
       ...feedAnalysis(),
       ...recoverHosts(),
       ...watchHost(),

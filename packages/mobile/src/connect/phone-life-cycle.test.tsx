@@ -26,7 +26,13 @@ async function goThrough(...states) {
   }
 }
 
-const finishExport = () => page.say({ type: 'exported', id: page.last('export').id, sizeBytes: 0 });
+const finishExport = () =>
+  page.say({
+    type: 'exported',
+    id: page.last('export').id,
+    sizeBytes: 0,
+    report: { bits: 24, integratedLufs: null, truePeakDb: null },
+  });
 
 it.each([
   ['playing', () => press('Play'), () => press('Pause')],

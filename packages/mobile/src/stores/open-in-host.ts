@@ -8,7 +8,7 @@ import i18next from 'i18next';
 import { trackName, type Track } from './player-store';
 import { notify } from './notice-store';
 import type { PickedFile } from '../services/files';
-import { runJob, type JobFailure } from '../services/audio/jobs';
+import { runJob, type FailedJob } from '../services/audio/jobs';
 
 function sourceOf(file: PickedFile | null): TrackSource {
   if (!file) return { kind: 'demo' };
@@ -16,11 +16,15 @@ function sourceOf(file: PickedFile | null): TrackSource {
   return { kind: 'chunks', sizeBytes: file.sizeBytes };
 }
 
-function reportFailure(code: JobFailure, file: PickedFile | null) {
+export function reportOpenFailure(
+  { code, format }: Omit<FailedJob, 'type'>,
+  file: PickedFile | null,
+) {
   if (code === 'cancelled') return;
   const cause = code === 'noTrack' || code === 'unwritable' ? 'unexpected' : code;
   const message = i18next.t(`player:openErrors.${cause}`, {
     name: trackName(file),
+    format,
     minutes: MAX_TRACK_MINUTES,
     gigabytes: MAX_FILE_BYTES / 2 ** 30,
   });
@@ -39,6 +43,6 @@ export async function openInHost(
     readChunk: file && 'readBase64' in file ? file.readBase64 : undefined,
   });
   if (result.type === 'opened') return { ...result.track, file };
-  reportFailure(result.code, file);
+  reportOpenFailure(result, file);
   return null;
 }

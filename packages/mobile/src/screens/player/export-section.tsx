@@ -1,13 +1,46 @@
+import { MAX_RING_SEC, type ExportBits, type ExportReport } from '@musical-eq/audio/messages';
 import { isSoloed } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
+import { PillChoice } from '../../components/pill-choice';
 import { ProgressLine } from '../../components/progress-line';
-import { cancelExport, startExport, useExportStore } from '../../stores/export-store';
+import { ToggleRow } from '../../components/toggle-row';
+import {
+  cancelExport,
+  chooseBits,
+  chooseLetRing,
+  exportFigures,
+  ringsByDefault,
+  startExport,
+  useExportStore,
+} from '../../stores/export-store';
 import { useHeard } from '../../stores/heard-state';
 import { usePlayerStore } from '../../stores/player-store';
 import { Actions, Note, Section } from './parts';
+
+const BIT_DEPTHS: ExportBits[] = [24, 16];
+
+function Options() {
+  const { t } = useTranslation('player');
+  const bits = useExportStore((store) => store.bits);
+  const byDefault = useHeard(ringsByDefault);
+  const letRing = useExportStore((store) => store.letRing) ?? byDefault;
+  return (
+    <>
+      <PillChoice
+        label={t('export.bitDepth')}
+        options={BIT_DEPTHS}
+        value={bits}
+        nameOf={(option) => t(`export.bits.${option}`)}
+        onChange={chooseBits}
+      />
+      <ToggleRow label={t('export.letRing')} value={letRing} onChange={chooseLetRing} />
+      <Note>{t(letRing ? 'export.rings' : 'export.keepsLength', { seconds: MAX_RING_SEC })}</Note>
+    </>
+  );
+}
 
 function Progress({ percent }: { percent: number }) {
   const { t } = useTranslation('player');
@@ -20,30 +53,47 @@ function Progress({ percent }: { percent: number }) {
   );
 }
 
+function Report({ report }: { report: ExportReport }) {
+  const { t } = useTranslation('player');
+  return (
+    <View testID="export-report" aria-live="polite" className="gap-1 pt-1.5">
+      <Label size="caption" tone="muted">
+        {t('export.last')}
+      </Label>
+      <Label size="value">{exportFigures(report)}</Label>
+      {report.bits === 32 && <Label size="caption">{t('export.becameFloat')}</Label>}
+    </View>
+  );
+}
+
 export function ExportSection() {
   const { t } = useTranslation('player');
-  const { track, opening } = usePlayerStore();
+  const { track, opening, live } = usePlayerStore();
   const percent = useExportStore((store) => store.percent);
+  const report = useExportStore((store) => store.report);
   const warning = useHeard((state) => {
     if (state.bypass) return 'bypassed';
     return state.bands.some(isSoloed) ? 'soloed' : null;
   });
+  const caption = live ? 'live' : warning;
   return (
     <Section title={t('export.title')}>
+      <Note>{t('export.about', { kilohertz: track.sampleRate / 1000 })}</Note>
+      <Options />
       {percent === null ? (
         <Actions>
           <Pill
             icon="share"
             label={t('export.start')}
-            disabled={opening.main !== null || opening.sidechain !== null}
+            disabled={live || opening.main !== null || opening.sidechain !== null}
             onPress={startExport}
           />
         </Actions>
       ) : (
         <Progress percent={percent} />
       )}
-      {warning && <Label size="caption">{t(`export.${warning}`)}</Label>}
-      <Note>{t('export.about', { kilohertz: track.sampleRate / 1000 })}</Note>
+      {caption && <Label size="caption">{t(`export.${caption}`)}</Label>}
+      {report && <Report report={report} />}
     </Section>
   );
 }

@@ -75,9 +75,19 @@ describe('opening', () => {
     await page.say({ type: 'failed', id: page.last('open').id, code: 'notAudio' });
     expect(screen.getByTestId('track-name')).toHaveTextContent('first.wav');
   });
+
+  it('says why, and goes back to the demo loop, when decoding fails after the file has opened', async () => {
+    await pick('Open file', 'long.mp3');
+    await page.finishOpen();
+    await page.say({ type: 'trackLost', role: 'main', code: 'outOfMemory' });
+    expect(screen.getByText(/not enough memory to open “long.mp3”/)).toBeTruthy();
+    await page.finishOpen();
+    expect(screen.getByTestId('track-name')).toHaveTextContent('Demo loop');
+  });
 });
 
 describe('export', () => {
+  const report = { bits: 24, integratedLufs: -14, truePeakDb: -1 };
   const leftBehind = () => new Directory(Paths.cache, 'outgoing-wav').list();
 
   async function startExport() {
@@ -96,7 +106,7 @@ describe('export', () => {
     expect(screen.getByText('29%')).toBeTruthy();
     await page.say({ type: 'writeChunk', id, base64: base64('the rest') });
     expect(page.sent('chunkWritten')).toHaveLength(2);
-    await page.say({ type: 'exported', id, sizeBytes: 14 });
+    await page.say({ type: 'exported', id, sizeBytes: 14, report });
 
     const [[uri, type]] = shareAsync.mock.calls;
     expect(decodeURI(uri)).toMatch(/\/Take 2 \(EQ\)\.wav$/);
@@ -128,7 +138,7 @@ describe('export', () => {
     await page.kill();
     expect(screen.getByText(/stopped before it was done/)).toBeTruthy();
     await page.start();
-    await page.say({ type: 'exported', id: await startExport(), sizeBytes: 6 });
+    await page.say({ type: 'exported', id: await startExport(), sizeBytes: 6, report });
     expect(shareAsync).toHaveBeenCalledTimes(1);
   });
 });

@@ -4,7 +4,8 @@ import { onHost, send, type EventOf } from './link';
 export type JobFailure = JobErrorCode | 'hostLost' | 'unwritable';
 
 type Done = 'opened' | 'detected' | 'exported';
-type Failed = { type: 'failed'; code: JobFailure };
+/** `format` names what is unsupported. */
+export type FailedJob = { type: 'failed'; code: JobFailure; format?: string };
 
 export interface JobOptions {
   signal?: AbortSignal;
@@ -23,12 +24,12 @@ export function runJob<Type extends Done>(
   done: Type,
   command: (id: JobId) => Command,
   { signal, onProgress, readChunk, writeChunk }: JobOptions = {},
-): Promise<EventOf<Type> | Failed> {
+): Promise<EventOf<Type> | FailedJob> {
   if (signal?.aborted) return Promise.resolve({ type: 'failed', code: 'cancelled' });
   const id = ++lastId;
 
   return new Promise((resolve) => {
-    function end(result: EventOf<Type> | Failed) {
+    function end(result: EventOf<Type> | FailedJob) {
       running.delete(abandon);
       signal?.removeEventListener('abort', cancel);
       subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -47,9 +48,9 @@ export function runJob<Type extends Done>(
 
     const subscriptions = [
       onOwn(done, end),
-      onOwn('failed', ({ code, detail }) => {
+      onOwn('failed', ({ code, format, detail }) => {
         if (code === 'unexpected') console.warn('An audio job failed:', detail);
-        end({ type: 'failed', code });
+        end({ type: 'failed', code, format });
       }),
       onOwn('progress', ({ fraction }) => onProgress?.(fraction)),
       onOwn('readChunk', ({ offsetBytes, lengthBytes }) =>
