@@ -83,7 +83,7 @@ test('a drag changes only what shows that band', async ({ app, graph, page }) =>
   });
   await app.touch.move(offset(node, 50, -60));
   const changed = await page.evaluate(() => [...window.changed]);
-  expect(changed).toEqual(expect.arrayContaining(['band-node-0', 'response-curve', 'readout']));
+  expect(changed).toEqual(expect.arrayContaining(['band-node-0', 'teeth-inKey', 'readout']));
   expect(changed.filter((id) => /^(band-node-[12]|keys-|preset|key-chip)/.test(id))).toEqual([]);
 });
 

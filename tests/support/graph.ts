@@ -39,7 +39,10 @@ export function readGraph(page, app) {
         await page.evaluate(async () => {
           for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
         });
-        return JSON.stringify([await graph.box(), await graph.view()]);
+        const window = await page
+          .getByTestId('overview-window')
+          .evaluateAll(([it]) => it?.style.transform);
+        return JSON.stringify([await graph.box(), await graph.view(), window]);
       };
       await expect.poll(async () => (await look()) === (await look())).toBe(true);
     },
@@ -53,6 +56,28 @@ export function readGraph(page, app) {
     async path(testId) {
       const d = (await page.getByTestId(testId).getAttribute('d')) ?? '';
       return [...d.matchAll(/[ML](-?\d+) (-?\d+)/g)].map(([, x, y]) => ({ x: x / 10, y: y / 10 }));
+    },
+
+    /** The height of a path's outline at a frequency, in points from its layer's top. */
+    async yAt(freqHz, testId) {
+      const x = (await graph.xOf(freqHz)) - (await graph.box()).x;
+      const points = await graph.path(testId);
+      const next = points.findIndex((point, i) => i > 0 && point.x >= x);
+      const [a, b] = [points[next - 1], points[next]];
+      return a && a.y + ((b.y - a.y) * (x - a.x)) / (b.x - a.x);
+    },
+
+    /** The level that is drawn at a frequency: the tip of its stem, or else the line. */
+    async drawnDb(freqHz, line = 'response-curve') {
+      const [box, x] = [await graph.box(), await graph.xOf(freqHz)];
+      const stems = await page
+        .getByTestId(line === 'side-curve' ? /^side-teeth/ : /^teeth/)
+        .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')).join(''));
+      const stem = [...stems.matchAll(/M(-?\d+) -?\d+V(-?\d+)h(\d+)/g)].find(
+        ([, left, , width]) => Math.abs((+left + width / 2) / 10 + box.x - x) < 1,
+      );
+      const y = stem ? stem[2] / 10 : await graph.yAt(freqHz, line);
+      return (box.height / 2 - y) / (await graph.pointsPerDb());
     },
 
     /** Polls the autosaved bands. */

@@ -17,7 +17,7 @@ export interface Plot {
 const MARGIN = 20;
 
 /** Room on each side of the plot, so that a node at its edge is whole and clear of a back gesture. */
-export const PLOT_GUTTER = 0;
+export const PLOT_GUTTER = 24;
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 

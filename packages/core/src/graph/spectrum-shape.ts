@@ -1,27 +1,50 @@
-import { SPECTRUM_BINS_PER_OCTAVE, strongestPeaks } from '../analysis/spectrum';
-import { clamp } from '../math';
-import { areaPath, OUTSIDE, PATH_UNITS } from './paths';
-import { pointsPerOctave, xOfHz, type Plot, type Point } from './plot';
-import { viewRangeHz } from './viewport';
+import { SPECTRUM_BINS, SPECTRUM_BINS_PER_OCTAVE, spectrumBinHz } from '../analysis/spectrum';
+import { midiToHz } from '../music/pitch';
+import type { Band, Scale } from '../state/types';
+import { curveOf } from './band-curves';
+import { keySide, type ByKey } from './comb-shapes';
+import { createRunningSum } from './curve-sum';
+import { barPath, PATH_UNITS, toUnits } from './paths';
+import { keyWidth, pointsPerOctave, type Plot } from './plot';
+import { samplesAt } from './sampling';
+import { noteMarks } from './ticks';
 
 /** The spectrum's own axis runs from this level at the plot's floor. */
 export const SPECTRUM_SHOWN_FROM_DB = -84;
-/** The plot is this many dB high, which keeps music mostly under the 0 dB line and the curve. */
-const SPAN_DB = 110;
+/** Levels are to scale up to here, which is `KNEE_HEIGHT` of the way up, and squeezed above. */
+const KNEE_DB = -18;
+const KNEE_HEIGHT = 0.86;
+const HEIGHT_PER_DB = KNEE_HEIGHT / (KNEE_DB - SPECTRUM_SHOWN_FROM_DB);
+/** The least distance between two points of the outline. */
 const MIN_STEP = 2.5;
+/** The outline's ends lie this far outside its box, in path units. */
+const OUTSIDE = 2 * PATH_UNITS;
 
-const heightOf = (plot: Plot, db: number): number =>
-  plot.height * (1 - (db - SPECTRUM_SHOWN_FROM_DB) / SPAN_DB);
+/** The spectrum keeps to the foot of the plot, which leaves music mostly under the 0 dB line. */
+export const spectrumHeight = (plot: Plot): number => Math.round(0.55 * plot.height);
 
-/** The area under a spectrum. Where bins crowd, the highest of each group stands for it. */
-export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
+/** The share of the spectrum's height that a level reaches. */
+export function spectrumLevel(db: number): number {
+  if (db <= KNEE_DB) return (db - SPECTRUM_SHOWN_FROM_DB) * HEIGHT_PER_DB;
+  const room = 0.98 - KNEE_HEIGHT;
+  return KNEE_HEIGHT + room * Math.tanh(((db - KNEE_DB) * HEIGHT_PER_DB) / room);
+}
+
+/**
+ * The area above or below a spectrum, in a box of the spectrum's height. Where bins crowd, the
+ * highest of each group stands for it.
+ */
+export function spectrumPath(
+  levelsDb: ArrayLike<number>,
+  plot: Plot,
+  area: 'above' | 'below',
+): string {
   const { start, span } = plot.viewport;
   const step = pointsPerOctave(plot) / SPECTRUM_BINS_PER_OCTAVE;
   const group = Math.max(1, Math.round(MIN_STEP / step));
   const origin = start * SPECTRUM_BINS_PER_OCTAVE;
   const last = Math.min(levelsDb.length - 1, (start + span) * SPECTRUM_BINS_PER_OCTAVE + group);
-  const yScale = (plot.height * PATH_UNITS) / SPAN_DB;
-  const yOfZero = heightOf(plot, 0) * PATH_UNITS;
+  const floor = toUnits(spectrumHeight(plot));
   const xScale = step * PATH_UNITS;
 
   let path = '';
@@ -30,45 +53,48 @@ export function spectrumPath(levelsDb: ArrayLike<number>, plot: Plot): string {
     for (let i = bin + 1; i < bin + group && i <= last; i++) {
       if (levelsDb[i] > levelsDb[top]) top = i;
     }
-    const db =
-      levelsDb[top] < SPECTRUM_SHOWN_FROM_DB - 1 ? SPECTRUM_SHOWN_FROM_DB - 1 : levelsDb[top];
-    const y = (yOfZero - db * yScale) | 0;
+    const db = levelsDb[top];
+    const y = db > SPECTRUM_SHOWN_FROM_DB ? (floor * (1 - spectrumLevel(db))) | 0 : floor + OUTSIDE;
     path += (path ? '' : `M${-OUTSIDE} ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
   }
-  return areaPath(path, plot, plot.height + 2);
+  const edge = area === 'above' ? -OUTSIDE : floor + OUTSIDE;
+  return `${path}H${toUnits(plot.width) + OUTSIDE}V${edge}H${-OUTSIDE}Z`;
 }
 
-export interface PeakLabel extends Point {
-  freqHz: number;
-  /** Where the peak's tip is; the label's centre is `x`, `y`. */
-  tip: Point;
+export const TINT_STEPS = 4;
+
+/**
+ * How clearly a frequency is heard as a note, from 0 to 1. In the deep bass the analyser can't
+ * tell semitones apart, and in the treble the overtones of every note lie on every other.
+ */
+export function pitchClarity(freqHz: number): number {
+  const fadeIn = Math.log2(freqHz / 36) / 0.8;
+  const fadeOut = Math.log2(6500 / freqHz) / 1.2;
+  return Math.max(0, Math.min(1, fadeIn, fadeOut));
 }
 
-export const PEAK_LABEL_SIZE = 44;
-
-/** Where a label tries to go, in half labels above its first place. Peaks have room beneath too. */
-const SHIFTS = [0, -2, 2, -3, 3, -4, 4, -5, 5, 6];
-
-/** Labels for the strongest peaks in view, each near its tip, clear of `handles` and the others. */
-export function peakLabels(levelsDb: ArrayLike<number>, plot: Plot, handles: Point[]): PeakLabel[] {
-  const { min, max } = viewRangeHz(plot.viewport);
-  const half = PEAK_LABEL_SIZE / 2;
-  const lowest = plot.height - 1.5 * half;
-  const wanted = clamp(Math.floor(plot.width / 90), 5, 10);
-  const labels: PeakLabel[] = [];
-  const isClear = ({ x, y }: Point) =>
-    y >= half &&
-    y <= lowest &&
-    [...handles, ...labels].every(
-      (it) => Math.max(Math.abs(it.x - x), Math.abs(it.y - y)) >= 2 * half,
-    );
-
-  for (const { freqHz, db } of strongestPeaks(levelsDb, min, max, wanted)) {
-    const tip = { x: xOfHz(plot, freqHz), y: heightOf(plot, db) };
-    const x = clamp(tip.x, half, plot.width - half);
-    const first = clamp(tip.y - half, half, lowest);
-    const place = SHIFTS.map((shift) => ({ x, y: first - shift * (half + 0.5) })).find(isClear);
-    if (place && db > SPECTRUM_SHOWN_FROM_DB) labels.push({ ...place, freqHz, tip });
+/** A stripe behind each note of the spectrum, in `TINT_STEPS` groups from faint to full. */
+export function tintPaths(plot: Plot, scale: Scale): ByKey[] {
+  const steps = Array.from({ length: TINT_STEPS }, () => ({ inKey: '', outOfKey: '' }));
+  const [half, floor] = [keyWidth(plot) / 2, toUnits(spectrumHeight(plot))];
+  for (const { midi, x } of noteMarks(plot, scale)) {
+    const step = Math.round(TINT_STEPS * pitchClarity(midiToHz(midi, scale.tuningA4Hz))) - 1;
+    const [left, right] = [toUnits(x - half), toUnits(x + half)];
+    if (step >= 0) steps[step][keySide(midi, scale)] += barPath(left, right - left, 0, floor);
   }
-  return labels;
+  return steps;
+}
+
+/** Gives a function that works out what some bands make of a spectrum's mid channel. */
+export function createSpectrumFilter(sampleRate: number) {
+  const freqsHz = Array.from({ length: SPECTRUM_BINS }, (_, bin) => spectrumBinHz(bin));
+  const samples = { ...samplesAt(freqsHz, sampleRate), notes: [] };
+  const add = createRunningSum();
+  return (levelsDb: number[], bands: Band[], scale: Scale): number[] => {
+    const curves = bands
+      .filter(({ enabled, channel }) => enabled && channel !== 'side')
+      .map((band) => curveOf(band, { scale, samples }));
+    const gainsDb = add(curves, samples.octaves.length);
+    return levelsDb.map((db, bin) => db + (gainsDb[bin] ?? 0));
+  };
 }

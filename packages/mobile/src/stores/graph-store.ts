@@ -4,7 +4,6 @@ import {
   type Plot,
   type Point,
   type SnapMode,
-  type SpectrumFrame,
   type Viewport,
 } from '@musical-eq/core';
 import { create } from 'zustand';
@@ -15,6 +14,8 @@ interface GraphStore {
   width: number;
   height: number;
   viewport: Viewport;
+  /** The viewport when it last stood still. It lags behind in a pinch, a pan or a glide. */
+  restingViewport: Viewport;
   /** Whether the screen is laid out for a zoomed graph. It waits for the fingers to lift. */
   zoomLayout: boolean;
   snap: SnapMode;
@@ -22,7 +23,6 @@ interface GraphStore {
   /** The Select tool is on. */
   selecting: boolean;
   shiftHeld: boolean;
-  frozen: SpectrumFrame | null;
   /** One for each finger that holds something. The readout shows the last. */
   grips: Grip[];
   lasso: Point[] | null;
@@ -34,12 +34,12 @@ export const useGraphStore = create<GraphStore>(() => ({
   width: 0,
   height: 0,
   viewport: FULL_VIEW,
+  restingViewport: FULL_VIEW,
   zoomLayout: false,
   snap: 'off',
   fine: false,
   selecting: false,
   shiftHeld: false,
-  frozen: null,
   grips: [],
   lasso: null,
   heldKey: null,

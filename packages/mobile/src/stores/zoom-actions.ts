@@ -45,9 +45,11 @@ function fitLayout() {
 export function setViewport(viewport: Viewport) {
   glide?.stop();
   glide = null;
-  changeGraph({ viewport });
+  changeGraph(fingersOnGraph > 0 ? { viewport } : { viewport, restingViewport: viewport });
   fitLayout();
 }
+
+export const restView = () => changeGraph({ restingViewport: useGraphStore.getState().viewport });
 
 /** While a finger is on the graph, nothing may move it or change its size. */
 export function holdLayout(): () => void {
@@ -55,6 +57,7 @@ export function holdLayout(): () => void {
   fingersOnGraph++;
   return () => {
     fingersOnGraph--;
+    restView();
     fitLayout();
   };
 }

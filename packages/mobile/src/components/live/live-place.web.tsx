@@ -8,7 +8,7 @@ export function LivePlace({ ref, ...view }: LivePlaceProps) {
     const { style } = element.current as unknown as HTMLElement;
     const shown = { transform: '', opacity: 1 };
     return ({ x, y, scaleX = 1, opacity = 1 }: Placement) => {
-      const transform = `matrix(${scaleX},0,0,1,${x},${y})`;
+      const transform = `translate(${x}px, ${y}px) scaleX(${scaleX})`;
       if (transform !== shown.transform) style.transform = shown.transform = transform;
       if (opacity !== shown.opacity) style.opacity = `${(shown.opacity = opacity)}`;
     };

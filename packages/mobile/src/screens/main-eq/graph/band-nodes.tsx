@@ -1,4 +1,4 @@
-import { findBand, isHarmonic, type Band } from '@musical-eq/core';
+import { findBand, handleOf, isHarmonic, overlapping, type Band } from '@musical-eq/core';
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,25 +8,29 @@ import { useViewStore } from '../../../stores/view-store';
 import { HandleSpot } from './handle-spot';
 import { nodeAccess } from './node-access';
 import { NodeFace } from './node-face';
+import { useRestingBands, type PlotProps } from './use-plot';
 
 const DIAMOND = (
   <View
     pointerEvents="none"
-    className="h-4 w-4 rounded-sm border-[1.5px] border-chosen bg-card"
+    className="h-4 w-4 rounded-sm border-[1.5px] border-off-key bg-card"
     style={{ transform: [{ rotate: '45deg' }] }}
   />
 );
 
-/** The band as it was before the finger that is on it, since a drag changes only a node's place. */
+/** The band as it was before a finger took it or its group, since a drag changes only a node's place. */
 function useBandAtRest(index: number) {
-  const gripped = useGraphStore(({ grips }) => grips.some((grip) => grip.index === index));
+  const selected = useViewStore((view) => view.selection.indices.includes(index));
+  const gripped = useGraphStore(({ grips }) =>
+    grips.some((grip) => selected || grip.index === index),
+  );
   const atRest = useRef<Band>(undefined);
   const band = useHeard((state) => (gripped && atRest.current) || findBand(state, index));
   atRest.current = band;
   return band;
 }
 
-const BandNode = memo(function BandNode({ index }: { index: number }) {
+const BandNode = memo(function BandNode({ index, pile }: { index: number; pile: number }) {
   const band = useBandAtRest(index);
   const primary = useViewStore((view) => view.selection.primary === index);
   const groupSize = useViewStore(({ selection: { indices } }) =>
@@ -55,13 +59,20 @@ const BandNode = memo(function BandNode({ index }: { index: number }) {
           enabled={band.enabled}
           solo={band.solo}
           channel={band.channel}
+          harmonic={isHarmonic(band.type)}
+          dynamic={band.dynamics?.enabled === true}
+          pile={pile}
         />
       </HandleSpot>
     </>
   );
 });
 
-export const BandNodes = memo(function BandNodes() {
+export const BandNodes = memo(function BandNodes({ plot }: PlotProps) {
   const indexes = useHeard(useShallow((state) => state.bands.map((band) => band.index)));
-  return indexes.map((index) => <BandNode key={index} index={index} />);
+  const nodes = useRestingBands().map((band) => handleOf(plot, band));
+  return indexes.map((index) => {
+    const node = nodes.find(({ band }) => band.index === index);
+    return <BandNode key={index} index={index} pile={node ? overlapping(nodes, node).length : 1} />;
+  });
 });

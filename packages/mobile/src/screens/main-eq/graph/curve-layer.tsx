@@ -1,94 +1,125 @@
 import {
   createCurveDrawer,
-  findBand,
-  FULL_VIEW,
-  isHarmonic,
+  drawsStems,
+  gainChangePath,
   isSoloed,
-  keyWidth,
-  MIN_KEY_WIDTH,
-  type PluginState,
+  type ByKey,
+  type ChannelDrawing,
 } from '@musical-eq/core';
-import { memo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useLive } from '../../../components/live/live';
+import { memo, useImperativeHandle, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
+import { useLive, type LiveProps } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
-import { useSettled } from '../../../hooks/use-settled';
-import { heardState, onHeardChange, useHeard, useScale } from '../../../stores/heard-state';
+import { anyOf } from '../../../services/frame-loop';
+import { yielding } from '../../../services/frame-throttle';
+import { heardState, onHeardChange, useHeard } from '../../../stores/heard-state';
+import { useHostStore } from '../../../stores/host-store';
+import { useMeterStore } from '../../../stores/meter-store';
 import { useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
-import { ChannelLegend } from './channel-legend';
-import { COMB_FILL, CombFill } from './comb-fill';
-import { DynamicsLayer } from './dynamics-layer';
+import { curveScene, onDrawnView } from './drawn-view';
+import { KeyPaths } from './key-paths';
 import { Layer, units } from './layer';
-import { useSamples, type PlotProps } from './use-plot';
+import { useDragging, type PlotProps } from './use-plot';
 
-const ENVELOPE = { fill: 'none', strokeWidth: units(1), strokeDasharray: [units(3), units(4)] };
+/** The pixels that the curve gets while a finger moves it. */
+const MOVING_PIXELS = 550_000;
 
-/** What decides the paint, which a drag seldom changes. */
-function paintFacts(state: PluginState, selectedIndex: number | null) {
-  const heard = state.bands.filter((band) => band.enabled);
-  const selected = findBand(state, selectedIndex);
-  return {
-    dimmed: state.bypass || state.bands.some(isSoloed),
-    dynamic: !state.bypass && heard.some((band) => band.dynamics?.enabled),
-    anyComb: heard.some((band) => isHarmonic(band.type)),
-    combSelected: selected?.enabled === true && isHarmonic(selected.type),
-    inKeyAbove: (selected?.inKeyGainDb ?? 0) >= 0,
-  };
+interface ChannelProps extends LiveProps<ChannelDrawing> {
+  channel: 'mid' | 'side';
+  stems: boolean;
+  opacity: number;
 }
+
+function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
+  const palette = usePalette();
+  const [line, inKey, outOfKey] = [useLive<string>(), useLive<string>(), useLive<string>()];
+  const teeth = useLive<ByKey>();
+  useImperativeHandle(
+    ref,
+    () => (paths: ChannelDrawing) => {
+      teeth.current?.(paths);
+      inKey.current?.(paths.inKeyEnvelope);
+      outOfKey.current?.(paths.outOfKeyEnvelope);
+      line.current?.(paths.line);
+    },
+    [teeth, inKey, outOfKey, line],
+  );
+  const isSide = channel === 'side';
+  const prefix = isSide ? 'side-' : '';
+  const stroke = (color: string, width: number, strength = 1) =>
+    ({
+      fill: 'none',
+      stroke: color,
+      strokeWidth: units(width),
+      strokeOpacity: opacity * strength,
+      strokeLinejoin: 'bevel',
+    }) as const;
+  return (
+    <>
+      <KeyPaths
+        ref={teeth}
+        name={`${prefix}teeth`}
+        opacity={opacity * (stems ? 1 : 0.62) * (isSide ? 0.65 : 1)}
+      />
+      <LivePath
+        ref={inKey}
+        testID={`${prefix}in-key-envelope`}
+        {...stroke(isSide ? palette.side : palette['key-fill'], 1, 0.8)}
+      />
+      <LivePath
+        ref={outOfKey}
+        {...stroke(isSide ? palette.side : palette['off-key-fill'], 1, 0.7)}
+      />
+      <LivePath
+        ref={line}
+        testID={isSide ? 'side-curve' : 'response-curve'}
+        {...stroke(isSide ? palette.side : palette.chosen, stems ? 2 : 1.5)}
+      />
+    </>
+  );
+}
+
+const onGainChanges = yielding((changed) =>
+  useMeterStore.subscribe(
+    (meters, before) => shallow(meters.gainChangeDb, before.gainChangeDb) || changed(),
+  ),
+);
+
+const onChange = anyOf(
+  onHeardChange,
+  onDrawnView,
+  onGainChanges,
+  useViewStore.subscribe,
+  useHostStore.subscribe,
+);
 
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const palette = usePalette();
-  const scale = useScale();
-  const selectedIndex = useViewStore((view) => view.selection.primary);
-  const facts = useHeard(useShallow((state) => paintFacts(state, selectedIndex)));
-  // A moving view reuses the curves of the whole axis, and gets finer ones when it comes to rest.
-  const resting = useSettled(plot.viewport) === plot.viewport;
-  const samples = useSamples(plot.width, resting ? plot.viewport : FULL_VIEW);
+  const dimmed = useHeard((state) => state.bypass || state.bands.some(isSoloed));
+  const moving = useDragging();
   const [draw] = useState(createCurveDrawer);
-  const [sideDiffers, setSideDiffers] = useState(false);
-  const live = {
-    mid: useLive<string>(),
-    side: useLive<string>(),
-    shape: useLive<string>(),
-    inKey: useLive<string>(),
-    outOfKey: useLive<string>(),
-  };
+  const [mid, side] = [useLive<ChannelDrawing>(), useLive<ChannelDrawing>()];
+  const [selection, gainChanges] = [useLive<string>(), useLive<string>()];
 
-  useRedraw(onHeardChange, () => {
-    const state = heardState();
-    const paths = draw(state.bands, findBand(state, selectedIndex), scale, samples, plot);
-    for (const name of Object.keys(live) as (keyof typeof live)[])
-      live[name].current?.(paths[name]);
-    if (sideDiffers !== (paths.side !== '')) setSideDiffers(!sideDiffers);
+  useRedraw(onChange, () => {
+    const scene = curveScene();
+    const gainChangeDb = heardState().bypass ? [] : useMeterStore.getState().gainChangeDb;
+    const paths = draw({ ...scene, gainChangeDb });
+    selection.current?.(paths.selection);
+    side.current?.(paths.side);
+    mid.current?.(paths.mid);
+    gainChanges.current?.(gainChangePath(scene.plot, scene.bands, gainChangeDb));
   });
 
-  const line = {
-    fill: 'none',
-    // A crowded comb would run together in the usual line.
-    strokeWidth: units(facts.anyComb && keyWidth(plot) < MIN_KEY_WIDTH ? 1 : 1.5),
-    strokeLinejoin: 'bevel',
-    strokeOpacity: facts.dimmed ? 0.3 : 1,
-  } as const;
-
+  const paint = { stems: drawsStems(plot), opacity: dimmed ? 0.3 : 1 };
   return (
-    <>
-      <Layer {...plot}>
-        <CombFill height={plot.height} inKeyAbove={facts.inKeyAbove} />
-        <LivePath
-          ref={live.shape}
-          testID="band-shape"
-          fill={facts.combSelected ? COMB_FILL : palette.ink}
-          fillOpacity={facts.combSelected ? 1 : 0.13}
-        />
-        <LivePath ref={live.inKey} testID="in-key-envelope" stroke={palette.key} {...ENVELOPE} />
-        <LivePath ref={live.outOfKey} stroke={palette.muted} {...ENVELOPE} />
-        <LivePath ref={live.side} testID="side-curve" stroke={palette.side} {...line} />
-        <LivePath ref={live.mid} testID="response-curve" stroke={palette.chosen} {...line} />
-      </Layer>
-      {sideDiffers && <ChannelLegend />}
-      {facts.dynamic && <DynamicsLayer plot={plot} samples={samples} />}
-    </>
+    <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : undefined}>
+      <LivePath ref={selection} testID="band-shape" fill={palette.ink} fillOpacity={0.07} />
+      <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
+      <ChannelCurve ref={side} channel="side" {...paint} />
+      <ChannelCurve ref={mid} channel="mid" {...paint} />
+    </Layer>
   );
 });

@@ -1,77 +1,107 @@
-import { useRef } from 'react';
+import { PLOT_GUTTER } from '@musical-eq/core';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { useUiFrameWatch } from '../../../hooks/use-ui-frame-watch';
 import { changeGraph, useGraphStore } from '../../../stores/graph-store';
 import { useSpectrumStore } from '../../../stores/spectrum-store';
-import { AxisLabels } from './axis-labels';
+import { FrequencyLabels, GainLabels } from './axis-labels';
 import { BandNodes } from './band-nodes';
 import { CurveLayer } from './curve-layer';
+import { Stretched, useDrawnView } from './drawn-view';
 import { GestureOverlays } from './gesture-overlays';
-import { GridLayer } from './grid-layer';
+import { GainLines, NoteLines } from './grid-layer';
 import { NoteStrip } from './note-strip';
 import { OverviewStrip } from './overview-strip';
-import { PeakLabels, PeakStems } from './peak-labels';
+import { PeakButtons, PeakNames } from './peak-labels';
+import { PlotLegend } from './plot-legend';
 import { PlotNotes } from './plot-notes';
 import { Readout } from './readout';
-import { SpectrumLayer } from './spectrum-layer';
+import { SpectrumFade, SpectrumLayer } from './spectrum-layer';
 import { StrayBand } from './stray-band';
 import { plotTop, TouchSurface } from './touch-surface';
 import { useDesktopInput } from './use-desktop-input';
-import { usePlot } from './use-plot';
+import { usePlot, type PlotProps } from './use-plot';
+
+const CLIPPED = 'overflow-hidden web:!overflow-clip';
+const IN_GUTTERS = { marginHorizontal: PLOT_GUTTER };
 
 function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
   // A screen that is covered by another has no size on the web.
   if (layout.width > 0) changeGraph({ width: layout.width, height: layout.height });
 }
 
+const usePeaksNamed = () => useSpectrumStore(({ mode }) => mode !== 'live');
+
+/** From back to front. The drawing ends at the plot's edges, and nodes reach into the gutters. */
+const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
+  const peaksNamed = usePeaksNamed();
+  return (
+    <>
+      <View pointerEvents="none" className={`absolute inset-0 ${CLIPPED}`}>
+        <Stretched>
+          <SpectrumLayer plot={plot} />
+        </Stretched>
+        <SpectrumFade plot={plot} />
+        <GainLines plot={plot} />
+        <Stretched>
+          <NoteLines plot={plot} />
+          <CurveLayer plot={plot} />
+        </Stretched>
+        <FrequencyLabels plot={plot} />
+        {peaksNamed && <PeakNames plot={plot} />}
+      </View>
+      <GainLabels plot={plot} />
+      <PlotLegend />
+      <PlotNotes />
+      <GestureOverlays plot={plot} />
+      <BandNodes plot={plot} />
+    </>
+  );
+});
+
 /** The plot, with the overview above it when zoomed and the note strip below. */
 export function EqGraph() {
   const { t } = useTranslation('graph');
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
-  const frozen = useSpectrumStore((spectrum) => spectrum.frozen);
   const gripped = useGraphStore((graph) => graph.grips.length > 0);
+  const peaksNamed = usePeaksNamed();
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);
+  useDrawnView();
+  useUiFrameWatch();
   const measured = plot.width > 0;
 
   return (
     <View className="flex-1">
       <TouchSurface>
-        <View collapsable={false} className="flex-1">
+        <View collapsable={false} className={`flex-1 bg-well ${CLIPPED}`}>
           {zoomed && measured && <OverviewStrip plot={plot} />}
           <View
             ref={plotRef}
             testID="eq-graph"
             role="group"
             aria-label={t('graph')}
-            className="flex-1 overflow-hidden bg-well web:!overflow-clip"
+            className="flex-1"
+            style={IN_GUTTERS}
             onLayout={measure}
           >
-            {measured && (
-              <>
-                <GridLayer plot={plot} />
-                <SpectrumLayer plot={plot} />
-                <AxisLabels plot={plot} />
-                <CurveLayer plot={plot} />
-                {frozen && <PeakStems plot={plot} frozen={frozen} />}
-                <PlotNotes />
-                <GestureOverlays plot={plot} />
-                <BandNodes />
-              </>
-            )}
+            {measured && <PlotContent plot={plot} />}
           </View>
-          {measured ? <NoteStrip plot={plot} /> : <View className="h-touch" />}
+          <View className="h-touch" style={IN_GUTTERS}>
+            {measured && <NoteStrip plot={plot} />}
+          </View>
         </View>
       </TouchSurface>
       <View
         pointerEvents="box-none"
         className="absolute inset-x-0 bottom-touch"
-        style={{ top: plotTop(zoomed) }}
+        style={[IN_GUTTERS, { top: plotTop(zoomed) }]}
       >
-        {frozen && <PeakLabels plot={plot} frozen={frozen} />}
+        {peaksNamed && !gripped && <PeakButtons plot={plot} />}
         {zoomed && <StrayBand plot={plot} />}
-        {gripped && <Readout plot={plot} />}
+        {gripped && <Readout />}
       </View>
     </View>
   );

@@ -22,14 +22,14 @@ export function gripTexts({ kind, tooth }: Grip, band: Band, scale: Scale) {
     return { title, role: '', outside: false, values };
   }
   const pitch = describePitch(tooth ? midiToHz(tooth.midi, scale.tuningA4Hz) : band.freqHz, scale);
-  const inKeyTerms = { role: `  ${roleText(pitch)}`, outside: pitch.role === 'outOfKey' };
+  const inKeyTerms = { role: roleText(pitch), outside: pitch.role === 'outOfKey' };
   if (!tooth) {
     return { ...inKeyTerms, title: pitchText(pitch), values: valueTexts(band, 'node').join(' · ') };
   }
   const degree = t('graph:degrees', { returnObjects: true })[pitch.degree - 1];
   return {
     ...inKeyTerms,
-    role: inKeyTerms.outside ? `  ${degree} · ${roleText(pitch)}` : inKeyTerms.role,
+    role: inKeyTerms.outside ? `${degree} · ${roleText(pitch)}` : inKeyTerms.role,
     title: t('gestures:everyNote', { note: pitchClassName(tooth.midi, scale) }),
     values: t('gestures:amountHere', {
       percent: Math.round(100 * tooth.amount),

@@ -3,54 +3,48 @@ import {
   formatHz,
   FULL_VIEW,
   handleOf,
+  PLOT_GUTTER,
+  stretchBetween,
   viewAround,
   viewRangeHz,
-  type Band,
 } from '@musical-eq/core';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { adjustableProps } from '../../../components/adjustable';
-import { useSettled } from '../../../hooks/use-settled';
-import { useHeard, useScale } from '../../../stores/heard-state';
+import { OWN_LAYER, useLive } from '../../../components/live/live';
+import { LivePlace, type Placement } from '../../../components/live/live-place';
+import { useRedraw } from '../../../hooks/use-redraw';
+import { currentPlot } from '../../../stores/graph-store';
+import { useScale } from '../../../stores/heard-state';
 import { setViewport } from '../../../stores/zoom-actions';
 import { TOUCH, usePalette } from '../../../theme/theme';
+import { curveScene, onViewport } from './drawn-view';
 import { Layer, units } from './layer';
-import { useSamples, type PlotProps } from './use-plot';
-
-interface MiniatureProps {
-  width: number;
-  rangeDb: number;
-}
+import { useRestingBands, type PlotProps } from './use-plot';
 
 /** The curve is drawn into a plot that reaches past the strip by that plot's own margins. */
 const BLEED = 17;
 
-const Miniature = memo(function Miniature(props: MiniatureProps & { bands: Band[] }) {
-  const { width, rangeDb, bands } = props;
+/** Waits for a drag to pause, so that each step computes one curve and not two. */
+const Miniature = memo(function Miniature({ width, rangeDb }: { width: number; rangeDb: number }) {
   const palette = usePalette();
+  const [bands, scale] = [useRestingBands(), useScale()];
   const plot = { width, height: TOUCH + 2 * BLEED, viewport: FULL_VIEW, rangeDb };
   const [draw] = useState(createCurveDrawer);
-  const { mid } = draw(bands, undefined, useScale(), useSamples(width), plot);
+  const { mid } = draw({ ...curveScene(plot), bands, scale, selected: [] });
   return (
-    <View pointerEvents="none" style={{ marginTop: -BLEED }}>
-      <Layer {...plot}>
-        <Path d={mid} fill="none" stroke={palette.muted} strokeWidth={units(1)} />
-        {bands.map((band) => {
-          const { x, y } = handleOf(plot, band);
-          return (
-            <Circle key={band.id} cx={units(x)} cy={units(y)} r={units(2)} fill={palette.ink} />
-          );
-        })}
-      </Layer>
-    </View>
+    <Layer {...plot} top={-BLEED}>
+      <Path d={mid.inKey} fill={palette['key-fill']} />
+      <Path d={mid.outOfKey} fill={palette['off-key-fill']} />
+      <Path d={mid.line} fill="none" stroke={palette.muted} strokeWidth={units(1)} />
+      {bands.map((band) => {
+        const { x, y } = handleOf(plot, band);
+        return <Circle key={band.id} cx={units(x)} cy={units(y)} r={units(2)} fill={palette.ink} />;
+      })}
+    </Layer>
   );
-});
-
-/** Waits for a drag to pause, so that each step computes one curve and not two. */
-const RestingMiniature = memo(function RestingMiniature(props: MiniatureProps) {
-  return <Miniature {...props} bands={useSettled(useHeard((state) => state.bands))} />;
 });
 
 /** The whole axis in small, with a window on the part in view. */
@@ -58,30 +52,44 @@ export function OverviewStrip({ plot }: PlotProps) {
   const { t } = useTranslation('graph');
   const { width, viewport, rangeDb } = plot;
   const { min, max } = viewRangeHz(viewport);
-  const points = (octaves: number) => (octaves / FULL_VIEW.span) * width;
+  const windowWidth = (viewport.span / FULL_VIEW.span) * width;
+  const place = useLive<Placement>();
+
+  useRedraw(onViewport, () => {
+    const shown = currentPlot().viewport;
+    const { x } = stretchBetween(shown, FULL_VIEW, width);
+    place.current?.({ x: x + (width - windowWidth) / 2, y: 0, scaleX: shown.span / viewport.span });
+  });
+
   return (
-    <View
-      testID="overview-strip"
-      className="h-touch overflow-hidden bg-card web:cursor-grab"
-      {...adjustableProps({
-        label: t('overview'),
-        value: viewport.start,
-        valueText: t('viewRange', { low: formatHz(min), high: formatHz(max) }),
-        range: { min: 0, max: FULL_VIEW.span - viewport.span, step: 0.25 },
-        onChange: (start) => setViewport(viewAround(start, 0, viewport.span)),
-      })}
-    >
-      <RestingMiniature width={width} rangeDb={rangeDb} />
+    <View className="h-touch overflow-hidden bg-card" style={{ paddingHorizontal: PLOT_GUTTER }}>
       <View
-        pointerEvents="none"
-        className="absolute inset-y-0.5 left-0 overflow-hidden rounded-md border border-chosen"
-        style={{
-          width: points(viewport.span),
-          transform: [{ translateX: points(viewport.start) }],
-        }}
+        testID="overview-strip"
+        className="flex-1 web:cursor-grab"
+        {...adjustableProps({
+          label: t('overview'),
+          value: viewport.start,
+          valueText: t('viewRange', { low: formatHz(min), high: formatHz(max) }),
+          range: { min: 0, max: FULL_VIEW.span - viewport.span, step: 0.25 },
+          onChange: (start) => setViewport(viewAround(start, 0, viewport.span)),
+        })}
       >
-        <View className="flex-1 bg-chosen opacity-10" />
+        <Miniature width={width} rangeDb={rangeDb} />
+        <LivePlace
+          ref={place}
+          testID="overview-window"
+          pointerEvents="none"
+          style={[styles.window, { width: windowWidth }]}
+        >
+          <View className="flex-1 overflow-hidden rounded-md border border-chosen">
+            <View className="flex-1 bg-chosen opacity-10" />
+          </View>
+        </LivePlace>
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', left: 0, top: 2, bottom: 2, ...OWN_LAYER },
+});

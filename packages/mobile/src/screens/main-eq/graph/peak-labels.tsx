@@ -1,99 +1,107 @@
 import {
+  bandOnPeak,
   describePitch,
   formatHz,
-  handleNear,
+  momentPeaks,
   PEAK_LABEL_SIZE,
-  peakLabels,
+  placePeakLabels,
+  songPeaks,
   visibleHandles,
-  type Plot,
-  type SpectrumFrame,
 } from '@musical-eq/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Label } from '../../../components/label';
+import { Label, TextGrowth } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
-import { useSettled } from '../../../hooks/use-settled';
+import { inputSummary, useAnalysisStore } from '../../../stores/analysis-store';
 import { createBand } from '../../../stores/band-actions';
-import { useHeard, useScale } from '../../../stores/heard-state';
-import { useViewStore } from '../../../stores/view-store';
-import { roleText } from './band-text';
-import { graphPort } from './graph-port';
-
-interface PeaksProps {
-  plot: Plot;
-  frozen: SpectrumFrame;
-}
+import { heardState, useScale } from '../../../stores/heard-state';
+import { useSpectrumStore } from '../../../stores/spectrum-store';
+import { selectBand, useViewStore } from '../../../stores/view-store';
+import { pitchText, roleText } from './band-text';
+import { Sliding } from './drawn-view';
+import { useRestingBands, type PlotProps } from './use-plot';
 
 /** About a semitone wide. */
 const NARROW_Q = 16;
-const HALF = PEAK_LABEL_SIZE / 2;
+const widthOf = (text: string) => Math.max(PEAK_LABEL_SIZE, 18 + 6.5 * text.length);
 
-/** Labels find places clear of the handles and keep them. One hides while a handle rests on it. */
-function usePeaks({ plot, frozen }: PeaksProps) {
+/** The peaks that the frozen or the whole-song spectrum names, placed clear of the handles. */
+function usePeaks({ plot }: PlotProps) {
+  const { t } = useTranslation('plot');
   const scale = useScale();
-  const bands = useSettled(useHeard((state) => state.bands));
-  const selectedIndex = useViewStore((view) => view.selection.primary);
-  const placed = useMemo(() => {
-    const scene = graphPort.scene();
-    return peakLabels(
-      frozen.after,
-      plot,
-      visibleHandles(plot, scene.bands, scene.selection.primary),
-    );
-  }, [frozen, plot]);
+  const bands = useRestingBands();
+  const primary = useViewStore((view) => view.selection.primary);
+  const { mode, frozen } = useSpectrumStore();
+  const song = useAnalysisStore((analysis) => (mode === 'song' ? inputSummary(analysis) : null));
+
   return useMemo(() => {
-    const handles = visibleHandles(plot, bands, selectedIndex);
-    return placed
-      .filter((peak) => !handleNear(handles, peak, null, 1.5 * HALF))
-      .map((peak) => {
-        const pitch = describePitch(peak.freqHz, scale);
-        return { ...peak, pitch, inKey: pitch.role !== 'outOfKey' };
-      });
-  }, [placed, plot, bands, selectedIndex, scale]);
+    const levelsDb = frozen?.after ?? song?.spectrum;
+    if (!levelsDb) return [];
+    const peaks = song ? songPeaks(song, scale, plot) : momentPeaks(levelsDb, plot);
+    const named = peaks.map(({ freqHz, isRing }) => {
+      const pitch = describePitch(freqHz, scale);
+      const text = isRing ? `${pitch.name} ${t('ring')}` : pitch.name;
+      const spoken = {
+        note: isRing ? `${pitchText(pitch)}, ${t('ring')}` : pitch.name,
+        role: roleText(pitch),
+        hz: formatHz(freqHz),
+      };
+      const label = t(bandOnPeak(bands, freqHz) ? 'selectAtPeak' : 'addAtPeak', spoken);
+      return { freqHz, text, label, inKey: pitch.role !== 'outOfKey', width: widthOf(text) };
+    });
+    return placePeakLabels(named, levelsDb, plot, visibleHandles(plot, bands, primary));
+  }, [frozen, song, plot, bands, primary, scale, t]);
 }
 
-/** The lines from the labels to their peaks. They lie under the nodes; the labels lie over them. */
-export function PeakStems(props: PeaksProps) {
-  const peaks = usePeaks(props);
-  return useMemo(
-    () =>
-      peaks.map(({ freqHz, y, tip, inKey }) => (
-        <View
-          key={freqHz}
-          pointerEvents="none"
-          className={`absolute w-px ${inKey ? 'bg-key' : 'bg-muted'}`}
-          style={{ left: tip.x - 0.5, top: Math.min(y, tip.y), height: Math.abs(tip.y - y) }}
-        />
-      )),
-    [peaks],
-  );
+function goToPeak(freqHz: number) {
+  const band = bandOnPeak(heardState().bands, freqHz);
+  if (band) selectBand(band.index);
+  else createBand({ freqHz, q: NARROW_Q });
 }
 
-/** The notes of a frozen spectrum's strongest peaks. A tap on one adds a narrow band there. */
-export function PeakLabels(props: PeaksProps) {
-  const { t } = useTranslation('graph');
-  const peaks = usePeaks(props);
-  return useMemo(
-    () =>
-      peaks.map(({ freqHz, x, y, pitch, inKey }) => (
-        <Tappable
-          key={freqHz}
-          aria-label={t('peak', { note: pitch.name, role: roleText(pitch), hz: formatHz(freqHz) })}
-          // On Android the graph gets the touches on a view with no background. A radius makes one.
-          className="absolute items-center justify-center rounded-sm"
-          style={{ left: x - HALF, top: y - HALF }}
-          onPress={() => createBand({ freqHz, q: NARROW_Q })}
-        >
-          <View
-            className={`rounded-full border px-2 py-0.5 ${inKey ? 'border-solid border-key bg-key' : 'border-dashed border-muted bg-card'}`}
-          >
-            <Label size="pill" tone={inKey ? 'on-key' : 'ink'}>
-              {pitch.name}
-            </Label>
+/** The names, and the lines to their peaks. They lie under the nodes. */
+export function PeakNames({ plot }: PlotProps) {
+  const peaks = usePeaks({ plot });
+  return (
+    <Sliding plot={plot}>
+      <TextGrowth value={1}>
+        {peaks.map(({ freqHz, x, y, tip, width, text, inKey }) => (
+          <View key={freqHz}>
+            <View
+              className={`absolute w-px ${inKey ? 'bg-key' : 'bg-off-key'}`}
+              style={{ left: tip.x - 0.5, top: Math.min(y, tip.y), height: Math.abs(tip.y - y) }}
+            />
+            <View
+              className="absolute items-center"
+              style={{ left: x - width / 2, top: y - 11, width }}
+            >
+              <View
+                className={`h-[22px] justify-center rounded-full border bg-card px-1.5 ${inKey ? 'border-solid border-key' : 'border-dashed border-off-key'}`}
+              >
+                <Label size="pill" numberOfLines={1} tone={inKey ? 'key' : 'off-key'}>
+                  {text}
+                </Label>
+              </View>
+            </View>
           </View>
-        </Tappable>
-      )),
-    [peaks, t],
+        ))}
+      </TextGrowth>
+    </Sliding>
   );
+}
+
+/** A tap on a name adds a narrow band there, or selects the one that is there. */
+export function PeakButtons({ plot }: PlotProps) {
+  const peaks = usePeaks({ plot });
+  return peaks.map(({ freqHz, x, y, width, label }) => (
+    <Tappable
+      key={freqHz}
+      aria-label={label}
+      // On Android the graph gets the touches on a view with no background. A radius makes one.
+      className="absolute rounded-full active:bg-chosen active:!opacity-20"
+      style={{ left: x - width / 2, top: y - PEAK_LABEL_SIZE / 2, width }}
+      onPress={() => goToPeak(freqHz)}
+    />
+  ));
 }

@@ -1,61 +1,124 @@
-import { findBand, placeReadout, READOUT, type Point } from '@musical-eq/core';
+import {
+  describePitch,
+  findBand,
+  formatDb,
+  heightDb,
+  peakColumns,
+  placeReadout,
+  READOUT,
+  type Grip,
+  type Point,
+} from '@musical-eq/core';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Label } from '../../../components/label';
-import { OWN_LAYER, useLive } from '../../../components/live/live';
+import { TextGrowth } from '../../../components/label';
+import { OWN_LAYER, useLive, type Live } from '../../../components/live/live';
 import { LivePlace } from '../../../components/live/live-place';
 import { LiveText } from '../../../components/live/live-text';
 import { useRedraw } from '../../../hooks/use-redraw';
-import { yielding } from '../../../services/pace';
-import { useGraphStore } from '../../../stores/graph-store';
-import { heardState, useScale } from '../../../stores/heard-state';
+import { yielding } from '../../../services/frame-throttle';
+import { currentPlot, useGraphStore } from '../../../stores/graph-store';
+import { heardScale, heardState } from '../../../stores/heard-state';
+import { curveScene } from './drawn-view';
 import { gripTexts } from './grip-text';
-import type { PlotProps } from './use-plot';
 
 const onNewValues = yielding(useGraphStore.subscribe);
+const LEFT = { width: '100%', textAlign: 'left' } as const;
+const RIGHT = { width: '100%', textAlign: 'right' } as const;
+const MOST_LISTED = 4;
 
-function gripped() {
-  const grip = useGraphStore.getState().grips.at(-1);
-  return { grip, band: findBand(heardState(), grip?.index ?? null) };
-}
+const bandOf = (grip?: Grip) => findBand(heardState(), grip?.index ?? null);
 
-/** What the band under the finger is, in the key's terms and in numbers. */
-export function Readout({ plot }: PlotProps) {
+/** The thing under one finger, in the key's terms and in numbers. */
+function OneGrip() {
   const { t } = useTranslation('graph');
-  const scale = useScale();
-  const place = useLive<Point>();
-  const live = {
-    title: useLive<string>(),
-    inKey: useLive<string>(),
-    remark: useLive<string>(),
-    values: useLive<string>(),
-  };
-
-  useRedraw(useGraphStore.subscribe, () => {
-    const { grip, band } = gripped();
-    if (!grip || !band) return;
-    place.current?.(placeReadout(grip.finger, grip.at, plot.width));
-  });
+  const [title, values] = [useLive<string>(), useLive<string>()];
+  const [inKey, outOfKey] = [useLive<string>(), useLive<string>()];
 
   useRedraw(onNewValues, () => {
-    const { grip, band } = gripped();
+    const grip = useGraphStore.getState().grips.at(-1);
+    const band = bandOf(grip);
     if (!grip || !band) return;
-    const { title, role, outside, values } = gripTexts(grip, band, scale);
-    live.title.current?.(title);
-    live.inKey.current?.(outside ? '' : role);
-    live.remark.current?.((outside ? role : '') + (grip.phase === 'fine' ? ` · ${t('fine')}` : ''));
-    live.values.current?.(grip.phase === 'held' ? t('releaseToEdit') : values);
+    const texts = gripTexts(grip, band, heardScale());
+    const remark = [texts.role, grip.phase === 'fine' && t('fine')].filter(Boolean).join(' · ');
+    title.current?.(texts.title);
+    inKey.current?.(texts.outside ? '' : remark);
+    outOfKey.current?.(texts.outside ? remark : '');
+    values.current?.(grip.phase === 'held' ? t('releaseToEdit') : texts.values);
+  });
+
+  const line = { numberOfLines: 1 };
+  return (
+    <>
+      <View className="h-5 justify-center">
+        <LiveText ref={title} size="title" box={LEFT} {...line} />
+        <LiveText ref={inKey} size="pill" tone="key" box={RIGHT} style={styles.over} {...line} />
+        <LiveText
+          ref={outOfKey}
+          size="pill"
+          tone="off-key"
+          box={RIGHT}
+          style={styles.over}
+          {...line}
+        />
+      </View>
+      <LiveText ref={values} size="caption" box={LEFT} {...line} />
+    </>
+  );
+}
+
+/** The number, note and height of the band under each of several fingers. */
+function SeveralGrips() {
+  const cells = useRef<(Live<string> | null)[]>([]);
+
+  useRedraw(onNewValues, () => {
+    const grips = useGraphStore
+      .getState()
+      .grips.slice(-MOST_LISTED)
+      .sort((a, b) => a.index - b.index);
+    cells.current.forEach((show, place) => {
+      const band = bandOf(grips[place]);
+      if (!band) return show?.('');
+      const { kind, tooth } = grips[place];
+      const db = tooth?.gainDb ?? heightDb(band, kind === 'tooth' ? 'node' : kind);
+      show?.(`${band.index + 1}: ${describePitch(band.freqHz, heardScale()).name} ${formatDb(db)}`);
+    });
+  });
+
+  return (
+    <View className="flex-row flex-wrap gap-y-0.5">
+      {Array.from({ length: MOST_LISTED }, (_, place) => (
+        <LiveText
+          key={place}
+          ref={(show) => void (cells.current[place] = show)}
+          size="pill"
+          numberOfLines={1}
+          box={{ width: '50%', textAlign: 'left' }}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Says what the fingers hold, from a place that covers neither that nor its peaks. */
+export function Readout() {
+  const several = useGraphStore(({ grips }) => grips.length > 1);
+  const place = useLive<Point>();
+
+  useRedraw(onNewValues, () => {
+    const grips = [...useGraphStore.getState().grips].reverse();
+    if (grips.length === 0) return;
+    const scene = curveScene(currentPlot());
+    const peaks = grips.map(bandOf).flatMap((band) => (band ? peakColumns(band, scene) : []));
+    const held = grips.flatMap(({ at, finger }) => [at, finger]);
+    place.current?.(placeReadout(held, peaks, scene.plot));
   });
 
   return (
     <LivePlace ref={place} testID="readout" aria-hidden pointerEvents="none" style={styles.box}>
-      <View className="absolute inset-0 justify-center gap-0.5 rounded-xl border border-track bg-raised web:[contain:strict]">
-        <Label size="title" numberOfLines={1} className="text-center">
-          <LiveText ref={live.title} size="title" />
-          <LiveText ref={live.inKey} size="pill" tone="key" />
-          <LiveText ref={live.remark} size="pill" tone="muted" />
-        </Label>
-        <LiveText ref={live.values} size="caption" numberOfLines={1} className="text-center" />
+      <View className="absolute inset-0 justify-center rounded-xl border border-track bg-raised px-3 web:[contain:strict]">
+        <TextGrowth value={1}>{several ? <SeveralGrips /> : <OneGrip />}</TextGrowth>
       </View>
     </LivePlace>
   );
@@ -63,4 +126,5 @@ export function Readout({ plot }: PlotProps) {
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', left: 0, top: 0, ...READOUT, ...OWN_LAYER },
+  over: { position: 'absolute' },
 });

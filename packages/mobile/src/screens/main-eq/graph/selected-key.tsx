@@ -1,25 +1,30 @@
-import { findBand, keyWidth, LIMITS, snapHz, xOfHz, type Point } from '@musical-eq/core';
+import { findBand, keyWidth, LIMITS, snapHz, xOfHz } from '@musical-eq/core';
 import { OWN_LAYER, useLive } from '../../../components/live/live';
-import { LivePlace } from '../../../components/live/live-place';
+import { LivePlace, type Placement } from '../../../components/live/live-place';
 import { useRedraw } from '../../../hooks/use-redraw';
-import { heardState, onHeardChange, useScale } from '../../../stores/heard-state';
+import { anyOf } from '../../../services/frame-loop';
+import { currentPlot } from '../../../stores/graph-store';
+import { heardScale, heardState, onHeardChange } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
-import type { PlotProps } from './use-plot';
+import { onViewport } from './drawn-view';
+
+const WIDTH = 16;
+const onChange = anyOf(onHeardChange, onViewport);
 
 /** A bar over the key that is nearest to the selected band. */
-export function SelectedKey({ plot }: PlotProps) {
-  const scale = useScale();
+export function SelectedKey() {
   const index = useViewStore((view) => view.selection.primary);
-  const place = useLive<Point>();
-  const width = Math.max(4, keyWidth(plot) - 2);
+  const place = useLive<Placement>();
 
-  useRedraw(onHeardChange, () => {
+  useRedraw(onChange, () => {
     const band = findBand(heardState(), index);
-    const x = band ? xOfHz(plot, snapHz(band.freqHz, 'notes', scale, LIMITS.freqHz)) : -width;
-    place.current?.({ x: x - width / 2, y: 0 });
+    if (!band) return place.current?.({ x: 0, y: 0, opacity: 0 });
+    const plot = currentPlot();
+    const x = xOfHz(plot, snapHz(band.freqHz, 'notes', heardScale(), LIMITS.freqHz));
+    place.current?.({ x: x - WIDTH / 2, y: 0, scaleX: Math.max(4, keyWidth(plot) - 2) / WIDTH });
   });
 
-  const bar = { width, height: 2, backgroundColor: usePalette().chosen };
+  const bar = { width: WIDTH, height: 2, backgroundColor: usePalette().chosen };
   return <LivePlace ref={place} pointerEvents="none" style={[bar, OWN_LAYER]} />;
 }

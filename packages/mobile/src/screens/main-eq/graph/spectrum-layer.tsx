@@ -1,45 +1,104 @@
-import { spectrumPath } from '@musical-eq/core';
-import { memo } from 'react';
-import { useLive } from '../../../components/live/live';
+import { spectrumHeight, spectrumPath, TINT_STEPS, tintPaths, type ByKey } from '@musical-eq/core';
+import { memo, useRef } from 'react';
+import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useLive, type Live } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
-import { onSpectrum } from '../../../services/audio/frames';
-import { yielding } from '../../../services/pace';
-import { liveSpectrum, useSpectrumStore } from '../../../stores/spectrum-store';
+import { anyOf } from '../../../services/frame-loop';
+import { useScale } from '../../../stores/heard-state';
 import { usePalette } from '../../../theme/theme';
+import { drawnPlot, onDrawnView } from './drawn-view';
+import { KeyPaths } from './key-paths';
 import { Layer, units } from './layer';
-import type { PlotProps } from './use-plot';
+import { onShownSpectrum, shownSpectrum, SILENCE } from './shown-spectrum';
+import { useDragging, type PlotProps } from './use-plot';
 
-const onNewSpectrum = yielding(onSpectrum);
-const never = () => () => undefined;
+const PIXELS = { atRest: 900_000, underFinger: 180_000 };
+/** The stripes begin a little under the cover's top, so that none shows round its edge. */
+const COVER_OVERLAP = 4;
+const STEPS = Array.from({ length: TINT_STEPS }, (_, step) => (step + 1) / TINT_STEPS);
 
-/** The sound before the equalizer is a plain fill, and the sound after it has an outline. */
-export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
-  const { ink } = usePalette();
-  const frozen = useSpectrumStore((spectrum) => spectrum.frozen);
-  const before = useLive<string>();
-  const after = useLive<string>();
+/** Still stripes in the notes' colours, on grey. In-key ones are brighter too. */
+function Tint({ width, height, top }: { width: number; height: number; top: number }) {
+  const palette = usePalette();
+  const scale = useScale();
+  const ground = useLive<string>();
+  const steps = useRef<(Live<ByKey> | null)[]>([]);
 
-  useRedraw(frozen ? never : onNewSpectrum, () => {
-    const frame = frozen ?? liveSpectrum.getState();
-    if (!frame) return;
-    before.current?.(spectrumPath(frame.before, plot));
-    after.current?.(spectrumPath(frame.after, plot));
+  useRedraw(onDrawnView, () => {
+    ground.current?.(`M${units(1)} 0H${units(width - 1)}V${units(height)}H${units(1)}Z`);
+    tintPaths(drawnPlot(), scale).forEach((paths, step) => steps.current[step]?.(paths));
   });
 
   return (
-    <Layer {...plot}>
-      <LivePath ref={before} testID="spectrum-before" fill={ink} fillOpacity={0.08} />
-      <LivePath
-        ref={after}
-        testID="spectrum-after"
-        fill={ink}
-        fillOpacity={0.07}
-        stroke={ink}
-        strokeOpacity={0.3}
-        strokeWidth={units(0.75)}
-        strokeLinejoin="bevel"
-      />
+    <Layer width={width} height={height} top={top} upright>
+      <LivePath ref={ground} fill={palette['spectrum-after']} />
+      {STEPS.map((strength, step) => (
+        <KeyPaths
+          key={step}
+          ref={(show) => void (steps.current[step] = show)}
+          name={`tint-${step}`}
+          opacity={0.95 * strength}
+          outOfKeyOpacity={0.8 * strength}
+        />
+      ))}
+    </Layer>
+  );
+}
+
+const onChange = anyOf(onShownSpectrum, onDrawnView);
+
+/**
+ * Only two plain fills move. One covers the stripes above the sound after the EQ. The other lays the
+ * sound before it over them in grey, so what the EQ adds is bright, and what it takes out is grey.
+ */
+export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
+  const palette = usePalette();
+  const dragging = useDragging();
+  const [before, after] = [useLive<string>(), useLive<string>()];
+  const { width } = plot;
+  const height = spectrumHeight(plot);
+  const top = plot.height - height;
+
+  useRedraw(onChange, () => {
+    const frame = shownSpectrum() ?? SILENCE;
+    after.current?.(spectrumPath(frame.after, drawnPlot(), 'above'));
+    before.current?.(spectrumPath(frame.before, drawnPlot(), 'below'));
+  });
+
+  return (
+    <>
+      <Tint width={width} height={height - COVER_OVERLAP} top={top + COVER_OVERLAP} />
+      <Layer
+        {...{ width, height, top }}
+        testID="spectrum-layer"
+        pixels={dragging ? PIXELS.underFinger : PIXELS.atRest}
+      >
+        <LivePath ref={after} testID="spectrum-after" fill={palette.well} />
+        <LivePath
+          ref={before}
+          testID="spectrum-before"
+          fill={palette['spectrum-before']}
+          fillOpacity={0.5}
+        />
+      </Layer>
+    </>
+  );
+});
+
+/** Lets the spectrum fade toward the plot's floor, where the axis's labels are. */
+export const SpectrumFade = memo(function SpectrumFade({ plot }: PlotProps) {
+  const { well } = usePalette();
+  const height = Math.round(0.6 * spectrumHeight(plot));
+  return (
+    <Layer width={plot.width} height={height} top={plot.height - height} pixels={10_000}>
+      <Defs>
+        <LinearGradient id="fade" x1={0} x2={0} y1={0} y2={1}>
+          <Stop offset={0} stopColor={well} stopOpacity={0} />
+          <Stop offset={1} stopColor={well} stopOpacity={0.85} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={units(plot.width)} height={units(height)} fill="url(#fade)" />
     </Layer>
   );
 });

@@ -1,32 +1,44 @@
-import { FULL_VIEW, narrowestPeakCents, samplesFor, type Plot } from '@musical-eq/core';
-import { useMemo, useSyncExternalStore } from 'react';
-import { requestDraw } from '../../../services/frame-loop';
+import type { Band, Plot } from '@musical-eq/core';
+import { useEffect, useMemo, useState } from 'react';
+import { QUIET_MS } from '../../../hooks/use-settled';
 import { useGraphStore } from '../../../stores/graph-store';
-import { useHeard, useScale } from '../../../stores/heard-state';
-import { useHostStore } from '../../../stores/host-store';
+import { heardState, onHeardChange } from '../../../stores/heard-state';
 import { useSettingsStore } from '../../../stores/settings-store';
 
 export interface PlotProps {
   plot: Plot;
 }
 
-/** Each finger of a pinch reports its own move, and a frame needs only the last. */
-const onceAFrame = (changed: () => void) => useGraphStore.subscribe(() => requestDraw(changed));
-
+/** The plot as it was when the view last stood still, so that a pinch or a pan renders nothing. */
 export function usePlot(): Plot {
   const width = useGraphStore((graph) => graph.width);
   const height = useGraphStore((graph) => graph.height);
-  const viewport = useSyncExternalStore(onceAFrame, () => useGraphStore.getState().viewport);
+  const viewport = useGraphStore((graph) => graph.restingViewport);
   const rangeDb = useSettingsStore((settings) => settings.graphRangeDb);
   return useMemo(() => ({ width, height, viewport, rangeDb }), [width, height, viewport, rangeDb]);
 }
 
-export function useSamples(width: number, viewport = FULL_VIEW) {
-  const { tuningA4Hz } = useScale();
-  const narrowestCents = useHeard((state) => narrowestPeakCents(state.bands));
-  const sampleRate = useHostStore((host) => host.sampleRate);
-  return useMemo(
-    () => samplesFor({ viewport, width, tuningA4Hz, narrowestCents, sampleRate }),
-    [viewport, width, tuningA4Hz, narrowestCents, sampleRate],
-  );
+/** Whether a finger is moving a handle. */
+export const useDragging = (): boolean =>
+  useGraphStore(({ grips }) => grips.some(({ phase }) => phase === 'moving' || phase === 'fine'));
+
+/** The bands as they were when they last stood still with no finger on them, so that a drag renders nothing. */
+export function useRestingBands(): Band[] {
+  const [bands, setBands] = useState(() => heardState().bands);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function waitForRest() {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        if (useGraphStore.getState().grips.length > 0) waitForRest();
+        else setBands(heardState().bands);
+      }, QUIET_MS);
+    }
+    const stop = onHeardChange(waitForRest);
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, []);
+  return bands;
 }

@@ -1,0 +1,81 @@
+import { bandCurveDb, writeWeights, noteGainDb } from '../dsp';
+import { isHarmonic } from '../state/band-traits';
+import type { Band, Scale } from '../state/types';
+import type { Samples } from './sampling';
+
+/** What a band's curves depend on, besides the band. */
+export interface CurveContext {
+  scale: Scale;
+  samples: Samples;
+  /** How far its dynamics have moved each band, by index. A band with no entry is at rest. */
+  gainChangeDb?: ArrayLike<number>;
+}
+
+/** A smaller move would not show, and would cost a new curve. */
+const CHANGE_STEP_DB = 0.05;
+
+const changeDbOf = (band: Band, { gainChangeDb }: CurveContext): number =>
+  gainChangeDb?.[band.index] && band.dynamics?.enabled
+    ? Math.round(gainChangeDb[band.index] / CHANGE_STEP_DB) * CHANGE_STEP_DB
+    : 0;
+
+/** Keeps each band's last result, at rest and as its dynamics move it. Bands never change in place. */
+function cached<T>(compute: (band: Band, context: CurveContext, changeDb: number) => T) {
+  type Entry = { scale: Scale | null; changeDb: number; value: T };
+  const bySamples = new WeakMap<Samples, WeakMap<Band, Entry[]>>();
+  return (band: Band, context: CurveContext): T => {
+    let byBand = bySamples.get(context.samples);
+    if (!byBand) bySamples.set(context.samples, (byBand = new WeakMap()));
+    let entries = byBand.get(band);
+    if (!entries) byBand.set(band, (entries = []));
+    const scale = isHarmonic(band.type) ? context.scale : null;
+    const changeDb = changeDbOf(band, context);
+    const place = changeDb === 0 ? 0 : 1;
+    if (entries[place]?.scale !== scale || entries[place].changeDb !== changeDb) {
+      entries[place] = { scale, changeDb, value: compute(band, context, changeDb) };
+    }
+    return entries[place].value;
+  };
+}
+
+/** A band's true curve at the samples. */
+export const curveOf = cached((band, { scale, samples }, changeDb) =>
+  bandCurveDb(band, scale, samples.grid, changeDb),
+);
+
+const SHARP_DB = 0.3;
+const TIP_SAMPLES = 12;
+
+/** The frequencies between the samples that a plain band needs to keep its sharp tips. */
+export const tipsOf = cached((band, context, changeDb) => {
+  const db = curveOf(band, context);
+  const { freqsHz } = context.samples.grid;
+  const tipsHz: number[] = [];
+  for (let i = 1; i < db.length - 1; i++) {
+    const rise = db[i] - db[i - 1];
+    const fall = db[i] - db[i + 1];
+    if (rise * fall < 0 || Math.abs(rise + fall) < SHARP_DB) continue;
+    const [low, high] = [freqsHz[i - 1], freqsHz[i + 1]];
+    for (let k = 1; k < TIP_SAMPLES; k++) tipsHz.push(low + ((high - low) * k) / TIP_SAMPLES);
+    if (band.freqHz > low && band.freqHz < high) tipsHz.push(band.freqHz);
+  }
+  return { tipsHz, changeDb };
+});
+
+/** The lines that a harmonic band's notes reach at an amount of 100%, at the samples. */
+export const envelopesOf = cached((band, { samples }, changeDb) => {
+  const inKey = new Float64Array(samples.octaves.length);
+  const outOfKey = new Float64Array(inKey.length);
+  const [inKeyDb, outOfKeyDb] = [band.inKeyGainDb + changeDb, band.outKeyGainDb];
+  writeWeights(inKey, band, samples.grid.freqsHz);
+  for (let i = 0; i < inKey.length; i++) {
+    outOfKey[i] = inKey[i] * outOfKeyDb;
+    inKey[i] *= inKeyDb;
+  }
+  return { inKey, outOfKey };
+});
+
+/** A harmonic band's gain at each of the samples' notes. */
+export const noteGainsOf = cached((band, { scale, samples }, changeDb) =>
+  Float64Array.from(samples.notes, ({ midi }) => noteGainDb(band, scale, midi, changeDb)),
+);
