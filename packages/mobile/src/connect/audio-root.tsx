@@ -8,6 +8,7 @@ import { feedPlayer } from './player-feed';
 import { recoverHosts, replaceHost } from './recovery';
 import { feedSpectrum } from './spectrum-feed';
 import { keepAwakeWhileBusy } from './keep-awake';
+import { feedLatency } from './latency-feed';
 import { renewAfterBackground } from './renew-after-background';
 import { followTracks } from './track-feed';
 import { watchHost } from './watchdog';
@@ -20,6 +21,7 @@ export function AudioRoot() {
       ...feedEq(),
       ...feedPlayer(),
       ...followTracks(),
+      ...feedLatency(),
       ...feedAnalysis(),
       ...recoverHosts(),
       ...watchHost(),

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { closePanel, openPanel } from '../stores/view-store';
 import { mountPlayer, page, pick, press, wait } from '../testing/phone-player';
 
 jest.mock('expo-keep-awake');
@@ -46,6 +47,15 @@ it.each([
   await end();
   await wait(0);
   expect(awakeFor.size).toBe(0);
+});
+
+it('each host has low latency while the resonator’s keys are on screen', async () => {
+  act(() => openPanel('play'));
+  expect(page.sent('lowLatency')).toMatchObject([{ enabled: true }]);
+  await page.kill();
+  await page.start();
+  act(() => closePanel('play'));
+  expect(page.sent('lowLatency')).toMatchObject([{ enabled: true }, { enabled: false }]);
 });
 
 const HOSTS_AFTER_A_LOCK = Platform.OS === 'ios' ? 2 : 1;
