@@ -57,8 +57,8 @@ export default tseslint.config(
     ...UI,
   ),
   forbid(
-    ['packages/mobile/src/**'],
-    'The app imports the other packages by their public entries.',
+    ['packages/{mobile,plugin}/src/**'],
+    'The app and the plugin import the other packages by their public entries.',
     ...ACROSS_PACKAGES,
   ),
   forbid(

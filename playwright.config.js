@@ -16,6 +16,11 @@ export default defineConfig({
   projects: [
     { name: 'audio', testDir: 'tests/audio', testMatch: '*.spec.ts' },
     {
+      name: 'plugin',
+      testDir: 'tests/plugin',
+      use: { ...touch, viewport: { width: 1180, height: 820 } },
+    },
+    {
       name: 'tablet',
       testDir: 'tests/app',
       testMatch: '*.spec.ts',

@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/{core,audio}/src/**/*.test.ts', 'tests/**/*.test.ts'],
+    include: ['packages/{core,audio,plugin}/src/**/*.test.ts', 'tests/**/*.test.ts'],
     setupFiles: ['tests/support/seed.ts'],
     testTimeout: 120_000,
   },

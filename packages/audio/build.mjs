@@ -1,7 +1,7 @@
 // Bundles the host with its three threads inside: dist/host.js for the web app, and dist/page.js,
 // the same host as one HTML page, for the web view on phones.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { build } from 'esbuild';
+import { bundler, inlineScript } from './bundle.mjs';
 
 const ROOT = import.meta.dirname;
 
@@ -9,20 +9,7 @@ const ROOT = import.meta.dirname;
 const POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:; worker-src blob:; media-src blob:";
 
-async function bundle(entry, options) {
-  const { outputFiles } = await build({
-    absWorkingDir: ROOT,
-    entryPoints: [`src/${entry}.ts`],
-    bundle: true,
-    minify: true,
-    format: 'iife',
-    target: ['safari16', 'chrome100'],
-    write: false,
-    ...options,
-  });
-  return outputFiles[0].text;
-}
-
+const bundle = bundler(ROOT);
 const [worklet, stream, job] = await Promise.all(
   ['worklet/index', 'workers/stream', 'workers/job'].map((entry) => bundle(entry)),
 );
@@ -33,7 +20,7 @@ const script = await bundle('page/index', { define });
 const html = [
   '<!doctype html><meta charset="utf-8">',
   `<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
-  `<script>${script.replaceAll('<!--', '\\x3C!--')}</script>`,
+  inlineScript(script),
 ].join('');
 
 mkdirSync(`${ROOT}/dist`, { recursive: true });

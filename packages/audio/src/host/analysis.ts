@@ -7,6 +7,11 @@ import type { SharedTrack } from './shared-track';
 
 type StateCommand = Extract<Command, { type: 'state' }>;
 
+/** What there is to listen to, and the way to the engine. The plugin has one too. */
+type Source = Pick<Playback, 'tracks' | 'isLive' | 'sampleRate'> & {
+  threads: Pick<Playback['threads'], 'tell' | 'openTap'>;
+};
+
 interface Input {
   worker: AnalysisWorker;
   isAnalysed: boolean;
@@ -32,7 +37,7 @@ export class Analysis {
   private lastEffect = 'null';
 
   constructor(
-    private readonly playback: Playback,
+    private readonly playback: Source,
     private readonly edits: { readonly state: PluginState; readonly timeline: TimelineChange[] },
     private readonly emit: (event: HostEvent) => void,
   ) {}

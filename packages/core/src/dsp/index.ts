@@ -11,7 +11,7 @@ export {
 export { createAudioEngine, type AudioEngine } from './engine/engine';
 export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';
-export { warmUpEngine } from './engine/warm-up';
+export { warmUpEngine, warmUpSteps } from './engine/warm-up';
 export { powerToLufs } from './loudness/gating';
 export { kWeightingPower } from './loudness/k-weighting';
 export { LoudnessMeter, measureLoudness, type Loudness } from './loudness/loudness-meter';

@@ -1,9 +1,9 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { shieldLastTap } from '../components/tap-shield';
 import { MainEqScreen } from '../screens/main-eq/main-eq-screen';
-import { PlayerScreen } from '../screens/player/player-screen';
 import { PresetsScreen } from '../screens/presets/presets-screen';
 import { AppSettingsScreen } from '../screens/settings/app-settings-screen';
 import { usePalette, useScheme } from '../theme/theme';
@@ -31,18 +31,26 @@ const BROWSER_HISTORY = {
   getStateFromPath: () => undefined,
 };
 
-export function RootStack() {
+interface RootStackProps {
+  PlayerScreen?: ComponentType;
+  /** In a plugin, the browser's history is its host's. */
+  ownsHistory?: boolean;
+}
+
+export function RootStack({ PlayerScreen, ownsHistory }: RootStackProps) {
   const colors = { ...DarkTheme.colors, background: usePalette().screen };
   return (
     <NavigationContainer
       theme={{ ...DarkTheme, dark: useScheme() === 'dark', colors }}
-      linking={BROWSER_HISTORY}
+      linking={ownsHistory ? BROWSER_HISTORY : undefined}
       onStateChange={() => shieldLastTap()}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="MainEq" component={MainEqScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} options={BACK_FROM_EDGE_ONLY} />
+        {PlayerScreen && (
+          <Stack.Screen name="Player" component={PlayerScreen} options={BACK_FROM_EDGE_ONLY} />
+        )}
         <Stack.Screen name="Presets" component={PresetsScreen} />
         <Stack.Screen name="Settings" component={AppSettingsScreen} />
       </Stack.Navigator>

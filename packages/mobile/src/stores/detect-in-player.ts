@@ -1,19 +1,10 @@
 import { MIN_SIGNAL_SEC } from '@musical-eq/core';
-import i18next from 'i18next';
 import { playheadSec } from '../services/audio/frames';
-import { runJob } from '../services/audio/jobs';
 import { useAnalysisStore } from './analysis-store';
-import {
-  beginDetection,
-  cancelDetection,
-  failDetection,
-  finishDetection,
-  showDetectionProgress,
-  type DetectionSource,
-} from './detection-store';
-import { heardSlot } from './heard-state';
+import { beginDetection, cancelDetection, type DetectionSource } from './detection-store';
 import { hostReady } from './host-store';
 import { usePlayerStore } from './player-store';
+import { runDetection } from './run-detection';
 import { currentSong } from './song-store';
 import { waitForState } from './wait-for-state';
 
@@ -39,16 +30,5 @@ export async function detectInPlayer() {
   await waitForState(usePlayerStore, ({ opening }) => opening.main === null);
   if (!(await hostReady())) return cancelDetection();
   if (waiting.aborted) return;
-
-  const [source, slot] = [chooseSource(), heardSlot()];
-  const signal = beginDetection(source);
-  const span = 'fromSec' in source ? { fromSec: source.fromSec, toSec: source.toSec } : undefined;
-  const result = await runJob('detected', (id) => ({ type: 'detect', id, span }), {
-    signal,
-    onProgress: showDetectionProgress,
-  });
-  if (signal.aborted) return;
-  if (result.type === 'detected') finishDetection(result.detection, slot);
-  else if (result.code === 'cancelled') cancelDetection();
-  else failDetection(i18next.t('player:detectionFailed'));
+  await runDetection(chooseSource());
 }

@@ -4,11 +4,11 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { usePlayerStore } from '../../stores/player-store';
 import { chooseSidechain } from '../../stores/track-actions';
-import { Warning } from '../../panels/parts/warning';
+import { NoSidechain } from '../../panels/parts/no-sidechain';
 
 /** The file that a band set to Sidechain listens to, and a way to load one. */
 export function SidechainRow() {
-  const { t } = useTranslation(['panels', 'player']);
+  const { t } = useTranslation('panels');
   const name = usePlayerStore(
     ({ opening, sidechain }) => opening.sidechain ?? sidechain?.file?.name,
   );
@@ -19,12 +19,7 @@ export function SidechainRow() {
           {name}
         </Label>
       ) : (
-        <View className="shrink pb-1">
-          <Warning>{t('player:sidechain.none')}</Warning>
-          <Label size="caption" tone="muted">
-            {t('dynamics.listensToItself')}
-          </Label>
-        </View>
+        <NoSidechain />
       )}
       <Pill
         icon="folder"

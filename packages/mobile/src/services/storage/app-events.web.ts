@@ -1,3 +1,5 @@
+import { fullKey } from './storage';
+
 export function onLeaving(listener: () => void): () => void {
   const listening = new AbortController();
   const { signal } = listening;
@@ -8,7 +10,7 @@ export function onLeaving(listener: () => void): () => void {
 
 /** Calls back when another tab has written the key. */
 export function onForeignWrite(key: string, listener: () => void): () => void {
-  const onStorage = (event: StorageEvent) => event.key === key && listener();
+  const onStorage = (event: StorageEvent) => event.key === fullKey(key) && listener();
   window.addEventListener('storage', onStorage);
   return () => window.removeEventListener('storage', onStorage);
 }

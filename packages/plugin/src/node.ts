@@ -1,0 +1,50 @@
+import { readState, type PluginState } from '@musical-eq/core';
+import type { WebAudioModule } from '@webaudiomodules/api';
+import { WamNode } from '@webaudiomodules/sdk';
+import { Session } from './session';
+
+/** The first input is the sound, and the second the sidechain. */
+export class EqualizerNode extends WamNode {
+  readonly session: Session;
+
+  constructor(module: WebAudioModule) {
+    const context = module.audioContext;
+    super(module, {
+      numberOfInputs: 2,
+      outputChannelCount: [2],
+      channelCount: 2,
+      channelCountMode: 'explicit',
+      processorOptions: { isRunning: context.state === 'running' },
+    });
+    this.session = new Session(this.port, context.sampleRate);
+  }
+
+  override async getState(): Promise<PluginState> {
+    await this.hearFromProcessor();
+    return structuredClone(this.session.state);
+  }
+
+  /** Rejects with "Not a valid EQ state" and its reason, and then changes nothing. */
+  override async setState(value: unknown): Promise<void> {
+    const { state, warnings } = readState(value);
+    for (const warning of warnings) console.warn(`${DESCRIPTOR.name}: ${warning}`);
+    await this.hearFromProcessor();
+    this.session.load(state);
+    await this.hearFromProcessor();
+  }
+
+  override destroy(): void {
+    this.session.close();
+    super.destroy();
+  }
+
+  override _onMessage(message: MessageEvent): void {
+    if ('type' in message.data) this.session.onProcessorEvent(message.data);
+    else super._onMessage(message);
+  }
+
+  /** Once the processor answers, it has every earlier command and has reported all automation. */
+  private async hearFromProcessor(): Promise<void> {
+    await this.getCompensationDelay();
+  }
+}

@@ -1,0 +1,78 @@
+import { BLOCK_FRAMES, silentBlock, Taps } from '@musical-eq/audio/parts';
+import type { ParameterValues } from '@musical-eq/audio/plugin-messages';
+import { createAudioEngine, defaultState, LoudnessMeter } from '@musical-eq/core';
+import { AutomationLog, withParameters } from '../automation';
+import type { ProcessorCommand, ProcessorEvent } from '../wire';
+
+/** An input has no channels between its sources' notes, just as when nothing is connected. */
+const SIDECHAIN_HOLD_SEC = 5;
+const SILENCE = silentBlock(2, BLOCK_FRAMES);
+
+/** All that one instance does on the audio thread. */
+export class Effect {
+  state = defaultState();
+  private applied: unknown = null;
+  private readonly engine = createAudioEngine(sampleRate);
+  private readonly loudness = new LoudnessMeter(sampleRate);
+  private readonly taps = new Taps(sampleRate);
+  private readonly automation = new AutomationLog();
+  private unreported: Partial<ParameterValues> | null = null;
+  private reportCount = 0;
+  private sidechainFramesLeft = 0;
+  private hasEditor = false;
+
+  constructor(private readonly emit: (event: ProcessorEvent) => void) {}
+
+  receive(command: ProcessorCommand): void {
+    switch (command.type) {
+      case 'state':
+        this.state = this.automation.update(command.state, command.slotSerial);
+        return;
+      case 'listening':
+        return this.engine.setListening(command.listening);
+      case 'resetLoudness':
+        return this.loudness.resetTotals();
+      case 'tap':
+        if (command.listener === 'spectrum') this.hasEditor = command.port !== null;
+        return this.taps.connect(command.listener, command.port);
+    }
+  }
+
+  automate(values: Partial<ParameterValues>): void {
+    this.state = withParameters(this.state, values);
+    this.automation.record(values, this.reportCount + 1);
+    this.unreported = { ...this.unreported, ...values };
+  }
+
+  reportAutomation(): void {
+    const values = this.unreported;
+    this.unreported = null;
+    if (values) this.emit({ type: 'automated', values, serial: ++this.reportCount });
+  }
+
+  /** Each input has two channels, or none. */
+  process([input, sidechain]: Float32Array[][], output: Float32Array[]): void {
+    const { engine, taps } = this;
+    if (this.state !== this.applied) engine.setState((this.applied = this.state));
+    output.forEach((samples, side) => samples.set(input[side] ?? SILENCE[side]));
+    taps.record('before', output);
+    engine.process(output, this.holdSidechain(sidechain));
+    taps.record('after', output);
+    this.loudness.process(output);
+    if (!taps.endBlock()) return;
+    this.reportAutomation();
+    const meters = engine.readMeters();
+    if (this.hasEditor)
+      this.emit({ type: 'frame', positionSec: 0, meters, loudness: this.loudness.read() });
+  }
+
+  private holdSidechain(channels: Float32Array[]): Float32Array[] | undefined {
+    const wasConnected = this.sidechainFramesLeft > 0;
+    if (channels.length > 0) this.sidechainFramesLeft = SIDECHAIN_HOLD_SEC * sampleRate;
+    else this.sidechainFramesLeft -= BLOCK_FRAMES;
+    const connected = this.sidechainFramesLeft > 0;
+    if (connected !== wasConnected) this.emit({ type: 'sidechain', connected });
+    if (!connected) return undefined;
+    return channels.length > 0 ? channels : SILENCE;
+  }
+}
