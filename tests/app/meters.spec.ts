@@ -63,7 +63,7 @@ test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
   await ear.expectLevel(-36);
 });
 
-test('the threshold starts from the band’s live level, which its slider shows @tablet', async ({
+test('the threshold starts from the band’s live level, which its slider shows @tablet @realtime', async ({
   app,
   page,
   player,
@@ -79,13 +79,15 @@ test('the threshold starts from the band’s live level, which its slider shows 
   await expect.poll(() => filled(page.getByTestId('band-level'))).toBeCloseTo(20 / 60, 2);
 });
 
-test('dynamics that are turned on in a pause act once the song plays @phone', async ({
+test('dynamics that are turned on in a pause act once the song plays @phone @realtime', async ({
   app,
   page,
   player,
 }) => {
-  await player.start({ state: stateWith([{ freqHz: 2500, q: 12 }]) });
-  await expect.poll(() => page.getByTestId('key-chip').textContent()).toContain('%');
+  await player.start({ state: stateWith([{ freqHz: 6000, q: 20 }]) });
+  // The notes heard show that the song's analysis is done.
+  await openPanel(app, 'Key');
+  await expect(page.getByTestId('notes-heard')).toBeVisible({ timeout: 40_000 });
   const editor = await openBandEditor(app);
   await editor.toggle('Dynamics').tap();
   await app.button('Play').tap();
@@ -94,7 +96,10 @@ test('dynamics that are turned on in a pause act once the song plays @phone', as
     .toBeLessThan(-1);
 });
 
-test('a sidechain with nothing in the band’s region says so @tablet', async ({ app, player }) => {
+test('a sidechain with nothing in the band’s region says so @tablet @realtime', async ({
+  app,
+  player,
+}) => {
   const dynamics = { ...defaultDynamics(), source: 'sidechain' };
   await playTone(app, player, -20, stateWith([{ freqHz: 5000, dynamics }]));
   const editor = await openBandEditor(app);
@@ -105,7 +110,7 @@ test('a sidechain with nothing in the band’s region says so @tablet', async ({
   await expect(warning).toBeHidden();
 });
 
-test('the transport shows the output limiter at work, and Master shows both', async ({
+test('the transport shows the output limiter at work, and Master shows both @realtime', async ({
   app,
   page,
   player,
@@ -126,7 +131,7 @@ test('the transport shows the output limiter at work, and Master shows both', as
   await expect(page.getByTestId('limiting')).toHaveText('', { timeout: 40_000 });
 });
 
-test('Master shows loudness and true peak, which outlast a pause until they are reset', async ({
+test('Master shows loudness and true peak, which outlast a pause until they are reset @phone @realtime', async ({
   app,
   page,
   player,
@@ -134,6 +139,8 @@ test('Master shows loudness and true peak, which outlast a pause until they are 
   await playTone(app, player, -20);
   const master = await openPanel(app, 'Master');
   await expectDb(page.getByTestId('shortTermLufs'), -23);
+  // The tone's sudden start has a true peak of its own.
+  await master.button(/^Reset loudness/).tap();
   await expectDb(page.getByTestId('integratedLufs'), -23);
   await app.button('Pause').tap();
   await expect(page.getByTestId('shortTermLufs')).toHaveText('–', { timeout: 40_000 });

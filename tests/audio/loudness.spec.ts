@@ -13,12 +13,14 @@ function ebur128(file) {
 }
 
 for (const channelCount of [1, 2]) {
-  test(`a ${channelCount}-channel track, played through, reads as FFmpeg reads it`, async ({
+  test(`a ${channelCount}-channel track, played through, reads as FFmpeg reads it @realtime`, async ({
     host,
   }) => {
     const rate = host.sampleRate;
-    // Noise that swells, and then a second of silence for the gate.
-    const side = (seed) => noise(4, rate, seed).map((x, i) => (i < 3 * rate ? (x * i) / rate : 0));
+    // Noise that swells, and then a second of silence for the gate. Like music, it has little at
+    // Nyquist, where FFmpeg's own oversampling can miss a peak by 0.2 dB.
+    const side = (seed) =>
+      noise(4, rate, seed).map((x, i, all) => (i < 3 * rate ? ((x + all[i + 1]) * i) / rate : 0));
     const file = wav(rate, ...[1, 2].slice(0, channelCount).map(side));
     const expected = ebur128(file);
     test.skip(!expected, 'FFmpeg is not installed');
@@ -33,7 +35,7 @@ for (const channelCount of [1, 2]) {
   });
 }
 
-test('delta is heard, and is not exported', async ({ host }) => {
+test('delta is heard, and is not exported @realtime', async ({ host }) => {
   const rate = host.sampleRate;
   await host.open(wav(rate, tone(1000, -20, 1, rate)));
   host.setState(withBands({ freqHz: 1000, gainDb: -1 }));

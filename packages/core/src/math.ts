@@ -19,3 +19,10 @@ export const roundTo = (value: number, decimals: number): number =>
 export const dbToGain = (db: number): number => 10 ** (db / 20);
 
 export const gainToDb = (gain: number): number => 20 * Math.log10(gain);
+
+/** The modified Bessel function I₀, of which a Kaiser window is made. */
+export function besselI0(x: number): number {
+  let sum = 1;
+  for (let k = 1, term = 1; term > 1e-12 * sum; k++) sum += term *= (x / (2 * k)) ** 2;
+  return sum;
+}

@@ -14,6 +14,7 @@ const ACTIONS: WorkletCommand['type'][] = [
   'pause',
   'seek',
   'halt',
+  'resetLoudness',
   'track',
   'closeSidechain',
   'tap',

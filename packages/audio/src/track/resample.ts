@@ -1,4 +1,4 @@
-import { mod } from '@musical-eq/core';
+import { besselI0, mod } from '@musical-eq/core';
 import { isStored, readFrames, silentBlock, type Block, type Track } from './track';
 
 // A Kaiser-windowed sinc, read from a table (Julius O. Smith, "Digital Audio Resampling").
@@ -7,12 +7,6 @@ const KAISER_BETA = 10;
 /** The middle of the transition band, as a part of the lower Nyquist frequency. */
 const CUTOFF = 0.98;
 const STEPS_PER_CROSSING = 512;
-
-function besselI0(x: number): number {
-  let sum = 1;
-  for (let k = 1, term = 1; term > 1e-12 * sum; k++) sum += term *= (x / (2 * k)) ** 2;
-  return sum;
-}
 
 const buildKernel = (): Float64Array =>
   Float64Array.from({ length: ZERO_CROSSINGS * STEPS_PER_CROSSING + 2 }, (_, step) => {

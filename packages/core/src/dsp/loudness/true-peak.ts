@@ -1,4 +1,4 @@
-import { clamp } from '../../math';
+import { besselI0, clamp } from '../../math';
 
 /** The interpolator reads this many frames on each side, so its results are this late. */
 export const TRUE_PEAK_DELAY = 16;
@@ -6,17 +6,11 @@ export const TRUE_PEAK_DELAY = 16;
 const TAPS = 2 * TRUE_PEAK_DELAY;
 const CHUNK_FRAMES = 4096;
 const OVERSAMPLED_RATE = 192000;
-const KAISER_BETA = 8;
+const KAISER_BETA = 9;
 /** A gap is interpolated only if a sample at its edge is within 7 dB of the level that matters, */
 const SAMPLE_MARGIN = 0.45;
 /** and all through only if that sample or the gap's midpoint is within 2 dB of it. */
 const MIDPOINT_MARGIN = 0.8;
-
-function besselI0(x: number): number {
-  let sum = 1;
-  for (let k = 1, term = 1; k < 30; k++) sum += term *= (x / (2 * k)) ** 2;
-  return sum;
-}
 
 /** A Kaiser-windowed sinc that gives the value `fraction` of the way between its middle taps. */
 function interpolator(fraction: number): Float64Array {
