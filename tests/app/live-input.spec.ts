@@ -69,6 +69,8 @@ test('live input starts muted, and is heard through the EQ once monitored @table
   await app.button('Live input').tap();
   await expect(player.toast('Put on headphones')).toBeVisible();
   await expect(player.name).toHaveText('Live input');
+  await expect(player.seekBar).toHaveCount(0);
+  await expect(page.getByText('Live input has no position')).toBeVisible();
   await expect(page.getByTestId('level-output-0').locator('div').last()).toBeInViewport({
     ratio: 0.5,
   });

@@ -40,7 +40,7 @@ export function drivePlayer(page, app) {
     /** The point on the seek bar that is this fraction of the way through the track. */
     async pointAt(fraction) {
       const { x, y, width, height } = await player.seekBar.boundingBox();
-      return { x: x + 9 + (width - 18) * fraction, y: y + height / 2 };
+      return { x: x + width * fraction, y: y + height / 2 };
     },
     seek: async (fraction) => app.touch.tap(await player.pointAt(fraction)),
   };

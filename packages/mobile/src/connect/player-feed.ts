@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import { flushState } from '../services/audio/state-sender';
 import { useHostStore } from '../stores/host-store';
 import { showLiveError } from '../stores/live-actions';
-import { usePlayerStore } from '../stores/player-store';
+import { sendLoop, usePlayerStore } from '../stores/player-store';
 import { notify } from '../stores/notice-store';
 import { showPlayhead } from '../services/audio/frames';
 import { onHost, send } from '../services/audio/link';
@@ -17,6 +17,9 @@ function sendTimeline() {
 /** Keeps the player's stores and the host in step. */
 export const feedPlayer = () => [
   useSongStore.subscribe(({ timeline }, before) => timeline !== before.timeline && sendTimeline()),
+  useSongStore.subscribe(
+    ({ loopRegion }, before) => loopRegion !== before.loopRegion && sendLoop(),
+  ),
   // Opening a track empties the host's timeline, also when the song is the same one.
   usePlayerStore.subscribe(({ track }, before) => track !== before.track && sendTimeline()),
   onHost('frame', ({ positionSec }) => {

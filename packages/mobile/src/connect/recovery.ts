@@ -1,11 +1,11 @@
 import i18next from 'i18next';
 import { startNewHost, useHostStore } from '../stores/host-store';
-import { DEMO_TRACK, seekTo, usePlayerStore } from '../stores/player-store';
+import { DEMO_TRACK, seekTo, sendLoop, usePlayerStore } from '../stores/player-store';
 import { notify } from '../stores/notice-store';
 import { adoptTrack, clearSidechain } from '../stores/track-actions';
 import { playheadSec } from '../services/audio/frames';
 import { abandonJobs } from '../services/audio/jobs';
-import { disconnect, onHost, send } from '../services/audio/link';
+import { disconnect, onHost } from '../services/audio/link';
 import { openInHost } from '../stores/open-in-host';
 
 /** After this many hosts in a row have died while starting, wait for the user to try again. */
@@ -18,9 +18,9 @@ let restoring: AbortController | undefined;
 async function restore(sampleRate: number) {
   restoring?.abort();
   const { signal } = (restoring = new AbortController());
-  const { track, loop } = usePlayerStore.getState();
+  const { track } = usePlayerStore.getState();
   useHostStore.setState({ sampleRate });
-  send({ type: 'loop', enabled: loop });
+  sendLoop();
 
   const reopened = await openInHost('main', track.file, signal);
   const demo = !reopened && track.file ? await openInHost('main', null, signal) : null;

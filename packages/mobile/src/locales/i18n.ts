@@ -11,6 +11,7 @@ import meters from './en/meters.json';
 import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
+import seek from './en/seek.json';
 
 const en = {
   analysis,
@@ -24,6 +25,7 @@ const en = {
   panels,
   player,
   plot,
+  seek,
 };
 
 declare module 'i18next' {

@@ -6,6 +6,7 @@ import { showPlayhead } from '../services/audio/frames';
 import { send } from '../services/audio/link';
 import type { PickedFile } from '../services/files';
 import { hostReady, USUAL_RATE, useHostStore } from './host-store';
+import { currentSong } from './song-store';
 
 export interface Track extends TrackInfo {
   /** Null for the demo loop. */
@@ -75,7 +76,10 @@ export function seekTo(wantedSec: number) {
   send({ type: 'seek', positionSec });
 }
 
+export const sendLoop = () =>
+  send({ type: 'loop', enabled: usePlayerStore.getState().loop, region: currentSong().loopRegion });
+
 export function setLoop(loop: boolean) {
   usePlayerStore.setState({ loop });
-  send({ type: 'loop', enabled: loop });
+  sendLoop();
 }

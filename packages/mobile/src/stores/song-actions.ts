@@ -1,3 +1,4 @@
+import type { LoopRegion } from '@musical-eq/audio/messages';
 import {
   setActiveSlot,
   setKey,
@@ -10,7 +11,7 @@ import {
 import { dequal } from 'dequal/lite';
 import { asUndoStep, forgetHistory } from './history';
 import { changeListening } from './listening-store';
-import { currentSong, useSongStore, type LoopRegion, type Song } from './song-store';
+import { currentSong, useSongStore, type Song } from './song-store';
 
 /** Which key plays when. Labels and note amounts are no part of that. */
 const keyPlan = ({ scaleSlots, activeSlot, timeline }: Song) => [

@@ -1,3 +1,4 @@
+import type { LoopRegion } from '@musical-eq/audio/messages';
 import {
   buildScale,
   defaultState,
@@ -9,11 +10,6 @@ import {
 import { create } from 'zustand';
 
 export const KEY_SOURCES = ['default', 'detected', 'chosen'] as const;
-
-export interface LoopRegion {
-  startSec: number;
-  endSec: number;
-}
 
 /** What belongs to the music, whichever EQ is used on it. `activeSlot` acts without a timeline. */
 export interface Song extends Keys {

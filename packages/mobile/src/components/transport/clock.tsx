@@ -13,7 +13,7 @@ export function Clock() {
   const durationSec = usePlayerStore(({ track }) => track.durationSec);
   const elapsed = formatClock(useWholeSeconds());
   return (
-    <Label testID="clock" size="caption" tone="muted" numberOfLines={1}>
+    <Label testID="clock" size="caption" tone="muted" numberOfLines={1} className="shrink-0">
       {durationSec > 0 ? `${elapsed} / ${formatClock(durationSec)}` : elapsed}
     </Label>
   );

@@ -3,7 +3,7 @@ import { trackName, usePlayerStore } from '../../stores/player-store';
 import { Label } from '../label';
 import { Clock } from './clock';
 
-/** Two lines: what is heard, and where it is. */
+/** What is heard, and where it is. */
 export function NowPlaying() {
   const { t } = useTranslation('player');
   const { track, opening, live, monitoring } = usePlayerStore();
@@ -11,7 +11,7 @@ export function NowPlaying() {
   const note = opening.main === null ? liveNote : t('opening');
   return (
     <>
-      <Label testID="track-name" size="value" numberOfLines={1}>
+      <Label testID="track-name" size="value" numberOfLines={1} className="shrink">
         {opening.main ?? (live ? t('live.title') : trackName(track.file))}
       </Label>
       {note === null ? (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { usePlayerStore } from '../../stores/player-store';
 import { chooseTrack } from '../../stores/track-actions';
-import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
 import { TextGrowth } from '../label';
 import { OutputMeter } from '../meters/output-meter';
@@ -12,37 +12,84 @@ import { LiveButton, MonitorButton } from './live-button';
 import { LoopButton } from './loop-button';
 import { NowPlaying } from './now-playing';
 import { PlayButton } from './play-button';
-import { Scrubber } from './scrubber';
+import { SeekBar } from './seek-bar';
 
-/** The bar along the bottom. Where it is not `wide`, seek, loop and live input are in Player. */
+/** From this height the track's name has a line of its own, above the waveform. */
+const TWO_LINES = 60;
+
+interface MiddleProps {
+  openPlayer: () => void;
+}
+
+/** The name's line is too low to be a proper target, so the meter opens the Player as well. */
+function TwoLines({ openPlayer }: MiddleProps) {
+  const { t } = useTranslation('player');
+  return (
+    <View className="flex-1 self-stretch">
+      <Pressable accessible={false} tabIndex={-1} onPress={openPlayer} style={styles.nameLine}>
+        <NowPlaying />
+      </Pressable>
+      <View className="h-touch flex-row gap-2">
+        <SeekBar />
+        <View className="justify-center">
+          <OutputMeter wide={false} />
+          <Tappable
+            aria-label={t('opensPlayer')}
+            className="absolute inset-0"
+            onPress={openPlayer}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function OneLine({ wide, openPlayer }: MiddleProps & { wide: boolean }) {
+  const { t } = useTranslation('player');
+  const live = usePlayerStore((player) => player.live);
+  return (
+    <>
+      <Tappable
+        accessibilityHint={t('opensPlayer')}
+        className={`justify-center ${wide ? 'w-36' : 'w-20'}`}
+        onPress={openPlayer}
+      >
+        <NowPlaying />
+      </Tappable>
+      <View className="h-14 max-h-full flex-1">
+        <SeekBar />
+      </View>
+      {wide && (live ? <MonitorButton /> : <LoopButton />)}
+      {wide && <LiveButton />}
+      <OutputMeter wide={wide} />
+    </>
+  );
+}
+
+/** The bar along the bottom. Where it is not `wide`, Loop and live input are in Player. */
 export function TransportBar({ wide }: { wide: boolean }) {
   const { t } = useTranslation('player');
   const navigation = useNavigation();
-  const live = usePlayerStore((player) => player.live);
+  const [tall, setTall] = useState(true);
+  const openPlayer = () => navigation.navigate('Player');
   return (
-    <TextGrowth value={1.3}>
-      <View className="h-14 flex-row items-center gap-2 border-t border-rule bg-card pl-3 pr-4">
+    <TextGrowth value={wide ? 1.3 : 1.1}>
+      <View
+        className={`h-16 max-h-full flex-row items-center border-t border-rule bg-card ${wide ? 'gap-2 px-3' : 'gap-1 pl-2'}`}
+        onLayout={({ nativeEvent }) => setTall(nativeEvent.layout.height >= TWO_LINES)}
+      >
         <PlayButton />
-        <Tappable
-          accessibilityHint={t('opensPlayer')}
-          className={`flex-row items-center gap-1.5 ${wide ? 'w-40' : 'flex-1'}`}
-          onPress={() => navigation.navigate('Player')}
-        >
-          <View className="shrink">
-            <NowPlaying />
-          </View>
-          <Icon name="chevron-right" size={16} tone="muted" />
-        </Tappable>
-        {wide && (
-          <>
-            <Scrubber />
-            {live ? <MonitorButton /> : <LoopButton />}
-            <LiveButton />
-          </>
+        {tall && !wide ? (
+          <TwoLines openPlayer={openPlayer} />
+        ) : (
+          <OneLine wide={wide} openPlayer={openPlayer} />
         )}
         <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
-        <OutputMeter wide={wide} />
       </View>
     </TextGrowth>
   );
 }
+
+const styles = StyleSheet.create({
+  nameLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

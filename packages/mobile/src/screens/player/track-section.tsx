@@ -6,11 +6,34 @@ import { Pill } from '../../components/pill';
 import { LoopButton } from '../../components/transport/loop-button';
 import { NowPlaying } from '../../components/transport/now-playing';
 import { PlayButton } from '../../components/transport/play-button';
-import { Scrubber } from '../../components/transport/scrubber';
+import { SeekBar } from '../../components/transport/seek-bar';
 import { useHostStore } from '../../stores/host-store';
+import { loopRecent, RECENT_LOOP_SEC } from '../../stores/loop-actions';
 import { usePlayerStore } from '../../stores/player-store';
+import { setLoopRegion } from '../../stores/song-actions';
+import { useSongStore } from '../../stores/song-store';
 import { chooseTrack, openTrack } from '../../stores/track-actions';
 import { Actions, Note, Section } from './parts';
+
+function LoopActions() {
+  const { t } = useTranslation('seek');
+  const disabled = usePlayerStore(({ live, track }) => live || track.durationSec === 0);
+  const hasRegion = useSongStore((song) => song.loopRegion !== null);
+  return (
+    <Actions>
+      <Pill
+        label={t('loopLast', { seconds: RECENT_LOOP_SEC })}
+        disabled={disabled}
+        onPress={loopRecent}
+      />
+      <Pill
+        label={t('clearLoop')}
+        disabled={disabled || !hasRegion}
+        onPress={() => setLoopRegion(null)}
+      />
+    </Actions>
+  );
+}
 
 export function TrackSection() {
   const { t } = useTranslation('player');
@@ -26,9 +49,10 @@ export function TrackSection() {
         </View>
         <LoopButton />
       </View>
-      <View className="flex-row">
-        <Scrubber />
+      <View className="mx-2 mb-11 mt-8 h-20">
+        <SeekBar editable />
       </View>
+      <LoopActions />
       {(phase === 'unavailable' || phase === 'failed') && (
         <Label tone="alert">{t(`host.${phase}`)}</Label>
       )}

@@ -6,7 +6,7 @@ import {
   pitchClassOf,
   xOfHz,
 } from '@musical-eq/core';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, TextGrowth } from '../../../components/label';
@@ -18,6 +18,8 @@ import { usePalette } from '../../../theme/theme';
 import type { PlotProps } from './use-plot';
 
 const WIDTH = 168;
+/** A plain tap is over by then, and should flash no hint. */
+const SHOWN_AFTER_MS = 150;
 
 /** Says what holding a key will do, above the finger, and fills until it does. */
 export function HeldKey({ plot, midi }: PlotProps & { midi: number }) {
@@ -25,11 +27,17 @@ export function HeldKey({ plot, midi }: PlotProps & { midi: number }) {
   const palette = usePalette();
   const scale = useScale();
   const fill = useLive<number>();
+  const [shown, setShown] = useState(false);
   useEffect(() => {
     const startMs = performance.now();
-    return eachFrame(() =>
+    const timer = setTimeout(() => setShown(true), SHOWN_AFTER_MS);
+    const stop = eachFrame(() =>
       fill.current?.(Math.min(1, (performance.now() - startMs) / KEY_HOLD_MS)),
     );
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
   }, [fill]);
 
   const inKey = scale.notes[pitchClassOf(midi)];
@@ -40,7 +48,11 @@ export function HeldKey({ plot, midi }: PlotProps & { midi: number }) {
       aria-hidden
       pointerEvents="none"
       className="absolute bottom-6 z-10 h-8 items-center justify-center overflow-hidden rounded-full border border-track bg-raised"
-      style={{ width: WIDTH, left: clamp(centre - WIDTH / 2, 0, plot.width - WIDTH) }}
+      style={{
+        opacity: shown ? 1 : 0,
+        width: WIDTH,
+        left: clamp(centre - WIDTH / 2, 0, plot.width - WIDTH),
+      }}
     >
       <LiveSlide
         ref={fill}

@@ -1,10 +1,10 @@
 import { createGraphTouch, PLOT_GUTTER, type Finger, type TouchInput } from '@musical-eq/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState, Dimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../../components/claim-touch';
-import { keepPace } from '../../../services/pace';
+import { rawTouchGesture } from '../../../components/raw-touch-gesture';
+import { throttleSlowFrames } from '../../../services/frame-throttle';
 import { useGraphStore } from '../../../stores/graph-store';
 import { holdLayout } from '../../../stores/zoom-actions';
 import { TOUCH } from '../../../theme/theme';
@@ -19,7 +19,7 @@ function connect() {
 
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {
     if (kind === 'down' && releases.length === 0) {
-      releases = [holdLayout(), keepPace()];
+      releases = [holdLayout(), throttleSlowFrames()];
       claimTouch();
     }
     const top = plotTop(useGraphStore.getState().zoomLayout);
@@ -29,24 +29,7 @@ function connect() {
   }
 
   // The gestures overlap too much for separate recognisers, so core reads the raw touches.
-  const gesture = Gesture.Manual()
-    .withTestId('plot')
-    .onTouchesDown(({ changedTouches, numberOfTouches }, manager) => {
-      if (numberOfTouches === changedTouches.length) manager.activate();
-      scheduleOnRN(receive, 'down', changedTouches, numberOfTouches);
-    })
-    .onTouchesMove(({ changedTouches, numberOfTouches }) => {
-      scheduleOnRN(receive, 'move', changedTouches, numberOfTouches);
-    })
-    .onTouchesUp(({ changedTouches, numberOfTouches }, manager) => {
-      scheduleOnRN(receive, 'up', changedTouches, numberOfTouches);
-      if (numberOfTouches === 0) manager.end();
-    })
-    .onTouchesCancelled((_event, manager) => {
-      scheduleOnRN(receive, 'cancel', [], 0);
-      manager.fail();
-    });
-
+  const gesture = rawTouchGesture('plot', receive);
   return { gesture, cancel: () => receive('cancel', [], 0) };
 }
 

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSongStore } from '../../stores/song-store';
+import { moveChange } from '../../stores/timeline-actions';
+import { TOUCH } from '../../theme/theme';
+import { sectionName } from './key-sections';
+import { xOfSec, type TimeAxis } from './time-axis';
+import { TimeMarker } from './time-marker';
+
+/** A border stops this far from its neighbours, so sections keep their order. */
+const SHORTEST_SECTION_SEC = 0.25;
+
+interface SectionBordersProps {
+  axis: TimeAxis;
+  onPreview: (atSec: number | null) => void;
+}
+
+/** A knob above each key change. */
+export function SectionBorders({ axis, onPreview }: SectionBordersProps) {
+  const { t } = useTranslation('seek');
+  const { timeline, scaleSlots } = useSongStore();
+  return timeline.map(({ atSec, slot }, at) => {
+    if (atSec === 0 || atSec > axis.durationSec) return null;
+    const min = (timeline[at - 1]?.atSec ?? 0) + SHORTEST_SECTION_SEC;
+    const max = (timeline[at + 1]?.atSec ?? axis.durationSec) - SHORTEST_SECTION_SEC;
+    return (
+      <TimeMarker
+        key={at}
+        label={t('border', { name: sectionName(scaleSlots[slot]) })}
+        axis={axis}
+        atSec={atSec}
+        range={{ min: Math.min(min, atSec), max: Math.max(max, atSec) }}
+        left={xOfSec(axis, atSec) - TOUCH / 2}
+        className="-top-8 items-center pt-2.5"
+        onPreview={onPreview}
+        onChange={(toSec) => moveChange(atSec, toSec)}
+      >
+        <View className="h-4 w-4 rounded-full bg-key" />
+        <View className="h-[18px] w-px bg-key" />
+      </TimeMarker>
+    );
+  });
+}
