@@ -1,16 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { loudnessOf } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
 import { differenceDb, noise, readWav, sineDb, tone, wav, withBands } from './support/sound';
-
-/** FFmpeg's reading of a WAV file, or null where FFmpeg is not installed. */
-function ebur128(file) {
-  const args = '-nostats -i - -af ebur128=peak=true -f null -'.split(' ');
-  const { stderr, error } = spawnSync('ffmpeg', args, { input: file, encoding: 'utf8' });
-  if (error) return null;
-  const last = (name) =>
-    Number([...stderr.matchAll(new RegExp(` ${name}: *(\\S+)`, 'g'))].at(-1)[1]);
-  return { integratedLufs: last('I'), truePeakDb: last('Peak') };
-}
 
 for (const channelCount of [1, 2]) {
   test(`a ${channelCount}-channel track, played through, reads as FFmpeg reads it @realtime`, async ({
@@ -22,8 +12,7 @@ for (const channelCount of [1, 2]) {
     const side = (seed) =>
       noise(4, rate, seed).map((x, i, all) => (i < 3 * rate ? ((x + all[i + 1]) * i) / rate : 0));
     const file = wav(rate, ...[1, 2].slice(0, channelCount).map(side));
-    const expected = ebur128(file);
-    test.skip(!expected, 'FFmpeg is not installed');
+    const expected = loudnessOf(file);
 
     await host.open(wav(rate, tone(1000, -1, 1, rate)));
     await host.playThrough();

@@ -9,7 +9,8 @@ import type { MeterStage } from '../../services/audio/meter-model';
 import { resetClip, useMeterStore } from '../../stores/meter-store';
 
 const SIDES = [0, 1] as const;
-const SCALE_DB = [-48, -36, -24, -12, 0];
+const SCALE_DB = [-60, -40, -20, 0];
+const NOTCHES_DB = [-50, -40, -30, -20, -10];
 const NUMBER_BOX = { width: 42, textAlign: 'right' } as const;
 
 const placeAt = (levelDb: number) => ({ left: `${100 * levelFraction(levelDb)}%` as const });
@@ -71,7 +72,7 @@ function SideRow({ stage, side }: { stage: MeterStage; side: 0 | 1 }) {
       </Label>
       <View className="flex-1">
         <LevelBar stage={stage} side={side} className="h-1.5" />
-        {SCALE_DB.slice(0, -1).map((db) => (
+        {NOTCHES_DB.map((db) => (
           <View key={db} className="absolute h-1.5 w-px bg-card" style={placeAt(db)} />
         ))}
       </View>
