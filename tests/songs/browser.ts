@@ -46,7 +46,8 @@ export function createBrowser(initial = {}) {
   const cache = {
     put: async (address) => void copies.set(address, { blob: async () => copySized(address) }),
     match: async (address) => copies.get(address),
-    delete: async (address) => copies.delete(address),
+    keys: async () => [...copies.keys()].map((address) => ({ address, url: `app:${address}` })),
+    delete: async ({ address }) => copies.delete(address),
   };
   const copySized = (address) => new Uint8Array(Number(address.match(/size=(\d+)/)[1]));
 

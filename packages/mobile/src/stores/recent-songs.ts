@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { notify } from './notice-store';
 import { prepareSong, rememberOpenSong } from './open-song';
-import { cachedFile, uncache } from './song-cache';
+import { cachedFile, trimCache } from './song-cache';
 import { currentSong, fileOfSong } from './song-store';
 import { removeRecord } from './stored/song-library';
 import { chooseTrack, openTrack } from './track-actions';
@@ -24,7 +24,7 @@ export async function removeSong(id: string) {
   try {
     if (currentSong().id === id) throw new Error('The song is still open');
     await removeRecord(id);
-    await uncache(id);
+    await trimCache();
   } catch {
     notify(i18next.t('player:songs.removeFailed'), 'error');
   }

@@ -1,8 +1,8 @@
 // Keeps copies of the songs that were opened last. A missing copy loses nothing: its song asks for the file.
 import type { PickedFile } from '../services/files';
-import { findCopy, removeCopy, storeCopy } from '../services/files/song-copies';
+import { findCopy, keepOnlyCopies, storeCopy } from '../services/files/song-copies';
 import { fileOfSong } from './song-store';
-import { listRecords } from './stored/song-library';
+import { listSongs } from './stored/song-library';
 
 export const MAX_CACHE_BYTES = 500_000_000;
 
@@ -15,22 +15,18 @@ export async function cachedFile(id: string): Promise<PickedFile | null> {
   return copy;
 }
 
-export async function uncache(id: string) {
-  const identity = fileOfSong(id);
-  if (identity) await removeCopy(identity);
-}
-
-async function removeOldestCopies() {
+/** Removes the copies of songs that have no record, and the oldest ones past the limit. */
+export async function trimCache() {
   let totalBytes = 0;
-  for (const { song } of await listRecords()) {
-    const sizeBytes = fileOfSong(song.id)?.sizeBytes ?? 0;
-    if (sizeBytes <= MAX_CACHE_BYTES) totalBytes += sizeBytes;
-    if (totalBytes > MAX_CACHE_BYTES) await uncache(song.id);
-  }
+  const newest = (await listSongs())
+    .flatMap(({ id }) => fileOfSong(id) ?? [])
+    .filter(({ sizeBytes }) => sizeBytes <= MAX_CACHE_BYTES)
+    .filter(({ sizeBytes }) => (totalBytes += sizeBytes) <= MAX_CACHE_BYTES);
+  await keepOnlyCopies(newest);
 }
 
 /** Copies the song that has just opened, and makes room for it. */
 export async function cacheSong(file: PickedFile) {
   if (copies.has(file) || file.sizeBytes > MAX_CACHE_BYTES) return;
-  await Promise.all([storeCopy(file), removeOldestCopies()]);
+  await Promise.all([storeCopy(file), trimCache()]);
 }

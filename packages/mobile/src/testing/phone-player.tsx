@@ -19,7 +19,7 @@ import { usePlayerStore } from '../stores/player-store';
 import { useSongStore } from '../stores/song-store';
 import { useListeningStore } from '../stores/listening-store';
 import { forgetHistory } from '../stores/history';
-import { listRecords, removeRecord } from '../stores/stored/song-library';
+import { listSongs, removeRecord } from '../stores/stored/song-library';
 import { useNoticeStore } from '../stores/notice-store';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -105,7 +105,7 @@ export async function mountPlayer() {
     store.setState(store.getInitialState());
   }
   forgetHistory();
-  for (const { song } of await listRecords()) await removeRecord(song.id);
+  for (const { id } of await listSongs()) await removeRecord(id);
   disconnect();
   showPlayhead(0);
   WebView.mounted.length = 0;

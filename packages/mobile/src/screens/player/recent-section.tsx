@@ -12,7 +12,7 @@ import { keyName } from '../../locales/key-name';
 import { openRecent, removeSong } from '../../stores/recent-songs';
 import { MAX_CACHE_BYTES } from '../../stores/song-cache';
 import { DEMO_ID, fileOfSong, useSongStore, type Song } from '../../stores/song-store';
-import { listRecords } from '../../stores/stored/song-library';
+import { listSongs, type ListedSong } from '../../stores/stored/song-library';
 import { Actions, Note, Section } from './parts';
 
 const FIRST_ROWS = 5;
@@ -55,11 +55,11 @@ function SongRow({ song, onRemove }: { song: Song; onRemove: () => void }) {
 export function RecentSection() {
   const { t } = useTranslation('player', { keyPrefix: 'songs' });
   const openSong = useSongStore();
-  const [stored, setStored] = useState<Song[] | null>(null);
+  const [stored, setStored] = useState<ListedSong[]>([]);
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
   const [removing, setRemoving] = useState<Song | null>(null);
 
-  const reload = () => listRecords().then((records) => setStored(records.map(({ song }) => song)));
+  const reload = () => listSongs().then(setStored);
   useEffect(() => void reload(), [openSong.id]);
 
   function remove(song: Song) {
@@ -67,12 +67,13 @@ export function RecentSection() {
     void removeSong(song.id).then(reload);
   }
 
-  const songs = (stored ?? [])
-    .filter(({ id }) => id !== DEMO_ID)
-    .map((song) => (song.id === openSong.id ? openSong : song));
+  const songs = stored.filter(({ id }) => id !== DEMO_ID);
+  const shown = songs
+    .slice(0, rowCount)
+    .map(({ id, read }) => (id === openSong.id ? openSong : read()));
   return (
     <Section title={t('title')}>
-      {songs.slice(0, rowCount).map((song) => (
+      {shown.map((song) => (
         <SongRow key={song.id} song={song} onRemove={() => setRemoving(song)} />
       ))}
       {songs.length > rowCount && (

@@ -23,14 +23,15 @@ export async function findCopy(identity: FileIdentity): Promise<PickedFile | nul
   return { ...identity, uri: copy.uri, ...readersOf(() => copy), release: () => undefined };
 }
 
-export async function removeCopy(identity: FileIdentity) {
-  const copy = copyOf(identity);
-  if (copy.exists) copy.delete();
+export async function keepOnlyCopies(identities: FileIdentity[]) {
+  const kept = new Set(identities.map((identity) => copyOf(identity).name));
+  for (const entry of folder().exists ? folder().list() : []) {
+    if (!kept.has(entry.name)) entry.delete();
+  }
 }
 
 export async function storeCopy(file: PickedFile) {
   if (!('uri' in file)) return;
   folder().create({ idempotent: true });
-  await removeCopy(file);
-  await new File(file.uri).copy(copyOf(file));
+  await new File(file.uri).copy(copyOf(file), { overwrite: true });
 }

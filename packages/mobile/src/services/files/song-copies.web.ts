@@ -16,8 +16,13 @@ export async function findCopy(identity: FileIdentity): Promise<PickedFile | nul
   return fromBrowserFile(new File([await response.blob()], identity.name));
 }
 
-export async function removeCopy(identity: FileIdentity) {
-  await (await openCache()).delete(addressOf(identity));
+export async function keepOnlyCopies(identities: FileIdentity[]) {
+  const cache = await openCache();
+  const kept = new Set(identities.map(addressOf));
+  for (const request of await cache.keys()) {
+    const { pathname, search } = new URL(request.url);
+    if (!kept.has(pathname + search)) await cache.delete(request);
+  }
 }
 
 export async function storeCopy(file: PickedFile) {

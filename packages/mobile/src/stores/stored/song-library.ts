@@ -1,8 +1,9 @@
 // Every song's record, each under a key of its own, so that one bad record costs no other.
 import i18next from 'i18next';
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import { deviceStorage, type Keeper } from '../../services/storage';
-import { fileOfSong } from '../song-store';
+import { fileOfSong, type Song } from '../song-store';
 import { keep } from './keep';
 import { mergeRecords, readSongRecord, type SongRecord } from './song-record';
 
@@ -80,21 +81,37 @@ export async function removeRecord(id: string) {
 /** If storage fails, each song's own key reports that. */
 const storedTexts = () => deviceStorage.getAll(PREFIX).catch(() => []);
 
-/** A record that can't be read is left out here, and reported when its song is opened. */
-function readQuietly(text: string): SongRecord[] {
-  try {
-    return [readSongRecord(JSON.parse(text), () => undefined)];
-  } catch {
-    return [];
-  }
+export interface ListedSong {
+  id: string;
+  openedAt: number;
+  /** Checking a whole record is slow, so it waits until the song is shown. */
+  read: () => Song;
 }
 
-/** Every record, the last opened first. */
-export async function listRecords(): Promise<SongRecord[]> {
-  const stored = (await storedTexts()).flatMap(readQuietly);
-  const loaded = [...entries.keys()].flatMap((id) => loadedRecord(id) ?? []);
-  const byId = new Map([...stored, ...loaded].map((record) => [record.song.id, record]));
-  return [...byId.values()].sort((a, b) => b.openedAt - a.openedAt);
+const listedSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({
+    version: v.number(),
+    openedAt: v.fallback(v.number(), 0),
+    song: v.looseObject({ id: v.string(), scaleSlots: v.unknown() }),
+  }),
+);
+
+/** The last opened first. A record that can't be read is reported when its song is opened. */
+export async function listSongs(): Promise<ListedSong[]> {
+  const songs = new Map<string, ListedSong>();
+  for (const text of await storedTexts()) {
+    const { success, output } = v.safeParse(listedSchema, text);
+    if (!success) continue;
+    const read = () => readSongRecord(output, () => undefined).song;
+    songs.set(output.song.id, { id: output.song.id, openedAt: output.openedAt, read });
+  }
+  for (const id of entries.keys()) {
+    const record = loadedRecord(id);
+    if (record) songs.set(id, { id, openedAt: record.openedAt, read: () => record.song });
+  }
+  return [...songs.values()].sort((a, b) => b.openedAt - a.openedAt);
 }
 
 export async function hasRoomForRecord(): Promise<boolean> {
