@@ -1,14 +1,14 @@
 import { roundTo } from '../../math';
 import { CONCERT_A4_HZ } from '../../music';
-import { findChanges } from './changes';
+import { findChanges, type KeyChange } from './changes';
 import { toChromagram } from './chroma';
-import { MIN_SIGNAL_SEC, type Key } from './detection';
-import { findKey } from './find-key';
+import { MIN_SIGNAL_SEC, sameKey, type Key } from './detection';
+import { hearKeys, pickKey } from './find-key';
 import { FITTED_MODEL } from './model';
 import { FRAMES_PER_SEC, type TimedPartials } from './partial-tracker';
 import { pitchedness, variety } from './tonality';
 import { estimateTuning } from './tuning';
-import { sum } from './vectors';
+import { mix, sum, transpose } from './vectors';
 
 /** A stretch of a song in one key. It lasts until the next one starts. */
 export interface KeySection extends Key {
@@ -30,11 +30,60 @@ export interface SongKeys {
 
 /** Under this product of pitchedness and variety, a sound has no key. */
 const LEAST_TONALITY = 0.2;
+/** A part keeps a key of its own if that beats the whole song's by these log-odds, 20 to 1. */
+const OWN_KEY_LEAD = 3;
 
 /** With no notes at all, the shares are equal. */
 function normalise(shares: number[]): number[] {
   const total = sum(shares);
   return shares.map((share) => (total > 0 ? share / total : 1 / 12));
+}
+
+interface Part {
+  frames: readonly TimedPartials[];
+  /** How far it lies above the first part, from 0 to 11 semitones. */
+  shift: number;
+}
+
+function splitAt(frames: readonly TimedPartials[], changes: KeyChange[]): Part[] {
+  let shift = 0;
+  return [{ frame: 0, semitones: 0 }, ...changes].map(({ frame, semitones }, i) => ({
+    frames: frames.slice(frame, changes[i]?.frame),
+    shift: (shift = (shift + semitones) % 12),
+  }));
+}
+
+/** Moves the scores of the 24 keys up by 0 to 11 semitones. */
+const transposeScores = (scores: number[], semitones: number): number[] =>
+  [scores.slice(0, 12), scores.slice(12)].flatMap((mode) => transpose(mode, semitones));
+
+/**
+ * A short part can be taken for a near key. So each gets the whole song's key, moved to its pitch,
+ * unless it clearly has another. Parts at the same pitch get the same name.
+ */
+function nameSections(parts: Part[]): KeySection[] {
+  const hearings = parts.map(({ frames }) => hearKeys(frames, FITTED_MODEL));
+  const atFirstPitch = hearings.map(({ scores }, i) =>
+    transposeScores(scores, (12 - parts[i].shift) % 12),
+  );
+  const meanScores = (counts: (part: Part) => boolean) => {
+    const lengths = parts.map((part) => (counts(part) ? part.frames.length : 0));
+    return mix(atFirstPitch, (i) => lengths[i] / sum(lengths));
+  };
+  const whole = meanScores(() => true);
+  const wholeKey = whole.indexOf(Math.max(...whole));
+
+  const sections = parts.map(({ frames, shift }, i) => {
+    const own = meanScores((part) => part.shift === shift);
+    const scores = Math.max(...own) - own[wholeKey] > OWN_KEY_LEAD ? own : whole;
+    const { root, mode, confidence } = pickKey({
+      ...hearings[i],
+      scores: transposeScores(scores, shift),
+    });
+    const atSec = i === 0 ? 0 : roundTo(frames[0].atSec, 1);
+    return { atSec, root, mode, confidence, noteShares: normalise(hearings[i].noteShares) };
+  });
+  return sections.filter((section, i) => i === 0 || !sameKey(section, sections[i - 1]));
 }
 
 export function findSections(frames: readonly TimedPartials[]): SongKeys {
@@ -49,18 +98,9 @@ export function findSections(frames: readonly TimedPartials[]): SongKeys {
     return { ...keyless, noteShares };
   }
 
-  const starts = [0, ...findChanges(chromagram)];
-  const sections = starts.map((start, i) => {
-    const part = frames.slice(start, starts[i + 1]);
-    const { root, mode, confidence } = findKey(part, FITTED_MODEL);
-    const { shares } = toChromagram(part, offsetSemitones);
-    const atSec = i === 0 ? 0 : roundTo(part[0].atSec, 1);
-    return { atSec, root, mode, confidence, noteShares: normalise(shares) };
-  });
+  const parts = splitAt(frames, findChanges(chromagram));
   return {
-    sections: sections.filter(
-      ({ root, mode }, i) => root !== sections[i - 1]?.root || mode !== sections[i - 1].mode,
-    ),
+    sections: nameSections(parts),
     noteShares,
     tuningA4Hz: roundTo(CONCERT_A4_HZ * 2 ** (offsetSemitones / 12), 1),
   };

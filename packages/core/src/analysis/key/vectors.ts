@@ -37,3 +37,7 @@ export function softmax(scores: readonly number[]): number[] {
 /** What the louder frames reach, whatever a few clicks or long pauses do. */
 export const highLevel = (levels: readonly number[]): number =>
   Float64Array.from(levels).sort()[Math.floor(0.9 * levels.length)];
+
+/** Moves twelve values, one for each pitch class, up by 0 to 11 semitones. */
+export const transpose = (values: readonly number[], semitones: number): number[] =>
+  values.map((_, note) => values[(note + 12 - semitones) % 12]);
