@@ -1,30 +1,14 @@
-import { buildScale, midiToHz } from '../../packages/core/src';
+import { buildScale } from '../../packages/core/src';
 import { noise, tone, wav } from '../audio/support/sound';
 import { expect } from '../support/fixtures';
+import { musicFile } from '../support/music';
 import { expectSaved, openPanel } from '../support/panels';
 import { test } from '../support/player';
-import { hasTestData, testData } from '../support/test-data';
 
 const RATE = 16_000;
 const SLOW = { timeout: 60_000 };
 const file = (samples) => ({ name: 'take.wav', mimeType: '', buffer: wav(RATE, samples) });
 const firstScale = (state) => state.scaleSlots[0].scale;
-
-/** I–IV–V–I in D major, two seconds a chord. */
-function cadence(tuningA4Hz) {
-  const chords = [
-    [50, 62, 66, 69],
-    [43, 62, 67, 71],
-    [45, 61, 64, 69],
-    [50, 62, 66, 69],
-  ];
-  return Float64Array.from(
-    chords.flatMap((notes) => {
-      const voices = notes.map((midi) => tone(midiToHz(midi, tuningA4Hz), -20, 2, RATE));
-      return [...voices[0].map((_, i) => voices.reduce((sum, voice) => sum + voice[i], 0))];
-    }),
-  );
-}
 
 async function keyPanelWith(app, player, track) {
   await player.start();
@@ -33,12 +17,12 @@ async function keyPanelWith(app, player, track) {
   return { key, status: key.root.getByTestId('detection') };
 }
 
-test('finds A minor in the piano recording, and sets the active slot as one undo step', async ({
+test('finds A minor in a struck piece, and sets the active slot as one undo step', async ({
   app,
   player,
 }) => {
-  test.skip(!hasTestData, 'The recording is not here.');
-  const { key, status } = await keyPanelWith(app, player, testData('keys/a-minor-piano.wav'));
+  const { key, status } = await keyPanelWith(app, player, musicFile('take.wav', [9, 'minor', 2]));
+  await key.root.getByTestId('notes-heard').waitFor();
   await key.button('Slot 3: C major').tap();
   await app.button('Play').tap();
   await key.button('Detect').tap();
@@ -80,7 +64,9 @@ test('a result of low confidence waits to be applied @phone', async ({ app, play
 });
 
 test('offers the tuning of a recording at 432 Hz @tablet', async ({ app, player }) => {
-  const { key } = await keyPanelWith(app, player, file(cadence(432)));
+  const track = musicFile('take.wav', [2, 'major', 1, { tuningA4Hz: 432 }]);
+  const { key } = await keyPanelWith(app, player, track);
+  await app.button('Keep A minor').tap(SLOW);
   await key.button('Detect').tap();
   await key.button(/^Apply A4 = /).tap(SLOW);
   await expectSaved(app, firstScale, {

@@ -8,7 +8,7 @@ const litKeys = (key) =>
   key.root.getByRole('group', { name: 'Keyboard' }).getByRole('button', { pressed: true });
 
 test('toggling off the 3rd and the 7th leaves five notes on the keyboard', async ({ app }) => {
-  await app.open();
+  await app.open({ state: stateWith([]) });
   const key = await openPanel(app, 'Key');
   await key.button('E').tap();
   await key.button('B').tap();
@@ -21,7 +21,7 @@ test('toggling off the 3rd and the 7th leaves five notes on the keyboard', async
 });
 
 test('sets root, scale and tuning', async ({ app }) => {
-  await app.open();
+  await app.open({ state: stateWith([]) });
   const key = await openPanel(app, 'Key');
   await key.pick('Root', 'A');
   await key.pick('Scale', 'fifths only');
@@ -42,7 +42,7 @@ test('warns when the scale has no notes', async ({ app }) => {
 });
 
 test('eight slots keep their own scale and label, one tap apart', async ({ app }) => {
-  await app.open();
+  await app.open({ state: stateWith([]) });
   const key = await openPanel(app, 'Key');
   await expect(key.button(/^Slot \d:/)).toHaveCount(8);
   await key.button('Slot 8: C major').tap();
@@ -52,7 +52,7 @@ test('eight slots keep their own scale and label, one tap apart', async ({ app }
 
   await key.button('Slot 1: C major').tap();
   await expect(key.value('Root')).toContainText('C');
-  await key.button('Slot 8: <b>Chorus</b> {{name}}').tap();
+  await key.button(/^Slot 8: <b>Chorus<\/b> {{name}}/).tap();
   await expect(key.value('Root')).toContainText('E♭');
   await expectSaved(app, (state) => state, { activeSlot: 7 });
   await expectSaved(app, scaleIn(7), buildScale(3, 'major'));

@@ -2,7 +2,7 @@ import { measureLoudness } from '../../packages/core/src';
 import { atLevel, join, piece, RATE } from '../../packages/core/src/analysis/key/testing/sounds';
 import { expect, test } from './support/fixtures';
 import { twoKeys } from './support/sessions';
-import { readWav, sineDb, tone, wav, withBands } from './support/sound';
+import { peakDb, readWav, sineDb, tone, wav, withBands } from './support/sound';
 
 const withAutoGain = (state) => ({ ...state, master: { ...state.master, autoGain: true } });
 const lufs = (samples) => measureLoudness([Float32Array.from(samples)], RATE).integratedLufs;
@@ -51,6 +51,7 @@ test('auto gain holds the level through a jump between curves @realtime', async 
   await expect.poll(async () => sineDb((await host.listen(0.2))[0])).toBeCloseTo(-30, 0);
 
   host.setState(bell(12));
-  await host.listen(1);
+  const [across] = await host.listen(1);
+  expect(peakDb(across)).toBeLessThan(-24);
   expect(sineDb((await host.listen(0.2))[0])).toBeCloseTo(-30, 0);
 });

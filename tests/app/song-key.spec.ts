@@ -1,0 +1,141 @@
+import { readFileSync } from 'node:fs';
+import { buildScale, midiToHz } from '../../packages/core/src';
+import * as sounds from '../../packages/core/src/analysis/key/testing/sounds';
+import { readWav } from '../audio/support/sound';
+import { expect, stateWith } from '../support/fixtures';
+import { musicFile, soundFile } from '../support/music';
+import { expectSaved, openPanel } from '../support/panels';
+import { test } from '../support/player';
+
+const { RATE } = sounds;
+const SLOW = { timeout: 60_000 };
+const B_FLAT = musicFile('b-flat.wav', [10, 'major', 2]);
+const firstScale = (state) => state.scaleSlots[0].scale;
+const chipOf = (page) => page.getByTestId('key-chip').filter({ visible: true });
+
+test('a song in B♭ is in B♭ major by the time that a harmonic bell is added', async ({
+  app,
+  page,
+  player,
+}) => {
+  await player.start();
+  await expect(chipOf(page)).toHaveText('A minor8A · detected');
+  await player.open(B_FLAT);
+  await app.graph.tap();
+  const editor = await openPanel(app, 'Band');
+  await editor.value('Type').first().tap();
+  await page.getByRole('button', { name: 'Harmonic bell', exact: true }).tap();
+
+  await expect(chipOf(page)).toHaveText('B♭ major6B · detected', SLOW);
+  await expectSaved(app, (state) => state, { bands: [{ type: 'harmonicBell' }] });
+  await expectSaved(app, firstScale, buildScale(10, 'major'));
+});
+
+test('the previous key can be kept, and the song then keeps it @phone', async ({
+  app,
+  page,
+  player,
+}) => {
+  await player.start();
+  await player.open(B_FLAT);
+  await app.button('Keep A minor').tap(SLOW);
+  await expect(chipOf(page)).toHaveText('A minor8A · chosen');
+  await expectSaved(app, firstScale, buildScale(9, 'minor'));
+
+  await player.open(musicFile('tuned.wav', [2, 'major', 2, { tuningA4Hz: 432 }]));
+  await expect(player.toast(/^The key is D major, with A4 at 43[12]/)).toBeVisible(SLOW);
+  await player.open(B_FLAT);
+  const key = await openPanel(app, 'Key');
+  await expect(key.button('Use the notes heard')).toBeVisible(SLOW);
+  await expect(chipOf(page)).toHaveText('A minor8A · chosen');
+});
+
+test('drums have no key, and leave the scale as it is @phone', async ({ app, page, player }) => {
+  await player.start();
+  await player.open(soundFile('drums.wav', sounds.drums(12)));
+  await expect(chipOf(page)).toHaveText('A minorno key found', SLOW);
+  await expect(app.button('Undo')).toBeDisabled();
+});
+
+test('a file that is replaced mid-analysis leaves no key behind @tablet', async ({
+  page,
+  player,
+}) => {
+  await player.start();
+  await player.open(musicFile('long.wav', [4, 'major', 40], [6, 'major', 40]));
+  await player.open(B_FLAT);
+  await expect(chipOf(page)).toHaveText('B♭ major6B · detected', SLOW);
+  await expect(player.marks).toHaveCount(0);
+});
+
+/** The level of one frequency over a stretch of seconds. */
+function levelDb(samples, freqHz, fromSec, toSec) {
+  let [re, im] = [0, 0];
+  for (let i = fromSec * RATE; i < toSec * RATE; i++) {
+    re += samples[i] * Math.cos((2 * Math.PI * freqHz * i) / RATE);
+    im += samples[i] * Math.sin((2 * Math.PI * freqHz * i) / RATE);
+  }
+  return 20 * Math.log10((2 * Math.hypot(re, im)) / ((toSec - fromSec) * RATE));
+}
+
+test('a song that goes up a semitone switches there, in playback and in the export @tablet', async ({
+  app,
+  page,
+  player,
+}) => {
+  // G8 is in C major and not in D♭ major, and lies above the music.
+  const probeHz = midiToHz(115, 440);
+  const music = sounds.join(sounds.piece(0, 'major', 3), sounds.piece(1, 'major', 3));
+  const song = sounds.add(sounds.atLevel(music, -26), sounds.tone(probeHz, 48));
+  const bell = { type: 'harmonicBell', freqHz: probeHz, inKeyGainDb: 6, outKeyGainDb: -6 };
+  await player.start({ state: stateWith([bell], buildScale(5, 'minor')) });
+  await player.open(soundFile('lift.wav', song));
+  const key = await openPanel(app, 'Key');
+  const origin = key.root.getByTestId('key-origin');
+  await expect(origin).toHaveText(/^Detected · \d+% · 8B · changes to D♭ major at 0:2[34]$/, SLOW);
+
+  await player.seek(21 / 48);
+  await expect(chipOf(page)).toContainText('C major');
+  await app.button('Play').tap();
+  await expect(chipOf(page)).toHaveText('D♭ major3B · detected');
+  await app.button('Pause').tap();
+  await key.button('Detect').tap();
+  await expect(key.root.getByTestId('detection')).toHaveText(
+    /^D♭ major.*Heard the playhead’s section, 0:2[34] to 0:48$/,
+    SLOW,
+  );
+
+  await player.showScreen();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app
+      .button(/^Export/)
+      .first()
+      .tap(),
+  ]);
+  const [exported] = readWav(readFileSync(await download.path())).channels;
+  expect(levelDb(exported, probeHz, 20, 22)).toBeCloseTo(-14, 0);
+  expect(levelDb(exported, probeHz, 26, 28)).toBeCloseTo(-26, 0);
+});
+
+test('shows the notes heard, and sets the scale that fits them in one tap', async ({
+  app,
+  page,
+  player,
+}) => {
+  await player.start();
+  await player.open(musicFile('minor.wav', [4, 'minor', 2, { timbre: sounds.SINE }]));
+  const key = await openPanel(app, 'Key');
+  const notes = key.root.getByTestId('notes-heard');
+  await expect(notes).toContainText('E harmonic minor fits the notes better', SLOW);
+  await expect(notes.getByRole('img')).toHaveCount(12);
+  await expect(notes.getByRole('img', { name: /^D♯: \d+%, outside the scale$/ })).toBeVisible();
+
+  await key.button('Leave D♯ alone').tap();
+  await expect(notes).toContainText('D♯ is outside the scale, and is left alone');
+  await app.button('Undo').tap();
+  await key.button('Use the notes heard').tap();
+  await expectSaved(app, firstScale, buildScale(4, 'harmonicMinor'));
+  await expect(key.button('Use the notes heard')).toBeHidden();
+  await expect(chipOf(page)).toContainText('9A · chosen');
+});
