@@ -51,3 +51,8 @@ it('gives any note set twelve different names', () => {
     }),
   );
 });
+
+it('spells the leading note of a flat minor key as a sharp', () => {
+  expect(pitchClassName(1, buildScale(2, 'minor'))).toBe('C♯');
+  expect(pitchClassName(6, buildScale(7, 'minor'))).toBe('F♯');
+});

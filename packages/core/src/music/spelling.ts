@@ -30,11 +30,14 @@ function spell(scale: Scale): Spelling[] {
   const excess = Math.abs(signature(sharp, key)) - Math.abs(signature(flat, key));
   // Six sharps or six flats: musicians say F♯ major, and E♭ minor.
   const root = excess < 0 || (excess === 0 && !key.includes('3m')) ? sharp : flat;
-  const outsider = signature(root, key) < 0 ? flatName : sharpName;
+  const hasFlats = signature(root, key) < 0;
+  const outsider = hasFlats ? flatName : sharpName;
+  // The leading note is a raised seventh even among flats: C♯ in D minor, not D♭.
+  const spelled = [...own, ...key, ...(hasFlats ? ['7M'] : [])];
 
   return CHROMATIC.map((_, pitchClass) => {
     const steps = pitchClassOf(pitchClass - scale.root);
-    const interval = [...own, ...key].find((each) => readInterval(each).semitones === steps);
+    const interval = spelled.find((each) => readInterval(each).semitones === steps);
     const exact = readNote(interval ? transpose(root, interval) : outsider(pitchClass));
     const note = Math.abs(exact.alt) > 1 ? readNote(simplify(exact.name)) : exact;
     return {
