@@ -43,6 +43,11 @@ export class BandProcessor {
     return !this.cascade && this.fadeLeft === 0 && !this.hasPendingChange;
   }
 
+  /** Whether all that it puts out is from its target setting. */
+  get isSettled(): boolean {
+    return this.fadeLeft === 0 && !this.hasPendingChange;
+  }
+
   get hasPendingChange(): boolean {
     return this.target !== this.current;
   }
@@ -76,7 +81,7 @@ export class BandProcessor {
   update(): boolean {
     const { target, current, cascade, detector } = this;
     if (target === current) return false;
-    if (target && current && cascade && canGlide(current.band, target.band)) {
+    if (target && current && cascade && canGlide(current, target)) {
       this.current = target;
       detector.set(target.band, false);
       cascade.glideTo(target, detector);

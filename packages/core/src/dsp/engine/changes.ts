@@ -1,7 +1,7 @@
 import { noteAmount } from '../../music';
 import { isHarmonic, type Band, type Dynamics, type Scale } from '../../state';
 import { hasSlope } from '../design/region';
-import type { Setting } from '../design/setting';
+import { hasEmptyScale, type Setting } from '../design/setting';
 
 /**
  * How a change of each field is noticed: by its value, by a test of its own, or not at all. Every
@@ -70,7 +70,11 @@ const gainJumps = (from: Band, to: Band): boolean =>
   (to.dynamics !== null && from.dynamics?.source !== to.dynamics.source);
 
 /** Whether one running filter can move from one band to the other. If not, two crossfade. */
-export const canGlide = (from: Band, to: Band): boolean =>
+export const canGlide = (from: Setting, to: Setting): boolean =>
+  // A resonator that is cut down to its floor must lose what rings in it at once.
+  hasEmptyScale(from) === hasEmptyScale(to) && canBandGlide(from.band, to.band);
+
+const canBandGlide = (from: Band, to: Band): boolean =>
   from.type === to.type &&
   from.channel === to.channel &&
   (from.slopeDbOct === to.slopeDbOct || !hasSlope(to)) &&

@@ -74,6 +74,18 @@ describe('a held note', () => {
     expect(Math.abs(levelDb(output, 2.5) - TONE_DB)).toBeLessThan(2);
   });
 
+  it('takes over from a ringing scale with no burst', () => {
+    const state = resonatorState(2);
+    state.master.autoGain = true;
+    const listen = (engine) => engine.setListening({ autoGainDb: -state.bands[0].inKeyGainDb });
+    const steps = [
+      [0, listen],
+      [2, hold([A])],
+    ];
+    const [output] = perform(state, [tone], steps);
+    expect(peakOf(output.subarray(RATE)) / peakOf(tone)).toBeLessThan(2);
+  });
+
   it('leaves the other channel and the other harmonic bands alone', () => {
     const input = [tone, scaled(tone, -1)];
     const side = perform(resonatorState(1, { channel: 'mid' }), input, [[0, hold([A])]]);

@@ -1,6 +1,7 @@
+import { dbToGain } from '../../math';
 import { MAX_BANDS } from '../../state';
 import type { Plan, Setting } from '../design/setting';
-import type { GainChange } from '../design/shape';
+import type { BandProcessor } from './band-processor';
 import { GlidingValue } from './gliding-value';
 import { LoudnessFollower } from './loudness-follower';
 import { ResonatorBank } from './resonator-bank';
@@ -10,6 +11,8 @@ import { createPeriod, PERIOD_FRAMES } from './timing';
 const MOST_GAIN = 2.8;
 /** −1.7 dB against the input: a ring fills the gaps between hits, and the floor adds to it. */
 const NOTES_LEVEL = 0.82;
+/** A ring takes time to build. A gain that rose at once to meet it would overshoot. */
+const RISE_DB_PER_SEC = 20;
 const NO_NOTES = new Array<boolean>(12).fill(false);
 
 const notesAudio = createPeriod();
@@ -34,6 +37,7 @@ export class PlayedResonators {
   private readonly inputLoudness: LoudnessFollower;
   private readonly notesLoudness: LoudnessFollower;
   private readonly gain: GlidingValue;
+  private readonly riseStep: number;
   private autoDivisor = 1;
   /** What brings the notes to the input's loudness. It never rises on a ring that dies away. */
   private levelGain = 1;
@@ -45,6 +49,7 @@ export class PlayedResonators {
   constructor(private readonly sampleRate: number) {
     this.inputLoudness = new LoudnessFollower(sampleRate);
     this.notesLoudness = new LoudnessFollower(sampleRate);
+    this.riseStep = dbToGain((RISE_DB_PER_SEC * PERIOD_FRAMES) / sampleRate);
     this.gain = new GlidingValue(1, sampleRate);
   }
 
@@ -66,7 +71,7 @@ export class PlayedResonators {
         return plan.bands[index];
       }
       if (heldNotes) this.banks[index] ??= new ResonatorBank(resonator, this.sampleRate);
-      this.banks[index]?.play(resonator, heldNotes ?? []);
+      this.banks[index]?.play(resonator, heldNotes);
       return heldNotes ? floorOf(resonator) : plan.bands[index];
     });
   }
@@ -76,8 +81,7 @@ export class PlayedResonators {
     this.isActive = false;
   }
 
-  /** `changes` holds the change that each band's dynamics make. */
-  startPeriod(changes: readonly GainChange[]): void {
+  startPeriod(bands: readonly BandProcessor[]): void {
     const { inputLoudness, notesLoudness, gain } = this;
     if (!this.isActive) {
       if (!this.isPlayed) return;
@@ -90,12 +94,12 @@ export class PlayedResonators {
     this.isActive = this.isPlayed;
     for (let i = 0; i < MAX_BANDS; i++) {
       const bank = this.banks[i];
-      bank?.startPeriod(changes[i]);
+      bank?.startPeriod(bands[i]);
       if (bank?.isSounding) this.isActive = true;
     }
     inputLoudness.step();
     notesLoudness.step();
-    const highest = this.hasHeldNotes ? MOST_GAIN : this.levelGain;
+    const highest = Math.min(MOST_GAIN, this.levelGain * (this.hasHeldNotes ? this.riseStep : 1));
     this.levelGain = Math.min(
       highest,
       NOTES_LEVEL * Math.sqrt(inputLoudness.power / notesLoudness.power),

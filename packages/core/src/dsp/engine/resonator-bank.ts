@@ -1,3 +1,4 @@
+import type { Channel } from '../../state';
 import { NOTE_COUNT, SEMITONE } from '../design/note-table';
 import {
   ANGLE,
@@ -7,7 +8,7 @@ import {
   ResonatorBankDesign,
 } from '../design/resonator-bank-design';
 import type { Setting } from '../design/setting';
-import type { GainChange } from '../design/shape';
+import type { BandProcessor } from './band-processor';
 import { Glide } from './glide';
 import { GlidingValue } from './gliding-value';
 import { createPeriod, PERIOD_FRAMES } from './timing';
@@ -49,13 +50,16 @@ export class ResonatorBank {
   private readonly sounding = new Uint8Array(NOTE_COUNT);
   private soundingCount = 0;
   private hasHeldNotes = false;
+  /** The channel that the notes listen to, or null while the resonator follows the scale. */
+  private channel: Channel | null = null;
+  private isInputOpen = false;
 
   constructor(setting: Setting, sampleRate: number) {
     this.design = new ResonatorBankDesign(sampleRate);
     this.glide = new Glide(BANK_PARAM_COUNT, PERIOD_FRAMES / sampleRate);
-    this.mid = new GlidingValue(1, sampleRate);
-    this.side = new GlidingValue(1, sampleRate);
-    this.play(setting, []);
+    this.mid = new GlidingValue(0, sampleRate);
+    this.side = new GlidingValue(0, sampleRate);
+    this.play(setting, null);
     this.restart();
   }
 
@@ -63,16 +67,16 @@ export class ResonatorBank {
     return this.soundingCount > 0;
   }
 
-  /** Notes that are not in the list ring out. */
-  play(setting: Setting, heldNotes: readonly number[]): void {
-    this.mid.set(setting.band.channel === 'side' ? 0 : 1);
-    this.side.set(setting.band.channel === 'mid' ? 0 : 1);
-    this.hasHeldNotes = heldNotes.length > 0;
-    this.design.load(setting, heldNotes);
+  /** Notes that are not in the list ring out, and with null all do. */
+  play(setting: Setting, heldNotes: readonly number[] | null): void {
+    this.channel = heldNotes && setting.band.channel;
+    this.hasHeldNotes = Boolean(heldNotes?.length);
+    this.design.load(setting, heldNotes ?? []);
     this.glideToDesign();
   }
 
   mute(): void {
+    this.channel = null;
     this.hasHeldNotes = false;
     this.design.mute();
     this.glideToDesign();
@@ -85,7 +89,9 @@ export class ResonatorBank {
     this.takeStep();
   }
 
-  startPeriod({ changeDb }: GainChange): void {
+  /** Takes the processor that runs this resonator's floor. */
+  startPeriod({ changeDb, isSettled }: BandProcessor): void {
+    this.routeInput(isSettled);
     if (this.hasHeldNotes && changeDb !== this.changeDb) {
       this.changeDb = changeDb;
       this.glideToDesign();
@@ -109,6 +115,17 @@ export class ResonatorBank {
     for (let i = 0; i < 2 * this.soundingCount; i++) {
       this.addNote(this.sounding[i >> 1], i & 1, audio, from, to);
     }
+  }
+
+  /** The input opens once the comb has faded to its floor: its own ring would overdrive the notes. */
+  private routeInput(isFloorReady: boolean): void {
+    const { channel, mid, side } = this;
+    this.isInputOpen = channel !== null && (this.isInputOpen || isFloorReady);
+    mid.set(this.isInputOpen && channel !== 'side' ? 1 : 0);
+    side.set(this.isInputOpen && channel !== 'mid' ? 1 : 0);
+    if (this.isSounding) return;
+    mid.finish();
+    side.finish();
   }
 
   private glideToDesign(): void {
