@@ -48,8 +48,9 @@ export function press(finger: string, notes: Notes) {
 }
 
 export function release(finger: string) {
-  const pressed = Object.entries(useHeldNotesStore.getState().pressed);
-  update({ pressed: Object.fromEntries(pressed.filter(([each]) => each !== finger)) });
+  const { [finger]: notes, ...pressed } = useHeldNotesStore.getState().pressed;
+  // A finger may lift after the panel has closed under it.
+  if (notes) update({ pressed });
 }
 
 /** A screen reader or a computer's keyboard can't hold a key, so its press latches. */

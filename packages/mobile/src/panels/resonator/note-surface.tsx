@@ -1,4 +1,11 @@
-import { useEffect, useRef, useState, type MouseEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type MouseEvent,
+  type ReactNode,
+} from 'react';
 import { AppState, Platform, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../components/claim-touch';
@@ -64,7 +71,10 @@ function buttonProps({ notes, label, isOn }: NoteZone): ViewProps {
   const named = { role: 'button', 'aria-label': label } as const;
   if (Platform.OS === 'web') {
     const onClick = ({ detail }: MouseEvent) => detail === 0 && toggleLatched(notes);
-    return { ...named, ...({ 'aria-pressed': isOn, onClick } as object) };
+    // The gesture would also take these keys, for a touch in the middle of the button.
+    const onKeyDownCapture = (event: KeyboardEvent) =>
+      ['Enter', ' '].includes(event.key) && event.stopPropagation();
+    return { ...named, ...({ 'aria-pressed': isOn, onClick, onKeyDownCapture } as object) };
   }
   return {
     ...named,
