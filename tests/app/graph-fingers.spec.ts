@@ -1,6 +1,7 @@
 import { defaultDynamics } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
 import { near } from '../support/near';
+import { setTool } from '../support/tools';
 import { centre, offset } from '../support/touch';
 
 const row = (...gainsDb) =>
@@ -95,6 +96,30 @@ test('a lasso selects bands, which then move, scale and go together', async ({
   await graph.expectBands().toMatchObject(withGains(4.5, -6.75, 5));
   await page.keyboard.press('Delete');
   await graph.expectBands().toMatchObject([{ index: 2 }]);
+});
+
+test('the Select tool lassoes when zoomed, and picks nodes by tap or by keyboard', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({ state: stateWith([450, 632, 900].map((freqHz) => ({ freqHz, gainDb: 6 }))) });
+  await graph.zoom();
+  await setTool(app, 'Select');
+  const view = await graph.view();
+  const grouped = page.locator('[aria-valuetext*="selected"]');
+  await graph.rest();
+  await app.touch.drag(offset(await graph.node(0), -35, -50), offset(await graph.node(1), 20, 30));
+  await expect(grouped).toHaveCount(2);
+  await app.touch.tap(await graph.node(2));
+  await expect(grouped).toHaveCount(3);
+  expect(await graph.view()).toEqual(view);
+
+  await app.node(1).press('Enter');
+  await expect(grouped).toHaveCount(2);
+  const node = await graph.node(0);
+  await app.touch.drag(node, offset(node, 0, 3 * (await graph.pointsPerDb())));
+  await graph.expectBands().toMatchObject(withGains(3, 6, 3));
 });
 
 test('taps reach the rest of a pile after one of its bands is deleted', async ({

@@ -3,7 +3,7 @@ import type { BandPatch, BandPatches } from '../state/band-edits';
 import { gainField, isHarmonic } from '../state/band-traits';
 import { LIMITS } from '../state/limits';
 import type { Band } from '../state/types';
-import type { Selection } from './selection';
+import { selectedAmong, type Selection } from './selection';
 
 /** A gain nearer to 0 dB than this gives no usable ratio. */
 const FLAT_DB = 1;
@@ -15,9 +15,9 @@ function gainFields({ type }: Band) {
 }
 
 /** The other selected bands, if this one is selected. */
-export const followersOf = (index: number, bands: Band[], { indices }: Selection): Band[] =>
-  indices.includes(index)
-    ? bands.filter((band) => band.index !== index && indices.includes(band.index))
+export const followersOf = (index: number, bands: Band[], selection: Selection): Band[] =>
+  selection.indices.includes(index)
+    ? selectedAmong(bands, selection).filter((band) => band.index !== index)
     : [];
 
 /** The frequency ratio nearest to `wanted` that keeps every band on the axis. */

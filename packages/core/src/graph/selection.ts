@@ -1,3 +1,5 @@
+import type { Band } from '../state/types';
+
 /** The selected bands, by index. The bar and the Band editor show the primary one. */
 export interface Selection {
   /** An index may outlive its band, so that undo brings the band back selected. */
@@ -9,6 +11,9 @@ export const selectionOf = (indices: readonly number[]): Selection => ({
   indices,
   primary: indices.at(-1) ?? null,
 });
+
+export const selectedAmong = (bands: Band[], { indices }: Selection): Band[] =>
+  bands.filter((band) => indices.includes(band.index));
 
 /** Makes a band the primary one. The others stay selected only if it was among them. */
 export const withPrimary = ({ indices }: Selection, index: number): Selection => ({

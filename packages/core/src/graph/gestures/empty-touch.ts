@@ -2,7 +2,7 @@ import { isHarmonic } from '../../state/band-traits';
 import { bandsOnCurve, curveHeightsDb } from '../curve-height';
 import { handleOf, REACH } from '../handles';
 import { distance, hzAt, keyWidth, yOfDb, type Point } from '../plot';
-import { selectionOf } from '../selection';
+import { selectedAmong, selectionOf } from '../selection';
 import { snapHz } from '../snap';
 import { isZoomed, MIN_KEY_WIDTH, viewRangeHz } from '../viewport';
 import { dragging } from './drag';
@@ -11,7 +11,7 @@ import { panning } from './pan';
 import { SPENT, type Go, type Phase } from './phases';
 import { HOLD_MS, TAP_SLOP, type Finger, type GraphPort, type GraphScene } from './port';
 import type { Taps } from './taps';
-import { twoFingers } from './two-fingers';
+import { resting, twoFingers } from './two-fingers';
 
 /** Mid and side each have a curve. Where keys are narrow, harmonic bands are stems and no part of it. */
 function isOnCurve({ plot, bands, scale }: GraphScene, { x, y }: Point): boolean {
@@ -35,7 +35,7 @@ function addAndDrag(port: GraphPort, origin: Finger, finger: Finger): Phase {
   const { plot, bands } = port.scene();
   const band = bands.find((each) => each.index === index);
   const grab = band && { origin, target: handleOf(plot, band) };
-  const next = grab ? dragging(port, [grab], [finger], formerSelection) : SPENT;
+  const next = grab ? dragging(port, [grab], [finger], formerSelection) : resting(port);
   port.endEdit();
   return next;
 }
@@ -43,7 +43,7 @@ function addAndDrag(port: GraphPort, origin: Finger, finger: Finger): Phase {
 /** A finger is down on the plot, away from any handle. */
 export function onEmpty(port: GraphPort, taps: Taps, origin: Finger, go: Go): Phase {
   const scene = port.scene();
-  const { selecting, selection, plot } = scene;
+  const { selecting, selection, bands, plot } = scene;
   let latest = origin;
   const addHere = () => go(addAndDrag(port, latest, latest));
   return {
@@ -57,7 +57,7 @@ export function onEmpty(port: GraphPort, taps: Taps, origin: Finger, go: Go): Ph
     },
     down: (fingers) => twoFingers(port, fingers),
     up() {
-      const deselects = selecting || selection.indices.length > 1;
+      const deselects = selecting || selectedAmong(bands, selection).length > 1;
       taps.tapEmpty(origin, () => (deselects ? port.select(selectionOf([])) : addAt(port, origin)));
       return SPENT;
     },

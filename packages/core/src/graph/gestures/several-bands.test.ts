@@ -68,6 +68,15 @@ describe('a resting finger', () => {
     expect(graph.undoSteps).toBe(1);
   });
 
+  it('means Fine too when its hold found no room for a band', () => {
+    const graph = fakeGraph(stateWith(Array.from({ length: 16 }, () => ({}))));
+    graph.down(EMPTY, 1);
+    graph.wait(900);
+    graph.down(graph.at());
+    graph.slide(0, -100);
+    expect(graph.band().gainDb).toBe(1);
+  });
+
   it('stays in effect for one drag after another, and may shift', () => {
     const graph = fakeGraph(row(0, 0));
     graph.down(EMPTY, 1);
@@ -145,6 +154,12 @@ describe('selecting several', () => {
     graph.tap(EMPTY);
     expect(graph).toMatchObject({ selection: { indices: [] }, undoSteps: 0 });
   });
+});
+
+it('adds a band with the first tap after a group was deleted', () => {
+  const graph = fakeGraph(row(6), { selection: selectionOf([1, 2]) });
+  graph.tap(EMPTY);
+  expect(graph.state.bands).toHaveLength(2);
 });
 
 describe('dragging a group', () => {

@@ -80,6 +80,28 @@ it('opens the Band editor with a long press', async () => {
   expect(useViewStore.getState().openPanels).toEqual(['band']);
 });
 
+it('lets a screen reader select two bands and move them together', async () => {
+  await stroke([{ x: 60, y: 50 }]);
+  for (const actionName of ['toggleSelected', 'increment']) {
+    fireEvent(screen.getByLabelText('Band 1, Bell'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+  }
+  expect(heardState().bands.map(({ gainDb }) => gainDb)).toEqual([0.5, 0.5]);
+  expect(screen.getByLabelText('Band 2, Bell')).toHaveAccessibilityValue({
+    text: /one of 2 selected/,
+  });
+});
+
+it('draws a lasso', async () => {
+  await act(async () => {
+    send('down', 1, { x: 100, y: 100 });
+    send('move', 1, { x: 300, y: 300 });
+  });
+  await screen.findByTestId('lasso', { includeHiddenElements: true });
+  await act(async () => send('up', 0, { x: 300, y: 300 }));
+});
+
 it('lets a screen reader hear and adjust a node', () => {
   const slider = () => screen.getByLabelText('Band 1, Bell');
   for (const actionName of ['increment', 'increment', 'higher']) {
