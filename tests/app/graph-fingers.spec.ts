@@ -185,3 +185,16 @@ test('rotation ends a drag where it was', async ({ app, graph, page }) => {
   expect(await graph.savedBands()).toMatchObject([{ freqHz: 80, gainDb: near(6, 0.1) }]);
   await expectOneStep(app, graph, state);
 });
+
+test('Space on a focused node is no tap, and Enter opens its editor @tablet', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({ state: row(9) });
+  await app.node(0).focus();
+  await Promise.all([' ', ' '].map((key) => page.keyboard.press(key)));
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('region', { name: 'Band editor' })).toBeVisible();
+  expect(await graph.savedBands()).toMatchObject(withGains(9));
+});

@@ -1,6 +1,5 @@
 import { describePitch, heightDb, LIMITS, type Band, type Scale } from '@musical-eq/core';
 import i18next from 'i18next';
-import type { KeyboardEvent } from 'react';
 import { Platform, type ViewProps } from 'react-native';
 import { deleteBand } from '../../../stores/band-actions';
 import { useGraphStore } from '../../../stores/graph-store';
@@ -29,11 +28,21 @@ const ACTIONS = {
 };
 type ActionName = keyof typeof ACTIONS;
 
+let focusedIndex = 0;
+
+/** With the Select tool on, Tab passes nodes without changing the selection. */
+function focusNode(index: number) {
+  focusedIndex = index;
+  (isSelecting() ? revealBand : focusBand)(index);
+}
+
+export const activateFocusedNode = () => ACTIONS.activate(focusedIndex);
+
 let actionList: ViewProps['accessibilityActions'];
 
 /**
  * Makes a node a slider that says its type, note, frequency and gain. `groupSize` is the number of
- * selected bands if it is one of them, and else 0. The arrow keys are in use-desktop-input.
+ * selected bands if it is one of them, and else 0. Keys are in use-desktop-input.
  */
 export function nodeAccess(band: Band, scale: Scale, groupSize: number): ViewProps {
   const { t } = i18next;
@@ -48,7 +57,6 @@ export function nodeAccess(band: Band, scale: Scale, groupSize: number): ViewPro
     ].join(', '),
   };
   if (Platform.OS === 'web') {
-    const onKeyDown = ({ key }: KeyboardEvent) => key === 'Enter' && ACTIONS.activate(band.index);
     return {
       ...spoken,
       role: 'slider',
@@ -56,9 +64,7 @@ export function nodeAccess(band: Band, scale: Scale, groupSize: number): ViewPro
       'aria-valuemin': LIMITS.gainDb.min,
       'aria-valuemax': LIMITS.gainDb.max,
       'aria-valuenow': heightDb(band),
-      // With the Select tool on, Tab must pass nodes without changing the selection.
-      onFocus: () => (isSelecting() ? revealBand : focusBand)(band.index),
-      ...({ onKeyDown } as object),
+      onFocus: () => focusNode(band.index),
     };
   }
   actionList ??= (Object.keys(ACTIONS) as ActionName[]).map((name) => ({

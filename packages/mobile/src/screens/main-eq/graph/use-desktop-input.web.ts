@@ -7,6 +7,7 @@ import { deleteBands } from '../../../stores/band-actions';
 import { redo, undo } from '../../../stores/history';
 import { changeGraph } from '../../../stores/graph-store';
 import { graphPort } from './graph-port';
+import { activateFocusedNode } from './node-access';
 import { nudgeBand } from './nudge-band';
 
 const NUDGES: Partial<Record<string, Nudge>> = {
@@ -38,6 +39,7 @@ function actionFor(
   }
   const { indices, primary: index } = graphPort.scene().selection;
   const onNode = plot.contains(target);
+  if (event.key === 'Enter' && onNode) return activateFocusedNode;
   if (index === null || event.altKey || (!onNode && target.role === 'slider')) return undefined;
   const nudge = NUDGES[event.key];
   if (nudge) return () => nudgeBand(index, nudge);
@@ -73,6 +75,9 @@ export function useDesktopInput(plotRef: RefObject<View | null>) {
       function onKeyDown(event: KeyboardEvent) {
         trackShift(event);
         const action = actionFor(event, plot, togglePlayback);
+        // The gesture library would turn Enter or Space into a tap on the focused node.
+        if (action || (event.key === ' ' && plot.contains(event.target as Node)))
+          event.stopPropagation();
         if (!action) return;
         event.preventDefault();
         action();
