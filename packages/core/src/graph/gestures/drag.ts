@@ -3,9 +3,9 @@ import { followersOf } from '../group-move';
 import { distance, pointsPerOctave, type Point } from '../plot';
 import { withPrimary } from '../selection';
 import { panView } from '../viewport';
-import { trackHandle, type DragTrack } from './drag-track';
-import type { Phase } from './phases';
-import { FINE_SPEED, TAP_SLOP, type Finger, type GraphPort } from './port';
+import { trackHandle, type DragTrack } from './handle-track';
+import type { Stage } from './stages';
+import { FINE_SPEED, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
 import { gripOn, targetAt, type Target } from './target';
 import { trackTooth } from './tooth-track';
 import { resting, twoFingers } from './two-fingers';
@@ -34,61 +34,61 @@ interface Hold extends Grab {
  * others slow. `formerSelection` comes back if the touch turns out to be half of a pinch.
  */
 export function dragging(
-  port: GraphPort,
+  delegate: GraphDelegate,
   grabs: Grab[],
   fingers: Finger[],
-  formerSelection = port.scene().selection,
-): Phase {
-  const { abSide } = port.scene();
+  formerSelection = delegate.scene().selection,
+): Stage {
+  const { abSide } = delegate.scene();
   const holds = new Map<number, Hold>();
   let fingerCount = fingers.length;
 
-  const speed = () => (fingerCount > holds.size || port.scene().fine ? FINE_SPEED : 1);
+  const speed = () => (fingerCount > holds.size || delegate.scene().fine ? FINE_SPEED : 1);
   /** While the other hand plays the other half of A/B, the drag waits. */
-  const isPaused = () => port.scene().abSide !== abSide;
+  const isPaused = () => delegate.scene().abSide !== abSide;
 
   function grab({ origin, target }: Grab, isAlone: boolean) {
     const { index } = target.band;
     if ([...holds.values()].some((hold) => hold.target.band.index === index)) return;
     for (const { track } of holds.values()) track.dropFollower?.(index);
-    const { bands, selection } = port.scene();
+    const { bands, selection } = delegate.scene();
     const followers = isAlone && target.kind === 'node' ? followersOf(index, bands, selection) : [];
     const track =
       target.kind === 'tooth'
-        ? trackTooth(port, target, origin)
-        : trackHandle(port, target, origin, followers);
+        ? trackTooth(delegate, target, origin)
+        : trackHandle(delegate, target, origin, followers);
     const slop = isAlone ? DRAG_SLOP : TAP_SLOP;
     holds.set(origin.id, { origin, target, track, finger: origin, slop, farthest: 0 });
   }
 
   function follow(hold: Hold, finger: Point) {
     if (finger.x === hold.finger.x && finger.y === hold.finger.y) return;
-    const { plot, selection } = port.scene();
+    const { plot, selection } = delegate.scene();
     hold.finger = finger;
     hold.track.follow(finger, plot, isPaused() ? 0 : speed());
     if (isPaused()) return;
     const wasStill = hold.farthest < hold.slop;
     hold.farthest = Math.max(hold.farthest, distance(finger, hold.origin));
     if (hold.farthest < hold.slop) return;
-    if (wasStill) port.select(withPrimary(selection, hold.target.band.index));
+    if (wasStill) delegate.select(withPrimary(selection, hold.target.band.index));
     hold.track.apply();
   }
 
   function show() {
-    const scene = port.scene();
+    const scene = delegate.scene();
     const phase = speed() < 1 ? 'fine' : 'moving';
     const grips = [...holds.values()].map((hold) => gripOn(scene, hold.target, hold.finger, phase));
     // The readout shows the last grip, which should be the band that the bar shows too.
     const isPrimary = ({ index }: { index: number }) => Number(index === scene.selection.primary);
-    port.showGrips(grips.sort((a, b) => isPrimary(a) - isPrimary(b)));
+    delegate.showGrips(grips.sort((a, b) => isPrimary(a) - isPrimary(b)));
   }
 
   const onlyHold = () => (holds.size === 1 ? [...holds.values()][0] : undefined);
   let canTakeBack = fingers.length === 1;
   function takeBackIfUnmoved() {
     if (!canTakeBack || (onlyHold()?.farthest ?? 0) >= TAP_SLOP) return false;
-    port.revertEdit();
-    port.select(formerSelection);
+    delegate.revertEdit();
+    delegate.select(formerSelection);
     return true;
   }
 
@@ -97,13 +97,13 @@ export function dragging(
     const hold = onlyHold();
     if (!hold?.track.movesSideways?.() || isPaused()) return;
     const { finger, origin, track } = hold;
-    const { plot } = port.scene();
+    const { plot } = delegate.scene();
     const depth = finger.x - clamp(finger.x, EDGE_ZONE, plot.width - EDGE_ZONE);
     if (hold.farthest < hold.slop || depth * (finger.x - origin.x) <= 0) return;
     const points = clamp(depth / EDGE_ZONE, -1, 1) * EDGE_POINTS_PER_MS * elapsedMs * speed();
     const next = panView(plot.viewport, points / pointsPerOctave(plot));
     if (next.start === plot.viewport.start) return;
-    port.setViewport(next);
+    delegate.setViewport(next);
     track.scroll?.(next.start - plot.viewport.start);
     track.apply();
     show();
@@ -118,26 +118,26 @@ export function dragging(
     return undefined;
   }
 
-  port.beginEdit();
+  delegate.beginEdit();
   for (const each of grabs) grab(each, grabs.length === 1);
-  const stopScrolling = port.eachFrame(scrollAtEdge);
+  const stopScrolling = delegate.eachFrame(scrollAtEdge);
   move(fingers);
 
   return {
     move,
     down(touching) {
-      if (takeBackIfUnmoved()) return twoFingers(port, touching);
+      if (takeBackIfUnmoved()) return twoFingers(delegate, touching);
       canTakeBack = false;
       fingerCount = touching.length;
       const origin = touching[touching.length - 1];
-      const target = targetAt(port.scene(), origin);
+      const target = targetAt(delegate.scene(), origin);
       if (target?.kind === 'node' && !isPaused()) grab({ origin, target }, false);
       show();
       return undefined;
     },
     up(id, left) {
       holds.delete(id);
-      if (holds.size === 0) return resting(port);
+      if (holds.size === 0) return resting(delegate);
       fingerCount = left.length;
       show();
       return undefined;
@@ -145,8 +145,8 @@ export function dragging(
     cancel: takeBackIfUnmoved,
     leave() {
       stopScrolling();
-      port.endEdit();
-      port.showGrips([]);
+      delegate.endEdit();
+      delegate.showGrips([]);
     },
   };
 }

@@ -8,8 +8,8 @@ import { isZoomed, MIN_KEY_WIDTH, viewRangeHz } from '../viewport';
 import { dragging } from './drag';
 import { lassoing } from './lasso';
 import { panning } from './pan';
-import { SPENT, type Go, type Phase } from './phases';
-import { HOLD_MS, TAP_SLOP, type Finger, type GraphPort, type GraphScene } from './port';
+import { ENDED, type EnterStage, type Stage } from './stages';
+import { HOLD_MS, TAP_SLOP, type Finger, type GraphDelegate, type GraphScene } from './delegate';
 import type { Taps } from './taps';
 import { resting, twoFingers } from './two-fingers';
 
@@ -22,45 +22,52 @@ function isOnCurve({ plot, bands, scale }: GraphScene, { x, y }: Point): boolean
   });
 }
 
-function addAt(port: GraphPort, { x }: Point) {
-  const { plot, snap, scale } = port.scene();
-  return port.add(snapHz(hzAt(plot, x), snap, scale, viewRangeHz(plot.viewport)));
+function addAt(delegate: GraphDelegate, { x }: Point) {
+  const { plot, snap, scale } = delegate.scene();
+  return delegate.add(snapHz(hzAt(plot, x), snap, scale, viewRangeHz(plot.viewport)));
 }
 
-function addAndDrag(port: GraphPort, origin: Finger, finger: Finger): Phase {
-  const formerSelection = port.scene().selection;
+function addAndDrag(delegate: GraphDelegate, origin: Finger, finger: Finger): Stage {
+  const formerSelection = delegate.scene().selection;
   // Begun here, so that adding the band is part of the drag's undo step.
-  port.beginEdit();
-  const index = addAt(port, origin);
-  const { plot, bands } = port.scene();
+  delegate.beginEdit();
+  const index = addAt(delegate, origin);
+  const { plot, bands } = delegate.scene();
   const band = bands.find((each) => each.index === index);
   const grab = band && { origin, target: handleOf(plot, band) };
-  const next = grab ? dragging(port, [grab], [finger], formerSelection) : resting(port);
-  port.endEdit();
+  const next = grab ? dragging(delegate, [grab], [finger], formerSelection) : resting(delegate);
+  delegate.endEdit();
   return next;
 }
 
 /** A finger is down on the plot, away from any handle. */
-export function onEmpty(port: GraphPort, taps: Taps, origin: Finger, go: Go): Phase {
-  const scene = port.scene();
+export function onEmpty(
+  delegate: GraphDelegate,
+  taps: Taps,
+  origin: Finger,
+  enter: EnterStage,
+): Stage {
+  const scene = delegate.scene();
   const { selecting, selection, bands, plot } = scene;
   let latest = origin;
-  const addHere = () => go(addAndDrag(port, latest, latest));
+  const addHere = () => enter(addAndDrag(delegate, latest, latest));
   return {
     move([finger]) {
       latest = finger;
       if (distance(finger, origin) < TAP_SLOP) return undefined;
-      if (selecting) return lassoing(port, origin, finger);
+      if (selecting) return lassoing(delegate, origin, finger);
       const upright = Math.abs(finger.y - origin.y) > 2 * Math.abs(finger.x - origin.x);
-      if (upright && isOnCurve(scene, origin)) return addAndDrag(port, origin, finger);
-      return (isZoomed(plot.viewport) ? panning : lassoing)(port, origin, finger);
+      if (upright && isOnCurve(scene, origin)) return addAndDrag(delegate, origin, finger);
+      return (isZoomed(plot.viewport) ? panning : lassoing)(delegate, origin, finger);
     },
-    down: (fingers) => twoFingers(port, fingers),
+    down: (fingers) => twoFingers(delegate, fingers),
     up() {
       const deselects = selecting || selectedAmong(bands, selection).length > 1;
-      taps.tapEmpty(origin, () => (deselects ? port.select(selectionOf([])) : addAt(port, origin)));
-      return SPENT;
+      taps.tapEmpty(origin, () =>
+        deselects ? delegate.select(selectionOf([])) : addAt(delegate, origin),
+      );
+      return ENDED;
     },
-    leave: selecting ? undefined : port.after(HOLD_MS, addHere),
+    leave: selecting ? undefined : delegate.after(HOLD_MS, addHere),
   };
 }

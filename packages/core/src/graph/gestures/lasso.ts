@@ -1,8 +1,8 @@
 import { NODE_RADIUS } from '../handles';
 import { distance, type Point } from '../plot';
 import { selectionOf } from '../selection';
-import { SPENT, type Phase } from './phases';
-import type { GraphPort } from './port';
+import { ENDED, type Stage } from './stages';
+import type { GraphDelegate } from './delegate';
 import { handlesOf } from './target';
 import { twoFingers } from './two-fingers';
 
@@ -37,16 +37,16 @@ function distanceToEdge(point: Point, [a, b]: Point[]): number {
 }
 
 /** One finger draws a loop or a box, and selects the nodes that are inside it or touch it. */
-export function lassoing(port: GraphPort, origin: Point, finger: Point): Phase {
-  const former = port.scene().selection;
-  const nodes = handlesOf(port.scene()).filter(({ kind }) => kind === 'node');
+export function lassoing(delegate: GraphDelegate, origin: Point, finger: Point): Stage {
+  const former = delegate.scene().selection;
+  const nodes = handlesOf(delegate.scene()).filter(({ kind }) => kind === 'node');
   const path = [origin];
   let caught: number[] = [];
 
   function move([latest]: Point[]) {
     const outline = outlineOf([...path, latest]);
     if (distance(latest, path[path.length - 1]) >= SPACING) path.push(latest);
-    port.showLasso(outline);
+    delegate.showLasso(outline);
     const edges = edgesOf(outline);
     const touches = (node: Point) => edges.some((edge) => distanceToEdge(node, edge) < NODE_RADIUS);
     const indices = nodes
@@ -54,7 +54,7 @@ export function lassoing(port: GraphPort, origin: Point, finger: Point): Phase {
       .map(({ band }) => band.index);
     if (indices.join() === caught.join()) return undefined;
     caught = indices;
-    port.select(caught.length > 0 ? selectionOf(caught) : former);
+    delegate.select(caught.length > 0 ? selectionOf(caught) : former);
     return undefined;
   }
 
@@ -62,11 +62,11 @@ export function lassoing(port: GraphPort, origin: Point, finger: Point): Phase {
   return {
     move,
     down(fingers) {
-      port.select(former);
-      return twoFingers(port, fingers);
+      delegate.select(former);
+      return twoFingers(delegate, fingers);
     },
-    up: () => SPENT,
-    cancel: () => port.select(former),
-    leave: () => port.showLasso(null),
+    up: () => ENDED,
+    cancel: () => delegate.select(former),
+    leave: () => delegate.showLasso(null),
   };
 }

@@ -1,14 +1,14 @@
 import { pointsPerOctave, type Point } from '../plot';
 import { panView } from '../viewport';
-import { SPENT, type Phase } from './phases';
+import { ENDED, type Stage } from './stages';
 import { twoFingers } from './two-fingers';
-import type { GraphPort } from './port';
+import type { GraphDelegate } from './delegate';
 
 /** One finger slides the frequency axis. */
-export function panning(port: GraphPort, origin: Point, finger: Point): Phase {
-  const { plot } = port.scene();
+export function panning(delegate: GraphDelegate, origin: Point, finger: Point): Stage {
+  const { plot } = delegate.scene();
   const move = ([{ x }]: Point[]) =>
-    void port.setViewport(panView(plot.viewport, (origin.x - x) / pointsPerOctave(plot)));
+    void delegate.setViewport(panView(plot.viewport, (origin.x - x) / pointsPerOctave(plot)));
   move([finger]);
-  return { move, down: (fingers) => twoFingers(port, fingers), up: () => SPENT };
+  return { move, down: (fingers) => twoFingers(delegate, fingers), up: () => ENDED };
 }

@@ -3,7 +3,7 @@ import { resetHandle } from '../band-axes';
 import { handleNear, overlapping, type Handle } from '../handles';
 import { distance, type Point } from '../plot';
 import { selectionOf, toggleSelected } from '../selection';
-import { type Cancel, type GraphPort } from './port';
+import { type Cancel, type GraphDelegate } from './delegate';
 import { handlesOf, targetAt, type Target } from './target';
 
 const DOUBLE_TAP_MS = 350;
@@ -15,7 +15,7 @@ const idOf = (target: Target) =>
   `${target.band.index} ${target.kind === 'tooth' ? target.midi : target.kind}`;
 
 /** Decides which target a finger means, and what a tap on it does, from the taps before it. */
-export function createTaps(port: GraphPort) {
+export function createTaps(delegate: GraphDelegate) {
   /** Where taps are cycling through a pile of nodes. Its members are looked up at each tap. */
   let pileSpot: Point | null = null;
   let justTappedId: string | null = null;
@@ -27,7 +27,7 @@ export function createTaps(port: GraphPort) {
 
   /** The node nearest to a point, with those that overlap it. */
   function pileAt(point: Point): Handle[] {
-    const handles = handlesOf(port.scene());
+    const handles = handlesOf(delegate.scene());
     const nearest = handleNear(handles, point, null);
     return nearest ? overlapping(handles, nearest) : [];
   }
@@ -39,7 +39,7 @@ export function createTaps(port: GraphPort) {
 
   /** The node that taps chose from a pile is the one that a finger on that spot grabs. */
   function target(point: Point): Target | null {
-    const scene = port.scene();
+    const scene = delegate.scene();
     const nearest = targetAt(scene, point);
     const spot = earlierSpot(point);
     if (nearest?.kind !== 'node' || !spot) return nearest;
@@ -48,12 +48,12 @@ export function createTaps(port: GraphPort) {
 
   function reset(tapped: Target) {
     if (tapped.kind === 'tooth')
-      port.setNoteAmount(port.scene().slot, pitchClassOf(tapped.midi), 1);
-    else port.edit({ [tapped.band.index]: resetHandle(tapped.band, tapped.kind) });
+      delegate.setNoteAmount(delegate.scene().slot, pitchClassOf(tapped.midi), 1);
+    else delegate.edit({ [tapped.band.index]: resetHandle(tapped.band, tapped.kind) });
   }
 
   function tap(tapped: Target, point: Point) {
-    const { selection, selecting } = port.scene();
+    const { selection, selecting } = delegate.scene();
     const { index } = tapped.band;
     const isNode = tapped.kind === 'node';
     const twice = justTappedId === idOf(tapped);
@@ -62,17 +62,17 @@ export function createTaps(port: GraphPort) {
     forget();
 
     if (isNode && selecting) {
-      port.select(toggleSelected(selection, [index, ...pile]));
+      delegate.select(toggleSelected(selection, [index, ...pile]));
     } else if (pile.length > 1) {
       const next = pile.find((each) => each > index) ?? pile[0];
-      port.select(selectionOf([index === selection.primary ? next : index]));
+      delegate.select(selectionOf([index === selection.primary ? next : index]));
       pileSpot = spot;
     } else if (twice) {
       reset(tapped);
     } else {
-      if (isNode) port.select(selectionOf([index]));
+      if (isNode) delegate.select(selectionOf([index]));
       justTappedId = idOf(tapped);
-      stopTimer = port.after(DOUBLE_TAP_MS, forget);
+      stopTimer = delegate.after(DOUBLE_TAP_MS, forget);
     }
   }
 
@@ -83,7 +83,7 @@ export function createTaps(port: GraphPort) {
     if (twice) return;
     act();
     justTappedEmptyAt = point;
-    stopTimer = port.after(DOUBLE_TAP_MS, forget);
+    stopTimer = delegate.after(DOUBLE_TAP_MS, forget);
   }
 
   return { target, tap, tapEmpty, forget };

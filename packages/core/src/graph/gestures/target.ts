@@ -3,7 +3,7 @@ import { noteAmount } from '../../music/scales';
 import { handleNear, handleOf, NODE_RADIUS, visibleHandles, type Handle } from '../handles';
 import { distance, type Point } from '../plot';
 import { teethAt, visibleTeeth, type Tooth } from '../teeth';
-import type { GraphScene, Grip } from './port';
+import type { GraphScene, Grip } from './delegate';
 
 /** Something that a finger can grab. */
 export type Target = Handle | Tooth;

@@ -6,8 +6,8 @@ import { NOTE_AMOUNT_RANGE } from '../../state/limits';
 import { bandsOnCurve } from '../curve-height';
 import { pointsPerDb, type Point } from '../plot';
 import { fullNoteGainDb, type Tooth } from '../teeth';
-import type { DragTrack } from './drag-track';
-import type { GraphPort } from './port';
+import type { DragTrack } from './handle-track';
+import type { GraphDelegate } from './delegate';
 
 /** However short the tooth, 100% takes a pull of this many points. */
 const MIN_PULL = 24;
@@ -16,8 +16,12 @@ const DETENTS = [0, 1];
 const DETENT_REACH = { points: 4, min: 0.03, max: 0.12 };
 
 /** Pulls a tooth's tip, which sets its note's amount in the slot that was heard at the grab. */
-export function trackTooth(port: GraphPort, { band, midi }: Tooth, origin: Point): DragTrack {
-  const { plot, bands, scale, slot } = port.scene();
+export function trackTooth(
+  delegate: GraphDelegate,
+  { band, midi }: Tooth,
+  origin: Point,
+): DragTrack {
+  const { plot, bands, scale, slot } = delegate.scene();
   const pitchClass = pitchClassOf(midi);
   // The amount acts on every harmonic band, so all of them move the tip.
   const fullDb = bandsOnCurve(bands, band.channel)
@@ -39,7 +43,7 @@ export function trackTooth(port: GraphPort, { band, midi }: Tooth, origin: Point
     },
     apply() {
       const caught = DETENTS.find((detent) => Math.abs(amount - detent) <= reach);
-      port.setNoteAmount(
+      delegate.setNoteAmount(
         slot,
         pitchClass,
         roundTo(clampTo(caught ?? amount, NOTE_AMOUNT_RANGE), 2),

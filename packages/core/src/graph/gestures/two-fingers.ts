@@ -1,8 +1,8 @@
 import { distance, type Point } from '../plot';
 import { dragging, type Grab } from './drag';
-import { SPENT, type Phase } from './phases';
+import { ENDED, type Stage } from './stages';
 import { midpoint, pinching, spread } from './pinch';
-import { TAP_SLOP, type Finger, type GraphPort } from './port';
+import { TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
 import { isUpright, targetAt } from './target';
 
 const TAP_MS = 500;
@@ -15,13 +15,13 @@ const RESTING_SHARE = 1 / 3;
 const LATE_START_MS = 300;
 
 /** The fingers that are still down hold nothing, but one more may begin a gesture with them. */
-export const resting = (port: GraphPort): Phase => ({
-  down: (fingers) => (fingers.length === 2 ? twoFingers(port, fingers) : undefined),
+export const resting = (delegate: GraphDelegate): Stage => ({
+  down: (fingers) => (fingers.length === 2 ? twoFingers(delegate, fingers) : undefined),
 });
 
-function grabsOf(port: GraphPort, fingers: Finger[]): Grab[] {
+function grabsOf(delegate: GraphDelegate, fingers: Finger[]): Grab[] {
   return fingers.flatMap((origin) => {
-    const target = targetAt(port.scene(), origin);
+    const target = targetAt(delegate.scene(), origin);
     return target ? [{ origin, target }] : [];
   });
 }
@@ -29,16 +29,16 @@ function grabsOf(port: GraphPort, fingers: Finger[]): Grab[] {
 const onHandles = (grabs: Grab[]) => grabs.filter(({ target }) => target.kind !== 'tooth');
 
 /** One finger of a two-finger tap has lifted. If the other follows soon, the zoom toggles. */
-function lastFinger(port: GraphPort, from: Point, x: number): Phase {
+function lastFinger(delegate: GraphDelegate, from: Point, x: number): Stage {
   let quick = true;
   return {
-    ...resting(port),
-    move: ([finger]) => (distance(finger, from) < QUICK_SLOP ? undefined : resting(port)),
+    ...resting(delegate),
+    move: ([finger]) => (distance(finger, from) < QUICK_SLOP ? undefined : resting(delegate)),
     up() {
-      if (quick) port.toggleZoom(x);
-      return SPENT;
+      if (quick) delegate.toggleZoom(x);
+      return ENDED;
     },
-    leave: port.after(TAP_MS, () => (quick = false)),
+    leave: delegate.after(TAP_MS, () => (quick = false)),
   };
 }
 
@@ -50,44 +50,44 @@ function lastFinger(port: GraphPort, from: Point, x: number): Phase {
  * - anything else: a pinch.
  * The chosen gesture runs inside this stage for as long as it may have to be taken back.
  */
-export function twoFingers(port: GraphPort, start: Finger[]): Phase {
-  const { plot, selection } = port.scene();
-  const grabs = grabsOf(port, start);
+export function twoFingers(delegate: GraphDelegate, start: Finger[]): Stage {
+  const { plot, selection } = delegate.scene();
+  const grabs = grabsOf(delegate, start);
   const onTwoBands = new Set(onHandles(grabs).map(({ target }) => target.band.index)).size === 2;
-  let gesture: Phase | undefined;
-  /** The place in `start` of the finger that a fine drag takes to be resting, while in doubt. */
-  let restingPlace: number | null = null;
+  let gesture: Stage | undefined;
+  /** Which of `start` rests in a fine drag, for as long as it may still begin a pinch. */
+  let restingIndex: number | null = null;
   let farthest = 0;
   /** How far the fingers may have moved if lifting them is to count as a tap. */
   let slop = QUICK_SLOP;
   const timers = [
-    port.after(QUICK_MS, () => (slop = TAP_SLOP)),
-    port.after(TAP_MS, () => (slop = 0)),
+    delegate.after(QUICK_MS, () => (slop = TAP_SLOP)),
+    delegate.after(TAP_MS, () => (slop = 0)),
   ];
 
-  function choose(fingers: Finger[], distances: number[]): Phase {
-    if (onTwoBands) return dragging(port, grabs, start);
+  function choose(fingers: Finger[], distances: number[]): Stage {
+    if (onTwoBands) return dragging(delegate, grabs, start);
     const [moving, other] = distances[0] >= distances[1] ? [0, 1] : [1, 0];
     const grab = grabs.find(({ origin }) => origin === start[moving]);
     const rests = distances[other] < Math.min(TAP_SLOP, RESTING_SHARE * distances[moving]);
     const pulls = grab?.target.kind !== 'tooth' || isUpright(start[moving], fingers[moving]);
-    if (!grab || !rests || !pulls) return pinching(port, start);
-    restingPlace = other;
-    timers.push(port.after(LATE_START_MS, () => (restingPlace = null)));
-    return dragging(port, [grab], start);
+    if (!grab || !rests || !pulls) return pinching(delegate, start);
+    restingIndex = other;
+    timers.push(delegate.after(LATE_START_MS, () => (restingIndex = null)));
+    return dragging(delegate, [grab], start);
   }
 
   function takeBack() {
-    if (gesture) port.revertEdit();
+    if (gesture) delegate.revertEdit();
     gesture?.leave?.();
     gesture = undefined;
-    restingPlace = null;
-    port.select(selection);
-    port.setViewport(plot.viewport);
+    restingIndex = null;
+    delegate.select(selection);
+    delegate.setViewport(plot.viewport);
   }
 
   /** The number of fingers has changed, so the gesture goes on by itself, or ends in `next`. */
-  function handOver(next: Phase | undefined) {
+  function handOver(next: Stage | undefined) {
     if (next) return next;
     const chosen = gesture;
     gesture = undefined;
@@ -95,16 +95,16 @@ export function twoFingers(port: GraphPort, start: Finger[]): Phase {
   }
 
   function dragEach(fingers: Finger[]) {
-    const held = onHandles(grabsOf(port, fingers));
-    return held.length > 0 ? dragging(port, held, fingers) : resting(port);
+    const held = onHandles(grabsOf(delegate, fingers));
+    return held.length > 0 ? dragging(delegate, held, fingers) : resting(delegate);
   }
 
   return {
     move(fingers) {
-      const distances = start.map((from, place) => distance(from, fingers[place]));
-      if (restingPlace !== null && distances[restingPlace] >= TAP_SLOP) {
+      const distances = start.map((from, at) => distance(from, fingers[at]));
+      if (restingIndex !== null && distances[restingIndex] >= TAP_SLOP) {
         takeBack();
-        gesture = pinching(port, start);
+        gesture = pinching(delegate, start);
       }
       if (Math.max(...distances) >= TAP_SLOP) gesture ??= choose(fingers, distances);
       const spreading = gesture ? Math.abs(spread(fingers) - spread(start)) : 0;
@@ -115,7 +115,7 @@ export function twoFingers(port: GraphPort, start: Finger[]): Phase {
     up(id, left) {
       if (farthest >= slop) return gesture ? handOver(gesture.up?.(id, left)) : dragEach(left);
       takeBack();
-      return lastFinger(port, left[0], midpoint(start).x);
+      return lastFinger(delegate, left[0], midpoint(start).x);
     },
     leave() {
       for (const stop of timers) stop();

@@ -4,30 +4,30 @@ import { octaveAt, pointsPerOctave, type Point } from '../plot';
 import { withPrimary } from '../selection';
 import { panView, viewAround } from '../viewport';
 import { widthField } from '../../state/band-traits';
-import { FINE_SPEED, type Cancel, type GraphPort } from './port';
+import { FINE_SPEED, type Cancel, type GraphDelegate } from './delegate';
 import { gripOn } from './target';
 
 const PAUSE_MS = 300;
-/** Wheel travel, in points, that doubles each thing. A mouse's notch is about 100. */
+/** How far the wheel turns, in points, to double each value. A mouse's notch is about 100. */
 const DOUBLING = { q: 400, slopeDbOct: 110, span: 400 };
 
 /** Wheel turns that follow each other closely keep their target, even if a node slides past. */
-export function createWheel(port: GraphPort) {
+export function createWheel(delegate: GraphDelegate) {
   let turn: { node: Handle | null; factor: number } | null = null;
   let stopTimer: Cancel | undefined;
 
   // A trackpad's pinch comes as a wheel whose spreading is upward; on a node it must widen.
   return (point: Point, delta: Point, isPinch = false) => {
-    const { plot, bands, selection, fine } = port.scene();
+    const { plot, bands, selection, fine } = delegate.scene();
     const { primary } = selection;
     const hit = handleNear(visibleHandles(plot, bands, primary), point, primary);
     if (!turn || (turn.node && turn.node.band.index !== hit?.band.index)) {
-      port.showGrips([]);
+      delegate.showGrips([]);
       turn = { node: hit, factor: 1 };
     }
     stopTimer?.();
-    stopTimer = port.after(PAUSE_MS, () => {
-      if (turn?.node) port.showGrips([]);
+    stopTimer = delegate.after(PAUSE_MS, () => {
+      if (turn?.node) delegate.showGrips([]);
       turn = null;
     });
 
@@ -35,16 +35,16 @@ export function createWheel(port: GraphPort) {
       const { band } = turn.node;
       const field = widthField(band);
       // With Shift held, browsers report a wheel's turn as sideways.
-      const travel = (delta.y || delta.x) * (fine && field === 'q' ? FINE_SPEED : 1);
-      turn.factor *= 2 ** ((isPinch ? -travel : travel) / DOUBLING[field]);
-      port.select(withPrimary(selection, band.index));
-      port.edit({ [band.index]: widened(band, turn.factor) }, `wheel ${band.index}`);
-      port.showGrips([gripOn(port.scene(), handleOf(plot, band), point, 'moving')]);
+      const turned = (delta.y || delta.x) * (fine && field === 'q' ? FINE_SPEED : 1);
+      turn.factor *= 2 ** ((isPinch ? -turned : turned) / DOUBLING[field]);
+      delegate.select(withPrimary(selection, band.index));
+      delegate.edit({ [band.index]: widened(band, turn.factor) }, `wheel ${band.index}`);
+      delegate.showGrips([gripOn(delegate.scene(), handleOf(plot, band), point, 'moving')]);
     } else if (Math.abs(delta.x) > Math.abs(delta.y)) {
-      port.setViewport(panView(plot.viewport, delta.x / pointsPerOctave(plot)));
+      delegate.setViewport(panView(plot.viewport, delta.x / pointsPerOctave(plot)));
     } else {
       const span = plot.viewport.span * 2 ** (delta.y / DOUBLING.span);
-      port.setViewport(viewAround(octaveAt(plot, point.x), point.x / plot.width, span));
+      delegate.setViewport(viewAround(octaveAt(plot, point.x), point.x / plot.width, span));
     }
   };
 }

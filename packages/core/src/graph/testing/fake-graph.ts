@@ -25,7 +25,7 @@ export function fakeGraph(state, scene = {}) {
     calls: [],
     band: (index = 0) => graph.state.bands.find((band) => band.index === index),
     at: (index = 0, kind = 'node') => handleOf(graph.plot, graph.band(index), kind),
-    teeth: () => visibleTeeth(graph.port.scene(), graph.selection.primary),
+    teeth: () => visibleTeeth(graph.delegate.scene(), graph.selection.primary),
     busy: () =>
       [loops.size, graph.openEdits, graph.grips.length, graph.lasso, graph.heldKey].some(Boolean),
     wait(ms) {
@@ -44,7 +44,7 @@ export function fakeGraph(state, scene = {}) {
   }
   const editSlot = (slot, change) =>
     edit(setActiveSlot(change(setActiveSlot(graph.state, slot)), graph.state.activeSlot));
-  graph.port = {
+  graph.delegate = {
     scene: () => ({
       ...graph,
       bands: graph.state.bands,
@@ -87,7 +87,7 @@ export function fakeGraph(state, scene = {}) {
     },
   };
 
-  const input = createGraphTouch(graph.port);
+  const input = createGraphTouch(graph.delegate);
   const places = new Map();
   return Object.assign(graph, {
     cancel: input.cancel,

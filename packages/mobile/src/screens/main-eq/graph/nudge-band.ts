@@ -10,28 +10,28 @@ import {
   type Nudge,
 } from '@musical-eq/core';
 import { heardState } from '../../../stores/heard-state';
-import { graphPort } from './graph-port';
+import { graphDelegate } from './graph-delegate';
 
 /** Pans to a band, for those who reach it without seeing where it is. */
 export function revealBand(index: number) {
   const band = findBand(heardState(), index);
-  if (band) graphPort.setViewport(revealHz(graphPort.scene().plot.viewport, band.freqHz));
+  if (band) graphDelegate.setViewport(revealHz(graphDelegate.scene().plot.viewport, band.freqHz));
 }
 
 export function focusBand(index: number) {
-  graphPort.select(withPrimary(graphPort.scene().selection, index));
+  graphDelegate.select(withPrimary(graphDelegate.scene().selection, index));
   revealBand(index);
 }
 
 export const toggleBandSelected = (index: number) =>
-  graphPort.select(toggleSelected(graphPort.scene().selection, [index]));
+  graphDelegate.select(toggleSelected(graphDelegate.scene().selection, [index]));
 
 /** One step of a drag or a pinch. As in a drag, the other selected bands follow. */
 export function nudgeBand(index: number, nudge: Nudge) {
   const band = findBand(heardState(), index);
   if (!band) return;
-  const { bands, selection, snap, scale, fine } = graphPort.scene();
+  const { bands, selection, snap, scale, fine } = graphDelegate.scene();
   const move = nudged(band, nudge, snap, scale, fine ? FINE_SPEED : 1);
-  graphPort.edit(moveGroup(band, followersOf(index, bands, selection), move));
+  graphDelegate.edit(moveGroup(band, followersOf(index, bands, selection), move));
   focusBand(index);
 }

@@ -8,13 +8,13 @@ import { throttleSlowFrames } from '../../../services/frame-throttle';
 import { useGraphStore } from '../../../stores/graph-store';
 import { holdLayout } from '../../../stores/zoom-actions';
 import { TOUCH } from '../../../theme/theme';
-import { graphPort } from './graph-port';
+import { graphDelegate } from './graph-delegate';
 
 /** How far below the surface's top the plot begins. It holds while a finger is down. */
 export const plotTop = (zoomLayout: boolean): number => (zoomLayout ? TOUCH : 0);
 
 function connect() {
-  const input = createGraphTouch(graphPort);
+  const input = createGraphTouch(graphDelegate);
   let releases: (() => void)[] = [];
 
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {

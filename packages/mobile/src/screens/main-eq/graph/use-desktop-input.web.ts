@@ -6,7 +6,7 @@ import { usePlayerParts } from '../../../components/player-parts';
 import { deleteBands } from '../../../stores/band-actions';
 import { redo, undo } from '../../../stores/history';
 import { changeGraph } from '../../../stores/graph-store';
-import { graphPort } from './graph-port';
+import { graphDelegate } from './graph-delegate';
 import { activateFocusedNode } from './node-access';
 import { nudgeBand } from './nudge-band';
 
@@ -37,7 +37,7 @@ function actionFor(
   if (event.key === ' ' && !target.closest('[role=button], [role=switch]')) {
     return togglePlayback;
   }
-  const { indices, primary: index } = graphPort.scene().selection;
+  const { indices, primary: index } = graphDelegate.scene().selection;
   const onNode = plot.contains(target);
   if (event.key === 'Enter' && onNode) return activateFocusedNode;
   if (index === null || event.altKey || (!onNode && target.role === 'slider')) return undefined;
@@ -54,7 +54,7 @@ export function useDesktopInput(plotRef: RefObject<View | null>) {
   useFocusEffect(
     useCallback(() => {
       const plot = plotRef.current as unknown as HTMLElement;
-      const turnWheel = createWheel(graphPort);
+      const turnWheel = createWheel(graphDelegate);
       const listening = new AbortController();
       const { signal } = listening;
 

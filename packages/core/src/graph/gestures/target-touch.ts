@@ -2,8 +2,8 @@ import { distance, type Point } from '../plot';
 import { withPrimary } from '../selection';
 import { DRAG_SLOP, dragging } from './drag';
 import { panning } from './pan';
-import { SPENT, type Phase } from './phases';
-import { HOLD_MS, TAP_SLOP, type Finger, type GraphPort } from './port';
+import { ENDED, type Stage } from './stages';
+import { HOLD_MS, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
 import type { Taps } from './taps';
 import { gripOn, isUpright, type Target } from './target';
 import { twoFingers } from './two-fingers';
@@ -12,8 +12,13 @@ import { twoFingers } from './two-fingers';
 const LANDING_MS = 220;
 
 /** A finger is down on a handle or a tooth: a tap, a long press or the start of a drag. */
-export function onTarget(port: GraphPort, taps: Taps, target: Target, origin: Finger): Phase {
-  const grip = gripOn(port.scene(), target, origin, 'pressed');
+export function onTarget(
+  delegate: GraphDelegate,
+  taps: Taps,
+  target: Target,
+  origin: Finger,
+): Stage {
+  const grip = gripOn(delegate.scene(), target, origin, 'pressed');
   const isTooth = target.kind === 'tooth';
   let latest = origin;
   let landed: Point | null = null;
@@ -22,11 +27,11 @@ export function onTarget(port: GraphPort, taps: Taps, target: Target, origin: Fi
 
   function hold() {
     held = true;
-    port.showGrips([{ ...grip, phase: 'held' }]);
+    delegate.showGrips([{ ...grip, phase: 'held' }]);
   }
-  port.showGrips([grip]);
-  const timers = [port.after(LANDING_MS, () => (landed = latest))];
-  if (!isTooth) timers.push(port.after(HOLD_MS, hold));
+  delegate.showGrips([grip]);
+  const timers = [delegate.after(LANDING_MS, () => (landed = latest))];
+  if (!isTooth) timers.push(delegate.after(HOLD_MS, hold));
 
   // A finger that rests for a long press drifts a little too.
   const hasMoved = () =>
@@ -39,23 +44,23 @@ export function onTarget(port: GraphPort, taps: Taps, target: Target, origin: Fi
       if (!hasMoved()) return undefined;
       taps.forget();
       // Teeth fill the zoomed view, so a sideways drag from one still pans.
-      if (isTooth && !isUpright(landed ?? origin, latest)) return panning(port, origin, latest);
+      if (isTooth && !isUpright(landed ?? origin, latest)) return panning(delegate, origin, latest);
       dragged = true;
-      return dragging(port, [{ origin, target }], fingers);
+      return dragging(delegate, [{ origin, target }], fingers);
     },
-    down: (fingers) => twoFingers(port, fingers),
+    down: (fingers) => twoFingers(delegate, fingers),
     up() {
       if (held) {
-        port.select(withPrimary(port.scene().selection, grip.index));
-        port.openEditor();
+        delegate.select(withPrimary(delegate.scene().selection, grip.index));
+        delegate.openEditor();
       } else {
         taps.tap(target, origin);
       }
-      return SPENT;
+      return ENDED;
     },
     leave() {
       for (const stop of timers) stop();
-      if (!dragged) port.showGrips([]);
+      if (!dragged) delegate.showGrips([]);
     },
   };
 }

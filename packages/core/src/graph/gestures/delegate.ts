@@ -35,8 +35,8 @@ export interface Grip {
 
 export type Cancel = () => void;
 
-/** All that the gestures know of the app, and all that they can do to it. */
-export interface GraphPort {
+/** What the gestures read from the app, and what they can do to it. */
+export interface GraphDelegate {
   scene(): GraphScene;
   select(selection: Selection): void;
   /** Adds and selects a band. Gives its index, or null when there is no room. */

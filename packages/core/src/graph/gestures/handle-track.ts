@@ -7,7 +7,7 @@ import type { Handle } from '../handles';
 import { distance, pointsPerDb, pointsPerOctave, type Plot, type Point } from '../plot';
 import { snapHz } from '../snap';
 import { hzToOctave, octaveToHz, viewRangeHz } from '../viewport';
-import { TAP_SLOP, type GraphPort } from './port';
+import { TAP_SLOP, type GraphDelegate } from './delegate';
 
 /** Turns one finger's path into edits of what it holds. */
 export interface DragTrack {
@@ -30,16 +30,16 @@ const STRAY_PER_RISE = 0.08;
  * positions, so the handle never jumps: not at the grab, and not when the speed changes.
  */
 export function trackHandle(
-  port: GraphPort,
+  delegate: GraphDelegate,
   { band, kind }: Handle,
   origin: Point,
   group: Band[],
 ): DragTrack {
-  const { rangeDb } = port.scene().plot;
+  const { rangeDb } = delegate.scene().plot;
   const startDb = heightDb(band, kind);
-  // Beyond the range shown the node waits at the edge, so that stretch passes at full-range speed.
+  // A node beyond the range shown waits at the edge. That part of the drag runs at the speed of ±24 dB.
   const beyondSpeed = LIMITS.gainDb.max / rangeDb;
-  const stretch = (db: number, factor: number) => {
+  const scaleExcess = (db: number, factor: number) => {
     const shown = clamp(db, -rangeDb, rangeDb);
     return shown + (db - shown) * factor;
   };
@@ -50,16 +50,16 @@ export function trackHandle(
   let octaves = 0;
   let risenDb = 0;
   let hasRisen = false;
-  /** Sideways travel that was held back, and is paid out as the finger goes on. */
-  let owedOctaves = 0;
+  /** Sideways movement ignored while the drag was vertical. The node then catches up at double speed. */
+  let lagOctaves = 0;
 
   function decideAxis(finger: Point) {
     const across = Math.abs(finger.x - origin.x);
     const along = Math.abs(finger.y - origin.y);
     if (axis === 'undecided' && across >= 3 && across > along / 2) {
       axis = 'free';
-      octaves = owedOctaves;
-      owedOctaves = 0;
+      octaves = lagOctaves;
+      lagOctaves = 0;
     } else if (axis === 'undecided') {
       if (distance(finger, origin) >= TAP_SLOP) axis = 'vertical';
     } else if (kind === 'node' && across > STRAY + along * STRAY_PER_RISE) {
@@ -73,9 +73,10 @@ export function trackHandle(
     follow(finger, plot, speed) {
       decideAxis(finger);
       const step = (speed * (finger.x - last.x)) / pointsPerOctave(plot);
-      const paid = axis === 'free' ? step + clamp(owedOctaves, -Math.abs(step), Math.abs(step)) : 0;
-      octaves += paid;
-      owedOctaves += step - paid;
+      const applied =
+        axis === 'free' ? step + clamp(lagOctaves, -Math.abs(step), Math.abs(step)) : 0;
+      octaves += applied;
+      lagOctaves += step - applied;
       risenDb += (speed * (last.y - finger.y)) / pointsPerDb(plot);
       hasRisen ||= risenDb !== 0;
       last = finger;
@@ -90,17 +91,17 @@ export function trackHandle(
     },
 
     apply() {
-      const { plot, bands, snap, scale } = port.scene();
+      const { plot, bands, snap, scale } = delegate.scene();
       // The other hand may have changed the band's dynamics since the grab.
       const current = bands.find(({ index }) => index === band.index) ?? band;
-      const db = stretch(stretch(startDb, 1 / beyondSpeed) + risenDb, beyondSpeed);
+      const db = scaleExcess(scaleExcess(startDb, 1 / beyondSpeed) + risenDb, beyondSpeed);
       const held = clamp(db, Math.min(startDb, -rangeDb), Math.max(startDb, rangeDb));
       const move = hasRisen ? withHeight(current, kind, held) : {};
       if (axis === 'free') {
         const freqHz = octaveToHz(hzToOctave(band.freqHz) + octaves);
         move.freqHz = snapHz(freqHz, snap, scale, viewRangeHz(plot.viewport));
       }
-      port.edit(moveGroup(band, followers, move));
+      delegate.edit(moveGroup(band, followers, move));
     },
   };
 }

@@ -1,15 +1,15 @@
-import type { Finger, TouchInput } from './port';
+import type { Finger, TouchInput } from './delegate';
 
 /**
  * One stage of a gesture. Each handler gets the fingers in the order in which they came down,
  * and may return the next stage.
  */
-export interface Phase {
+export interface Stage {
   /** Another finger came down. */
-  down?(fingers: Finger[]): Phase | undefined;
-  move?(fingers: Finger[]): Phase | undefined;
+  down?(fingers: Finger[]): Stage | undefined;
+  move?(fingers: Finger[]): Stage | undefined;
   /** The finger with this id lifted; `fingers` are those left. */
-  up?(id: number, fingers: Finger[]): Phase | undefined;
+  up?(id: number, fingers: Finger[]): Stage | undefined;
   /** The system took the touches away. */
   cancel?(): void;
   /** Runs once, however the stage ends. */
@@ -17,27 +17,27 @@ export interface Phase {
 }
 
 /** Moves on to another stage from a timer. */
-export type Go = (next: Phase) => void;
+export type EnterStage = (next: Stage) => void;
 
 /** The gesture is over; fingers that are still down do nothing. */
-export const SPENT: Phase = {};
+export const ENDED: Stage = {};
 
 /** Follows the fingers on a surface through the stages that begin with `first`. */
-export function runPhases(first: (finger: Finger, go: Go) => Phase): TouchInput {
+export function runStages(first: (finger: Finger, enter: EnterStage) => Stage): TouchInput {
   const fingers = new Map<number, Finger>();
-  let phase = SPENT;
+  let stage = ENDED;
 
   const touching = () => [...fingers.values()];
-  function go(next: Phase | undefined) {
+  function enter(next: Stage | undefined) {
     if (!next) return;
-    const left = phase;
-    phase = next;
+    const left = stage;
+    stage = next;
     left.leave?.();
   }
   function cancel() {
     fingers.clear();
-    phase.cancel?.();
-    go(SPENT);
+    stage.cancel?.();
+    enter(ENDED);
   }
   const known = ({ id }: Finger) => fingers.has(id);
 
@@ -47,20 +47,20 @@ export function runPhases(first: (finger: Finger, go: Go) => Phase): TouchInput 
       if (changed.some(known)) cancel();
       for (const finger of changed) {
         fingers.set(finger.id, finger);
-        go(fingers.size === 1 ? first(finger, go) : phase.down?.(touching()));
+        enter(fingers.size === 1 ? first(finger, enter) : stage.down?.(touching()));
       }
     },
     move(changed) {
       const moved = changed.filter(known);
       for (const finger of moved) fingers.set(finger.id, finger);
-      if (moved.length > 0) go(phase.move?.(touching()));
+      if (moved.length > 0) enter(stage.move?.(touching()));
     },
     up(changed) {
       for (const { id } of changed.filter(known)) {
         fingers.delete(id);
-        go(phase.up?.(id, touching()));
+        enter(stage.up?.(id, touching()));
       }
-      if (fingers.size === 0) go(SPENT);
+      if (fingers.size === 0) enter(ENDED);
     },
     cancel,
   };

@@ -1,4 +1,4 @@
-import { activeScale, setNoteAmount, updateBands, type GraphPort } from '@musical-eq/core';
+import { activeScale, setNoteAmount, updateBands, type GraphDelegate } from '@musical-eq/core';
 import i18next from 'i18next';
 import { eachFrame } from '../../../services/frame-loop';
 import { createBand } from '../../../stores/band-actions';
@@ -14,7 +14,7 @@ import { currentSelection, openPanel, selectBands } from '../../../stores/view-s
 import { setViewport, toggleZoom, zoomIn } from '../../../stores/zoom-actions';
 
 /** Joins core's gestures to the stores. */
-export const graphPort: GraphPort = {
+export const graphDelegate: GraphDelegate = {
   scene() {
     const { snap, fine, shiftHeld, selecting } = useGraphStore.getState();
     const state = heardState();
