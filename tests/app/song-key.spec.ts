@@ -46,7 +46,7 @@ test('the previous key can be kept, and the song then keeps it @phone', async ({
   await expect(player.toast(/^The key is D major, with A4 at 43[12]/)).toBeVisible(SLOW);
   await player.open(B_FLAT);
   const key = await openPanel(app, 'Key');
-  await expect(key.button('Use the notes heard')).toBeVisible(SLOW);
+  await expect(key.button('Use the notes heard')).toBeEnabled(SLOW);
   await expect(chipOf(page)).toHaveText('A minor8A · chosen');
 });
 
@@ -92,7 +92,7 @@ test('a song that goes up a semitone switches there, in playback and in the expo
   await player.open(soundFile('lift.wav', song));
   const key = await openPanel(app, 'Key');
   const origin = key.root.getByTestId('key-origin');
-  await expect(origin).toHaveText(/^Detected · \d+% · 8B · changes to D♭ major at 0:2[34]$/, SLOW);
+  await expect(origin).toHaveText(/^Detected · \d+% · 8BChanges to D♭ major at 0:2[34]$/, SLOW);
 
   await player.seek(21 / 48);
   await expect(chipOf(page)).toContainText('C major');
@@ -134,8 +134,12 @@ test('shows the notes heard, and sets the scale that fits them in one tap', asyn
   await key.button('Leave D♯ alone').tap();
   await expect(notes).toContainText('D♯ is outside the scale, and is left alone');
   await app.button('Undo').tap();
+  const distanceToSlots = async () =>
+    (await key.button(/^Slot 1/).boundingBox()).y - (await notes.boundingBox()).y;
+  const distance = await distanceToSlots();
   await key.button('Use the notes heard').tap();
   await expectSaved(app, firstScale, buildScale(4, 'harmonicMinor'));
-  await expect(key.button('Use the notes heard')).toBeHidden();
+  await expect(key.button('Use the notes heard')).toBeDisabled();
   await expect(chipOf(page)).toContainText('9A · chosen');
+  expect(await distanceToSlots()).toBeCloseTo(distance, 0);
 });

@@ -1,4 +1,11 @@
-import { activeScale, CONCERT_A4_HZ, formatClock, formatHz, planKeys } from '@musical-eq/core';
+import {
+  activeScale,
+  CONCERT_A4_HZ,
+  formatClock,
+  formatHz,
+  LOW_CONFIDENCE,
+  planKeys,
+} from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
 import { keyName } from '../locales/key-name';
@@ -20,10 +27,12 @@ export function applyDetectedKeys(): boolean {
 }
 
 function describeKeys({ scaleSlots, timeline }: Song): string {
+  const confidence = useAnalysisStore.getState().summary?.sections[0].confidence ?? 0;
   const { scale } = scaleSlots[0];
+  const key = keyName(scale);
   const [change] = timeline;
   const keys = i18next.t(change ? 'analysis:found.keys' : 'analysis:found.key', {
-    key: keyName(scale),
+    key: confidence < LOW_CONFIDENCE ? i18next.t('analysis:found.guess', { key }) : key,
     next: change && keyName(scaleSlots[change.slot].scale),
     time: change && formatClock(change.atSec),
   });

@@ -1,5 +1,6 @@
 import { formatClock, wheelCode } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { keyName } from '../../locales/key-name';
 import { useAnalysisStore } from '../../stores/analysis-store';
@@ -7,7 +8,7 @@ import { useHeard, useScale } from '../../stores/heard-state';
 import { useSongStore } from '../../stores/song-store';
 import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
 
-/** "9B · Detected · 95% · changes to A major at 1:58". */
+/** "Detected · 95% · 9B", and under it "Changes to A major at 1:58". */
 export function KeyOrigin() {
   const { t } = useTranslation('analysis');
   const status = useKeyStatus();
@@ -22,13 +23,22 @@ export function KeyOrigin() {
     t(`origin.${status}`),
     isDetected && section && `${Math.floor(100 * section.confidence)}%`,
     wheelCode(useScale()),
-    next &&
-      !isLive &&
-      t('origin.changes', { key: keyName(slots[next.slot].scale), time: formatClock(next.atSec) }),
   ];
   return (
-    <Label testID="key-origin" size="caption" tone="muted" className="pb-1">
-      {parts.filter(Boolean).join(' · ')}
-    </Label>
+    <View testID="key-origin" className="pb-1">
+      <Label size="caption" tone="muted">
+        {parts.filter(Boolean).join(' · ')}
+      </Label>
+      {timeline.length > 0 && !isLive && (
+        <Label size="caption" tone="muted">
+          {next
+            ? t('origin.changes', {
+                key: keyName(slots[next.slot].scale),
+                time: formatClock(next.atSec),
+              })
+            : t('origin.stays')}
+        </Label>
+      )}
+    </View>
   );
 }

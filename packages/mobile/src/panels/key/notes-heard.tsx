@@ -20,7 +20,7 @@ import { chooseKey, editKeys } from '../../stores/song-actions';
 import { NoteBars } from './note-bars';
 import { useHeardSection } from './use-heard-key';
 
-/** What to do about notes that the song plays and the scale lacks. */
+/** What to do about notes that the scale lacks. Its height holds, so no control under it moves. */
 function Offers({ scale, section }: { scale: Scale; section: KeySection }) {
   const { t } = useTranslation('analysis');
   const slot = useHeard((state) => state.activeSlot);
@@ -28,26 +28,29 @@ function Offers({ scale, section }: { scale: Scale; section: KeySection }) {
   const stray = strayNote(scale, section.noteShares);
   const name = stray === null ? null : pitchClassName(stray, better ?? scale);
   const isLeftAlone = stray !== null && noteAmount(scale, stray) === 0;
-  if (!better && stray === null) return null;
 
-  const sentences = [
-    name && t(isLeftAlone ? 'notes.leftAlone' : 'notes.stray', { name }),
-    better && t('notes.fits', { key: keyName(better) }),
-  ];
   return (
     <>
-      <Label size="caption" tone="muted" className="pt-1">
-        {sentences.filter(Boolean).join(' ')}
-      </Label>
-      <View className="flex-row flex-wrap gap-x-2">
-        {better && (
-          <Pill
-            label={t('notes.use')}
-            onPress={() =>
-              chooseKey(slot, (keys) => setKey(keys, better.root, baseScaleType(better)))
-            }
-          />
+      <View className="min-h-9 justify-center">
+        {name && (
+          <Label size="caption" tone="muted">
+            {t(isLeftAlone ? 'notes.leftAlone' : 'notes.stray', { name })}
+          </Label>
         )}
+        {(better || !name) && (
+          <Label size="caption" tone="muted">
+            {better ? t('notes.better', { key: keyName(better) }) : t('notes.fit')}
+          </Label>
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Pill
+          label={t('notes.use')}
+          disabled={!better}
+          onPress={() =>
+            better && chooseKey(slot, (keys) => setKey(keys, better.root, baseScaleType(better)))
+          }
+        />
         {stray !== null && !isLeftAlone && (
           <Pill
             label={t('notes.leave', { name })}

@@ -47,24 +47,26 @@ export function measureInKeyShare(state, timeline, channels, rate) {
   const size = 2 ** Math.round(Math.log2(rate));
   const fft = new FFT(size);
   const hann = new Float32Array(size).map((_, i) => Math.sin((Math.PI * i) / size) ** 2);
+  const frame = new Float64Array(size);
   const lines = new Float64Array(2 * size);
   let [inKey, pitched] = [0, 0];
   for (const { slot, part } of stretches(state, timeline, channels, rate)) {
     const { notes, tuningA4Hz } = state.scaleSlots[slot].scale;
+    const powers = new Float64Array(Math.ceil((4000 * size) / rate));
     for (const samples of part) {
-      for (let start = 0; start + size <= samples.length; start += size / 4) {
-        fft.realTransform(
-          lines,
-          hann.map((gain, i) => gain * samples[start + i]),
-        );
-        for (let line = Math.ceil((100 * size) / rate); line < (4000 * size) / rate; line++) {
-          const midi = 69 + 12 * Math.log2((line * rate) / size / tuningA4Hz);
-          if (Math.abs(midi - Math.round(midi)) > 0.25) continue;
-          const power = lines[2 * line] ** 2 + lines[2 * line + 1] ** 2;
-          pitched += power;
-          if (notes[Math.round(midi) % 12]) inKey += power;
+      for (let start = 0; start + size <= samples.length; start += size / 3) {
+        for (let i = 0, at = Math.floor(start); i < size; i++) frame[i] = hann[i] * samples[at + i];
+        fft.realTransform(lines, frame);
+        for (let line = 0; line < powers.length; line++) {
+          powers[line] += lines[2 * line] ** 2 + lines[2 * line + 1] ** 2;
         }
       }
+    }
+    for (let line = Math.ceil((100 * size) / rate); line < powers.length; line++) {
+      const midi = 69 + 12 * Math.log2((line * rate) / size / tuningA4Hz);
+      if (Math.abs(midi - Math.round(midi)) > 0.25) continue;
+      pitched += powers[line];
+      if (notes[Math.round(midi) % 12]) inKey += powers[line];
     }
   }
   return inKey / pitched;
