@@ -21,7 +21,5 @@ export function useMomentary(on: boolean, set: (on: boolean) => void) {
       held.current = null;
       if (hold && contact && contact.timeMs - hold.sinceMs >= HOLD_MS) hold.restore();
     },
-    // A browser would cancel a hold that wanders, in order to scroll.
-    className: 'web:[touch-action:none]',
   };
 }

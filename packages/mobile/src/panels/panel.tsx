@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { Card } from '../components/card';
 import { IconButton } from '../components/icon-button';
+import { TextGrowth } from '../components/label';
 import { SectionTitle } from '../components/section-title';
 import { closePanel, type PanelName } from '../stores/view-store';
 import { useSwipeToClose } from './use-swipe-to-close';
@@ -32,7 +33,9 @@ export function Panel({ name, bodySwipes = false, bare, tools, children }: Panel
         <View collapsable={false} className="flex-row items-center bg-screen pl-3 pr-1">
           <View className="absolute left-1/2 top-1.5 -ml-[18px] h-1 w-9 rounded-full bg-track" />
           <View className="flex-1">
-            <SectionTitle>{title}</SectionTitle>
+            <TextGrowth value={1.4}>
+              <SectionTitle>{title}</SectionTitle>
+            </TextGrowth>
           </View>
           {tools}
           <IconButton

@@ -13,3 +13,6 @@ export const BROWSER_TEXT_SCALE =
 
 /** How much larger than usual the user wants text. */
 export const textScale = () => BROWSER_TEXT_SCALE * PixelRatio.getFontScale();
+
+/** How many columns of a grid still hold their text at the user's text size. */
+export const columnsForText = (columns: number) => Math.max(1, Math.round(columns / textScale()));

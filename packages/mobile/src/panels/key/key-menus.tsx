@@ -78,7 +78,7 @@ export function KeyMenus() {
   const scaleName = (type: ScaleType) => t(`common:scales.${type}`);
 
   return (
-    <View className="shrink flex-row gap-1">
+    <View className="shrink flex-row flex-wrap gap-x-1">
       <MenuButton
         label={t('key.root')}
         text={pitchClassName(scale.root, scale)}

@@ -14,7 +14,7 @@ export function KeyPanel() {
   const { Timeline } = usePlayerParts();
   return (
     <>
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <KeyMenus />
         <DetectButton />
       </View>

@@ -70,8 +70,8 @@ function AmountRow({ pitchClass }: { pitchClass: number }) {
   const name = useNoteName(pitchClass);
   const isLeftAlone = useHeard((state) => noteAmount(activeScale(state), pitchClass) === 0);
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3">
+      <View className="grow basis-[150px]">
         <ValueRow
           field="noteAmountPct"
           label={t('amounts.every', { name })}

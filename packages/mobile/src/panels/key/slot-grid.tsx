@@ -10,6 +10,7 @@ import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
 import { useHeard } from '../../stores/heard-state';
 import { editKeys, pickSlot } from '../../stores/song-actions';
+import { columnsForText } from '../../theme/text-scale';
 import { slotName } from './slot-name';
 
 export function SlotGrid() {
@@ -26,11 +27,12 @@ export function SlotGrid() {
         key={each.slot}
         aria-label={t('slots.named', { number: each.slot + 1, name: slotName(each) })}
         on={on}
-        className="w-1/4 p-0.5"
+        className="p-0.5"
+        style={{ width: `${100 / columnsForText(4)}%` }}
         onPress={() => pickSlot(each.slot)}
       >
         <View
-          className={`grow items-center justify-center rounded-lg px-1 ${on ? 'bg-chosen' : 'bg-raised'}`}
+          className={`grow items-center justify-center rounded-lg p-0.5 ${on ? 'bg-chosen' : 'bg-raised'}`}
         >
           <Label
             size="value"
@@ -40,12 +42,7 @@ export function SlotGrid() {
           >
             {each.label ? `${each.slot + 1} ${each.label}` : each.slot + 1}
           </Label>
-          <Label
-            size="axis"
-            tone={on ? 'on-chosen' : 'muted'}
-            numberOfLines={1}
-            className="max-w-full"
-          >
+          <Label size="axis" tone={on ? 'on-chosen' : 'muted'} className="max-w-full text-center">
             {keyName(each.scale)}
           </Label>
         </View>

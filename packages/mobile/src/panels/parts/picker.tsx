@@ -4,6 +4,7 @@ import { DialogCard } from '../../components/dialog-card';
 import { Label } from '../../components/label';
 import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
+import { columnsForText } from '../../theme/text-scale';
 
 interface PickerProps<T> {
   title: string;
@@ -19,7 +20,7 @@ interface PickerProps<T> {
 /** A dialog of choices in a grid. One tap picks and closes. */
 export function Picker<T extends string | number>(props: PickerProps<T>) {
   const { title, groups, columns, value, nameOf, glyphOf, onPick, onClose } = props;
-  const width: DimensionValue = `${Math.floor(1000 / columns) / 10}%`;
+  const width: DimensionValue = `${Math.floor(1000 / columnsForText(columns)) / 10}%`;
 
   const cell = (option: T) => {
     const chosen = option === value;

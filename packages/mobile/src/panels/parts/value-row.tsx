@@ -4,16 +4,21 @@ import { Label } from '../../components/label';
 import { Slider } from '../../components/slider';
 import { Tappable } from '../../components/tappable';
 import { beginGesture, endGesture } from '../../stores/history';
+import { textScale } from '../../theme/text-scale';
 import { StateText } from './state-text';
 import { useField, type FieldBinding } from './use-field';
 
-/** In a box of its own, a changing number does not make the browser lay the panel out again. */
-const OWN_LAYOUT =
-  'text-right web:absolute web:right-0 web:top-1.5 web:h-[18px] web:w-full web:whitespace-nowrap web:[contain:size_layout]';
+/** In a box of its own, a changing number needs no new layout, and on a phone no render. */
+const BOX = { width: '100%', textAlign: 'right' } as const;
+const OWN_LAYOUT = 'web:h-[18px] web:whitespace-nowrap web:[contain:size_layout]';
+/** Larger text than this gets no box: it takes the room it needs, under the name if it must. */
+const BOXED_UP_TO_SCALE = 1.1;
 
 /** One number of the state: a slider, and its value to tap and type. */
 export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNode }) {
   const { slider, buttonLabel, textIn, startTyping, dialog } = useField(binding);
+  const boxed = textScale() <= BOXED_UP_TO_SCALE;
+  const boxWidth = binding.remark ? 'w-[156px]' : 'w-[76px]';
   return (
     <>
       <Slider
@@ -22,16 +27,23 @@ export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNo
         onBegin={beginGesture}
         onEnd={endGesture}
         heading={(unlessDragged) => (
-          <View pointerEvents="box-none" className="-mb-[18px] flex-row justify-between gap-2">
-            <Label aria-hidden tone="muted" className="shrink pb-[18px] pt-1.5">
+          <View
+            pointerEvents="box-none"
+            className={`-mb-[18px] flex-row justify-between gap-x-2 ${boxed ? '' : 'flex-wrap'}`}
+          >
+            <Label aria-hidden tone="muted" className={`shrink pt-1.5 ${boxed ? 'pb-[18px]' : ''}`}>
               {slider.label}
             </Label>
             <Tappable
               aria-label={buttonLabel}
-              className={`max-w-[70%] items-end pb-[18px] pt-1.5 ${binding.remark ? 'web:w-[144px]' : 'web:w-[72px]'}`}
+              className={`ml-auto max-w-full items-end pb-[18px] pt-1.5 ${boxed ? boxWidth : ''}`}
               onPress={unlessDragged(startTyping)}
             >
-              <StateText size="value" className={OWN_LAYOUT} of={textIn} />
+              <StateText
+                size="value"
+                of={textIn}
+                {...(boxed && { box: BOX, className: OWN_LAYOUT })}
+              />
             </Tappable>
           </View>
         )}

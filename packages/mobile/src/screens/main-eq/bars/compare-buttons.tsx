@@ -103,7 +103,8 @@ function ListeningButton({ way, icon }: { way: 'bypass' | 'delta'; icon: 'power'
   const { t } = useTranslation('bars');
   const on = useListeningStore((listening) => listening[way]);
   const press = useMomentary(on, (next) => changeListening({ [way]: next }));
-  return <BarButton icon={icon} label={t(way)} {...press} />;
+  // A browser would cancel a hold that wanders, in order to scroll.
+  return <BarButton icon={icon} label={t(way)} className="web:![touch-action:none]" {...press} />;
 }
 
 export const BypassButton = () => <ListeningButton way="bypass" icon="power" />;
