@@ -1,7 +1,7 @@
-import { render, screen } from '@testing-library/react-native';
-import { App } from './app';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from './testing/render-app';
 
 it('mounts', async () => {
-  render(<App />);
-  expect(await screen.findByTestId('eq-graph', {}, { timeout: 60_000 })).toBeTruthy();
+  await renderApp();
+  expect(screen.getByTestId('eq-graph')).toBeTruthy();
 });

@@ -18,6 +18,9 @@ export const FONTS = {
 /** How far the system's text size may enlarge labels. Bars of fixed height lower it. */
 export const TextGrowth = createContext(2);
 
+/** The growth that a bar or a box of fixed size has room for. */
+export const BOXED_TEXT_GROWTH = 1.2;
+
 interface LabelProps extends TextProps {
   ref?: Ref<Text>;
   size?: keyof typeof FONTS;

@@ -1,5 +1,6 @@
 import { cssInterop } from 'nativewind';
 import type { ComponentProps } from 'react';
+import { Platform } from 'react-native';
 import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import type { Contact, PressableProps } from './pressable-props';
 
@@ -13,8 +14,12 @@ const contactOf = ({ nativeEvent }: PressEvent): Contact => ({
   timeMs: nativeEvent.timestamp,
 });
 
-/** On Android a second button ignores touches while an `exclusive` one is held. */
+/** A second button ignores touches while an `exclusive` one is held. */
 const BESIDE_OTHER_BUTTONS = { exclusive: false };
+
+/** On iOS this button ignores `checked`, and VoiceOver reads a switch's state from its value. */
+const switchValue = (checked?: boolean | 'mixed') =>
+  Platform.OS === 'ios' && checked !== undefined ? { text: checked ? '1' : '0' } : undefined;
 
 /**
  * Takes a press while another finger drags. React Native's own Pressable can't: on Android an
@@ -37,6 +42,7 @@ export function Pressable({ onPress, onPressIn, onPressOut, ...props }: Pressabl
       importantForAccessibility={hidden ? 'no-hide-descendants' : 'auto'}
       accessibilityLabel={accessibilityLabel}
       accessibilityState={{ checked, selected, expanded, disabled: view.disabled }}
+      accessibilityValue={switchValue(checked)}
       {...view}
       onPress={() => onPress?.()}
       onPressIn={(event) => onPressIn?.(contactOf(event))}

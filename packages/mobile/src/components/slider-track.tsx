@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { usePalette } from '../theme/theme';
+import { usePalette, type Tone } from '../theme/theme';
 import { OWN_LAYER } from './live/live';
 import { positionOf, type SliderRange } from './slider-range';
 
@@ -17,12 +17,13 @@ interface SliderTrackProps {
   range: SliderRange;
   held: boolean;
   marks?: ReactNode;
+  tone?: Tone;
 }
 
 /** Fill and thumb move by transforms in percent, so a change needs no render and no layout. */
-export function SliderTrack({ value, range, held, marks }: SliderTrackProps) {
-  const { track, chosen } = usePalette();
-  const paint = { backgroundColor: chosen };
+export function SliderTrack({ value, range, held, marks, tone = 'chosen' }: SliderTrackProps) {
+  const palette = usePalette();
+  const paint = { backgroundColor: palette[tone] };
   const from = positionOf(range.origin ?? range.min, range);
   const fill = useAnimatedStyle(() => {
     const to = positionOf(value.get(), range);
@@ -35,7 +36,7 @@ export function SliderTrack({ value, range, held, marks }: SliderTrackProps) {
   }));
   return (
     <>
-      <View style={[styles.rail, { backgroundColor: track }]}>
+      <View style={[styles.rail, { backgroundColor: palette.track }]}>
         <Animated.View style={[StyleSheet.absoluteFill, OWN_LAYER, paint, fill]} />
       </View>
       {marks ? <View style={styles.span}>{marks}</View> : null}

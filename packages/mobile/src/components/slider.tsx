@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { TOUCH } from '../theme/theme';
+import { TOUCH, type Tone } from '../theme/theme';
 import { adjustableProps, type Adjustable } from './adjustable';
 import { SliderTrack, THUMB } from './slider-track';
 import { positionOf, valueAt } from './slider-range';
@@ -16,12 +16,22 @@ interface SliderProps extends Adjustable {
   liveValue: SharedValue<number>;
   /** Drawn over the track, in a box from the lowest value (left: 0%) to the highest (100%). */
   marks?: ReactNode;
+  /** The colour of the fill and the thumb. */
+  tone?: Tone;
   /** A line above the track. A drag may start on it, so its buttons press through `unlessDragged`. */
   heading?: (unlessDragged: (press: () => void) => () => void) => ReactNode;
 }
 
 /** A drag anywhere on it moves the value from where it is, so a touch never makes it jump. */
-export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustable }: SliderProps) {
+export function Slider({
+  onBegin,
+  onEnd,
+  liveValue,
+  marks,
+  tone,
+  heading,
+  ...adjustable
+}: SliderProps) {
   const { range, onChange } = adjustable;
   const [held, setHeld] = useState(false);
   const grab = useRef({ length: 1, position: 0 }).current;
@@ -51,7 +61,7 @@ export function Slider({ onBegin, onEnd, liveValue, marks, heading, ...adjustabl
         />
         {heading?.(unlessDragged)}
         <View style={styles.track}>
-          <SliderTrack value={liveValue} range={range} held={held} marks={marks} />
+          <SliderTrack value={liveValue} range={range} held={held} marks={marks} tone={tone} />
         </View>
       </View>
     </GestureDetector>

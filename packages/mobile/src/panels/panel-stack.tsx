@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { shieldLastTap } from '../components/tap-shield';
 import { setPanelInView, useViewStore, type PanelName } from '../stores/view-store';
 import type { Size } from '../theme/device';
 import { BandEditor } from './band/band-editor';
@@ -25,6 +26,7 @@ export function PanelStack({ size }: { size?: Size }) {
   const scroller = useRef<ScrollView>(null);
   const [atTop, setAtTop] = useState(true);
   const scrolled = useRef(0);
+  const contentHeight = useRef(0);
   const heights = useRef<Partial<Record<PanelName, number>>>({}).current;
   const columns = names.length > 1 && size && size.width >= TWO_COLUMNS_WIDTH ? 2 : 1;
 
@@ -61,6 +63,11 @@ export function PanelStack({ size }: { size?: Size }) {
       overScrollMode="never"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
+      onContentSizeChange={(_width, height) => {
+        // Content that shrinks pulls the stack back, and other controls under the finger.
+        if (height < contentHeight.current && scrolled.current > 0) shieldLastTap();
+        contentHeight.current = height;
+      }}
       onScroll={({ nativeEvent }) => {
         scrolled.current = nativeEvent.contentOffset.y;
         setAtTop(scrolled.current < 1);

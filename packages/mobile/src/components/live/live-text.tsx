@@ -2,7 +2,7 @@ import { useContext, useImperativeHandle, useState, type ComponentProps } from '
 import { TextInput, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { usePalette } from '../../theme/theme';
-import { FONTS, Label, TextGrowth } from '../label';
+import { BOXED_TEXT_GROWTH, FONTS, Label, TextGrowth } from '../label';
 import type { LiveProps } from './live';
 
 type LabelProps = Omit<ComponentProps<typeof Label>, 'ref' | 'children'>;
@@ -27,7 +27,7 @@ function BoxedText({ ref, box, size = 'body', tone = 'ink', style, testID }: Liv
       testID={testID}
       editable={false}
       pointerEvents="none"
-      maxFontSizeMultiplier={Math.min(1.2, useContext(TextGrowth))}
+      maxFontSizeMultiplier={Math.min(BOXED_TEXT_GROWTH, useContext(TextGrowth))}
       animatedProps={text}
       style={[FONTS[size], box, { padding: 0, color, fontVariant: ['tabular-nums'] }, style]}
     />

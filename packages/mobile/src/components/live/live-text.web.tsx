@@ -1,6 +1,6 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useContext, useImperativeHandle, useRef } from 'react';
 import type { Text } from 'react-native';
-import { Label } from '../label';
+import { BOXED_TEXT_GROWTH, Label, TextGrowth } from '../label';
 import type { LiveTextProps } from './live-text';
 
 export function LiveText({ ref, box, style, ...label }: LiveTextProps) {
@@ -12,5 +12,10 @@ export function LiveText({ ref, box, style, ...label }: LiveTextProps) {
       if (node.data !== text) node.data = text;
     };
   }, []);
-  return <Label ref={element} style={[box, style]} {...label} />;
+  const growth = Math.min(useContext(TextGrowth), box ? BOXED_TEXT_GROWTH : Infinity);
+  return (
+    <TextGrowth value={growth}>
+      <Label ref={element} style={[box, style]} {...label} />
+    </TextGrowth>
+  );
 }

@@ -16,6 +16,8 @@ import { SeekBar } from './seek-bar';
 
 /** From this height the track's name has a line of its own, above the waveform. */
 const TWO_LINES = 60;
+/** In a narrower bar the button would leave the waveform no room. The Player has it too. */
+const FITS_OPEN_FILE = 296;
 
 interface MiddleProps {
   openPlayer: () => void;
@@ -70,21 +72,23 @@ function OneLine({ wide, openPlayer }: MiddleProps & { wide: boolean }) {
 export function TransportBar({ wide }: { wide: boolean }) {
   const { t } = useTranslation('player');
   const navigation = useNavigation();
-  const [tall, setTall] = useState(true);
+  const [{ width, height }, setSize] = useState({ width: Infinity, height: Infinity });
   const openPlayer = () => navigation.navigate('Player');
   return (
     <TextGrowth value={wide ? 1.3 : 1.1}>
       <View
         className={`h-16 max-h-full flex-row items-center border-t border-rule bg-card ${wide ? 'gap-2 px-3' : 'gap-1 pl-2'}`}
-        onLayout={({ nativeEvent }) => setTall(nativeEvent.layout.height >= TWO_LINES)}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
       >
         <PlayButton />
-        {tall && !wide ? (
+        {height >= TWO_LINES && !wide ? (
           <TwoLines openPlayer={openPlayer} />
         ) : (
           <OneLine wide={wide} openPlayer={openPlayer} />
         )}
-        <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
+        {width >= FITS_OPEN_FILE && (
+          <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
+        )}
       </View>
     </TextGrowth>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
+import { shieldLastTap } from '../../components/tap-shield';
 import { Tappable } from '../../components/tappable';
 import { createBand } from '../../stores/band-actions';
 import { openPanel } from '../../stores/view-store';
@@ -116,7 +117,11 @@ function OneBand({ index, fits }: BandProps & Fit) {
         <Tappable
           aria-label={t('band.edit', { number: index + 1 })}
           className="items-center justify-center"
-          onPress={() => openPanel('band')}
+          onPress={() => {
+            // On a phone the editor takes the bar's place.
+            shieldLastTap();
+            openPanel('band');
+          }}
         >
           <BandBadge index={index} />
         </Tappable>

@@ -8,12 +8,10 @@ import { positionOf, valueAt } from '../../components/slider-range';
 import { Tappable } from '../../components/tappable';
 import { useSideDrag } from '../../components/use-side-drag';
 import { beginGesture, endGesture } from '../../stores/history';
-import type { Tone } from '../../theme/theme';
 import { StateText } from '../parts/state-text';
 import { useField } from '../parts/use-field';
 import { bindBand, nearestNote, type BandField, type BandProps } from './band-state';
 
-const TONES: Partial<Record<BandField, Tone>> = { inKeyGainDb: 'key', outKeyGainDb: 'off-key' };
 const LINE = { width: '100%', textAlign: 'center' } as const;
 const WIDE_TILE = { flex: 1.4, maxWidth: 104 };
 const TILE = { flex: 1, minWidth: 44, maxWidth: 84 };
@@ -70,7 +68,7 @@ export function BarValue({ index, field, withUnit }: BarValueProps) {
                 </Label>
               )}
               <TextGrowth value={1}>
-                <StateText size="number" tone={TONES[field]} box={LINE} of={textIn} />
+                <StateText size="number" tone={range.tone} box={LINE} of={textIn} />
               </TextGrowth>
             </View>
           </Tappable>

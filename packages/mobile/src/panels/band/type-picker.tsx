@@ -23,15 +23,17 @@ const PLAIN = [
   'tilt', 'magicLowShelf', 'magicHighShelf', 'notch', 'bandPass',
 ] as const;
 
-/** From this width the two groups stand side by side. */
-const WIDE = 560;
+/** The widths from which the two groups stand side by side, in two rows and in one. */
+const TWO_ROWS = 560;
+const ONE_ROW = 800;
 
 /** A low sheet, so that the curve stays in view. One tap picks and closes. */
 export function TypePicker({ index, onClose }: BandProps & { onClose: () => void }) {
   const { t } = useTranslation(['panels', 'common']);
   const current = useBand(index, (band) => band.type);
+  const room = useWindowDimensions().width / textScale();
+  const wide = room >= TWO_ROWS;
   const largeText = textScale() > 1.05;
-  const wide = useWindowDimensions().width >= WIDE * textScale();
   useEffect(() => useViewStore.setState({ typesSeen: true }), []);
 
   const cell = (type: BandType, columns: number) => {
@@ -74,8 +76,8 @@ export function TypePicker({ index, onClose }: BandProps & { onClose: () => void
   return (
     <DialogCard sheet title={t('band.type')} onClose={onClose}>
       <View className={wide ? 'flex-row gap-3' : 'gap-1.5'}>
-        {group(HARMONIC, t('band.groups.harmonic'), wide ? 2 : 4)}
-        {group(PLAIN, t('band.groups.plain'), 5)}
+        {group(HARMONIC, t('band.groups.harmonic'), wide && room < ONE_ROW ? 2 : 4)}
+        {group(PLAIN, t('band.groups.plain'), room < ONE_ROW ? 5 : 10)}
       </View>
     </DialogCard>
   );

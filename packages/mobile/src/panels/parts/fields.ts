@@ -7,11 +7,14 @@ import {
   type Unit,
 } from '@musical-eq/core';
 import type { SliderRange } from '../../components/slider-range';
+import type { Tone } from '../../theme/theme';
 
 export type Field = NumericField | 'slopeDbOct' | 'noteAmountPct' | 'ringSec';
 
 interface Control extends SliderRange {
   unit: Unit;
+  /** For a value that is about the notes in or out of the key. */
+  tone?: Tone;
   /** The state holds whole numbers only. */
   whole?: boolean;
   choices?: readonly number[];
@@ -25,8 +28,8 @@ const TIME = { unit: 'ms', log: true, step: 2 ** (1 / 4) } as const;
 export const CONTROLS: Record<Field, Control> = {
   freqHz: { ...LIMITS.freqHz, unit: 'hz', log: true, step: 2 ** (1 / 12), decimals: 1 },
   gainDb: { ...LIMITS.gainDb, ...GAIN },
-  inKeyGainDb: { ...LIMITS.inKeyGainDb, ...GAIN },
-  outKeyGainDb: { ...LIMITS.outKeyGainDb, ...GAIN },
+  inKeyGainDb: { ...LIMITS.inKeyGainDb, ...GAIN, tone: 'key' },
+  outKeyGainDb: { ...LIMITS.outKeyGainDb, ...GAIN, tone: 'off-key' },
   harmonicWidthCents: { ...LIMITS.harmonicWidthCents, unit: 'cents', step: 1, decimals: 0 },
   q: { ...LIMITS.q, unit: 'q', log: true, step: 2 ** (1 / 6), decimals: 2 },
   slopeDbOct: { min: 6, max: 48, unit: 'slope', log: true, step: 2, choices: SLOPES },

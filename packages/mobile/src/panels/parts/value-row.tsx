@@ -24,6 +24,7 @@ export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNo
       <Slider
         {...slider}
         marks={marks}
+        tone={slider.range.tone}
         onBegin={beginGesture}
         onEnd={endGesture}
         heading={(unlessDragged) => (
@@ -41,6 +42,7 @@ export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNo
             >
               <StateText
                 size="value"
+                tone={slider.range.tone}
                 of={textIn}
                 {...(boxed && { box: BOX, className: OWN_LAYOUT })}
               />

@@ -11,6 +11,7 @@ import { heardState } from '../../stores/heard-state';
 import { useNoticeStore } from '../../stores/notice-store';
 import { currentSelection } from '../../stores/view-store';
 import { TOUCH } from '../../theme/theme';
+import { useDragging } from './graph/use-plot';
 
 /** Under the plot's own line of text. */
 const HIGHEST = 32;
@@ -38,12 +39,14 @@ export function GraphMessages({ aboveBandBar }: { aboveBandBar: boolean }) {
   const [height, setHeight] = useState(0);
   // Each new message looks for a place, and then stays there.
   useNoticeStore((store) => store.notices);
+  // The read-out needs the room.
+  const opacity = useDragging() ? 0 : 1;
   const hinting = useHarmonicHint() && aboveBandBar;
   return (
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 bottom-touch"
-      style={{ height: plotHeight }}
+      style={{ height: plotHeight, opacity }}
     >
       {hinting && (
         <View

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { TextGrowth } from '../../components/label';
+import { BOXED_TEXT_GROWTH, TextGrowth } from '../../components/label';
 import { usePlayerParts } from '../../components/player-parts';
 import { SafeScreen } from '../../components/safe-screen';
 import { BandBar } from '../../panels/band/band-bar';
@@ -17,8 +17,6 @@ import type { Box } from './plan-layout';
 import { useLayout } from './use-layout';
 import { usePhoneZoom } from './use-phone-zoom';
 
-/** The bars have fixed heights, so that the graph's size never depends on what they show. */
-const BAR_TEXT_GROWTH = 1.2;
 const WIDE_TRANSPORT = 640;
 const NOWHERE = { left: 0, top: 0, width: 0, height: 0, overflow: 'hidden' } as const;
 
@@ -35,8 +33,12 @@ export function MainEqScreen() {
 
   return (
     <SafeScreen>
-      <View className="flex-1 overflow-hidden web:!overflow-clip" onLayout={measure}>
-        <TextGrowth value={BAR_TEXT_GROWTH}>{room && <Parts room={room} />}</TextGrowth>
+      <View
+        testID="main-screen"
+        className="flex-1 overflow-hidden web:!overflow-clip"
+        onLayout={measure}
+      >
+        <TextGrowth value={BOXED_TEXT_GROWTH}>{room && <Parts room={room} />}</TextGrowth>
       </View>
     </SafeScreen>
   );

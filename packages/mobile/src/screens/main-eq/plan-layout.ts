@@ -155,7 +155,7 @@ function low(situation: Situation, screen: Cutter): Layout {
   const tabsWidth = tabsOnTop ? Math.min(368, room.width - 320) : keyInTabs ? 280 : 188;
   const tabs = (tabsOnTop ? top : bottom).right(tabsWidth);
   const transportWidth = tabsOnTop
-    ? Math.max(248, Math.round(0.46 * room.width) - 16)
+    ? Math.max(300, Math.round(0.46 * room.width) - 16)
     : room.width - 320;
   const transport = hasTransport ? (tabsOnTop ? bottom : top).right(transportWidth) : undefined;
   const tray = trayIn(screen.rest, tabsOnTop ? 'top' : 'bottom');

@@ -13,7 +13,7 @@ export function SidechainRow() {
     ({ opening, sidechain }) => opening.sidechain ?? sidechain?.file?.name,
   );
   return (
-    <View className="flex-row items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       {name ? (
         <Label numberOfLines={1} className="shrink">
           {name}

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { DialogCard } from '../../components/dialog-card';
 import { DialogButtons } from '../../components/dialog-buttons';
 import { EntryForm } from '../../components/entry-form';
-import { Icon, type IconName } from '../../components/icon';
 import { Label } from '../../components/label';
-import { Tappable } from '../../components/tappable';
+import { MenuItem } from '../../components/menu-item';
 import {
   deletePreset,
   duplicatePreset,
@@ -15,23 +14,6 @@ import {
 import { notify } from '../../stores/notice-store';
 import { type AnyPreset } from '../../stores/preset-store';
 import { exportState } from '../../stores/state-file-actions';
-import type { Tone } from '../../theme/theme';
-
-interface MenuItemProps {
-  icon: IconName;
-  label: string;
-  tone?: Tone;
-  onPress: () => void;
-}
-
-function MenuItem({ icon, label, tone, onPress }: MenuItemProps) {
-  return (
-    <Tappable className="flex-row items-center gap-3" onPress={onPress}>
-      <Icon name={icon} tone={tone} />
-      <Label tone={tone}>{label}</Label>
-    </Tappable>
-  );
-}
 
 /** Its steps share one dialog: iOS can't present a modal while another is being dismissed. */
 export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: () => void }) {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/icon';
 import { Label, TextGrowth } from '../../../components/label';
 import { Tappable, type TappableProps } from '../../../components/tappable';
-import { TOUCH, type Tone } from '../../../theme/theme';
+import { TOUCH, usePalette, type Tone } from '../../../theme/theme';
 
 /** How wide a bar's named buttons are while it has the room. */
 export const ButtonWidth = createContext(TOUCH);
@@ -13,15 +13,16 @@ export const ICON_SIZE = 17;
 interface BarButtonProps extends TappableProps {
   icon: IconName | ((tone: Tone) => ReactNode);
   label: string;
-  /** With a colour it is tinted in place of being filled. */
+  /** With a colour it is outlined in place of being filled. */
   tone?: Tone;
 }
 
 /** An icon over its name. Its width depends on neither its state nor its text. */
 export function BarButton({ icon, label, tone, className = '', ...button }: BarButtonProps) {
+  const palette = usePalette();
   const filled = !tone && (button.on ?? button['aria-expanded']);
   const shownTone = tone ?? (filled ? 'on-chosen' : 'ink');
-  const fill = filled ? 'bg-chosen' : tone ? 'bg-raised' : 'bg-transparent';
+  const fill = filled ? 'bg-chosen' : tone ? 'bg-card' : 'bg-transparent';
   return (
     <Tappable
       className={`shrink justify-center px-px ${className}`}
@@ -29,6 +30,12 @@ export function BarButton({ icon, label, tone, className = '', ...button }: BarB
       {...button}
     >
       <View className={`h-10 items-center justify-center gap-0.5 rounded-xl ${fill}`}>
+        {tone && (
+          <View
+            className="absolute inset-0 rounded-xl border"
+            style={{ borderColor: palette[tone] }}
+          />
+        )}
         <TextGrowth value={1.1}>
           <View
             className="w-full flex-row items-center justify-center"

@@ -1,4 +1,4 @@
-import { formatSigned, updateMaster } from '@musical-eq/core';
+import { formatDb, formatSigned, updateMaster } from '@musical-eq/core';
 import i18next from 'i18next';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { otherSideName, useEqStore } from '../../../stores/eq-store';
 import { useHeard } from '../../../stores/heard-state';
 import { changeListening, useListeningStore } from '../../../stores/listening-store';
 import { notify } from '../../../stores/notice-store';
+import { useDragging } from '../graph/use-plot';
 import { BarButton, ButtonWidth } from './bar-button';
 
 export function useSides() {
@@ -80,17 +81,27 @@ function AutoGainOffset() {
   return <LiveText ref={text} testID="auto-gain" size="number" tone="fine" box={LINE} />;
 }
 
+/** The offset for a screen reader, which leaves out the steps of a drag. */
+function useSpokenOffset(on: boolean) {
+  const silent = useDragging() || !on;
+  return useAnalysisStore(({ effect }) =>
+    silent || !effect ? undefined : formatDb(effect.autoGainDb),
+  );
+}
+
 /** The width from which the button shows its whole name. */
 const FITS_AUTO_GAIN = 62;
 
 export function AutoGainButton() {
   const { t } = useTranslation('bars');
   const on = useHeard(({ master }) => master.autoGain === true);
+  const offset = useSpokenOffset(on);
   return (
     <BarButton
       icon={on ? () => <AutoGainOffset /> : 'volume-2'}
       label={t(useContext(ButtonWidth) >= FITS_AUTO_GAIN ? 'autoGain' : 'auto')}
       aria-label={t('autoGain')}
+      accessibilityHint={offset}
       on={on}
       tone={on ? 'fine' : undefined}
       onPress={() => editEq((eq) => updateMaster(eq, { autoGain: !on }))}
