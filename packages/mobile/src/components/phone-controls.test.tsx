@@ -1,9 +1,11 @@
 import '../locales/i18n';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, TextInput } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import { EntryDialog } from './entry-dialog';
 import { IconButton } from './icon-button';
+
+jest.unmock('react-native-gesture-handler/src/components/Pressable/Pressable');
+jest.unmock('react-native-gesture-handler/lib/commonjs/components/Pressable');
 
 it('focuses a dialog’s field only once its window is shown', () => {
   const field = { label: 'Name' };
@@ -25,7 +27,7 @@ it('focuses a dialog’s field only once its window is shown', () => {
 
 it('makes buttons of gesture-handler’s Pressable, with their name and state', () => {
   render(<IconButton icon="power" label="Power" role="switch" aria-checked />);
-  expect(screen.UNSAFE_getByType(Pressable)).toBeTruthy();
+  expect(screen.getByRole('switch').type).toBe('RNGestureHandlerButton');
   expect(screen.getByRole('switch').props).toMatchObject({
     exclusive: false,
     accessibilityLabel: 'Power',

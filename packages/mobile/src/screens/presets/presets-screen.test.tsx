@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../../app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../testing/render-app';
 
 jest.useFakeTimers();
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('saves a preset and changes a setting, on native views', async () => {
-  render(<App />);
+  await renderApp();
   fireEvent.press(await screen.findByTestId('preset-name'));
   await press('Save as');
   fireEvent.changeText(screen.getByLabelText('Name'), ' Vocal Air ');
@@ -16,6 +16,7 @@ it('saves a preset and changes a setting, on native views', async () => {
   expect(JSON.parse(await AsyncStorage.getItem('presets'))).toMatchObject([{ name: 'Vocal Air' }]);
 
   await press('Back');
+  await press('More');
   await press('Settings');
   await press('Light');
   expect(screen.getByRole('button', { name: 'Light' })).toBeSelected();

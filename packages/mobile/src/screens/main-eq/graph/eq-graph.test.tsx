@@ -1,7 +1,7 @@
 import { FULL_VIEW, handleOf } from '@musical-eq/core';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { App } from '../../../app';
+import { renderApp } from '../../../testing/render-app';
 import { useEqStore } from '../../../stores/eq-store';
 import { changeGraph, currentPlot, useGraphStore } from '../../../stores/graph-store';
 import { heardState } from '../../../stores/heard-state';
@@ -29,8 +29,8 @@ const stroke = (from, to = from) =>
   });
 
 beforeEach(async () => {
-  render(<App />);
-  const plot = await screen.findByTestId('eq-graph', {}, { timeout: 60_000 });
+  await renderApp();
+  const plot = screen.getByTestId('eq-graph');
   act(() => {
     useEqStore.setState(useEqStore.getInitialState());
     changeGraph({ viewport: FULL_VIEW, zoomLayout: false });
