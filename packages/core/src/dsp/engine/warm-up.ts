@@ -11,23 +11,26 @@ import { createAudioEngine } from './engine';
 import { PERIOD_FRAMES } from './timing';
 
 const PLAIN_TYPES = BAND_TYPES.filter((type) => !isHarmonic(type));
+const NARROW_TYPES: BandType[] = ['harmonicBell'];
 
 /** Small filters come first: the loops that they make hot then run the large ones quickly. */
-const SCENES: { types: BandType[]; blockCount: number }[] = [
+const SCENES: { types: BandType[]; blockCount: number; q?: number }[] = [
   { types: ['bell', 'bell'], blockCount: 40 },
+  ...PLAIN_TYPES.map((type) => ({ types: [type], blockCount: 1 })),
   { types: PLAIN_TYPES, blockCount: 16 },
+  ...[12.5, 6.5, 3.5, 1.5].map((q) => ({ types: NARROW_TYPES, blockCount: 2, q })),
   { types: ['harmonicResonator', 'harmonicShelfLow'], blockCount: 40 },
 ];
 const BLOCKS_PER_CHANGE = 4;
 
 /** The values are fractions, as in real use: code compiled for whole numbers would be thrown away. */
-function stateAt(types: BandType[], change: number): PluginState {
+function stateAt(types: BandType[], q: number, change: number): PluginState {
   const state = defaultState();
   state.bands = types.map((type, index) => ({
     ...defaultBand(index),
     type,
     freqHz: 700.5 + 50 * change,
-    q: 0.7,
+    q,
     gainDb: 3.5,
     inKeyGainDb: 4.5,
     outKeyGainDb: -2.5,
@@ -53,12 +56,13 @@ export function warmUpEngine(sampleRate: number): void {
 export function* warmUpSteps(sampleRate: number): Generator<void> {
   const sound = Float32Array.from({ length: PERIOD_FRAMES }, (_, i) => Math.sin(i * i));
   const block = [sound.slice(), sound.slice()];
-  for (const { types, blockCount } of SCENES) {
+  for (const { types, blockCount, q = 0.7 } of SCENES) {
     const engine = createAudioEngine(sampleRate);
+    yield;
     engine.setListening({ meteredBand: 1 });
     for (let count = 0; count < blockCount; count++) {
       if (count % BLOCKS_PER_CHANGE === 0)
-        engine.setState(stateAt(types, count / BLOCKS_PER_CHANGE));
+        engine.setState(stateAt(types, q, count / BLOCKS_PER_CHANGE));
       // The first half of a scene starts at rest, and the second glides.
       if (2 * count < blockCount && count % BLOCKS_PER_CHANGE === 0) engine.reset();
       if (2 * count === blockCount) engine.setListening({ heldNotes: [0] });
