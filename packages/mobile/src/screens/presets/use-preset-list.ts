@@ -6,7 +6,11 @@ export const ALL = 'All';
 const GROUPS = [USER_CATEGORY, ...new Set(FACTORY_PRESETS.map(({ category }) => category))];
 export const CATEGORIES = [ALL, ...GROUPS];
 
-const byName = new Intl.Collator(undefined, { numeric: true }).compare;
+/** The collator is made here, since the first one loads locale data, which would slow the start. */
+function sortedByName<T extends AnyPreset>(presets: T[]): T[] {
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
+  return [...presets].sort((a, b) => compare(a.name, b.name));
+}
 
 const searchText = (preset: AnyPreset) =>
   'description' in preset ? `${preset.name} ${preset.category} ${preset.description}` : preset.name;
@@ -14,7 +18,7 @@ const searchText = (preset: AnyPreset) =>
 /** The rows to show: each category's name, then its presets that match the query. */
 export function usePresetList(category: string, query: string): (string | AnyPreset)[] {
   const presets = usePresetStore((store) => store.presets);
-  const own = useMemo(() => [...presets].sort((a, b) => byName(a.name, b.name)), [presets]);
+  const own = useMemo(() => sortedByName(presets), [presets]);
   return useMemo(() => {
     const matches = matcher(query);
     return (category === ALL ? GROUPS : [category]).flatMap((group) => {
