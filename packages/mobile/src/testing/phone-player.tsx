@@ -2,8 +2,9 @@ import '../locales/i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { WebView } from 'react-native-webview';
 import { Toasts } from '../components/toasts';
@@ -75,7 +76,7 @@ export const press = (name, role = 'button') =>
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-/** Picks a file through a button, and returns the picker's copy of it. */
+/** Picks a file through a button, and returns the app's copy of it. */
 export async function pick(button, name, bytes = Buffer.from('some audio')) {
   const copy = new File(Paths.cache, `copy-of-${name}`);
   copy.write(new Uint8Array(bytes));
@@ -86,7 +87,8 @@ export async function pick(button, name, bytes = Buffer.from('some audio')) {
       .toString('base64'),
   );
   await press(button);
-  return copy;
+  // On Android the app makes the copy, and does so at once for a file of no stated size.
+  return Platform.OS === 'ios' ? copy : new Directory(Paths.cache, 'DocumentPicker').list().at(-1);
 }
 
 /** Mounts the Player screen and the audio page as on a first start, with fake timers. */
