@@ -1,5 +1,4 @@
 import { splitState, type PluginState } from '@musical-eq/core';
-import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
 import { onlySide } from '../stores/eq-store';
 import { onOwnerChange } from '../stores/heard-state';
@@ -9,7 +8,7 @@ import { DEMO_TRACK, usePlayerStore } from '../stores/player-store';
 import { askForFile } from '../stores/recent-songs';
 import { keepSettings } from '../stores/settings-store';
 import { cachedFile } from '../stores/song-cache';
-import { DEMO_ID, newSong, songIdOf } from '../stores/song-store';
+import { DEMO_ID, songIdOf, songWithKeys } from '../stores/song-store';
 import { reportProblem } from '../stores/stored/keep';
 import { keepLastSession, type LastSession } from '../stores/stored/last-session';
 import { migrateV1 } from '../stores/stored/migrate-v1';
@@ -19,10 +18,7 @@ import { recordOf } from '../stores/stored/song-record';
 /** For a song with no readable record, the `state` key is all that is known. */
 function recordFromState(id: string, state: PluginState) {
   const { eq, keys } = splitState(state);
-  const untouched = newSong(id);
-  const song = { ...untouched, ...keys };
-  const keySource = dequal(song, untouched) ? song.keySource : 'chosen';
-  return recordOf({ ...song, keySource }, onlySide({ eq, origin: null }));
+  return recordOf(songWithKeys(id, keys), onlySide({ eq, origin: null }));
 }
 
 /** Opens the last song, paused. If its copy is gone, it opens the demo loop and asks for the file. */

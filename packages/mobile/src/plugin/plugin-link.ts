@@ -14,7 +14,7 @@ import { useHostStore } from '../stores/host-store';
 import { changeListening } from '../stores/listening-store';
 import { keepPresets } from '../stores/preset-store';
 import { keepSettings } from '../stores/settings-store';
-import { newSong, useSongStore } from '../stores/song-store';
+import { songWithKeys, useSongStore } from '../stores/song-store';
 import { receiveSpectrum } from '../stores/spectrum-store';
 import { waitForState } from '../stores/wait-for-state';
 
@@ -23,7 +23,7 @@ export const pluginLink = createStore(() => ({ isReady: false, hasSidechain: fal
 function showState(state: PluginState) {
   const { eq, keys, listening } = splitState(state);
   useEqStore.setState(onlySide({ eq, origin: null }));
-  useSongStore.setState({ ...newSong('plugin'), ...keys, keySource: 'chosen' });
+  useSongStore.setState(songWithKeys('plugin', keys));
   changeListening(listening);
   forgetHistory();
 }

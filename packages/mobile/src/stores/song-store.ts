@@ -7,6 +7,7 @@ import {
   type Scale,
   type TimelineChange,
 } from '@musical-eq/core';
+import { dequal } from 'dequal/lite';
 import { create } from 'zustand';
 
 export const KEY_SOURCES = ['default', 'detected', 'chosen'] as const;
@@ -38,6 +39,13 @@ export function newSong(id: string, scale?: Scale): Song {
   const song = { id, scaleSlots, activeSlot, timeline: [], loopRegion: null };
   if (id !== DEMO_ID) return { ...(scale ? setScale(song, 0, scale) : song), keySource: 'default' };
   return { ...setScale(song, 0, buildScale(9, 'minor')), keySource: 'detected' };
+}
+
+/** A song of which only the keys are known. They count as chosen if they aren't a new song's. */
+export function songWithKeys(id: string, keys: Keys): Song {
+  const untouched = newSong(id);
+  const song = { ...untouched, ...keys };
+  return dequal(song, untouched) ? song : { ...song, keySource: 'chosen' };
 }
 
 /** The open song. Change it through song-actions and timeline-actions. */
