@@ -10,9 +10,12 @@ const POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:; worker-src blob:; media-src blob:";
 
 const bundle = bundler(ROOT);
-const [worklet, stream, job] = await Promise.all(
-  ['worklet/index', 'workers/stream', 'workers/job'].map((entry) => bundle(entry)),
-);
+const [worklet, stream, job] = await Promise.all([
+  bundle('worklet/index'),
+  bundle('workers/stream'),
+  // The WebAssembly decoders extend `Worker` as they load, which older Safari lacks in a worker.
+  bundle('workers/job', { define: { Worker: 'Object' } }),
+]);
 const define = { BUNDLED_SCRIPTS: JSON.stringify({ worklet, stream, job }) };
 const host = await bundle('host/index', { define, format: 'esm' });
 const script = await bundle('page/index', { define });

@@ -3,6 +3,7 @@ import { hasTestData, testData } from '../support/test-data';
 import { convert } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
 import { expectAsFfmpeg, makeFile } from './support/formats';
+import { noise } from './support/sound';
 
 const pcm = (names) => names.split(' ').map((name) => `pcm_${name}`);
 const CODECS = {
@@ -141,6 +142,35 @@ test('what is not read is refused with its true cause', async ({ host }) => {
   ]) {
     const file = makeFile(kind);
     expect.soft((await host.open(file.subarray(0, file.length >> 1))).code, kind).toBe('cutShort');
+  }
+});
+
+test('a damaged file opens or is refused with a cause, and damaged FLAC never plays', async ({
+  host,
+}) => {
+  const random = noise(1, 1000)
+    .map((x) => 5 * x + 0.5)
+    .values();
+  const below = (limit) => Math.floor(random.next().value * limit);
+  const kinds = [
+    'wav adpcm_ms',
+    'aiff pcm_s16be',
+    'caf pcm_s16le',
+    'mp3 libmp3lame',
+    'm4a alac',
+    'ogg libvorbis',
+    'flac flac',
+  ];
+  for (const kind of kinds) {
+    const good = makeFile(kind);
+    for (const part of ['header', 'header', 'header', 'sound']) {
+      const file = Buffer.from(good);
+      const [from, span, count] = part === 'header' ? [12, 60, 3] : [file.length >> 1, 2000, 200];
+      for (let i = 0; i < count; i++) file[from + below(span)] = below(256);
+      const { code = 'opened', detail } = await host.open(file);
+      expect.soft(code, `${kind} ${part}: ${detail}`).not.toBe('unexpected');
+      if (kind === 'flac flac' && part === 'sound') expect(code).toBe('cutShort');
+    }
   }
 });
 

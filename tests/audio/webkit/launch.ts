@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -8,6 +8,13 @@ import { AUDIO_PAGE_HTML } from '../../../packages/audio/dist/page.js';
 import { PAGE_BASE_URL } from '../../../packages/audio/src/messages';
 import { bridgeScript } from '../support/bridge';
 import { Driver } from '../support/driver';
+
+/** The most memory that the page's process has held, which is a descendant of the web view's. */
+function pageMemoryMb(pid) {
+  const read = (file) => readFileSync(`/proc/${pid}/${file}`, 'utf8');
+  if (read('comm').startsWith('WebKitWeb')) return /VmHWM:\s+(\d+)/.exec(read('status'))[1] / 1024;
+  return Math.max(0, ...(read(`task/${pid}/children`).match(/\d+/g) ?? []).map(pageMemoryMb));
+}
 
 /** Runs `use` with the phones' audio page in WebKitGTK, which plays into a sound server of its own. */
 export async function withWebKit(use) {
@@ -35,6 +42,7 @@ export async function withWebKit(use) {
 
   const post = (text) => view.stdin.writable && view.stdin.write(`${text}\n`);
   const driver = new Driver(post);
+  driver.peakMemoryMb = () => pageMemoryMb(view.pid);
   createInterface({ input: view.stdout }).on('line', (line) => driver.receive(line));
   try {
     await driver.until(() => existsSync(socket));

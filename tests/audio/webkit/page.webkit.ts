@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { BAND_TYPES } from '../../../packages/core/src';
 import { hasTestData, testData } from '../../support/test-data';
+import { convert } from '../support/ffmpeg';
 import { expect, test as base } from '../support/fixtures';
+import { expectAsFfmpeg, makeFile } from '../support/formats';
 import { DUCKING_BAND, twoKeys } from '../support/sessions';
 import { differenceDb, noise, peakDb, readWav, rmsDb, tone, wav } from '../support/sound';
 import { withWebKit } from './launch';
@@ -85,4 +87,36 @@ test('WebKit opens an AAC file that other engines decode as a stream', async ({ 
   const silentFrame = Buffer.from('fff14c8001bffc211004608c1c', 'hex');
   const end = await webKit.open(Buffer.alloc(16_500 * silentFrame.length, silentFrame));
   expect(end.track?.durationSec).toBeCloseTo(352, 0);
+});
+
+test('WebKit opens files as FFmpeg decodes them, and mixes surround by its layout', async ({
+  webKit,
+}) => {
+  for (const kind of ['mp3 libmp3lame', 'flac flac', 'ogg libvorbis', 'm4a alac']) {
+    await expectAsFfmpeg(webKit, kind, makeFile(kind));
+  }
+  for (const kind of ['ogg libopus', 'm4a aac']) {
+    const file = makeFile(kind, { layout: '5.1', content: 'fading' });
+    await expectAsFfmpeg(webKit, kind, file, { errorDb: -60, slackFrames: 1024 });
+  }
+});
+
+test('WebKit decodes a long MP3 piece by piece', async ({ webKit }) => {
+  const piece = convert(
+    wav(48_000, noise(6, 48_000, 1), noise(6, 48_000, 2)),
+    'mp3',
+    '-write_xing',
+    '0',
+    '-id3v2_version',
+    '0',
+  );
+  await webKit.open(wav(8000, tone(100, -6, 1, 8000)));
+  const before = webKit.peakMemoryMb();
+  const end = await webKit.open(Buffer.concat(Array(198).fill(piece)), 'sidechain');
+  expect(end.track.durationSec).toBeGreaterThan(1180);
+  // A sidechain is not analysed, so only decoding counts. An export waits for all of it.
+  await webKit.export();
+  expect(before).toBeGreaterThan(0);
+  // Its samples are 435 MB.
+  expect(webKit.peakMemoryMb() - before).toBeLessThan(300);
 });

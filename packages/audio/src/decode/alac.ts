@@ -22,17 +22,24 @@ const ESCAPE = 9;
 /** This order stands for plain first differences. */
 const DIFFERENCES = 31;
 
+const PEEK_BYTES = 4;
+
 class BitReader {
   position = 0;
+  private readonly bytes: Uint8Array;
 
-  constructor(private readonly bytes: Uint8Array) {}
+  constructor(packet: Uint8Array) {
+    // Reading ahead stays within the array, which keeps the compiled code fast.
+    this.bytes = new Uint8Array(packet.length + PEEK_BYTES);
+    this.bytes.set(packet);
+  }
 
   /** The next 32 bits. */
   peek(): number {
     const { bytes } = this;
     const at = this.position >> 3;
     const used = this.position & 7;
-    if (at >= bytes.length) throw new RangeError('The packet ends early');
+    if (at + PEEK_BYTES >= bytes.length) throw new RangeError('The packet ends early');
     const word = (bytes[at] << 24) | (bytes[at + 1] << 16) | (bytes[at + 2] << 8) | bytes[at + 3];
     return (word << used) | (bytes[at + 4] >> (8 - used));
   }

@@ -12,13 +12,6 @@ export type DecodeWhole = (facts: FileFacts) => Promise<Track>;
 const asDamage = (error: unknown) =>
   Promise.reject(isJobError(error) ? error : new JobError('cutShort'));
 
-/** Decoders report no shortfall. The margin allows for the padding that they drop. */
-function refuseMissingSound({ info }: Track, facts: FileFacts): void {
-  if (facts.statesDuration && info.durationSec < 0.99 * facts.durationSec - 0.15) {
-    throw new JobError('cutShort');
-  }
-}
-
 /**
  * The content decides how a file is read. Its name plays no part. `onPlayable` gets the track while
  * it grows, but only once nothing in the file can make it fail or change its length.
@@ -45,6 +38,6 @@ export async function decodeFile(
   const streamed = stream && (await storeTrack(stream(), options).catch(passOver));
   const track = streamed ?? { ...(await decodeWhole(facts)), tags };
   refuseTooLong(track.info.durationSec);
-  refuseMissingSound(track, facts);
+  if (track.info.durationSec < (facts.shortestSec ?? 0)) throw new JobError('cutShort');
   return track;
 }

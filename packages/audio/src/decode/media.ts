@@ -19,11 +19,11 @@ import { JobError } from '../job-error';
 import { MAX_TRACK_MINUTES } from '../messages';
 import type { DecodedBlock } from '../track/store-track';
 import { silentBlock } from '../track/track';
-import { decodeAlacPacket, readAlacConfig, type AlacConfig } from './alac';
+import { readAlacConfig, type AlacConfig } from './alac';
 import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
 import { alacLayout, layoutOfMask, vorbisLayout } from './layouts';
-import { PACKET_DECODERS, streamPackets } from './packet-decoders';
-import type { Probe } from './probe';
+import { startAlac, startFlac, startMp3, streamPackets } from './packet-decoders';
+import type { FileFacts, Probe } from './probe';
 import { streamThrough } from './stream-through';
 import { readInputTags } from './tags';
 
@@ -35,6 +35,7 @@ const WHOLE_FILE_BYTES = 120 * 2 ** 20;
 /** WebKit's streaming decoder crashes the page on AAC (seen in WebKitGTK 2.50), so it is not used. */
 const IS_WEBKIT = /AppleWebKit(?!.*Chrome\/)/.test(navigator.userAgent);
 const CODEC_NAMES: Record<string, string | undefined> = {
+  aac: 'AAC',
   opus: 'Opus',
   vorbis: 'Vorbis',
   ac3: 'AC-3',
@@ -105,6 +106,49 @@ async function decodedLayout(track: InputAudioTrack) {
   return layoutOfMask(Number(raw?.WAVEFORMATEXTENSIBLE_CHANNEL_MASK));
 }
 
+type Decoding = Pick<Probe, 'stream'> & Pick<FileFacts, 'layout' | 'rareFormat'>;
+
+/** Null for a codec that has no decoder in the bundle. */
+async function bundledDecoding(file: FileBytes, track: InputAudioTrack): Promise<Decoding | null> {
+  if ((await track.getInternalCodecId()) === 'alac') {
+    const config = await findAlacConfig(file);
+    return {
+      layout: alacLayout(config.channels),
+      stream: () => streamPackets(track, startAlac(config)),
+    };
+  }
+  const [codec, layout] = [await track.getCodec(), await decodedLayout(track)];
+  if (codec === 'flac') return { layout, stream: () => streamPackets(track, startFlac()) };
+  if (codec === 'mp3') return { stream: () => streamPackets(track, startMp3()) };
+  if (codec !== 'vorbis') return null;
+
+  // Chromium's decoder loses channels of surround Vorbis, and the end of the last packet.
+  if ((await track.input.getFormat()) === OGG) {
+    return { layout, stream: () => streamThrough(new OggVorbisDecoder(), file) };
+  }
+  if (layout) throw new JobError('unsupportedFormat', 'surround Vorbis outside Ogg');
+  return null;
+}
+
+async function platformDecoding(
+  file: FileBytes,
+  track: InputAudioTrack,
+  frames: number,
+): Promise<Decoding> {
+  const [codec, channels] = [await track.getCodec(), await track.getNumberOfChannels()];
+  const bytes = Math.max(file.sizeBytes, frames * channels * Float32Array.BYTES_PER_ELEMENT);
+  const wantsStream = codec?.startsWith('pcm-') || (bytes > WHOLE_FILE_BYTES && !IS_WEBKIT);
+  const isDecodable = await track.canDecode();
+  // Every platform decodes mono and stereo AAC, so there a failure is the file's fault.
+  const isCommon = channels <= 2 && (isDecodable || codec === 'aac');
+  const name = CODEC_NAMES[codec ?? ''] ?? String(codec ?? (await track.getInternalCodecId()));
+  return {
+    layout: await decodedLayout(track),
+    rareFormat: isCommon ? undefined : `${channels > 2 ? 'surround ' : ''}${name}`,
+    stream: wantsStream && isDecodable ? () => streamTrack(track) : undefined,
+  };
+}
+
 /** `measuredFrames` takes the place of the length that the header states. */
 export async function probeMedia(file: FileBytes, measuredFrames?: number | null): Promise<Probe> {
   const input = openInput(file);
@@ -114,57 +158,19 @@ export async function probeMedia(file: FileBytes, measuredFrames?: number | null
 
   const sampleRate = await track.getSampleRate();
   const durationSec = measuredFrames ? measuredFrames / sampleRate : await durationOf(track);
-  // A film's stated length may be its picture's.
-  const facts = { sampleRate, durationSec, statesDuration: !hasVideo };
-  const readTags = () => readInputTags(input);
-
-  const codecId = await track.getInternalCodecId();
-  if (codecId === 'alac') {
-    const config = await findAlacConfig(file);
-    const layout = alacLayout(config.channels);
-    const decode = (packet: Uint8Array) => ({
-      channelData: decodeAlacPacket(packet, config),
-      sampleRate: config.sampleRate,
-    });
-    return {
-      facts: { ...facts, layout },
-      stream: () => streamPackets(track, () => decode),
-      readTags,
-    };
-  }
-
-  const codec = await track.getCodec();
-  const layout = await decodedLayout(track);
-  const startDecoder = PACKET_DECODERS[codec ?? ''];
-  if (startDecoder) {
-    return {
-      facts: { ...facts, layout },
-      stream: () => streamPackets(track, startDecoder),
-      readTags,
-    };
-  }
-  if (codec === 'vorbis') {
-    // Chromium's decoder loses channels of surround Vorbis, and the end of the last packet.
-    if ((await input.getFormat()) === OGG && !hasVideo) {
-      return {
-        facts: { ...facts, layout },
-        stream: () => streamThrough(new OggVorbisDecoder(), file),
-        readTags,
-      };
-    }
-    if (layout) throw new JobError('unsupportedFormat', 'surround Vorbis outside Ogg audio');
-  }
-
-  const samples = durationSec * sampleRate * (await track.getNumberOfChannels());
-  const bytes = Math.max(file.sizeBytes, samples * Float32Array.BYTES_PER_ELEMENT);
-  const wantsStream = codec?.startsWith('pcm-') || (bytes > WHOLE_FILE_BYTES && !IS_WEBKIT);
-  const isDecodable = await track.canDecode();
-  // Every platform decodes AAC, so there a failure is the file's fault.
-  const isRare = !isDecodable && codec !== 'aac';
-  const rareFormat = isRare ? (CODEC_NAMES[codec ?? ''] ?? String(codec ?? codecId)) : undefined;
+  // Lossy decoders drop padding, and a film's stated length may be its picture's.
+  const marginSec = (await input.getFormat()) === FLAC ? 0.001 : 0.15 + 0.01 * durationSec;
+  const { stream, ...decoding } =
+    (await bundledDecoding(file, track)) ??
+    (await platformDecoding(file, track, durationSec * sampleRate));
   return {
-    facts: { ...facts, layout, rareFormat },
-    stream: wantsStream && isDecodable ? () => streamTrack(track) : undefined,
-    readTags,
+    facts: {
+      ...decoding,
+      sampleRate,
+      durationSec,
+      shortestSec: hasVideo ? 0 : durationSec - marginSec,
+    },
+    stream,
+    readTags: () => readInputTags(input),
   };
 }

@@ -3,17 +3,20 @@
 import { FLACDecoder } from '@wasm-audio-decoders/flac';
 import { EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
 import { MPEGDecoder } from 'mpg123-decoder';
+import { JobError } from '../job-error';
 import type { DecodedBlock } from '../track/store-track';
+import { decodeAlacPacket, type AlacConfig } from './alac';
 import { frameAt } from './mp3-frames';
 import { blocksIn, type Decoded } from './stream-through';
 
-export type DecodePacket = (packet: Uint8Array) => Decoded | Promise<Decoded>;
+type DecodePacket = (packet: Uint8Array) => Decoded | Promise<Decoded>;
 
-async function startFlac(): Promise<DecodePacket> {
+export async function startFlac(): Promise<DecodePacket> {
   const decoder = new FLACDecoder();
   await decoder.ready;
   return async (packet) => {
     const decoded = await decoder.decodeFrames([packet]);
+    if (decoded.errors.length > 0) throw new JobError('cutShort');
     // The library divides by one step less than full scale, and a flat export must be bit-exact.
     const steps = 2 ** (decoded.bitDepth - 1);
     for (const samples of decoded.channelData) {
@@ -25,7 +28,7 @@ async function startFlac(): Promise<DecodePacket> {
   };
 }
 
-async function startMp3(): Promise<DecodePacket> {
+export async function startMp3(): Promise<DecodePacket> {
   const decoder = new MPEGDecoder({ enableGapless: false });
   await decoder.ready;
   return (packet) => {
@@ -35,16 +38,15 @@ async function startMp3(): Promise<DecodePacket> {
   };
 }
 
-export const PACKET_DECODERS: Record<string, (() => Promise<DecodePacket>) | undefined> = {
-  flac: startFlac,
-  mp3: startMp3,
-};
+export const startAlac =
+  async (config: AlacConfig): Promise<DecodePacket> =>
+  (packet) => ({ channelData: decodeAlacPacket(packet, config), sampleRate: config.sampleRate });
 
 export async function* streamPackets(
   track: InputAudioTrack,
-  start: () => DecodePacket | Promise<DecodePacket>,
+  started: Promise<DecodePacket>,
 ): AsyncGenerator<DecodedBlock> {
-  const decode = await start();
+  const decode = await started;
   for await (const { data, timestamp } of new EncodedPacketSink(track).packets()) {
     const { channelData, sampleRate } = await decode(data);
     // Frames before time 0 only prime the decoder.

@@ -9,8 +9,8 @@ export interface FileFacts {
   sampleRate: number;
   /** The best estimate. Past the length limit it may be too low, but stays past it. */
   durationSec: number;
-  /** The duration is certain, so a file that decodes to less is cut short. */
-  statesDuration?: boolean;
+  /** Decoders report no shortfall, so a file that decodes to less is cut short or damaged. */
+  shortestSec?: number;
   layout?: ChannelLayout;
   /** The encoding's name, if a device may lack its decoder. Otherwise a failure means damage. */
   rareFormat?: string;
