@@ -11,6 +11,7 @@ import { readAtRate } from '../track/resample';
 import { storeTrack, type DecodedBlock, type OnStored } from '../track/store-track';
 import { readBlocks, silentBlock, waitUntilStored, type Block, type Track } from '../track/track';
 import { BLOCK_FRAMES } from '../worklet/wire';
+import type { Part } from './parts';
 
 export interface Session {
   main: Track;
@@ -31,6 +32,9 @@ const TAIL_FADE_SEC = 2;
 const isAudible = (block: Block): boolean =>
   block.some((samples) => samples.some((sample) => Math.abs(sample) >= SMALLEST_SAMPLE));
 
+const hasTail = ({ letRing, main }: Session, part: Part): boolean =>
+  letRing && part.end === main.frames;
+
 function* renderTail(engine: AudioEngine, session: Session, ringSec: number): Generator<Block> {
   const { main, sidechain } = session;
   const { sampleRate } = main.info;
@@ -46,7 +50,7 @@ function* renderTail(engine: AudioEngine, session: Session, ringSec: number): Ge
   }
 }
 
-async function* renderBlocks(session: Session): AsyncGenerator<DecodedBlock> {
+async function* renderBlocks(session: Session, part: Part): AsyncGenerator<DecodedBlock> {
   const { main, sidechain, autoGainDb } = session;
   const { sampleRate } = main.info;
   const follower = new TimelineFollower(session.timeline);
@@ -62,7 +66,12 @@ async function* renderBlocks(session: Session): AsyncGenerator<DecodedBlock> {
   // Resampling its start reads its end.
   if (sidechain) await waitUntilStored(sidechain);
 
-  for await (const { start, block } of readBlocks(main)) {
+  for await (const { start, block } of readBlocks(
+    main,
+    undefined,
+    part.start - part.preRoll,
+    part.end,
+  )) {
     const frames = block[0].length;
     const sidechainBlock = sidechain && (await readAtRate(sidechain, sampleRate, start, frames));
     let done = 0;
@@ -79,16 +88,18 @@ async function* renderBlocks(session: Session): AsyncGenerator<DecodedBlock> {
       engine.setState((state = { ...state, activeSlot: slot }));
     }
     processUpTo(frames);
-    yield { block, sampleRate };
+    const kept = block.map((samples) => samples.subarray(Math.max(0, part.start - start)));
+    yield { block: kept, sampleRate };
   }
 
-  const ringSec = session.letRing ? ringTimeSec(state, sampleRate) : 0;
+  const ringSec = hasTail(session, part) ? ringTimeSec(state, sampleRate) : 0;
   for (const block of renderTail(engine, session, ringSec)) yield { block, sampleRate };
 }
 
-/** The track through everything but the output limiter, whose job `writeWav` does better. */
-export function render(session: Session, onStored: OnStored): Promise<Track> {
-  const { frames, info, tags } = session.main;
-  const expectedFrames = frames + (session.letRing ? MAX_RING_SEC * info.sampleRate : 0);
-  return storeTrack(renderBlocks(session), { tags, expectedFrames, onStored });
+/** A part of the track through all but the output limiter, which `writeWav` replaces. */
+export function render(session: Session, part: Part, onStored: OnStored): Promise<Track> {
+  const { info, tags } = session.main;
+  const tailFrames = hasTail(session, part) ? MAX_RING_SEC * info.sampleRate : 0;
+  const expectedFrames = part.end - part.start + tailFrames;
+  return storeTrack(renderBlocks(session, part), { tags, expectedFrames, onStored });
 }

@@ -41,21 +41,26 @@ async function write(
 }
 
 /**
- * Writes a rendered track as it is, unless a sample passes the ceiling, or full scale if there is
+ * Writes the rendered parts as they are, unless a sample passes the ceiling, or full scale if there is
  * none. Then it starts again, and limits the whole file's true peak or else writes floats.
  */
 export async function writeWav(
-  track: Track,
+  parts: Track[],
   { bits, ceilingDb }: WavOptions,
   report: ReportProgress,
 ): Promise<WavFile> {
   async function* blocksWithin(limit: number) {
-    for await (const { block } of readBlocks(track, report)) {
-      if (block.some((samples) => exceeds(samples, limit))) throw new Overload();
-      yield block;
+    for (const [index, part] of parts.entries()) {
+      for await (const { block } of readBlocks(part, (done) =>
+        report((index + done) / parts.length),
+      )) {
+        if (block.some((samples) => exceeds(samples, limit))) throw new Overload();
+        yield block;
+      }
     }
   }
 
+  const [track] = parts;
   const ceiling = dbToGain(ceilingDb ?? 0);
   try {
     return await write(blocksWithin(ceiling), track, bits);

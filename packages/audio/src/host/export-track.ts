@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { proxy, transfer } from 'comlink';
+import type { Part } from '../export/parts';
 import type { Session } from '../export/render';
 import { CHUNK_BYTES, type Command, type HostEvent } from '../messages';
 import type { Job } from './job';
@@ -7,6 +8,8 @@ import { portsOf, SharedTrack } from './shared-track';
 
 /** When the file leaves in chunks, making it is this part of the progress. */
 const WRITE_SHARE = 0.6;
+/** One core is left for playback and the writer. */
+const MAX_PARTS = Math.min(3, navigator.hardwareConcurrency - 1);
 
 async function sendInChunks(job: Job, file: Blob): Promise<void> {
   for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
@@ -16,21 +19,33 @@ async function sendInChunks(job: Job, file: Blob): Promise<void> {
   }
 }
 
-/** One worker runs the engine, and a second follows it, limiting, measuring and writing. */
+/** Workers render parts of the track, and another follows them, limiting, measuring and writing. */
 export async function exportTrack(
   job: Job,
   { delivery, bits = 24, letRing = false }: Extract<Command, { type: 'export' }>,
-  sound: Omit<Session, 'letRing'>,
+  sound: Pick<Session, 'state' | 'timeline' | 'autoGainDb'>,
+  main: SharedTrack,
+  sidechain: SharedTrack | undefined,
 ): Promise<HostEvent> {
-  const writer = job.addWorker();
-  const session = transfer({ ...sound, letRing }, portsOf(sound.main, sound.sidechain));
-  const rendered = await SharedTrack.from((onStored) => job.worker.render(session, onStored));
+  function renderPart(worker: Job['worker'], part: Part): Promise<SharedTrack> {
+    const session = { ...sound, letRing, main: main.share(), sidechain: sidechain?.share() };
+    transfer(session, portsOf(session.main, session.sidechain));
+    return SharedTrack.from((onStored) => worker.render(session, part, onStored));
+  }
+
+  const firstWorker = job.addWorker();
+  const parts = await job.worker.planParts(sound, main.frames, main.info.sampleRate, MAX_PARTS);
+  const rendered = await Promise.all(
+    parts.map((part, i) => renderPart(i === 0 ? firstWorker : job.addWorker(), part)),
+  );
+  const tracks = rendered.map((track) => track.share());
+  transfer(tracks, portsOf(...tracks));
 
   const { bypass, master } = sound.state;
   const ceilingDb = master.outLimiter.enabled && !bypass ? master.outLimiter.ceilingDb : null;
   const share = delivery === 'chunks' ? WRITE_SHARE : 1;
   const onProgress = proxy((fraction: number) => job.report(share * fraction));
-  const { blob, report } = await writer.writeWav(rendered.share(), { bits, ceilingDb }, onProgress);
+  const { blob, report } = await job.worker.writeWav(tracks, { bits, ceilingDb }, onProgress);
 
   if (delivery === 'chunks') await sendInChunks(job, blob);
   return {

@@ -77,8 +77,7 @@ export class Jobs {
       async () => {
         const { state, timeline } = edits;
         const autoGainDb = await this.analysis.exportGainDb(state, timeline);
-        const tracks = { main: main.share(), sidechain: sidechain?.share() };
-        return exportTrack(job, command, { state, timeline, autoGainDb, ...tracks });
+        return exportTrack(job, command, { state, timeline, autoGainDb }, main, sidechain);
       },
       (exported) => exported,
     );

@@ -48,6 +48,10 @@ export class SharedTrack {
     return this.track.info;
   }
 
+  get frames(): number {
+    return this.track.frames;
+  }
+
   /** A copy for one worker. Pass it as an argument of its own, or transfer `portsOf` it. */
   share(): Track {
     if (isStored(this.track)) return this.track;

@@ -87,16 +87,19 @@ export async function readFrames(track: Track, start: number, count: number): Pr
 
 const READ_FRAMES = 2 ** 18;
 
-/** The whole track, in order, in blocks of a size that is quick to read and light to hold. */
+/** The track, or a stretch of it, in blocks of a size that is quick to read and light to hold. */
 export async function* readBlocks(
   track: Track,
   report?: ReportProgress,
+  from = 0,
+  to = Infinity,
 ): AsyncGenerator<{ start: number; block: Block }> {
-  for (let start = 0; ; start += READ_FRAMES) {
-    await waitUntilStored(track, start + READ_FRAMES);
+  for (let start = from; start < to; start += READ_FRAMES) {
+    const end = Math.min(to, start + READ_FRAMES);
+    // A track that is being stored may turn out shorter than expected.
+    await waitUntilStored(track, end);
     if (start >= track.frames) return;
     report?.(start / track.frames);
-    const count = Math.min(READ_FRAMES, track.frames - start);
-    yield { start, block: await readFrames(track, start, count) };
+    yield { start, block: await readFrames(track, start, Math.min(end, track.frames) - start) };
   }
 }

@@ -5,6 +5,7 @@ import { decodeFile, type DecodeWhole } from '../decode/decode-file';
 import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
 import { detectInLiveInput, detectInTrack } from '../detect';
+import { planParts } from '../export/parts';
 import { render } from '../export/render';
 import { writeWav } from '../export/write-wav';
 import { storeTrack, type OnStored } from '../track/store-track';
@@ -19,6 +20,7 @@ const jobs = {
     report: ReportProgress,
     onPlayable: OnStored,
   ) => decodeFile(openFileBytes(sizeBytes, read), whole, report, onPlayable),
+  planParts,
   render,
   writeWav,
   detectInTrack,

@@ -1,13 +1,11 @@
+import { dbToGain } from '../../math';
 import type { PluginState } from '../../state';
 import type { Cascade } from '../design/design';
 import { planOf } from '../design/setting';
 import { SECTION_SIZE } from '../sections';
 import { bandCascade, crossoverCascade, regionCascade } from './cascades';
 
-/** −60 dB. */
-const FAINT = 1e-3;
-
-function ringFrames({ coefs, sectionCount }: Cascade): number {
+function ringFrames({ coefs, sectionCount }: Cascade, faint: number): number {
   let longest = 0;
   for (let at = 0; at < sectionCount * SECTION_SIZE; at += SECTION_SIZE) {
     const [b0, b1, b2, a1, a2] = coefs.subarray(at);
@@ -15,22 +13,25 @@ function ringFrames({ coefs, sectionCount }: Cascade): number {
     const radius = spread < 0 ? Math.sqrt(a2) : (Math.abs(a1) + Math.sqrt(spread)) / 2;
     // A section that is nearly flat has zeros that all but cancel its poles.
     const depth = (Math.abs(b0 - 1) + Math.abs(b1 - a1) + Math.abs(b2 - a2)) / (1 - radius);
-    longest = Math.max(longest, Math.log(FAINT / Math.min(1, depth)) / Math.log(radius) || 0);
+    longest = Math.max(longest, Math.log(faint / Math.min(1, depth)) / Math.log(radius) || 0);
   }
   return longest;
 }
 
 /**
- * How long the slowest filter takes to fall by 60 dB once its input stops. A narrow peak on a bass
+ * How long the slowest filter takes to fall by `fallDb` once its input stops. A narrow peak on a bass
  * note can ring for minutes, so whoever renders the tail should also stop at silence.
  */
-export function ringTimeSec(state: PluginState, sampleRate: number): number {
+export function ringTimeSec(state: PluginState, sampleRate: number, fallDb = 60): number {
   if (state.bypass) return 0;
+  const faint = dbToGain(-fallDb);
   const { bands, solos, bassMono } = planOf(state);
   const cascades = [
     ...bands.map((setting) => setting && bandCascade(setting, sampleRate)),
     ...bassMono.map((setting) => setting && crossoverCascade(setting, sampleRate)),
     ...solos.map((setting) => setting && regionCascade(setting, sampleRate)),
   ];
-  return Math.max(...cascades.map((cascade) => (cascade ? ringFrames(cascade) : 0))) / sampleRate;
+  return (
+    Math.max(...cascades.map((cascade) => (cascade ? ringFrames(cascade, faint) : 0))) / sampleRate
+  );
 }

@@ -1,0 +1,44 @@
+// Filters forget. A worker that starts early enough before its part of a track renders the same
+// samples as one that ran from the start, so several can share a long export.
+import { ringTimeSec, slotAt, type PluginState, type TimelineChange } from '@musical-eq/core';
+
+/** In frames. The engine runs from `start - preRoll`, and its output is kept from `start` to `end`. */
+export interface Part {
+  start: number;
+  end: number;
+  preRoll: number;
+}
+
+/** What came before the pre-roll has fallen this far by its end, which is under the 24th bit. */
+const FORGOTTEN_DB = 150;
+/** Covers filters that ring on each other's tails. */
+const MIN_PRE_ROLL_SEC = 1;
+/** A part is worth a worker if it is this many times as long as its pre-roll, and this long. */
+const MIN_PART_PRE_ROLLS = 3;
+const MIN_PART_SEC = 20;
+
+/** Infinite unless the engine is a fixed filter: dynamics, a limiter and a glide remember more. */
+function preRollSec(state: PluginState, timeline: TimelineChange[], sampleRate: number): number {
+  const hasDynamics = state.bands.some((band) => band.enabled && band.dynamics?.enabled);
+  const changesScale = timeline.some(({ atSec }) => atSec > 0);
+  if (hasDynamics || changesScale || state.master.inLimiter.enabled) return Infinity;
+  const activeSlot = slotAt(timeline, 0) ?? state.activeSlot;
+  return MIN_PRE_ROLL_SEC + ringTimeSec({ ...state, activeSlot }, sampleRate, FORGOTTEN_DB);
+}
+
+export function planParts(
+  { state, timeline }: { state: PluginState; timeline: TimelineChange[] },
+  frames: number,
+  sampleRate: number,
+  maxCount: number,
+): Part[] {
+  const preRoll = Math.ceil(preRollSec(state, timeline, sampleRate) * sampleRate);
+  const shortest = Math.max(MIN_PART_PRE_ROLLS * preRoll, MIN_PART_SEC * sampleRate);
+  const count = Math.max(1, Math.min(maxCount, Math.floor(frames / shortest)));
+  const edge = (index: number) => Math.round((index * frames) / count);
+  return Array.from({ length: count }, (_, i) => ({
+    start: edge(i),
+    end: edge(i + 1),
+    preRoll: i === 0 ? 0 : preRoll,
+  }));
+}
