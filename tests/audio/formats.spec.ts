@@ -148,7 +148,7 @@ test('what is not read is refused with its true cause', async ({ host }) => {
 test('a damaged file opens or is refused with a cause, and damaged FLAC never plays', async ({
   host,
 }) => {
-  const random = noise(1, 1000)
+  const random = noise(1, 8000)
     .map((x) => 5 * x + 0.5)
     .values();
   const below = (limit) => Math.floor(random.next().value * limit);
