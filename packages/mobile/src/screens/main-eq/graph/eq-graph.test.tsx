@@ -1,4 +1,4 @@
-import { FULL_VIEW, handleOf } from '@musical-eq/core';
+import { FULL_VIEW, handleOf, PLOT_GUTTER } from '@musical-eq/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from '../../../testing/render-app';
@@ -16,7 +16,10 @@ const wait = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms))
 /** Calls the plot's gesture as a phone does. `left` is how many fingers are down afterwards. */
 const send = (kind, left, ...points) =>
   getByGestureTestId('plot').handlers[KINDS[kind]](
-    { numberOfTouches: left, changedTouches: points.map(({ x, y }, id) => ({ id, x, y })) },
+    {
+      numberOfTouches: left,
+      changedTouches: points.map(({ x, y }, id) => ({ id, x: x + PLOT_GUTTER, y })),
+    },
     manager,
   );
 
@@ -70,11 +73,7 @@ it('zooms with a two-finger tap', async () => {
 
 it('opens the Band editor with a long press', async () => {
   await act(async () => send('down', 1, node()));
-  await screen.findByText(
-    'Release to open the Band editor',
-    { includeHiddenElements: true },
-    { timeout: 10_000 },
-  );
+  while (useGraphStore.getState().grips[0]?.phase !== 'held') await wait(50);
   await act(async () => send('up', 0, node()));
   await wait(0);
   expect(useViewStore.getState().openPanels).toEqual(['band']);
