@@ -7,7 +7,6 @@ import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { WebView } from 'react-native-webview';
-import { Toasts } from '../components/toasts';
 import { PlayerScreen } from '../screens/player/player-screen';
 import { AudioRoot } from '../connect/audio-root';
 import { showPlayhead } from '../services/audio/frames';
@@ -115,7 +114,6 @@ export async function mountPlayer() {
     <GestureHandlerRootView>
       <NavigationContainer>
         <PlayerScreen />
-        <Toasts />
         <AudioRoot />
       </NavigationContainer>
     </GestureHandlerRootView>,
