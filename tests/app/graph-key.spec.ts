@@ -143,7 +143,7 @@ test('a node shows what it is @phone', async ({ app }) => {
       .evaluate((node) =>
         [...node.querySelectorAll('[data-testid]')].map((it) => it.dataset.testid),
       );
-  expect(await Promise.all([0, 1, 2].map(marks))).toEqual([
+  expect(await Promise.all([0, 1, 3].map(marks))).toEqual([
     ['harmonic-badge'],
     ['dynamic-ring'],
     ['pile-badge'],

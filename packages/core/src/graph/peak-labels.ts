@@ -21,10 +21,10 @@ interface Peak {
 /** A label's centre, and the tip of its peak. */
 export type PeakPlace = Point & { tip: Point };
 
-/** Where a label tries to go, in half labels above its first place. Peaks have room beneath too. */
-const SHIFTS = [0, 2, -2, -3, 3, -4, 4, -5, 5, 6];
+/** Where a label tries to go, in half labels under its peak's tip: first where the curve is not. */
+const DROPS = [2.5, 3.5, 4.6, 5.6, 6.7, 1.5, -1, -2, -3.1, -4.1, -5.2];
 /** The axis's labels lie under this. */
-const FOOT = 28;
+const FOOT = 36;
 
 /** Places labels near their peaks, first come first served, out of each other's and the handles' reach. */
 export function placePeakLabels<P extends Peak>(
@@ -46,8 +46,7 @@ export function placePeakLabels<P extends Peak>(
     if (!(tip.x >= 0 && tip.x <= plot.width && tip.y < plot.height)) return [];
     const halfWidth = peak.width / 2;
     const x = clamp(tip.x, halfWidth, plot.width - halfWidth);
-    const first = clamp(tip.y - half, half, lowest);
-    const y = SHIFTS.map((shift) => first - shift * (half + 0.5)).find(
+    const y = DROPS.map((drop) => tip.y + drop * half).find(
       (y) =>
         y >= PEAK_LABEL_SIZE &&
         y <= lowest &&

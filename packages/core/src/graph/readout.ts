@@ -51,7 +51,7 @@ const LEAST_GAP = 22;
 const PEAK_GAP = 6;
 /** The in-key share is written above this line, and the axis's labels below `FOOT`. */
 const TOP = 28;
-const FOOT = 32;
+const FOOT = 36;
 
 /**
  * The read-out's top left corner. It is above the first of `held` (the fingers and their handles),

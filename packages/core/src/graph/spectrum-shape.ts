@@ -17,6 +17,8 @@ const KNEE_HEIGHT = 0.86;
 const HEIGHT_PER_DB = KNEE_HEIGHT / (KNEE_DB - SPECTRUM_SHOWN_FROM_DB);
 /** The least distance between two points of the outline. */
 const MIN_STEP = 2.5;
+/** Where points are further apart than this, the outline is rounded. */
+const CURVED_STEP = 4;
 /** The outline's ends lie this far outside its box, in path units. */
 const OUTSIDE = 2 * PATH_UNITS;
 
@@ -48,6 +50,7 @@ export function spectrumPath(
   const xScale = step * PATH_UNITS;
 
   let path = '';
+  let [lastX, lastY] = [0, 0];
   for (let bin = Math.floor(origin / group) * group; bin <= last; bin += group) {
     let top = bin;
     for (let i = bin + 1; i < bin + group && i <= last; i++) {
@@ -55,7 +58,12 @@ export function spectrumPath(
     }
     const db = levelsDb[top];
     const y = db > SPECTRUM_SHOWN_FROM_DB ? (floor * (1 - spectrumLevel(db))) | 0 : floor + OUTSIDE;
-    path += (path ? '' : `M${-OUTSIDE} ${y}`) + 'L' + (((top - origin) * xScale) | 0) + ' ' + y;
+    const x = ((top - origin) * xScale) | 0;
+    if (!path) path = `M${-OUTSIDE} ${y}`;
+    else if (step < CURVED_STEP) path += 'L' + x + ' ' + y;
+    else path += `Q${lastX} ${lastY} ${(lastX + x) >> 1} ${(lastY + y) >> 1}`;
+    lastX = x;
+    lastY = y;
   }
   const edge = area === 'above' ? -OUTSIDE : floor + OUTSIDE;
   return `${path}H${toUnits(plot.width) + OUTSIDE}V${edge}H${-OUTSIDE}Z`;

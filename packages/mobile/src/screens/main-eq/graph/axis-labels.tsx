@@ -32,7 +32,9 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
     const plot = currentPlot();
     const x = xOfHz(plot, midiToHz(midi, scale.tuningA4Hz));
     const fits = x >= 0 && x < plot.width - ROOT_LABEL_WIDTH;
-    place.current?.(fits ? { x, y: plot.height - 2 * LINE } : { x: 0, y: 0, opacity: 0 });
+    place.current?.(
+      fits ? { x, y: yOfDb(plot, -plot.rangeDb) - LINE } : { x: 0, y: 0, opacity: 0 },
+    );
   });
   return (
     <LivePlace ref={place} style={[{ position: 'absolute' }, OWN_LAYER]}>
@@ -54,7 +56,7 @@ export const FrequencyLabels = memo(function FrequencyLabels({ plot }: PlotProps
       )}
       <Sliding plot={plot}>
         {frequencyTicks(plot).map(({ freqHz, x }) => (
-          <AxisLabel key={freqHz} x={x} y={plot.height - LINE - 1}>
+          <AxisLabel key={freqHz} x={x} y={plot.height - LINE - 2}>
             {freqHz < 1000 ? `${freqHz}` : `${freqHz / 1000}k`}
           </AxisLabel>
         ))}

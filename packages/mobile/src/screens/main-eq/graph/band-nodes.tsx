@@ -71,8 +71,15 @@ const BandNode = memo(function BandNode({ index, pile }: { index: number; pile: 
 export const BandNodes = memo(function BandNodes({ plot }: PlotProps) {
   const indexes = useHeard(useShallow((state) => state.bands.map((band) => band.index)));
   const nodes = useRestingBands().map((band) => handleOf(plot, band));
-  return indexes.map((index) => {
+  const selected = useViewStore((view) => view.selection.indices);
+
+  /** The node on top of a pile carries its count. Selected nodes lie over the others. */
+  function pileOn(index: number): number {
     const node = nodes.find(({ band }) => band.index === index);
-    return <BandNode key={index} index={index} pile={node ? overlapping(nodes, node).length : 1} />;
-  });
+    const pile = node ? overlapping(nodes, node).map(({ band }) => band.index) : [];
+    const top = pile.filter((each) => selected.includes(each)).at(-1) ?? pile.at(-1);
+    return top === index ? pile.length : 1;
+  }
+
+  return indexes.map((index) => <BandNode key={index} index={index} pile={pileOn(index)} />);
 });

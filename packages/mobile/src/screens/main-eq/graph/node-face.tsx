@@ -13,7 +13,7 @@ interface NodeFaceProps {
   harmonic: boolean;
   dynamic: boolean;
   channel: Channel;
-  /** How many nodes lie here, this one included. */
+  /** How many nodes lie under this one, plus one. */
   pile: number;
 }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Label } from '../../../components/label';
 import { inputSummary, useAnalysisStore } from '../../../stores/analysis-store';
 import { useHeard, useScale } from '../../../stores/heard-state';
+import { useListeningStore } from '../../../stores/listening-store';
 import { useSpectrumStore } from '../../../stores/spectrum-store';
 import { useViewStore } from '../../../stores/view-store';
 
@@ -16,12 +17,14 @@ export const PlotNotes = memo(function PlotNotes() {
   const numbers = useHeard((state) =>
     state.bands.flatMap((band) => (isSoloed(band) ? [band.index + 1] : [])).join(', '),
   );
+  const delta = useListeningStore((listening) => listening.delta);
   const wholeSong = useSpectrumStore(({ mode }) => mode === 'song');
   const unanalysed = useAnalysisStore((analysis) => inputSummary(analysis) === null);
   const noNotes = !useScale().notes.includes(true);
   const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
   const notes = [
     bypass && t('bypassed'),
+    delta && !bypass && t('plot:delta'),
     numbers !== '' && !bypass && t('soloing', { numbers }),
     wholeSong && unanalysed && t('plot:notAnalysed'),
     noNotes && !keyPanelWarns && t('common:emptyScale'),
