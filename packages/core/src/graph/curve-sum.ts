@@ -1,7 +1,8 @@
 import { bandCurveDb } from '../dsp';
 import type { Band } from '../state/types';
 import { curveOf, tipsOf, type CurveContext } from './band-curves';
-import type { Trace } from './paths';
+import { gainAxis, linePath, project, samplesInView, type Polyline } from './paths';
+import type { Plot } from './plot';
 import { samplesAt, type Samples } from './sampling';
 
 /**
@@ -62,54 +63,78 @@ function sumAtTips(bands: Band[], context: CurveContext): Tip[] {
   });
 }
 
-function withTips(sum: Float64Array, samples: Samples, tips: Tip[]): Trace {
-  if (tips.length === 0) return { octaves: samples.octaves, db: sum };
+/** `places` has each point's sample number, which is fractional at a tip. */
+function withTips(sum: Float64Array, samples: Samples, tips: Tip[]) {
   const octaves = new Float64Array(sum.length + tips.length);
   const db = new Float64Array(octaves.length);
+  const places = new Float64Array(octaves.length);
   let copied = 0;
   function copyUpTo(end: number, tipsSoFar: number) {
     if (end === copied) return;
     octaves.set(samples.octaves.subarray(copied, end), copied + tipsSoFar);
     db.set(sum.subarray(copied, end), copied + tipsSoFar);
-    copied = end;
+    for (; copied < end; copied++) places[copied + tipsSoFar] = copied;
   }
   tips.forEach(({ octave, next, along, riseDb }, i) => {
     copyUpTo(next, i);
     octaves[next + i] = octave;
     db[next + i] = between(sum, next, along) + riseDb;
+    places[next + i] = next - 1 + along;
   });
   copyUpTo(sum.length, tips.length);
-  return { octaves, db };
+  return { octaves, db, places };
 }
 
 export interface CurveSum {
   /** The sum at the samples. */
   db: Float64Array;
-  /** The sum with its sharp tips, and with `extraDb` on top. All its traces have the same places. */
-  trace(extraDb?: Float64Array): Trace;
+  /** The sum on the plot, with its sharp tips. */
+  line: Polyline;
+  path(): string;
+  /** The line with `extraDb` on top, at the same places across. */
+  raised(extraDb: Float64Array): Polyline;
 }
+
+const sameItems = (a: unknown[], b: unknown[]): boolean =>
+  a.length === b.length && a.every((item, i) => item === b[i]);
 
 /** Gives a function that sums the curves of plain bands. A sum holds until the next call. */
 export function createCurveSum() {
   const add = createRunningSum();
-  let tipped: Float64Array[] = [];
-  let tips: Tip[] = [];
+  let last: { inputs: unknown[]; sum: CurveSum } | undefined;
 
-  return (bands: Band[], context: CurveContext): CurveSum => {
+  return (bands: Band[], context: CurveContext, plot: Plot): CurveSum => {
     const { samples } = context;
     const curves = bands.map((band) => curveOf(band, context));
+    const inputs = [samples, plot.width, plot.height, plot.viewport, plot.rangeDb, ...curves];
+    if (last && sameItems(inputs, last.inputs)) return last.sum;
+
     const db = add(curves, samples.octaves.length);
-    if (curves.length !== tipped.length || curves.some((curve, i) => curve !== tipped[i])) {
-      [tips, tipped] = [sumAtTips(bands, context), curves];
-    }
-    return {
+    const trace = withTips(db, samples, sumAtTips(bands, context));
+    const line = project(trace, plot);
+    const { first } = samplesInView(trace.octaves, plot);
+    let path: string | undefined;
+    const sum = {
       db,
-      trace(extraDb) {
-        if (!extraDb) return withTips(db, samples, tips);
-        const total = new Float64Array(db.length);
-        for (let i = 0; i < total.length; i++) total[i] = db[i] + extraDb[i];
-        return withTips(total, samples, tips);
+      line,
+      path: () => (path ??= linePath(line)),
+      raised(extraDb: Float64Array) {
+        const levels = trace.db;
+        const { places } = trace;
+        const { zero, perDb, highest, lowest } = gainAxis(plot);
+        const ys = new Float64Array(line.ys.length);
+        for (let i = 0; i < ys.length; i++) {
+          const place = places[first + i];
+          const sample = place | 0;
+          let rise = extraDb[sample];
+          if (place > sample) rise += (extraDb[sample + 1] - rise) * (place - sample);
+          const y = zero - (levels[first + i] + rise) * perDb;
+          ys[i] = y > lowest ? lowest : y < highest ? highest : y;
+        }
+        return { xs: line.xs, ys };
       },
     };
+    last = { inputs, sum };
+    return sum;
   };
 }

@@ -69,14 +69,14 @@ function createChannelDrawer() {
   return (bands: Band[], scene: SampledScene): { paths: ChannelDrawing; stems: Stem[] } => {
     const { plot, scale, samples } = scene;
     const plainBands = bands.filter(({ type }) => !isHarmonic(type));
-    const plain = sumPlain(plainBands, scene);
-    const base = project(plain.trace(), plot);
+    const plain = sumPlain(plainBands, scene, plot);
+    const base = plain.line;
     const combs = scale.notes.includes(true) ? bands.filter(({ type }) => isHarmonic(type)) : [];
     if (combs.length === 0 || samples.notes.length === 0)
-      return { paths: { ...NOTHING, line: linePath(base) }, stems: [] };
+      return { paths: { ...NOTHING, line: plain.path() }, stems: [] };
 
     const onBase = (sum: typeof sumCombs, of: (band: Band) => Float64Array) =>
-      project(plain.trace(sum(combs.map(of), plain.db.length)), plot);
+      plain.raised(sum(combs.map(of), plain.db.length));
     const inKey = onBase(sumInKey, (band) => envelopesOf(band, scene).inKey);
     const outOfKey = onBase(sumOutOfKey, (band) => envelopesOf(band, scene).outOfKey);
     const envelopes = {
@@ -92,13 +92,13 @@ function createChannelDrawer() {
       gainDb: gainsDb[note],
     }));
     if (drawsStems(plot))
-      return { paths: { ...NO_TEETH, ...envelopes, line: linePath(base) }, stems };
+      return { paths: { ...NO_TEETH, ...envelopes, line: plain.path() }, stems };
 
     const fine = { ...scene, samples: combSamples(needsOf(scene), combs) };
-    const under = sumPlainFinely(plainBands, fine);
+    const under = sumPlainFinely(plainBands, fine, plot);
     const combCurves = combs.map((band) => curveOf(band, fine));
-    const curve = project(under.trace(sumCombs(combCurves, under.db.length)), plot);
-    const teeth = toothPaths(curve, project(under.trace(), plot), stems, scale, plot);
+    const curve = under.raised(sumCombs(combCurves, under.db.length));
+    const teeth = toothPaths(curve, under.line, stems, scale, plot);
     return { paths: { ...teeth, ...envelopes }, stems: [] };
   };
 }

@@ -27,17 +27,21 @@ export function samplesInView(octaves: ArrayLike<number>, { viewport: { start, s
   return { first, last };
 }
 
+/** The gain axis in path units. Lines are held within half a plot's height outside it. */
+export function gainAxis(plot: Plot) {
+  const zero = (plot.height * PATH_UNITS) / 2;
+  return { zero, perDb: pointsPerDb(plot) * PATH_UNITS, highest: -zero, lowest: 3 * zero };
+}
+
 export function project({ octaves, db }: Trace, plot: Plot): Polyline {
   const { first, last } = samplesInView(octaves, plot);
   const { start } = plot.viewport;
   const xScale = pointsPerOctave(plot) * PATH_UNITS;
-  const yScale = pointsPerDb(plot) * PATH_UNITS;
-  const zero = (plot.height * PATH_UNITS) / 2;
-  const [highest, lowest] = [-zero, 3 * zero];
+  const { zero, perDb, highest, lowest } = gainAxis(plot);
   const xs = new Float64Array(last - first + 1);
   const ys = new Float64Array(xs.length);
   for (let i = first; i <= last; i++) {
-    const y = zero - db[i] * yScale;
+    const y = zero - db[i] * perDb;
     xs[i - first] = (octaves[i] - start) * xScale;
     ys[i - first] = y > lowest ? lowest : y < highest ? highest : y;
   }

@@ -21,7 +21,7 @@ export interface SamplingNeeds {
   sampleRate: number;
 }
 
-const MAX_SAMPLES = 600;
+const MAX_SAMPLES = 530;
 const KEPT = 6;
 const recent = new Map<string, Samples>();
 

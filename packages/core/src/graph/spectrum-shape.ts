@@ -17,6 +17,7 @@ const KNEE_HEIGHT = 0.86;
 const HEIGHT_PER_DB = KNEE_HEIGHT / (KNEE_DB - SPECTRUM_SHOWN_FROM_DB);
 /** The least distance between two points of the outline. */
 const MIN_STEP = 2.5;
+const ROUGH_POINTS = 144;
 /** Where points are further apart than this, the outline is rounded. */
 const CURVED_STEP = 4;
 /** The outline's ends lie this far outside its box, in path units. */
@@ -34,16 +35,17 @@ export function spectrumLevel(db: number): number {
 
 /**
  * The area above or below a spectrum, in a box of the spectrum's height. Where bins crowd, the
- * highest of each group stands for it.
+ * highest of each group stands for it. A `rough` outline is quicker to paint.
  */
 export function spectrumPath(
   levelsDb: ArrayLike<number>,
   plot: Plot,
   area: 'above' | 'below',
+  rough = false,
 ): string {
   const { start, span } = plot.viewport;
   const step = pointsPerOctave(plot) / SPECTRUM_BINS_PER_OCTAVE;
-  const group = Math.max(1, Math.round(MIN_STEP / step));
+  const group = Math.max(1, Math.round((rough ? plot.width / ROUGH_POINTS : MIN_STEP) / step));
   const origin = start * SPECTRUM_BINS_PER_OCTAVE;
   const last = Math.min(levelsDb.length - 1, (start + span) * SPECTRUM_BINS_PER_OCTAVE + group);
   const floor = toUnits(spectrumHeight(plot));
@@ -60,7 +62,7 @@ export function spectrumPath(
     const y = db > SPECTRUM_SHOWN_FROM_DB ? (floor * (1 - spectrumLevel(db))) | 0 : floor + OUTSIDE;
     const x = ((top - origin) * xScale) | 0;
     if (!path) path = `M${-OUTSIDE} ${y}`;
-    else if (step < CURVED_STEP) path += 'L' + x + ' ' + y;
+    else if (rough || step < CURVED_STEP) path += 'L' + x + ' ' + y;
     else path += `Q${lastX} ${lastY} ${(lastX + x) >> 1} ${(lastY + y) >> 1}`;
     lastX = x;
     lastY = y;

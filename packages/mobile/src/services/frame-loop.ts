@@ -18,16 +18,25 @@ export function eachFrame(run: (elapsedMs: number) => void): () => void {
 }
 
 const pending = new Set<() => void>();
+let drawing = false;
 
+/** What a draw asks for is drawn in the same frame. */
 function drawPending() {
-  const due = [...pending];
-  pending.clear();
-  for (const draw of due) draw();
+  drawing = true;
+  try {
+    for (const draw of pending) {
+      pending.delete(draw);
+      draw();
+    }
+  } finally {
+    drawing = false;
+    pending.clear();
+  }
 }
 
 /** Calls `draw` once before the next frame, however often it is asked. */
 export function requestDraw(draw: () => void) {
-  if (pending.size === 0) requestAnimationFrame(drawPending);
+  if (pending.size === 0 && !drawing) requestAnimationFrame(drawPending);
   pending.add(draw);
 }
 

@@ -1,9 +1,11 @@
+import { clamp } from '@musical-eq/core';
 import { createStore } from 'zustand';
 import { eachFrame, type ChangeSource } from './frame-loop';
 
 export const SLOW_FRAME_MS = 25;
 const SLOW_FRAMES_TO_THROTTLE = 3;
-const FRAMES_PER_UPDATE = 4;
+/** Each further run of slow frames holds updates back for longer. */
+const FRAMES_PER_UPDATE = [4, 8, 12];
 
 /** Whether a gesture's frames are being watched. */
 export const watchingFrames = createStore(() => false);
@@ -24,14 +26,17 @@ export function countSlowFrame() {
 
 /**
  * Watches the frames of a gesture, until the function that it returns is called. On a device that
- * can't keep up, what the finger is not moving gets every fourth frame, and the curve the rest.
+ * can't keep up, what the finger is not moving gets every fourth frame or fewer.
  */
 export function throttleSlowFrames(): () => void {
   let frames = 0;
   watchingFrames.setState(true);
   const stop = eachFrame((elapsedMs) => {
     if (elapsedMs > SLOW_FRAME_MS) countSlowFrame();
-    if (++frames % FRAMES_PER_UPDATE === 0) runWaiting();
+    const runs = Math.floor(slowFrames / SLOW_FRAMES_TO_THROTTLE);
+    if (++frames < FRAMES_PER_UPDATE[clamp(runs, 1, FRAMES_PER_UPDATE.length) - 1]) return;
+    frames = 0;
+    runWaiting();
   });
   return () => {
     stop();
@@ -41,7 +46,7 @@ export function throttleSlowFrames(): () => void {
   };
 }
 
-/** Updates at once, or on every fourth frame while a gesture is short of time. */
+/** Updates at once, or on one frame in several while a gesture is short of time. */
 export function yieldToFinger(update: () => void) {
   if (slowFrames >= SLOW_FRAMES_TO_THROTTLE) waiting.add(update);
   else update();

@@ -1,7 +1,6 @@
 // The `PluginState` that is heard, composed from its owners. Read it here, and write to them.
 import { activeScale, composeState, slotAt, type PluginState } from '@musical-eq/core';
 import { useStore } from 'zustand';
-import { shallow } from 'zustand/vanilla/shallow';
 import { heardSide, useEqStore } from './eq-store';
 import { useListeningStore } from './listening-store';
 import { currentSong, useSongStore } from './song-store';
@@ -21,7 +20,7 @@ export function heardState(): PluginState {
   const keys = { scaleSlots: currentSong().scaleSlots, activeSlot: heardSlot() };
   const listening = useListeningStore.getState();
   const inputs = [eq, keys.scaleSlots, keys.activeSlot, listening.bypass, listening.soloed];
-  if (!latest || !shallow(latest.inputs, inputs)) {
+  if (!latest || latest.inputs.some((input, i) => input !== inputs[i])) {
     latest = { inputs, state: composeState({ eq, keys, listening }) };
   }
   return latest.state;

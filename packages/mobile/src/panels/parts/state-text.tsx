@@ -2,7 +2,7 @@ import type { PluginState } from '@musical-eq/core';
 import { useLive } from '../../components/live/live';
 import { LiveText, type LiveTextProps } from '../../components/live/live-text';
 import { useRedraw } from '../../hooks/use-redraw';
-import { yielding } from '../../services/pace';
+import { yielding } from '../../services/frame-throttle';
 import { heardState, onHeardChange } from '../../stores/heard-state';
 
 interface StateTextProps extends Omit<LiveTextProps, 'ref'> {

@@ -1,8 +1,8 @@
 import type { PluginState } from '@musical-eq/core';
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { QUIET_MS } from '../../hooks/use-settled';
-import { yielding } from '../../services/pace';
+import { watchingFrames, yielding } from '../../services/frame-throttle';
+import { createQuietTimer } from '../../services/quiet-timer';
 import { heardState, onHeardChange } from '../../stores/heard-state';
 
 /**
@@ -16,22 +16,18 @@ export function useLiveValue(read: (state: PluginState) => number | undefined) {
 
   useEffect(() => {
     let latest: number | undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timer = createQuietTimer(() => setSettled(latest ?? NaN), watchingFrames.getState);
     const follow = () => {
       const value = reader.current(heardState());
       if (value === undefined || value === latest) return;
       live.set((latest = value));
-      if (!timer) setSettled(value);
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        timer = undefined;
-        setSettled(value);
-      }, QUIET_MS);
+      if (!timer.isWaiting()) setSettled(value);
+      timer.poke();
     };
     follow();
     const unsubscribe = yielding(onHeardChange)(follow);
     return () => {
-      clearTimeout(timer);
+      timer.cancel();
       unsubscribe();
     };
   }, [live]);

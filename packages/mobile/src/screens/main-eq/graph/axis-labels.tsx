@@ -13,7 +13,7 @@ import {
 } from '@musical-eq/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { OWN_LAYER, useLive } from '../../../components/live/live';
+import { useLive } from '../../../components/live/live';
 import { LivePlace, type Placement } from '../../../components/live/live-place';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { currentPlot } from '../../../stores/graph-store';
@@ -37,7 +37,7 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
     );
   });
   return (
-    <LivePlace ref={place} style={[{ position: 'absolute' }, OWN_LAYER]}>
+    <LivePlace ref={place} style={{ position: 'absolute' }}>
       <AxisLabel x={3} y={0} align="left" tone="key">
         {noteName(midi, scale)}
       </AxisLabel>

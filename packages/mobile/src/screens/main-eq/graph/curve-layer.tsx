@@ -115,7 +115,7 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
 
   const paint = { stems: drawsStems(plot), opacity: dimmed ? 0.3 : 1 };
   return (
-    <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : undefined}>
+    <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : Infinity}>
       <LivePath ref={selection} testID="band-shape" fill={palette.ink} fillOpacity={0.06} />
       <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />

@@ -17,7 +17,7 @@ import { PeakButtons, PeakNames } from './peak-labels';
 import { PlotLegend } from './plot-legend';
 import { PlotNotes } from './plot-notes';
 import { Readout } from './readout';
-import { SpectrumFade, SpectrumLayer } from './spectrum-layer';
+import { SpectrumLayer } from './spectrum-layer';
 import { StrayBand } from './stray-band';
 import { plotTop, TouchSurface } from './touch-surface';
 import { useDesktopInput } from './use-desktop-input';
@@ -42,7 +42,6 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
         <Stretched>
           <SpectrumLayer plot={plot} />
         </Stretched>
-        <SpectrumFade plot={plot} />
         <GainLines plot={plot} />
         <Stretched>
           <NoteLines plot={plot} />
@@ -52,7 +51,7 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
         {peaksNamed && <PeakNames plot={plot} />}
       </View>
       <GainLabels plot={plot} />
-      <PlotLegend />
+      <PlotLegend plot={plot} />
       <PlotNotes />
       <GestureOverlays plot={plot} />
       <BandNodes plot={plot} />

@@ -1,6 +1,13 @@
-import { gainTicks, keyWidth, noteMarks, yOfDb, type NoteRole } from '@musical-eq/core';
+import {
+  gainTicks,
+  keyWidth,
+  noteMarks,
+  spectrumHeight,
+  yOfDb,
+  type NoteRole,
+} from '@musical-eq/core';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useLive } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
@@ -25,7 +32,7 @@ export const NoteLines = memo(function NoteLines({ plot: { width, height } }: Pl
     const uprights = (wanted: NoteRole) =>
       marks
         .map(({ x, role }) =>
-          role === wanted ? `M${units(x - 0.5)} 0h10V${units(height)}h-10z` : '',
+          role === wanted ? `M${units(x - 0.5)} 0h${units(1)}V${units(height)}h-${units(1)}z` : '',
         )
         .join('');
     roots.current?.(uprights('root'));
@@ -33,20 +40,34 @@ export const NoteLines = memo(function NoteLines({ plot: { width, height } }: Pl
   });
 
   return (
-    <Layer width={width} height={height} upright>
+    <Layer width={width} height={height} uniform="down">
       <LivePath ref={others} fill={color} fillOpacity={0.06} />
       <LivePath ref={roots} fill={color} fillOpacity={0.15} />
     </Layer>
   );
 });
 
+/** The gain axis's lines, and a fade that takes the spectrum from under the labels at the floor. */
 export const GainLines = memo(function GainLines({ plot }: PlotProps) {
-  return gainTicks(plot).map((db) => (
-    <View
-      key={db}
-      pointerEvents="none"
-      className={`absolute inset-x-0 h-px bg-ink ${db === 0 ? 'opacity-20' : 'opacity-[0.07]'}`}
-      style={{ top: yOfDb(plot, db) - 0.5 }}
-    />
-  ));
+  const { well, ink } = usePalette();
+  const [width, fadeHeight] = [units(plot.width), units(0.6 * spectrumHeight(plot))];
+  const line = (db: number) => `M0 ${units(Math.floor(yOfDb(plot, db)))}H${width}v${units(1)}H0z`;
+  return (
+    <Layer {...plot} uniform="across">
+      <Defs>
+        <LinearGradient id="fade" x1={0} x2={0} y1={0} y2={1}>
+          <Stop offset={0} stopColor={well} stopOpacity={0} />
+          <Stop offset={1} stopColor={well} stopOpacity={0.85} />
+        </LinearGradient>
+      </Defs>
+      <Rect
+        y={units(plot.height) - fadeHeight}
+        width={width}
+        height={fadeHeight}
+        fill="url(#fade)"
+      />
+      <Path d={gainTicks(plot).map(line).join('')} fill={ink} fillOpacity={0.07} />
+      <Path d={line(0)} fill={ink} fillOpacity={0.14} />
+    </Layer>
+  );
 });

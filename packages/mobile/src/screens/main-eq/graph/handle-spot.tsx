@@ -33,7 +33,11 @@ export function HandleSpot({ index, kind, selected, children, ...view }: HandleS
 
   const haloSize = phase === 'held' ? 'h-24 w-24' : phase ? 'h-16 w-16' : 'h-touch w-touch';
   return (
-    <LivePlace ref={place} style={[styles.spot, selected && styles.selected]} {...view}>
+    <LivePlace
+      ref={place}
+      style={[styles.spot, selected && styles.selected, (selected || phase) && OWN_LAYER]}
+      {...view}
+    >
       {(phase || (selected && kind === 'node')) && (
         <View
           pointerEvents="none"
@@ -57,5 +61,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     cursor: 'pointer',
   },
-  selected: { zIndex: 1, ...OWN_LAYER },
+  selected: { zIndex: 1 },
 });

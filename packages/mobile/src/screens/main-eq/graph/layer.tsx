@@ -2,38 +2,43 @@ import { toUnits } from '@musical-eq/core';
 import type { ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { OWN_LAYER } from '../../../components/live/live';
 
 interface LayerProps {
   width: number;
   height: number;
   top?: number;
-  /** The most pixels to paint. Phones paint on the CPU, and enlarge on the GPU. */
+  /** For a layer that changes on most frames: the most pixels to paint. */
   pixels?: number;
-  /** All its edges are upright, so a few rows are painted, and drawn out to its height. */
-  upright?: boolean;
+  /** A picture that is the same all the way down, or across, needs only a few rows or columns. */
+  uniform?: 'down' | 'across';
   testID?: string;
   children: ReactNode;
 }
 
-const ROWS = 16;
+const FEW = 16;
 
 /** A length in points, in the units that a layer's paths use. */
 export const units = toUnits;
 
-/** A drawing surface of its own, so that redrawing one layer leaves the others alone. */
-export function Layer(props: LayerProps) {
-  const { width, height, top = 0, pixels = Infinity, upright, testID, children } = props;
-  const shrink = Math.min(1, Math.sqrt(pixels / (width * height)) / PixelRatio.get());
+/**
+ * A drawing surface of its own, so that redrawing one layer leaves the others alone. Phones paint
+ * it on the CPU, so it may be painted small, and enlarged by a transform.
+ */
+export function Layer({ width, height, top = 0, pixels, uniform, testID, children }: LayerProps) {
+  const density = Math.sqrt((pixels ?? Infinity) / (width * height));
+  const shrink = Math.min(1, density / PixelRatio.get());
   // Android gives an SVG whole points, so each side has its own factor.
-  const across = Math.round(width * shrink);
-  const down = Math.max(ROWS, upright ? 0 : Math.round(height * shrink));
+  const across = uniform === 'across' ? FEW : Math.ceil(width * shrink);
+  const down = uniform === 'down' ? FEW : Math.ceil(height * shrink);
   const transform = [{ scaleX: width / across }, { scaleY: height / down }];
+  const box = { top, width: across, height: down, transformOrigin: 'left top', transform };
   return (
     <View
       aria-hidden
       pointerEvents="none"
-      className="absolute left-0 web:!block web:will-change-transform"
-      style={{ top, width: across, height: down, transformOrigin: 'left top', transform }}
+      className="absolute left-0 web:!block"
+      style={[box, pixels !== undefined && OWN_LAYER]}
     >
       <Svg
         testID={testID}

@@ -4,6 +4,10 @@ import { View } from 'react-native';
 import { Label, TextGrowth } from '../../../components/label';
 import { useHeard } from '../../../stores/heard-state';
 import { InKeyShare } from './in-key-share';
+import type { PlotProps } from './use-plot';
+
+/** The plot's width from which the spectrum's legend fits beside the in-key share. */
+const ROOM_FOR_BOTH = 270;
 
 function Entry({ swatches, children }: { swatches: string[]; children: string }) {
   return (
@@ -21,7 +25,7 @@ function Entry({ swatches, children }: { swatches: string[]; children: string })
 }
 
 /** Along the plot's top: the in-key share, and what the spectrum's and the curves' colours mean. */
-export const PlotLegend = memo(function PlotLegend() {
+export const PlotLegend = memo(function PlotLegend({ plot }: PlotProps) {
   const { t } = useTranslation(['plot', 'graph']);
   const anyBand = useHeard(({ bands }) => bands.length > 0);
   const split = useHeard(({ bands }) => bands.some((it) => it.enabled && it.channel !== 'stereo'));
@@ -30,7 +34,7 @@ export const PlotLegend = memo(function PlotLegend() {
       <View pointerEvents="none" className="absolute inset-x-0 top-0.5 flex-row items-start">
         <InKeyShare />
         <View aria-hidden className="flex-1 items-end gap-1.5 pt-0.5">
-          {anyBand && (
+          {anyBand && plot.width >= ROOM_FOR_BOTH && (
             <View className="flex-row gap-2">
               <Entry swatches={['h-2 w-2 bg-spectrum-before']}>{t('before')}</Entry>
               <Entry swatches={['h-2 w-1 bg-key-fill', 'h-2 w-1 bg-off-key-fill']}>

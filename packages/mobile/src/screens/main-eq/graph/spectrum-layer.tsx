@@ -1,6 +1,5 @@
 import { spectrumHeight, spectrumPath, TINT_STEPS, tintPaths, type ByKey } from '@musical-eq/core';
 import { memo, useRef } from 'react';
-import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useLive, type Live } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
@@ -31,7 +30,7 @@ function Tint({ width, height, top }: { width: number; height: number; top: numb
   });
 
   return (
-    <Layer width={width} height={height} top={top} upright>
+    <Layer width={width} height={height} top={top} uniform="down">
       <LivePath ref={ground} fill={palette['spectrum-after']} />
       {STEPS.map((strength, step) => (
         <KeyPaths
@@ -62,8 +61,8 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
 
   useRedraw(onChange, () => {
     const frame = shownSpectrum() ?? SILENCE;
-    after.current?.(spectrumPath(frame.after, drawnPlot(), 'above'));
-    before.current?.(spectrumPath(frame.before, drawnPlot(), 'below'));
+    after.current?.(spectrumPath(frame.after, drawnPlot(), 'above', dragging));
+    before.current?.(spectrumPath(frame.before, drawnPlot(), 'below', dragging));
   });
 
   return (
@@ -83,22 +82,5 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
         />
       </Layer>
     </>
-  );
-});
-
-/** Lets the spectrum fade toward the plot's floor, where the axis's labels are. */
-export const SpectrumFade = memo(function SpectrumFade({ plot }: PlotProps) {
-  const { well } = usePalette();
-  const height = Math.round(0.6 * spectrumHeight(plot));
-  return (
-    <Layer width={plot.width} height={height} top={plot.height - height} pixels={10_000}>
-      <Defs>
-        <LinearGradient id="fade" x1={0} x2={0} y1={0} y2={1}>
-          <Stop offset={0} stopColor={well} stopOpacity={0} />
-          <Stop offset={1} stopColor={well} stopOpacity={0.85} />
-        </LinearGradient>
-      </Defs>
-      <Rect width={units(plot.width)} height={units(height)} fill="url(#fade)" />
-    </Layer>
   );
 });

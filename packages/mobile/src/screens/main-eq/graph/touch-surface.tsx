@@ -4,6 +4,7 @@ import { AppState, Dimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../../components/claim-touch';
 import { rawTouchGesture } from '../../../components/raw-touch-gesture';
+import { requestDraw } from '../../../services/frame-loop';
 import { throttleSlowFrames } from '../../../services/frame-throttle';
 import { useGraphStore } from '../../../stores/graph-store';
 import { holdLayout } from '../../../stores/zoom-actions';
@@ -17,13 +18,28 @@ function connect() {
   const input = createGraphTouch(graphDelegate);
   let releases: (() => void)[] = [];
 
+  /** Each finger reports its own moves, up to twice a frame, and a frame needs only the last. */
+  const moved = new Map<number, Finger>();
+
+  function passMoves() {
+    const fingers = [...moved.values()];
+    moved.clear();
+    if (fingers.length > 0) input.move(fingers);
+  }
+
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {
     if (kind === 'down' && releases.length === 0) {
       releases = [holdLayout(), throttleSlowFrames()];
       claimTouch();
     }
     const top = plotTop(useGraphStore.getState().zoomLayout);
-    input[kind](fingers.map(({ id, x, y }) => ({ id, x: x - PLOT_GUTTER, y: y - top })));
+    const onPlot = fingers.map(({ id, x, y }) => ({ id, x: x - PLOT_GUTTER, y: y - top }));
+    if (kind === 'move') {
+      for (const finger of onPlot) moved.set(finger.id, finger);
+      return requestDraw(passMoves);
+    }
+    passMoves();
+    input[kind](onPlot);
     if (fingersLeft > 0) return;
     for (const release of releases.splice(0)) release();
   }

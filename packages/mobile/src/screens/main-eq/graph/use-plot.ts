@@ -1,6 +1,6 @@
 import type { Band, Plot } from '@musical-eq/core';
 import { useEffect, useMemo, useState } from 'react';
-import { QUIET_MS } from '../../../hooks/use-settled';
+import { createQuietTimer } from '../../../services/quiet-timer';
 import { useGraphStore } from '../../../stores/graph-store';
 import { heardState, onHeardChange } from '../../../stores/heard-state';
 import { useSettingsStore } from '../../../stores/settings-store';
@@ -26,17 +26,13 @@ export const useDragging = (): boolean =>
 export function useRestingBands(): Band[] {
   const [bands, setBands] = useState(() => heardState().bands);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function waitForRest() {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        if (useGraphStore.getState().grips.length > 0) waitForRest();
-        else setBands(heardState().bands);
-      }, QUIET_MS);
-    }
-    const stop = onHeardChange(waitForRest);
+    const timer = createQuietTimer(
+      () => setBands(heardState().bands),
+      () => useGraphStore.getState().grips.length > 0,
+    );
+    const stop = onHeardChange(timer.poke);
     return () => {
-      clearTimeout(timer);
+      timer.cancel();
       stop();
     };
   }, []);

@@ -1,1 +1,0 @@
-export { throttleSlowFrames as keepPace, yielding, yieldToFinger } from './frame-throttle';
