@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { decodedBy } from './support/formats';
 import { differenceDb, sineDb, tone, wav } from './support/sound';
 
-/** A minute and a half at 32 kHz: many stored parts, and long enough to be exported in parts. */
+/** A minute and a half at 32 kHz: many stored parts, and long enough to be exported in segments. */
 const SECONDS = 90;
 const risingTone = () =>
   tone(1000, -6, SECONDS, 32_000).map((x, i) => (i < 64 * 32_000 ? x / 10 : x));

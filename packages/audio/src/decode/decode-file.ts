@@ -33,9 +33,9 @@ export async function decodeFile(
     report(track.info.durationSec / facts.durationSec);
   }
   const options = { layout: facts.layout, tags, expectedFrames: exactFrames, onStored };
-  // If a library fails on a file that is not playing yet, the platform gets a turn.
-  const passOver = (error: unknown) => (isJobError(error) || exactFrames ? asDamage(error) : null);
-  const streamed = stream && (await storeTrack(stream(), options).catch(passOver));
+  // If a library fails on a file that is not playing yet, the platform's decoder is tried.
+  const rethrowOrSkip = (error: unknown) => (isJobError(error) || exactFrames ? asDamage(error) : null);
+  const streamed = stream && (await storeTrack(stream(), options).catch(rethrowOrSkip));
   const track = streamed ?? { ...(await decodeWhole(facts)), tags };
   refuseTooLong(track.info.durationSec);
   if (track.info.durationSec < (facts.shortestSec ?? 0)) throw new JobError('cutShort');

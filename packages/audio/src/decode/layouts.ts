@@ -64,7 +64,7 @@ export async function readCoreAudioLayout(chunk?: FileBytes): Promise<ChannelLay
 export const alacLayout = (channels: number): ChannelLayout | undefined =>
   TAGGED_LAYOUTS[[114, 116, 120, 124, 142, 127][channels - 3]];
 
-/** So has Vorbis. */
+/** Vorbis has one layout for each channel count. */
 export const vorbisLayout = (channels: number): ChannelLayout | undefined =>
   [
     'L C R',

@@ -11,7 +11,7 @@ import { readAtRate } from '../track/resample';
 import { storeTrack, type DecodedBlock, type OnStored } from '../track/store-track';
 import { readBlocks, silentBlock, waitUntilStored, type Block, type Track } from '../track/track';
 import { BLOCK_FRAMES } from '../worklet/wire';
-import type { Part } from './parts';
+import type { Segment } from './segments';
 
 export interface Session {
   main: Track;
@@ -32,8 +32,8 @@ const TAIL_FADE_SEC = 2;
 const isAudible = (block: Block): boolean =>
   block.some((samples) => samples.some((sample) => Math.abs(sample) >= SMALLEST_SAMPLE));
 
-const hasTail = ({ letRing, main }: Session, part: Part): boolean =>
-  letRing && part.end === main.frames;
+const hasTail = ({ letRing, main }: Session, segment: Segment): boolean =>
+  letRing && segment.end === main.frames;
 
 function* renderTail(engine: AudioEngine, session: Session, ringSec: number): Generator<Block> {
   const { main, sidechain } = session;
@@ -50,7 +50,7 @@ function* renderTail(engine: AudioEngine, session: Session, ringSec: number): Ge
   }
 }
 
-async function* renderBlocks(session: Session, part: Part): AsyncGenerator<DecodedBlock> {
+async function* renderBlocks(session: Session, segment: Segment): AsyncGenerator<DecodedBlock> {
   const { main, sidechain, autoGainDb } = session;
   const { sampleRate } = main.info;
   const follower = new TimelineFollower(session.timeline);
@@ -69,8 +69,8 @@ async function* renderBlocks(session: Session, part: Part): AsyncGenerator<Decod
   for await (const { start, block } of readBlocks(
     main,
     undefined,
-    part.start - part.preRoll,
-    part.end,
+    segment.start - segment.preRoll,
+    segment.end,
   )) {
     const frames = block[0].length;
     const sidechainBlock = sidechain && (await readAtRate(sidechain, sampleRate, start, frames));
@@ -88,18 +88,18 @@ async function* renderBlocks(session: Session, part: Part): AsyncGenerator<Decod
       engine.setState((state = { ...state, activeSlot: slot }));
     }
     processUpTo(frames);
-    const kept = block.map((samples) => samples.subarray(Math.max(0, part.start - start)));
+    const kept = block.map((samples) => samples.subarray(Math.max(0, segment.start - start)));
     yield { block: kept, sampleRate };
   }
 
-  const ringSec = hasTail(session, part) ? ringTimeSec(state, sampleRate) : 0;
+  const ringSec = hasTail(session, segment) ? ringTimeSec(state, sampleRate) : 0;
   for (const block of renderTail(engine, session, ringSec)) yield { block, sampleRate };
 }
 
-/** A part of the track through all but the output limiter, which `writeWav` replaces. */
-export function render(session: Session, part: Part, onStored: OnStored): Promise<Track> {
+/** A segment of the track through all but the output limiter, which `writeWav` replaces. */
+export function render(session: Session, segment: Segment, onStored: OnStored): Promise<Track> {
   const { info, tags } = session.main;
-  const tailFrames = hasTail(session, part) ? MAX_RING_SEC * info.sampleRate : 0;
-  const expectedFrames = part.end - part.start + tailFrames;
-  return storeTrack(renderBlocks(session, part), { tags, expectedFrames, onStored });
+  const tailFrames = hasTail(session, segment) ? MAX_RING_SEC * info.sampleRate : 0;
+  const expectedFrames = segment.end - segment.start + tailFrames;
+  return storeTrack(renderBlocks(session, segment), { tags, expectedFrames, onStored });
 }

@@ -41,18 +41,18 @@ async function write(
 }
 
 /**
- * Writes the rendered parts as they are, unless a sample passes the ceiling, or full scale if there is
+ * Writes the rendered segments as they are, unless a sample passes the ceiling, or full scale if there is
  * none. Then it starts again, and limits the whole file's true peak or else writes floats.
  */
 export async function writeWav(
-  parts: Track[],
+  segments: Track[],
   { bits, ceilingDb }: WavOptions,
   report: ReportProgress,
 ): Promise<WavFile> {
   async function* blocksWithin(limit: number) {
-    for (const [index, part] of parts.entries()) {
-      for await (const { block } of readBlocks(part, (done) =>
-        report((index + done) / parts.length),
+    for (const [index, segment] of segments.entries()) {
+      for await (const { block } of readBlocks(segment, (done) =>
+        report((index + done) / segments.length),
       )) {
         if (block.some((samples) => exceeds(samples, limit))) throw new Overload();
         yield block;
@@ -60,7 +60,7 @@ export async function writeWav(
     }
   }
 
-  const [track] = parts;
+  const [track] = segments;
   const ceiling = dbToGain(ceilingDb ?? 0);
   try {
     return await write(blocksWithin(ceiling), track, bits);

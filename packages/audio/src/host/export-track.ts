@@ -1,15 +1,15 @@
 import { fromByteArray } from 'base64-js';
 import { proxy, transfer } from 'comlink';
-import type { Part } from '../export/parts';
 import type { Session } from '../export/render';
+import type { Segment } from '../export/segments';
 import { CHUNK_BYTES, type Command, type HostEvent } from '../messages';
 import type { Job } from './job';
 import { portsOf, SharedTrack } from './shared-track';
 
-/** When the file leaves in chunks, making it is this part of the progress. */
+/** When the file leaves in chunks, making it is this share of the progress. */
 const WRITE_SHARE = 0.6;
 /** One core is left for playback and the writer. */
-const MAX_PARTS = Math.min(3, navigator.hardwareConcurrency - 1);
+const MAX_SEGMENTS = Math.min(3, navigator.hardwareConcurrency - 1);
 
 async function sendInChunks(job: Job, file: Blob): Promise<void> {
   for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
@@ -19,7 +19,7 @@ async function sendInChunks(job: Job, file: Blob): Promise<void> {
   }
 }
 
-/** Workers render parts of the track, and another follows them, limiting, measuring and writing. */
+/** Workers render segments of the track, and another follows them, limiting, measuring and writing. */
 export async function exportTrack(
   job: Job,
   { delivery, bits = 24, letRing = false }: Extract<Command, { type: 'export' }>,
@@ -27,16 +27,21 @@ export async function exportTrack(
   main: SharedTrack,
   sidechain: SharedTrack | undefined,
 ): Promise<HostEvent> {
-  function renderPart(worker: Job['worker'], part: Part): Promise<SharedTrack> {
+  function renderSegment(worker: Job['worker'], segment: Segment): Promise<SharedTrack> {
     const session = { ...sound, letRing, main: main.share(), sidechain: sidechain?.share() };
     transfer(session, portsOf(session.main, session.sidechain));
-    return SharedTrack.from((onStored) => worker.render(session, part, onStored));
+    return SharedTrack.from((onStored) => worker.render(session, segment, onStored));
   }
 
   const firstWorker = job.addWorker();
-  const parts = await job.worker.planParts(sound, main.frames, main.info.sampleRate, MAX_PARTS);
+  const segments = await job.worker.planSegments(
+    sound,
+    main.frames,
+    main.info.sampleRate,
+    MAX_SEGMENTS,
+  );
   const rendered = await Promise.all(
-    parts.map((part, i) => renderPart(i === 0 ? firstWorker : job.addWorker(), part)),
+    segments.map((segment, i) => renderSegment(i === 0 ? firstWorker : job.addWorker(), segment)),
   );
   const tracks = rendered.map((track) => track.share());
   transfer(tracks, portsOf(...tracks));

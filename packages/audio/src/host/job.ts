@@ -8,7 +8,7 @@ import { scriptUrl } from './scripts';
 type Answer = Extract<Command, { type: 'chunk' | 'chunkWritten' }>;
 type Question = Extract<HostEvent, { type: 'readChunk' | 'writeChunk' }>;
 
-/** One long task, with a worker of its own. It ends once: in a result, a failure or a cancel. */
+/** One long task, with workers of its own. It ends once: in a result, a failure or a cancel. */
 export class Job {
   readonly worker: Remote<JobWorker>;
   private readonly threads: Worker[] = [];
@@ -26,6 +26,7 @@ export class Job {
   }
 
   addWorker(): Remote<JobWorker> {
+    if (this.ended) throw new JobError('cancelled');
     const thread = new Worker(scriptUrl('job'));
     thread.onerror = ({ message }) => this.fail(new Error(message));
     this.threads.push(thread);

@@ -42,10 +42,10 @@ export class Jobs {
     job.run(
       () => openTrack(job, source, this.playback.sampleRate),
       (track) => {
-        // The key of the track that has gone would be taken for the new one's.
+        // A detection that is still running belongs to the old track.
         if (role === 'main') this.cancel('detect');
         this.playback.load(role, track);
-        this.decodeOn(job, role, track);
+        this.finishDecoding(job, role, track);
         return { type: 'opened', id, role, track: track.info };
       },
     );
@@ -84,7 +84,7 @@ export class Jobs {
   }
 
   /** Keeps a track's decoder going after its job, and ends those of tracks that nothing reads now. */
-  private decodeOn(job: Job, role: TrackRole, track: SharedTrack): void {
+  private finishDecoding(job: Job, role: TrackRole, track: SharedTrack): void {
     const { tracks } = this.playback;
     for (const other of this.lanes.has('export') ? [] : this.decoding) {
       if (other !== tracks.main && other !== tracks.sidechain) other.cancel();

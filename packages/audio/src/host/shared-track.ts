@@ -4,7 +4,7 @@ import type { JobErrorCode, TrackInfo } from '../messages';
 import type { OnStored } from '../track/store-track';
 import { isStored, type Track, type TrackUpdate } from '../track/track';
 
-/** The page's hold on a track, which workers can read while another is still storing it. */
+/** A track as the page keeps it, which workers can read while another is still storing it. */
 export class SharedTrack {
   /** Resolves when storing ends: with null, or with the cause if it failed. */
   readonly finished: Promise<JobErrorCode | null>;

@@ -41,7 +41,7 @@ function interleave(block: Block, start: number, count: number, into: Float32Arr
   });
 }
 
-/** Gathers a decoder's output into a track, holding only a few megabytes of it at a time. */
+/** Stores decoded or rendered blocks as a track, holding only a few megabytes of it at a time. */
 export async function storeTrack(
   decoded: AsyncIterable<DecodedBlock> | Iterable<DecodedBlock>,
   { layout, tags, expectedFrames, onStored }: StoreOptions = {},

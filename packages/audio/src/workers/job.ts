@@ -5,8 +5,8 @@ import { decodeFile, type DecodeWhole } from '../decode/decode-file';
 import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
 import { detectInLiveInput, detectInTrack } from '../detect';
-import { planParts } from '../export/parts';
 import { render } from '../export/render';
+import { planSegments } from '../export/segments';
 import { writeWav } from '../export/write-wav';
 import { storeTrack, type OnStored } from '../track/store-track';
 import type { ReportProgress } from '../track/track';
@@ -20,7 +20,7 @@ const jobs = {
     report: ReportProgress,
     onPlayable: OnStored,
   ) => decodeFile(openFileBytes(sizeBytes, read), whole, report, onPlayable),
-  planParts,
+  planSegments,
   render,
   writeWav,
   detectInTrack,

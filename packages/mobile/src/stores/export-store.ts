@@ -39,7 +39,7 @@ export const chooseLetRing = (letRing: boolean) => useExportStore.setState({ let
 export const forgetExport = () => useExportStore.setState({ letRing: null, report: null });
 
 const DELIVERY = Platform.OS === 'web' ? 'blob' : 'chunks';
-/** Short enough that a file name's limit never cuts off the mark that tells it from its source. */
+/** Leaves room for "(EQ)" within a file name's length limit. */
 const MAX_STEM_CHARACTERS = 50;
 
 let running: AbortController | undefined;

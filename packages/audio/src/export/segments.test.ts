@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { anyShape, stateWith } from '../../../core/src/testing/states';
 import { storeTrack } from '../track/store-track';
 import { readFrames } from '../track/track';
-import { planParts } from './parts';
+import { planSegments } from './segments';
 import { render } from './render';
 
 const RATE = 2000;
@@ -20,33 +20,37 @@ const main = await storeTrack([{ block: [noise(), noise()], sampleRate: RATE }])
 
 async function renderLeft(session, maxCount) {
   const pieces = [];
-  for (const part of planParts(session, FRAMES, RATE, maxCount)) {
-    const track = await render({ ...session, main, autoGainDb: 0, letRing: false }, part, () => {});
+  for (const segment of planSegments(session, FRAMES, RATE, maxCount)) {
+    const track = await render(
+      { ...session, main, autoGainDb: 0, letRing: false },
+      segment,
+      () => {},
+    );
     pieces.push((await readFrames(track, 0, track.frames))[0]);
   }
   return new Float32Array(await new Blob(pieces).arrayBuffer());
 }
 
-describe('an export in parts', () => {
+describe('an export in segments', () => {
   it('is the same sound as in one, with any bands', async () => {
-    const sameInParts = async (bands) => {
+    const sameInSegments = async (bands) => {
       const state = stateWith(bands);
       state.master.bassMono = true;
       const session = { state, timeline: [{ atSec: 0, slot: 1 }] };
-      fc.pre(planParts(session, FRAMES, RATE, 3).length > 1);
-      const [parts, whole] = [await renderLeft(session, 3), await renderLeft(session, 1)];
-      expect(parts.length).toBe(FRAMES);
+      fc.pre(planSegments(session, FRAMES, RATE, 3).length > 1);
+      const [segments, whole] = [await renderLeft(session, 3), await renderLeft(session, 1)];
+      expect(segments.length).toBe(FRAMES);
       const peak = whole.reduce((most, x) => Math.max(most, Math.abs(x)), 1);
-      const error = whole.reduce((most, x, i) => Math.max(most, Math.abs(x - parts[i])), 0);
+      const error = whole.reduce((most, x, i) => Math.max(most, Math.abs(x - segments[i])), 0);
       expect(error / peak).toBeLessThan(2 ** -22);
     };
     const bands = fc.array(anyShape, { minLength: 1, maxLength: 4 });
-    await fc.assert(fc.asyncProperty(bands, sameInParts), { numRuns: 25, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(bands, sameInSegments), { numRuns: 25, endOnFailure: true });
   });
 
   it('is not made where the engine is no fixed filter, or the track is short', () => {
     const count = (state, timeline = [], frames = FRAMES) =>
-      planParts({ state, timeline }, frames, RATE, 3).length;
+      planSegments({ state, timeline }, frames, RATE, 3).length;
     const [bell, limited] = [stateWith([{ gainDb: 3 }]), stateWith([])];
     limited.master.inLimiter.enabled = true;
     expect(count(bell)).toBe(3);

@@ -1,21 +1,21 @@
-// Filters forget. A worker that starts early enough before its part of a track renders the same
-// samples as one that ran from the start, so several can share a long export.
+// A filter's past input dies away. So a worker that starts early enough before its segment renders
+// the same samples as one that ran from the track's start, and several can share a long export.
 import { ringTimeSec, slotAt, type PluginState, type TimelineChange } from '@musical-eq/core';
 
 /** In frames. The engine runs from `start - preRoll`, and its output is kept from `start` to `end`. */
-export interface Part {
+export interface Segment {
   start: number;
   end: number;
   preRoll: number;
 }
 
 /** What came before the pre-roll has fallen this far by its end, which is under the 24th bit. */
-const FORGOTTEN_DB = 150;
-/** Covers filters that ring on each other's tails. */
+const SETTLED_DB = 150;
+/** A margin, since filters in a row ring a little longer than each alone. */
 const MIN_PRE_ROLL_SEC = 1;
-/** A part is worth a worker if it is this many times as long as its pre-roll, and this long. */
-const MIN_PART_PRE_ROLLS = 3;
-const MIN_PART_SEC = 20;
+/** A segment is worth a worker if it is this many times as long as its pre-roll, and this long. */
+const MIN_SEGMENT_PRE_ROLLS = 3;
+const MIN_SEGMENT_SEC = 20;
 
 /** Infinite unless the engine is a fixed filter: dynamics, a limiter and a glide remember more. */
 function preRollSec(state: PluginState, timeline: TimelineChange[], sampleRate: number): number {
@@ -23,17 +23,17 @@ function preRollSec(state: PluginState, timeline: TimelineChange[], sampleRate: 
   const changesScale = timeline.some(({ atSec }) => atSec > 0);
   if (hasDynamics || changesScale || state.master.inLimiter.enabled) return Infinity;
   const activeSlot = slotAt(timeline, 0) ?? state.activeSlot;
-  return MIN_PRE_ROLL_SEC + ringTimeSec({ ...state, activeSlot }, sampleRate, FORGOTTEN_DB);
+  return MIN_PRE_ROLL_SEC + ringTimeSec({ ...state, activeSlot }, sampleRate, SETTLED_DB);
 }
 
-export function planParts(
+export function planSegments(
   { state, timeline }: { state: PluginState; timeline: TimelineChange[] },
   frames: number,
   sampleRate: number,
   maxCount: number,
-): Part[] {
+): Segment[] {
   const preRoll = Math.ceil(preRollSec(state, timeline, sampleRate) * sampleRate);
-  const shortest = Math.max(MIN_PART_PRE_ROLLS * preRoll, MIN_PART_SEC * sampleRate);
+  const shortest = Math.max(MIN_SEGMENT_PRE_ROLLS * preRoll, MIN_SEGMENT_SEC * sampleRate);
   const count = Math.max(1, Math.min(maxCount, Math.floor(frames / shortest)));
   const edge = (index: number) => Math.round((index * frames) / count);
   return Array.from({ length: count }, (_, i) => ({
