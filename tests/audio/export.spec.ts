@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { MAX_RING_SEC } from '../../packages/audio/src/messages';
+import { hasTestData, testData } from '../support/test-data';
 import { convert, decode, loudnessOf, tagsOf } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
 import { makeFile } from './support/formats';
@@ -174,4 +176,21 @@ test('export reports progress, can be cancelled, and needs a track', async ({ ho
   expect(fractions.length).toBeGreaterThan(5);
   expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
   expect(fractions.at(-1)).toBeGreaterThan(0.9);
+});
+
+test('a loud song through a harmonic bell keeps to the ceiling', async ({ host }) => {
+  test.skip(!hasTestData);
+  const song = readFileSync(testData('songs', 'on-the-run.opus'));
+  await host.open(
+    convert(song, 'mp3', '-ss', '60', '-t', '15', '-ar', '44100', '-af', 'volume=9dB,alimiter'),
+  );
+  const state = withBands(
+    { type: 'harmonicBell', inKeyGainDb: 6 },
+    { type: 'highShelf', freqHz: 8000, gainDb: 6 },
+  );
+  host.setState(withMaster(state, { outLimiter: { enabled: true, ceilingDb: -1 } }));
+  for (const bits of [16, 24]) {
+    const { truePeakDb } = loudnessOf(await host.export({ bits }));
+    expect(Math.abs(truePeakDb + 1)).toBeLessThan(0.2);
+  }
 });

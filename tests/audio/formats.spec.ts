@@ -122,6 +122,9 @@ test('what is not read is refused with its true cause', async ({ host }) => {
     'm4a ac3': 'AC-3',
     'wav adpcm_yamaha': 'Yamaha ADPCM in WAV',
     'wav pcm_s64le': '64-bit PCM',
+    'avi libmp3lame': 'AVI',
+    'flv libmp3lame -ar 44100': 'Flash video',
+    'mpg mp2': 'MPEG video',
     'ogg flac': 'FLAC in Ogg',
     'caf alac': 'ALAC in CAF',
   };

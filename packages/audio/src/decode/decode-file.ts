@@ -34,7 +34,8 @@ export async function decodeFile(
   }
   const options = { layout: facts.layout, tags, expectedFrames: exactFrames, onStored };
   // If a library fails on a file that is not playing yet, the platform's decoder is tried.
-  const rethrowOrSkip = (error: unknown) => (isJobError(error) || exactFrames ? asDamage(error) : null);
+  const rethrowOrSkip = (error: unknown) =>
+    isJobError(error) || exactFrames ? asDamage(error) : null;
   const streamed = stream && (await storeTrack(stream(), options).catch(rethrowOrSkip));
   const track = streamed ?? { ...(await decodeWhole(facts)), tags };
   refuseTooLong(track.info.durationSec);

@@ -22,7 +22,7 @@ const CONTAINERS: [signature: RegExp, probe: (file: FileBytes) => Promise<Probe>
   [/^.E\xdf\xa3/s, (file) => probeMedia(file)],
 ];
 
-/** Audio that is not read here, by how it begins. */
+/** Audio and video that is not read here, by how it begins. */
 const UNREAD_FORMATS = {
   '.snd': 'Sun AU',
   'riff.': 'Wave64',
@@ -35,6 +35,8 @@ const UNREAD_FORMATS = {
   'DSD ': 'DSD',
   FRM8: 'DSD',
   MThd: 'MIDI',
+  FLV: 'Flash video',
+  '\0\0\x01\xba': 'MPEG video',
   '\x0bw': 'AC-3',
   '\x7f\xfe\x80\x01': 'DTS',
 };
@@ -56,6 +58,7 @@ export async function probeFile(file: FileBytes): Promise<Probe> {
   if (container) return container[1](body);
   const unread = Object.entries(UNREAD_FORMATS).find(([signature]) => head.startsWith(signature));
   if (unread) throw new JobError('unsupportedFormat', unread[1]);
+  if (head.endsWith('AVI ')) throw new JobError('unsupportedFormat', 'AVI');
 
   const mp3 = await probeMp3(body);
   if (mp3) return { ...mp3, readTags: () => readInputTags(openInput(file, [MP3])) };
