@@ -51,7 +51,7 @@ test('shows the note, frequency, gains and Q at every size @phone', async ({
   async function expectValues(width, height) {
     await page.setViewportSize({ width, height });
     await graph.rest();
-    await expect(bar.root).toContainText(/A4440.0 HzIn key\+6.0.*Out−4.0.*Q0.70/);
+    await expect(bar.root).toContainText(/440.0 HzA4\+6.0.*In key−4.0.*Out0.70Q/);
     for (const label of ['Type', 'Frequency', 'In-key gain', 'Out-of-key gain', 'Q']) {
       await expect(bar.value(label)).toBeInViewport({ ratio: 0.99 });
     }

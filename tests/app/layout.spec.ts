@@ -91,12 +91,12 @@ for (const size of SIZES) {
   });
 }
 
-test('Tools says which tools are on @phone', async ({ app }) => {
+test('Tools says which tools are on @phone', async ({ app, page }) => {
   await app.open();
   await setTool(app, 'Snap: Key');
-  await expect(app.button('Tools')).toContainText('Snap');
+  await expect(page.getByTestId('tools-on')).toHaveText('Snap');
   await setTool(app, 'Delta');
-  await expect(app.button('Tools')).toContainText('2 on');
+  await expect(page.getByTestId('tools-on')).toHaveText('2 on');
   await app.button('Tools').tap();
   await expect(app.button('Snap: Key')).toHaveAttribute('aria-pressed', 'true');
 });

@@ -17,9 +17,9 @@ test('a note’s amount is dragged, typed and reset, each as one undo step', asy
   const key = await openPanel(app, 'Key');
   await key.button('Leave alone').tap();
   await expectAmounts(app, { [G_SHARP]: 0 });
-  await expect(key.button('G♯ amount, 0%')).toHaveAttribute('aria-pressed', 'true');
+  await expect(key.button('Amount of G♯, 0%')).toHaveAttribute('aria-pressed', 'true');
 
-  await key.button('C amount, 100%').tap();
+  await key.button('Amount of C, 100%').tap();
   await key.type('Every C', '150%');
   await key.slide('Every C', -400);
   await expectAmounts(app, { [G_SHARP]: 0, 0: 0 });
@@ -32,7 +32,7 @@ test('a note’s amount is dragged, typed and reset, each as one undo step', asy
 
   await key.pick('Root', 'D');
   await expectAmounts(app, { 1: 0, 5: 1.5 });
-  await expect(key.button('C♯ amount, 0%')).toBeVisible();
+  await expect(key.button('Amount of C♯, 0%')).toBeVisible();
 });
 
 test('Leave alone is heard @tablet @realtime', async ({ app, player, ear }) => {

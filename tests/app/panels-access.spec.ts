@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { defaultDynamics } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
+import { expectAccessible } from '../support/library';
 import { openBandEditor, openPanel } from '../support/panels';
+import { setTool } from '../support/tools';
 
 function crowdedState() {
   const dynamics = { ...defaultDynamics(), source: 'sidechain' };
@@ -66,3 +68,21 @@ test('on the smallest phone every control fits and is large enough @phone', asyn
   );
   expect(misfits).toEqual([]);
 });
+
+for (const theme of ['dark', 'light']) {
+  test(`axe finds nothing with every tool on, ${theme}`, async ({ app, graph, page }) => {
+    const bands = [{ type: 'harmonicResonator' }, { type: 'lowCut', freqHz: 80 }];
+    await app.open({ state: stateWith(bands), settings: { theme } });
+    await app.touch.tap(await graph.node());
+    await app.button('Auto gain').tap();
+    await setTool(app, 'Snap: Key');
+    await expectAccessible(page);
+
+    for (const name of ['Fine', 'Delta', 'Select']) await setTool(app, name);
+    await app.touch.tap(await graph.node(1));
+    await expectAccessible(page);
+    await openPanel(app, 'Keys');
+    await app.button('Tools').tap();
+    await expectAccessible(page);
+  });
+}

@@ -34,7 +34,7 @@ test('keys sound from touch-down under any number of fingers, and edit nothing',
   const keys = await openKeys(app, page);
   await app.touch.down(await keys.at('E'), await keys.at('G'), await keys.at('B'));
   await keys.expectHeld('B E G');
-  await expect(keys.button('E minor chord')).toHaveAttribute('aria-pressed', 'true');
+  await expect(keys.button(/E minor chord/)).toHaveAttribute('aria-pressed', 'true');
   await app.touch.down(await keys.at('C♯'));
   await keys.expectHeld('B C♯ E G');
   await app.touch.liftLast();
@@ -43,7 +43,7 @@ test('keys sound from touch-down under any number of fingers, and edit nothing',
   await app.touch.up();
   await keys.expectHeld('');
 
-  await app.touch.down(await keys.at('D major chord'), await keys.at('C'));
+  await app.touch.down(await keys.at(/D major chord/), await keys.at('C'));
   await keys.expectHeld('A C D F♯');
   await app.touch.cancel();
   await keys.expectHeld('');
@@ -54,7 +54,7 @@ test('keys sound from touch-down under any number of fingers, and edit nothing',
 test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, page }) => {
   await app.open({ state });
   const keys = await openKeys(app, page);
-  await app.touch.down(await keys.at('A minor chord'));
+  await app.touch.down(await keys.at(/A minor chord/));
   await app.touch.down(await centre(keys.button('Latch')));
   await app.touch.liftLast();
   await app.touch.up();
@@ -62,7 +62,7 @@ test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, p
   await keys.expectHeld('A C E');
   await app.touch.tap(await keys.at('G'));
   await keys.expectHeld('A C E G');
-  await app.touch.tap(await keys.at('E minor chord'));
+  await app.touch.tap(await keys.at(/E minor chord/));
   await keys.expectHeld('B E G');
 
   await keys.button('Keep the latched notes in a slot').tap();
@@ -79,7 +79,7 @@ test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, p
 test('a press with no touch latches, as from a screen reader @tablet', async ({ app, page }) => {
   await app.open({ state });
   const keys = await openKeys(app, page);
-  await keys.button('F♯ diminished chord').press('Enter');
+  await keys.button(/F♯ diminished chord/).press('Enter');
   await keys.button('E').dispatchEvent('click');
   await keys.expectHeld('A C E F♯');
   await keys.button('E').press('Space');
@@ -96,7 +96,7 @@ test('Ring is set in seconds, under a held chord too', async ({ app, page }) => 
   await expect(keys.value('Ring')).toHaveText('2.5 s');
   await expectSaved(app, ({ master }) => master, { autoGain: true });
 
-  const [pad, slider] = [await keys.at('C major chord'), await centre(keys.slider('Ring'))];
+  const [pad, slider] = [await keys.at(/C major chord/), await centre(keys.slider('Ring'))];
   await app.touch.down(pad);
   await app.touch.down(slider);
   await app.touch.move([pad, offset(slider, -40)]);
@@ -139,7 +139,7 @@ test('one hand holds a chord while the other drags a node, and Undo keeps the ch
 }) => {
   await app.open({ state });
   const keys = await openKeys(app, page);
-  const [pad, node] = [await keys.at('G major chord'), await centre(app.node(0))];
+  const [pad, node] = [await keys.at(/G major chord/), await centre(app.node(0))];
   await app.touch.down(pad);
   await app.touch.down(node);
   await app.touch.move([pad, offset(node, 50)]);

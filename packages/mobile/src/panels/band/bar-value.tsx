@@ -43,10 +43,10 @@ export function BarValue({ index, field, withUnit }: BarValueProps) {
   });
 
   const valueIn = (state: PluginState) => binding.read(state) ?? slider.value;
+  const showsUnit = field === 'freqHz' || (withUnit && field !== 'slopeDbOct');
   function textIn(state: PluginState) {
-    if (field === 'freqHz') return formatValue(valueIn(state), range.unit, withUnit ? 1 : 0);
     const text = formatValue(valueIn(state), range.unit);
-    return withUnit && field !== 'slopeDbOct' ? text : text.split(' ')[0];
+    return showsUnit ? text : text.split(' ')[0];
   }
 
   return (
@@ -54,24 +54,31 @@ export function BarValue({ index, field, withUnit }: BarValueProps) {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={field === 'freqHz' ? WIDE_TILE : TILE}>
           <Tappable aria-label={buttonLabel} onPress={unlessDragged(startTyping)}>
-            <View className="absolute inset-x-px inset-y-0.5 items-center justify-center gap-px rounded-lg border border-edge bg-raised web:[contain:strict]">
-              {field === 'freqHz' ? (
-                <StateText
-                  size="axis"
-                  tone="muted"
-                  box={LINE}
-                  of={(state) => nearestNote(valueIn(state), activeScale(state))}
-                />
-              ) : (
-                <Label size="axis" tone="muted" numberOfLines={1}>
-                  {t(`values.${field}`)}
-                </Label>
-              )}
+            <View className="absolute inset-x-px inset-y-0.5 justify-end rounded-lg border border-edge bg-raised pb-1 web:[contain:strict]">
               <TextGrowth value={1}>
                 <StateText size="number" tone={range.tone} box={LINE} of={textIn} />
               </TextGrowth>
             </View>
           </Tappable>
+          {/* Outside the button, whose name says the same in full. */}
+          <View
+            aria-hidden={field !== 'freqHz'}
+            pointerEvents="none"
+            className="absolute inset-x-0 top-[7px] h-4 items-center web:[contain:strict]"
+          >
+            {field === 'freqHz' ? (
+              <StateText
+                size="axis"
+                tone="muted"
+                box={LINE}
+                of={(state) => nearestNote(valueIn(state), activeScale(state))}
+              />
+            ) : (
+              <Label size="axis" tone="muted" numberOfLines={1}>
+                {t(`values.${field}`)}
+              </Label>
+            )}
+          </View>
         </View>
       </GestureDetector>
       {dialog}

@@ -29,7 +29,7 @@ export function ChordPads({ rowCount }: { rowCount: 1 | 2 }) {
       width: 1 / inRow,
       height: 1 / rowCount,
       notes,
-      label: t('play.chord', { root, quality: t(`play.qualities.${quality}`) }),
+      label: t('play.chord', { symbol, numeral, root, quality: t(`play.qualities.${quality}`) }),
       isOn,
       face: (
         <View

@@ -45,7 +45,7 @@ it('gives the resonator back to the scale when it closes under a finger', async 
 });
 
 it('latches what a screen reader presses', () => {
-  const pad = () => screen.getByRole('button', { name: 'F major chord' });
+  const pad = () => screen.getByRole('button', { name: /F major chord/ });
   const activate = () =>
     fireEvent(pad(), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   activate();

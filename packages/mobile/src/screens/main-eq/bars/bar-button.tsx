@@ -3,55 +3,45 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/icon';
 import { Label, TextGrowth } from '../../../components/label';
 import { Tappable, type TappableProps } from '../../../components/tappable';
-import { TOUCH, usePalette, type Tone } from '../../../theme/theme';
+import { TOUCH } from '../../../theme/theme';
 
 /** How wide a bar's named buttons are while it has the room. */
 export const ButtonWidth = createContext(TOUCH);
 
-export const ICON_SIZE = 17;
-
 interface BarButtonProps extends TappableProps {
-  icon: IconName | ((tone: Tone) => ReactNode);
+  icon: IconName;
   label: string;
-  /** With a colour it is outlined in place of being filled. */
-  tone?: Tone;
+  /** A few characters in the icon's place, which say what is on. They aren't part of its name. */
+  status?: ReactNode;
 }
 
 /** An icon over its name. Its width depends on neither its state nor its text. */
-export function BarButton({ icon, label, tone, className = '', ...button }: BarButtonProps) {
-  const palette = usePalette();
-  const filled = !tone && (button.on ?? button['aria-expanded']);
-  const shownTone = tone ?? (filled ? 'on-chosen' : 'ink');
-  const fill = filled ? 'bg-chosen' : tone ? 'bg-card' : 'bg-transparent';
+export function BarButton({ icon, label, status, className = '', ...button }: BarButtonProps) {
+  const filled = !status && (button.on ?? button['aria-expanded']);
+  const tone = filled ? 'on-chosen' : 'ink';
+  const resting = status ? 'border-fine bg-card' : 'border-transparent bg-transparent';
   return (
-    <Tappable
-      className={`shrink justify-center px-px ${className}`}
-      style={{ width: useContext(ButtonWidth) }}
-      {...button}
-    >
-      <View className={`h-10 items-center justify-center gap-0.5 rounded-xl ${fill}`}>
-        {tone && (
+    <TextGrowth value={1.1}>
+      <View className="h-touch min-w-touch shrink" style={{ width: useContext(ButtonWidth) }}>
+        <Tappable className={`justify-center px-px ${className}`} {...button}>
           <View
-            className="absolute inset-0 rounded-xl border"
-            style={{ borderColor: palette[tone] }}
+            className={`absolute inset-x-px inset-y-0.5 rounded-xl border ${filled ? 'border-chosen bg-chosen' : resting}`}
           />
-        )}
-        <TextGrowth value={1.1}>
-          <View
-            className="w-full flex-row items-center justify-center"
-            style={{ height: ICON_SIZE }}
-          >
-            {typeof icon === 'function' ? (
-              icon(shownTone)
-            ) : (
-              <Icon name={icon} size={ICON_SIZE} tone={shownTone} />
-            )}
+          <View className="items-center gap-0.5">
+            <View className="h-[17px]">
+              {!status && <Icon name={icon} size={17} tone={tone} />}
+            </View>
+            <Label size="tab" tone={tone} numberOfLines={1}>
+              {label}
+            </Label>
           </View>
-          <Label size="tab" tone={shownTone} numberOfLines={1}>
-            {label}
-          </Label>
-        </TextGrowth>
+        </Tappable>
+        {status && (
+          <View pointerEvents="none" className="absolute inset-x-0 top-2 items-center">
+            {status}
+          </View>
+        )}
       </View>
-    </Tappable>
+    </TextGrowth>
   );
 }

@@ -98,12 +98,12 @@ export function AutoGainButton() {
   const offset = useSpokenOffset(on);
   return (
     <BarButton
-      icon={on ? () => <AutoGainOffset /> : 'volume-2'}
+      icon="volume-2"
+      status={on && <AutoGainOffset />}
       label={t(useContext(ButtonWidth) >= FITS_AUTO_GAIN ? 'autoGain' : 'auto')}
       aria-label={t('autoGain')}
       accessibilityHint={offset}
       on={on}
-      tone={on ? 'fine' : undefined}
       onPress={() => editEq((eq) => updateMaster(eq, { autoGain: !on }))}
     />
   );

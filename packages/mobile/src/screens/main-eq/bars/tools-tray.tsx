@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/icon';
 import { IconButton } from '../../../components/icon-button';
+import { Label } from '../../../components/label';
 import { SectionTitle } from '../../../components/section-title';
 import { showTools, useViewStore } from '../../../stores/view-store';
 import { shows, type BarItem, type Layout } from '../plan-layout';
-import { BarButton, ButtonWidth, ICON_SIZE } from './bar-button';
+import { BarButton, ButtonWidth } from './bar-button';
 import { DeltaButton } from './compare-buttons';
 import {
   FineButton,
@@ -16,29 +16,24 @@ import {
   useActiveTools,
 } from './tools';
 
-const MOST_ICONS = 3;
-
-/** Opens the tray, and shows which of the tools in it are on. */
+/** Opens the tray, and says which of the tools in it are on. */
 export function ToolsButton({ layout }: { layout: Layout }) {
   const { t } = useTranslation('bars');
   const isOpen = useViewStore((view) => view.toolsOpen);
-  const active = useActiveTools().filter(({ item }) => !isOpen && !shows(layout, item));
-  const count = active.length;
-  const icons =
-    count === 0 ? (['tool'] as const) : active.slice(0, MOST_ICONS).map(({ icon }) => icon);
+  const names = useActiveTools().flatMap(({ item, name }) => (shows(layout, item) ? [] : [name]));
+  const count = isOpen ? 0 : names.length;
   return (
     <BarButton
-      aria-label={t('tools')}
+      icon="tool"
+      label={t('tools')}
       aria-expanded={isOpen}
-      accessibilityHint={
-        count > 0 ? t('toolsHint', { names: active.map(({ name }) => name).join(', ') }) : undefined
-      }
-      label={count === 0 ? t('tools') : count === 1 ? active[0].name : t('toolsOn', { count })}
-      tone={count === 0 ? undefined : 'fine'}
-      icon={(tone) =>
-        icons.map((icon) => (
-          <Icon key={icon} name={icon} size={count > 1 ? 12 : ICON_SIZE} tone={tone} />
-        ))
+      accessibilityHint={count > 0 ? t('toolsHint', { names: names.join(', ') }) : undefined}
+      status={
+        count > 0 && (
+          <Label testID="tools-on" size="pill" tone="fine">
+            {count === 1 ? names[0] : t('toolsOn', { count })}
+          </Label>
+        )
       }
       onPress={() => showTools(!isOpen)}
     />

@@ -2,7 +2,6 @@ import { SNAP_MODES } from '@musical-eq/core';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { IconName } from '../../../components/icon';
 import { Label } from '../../../components/label';
 import { PillChoice } from '../../../components/pill-choice';
 import { changeGraph, useGraphStore } from '../../../stores/graph-store';
@@ -112,7 +111,6 @@ export function RangeChoice() {
 
 interface ActiveTool {
   item: BarItem;
-  icon: IconName;
   name: string;
 }
 
@@ -125,11 +123,11 @@ export function useActiveTools(): ActiveTool[] {
   const snap = useGraphStore((graph) => graph.snap);
   const mode = useSpectrumStore((spectrum) => spectrum.mode);
   const tools: (ActiveTool | false)[] = [
-    delta && { item: 'delta', icon: 'triangle', name: t('delta') },
-    selecting && { item: 'select', icon: 'maximize', name: t('select') },
-    fine && { item: 'fine', icon: 'crosshair', name: t('fine') },
-    snap !== 'off' && { item: 'snap', icon: 'hash', name: t('snap') },
-    mode !== 'live' && { item: 'spectrum', icon: 'bar-chart-2', name: t(`spectrumOn.${mode}`) },
+    delta && { item: 'delta', name: t('delta') },
+    selecting && { item: 'select', name: t('select') },
+    fine && { item: 'fine', name: t('fine') },
+    snap !== 'off' && { item: 'snap', name: t('snap') },
+    mode !== 'live' && { item: 'spectrum', name: t(`spectrumOn.${mode}`) },
   ];
   return tools.filter((tool) => tool !== false);
 }
