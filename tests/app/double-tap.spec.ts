@@ -1,6 +1,7 @@
 import { expect, stateWith, test } from '../support/fixtures';
 import { drivePresets } from '../support/library';
 import { controlsIn, expectSaved, openPanel, panelRegion } from '../support/panels';
+import { tapInToolbar } from '../support/tools';
 import { centre, whenClear } from '../support/touch';
 
 /** The second tap follows as soon as the page has drawn what the first asked for. */
@@ -45,6 +46,14 @@ test('a double tap neither loads the preset under Save nor confirms Delete', asy
   await doubleTap(app, presets.dialog.getByRole('button', { name: 'Delete' }));
   await expect(presets.dialog.getByRole('button', { name: 'Cancel' })).toBeVisible();
   await expect.poll(presets.storedNames).toEqual(['Mine']);
+});
+
+test('a double tap on Reset leaves its question open', async ({ app, page }) => {
+  await app.open({ state: stateWith([{}]) });
+  await tapInToolbar(app, 'Settings');
+  await doubleTap(app, page.getByRole('button', { name: /^Reset/ }));
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).tap();
+  expect((await app.saved()).bands).toHaveLength(1);
 });
 
 test('a double tap on a cross closes one panel', async ({ app, page }) => {

@@ -77,7 +77,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
   return (
     <TextGrowth value={wide ? 1.3 : 1.1}>
       <View
-        className={`h-16 max-h-full flex-row items-center border-t border-rule bg-card ${wide ? 'gap-2 px-3' : 'gap-1 pl-2'}`}
+        className={`h-16 max-h-full flex-row items-center border-t border-rule bg-card ${wide ? 'gap-2 px-3' : 'gap-1 pl-2'} ${width < FITS_OPEN_FILE ? 'pr-1' : ''}`}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
       >
         <PlayButton />
