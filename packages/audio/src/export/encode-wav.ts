@@ -31,7 +31,8 @@ export function quantize(block: Block, bits: Bits): void {
 function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
   const frameBytes = (block.length * bits) / 8;
   const view = new DataView(new ArrayBuffer(block[0].length * frameBytes));
-  block.forEach((samples, channel) => {
+  for (let channel = 0; channel < block.length; channel++) {
+    const samples = block[channel];
     for (let i = 0, at = (channel * bits) / 8; i < samples.length; i++, at += frameBytes) {
       if (bits === 32) view.setFloat32(at, samples[i], true);
       else if (bits === 16) view.setInt16(at, samples[i] * 2 ** 15, true);
@@ -41,7 +42,7 @@ function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
         view.setUint8(at + 2, value >> 16);
       }
     }
-  });
+  }
   return view;
 }
 

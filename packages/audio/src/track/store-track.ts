@@ -33,12 +33,12 @@ export async function storeBytes(bytes: ArrayBufferView<ArrayBuffer>): Promise<B
 /** Writes frames into an interleaved array. A sample that is not a number becomes silence. */
 function interleave(block: Block, start: number, count: number, into: Float32Array): void {
   const channels = block.length;
-  block.forEach((samples, channel) => {
-    for (let i = 0; i < count; i++) {
-      const sample = samples[start + i];
-      into[i * channels + channel] = Number.isFinite(sample) ? sample : 0;
+  for (let channel = 0; channel < channels; channel++) {
+    const samples = block[channel];
+    for (let i = start, to = channel; i < start + count; i++, to += channels) {
+      into[to] = Math.abs(samples[i]) < Infinity ? samples[i] : 0;
     }
-  });
+  }
 }
 
 /** Stores decoded or rendered blocks as a track, holding only a few megabytes of it at a time. */

@@ -70,19 +70,22 @@ export async function waitUntilStored(track: Track, end = Infinity): Promise<voi
   while (!isStored(track, end)) await nextUpdate(track);
 }
 
-/** Waits for frames that are not stored yet. Frames past the end of the track are silent. */
-export async function readFrames(track: Track, start: number, count: number): Promise<Block> {
-  await waitUntilStored(track, start + count);
-  const { channels } = track;
-  const bytes = track.samples.slice(start * frameBytes(track), (start + count) * frameBytes(track));
-  const interleaved = new Float32Array(await bytes.arrayBuffer());
-  const block = silentBlock(channels, count);
-  block.forEach((samples, channel) => {
+function deinterleave(interleaved: Float32Array, channels: number, frames: number): Block {
+  const block = silentBlock(channels, frames);
+  for (let channel = 0; channel < channels; channel++) {
+    const samples = block[channel];
     for (let i = 0, from = channel; from < interleaved.length; i++, from += channels) {
       samples[i] = interleaved[from];
     }
-  });
+  }
   return block;
+}
+
+/** Waits for frames that are not stored yet. Frames past the end of the track are silent. */
+export async function readFrames(track: Track, start: number, count: number): Promise<Block> {
+  await waitUntilStored(track, start + count);
+  const bytes = track.samples.slice(start * frameBytes(track), (start + count) * frameBytes(track));
+  return deinterleave(new Float32Array(await bytes.arrayBuffer()), track.channels, count);
 }
 
 const READ_FRAMES = 2 ** 18;
