@@ -1,4 +1,4 @@
-export { harmonicWeight, writeWeights } from './design/envelope';
+export { writeWeights } from './design/envelope';
 export type { MeterReading } from './engine/signal-chain';
 export { noteGainDb } from './design/note-gains';
 export { isTooMildToSing, makeResonatorSing, setRingTime } from './design/resonator-edits';

@@ -78,7 +78,7 @@ export function placeReadout(held: Point[], peaks: Column[], plot: Plot): Point 
   const across = [within(x + GAP), within(x - GAP - width), rightmost, leftmost];
   const places = [
     { x: centred, y: Math.max(-height, ceiling - height), hides: 0.5 },
-    ...across.map((left) => ({ x: left, y: TOP, hides: 0 })),
+    ...[centred, ...across].map((left) => ({ x: left, y: TOP, hides: 0 })),
     ...[centred, ...across].flatMap((left) => [
       { x: left, y: -height, hides: 0.6 },
       { x: left, y: plot.height - FOOT - height, hides: 0.7 },

@@ -26,7 +26,7 @@ it('holds updates back only while frames are slow, and never loses the last', ()
 });
 
 it('holds them back too when only the UI thread is slow, and forgets that afterwards', () => {
-  expect(updatesAt(16, countSlowFrame)).toEqual([6, 7]);
+  expect(updatesAt(16, countSlowFrame)).toEqual([7, 8]);
   for (let late = 0; late < 5; late++) countSlowFrame();
   expect(updatesAt(16)).toEqual([40, 40]);
 });

@@ -4,8 +4,8 @@ import { eachFrame, type ChangeSource } from './frame-loop';
 
 export const SLOW_FRAME_MS = 25;
 const SLOW_FRAMES_TO_THROTTLE = 3;
-/** Each further run of slow frames holds updates back for longer. */
-const FRAMES_PER_UPDATE = [4, 8, 12];
+/** An update waits a frame for each slow frame that the gesture has had, within these limits. */
+const [MIN_WAIT_FRAMES, MAX_WAIT_FRAMES] = [4, 8];
 
 /** Whether a gesture's frames are being watched. */
 export const watchingFrames = createStore(() => false);
@@ -13,10 +13,12 @@ export const watchingFrames = createStore(() => false);
 let slowFrames = 0;
 const waiting = new Set<() => void>();
 
-function runWaiting() {
-  const due = [...waiting];
-  waiting.clear();
-  for (const update of due) update();
+/** The oldest go first, a few in each frame, since all at once would make that frame late. */
+function runWaiting(count = waiting.size) {
+  for (const update of [...waiting].slice(0, count)) {
+    waiting.delete(update);
+    update();
+  }
 }
 
 /** Counts a late frame. Phones paint on the UI thread, which reports its own through this. */
@@ -29,14 +31,13 @@ export function countSlowFrame() {
  * can't keep up, what the finger is not moving gets every fourth frame or fewer.
  */
 export function throttleSlowFrames(): () => void {
-  let frames = 0;
+  let due = 0;
   watchingFrames.setState(true);
   const stop = eachFrame((elapsedMs) => {
     if (elapsedMs > SLOW_FRAME_MS) countSlowFrame();
-    const runs = Math.floor(slowFrames / SLOW_FRAMES_TO_THROTTLE);
-    if (++frames < FRAMES_PER_UPDATE[clamp(runs, 1, FRAMES_PER_UPDATE.length) - 1]) return;
-    frames = 0;
-    runWaiting();
+    due += waiting.size / clamp(slowFrames, MIN_WAIT_FRAMES, MAX_WAIT_FRAMES);
+    runWaiting(Math.floor(due));
+    due %= 1;
   });
   return () => {
     stop();

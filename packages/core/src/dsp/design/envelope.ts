@@ -11,12 +11,3 @@ export function writeWeights(weights: Float64Array, band: Band, freqsHz: Float64
     weights[i] = 1 / (1 + (isShelf ? Math.exp(exponent * Math.log(ratio)) : detune * detune));
   }
 }
-
-const point = new Float64Array(1);
-
-/** The envelope at one frequency. */
-export function harmonicWeight(band: Band, freqHz: number): number {
-  point[0] = freqHz;
-  writeWeights(point, band, point);
-  return point[0];
-}

@@ -29,8 +29,8 @@ export function Layer({ width, height, top = 0, pixels, uniform, testID, childre
   const density = Math.sqrt((pixels ?? Infinity) / (width * height));
   const shrink = Math.min(1, density / PixelRatio.get());
   // Android gives an SVG whole points, so each side has its own factor.
-  const across = uniform === 'across' ? FEW : Math.ceil(width * shrink);
-  const down = uniform === 'down' ? FEW : Math.ceil(height * shrink);
+  const across = uniform === 'across' ? FEW : Math.ceil(width * shrink) || 1;
+  const down = uniform === 'down' ? FEW : Math.ceil(height * shrink) || 1;
   const transform = [{ scaleX: width / across }, { scaleY: height / down }];
   const box = { top, width: across, height: down, transformOrigin: 'left top', transform };
   return (

@@ -66,23 +66,25 @@ export function PeakNames({ plot }: PlotProps) {
   return (
     <Sliding plot={plot}>
       <TextGrowth value={1}>
-        {peaks.map(({ freqHz, x, y, tip, width, text, inKey }) => (
-          <View key={freqHz}>
+        {peaks.map(({ freqHz, y, tip, inKey }) => (
+          <View
+            key={freqHz}
+            className={`absolute w-px ${inKey ? 'bg-key' : 'bg-off-key'}`}
+            style={{ left: tip.x - 0.5, top: Math.min(y, tip.y), height: Math.abs(tip.y - y) }}
+          />
+        ))}
+        {peaks.map(({ freqHz, x, y, width, text, inKey }) => (
+          <View
+            key={freqHz}
+            className="absolute items-center"
+            style={{ left: x - width / 2, top: y - 11, width }}
+          >
             <View
-              className={`absolute w-px ${inKey ? 'bg-key' : 'bg-off-key'}`}
-              style={{ left: tip.x - 0.5, top: Math.min(y, tip.y), height: Math.abs(tip.y - y) }}
-            />
-            <View
-              className="absolute items-center"
-              style={{ left: x - width / 2, top: y - 11, width }}
+              className={`h-[22px] justify-center rounded-full border bg-card px-1.5 ${inKey ? 'border-solid border-key' : 'border-dashed border-off-key'}`}
             >
-              <View
-                className={`h-[22px] justify-center rounded-full border bg-card px-1.5 ${inKey ? 'border-solid border-key' : 'border-dashed border-off-key'}`}
-              >
-                <Label size="pill" numberOfLines={1} tone={inKey ? 'key' : 'off-key'}>
-                  {text}
-                </Label>
-              </View>
+              <Label size="pill" numberOfLines={1} tone={inKey ? 'key' : 'off-key'}>
+                {text}
+              </Label>
             </View>
           </View>
         ))}

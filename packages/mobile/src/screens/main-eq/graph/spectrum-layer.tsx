@@ -67,7 +67,7 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
 
   return (
     <>
-      <Tint width={width} height={height - COVER_OVERLAP} top={top + COVER_OVERLAP} />
+      <Tint width={width} height={Math.max(0, height - COVER_OVERLAP)} top={top + COVER_OVERLAP} />
       <Layer
         {...{ width, height, top }}
         testID="spectrum-layer"
