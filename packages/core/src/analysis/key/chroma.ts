@@ -17,30 +17,36 @@ export interface Chromagram {
   shares: number[];
 }
 
-/** A partial counts less the further it is from a note, and not at all halfway between two. */
-function toNotes({ pitches, amplitudes }: Partials, offsetSemitones: number): Float32Array {
-  const notes = new Float32Array(NOTE_COUNT);
+/**
+ * Adds a frame's partials to its notes, from `at` on, and returns the loudest note. A partial counts
+ * less the further it is from a note, and not at all halfway between two.
+ */
+function addNotes(notes: Float32Array, at: number, partials: Partials, offsetSemitones: number) {
+  const { pitches, amplitudes } = partials;
+  let loudest = 0;
   for (let i = 0; i < pitches.length; i++) {
     const pitch = pitches[i] - offsetSemitones - NOTE_RANGE.min;
     const note = Math.round(pitch);
-    if (note >= 0 && note < NOTE_COUNT) {
-      notes[note] += amplitudes[i] * Math.cos(Math.PI * (pitch - note)) ** 4;
-    }
+    if (note < 0 || note >= NOTE_COUNT) continue;
+    notes[at + note] += amplitudes[i] * Math.cos(Math.PI * (pitch - note)) ** 4;
+    loudest = Math.max(loudest, notes[at + note]);
   }
-  return notes;
+  return loudest;
 }
 
 export function toChromagram(frames: readonly Partials[], offsetSemitones: number): Chromagram {
-  const notes = frames.map((frame) => toNotes(frame, offsetSemitones));
-  const floor = NOTE_FLOOR * highLevel(notes.map((frame) => Math.max(...frame)));
+  const notes = new Float32Array(frames.length * NOTE_COUNT);
+  const loudest = frames.map((frame, i) => addNotes(notes, i * NOTE_COUNT, frame, offsetSemitones));
+  const floor = NOTE_FLOOR * highLevel(loudest);
 
-  const chromas = notes.map((now, frame) => {
-    const before = notes[frame - 1] ?? now;
-    const after = notes[frame + 1] ?? now;
+  const chromas = frames.map((_, frame) => {
+    const now = frame * NOTE_COUNT;
+    const before = Math.max(now - NOTE_COUNT, 0);
+    const after = Math.min(now + NOTE_COUNT, notes.length - NOTE_COUNT);
     const chroma = new Array<number>(12).fill(0);
     for (let note = 0; note < NOTE_COUNT; note++) {
       // A note lasts into a neighbouring frame; a drum hit's stray peak does not.
-      const held = Math.min(now[note], Math.max(before[note], after[note]));
+      const held = Math.min(notes[now + note], Math.max(notes[before + note], notes[after + note]));
       if (held > floor) chroma[pitchClassOf(NOTE_RANGE.min + note)] += Math.sqrt(held - floor);
     }
     return chroma;

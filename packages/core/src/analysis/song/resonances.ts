@@ -41,8 +41,11 @@ const RING_FILTER = (() => {
   return shape.map((db) => (RING.gainDb * db) / dot(shape, shape));
 })();
 
-const powerOf = ({ mid, side }: SpectrogramFrame): number =>
-  mid.reduce((total, power, point) => total + power + side[point], 0);
+function powerOf({ mid, side }: SpectrogramFrame): number {
+  let power = 0;
+  for (let point = 0; point < mid.length; point++) power += mid[point] + side[point];
+  return power;
+}
 
 /** The mean over time, in dB, on the graph's grid. That favours what is always there over notes. */
 function meanLevelsDb({ freqsHz, widthsHz, frames }: Spectrogram): number[] {
