@@ -1,6 +1,6 @@
 import { pitchClassOf } from '../../music';
 import { NOTE_RANGE, type Partials } from './partials';
-import { highLevel, mix, sum, unit } from './vectors';
+import { percentile90, weightedSum, sum, unit } from './vectors';
 
 const NOTE_COUNT = NOTE_RANGE.max - NOTE_RANGE.min + 1;
 /** Notes this far under the music's loud notes are hum, leakage or the room. */
@@ -37,7 +37,7 @@ function addNotes(notes: Float32Array, at: number, partials: Partials, offsetSem
 export function toChromagram(frames: readonly Partials[], offsetSemitones: number): Chromagram {
   const notes = new Float32Array(frames.length * NOTE_COUNT);
   const loudest = frames.map((frame, i) => addNotes(notes, i * NOTE_COUNT, frame, offsetSemitones));
-  const floor = NOTE_FLOOR * highLevel(loudest);
+  const floor = NOTE_FLOOR * percentile90(loudest);
 
   const chromas = frames.map((_, frame) => {
     const now = frame * NOTE_COUNT;
@@ -53,16 +53,18 @@ export function toChromagram(frames: readonly Partials[], offsetSemitones: numbe
   });
 
   const levels = chromas.map(sum);
-  const fullLevel = highLevel(levels) || 1;
+  const fullLevel = percentile90(levels) || 1;
   const gainOf = (frame: number): number => 1 / Math.max(fullLevel, levels[frame]);
   const weights = levels.map((level, frame) => level * gainOf(frame));
   const totalWeight = sum(weights) || 1;
   return {
     harmonies: chromas.map((_, frame) => {
       const from = Math.max(0, frame - HARMONY_REACH);
-      return unit(mix(chromas.slice(from, frame + HARMONY_REACH + 1), (i) => gainOf(from + i)));
+      return unit(
+        weightedSum(chromas.slice(from, frame + HARMONY_REACH + 1), (i) => gainOf(from + i)),
+      );
     }),
     weights,
-    shares: mix(chromas, (frame) => gainOf(frame) / totalWeight),
+    shares: weightedSum(chromas, (frame) => gainOf(frame) / totalWeight),
   };
 }

@@ -1,7 +1,7 @@
 import { HARMONY_REACH, type Chromagram } from './chroma';
 import type { Key } from './detection';
 import { FRAMES_PER_SEC } from './partial-tracker';
-import { dot, mix, softmax, standardise, sum } from './vectors';
+import { dot, weightedSum, softmax, standardise, sum } from './vectors';
 
 /** The 24 keys, major first. A key's tonic triad has the same index. */
 export const KEYS: readonly Key[] = (['major', 'minor'] as const).flatMap((mode) =>
@@ -26,7 +26,7 @@ const CHORD_SHARPNESS = 7;
 const NEXT_CHORD = 2 * HARMONY_REACH + 1;
 const OPENING_SEC = 1;
 
-/** What speaks for one key. */
+/** The features of one key, which the model weighs. */
 export interface Evidence {
   /** How well the pitch classes match the textbook profile. */
   profile: number;
@@ -53,13 +53,13 @@ const chordChances = (harmony: number[]): number[] =>
 export function gatherEvidence({ harmonies, weights, shares }: Chromagram): Evidence[] {
   const chords = harmonies.map(chordChances);
   const totalWeight = sum(weights) || 1;
-  const chordShares = mix(chords, (frame) => weights[frame] / totalWeight);
+  const chordShares = weightedSum(chords, (frame) => weights[frame] / totalWeight);
 
-  // The opening is used up by notes and not by time, so it waits out noise or a count-in.
-  let unheard = 1;
-  const openingShares = mix(chords, (frame) => {
-    const share = (unheard * weights[frame]) / (OPENING_SEC * FRAMES_PER_SEC);
-    unheard -= share;
+  // The opening decays with the weight of notes, not with time, so noise or a count-in is skipped.
+  let openingLeft = 1;
+  const openingShares = weightedSum(chords, (frame) => {
+    const share = (openingLeft * weights[frame]) / (OPENING_SEC * FRAMES_PER_SEC);
+    openingLeft -= share;
     return share;
   });
 

@@ -25,7 +25,7 @@ interface PartialTracker {
   readonly frames: readonly TimedPartials[];
 }
 
-interface Lane {
+interface ChannelBuffer {
   /** The resampler's history, then the block that is being filled. */
   input: Float64Array;
   frame: Float32Array;
@@ -49,18 +49,24 @@ function firstSound(buffer: Float32Array[], length: number): number {
   return first;
 }
 
-function fillLane(lane: Lane, at: number, samples: Float32Array, from: number, to: number): void {
-  const { input } = lane;
+function fillBuffer(
+  channel: ChannelBuffer,
+  at: number,
+  samples: Float32Array,
+  from: number,
+  to: number,
+): void {
+  const { input } = channel;
   const end = Math.min(to, samples.length);
-  let { sum, sumOfSquares } = lane;
+  let { sum, sumOfSquares } = channel;
   for (let i = from; i < end; i++) {
     const sample = Math.abs(samples[i]) < MAX_SAMPLE ? samples[i] : 0;
     input[at++] = sample;
     sum += sample;
     sumOfSquares += sample * sample;
   }
-  lane.sum = sum;
-  lane.sumOfSquares = sumOfSquares;
+  channel.sum = sum;
+  channel.sumOfSquares = sumOfSquares;
 }
 
 /** Cuts a stream into overlapping frames, and keeps the partials of those that are not silent. */
@@ -73,7 +79,7 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
   const blockLength = Math.round(sampleRate / FRAMES_PER_SEC);
   const { history, resample } = createResampler(blockLength, HOP);
   const findPartials = createPartialFinder((sampleRate * HOP) / blockLength);
-  const lanes: Lane[] = [];
+  const channels: ChannelBuffer[] = [];
   const frames: TimedPartials[] = [];
   let pushedLength = 0;
   let started = false;
@@ -81,22 +87,22 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
 
   /** The level is RMS without DC, on the scale where a full-scale sine is 0 dBFS. */
   const blockHasSignal = (): boolean =>
-    lanes.some(
+    channels.some(
       ({ sum, sumOfSquares }) =>
         2 * (sumOfSquares / filled - (sum / filled) ** 2) > SIGNAL_LEVEL ** 2,
     );
 
   function finishBlock(endSec: number): void {
     const sounding = blockHasSignal();
-    for (const lane of lanes) {
-      const newest = lane.frame.copyWithin(0, HOP).subarray(-HOP);
-      if (lane.sumOfSquares > 0) resample(lane.input, newest);
+    for (const channel of channels) {
+      const newest = channel.frame.copyWithin(0, HOP).subarray(-HOP);
+      if (channel.sumOfSquares > 0) resample(channel.input, newest);
       else newest.fill(0);
-      lane.input.copyWithin(0, blockLength).fill(0, history);
-      lane.sum = lane.sumOfSquares = 0;
+      channel.input.copyWithin(0, blockLength).fill(0, history);
+      channel.sum = channel.sumOfSquares = 0;
     }
     const atSec = endSec - FRAME_LENGTH / HOP / FRAMES_PER_SEC / 2;
-    if (sounding) frames.push({ ...findPartials(lanes.map((lane) => lane.frame)), atSec });
+    if (sounding) frames.push({ ...findPartials(channels.map((channel) => channel.frame)), atSec });
     filled = 0;
   }
 
@@ -109,9 +115,9 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
       );
     },
     push(buffer) {
-      while (lanes.length < buffer.length) {
+      while (channels.length < buffer.length) {
         const input = new Float64Array(history + blockLength);
-        lanes.push({ input, frame: new Float32Array(FRAME_LENGTH), sum: 0, sumOfSquares: 0 });
+        channels.push({ input, frame: new Float32Array(FRAME_LENGTH), sum: 0, sumOfSquares: 0 });
       }
       const length = Math.max(0, ...buffer.map((samples) => samples.length));
       // Frames are counted from the first sound, so leading silence changes nothing at all.
@@ -119,8 +125,8 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
       started ||= from < length;
       while (from < length && frames.length < MAX_SIGNAL_SEC * FRAMES_PER_SEC) {
         const to = Math.min(length, from + blockLength - filled);
-        for (let channel = 0; channel < buffer.length; channel++) {
-          fillLane(lanes[channel], history + filled, buffer[channel], from, to);
+        for (let i = 0; i < buffer.length; i++) {
+          fillBuffer(channels[i], history + filled, buffer[i], from, to);
         }
         filled += to - from;
         from = to;

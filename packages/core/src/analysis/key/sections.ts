@@ -3,12 +3,12 @@ import { CONCERT_A4_HZ } from '../../music';
 import { findChanges, type KeyChange } from './changes';
 import { toChromagram } from './chroma';
 import { MIN_SIGNAL_SEC, sameKey, type Key } from './detection';
-import { hearKeys, pickKey } from './find-key';
+import { scorePassage, pickKey } from './find-key';
 import { FITTED_MODEL } from './model';
 import { FRAMES_PER_SEC, type TimedPartials } from './partial-tracker';
 import { pitchedness, variety } from './tonality';
 import { estimateTuning } from './tuning';
-import { mix, sum, transpose } from './vectors';
+import { weightedSum, sum, transpose } from './vectors';
 
 /** A stretch of a song in one key. It lasts until the next one starts. */
 export interface KeySection extends Key {
@@ -62,13 +62,13 @@ const transposeScores = (scores: number[], semitones: number): number[] =>
  * unless it clearly has another. Parts at the same pitch get the same name.
  */
 function nameSections(parts: Part[]): KeySection[] {
-  const hearings = parts.map(({ frames }) => hearKeys(frames, FITTED_MODEL));
-  const atFirstPitch = hearings.map(({ scores }, i) =>
+  const passages = parts.map(({ frames }) => scorePassage(frames, FITTED_MODEL));
+  const atFirstPitch = passages.map(({ scores }, i) =>
     transposeScores(scores, (12 - parts[i].shift) % 12),
   );
   const meanScores = (counts: (part: Part) => boolean) => {
     const lengths = parts.map((part) => (counts(part) ? part.frames.length : 0));
-    return mix(atFirstPitch, (i) => lengths[i] / sum(lengths));
+    return weightedSum(atFirstPitch, (i) => lengths[i] / sum(lengths));
   };
   const whole = meanScores(() => true);
   const wholeKey = whole.indexOf(Math.max(...whole));
@@ -77,11 +77,11 @@ function nameSections(parts: Part[]): KeySection[] {
     const own = meanScores((part) => part.shift === shift);
     const scores = Math.max(...own) - own[wholeKey] > OWN_KEY_LEAD ? own : whole;
     const { root, mode, confidence } = pickKey({
-      ...hearings[i],
+      ...passages[i],
       scores: transposeScores(scores, shift),
     });
     const atSec = i === 0 ? 0 : roundTo(frames[0].atSec, 1);
-    return { atSec, root, mode, confidence, noteShares: normalise(hearings[i].noteShares) };
+    return { atSec, root, mode, confidence, noteShares: normalise(passages[i].noteShares) };
   });
   return sections.filter((section, i) => i === 0 || !sameKey(section, sections[i - 1]));
 }

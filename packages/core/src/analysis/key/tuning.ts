@@ -1,5 +1,5 @@
 import type { Partials } from './partials';
-import { highLevel, mix } from './vectors';
+import { percentile90, weightedSum } from './vectors';
 
 /** Below C3, a partial's pitch is measured too coarsely to tune by. */
 const LOWEST_PITCH = 48;
@@ -11,8 +11,8 @@ export interface Tuning {
   agreements: number[];
 }
 
-/** Each partial is an arrow on a circle one semitone around. Gives their sum and total length. */
-function sumArrows({ pitches, amplitudes }: Partials): number[] {
+/** A partial is a phasor that turns once a semitone. Gives their sum (x, y) and total amplitude. */
+function sumPhasors({ pitches, amplitudes }: Partials): number[] {
   let x = 0;
   let y = 0;
   let length = 0;
@@ -27,14 +27,14 @@ function sumArrows({ pitches, amplitudes }: Partials): number[] {
 
 /** The circular mean of where the partials lie within a semitone. */
 export function estimateTuning(frames: readonly Partials[]): Tuning {
-  const arrows = frames.map(sumArrows);
-  const lengths = arrows.map(([, , length]) => length);
-  const fullLength = highLevel(lengths) || 1;
-  const [x, y] = mix(arrows, (frame) => 1 / Math.max(fullLength, lengths[frame]));
+  const phasors = frames.map(sumPhasors);
+  const lengths = phasors.map(([, , length]) => length);
+  const fullLength = percentile90(lengths) || 1;
+  const [x, y] = weightedSum(phasors, (frame) => 1 / Math.max(fullLength, lengths[frame]));
   const angle = Math.atan2(y, x);
   return {
     offsetSemitones: angle / (2 * Math.PI),
-    agreements: arrows.map(
+    agreements: phasors.map(
       ([x, y, length]) => (x * Math.cos(angle) + y * Math.sin(angle)) / (length || 1),
     ),
   };

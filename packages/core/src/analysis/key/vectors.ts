@@ -10,14 +10,17 @@ export function unit(values: readonly number[]): number[] {
   return values.map((value) => value / length);
 }
 
-/** Keeps only the shape: the dot product of two such vectors is their correlation. */
+/** Zero mean and unit length, so that the dot product of two such vectors is their correlation. */
 export function standardise(values: readonly number[]): number[] {
   const mean = sum(values) / values.length;
   return unit(values.map((value) => value - mean));
 }
 
 /** The sum of rows of equal length, each times its weight. */
-export function mix(rows: readonly number[][], weightOf: (row: number) => number): number[] {
+export function weightedSum(
+  rows: readonly number[][],
+  weightOf: (row: number) => number,
+): number[] {
   const total = rows[0].map(() => 0);
   rows.forEach((values, row) => {
     const weight = weightOf(row);
@@ -34,8 +37,8 @@ export function softmax(scores: readonly number[]): number[] {
   return odds.map((value) => value / total);
 }
 
-/** What the louder frames reach, whatever a few clicks or long pauses do. */
-export const highLevel = (levels: readonly number[]): number =>
+/** The level of the louder frames, which a few clicks or long pauses do not change. */
+export const percentile90 = (levels: readonly number[]): number =>
   Float64Array.from(levels).sort()[Math.floor(0.9 * levels.length)];
 
 /** Moves twelve values, one for each pitch class, up by 0 to 11 semitones. */

@@ -5,8 +5,8 @@ import {
   spectrumBinAt,
   spectrumBinHz,
 } from '../spectrum/grid';
-import { summit } from '../spectrum/summit';
-import { dot, highLevel, sum } from '../key/vectors';
+import { parabolicPeak } from '../spectrum/parabolic-peak';
+import { dot, percentile90, sum } from '../key/vectors';
 import type { Spectrogram, SpectrogramFrame } from './spectrogram';
 
 export interface Resonance {
@@ -50,7 +50,7 @@ function powerOf({ mid, side }: SpectrogramFrame): number {
 /** The mean over time, in dB, on the graph's grid. That favours what is always there over notes. */
 function meanLevelsDb({ freqsHz, widthsHz, frames }: Spectrogram): number[] {
   const powers = frames.map(powerOf);
-  const quiet = QUIET_POWER * highLevel(powers);
+  const quiet = QUIET_POWER * percentile90(powers);
   const sounding = frames.filter((_, i) => powers[i] > quiet);
   const logSums = new Float64Array(freqsHz.length);
   for (const { mid, side } of sounding) {
@@ -80,7 +80,7 @@ export function findResonances(spectrogram: Spectrogram): Resonance[] {
   for (let bin = Math.ceil(spectrumBinAt(RANGE_HZ.min)); bin < spectrumBinAt(RANGE_HZ.max); bin++) {
     const rivals = heights.slice(bin - SPACING_BINS, bin + SPACING_BINS + 1);
     if (!(heights[bin] >= Math.max(LEAST_HEIGHT_DB, ...rivals))) continue;
-    const { at, db } = summit(heights, bin);
+    const { at, db } = parabolicPeak(heights, bin);
     found.push({ freqHz: roundTo(spectrumBinHz(at), 1), heightDb: roundTo(db, 1) });
   }
   return found.sort((a, b) => b.heightDb - a.heightDb).slice(0, MAX_COUNT);

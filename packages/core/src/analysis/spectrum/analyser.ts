@@ -1,6 +1,6 @@
 import { clamp } from '../../math';
 import { SPECTRUM_BINS, spectrumBinAt, toSpectrumDb } from './grid';
-import { HalfRate } from './half-rate';
+import { Decimator } from './decimator';
 import { SpectrumTier } from './tier';
 
 export interface SpectrumAnalyser {
@@ -40,7 +40,7 @@ export function createSpectrumAnalyser(sampleRate: number): SpectrumAnalyser {
   const tiers = tierShares(sampleRate).map(
     (shares, tier) => new SpectrumTier(sampleRate / 2 ** tier, size, shares),
   );
-  const halvers = HANDOVERS_HZ.map(() => [new HalfRate(), new HalfRate()]);
+  const decimators = HANDOVERS_HZ.map(() => [new Decimator(), new Decimator()]);
   const power = new Float64Array(SPECTRUM_BINS);
   const smoothed = new Float64Array(SPECTRUM_BINS);
   let pushedSec = 0;
@@ -49,9 +49,9 @@ export function createSpectrumAnalyser(sampleRate: number): SpectrumAnalyser {
     push(left, right) {
       pushedSec += left.length / sampleRate;
       tiers[0].push(left, right);
-      halvers.forEach(([halveLeft, halveRight], above) => {
-        left = halveLeft.process(left);
-        right = halveRight.process(right);
+      decimators.forEach(([leftDecimator, rightDecimator], above) => {
+        left = leftDecimator.process(left);
+        right = rightDecimator.process(right);
         tiers[above + 1].push(left, right);
       });
     },

@@ -1,5 +1,5 @@
 import { SPECTRUM_BINS_PER_OCTAVE, SPECTRUM_FLOOR_DB, spectrumBinHz } from './grid';
-import { summit } from './summit';
+import { parabolicPeak } from './parabolic-peak';
 
 export interface SpectrumPeak {
   freqHz: number;
@@ -14,7 +14,7 @@ const CLEAR_BEND_DB = 2;
 const MAX_DEPTH_DB = 50;
 
 /** Whether the level drops far enough, walking away from a bin, before anything higher comes. */
-function standsOut(spectrum: ArrayLike<number>, bin: number, step: 1 | -1): boolean {
+function isProminent(spectrum: ArrayLike<number>, bin: number, step: 1 | -1): boolean {
   const reach = SPECTRUM_BINS_PER_OCTAVE / 2;
   for (let at = bin + step; Math.abs(at - bin) <= reach; at += step) {
     if (at < 0 || at >= spectrum.length) return true;
@@ -28,13 +28,13 @@ function standsOut(spectrum: ArrayLike<number>, bin: number, step: 1 | -1): bool
  * In the bass a peak spans many bins, and rounding flattens its top. The parabola then goes through
  * bins that are far enough apart to differ clearly.
  */
-function topOfPeak(spectrum: ArrayLike<number>, bin: number): { bin: number; db: number } {
+function refinePeak(spectrum: ArrayLike<number>, bin: number): { bin: number; db: number } {
   const around = (step: number) => [spectrum[bin - step], spectrum[bin], spectrum[bin + step]];
   const bendDb = (step: number) => 2 * spectrum[bin] - spectrum[bin - step] - spectrum[bin + step];
   const widest = Math.min(bin, spectrum.length - 1 - bin, 2 * SEMITONE_BINS);
   let step = 1;
   while (step < widest && bendDb(step) < CLEAR_BEND_DB) step++;
-  const { at, db } = summit(around(step), 1);
+  const { at, db } = parabolicPeak(around(step), 1);
   return { bin: bin + (at - 1) * step, db };
 }
 
@@ -49,8 +49,8 @@ export function strongestPeaks(
   const candidates = [];
   for (let bin = 1; bin < spectrum.length - 1; bin++) {
     const rises = spectrum[bin] > quietestDb && spectrum[bin] > spectrum[bin - 1];
-    if (!rises || !standsOut(spectrum, bin, 1) || !standsOut(spectrum, bin, -1)) continue;
-    const top = topOfPeak(spectrum, bin);
+    if (!rises || !isProminent(spectrum, bin, 1) || !isProminent(spectrum, bin, -1)) continue;
+    const top = refinePeak(spectrum, bin);
     const freqHz = spectrumBinHz(top.bin);
     if (freqHz >= lowHz && freqHz <= highHz) candidates.push({ ...top, freqHz });
   }

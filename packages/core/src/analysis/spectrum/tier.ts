@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
 import { SPECTRUM_BINS, spectrumBinAt, spectrumBinHz } from './grid';
-import { summit } from './summit';
+import { parabolicPeak } from './parabolic-peak';
 
 /** The four-term Blackman-Harris window. Its side lobes are 92 dB down. */
 const WINDOW_TERMS = [0.35875, -0.48829, 0.14128, -0.01168];
@@ -103,7 +103,7 @@ export class SpectrumTier {
     const { lineDb, binDb } = this;
     for (let line = Math.floor(this.bins[0].line); line < lineDb.length - 1; line++) {
       if (lineDb[line] <= lineDb[line - 1] || lineDb[line] < lineDb[line + 1]) continue;
-      const top = summit(lineDb, line);
+      const top = parabolicPeak(lineDb, line);
       const centre = spectrumBinAt(top.at * this.lineHz);
       const last = Math.min(centre + SKIRT_BINS, SPECTRUM_BINS - 1);
       for (let bin = Math.max(Math.ceil(centre - SKIRT_BINS), 0); bin <= last; bin++) {

@@ -3,7 +3,7 @@ const TAPS = [1225, -245, 49, -5].map((tap) => tap / 4096);
 const REACH = 7;
 
 /** Halves the sample rate of one channel. */
-export class HalfRate {
+export class Decimator {
   private unread = new Float32Array(2 * REACH);
 
   process(block: Float32Array): Float32Array {

@@ -1,5 +1,8 @@
 /** The top of the parabola through a local maximum and its two neighbours. */
-export function summit(levelsDb: ArrayLike<number>, index: number): { at: number; db: number } {
+export function parabolicPeak(
+  levelsDb: ArrayLike<number>,
+  index: number,
+): { at: number; db: number } {
   const slope = (levelsDb[index + 1] - levelsDb[index - 1]) / 2;
   const bend = levelsDb[index + 1] + levelsDb[index - 1] - 2 * levelsDb[index];
   const offset = -slope / bend;
