@@ -7,15 +7,19 @@ import { dot, standardise, transpose } from './vectors';
 /** Changes are looked for in steps of this many frames. */
 const STEP_FRAMES = 4;
 const STEPS_PER_SEC = FRAMES_PER_SEC / STEP_FRAMES;
-/** Rough percentages of each note in music with no sharps or flats, in C major or A minor. */
-const NO_ACCIDENTALS = standardise([17, 1.5, 13, 1.5, 16, 8, 2.5, 17, 3, 13, 1.5, 9].map(Math.log));
-const SIGNATURES = NO_ACCIDENTALS.map((_, root) => transpose(NO_ACCIDENTALS, root));
+const SEMITONES = Array.from({ length: 12 }, (_, semitones) => semitones);
+/** Rough percentages of each note from C: in C major or A minor, and in A harmonic minor. */
+const SIGNATURES = [
+  [17, 1.5, 13, 1.5, 16, 8, 2.5, 17, 3, 13, 1.5, 9],
+  [13, 1.5, 13, 1.5, 19, 8, 2.5, 4, 8, 19, 1.5, 11],
+].flatMap((shares) => SEMITONES.map((root) => transpose(standardise(shares.map(Math.log)), root)));
 
 /** Evidence is counted in seconds of perfect match. A little proposes a border, and more keeps it. */
 const PROPOSING_SEC = 1.2;
 const KEEPING_SEC = 3.5;
-/** What the fit of the key signatures counts for, beside the repeats. */
+/** What the fit of the key signatures counts for, beside the repeats and without them. */
 const SIGNATURE_WEIGHT = 0.5;
+const SIGNATURES_ALONE = 1.25;
 /** The best of eleven intervals matches this much better than none by chance. */
 const CHANCE_MATCH = 0.03;
 
@@ -36,7 +40,7 @@ export interface KeyChange {
 interface Steps {
   harmonies: Float32Array;
   weights: number[];
-  /** For each step, how well each of the twelve key signatures fits, in seconds of evidence. */
+  /** For each step, how well each of `SIGNATURES` fits, in seconds of evidence. */
   fits: number[][];
 }
 
@@ -82,7 +86,7 @@ function weighBorder(steps: Steps, from: number, at: number, to: number) {
   const [shorter, longer, direction] =
     lengthOf(after) < lengthOf(before) ? [after, before, 1] : [before, after, -1];
   const weights = steps.weights.slice(shorter.from, shorter.to);
-  const matches = SIGNATURES.map((_, semitones) => {
+  const matches = SEMITONES.map((semitones) => {
     const raise = mod(direction * semitones, 12);
     return dot(weights, [
       ...matchPhrases(steps.harmonies, shorter, longer, raise, PHRASE_REACH.interval),
@@ -92,7 +96,8 @@ function weighBorder(steps: Steps, from: number, at: number, to: number) {
   const repeatGain = best - matches[0] - (CHANCE_MATCH * lengthOf(shorter)) / STEPS_PER_SEC;
   const whole = { from: before.from, to: after.to };
   const fitGain = bestFit(steps, before) + bestFit(steps, after) - bestFit(steps, whole);
-  const evidenceSec = repeatGain + SIGNATURE_WEIGHT * fitGain;
+  // From minor to major on one root the chords repeat at the same pitch, and only signatures tell.
+  const evidenceSec = Math.max(repeatGain + SIGNATURE_WEIGHT * fitGain, SIGNATURES_ALONE * fitGain);
   return {
     semitones: matches.indexOf(best, 1),
     evidenceSec,

@@ -6,7 +6,7 @@ import { gatherEvidence, KEYS } from './evidence';
 import { scoreKeys, type KeyModel } from './model';
 import { FRAMES_PER_SEC } from './partial-tracker';
 import type { Partials } from './partials';
-import { pitchedness, variety } from './tonality';
+import { pitchedness, ramp, variety } from './tonality';
 import { estimateTuning } from './tuning';
 import { dot, softmax } from './vectors';
 
@@ -17,9 +17,9 @@ const DOUBT_FRAMES = 1.5 * FRAMES_PER_SEC;
 
 /**
  * Between two close keys, the one whose scale holds more of the notes serves an equalizer better.
- * That counts in full only after a minute, since a phrase may borrow notes.
+ * A phrase may borrow notes, so that counts from half a minute on, and in full from a minute.
  */
-const SCALE_FIT = { weight: 30, fullFrames: 60 * FRAMES_PER_SEC };
+const SCALE_FIT = { weight: 30, seconds: { min: 30, max: 60 } };
 const FORMS = { major: ['major'], minor: ['minor', 'harmonicMinor', 'melodicMinor'] } as const;
 const KEY_SCALES = KEYS.map(({ root, mode }) =>
   FORMS[mode].map((form) => buildScale(root, form).notes.map(Number)),
@@ -44,7 +44,7 @@ export function scorePassage(frames: readonly Partials[], model: KeyModel): KeyS
   const chromagram = toChromagram(frames, offsetSemitones);
   const pitched = pitchedness(chromagram, agreements);
   const heardEnough = frames.length / (frames.length + DOUBT_FRAMES);
-  const fitWeight = SCALE_FIT.weight * Math.min(1, frames.length / SCALE_FIT.fullFrames);
+  const fitWeight = SCALE_FIT.weight * ramp(frames.length / FRAMES_PER_SEC, SCALE_FIT.seconds);
   const trustedOffset = pitched < PITCHED_ENOUGH_TO_TUNE ? 0 : offsetSemitones;
   return {
     scores: scoreKeys(gatherEvidence(chromagram), model).map(

@@ -8,7 +8,8 @@ const IN_TUNE: Range = { min: 0.15, max: 0.4 };
 const PITCH_CLASSES: Range = { min: 2, max: 5 };
 const MOVEMENT: Range = { min: 0.003, max: 0.03 };
 
-const ramp = (value: number, { min, max }: Range): number =>
+/** 0 up to the range's start, and 1 from its end. */
+export const ramp = (value: number, { min, max }: Range): number =>
   clamp((value - min) / (max - min), 0, 1);
 
 /** From 0 to 1: whether the sound is made of held notes in one tuning, unlike noise and drums. */

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { add, atLevel, drums, join, noise, piece, RATE } from '../key/testing/sounds';
 import { room, silence, tone } from '../key/testing/sounds';
+import { render } from '../../dsp/testing/sound';
+import { stateWith } from '../../testing/states';
 import { spectrumBinAt } from '../spectrum';
 import { analyseSong, createSongAnalyser, summariseSong, WAVEFORM_POINTS } from '.';
 
@@ -42,6 +44,16 @@ describe('sections', () => {
     expect(JSON.stringify(summary)).not.toContain('null');
   });
 
+  it('takes a short passage in another key for a bridge', () => {
+    const song = join(piece(0, 'major', 4), piece(5, 'major', 1), piece(0, 'major', 3));
+    expect(keysOf(analyseSong([song], RATE))).toEqual(['0 major']);
+  });
+
+  it('finds a change from minor to major on the same root', () => {
+    const song = join(piece(9, 'minor', 4), piece(9, 'major', 4));
+    expect(keysOf(analyseSong([song], RATE))).toEqual(['9 minor', '9 major']);
+  });
+
   it('measures the tuning', () => {
     const { tuningA4Hz } = analyseSong([piece(2, 'minor', 2, { tuningA4Hz: 432 })], RATE);
     expect(Math.abs(tuningA4Hz - 432)).toBeLessThan(0.5);
@@ -78,4 +90,13 @@ it('draws the waveform, and reads damaged samples as silence', () => {
   expect(summary.waveform).toHaveLength(WAVEFORM_POINTS);
   expect([60, 200, 340].map((point) => summary.waveform[point])).toEqual([1, 0, 0.5]);
   expect(JSON.stringify(summary)).not.toContain('null');
+});
+
+it.each([230, 1000, 3700])('names a ring at %i Hz first, and none in plain noise', (freqHz) => {
+  const hiss = atLevel(noise(16, { darkness: 0.9 }), -30);
+  const song = add(atLevel(piece(0, 'major', 2), -30), hiss);
+  const ringing = render(stateWith([{ freqHz, gainDb: 12, q: 10 }]), [song], RATE);
+  const [worst] = analyseSong(ringing, RATE).resonances;
+  expect(Math.abs(12 * Math.log2(worst.freqHz / freqHz))).toBeLessThan(0.5);
+  expect(analyseSong([hiss], RATE).resonances).toEqual([]);
 });
