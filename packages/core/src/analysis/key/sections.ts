@@ -59,12 +59,16 @@ const transposeScores = (scores: number[], semitones: number): number[] =>
 
 /**
  * A short part can be taken for a near key. So each gets the whole song's key, moved to its pitch,
- * unless it clearly has another. Parts at the same pitch get the same name.
+ * unless it clearly has another. Parts at the same pitch get the same name. A part with no key,
+ * such as a drone, joins its neighbour.
  */
-function nameSections(parts: Part[]): KeySection[] {
-  const passages = parts.map(({ frames }) => scorePassage(frames, FITTED_MODEL));
-  const atFirstPitch = passages.map(({ scores }, i) =>
-    transposeScores(scores, (12 - parts[i].shift) % 12),
+function nameSections(allParts: Part[]): KeySection[] {
+  const parts = allParts
+    .map((part) => ({ ...part, passage: scorePassage(part.frames, FITTED_MODEL) }))
+    .filter(({ passage }) => passage.tonality >= LEAST_TONALITY);
+  if (parts.length === 0) return [];
+  const atFirstPitch = parts.map(({ passage, shift }) =>
+    transposeScores(passage.scores, (12 - shift) % 12),
   );
   const meanScores = (counts: (part: Part) => boolean) => {
     const lengths = parts.map((part) => (counts(part) ? part.frames.length : 0));
@@ -73,15 +77,15 @@ function nameSections(parts: Part[]): KeySection[] {
   const whole = meanScores(() => true);
   const wholeKey = whole.indexOf(Math.max(...whole));
 
-  const sections = parts.map(({ frames, shift }, i) => {
+  const sections = parts.map(({ frames, shift, passage }, i) => {
     const own = meanScores((part) => part.shift === shift);
     const scores = Math.max(...own) - own[wholeKey] > OWN_KEY_LEAD ? own : whole;
     const { root, mode, confidence } = pickKey({
-      ...passages[i],
+      ...passage,
       scores: transposeScores(scores, shift),
     });
     const atSec = i === 0 ? 0 : roundTo(frames[0].atSec, 1);
-    return { atSec, root, mode, confidence, noteShares: normalise(passages[i].noteShares) };
+    return { atSec, root, mode, confidence, noteShares: normalise(passage.noteShares) };
   });
   return sections.filter((section, i) => i === 0 || !sameKey(section, sections[i - 1]));
 }

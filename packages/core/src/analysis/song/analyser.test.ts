@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { add, atLevel, drums, join, noise, piece, RATE } from '../key/testing/sounds';
-import { room, silence, tone } from '../key/testing/sounds';
+import { room, SAW, silence, tone } from '../key/testing/sounds';
 import { render } from '../../dsp/testing/sound';
 import { stateWith } from '../../testing/states';
 import { spectrumBinAt } from '../spectrum';
@@ -52,6 +52,14 @@ describe('sections', () => {
   it('finds a change from minor to major on the same root', () => {
     const song = join(piece(9, 'minor', 4), piece(9, 'major', 4));
     expect(keysOf(analyseSong([song], RATE))).toEqual(['9 minor', '9 major']);
+  });
+
+  it.each(['before', 'after'])('gives no section to a long tone %s the music', (place) => {
+    const parts = [tone(370, 24, { timbre: SAW }), piece(0, 'major', 6)];
+    const song = join(...(place === 'before' ? parts : parts.reverse()));
+    expect(analyseSong([song], RATE).sections).toMatchObject([
+      { atSec: 0, root: 0, mode: 'major' },
+    ]);
   });
 
   it('measures the tuning', () => {
