@@ -17,7 +17,7 @@ async function keyPanelWith(app, player, track) {
   return { key, status: key.root.getByTestId('detection') };
 }
 
-test('finds A minor in a struck piece, and sets the active slot as one undo step', async ({
+test('finds A minor in a struck piece, and sets the active slot as one undo step @realtime', async ({
   app,
   player,
 }) => {

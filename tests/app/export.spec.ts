@@ -12,7 +12,7 @@ async function exportWav(app, page) {
   return { name: download.suggestedFilename(), ...readWav(readFileSync(await download.path())) };
 }
 
-test('exports what is heard, as 24-bit WAV at the file’s rate under a new name', async ({
+test('exports what is heard, as 24-bit WAV at the file’s rate under a new name @realtime', async ({
   app,
   page,
   player,

@@ -29,7 +29,7 @@ const test = base.extend({
   ],
 });
 
-test('with the microphone denied, live input is disabled and a file still plays through the EQ', async ({
+test('with the microphone denied, live input is disabled and a file still plays through the EQ @realtime', async ({
   app,
   page,
   player,
@@ -57,7 +57,7 @@ test('no microphone is a different message @tablet', async ({ app, page, player 
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(/No microphone was found/);
 });
 
-test('live input starts muted, and is heard through the EQ once monitored @tablet', async ({
+test('live input starts muted, and is heard through the EQ once monitored @tablet @realtime', async ({
   app,
   context,
   page,

@@ -24,7 +24,7 @@ async function playTone(app, player, db, state = stateWith()) {
   await app.button('Play').tap();
 }
 
-test('the gain-change meter shows reduction at 4:1 and expansion at 1:2', async ({
+test('the gain-change meter shows reduction at 4:1 and expansion at 1:2 @realtime', async ({
   app,
   page,
   player,
@@ -46,7 +46,7 @@ test('the gain-change meter shows reduction at 4:1 and expansion at 1:2', async 
   expect(await filled(page.getByTestId('reduction-bar'))).toBeCloseTo(0, 1);
 });
 
-test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
+test('a sidechain loaded from the Band editor ducks the band @tablet @realtime', async ({
   app,
   player,
   ear,
@@ -150,7 +150,7 @@ test('Master shows loudness and true peak, which outlast a pause until they are 
   await expect(page.getByTestId('truePeakDb')).toHaveText('–');
 });
 
-test('a band set to Side has no effect on mono input', async ({ app, player, ear }) => {
+test('a band set to Side has no effect on mono input @realtime', async ({ app, player, ear }) => {
   await playTone(app, player, -24, stateWith([{ gainDb: 12 }]));
   const editor = await openBandEditor(app);
   await ear.expectLevel(-12);
@@ -160,7 +160,7 @@ test('a band set to Side has no effect on mono input', async ({ app, player, ear
   await ear.expectLevel(-12);
 });
 
-test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes −1 dB', async ({
+test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes −1 dB @realtime', async ({
   app,
   page,
   player,
@@ -189,7 +189,7 @@ test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes 
   await expect(master.button('Output clip light: off')).toBeVisible();
 });
 
-test('a clip is caught while the panel is closed, and a tap resets its light', async ({
+test('a clip is caught while the panel is closed, and a tap resets its light @realtime', async ({
   app,
   player,
   ear,
@@ -208,7 +208,7 @@ test('a clip is caught while the panel is closed, and a tap resets its light', a
   await expect(master.button('Output clip light: off')).toBeVisible();
 });
 
-test('the meters move at least 30 times in each second of sound @tablet', async ({
+test('the meters move at least 30 times in each second of sound @tablet @realtime', async ({
   app,
   page,
   player,

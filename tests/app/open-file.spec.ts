@@ -6,7 +6,7 @@ import { hasTestData, testData } from '../support/test-data';
 
 const file = (name, buffer) => ({ name, mimeType: '', buffer });
 
-test('a bad file gets a message with its cause, and the loaded one plays on @phone', async ({
+test('a bad file gets a message with its cause, and the loaded one plays on @phone @realtime', async ({
   app,
   player,
   ear,
@@ -42,7 +42,11 @@ test('a bad file gets a message with its cause, and the loaded one plays on @pho
   await ear.expectLevel(-24);
 });
 
-test('a name makes no difference, and a mix-down is told @phone', async ({ app, player, ear }) => {
+test('a name makes no difference, and a mix-down is told @phone @realtime', async ({
+  app,
+  player,
+  ear,
+}) => {
   await player.start();
   await player.open(toneFile('ÉTUDE Nº 1', { db: -30 }));
   await app.button('Play').tap();
@@ -54,7 +58,12 @@ test('a name makes no difference, and a mix-down is told @phone', async ({ app, 
   await expect(app.button('Play')).toBeVisible();
 });
 
-test('opens a file that is dropped on the window @tablet', async ({ app, page, player, ear }) => {
+test('opens a file that is dropped on the window @tablet @realtime', async ({
+  app,
+  page,
+  player,
+  ear,
+}) => {
   await player.start();
   const dataTransfer = await page.evaluateHandle(
     (bytes) => {
@@ -84,7 +93,7 @@ test('opens an AIFF recording, and says that a WAV with no samples is empty @tab
   await expect(player.clock).toHaveText('0:00 / 0:08');
 });
 
-test('a sidechain file ducks a band, unheard, until it is removed @phone', async ({
+test('a sidechain file ducks a band, unheard, until it is removed @phone @realtime', async ({
   app,
   page,
   player,

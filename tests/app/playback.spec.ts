@@ -14,7 +14,11 @@ const meterDb = (page) =>
     return (60 * (rms.right - track.right)) / track.width;
   });
 
-test('plays the demo loop at the first press of Play, and pauses', async ({ app, player, ear }) => {
+test('plays the demo loop at the first press of Play, and pauses @realtime', async ({
+  app,
+  player,
+  ear,
+}) => {
   await app.open();
   await app.button('Play').tap();
   await ear.expectSound();
@@ -25,7 +29,7 @@ test('plays the demo loop at the first press of Play, and pauses', async ({ app,
   await expect(app.button('Play')).toBeVisible();
 });
 
-test('a file, a band added and raised by touch, and the same rise in the sound', async ({
+test('a file, a band added and raised by touch, and the same rise in the sound @realtime', async ({
   app,
   page,
   player,
@@ -51,7 +55,7 @@ test('a file, a band added and raised by touch, and the same rise in the sound',
   await expect.poll(() => meterDb(page)).toBeCloseTo(-60, 1);
 });
 
-test('seeks by a tap, a drag and the keyboard', async ({ app, player, ear }) => {
+test('seeks by a tap, a drag and the keyboard @realtime', async ({ app, player, ear }) => {
   const steps = [...tone(1000, -30, 50, 8000), ...tone(1000, -12, 50, 8000)];
   await player.start();
   await player.open({ name: 'steps.wav', mimeType: '', buffer: wav(8000, steps) });
@@ -70,7 +74,7 @@ test('seeks by a tap, a drag and the keyboard', async ({ app, player, ear }) => 
   await expect(player.clock).toHaveText('0:05 / 1:40');
 });
 
-test('loops until Loop is turned off, then stops at the end @tablet', async ({
+test('loops until Loop is turned off, then stops at the end @tablet @realtime', async ({
   app,
   player,
   ear,
@@ -90,7 +94,7 @@ test('loops until Loop is turned off, then stops at the end @tablet', async ({
   await ear.expectSilence();
 });
 
-test('an interruption stops playback, and Play starts it again @phone', async ({
+test('an interruption stops playback, and Play starts it again @phone @realtime', async ({
   app,
   page,
   player,
@@ -107,7 +111,7 @@ test('an interruption stops playback, and Play starts it again @phone', async ({
   await ear.expectLevel(-18);
 });
 
-test('a dead audio host is replaced, with the EQ, the file and the position @tablet', async ({
+test('a dead audio host is replaced, with the EQ, the file and the position @tablet @realtime', async ({
   app,
   page,
   player,

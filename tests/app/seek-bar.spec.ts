@@ -94,7 +94,11 @@ test('two handles set a loop, which plays and stays with its song @realtime', as
   await expect.poll(() => secondsOf(end)).toBeCloseTo(startSec + 0.5);
 });
 
-test('“Loop the last 4 s” turns at the playhead @phone', async ({ app, page, player }) => {
+test('“Loop the last 4 s” turns at the playhead @phone @realtime', async ({
+  app,
+  page,
+  player,
+}) => {
   await player.start();
   await player.open(steps);
   await player.showScreen();

@@ -78,7 +78,7 @@ function levelDb(samples, freqHz, fromSec, toSec) {
   return 20 * Math.log10((2 * Math.hypot(re, im)) / ((toSec - fromSec) * RATE));
 }
 
-test('a song that goes up a semitone switches there, in playback and in the export @tablet', async ({
+test('a song that goes up a semitone switches there, in playback and in the export @tablet @realtime', async ({
   app,
   page,
   player,

@@ -117,7 +117,7 @@ test('the demo loop has its own keys after a restart @phone', async ({ app, page
   expect(await app.saved('timeline')).toEqual([]);
 });
 
-test('a list sets the slot that it was opened for, while the timeline moves on @tablet', async ({
+test('a list sets the slot that it was opened for, while the timeline moves on @tablet @realtime', async ({
   app,
   page,
   player,

@@ -17,7 +17,7 @@ async function load(host, seconds) {
   host.setState(twoKeys());
 }
 
-test('a change starts its glide within one block of its time', async ({ host, page }) => {
+test('a change starts its glide within one block of its time @realtime', async ({ host, page }) => {
   await load(host, 1.5);
   const [steady] = await host.playThrough();
   await expect.poll(() => page.evaluate('hostContext.state')).toBe('suspended');
@@ -41,7 +41,7 @@ test('seek and loop pick the slot of where they land', async ({ host }) => {
   expect(host.all('slot').map(({ slot }) => slot)).toEqual([1, 0, 1, 2, 0]);
 });
 
-test('a stale state does not undo a switch, and a slot picked by hand holds until a seek', async ({
+test('a stale state does not undo a switch, and a slot picked by hand holds until a seek @realtime', async ({
   host,
 }) => {
   await load(host, 60);
