@@ -163,9 +163,13 @@ test('the read-out keeps off a wide comb that is dragged to the top', async ({
   for (const db of [2, 8, 12]) {
     await app.touch.move(offset(node, 0, -db * (await graph.pointsPerDb())));
     await expect(page.getByTestId('readout')).toContainText(`+${12 + db}.0 dB`);
-    const stems = await page.getByTestId('teeth-inKey').boundingBox();
-    const { y, height } = await page.getByTestId('readout').boundingBox();
-    expect(y + height <= stems.y || y >= stems.y + stems.height).toBe(true);
+    const { x, y, width, height } = await page.getByTestId('readout').boundingBox();
+    const box = await graph.box();
+    const under = (await graph.stems()).filter(
+      (it) => Math.abs(box.x + it.x - x - width / 2) < width / 2,
+    );
+    const tips = under.map((it) => box.y + it.y);
+    expect(Math.max(Math.min(...tips) - y - height, y - Math.max(...tips))).toBeGreaterThan(0);
   }
 });
 

@@ -67,16 +67,23 @@ export function readGraph(page, app) {
       return a && a.y + ((b.y - a.y) * (x - a.x)) / (b.x - a.x);
     },
 
+    /** The tips of a channel's stems, in points from the plot's corner. */
+    async stems(channel = 'mid') {
+      const d = await page
+        .getByTestId(channel === 'side' ? /^side-teeth/ : /^teeth/)
+        .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')).join(''));
+      return [...d.matchAll(/M(-?\d+) -?\d+V(-?\d+)h(\d+)/g)].map(([, left, tip, width]) => ({
+        x: (+left + width / 2) / 10,
+        y: tip / 10,
+      }));
+    },
+
     /** The level that is drawn at a frequency: the tip of its stem, or else the line. */
     async drawnDb(freqHz, line = 'response-curve') {
       const [box, x] = [await graph.box(), await graph.xOf(freqHz)];
-      const stems = await page
-        .getByTestId(line === 'side-curve' ? /^side-teeth/ : /^teeth/)
-        .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')).join(''));
-      const stem = [...stems.matchAll(/M(-?\d+) -?\d+V(-?\d+)h(\d+)/g)].find(
-        ([, left, , width]) => Math.abs((+left + width / 2) / 10 + box.x - x) < 1,
-      );
-      const y = stem ? stem[2] / 10 : await graph.yAt(freqHz, line);
+      const stems = await graph.stems(line === 'side-curve' ? 'side' : 'mid');
+      const stem = stems.find((it) => Math.abs(box.x + it.x - x) < 1);
+      const y = stem?.y ?? (await graph.yAt(freqHz, line));
       return (box.height / 2 - y) / (await graph.pointsPerDb());
     },
 
