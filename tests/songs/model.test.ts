@@ -89,7 +89,6 @@ async function startSession() {
         song().keys.scaleSlots,
       );
       Object.assign(song(), { detected: true, keys: { scaleSlots, timeline, chosen: false } });
-      steps.forEach((step) => delete step.keys);
     },
     addBand() {
       const patch = { freqHz: 100 + ++count };
@@ -125,7 +124,7 @@ async function startSession() {
     importFile(n, accept) {
       const state = core.setTuning(harmonicState(n), 415 + ++count / 10);
       const file = { name: 'eq.json', state, warnings: [] };
-      const asks = tab.replacesChosenKeys(file);
+      const asks = tab.replacesSongKeys(file);
       if (song().keys.chosen) expect(asks).toBe(true);
       tab.importState(file, !asks || accept);
       const keys = { ...song().keys, scaleSlots: state.scaleSlots, chosen: true };

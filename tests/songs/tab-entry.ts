@@ -1,5 +1,6 @@
 // The app's state layer with no screen, as one browser tab runs it.
 import '../../packages/mobile/src/locales/i18n';
+import { feedAnalysis } from '../../packages/mobile/src/connect/analysis-feed';
 import { receive } from '../../packages/mobile/src/services/audio/link';
 import { useHostStore } from '../../packages/mobile/src/stores/host-store';
 
@@ -13,18 +14,28 @@ export * from '../../packages/mobile/src/stores/notice-store';
 export * from '../../packages/mobile/src/stores/preset-actions';
 export * from '../../packages/mobile/src/stores/preset-store';
 export * from '../../packages/mobile/src/stores/recent-songs';
+export * from '../../packages/mobile/src/stores/reset';
 export * from '../../packages/mobile/src/stores/song-actions';
 export * from '../../packages/mobile/src/stores/song-store';
 export * from '../../packages/mobile/src/stores/state-file-actions';
 export * from '../../packages/mobile/src/stores/timeline-actions';
 export * from '../../packages/mobile/src/stores/track-actions';
 
+function reply({ type, id, role }) {
+  const track = { durationSec: 100, sampleRate: 48_000, channels: 2 };
+  if (type === 'open') receive({ type: 'opened', id, role, track }, reply);
+}
+
 /** Connects an audio host that opens every file. */
 export function connectHost() {
-  const track = { durationSec: 100, sampleRate: 48_000, channels: 2 };
-  function reply({ type, id, role }) {
-    if (type === 'open') receive({ type: 'opened', id, role, track }, reply);
-  }
+  feedAnalysis();
   receive({ type: 'ready', sampleRate: 48_000 }, reply);
   useHostStore.setState({ phase: 'ready' });
+}
+
+/** The host has analysed the open song, and found these major keys, one every 30 s. */
+export function finishAnalysis(...roots) {
+  const sections = roots.map((root, n) => ({ atSec: 30 * n, root, mode: 'major', confidence: 1 }));
+  const summary = { sections, tuningA4Hz: 440, durationSec: 100, waveform: Array(400).fill(1) };
+  receive({ type: 'analysed', input: 'file', summary }, reply);
 }

@@ -6,7 +6,7 @@ import {
   exportState,
   importState,
   pickStateFile,
-  replacesChosenKeys,
+  replacesSongKeys,
   type StateFile,
 } from '../stores/state-file-actions';
 import { DialogCard } from './dialog-card';
@@ -37,7 +37,7 @@ export function StateFileButtons() {
 
   async function pick() {
     const file = await pickStateFile();
-    if (file && replacesChosenKeys(file)) setAsking(file);
+    if (file && replacesSongKeys(file)) setAsking(file);
     else if (file) importState(file, true);
   }
 

@@ -11,7 +11,7 @@ import i18next from 'i18next';
 import { keyName } from '../locales/key-name';
 import { useAnalysisStore } from './analysis-store';
 import { notify } from './notice-store';
-import { editSong, setDetectedKeys } from './song-actions';
+import { editSong, setDetectedKeys, withKey } from './song-actions';
 import { currentSong, type Song } from './song-store';
 
 /** Gives the song the keys that its analysis found, if it has none yet. Returns whether it did. */
@@ -40,16 +40,14 @@ function describeKeys({ scaleSlots, timeline }: Song): string {
   return i18next.t('analysis:found.tuned', { keys, hz: formatHz(scale.tuningA4Hz) });
 }
 
-/** Takes back the analysis's keys as a choice, and leaves labels as they are now. */
-const keepKeysOf = ({ scaleSlots, timeline }: Song) =>
-  editSong({
-    scaleSlots: currentSong().scaleSlots.map((slot, i) => ({
-      ...slot,
-      scale: scaleSlots[i].scale,
-    })),
-    timeline,
-    keySource: 'chosen',
-  });
+/** Takes back, as a choice, what the analysis changed. All else stays as it is now. */
+function keepPreviousKeys(previous: Song, detected: Song) {
+  const song = previous.scaleSlots
+    .filter(({ slot, scale }) => scale !== detected.scaleSlots[slot].scale)
+    .reduce((each, { slot, scale }) => withKey(each, slot, scale), currentSong());
+  const timeline = song.timeline === detected.timeline ? previous.timeline : song.timeline;
+  editSong({ scaleSlots: song.scaleSlots, timeline, keySource: 'chosen' });
+}
 
 /** Applies a new analysis, and offers the way back for a stem of the song that was open before. */
 export function announceDetectedKeys() {
@@ -58,7 +56,7 @@ export function announceDetectedKeys() {
   const song = currentSong();
   const keep = {
     label: i18next.t('analysis:found.keep', { key: keyName(activeScale(previous)) }),
-    run: () => keepKeysOf(previous),
+    run: () => keepPreviousKeys(previous, song),
   };
   const isSame = dequal(song.scaleSlots, previous.scaleSlots) && song.timeline.length === 0;
   notify(describeKeys(song), 'info', isSame ? undefined : keep);

@@ -2,6 +2,7 @@ import type { Eq } from '@musical-eq/core';
 import { heardSide, otherSideName, sideOf, useEqStore, type Side } from './eq-store';
 import { asUndoStep, editedSideName } from './history';
 import { changeListening } from './listening-store';
+import { withdrawTopic } from './notice-store';
 
 const editedSide = () => sideOf(useEqStore.getState(), editedSideName());
 
@@ -22,6 +23,7 @@ export function editEq(edit: (eq: Eq) => Eq, run?: string) {
 export function loadEq(side: Side) {
   setSide(side);
   changeListening({ soloed: [] });
+  withdrawTopic('eq');
 }
 
 export const switchSide = () =>

@@ -139,8 +139,9 @@ it('lets the analysis set only keys that were not chosen, and keeps that out of 
   expect(detect(2)).toBe(true);
   revertGesture();
   endGesture();
-  undo();
   expect(currentSong().scaleSlots[0]).toMatchObject({ label: 'Verse', scale: { root: 2 } });
+  undo();
+  expect(currentSong().scaleSlots[0]).toMatchObject({ label: '', scale: { root: 2 } });
   expect(detect(3)).toBe(false);
 
   useSongStore.setState(newSong(SONG));

@@ -119,11 +119,20 @@ export function endGesture() {
   recordStep(start);
 }
 
+/**
+ * The changes at the top of a stack that share a step. The other side may have moved a step's
+ * change of the song alone, and then its change of this side waits for its own turn.
+ */
+function nextStep(stack: Change[]): Change[] {
+  const heard = stack.filter(isHeard);
+  const isOfTopStep = heard.map(({ step }) => step === heard.at(-1)?.step);
+  return heard.slice(isOfTopStep.lastIndexOf(false) + 1);
+}
+
 function applyHistoryStep(from: keyof History, to: keyof History, end: 'before' | 'after') {
   if (gesture) return;
   const history = useHistoryStore.getState();
-  const heard = history[from].filter(isHeard);
-  const changes = heard.filter(({ step }) => step === heard.at(-1)?.step);
+  const changes = nextStep(history[from]);
   lastRun = null;
   useHistoryStore.setState({
     [from]: history[from].filter((each) => !changes.includes(each)),
@@ -149,4 +158,27 @@ export function forgetHistory(owners: readonly Owner[] = OWNERS) {
   const now = snapshot();
   const replaced = Object.fromEntries(owners.map((owner) => [owner, now[owner]]));
   if (gesture) gesture.start = { ...gesture.start, ...replaced };
+}
+
+/** Changes the song now and in every step, so that Undo and Redo neither take it back nor lose a step. */
+export function amendSong(amend: (song: Song) => Song) {
+  // A change is told by identity, so each song is amended once.
+  const amended = new Map<Song, Song>();
+  function inSnapshot({ song, ...sides }: Snapshot): Snapshot {
+    const next = amended.get(song) ?? amend(song);
+    amended.set(song, next);
+    return { ...sides, song: next };
+  }
+  const inStack = (stack: Change[]) =>
+    stack.map((each) => ({
+      ...each,
+      before: inSnapshot(each.before),
+      after: inSnapshot(each.after),
+    }));
+  useHistoryStore.setState(({ past, future }) => ({
+    past: inStack(past),
+    future: inStack(future),
+  }));
+  if (gesture) gesture.start = inSnapshot(gesture.start);
+  restore('song', inSnapshot(snapshot()));
 }

@@ -63,6 +63,7 @@ export function openSong(id: string) {
       notify(i18next.t('player:songs.restored'), 'info', {
         label: i18next.t('player:songs.keepPrevious'),
         run: () => loadEq(previous),
+        topic: 'eq',
       });
     }
   }

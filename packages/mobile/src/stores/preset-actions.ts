@@ -19,7 +19,7 @@ import { keyName } from '../locales/key-name';
 import { loadEq } from './eq-actions';
 import { heardSide, useEqStore } from './eq-store';
 import { heardScale, heardSlot, heardState } from './heard-state';
-import { notify, withdrawActions } from './notice-store';
+import { notify } from './notice-store';
 import { eqOf, keepPresets, usePresetStore, type AnyPreset } from './preset-store';
 import { chooseKey } from './song-actions';
 
@@ -69,6 +69,7 @@ function offerScale({ name, state }: Preset) {
     {
       label: i18next.t(`library:presets.${sameName ? 'useNotes' : 'useKey'}`, { key }),
       run: () => chooseKey(slot, (keys) => setScale(keys, slot, scale)),
+      topic: 'eq',
     },
   );
 }
@@ -76,7 +77,6 @@ function offerScale({ name, state }: Preset) {
 /** Sets the bands and the master, as one undo step. */
 export function loadPreset(preset: AnyPreset) {
   loadEq({ eq: eqOf(preset), origin: { presetId: preset.id } });
-  withdrawActions();
   if ('state' in preset) offerScale(preset);
 }
 

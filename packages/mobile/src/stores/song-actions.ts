@@ -1,15 +1,16 @@
 import type { LoopRegion } from '@musical-eq/audio/messages';
 import {
   setActiveSlot,
-  setKey,
-  setTuning,
+  buildScale,
+  setScale,
   tidyTimeline,
   type Keys,
+  type Scale,
   type ScaleType,
   type TimelineChange,
 } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
-import { asUndoStep, forgetHistory } from './history';
+import { amendSong, asUndoStep } from './history';
 import { changeListening } from './listening-store';
 import { currentSong, useSongStore, type Song } from './song-store';
 
@@ -56,19 +57,27 @@ export interface DetectedKeys {
   timeline: TimelineChange[];
 }
 
+/** Gives a slot another key. Its amounts were set for notes of this song, so they stay on them. */
+export const withKey = (song: Song, slot: number, scale: Scale): Song =>
+  setScale(song, slot, { ...scale, noteAmounts: song.scaleSlots[slot].scale.noteAmounts });
+
+function withDetectedKeys(song: Song, { keys, tuningA4Hz, timeline }: DetectedKeys): Song {
+  if (song.keySource !== 'default') return song;
+  const keyed = keys.reduce(
+    (each, { root, type }, slot) => withKey(each, slot, buildScale(root, type, tuningA4Hz)),
+    song,
+  );
+  return { ...keyed, timeline: tidyTimeline(timeline), keySource: 'detected' };
+}
+
 /**
  * Gives a song the keys that its analysis found, with no undo step. It does so once, and never in
  * place of keys that were chosen. Labels and note amounts stay. Returns whether it set them.
  */
-export function setDetectedKeys(songId: string, { keys, tuningA4Hz, timeline }: DetectedKeys) {
-  let song = currentSong();
-  if (song.id !== songId || song.keySource !== 'default') return false;
-  keys.forEach(({ root, type }, slot) => {
-    const detect = (each: Keys) => setTuning(setKey(each, root, type), tuningA4Hz);
-    song = { ...song, scaleSlots: editSlot(song, slot, detect) };
-  });
+export function setDetectedKeys(songId: string, detected: DetectedKeys) {
+  const { id, keySource } = currentSong();
+  if (id !== songId || keySource !== 'default') return false;
   changeListening({ playingSlot: null });
-  useSongStore.setState({ ...song, timeline: tidyTimeline(timeline), keySource: 'detected' });
-  forgetHistory(['song']);
+  amendSong((song) => withDetectedKeys(song, detected));
   return true;
 }

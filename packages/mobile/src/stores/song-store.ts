@@ -33,16 +33,28 @@ export function fileOfSong(id: string) {
   return size ? { name, sizeBytes: Number(size) } : null;
 }
 
-/** A song that has not been opened before. It has `scale` until its key is known. */
+const DEMO_SCALE = buildScale(9, 'minor');
+
+/**
+ * A song that has not been opened before. It has `scale` until its key is known, but not that
+ * scale's amounts, which were set for the notes of another song.
+ */
 export function newSong(id: string, scale?: Scale): Song {
   const { scaleSlots, activeSlot } = defaultState();
-  const song = { id, scaleSlots, activeSlot, timeline: [], loopRegion: null };
-  if (id !== DEMO_ID) return { ...(scale ? setScale(song, 0, scale) : song), keySource: 'default' };
-  return { ...setScale(song, 0, buildScale(9, 'minor')), keySource: 'detected' };
+  const song: Song = {
+    id,
+    scaleSlots,
+    activeSlot,
+    timeline: [],
+    loopRegion: null,
+    keySource: 'default',
+  };
+  if (id === DEMO_ID) return { ...setScale(song, 0, DEMO_SCALE), keySource: 'detected' };
+  return scale ? setScale(song, 0, { ...scale, noteAmounts: undefined }) : song;
 }
 
 /** A song of which only the keys are known. They count as chosen if they aren't a new song's. */
-export function songWithKeys(id: string, keys: Keys): Song {
+export function songWithKeys(id: string, keys: Keys & Partial<Pick<Song, 'timeline'>>): Song {
   const untouched = newSong(id);
   const song = { ...untouched, ...keys };
   return dequal(song, untouched) ? song : { ...song, keySource: 'chosen' };

@@ -49,12 +49,12 @@ export async function pickStateFile(): Promise<StateFile | null> {
   }
 }
 
-/** Whether the file's slots would take the place of keys, labels or amounts that the user set. */
-export function replacesChosenKeys({ state, lacksKeys }: StateFile): boolean {
-  const { scaleSlots, keySource } = currentSong();
+/** Whether the file's slots would replace ones that the user set, or that a timeline plays. */
+export function replacesSongKeys({ state, lacksKeys }: StateFile): boolean {
+  const { scaleSlots, timeline, keySource } = currentSong();
   const setByHand =
     keySource === 'chosen' || scaleSlots.some(({ label, scale }) => label || scale.noteAmounts);
-  return setByHand && !lacksKeys && !dequal(scaleSlots, state.scaleSlots);
+  return (setByHand || timeline.length > 0) && !lacksKeys && !dequal(scaleSlots, state.scaleSlots);
 }
 
 /** Loads a state file as one undo step, with its keys or without. The song's timeline stays. */
@@ -62,7 +62,7 @@ export function importState({ name, state, warnings, lacksKeys }: StateFile, wit
   const { eq, keys, listening } = splitState(state);
   beginGesture();
   loadEq({ eq, origin: { fileName: name.replace(/(.)\.json$/i, '$1'), eq } });
-  if (withKeys && !lacksKeys) editSong(keys);
+  if (withKeys && !lacksKeys) editSong({ ...keys, keySource: 'chosen' });
   endGesture();
   changeListening(listening);
   notify(i18next.t('library:file.imported', { name }));

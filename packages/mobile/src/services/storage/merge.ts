@@ -21,6 +21,8 @@ export function mergeEntries<E>({ base, ours, theirs }: Versions<E[]>, idOf: (en
 export interface MergeRules {
   /** Fields whose parts make no sense apart. */
   whole: string[];
+  /** Fields of one object that make no sense apart: a change to one counts for all of them. */
+  together: string[];
   /** The lists that are merged entry by entry, and the number that names and orders the entries. */
   lists: Partial<Record<string, string>>;
 }
@@ -45,9 +47,12 @@ function mergeField(versions: Versions<unknown>, name: string, rules: MergeRules
       .flatMap((entry) => mergeField(entry, '', rules) ?? []);
   }
   if (!isFields(base) || !isFields(ours) || !isFields(theirs)) return ours;
+  const changedTogether = rules.together.some((field) => !dequal(ours[field], base[field]));
   const merged = Object.keys({ ...theirs, ...ours }).map((field) => [
     field,
-    mergeField({ base: base[field], ours: ours[field], theirs: theirs[field] }, field, rules),
+    changedTogether && rules.together.includes(field)
+      ? ours[field]
+      : mergeField({ base: base[field], ours: ours[field], theirs: theirs[field] }, field, rules),
   ]);
   return Object.fromEntries(merged.filter(([, value]) => value !== undefined));
 }

@@ -106,20 +106,26 @@ export function readSongRecord(json: unknown, lostPart: () => void): SongRecord 
 }
 
 const MERGE_RULES: MergeRules = {
-  whole: ['scale', 'origin', 'loopRegion'],
+  whole: ['origin', 'loopRegion'],
+  together: ['root', 'name', 'notes'],
   lists: { bands: 'index', scaleSlots: 'slot', timeline: 'atSec' },
 };
 
+/** Keys that this tab has just detected count as no change, where the other tab has chosen some. */
+function baseSong({ base, ours, theirs }: Versions<SongRecord>): Song {
+  const { scaleSlots, timeline, keySource } = ours.song;
+  const justDetected = base.song.keySource === 'default' && keySource === 'detected';
+  if (!justDetected || theirs.song.keySource !== 'chosen') return base.song;
+  return { ...base.song, scaleSlots, timeline, keySource };
+}
+
+/** Where both tabs have begun side B, each began it as a copy of A, and that is no change. */
+function baseSides({ base: { sides }, ours, theirs }: Versions<SongRecord>): Sides | null {
+  return sides && !sides.B && ours.sides?.B && theirs.sides?.B ? { ...sides, B: sides.A } : sides;
+}
+
 /** Another tab's record, with what this tab has changed. */
-export function mergeRecords({ base, ours, theirs }: Versions<SongRecord>): SongRecord {
-  // Two things that this tab may have done are not the user's edits, and yield to the other tab's.
-  const onlyDetected = ours.song.keySource === 'detected' && theirs.song.keySource === 'chosen';
-  const { scaleSlots, timeline, keySource } = onlyDetected ? ours.song : base.song;
-  const copiedAToB = base.sides && !base.sides.B && ours.sides?.B && theirs.sides?.B;
-  const unedited = {
-    ...base,
-    song: { ...base.song, scaleSlots, timeline, keySource },
-    sides: base.sides && copiedAToB ? { ...base.sides, B: base.sides.A } : base.sides,
-  };
-  return mergeChanges({ base: unedited, ours, theirs }, MERGE_RULES);
+export function mergeRecords(versions: Versions<SongRecord>): SongRecord {
+  const base = { ...versions.base, song: baseSong(versions), sides: baseSides(versions) };
+  return mergeChanges({ ...versions, base }, MERGE_RULES);
 }
