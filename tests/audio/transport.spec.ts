@@ -143,7 +143,9 @@ test('an interruption stops playback cleanly, and it starts again where it was @
   expect(sineDb((await host.listen(0.2))[0])).toBeCloseTo(-14, 1);
 });
 
-test('a device that will not start asks for a new host', async ({ host, page }) => {
+test('a device that will not start asks for a new host', async ({ page }) => {
+  // Not the fixture's host, which must never crash.
+  const host = await loadWebView(page);
   await host.open(wav(8000, tone(100, -20, 1, 8000)));
   await page.evaluate('void (hostContext.resume = () => new Promise(() => {}))');
   expect((await host.next('crashed', PLAY)).detail).toContain('suspended');
