@@ -17,7 +17,7 @@ test('an exported state comes back the same on a fresh install', async ({ app, p
   const text = readFileSync(await download.path(), 'utf8');
   expect(JSON.parse(text)).toEqual(STATE);
 
-  await expect.poll(app.stored).toEqual(STATE);
+  expect(await app.saved()).toEqual(STATE);
   await page.evaluate(() => localStorage.clear());
   await page.reload();
   await presets.open();
