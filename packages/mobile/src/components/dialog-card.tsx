@@ -7,7 +7,7 @@ import { ThemeScope } from '../theme/theme';
 import { IconButton } from './icon-button';
 import { Label, TextGrowth } from './label';
 import { Pressable } from './pressable';
-import { noteTap, shieldLastTap, TapShield } from './tap-shield';
+import { notePressIn, noteTap, shieldLastTap, TapShield } from './tap-shield';
 
 interface DialogCardProps {
   title: string;
@@ -48,8 +48,11 @@ export function DialogCard({ title, sheet, onClose, children }: DialogCardProps)
             aria-hidden
             tabIndex={-1}
             className={`absolute inset-0 ${sheet ? 'bg-transparent' : 'bg-scrim'}`}
-            onPressOut={(contact) => noteTap(contact)}
-            onPress={onClose}
+            onPressIn={notePressIn}
+            onPress={() => {
+              noteTap();
+              onClose();
+            }}
           />
           <KeyboardAvoidingView behavior="padding" style={FILL} pointerEvents="box-none">
             <View

@@ -9,6 +9,7 @@ const DOUBLE_TAP = { ms: 400, radius: 40 };
 const RESPONSE_MS = 1000;
 
 const useShield = create<{ at: Contact | null }>(() => ({ at: null }));
+let touch: Contact | undefined;
 let lastTap: { contact: Contact; button?: object; seenAtMs: number } | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -17,9 +18,16 @@ function lowerAfter(ms: number) {
   timer = setTimeout(() => useShield.setState({ at: null }), ms);
 }
 
+/** A new touch ends the last tap, so that no shield rises between this touch and its press. */
+export function notePressIn(contact?: Contact) {
+  touch = contact;
+  lastTap = null;
+}
+
 /** Every button reports its taps. `button` is anything that stands for it. */
-export function noteTap(contact?: Contact, button?: object) {
-  lastTap = contact ? { contact, button, seenAtMs: Date.now() } : null;
+export function noteTap(button?: object) {
+  lastTap = touch ? { contact: touch, button, seenAtMs: Date.now() } : null;
+  touch = undefined;
 }
 
 /**

@@ -2,7 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Pressable } from './pressable';
 import type { PressableProps } from './pressable-props';
-import { noteTap, shieldLastTap } from './tap-shield';
+import { notePressIn, noteTap, shieldLastTap } from './tap-shield';
 
 export interface TappableProps extends PressableProps {
   /** Makes it a toggle button, which says whether it is on. */
@@ -13,7 +13,14 @@ export interface TappableProps extends PressableProps {
  * A button of at least 44 points that dims while it is pressed. If a tap makes it go away, a
  * second tap doesn't reach what takes its place.
  */
-export function Tappable({ on, className = '', onPressIn, onPressOut, ...button }: TappableProps) {
+export function Tappable({
+  on,
+  className = '',
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...button
+}: TappableProps) {
   const [pressed, setPressed] = useState(false);
   const [identity] = useState({});
   useLayoutEffect(() => () => shieldLastTap(identity), [identity]);
@@ -26,13 +33,17 @@ export function Tappable({ on, className = '', onPressIn, onPressOut, ...button 
       className={`min-h-touch min-w-touch ${opacity} ${className}`}
       {...state}
       {...button}
+      onPress={() => {
+        noteTap(identity);
+        onPress?.();
+      }}
       onPressIn={(contact) => {
         setPressed(true);
+        notePressIn(contact);
         onPressIn?.(contact);
       }}
       onPressOut={(contact) => {
         setPressed(false);
-        noteTap(contact, identity);
         onPressOut?.(contact);
       }}
     />
