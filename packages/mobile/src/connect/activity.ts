@@ -1,12 +1,14 @@
+import { isDetecting, useDetectionStore } from '../stores/detection-store';
 import { useExportStore } from '../stores/export-store';
 import { usePlayerStore } from '../stores/player-store';
 
-/** True while the host plays, listens, opens a file or exports. */
+/** True while the host plays, listens, opens a file, detects a key or exports. */
 export function isHostBusy(): boolean {
   const { playing, live, opening } = usePlayerStore.getState();
   const opens = opening.main !== null || opening.sidechain !== null;
-  return playing || live || opens || useExportStore.getState().percent !== null;
+  const exports = useExportStore.getState().percent !== null;
+  return playing || live || opens || exports || isDetecting(useDetectionStore.getState());
 }
 
 export const onActivity = (listener: () => void) =>
-  [usePlayerStore, useExportStore].map((store) => store.subscribe(listener));
+  [usePlayerStore, useExportStore, useDetectionStore].map((store) => store.subscribe(listener));

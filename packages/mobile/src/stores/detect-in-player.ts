@@ -1,4 +1,5 @@
-import { MIN_SIGNAL_SEC } from '@musical-eq/core';
+import { MIN_SIGNAL_SEC, slotAt } from '@musical-eq/core';
+import type { LoopRegion } from '@musical-eq/audio/messages';
 import { playheadSec } from '../services/audio/frames';
 import { useAnalysisStore } from './analysis-store';
 import { beginDetection, cancelDetection, type DetectionSource } from './detection-store';
@@ -8,13 +9,20 @@ import { runDetection } from './run-detection';
 import { currentSong } from './song-store';
 import { waitForState } from './wait-for-state';
 
-/** The loop region if it is long enough to tell a key from, or else the playhead's section. */
+/** Whether a region is long enough to tell a key from, and lies under the playhead's slot. */
+function tellsPlayingKey({ startSec, endSec }: LoopRegion): boolean {
+  const { timeline } = currentSong();
+  const sharesSlot = slotAt(timeline, (startSec + endSec) / 2) === slotAt(timeline, playheadSec());
+  return sharesSlot && endSec - startSec >= MIN_SIGNAL_SEC;
+}
+
+/** The region that loops, or else the playhead's section. */
 function chooseSource(): DetectionSource {
-  const { live, track } = usePlayerStore.getState();
-  const { loopRegion: loop, timeline } = currentSong();
+  const { live, loop, track } = usePlayerStore.getState();
+  const { loopRegion, timeline } = currentSong();
   if (live) return { kind: 'live' };
-  if (loop && loop.endSec - loop.startSec >= MIN_SIGNAL_SEC) {
-    return { kind: 'loop', fromSec: loop.startSec, toSec: loop.endSec };
+  if (loop && loopRegion && tellsPlayingKey(loopRegion)) {
+    return { kind: 'loop', fromSec: loopRegion.startSec, toSec: loopRegion.endSec };
   }
   const changes = timeline.length > 0 ? timeline : useAnalysisStore.getState().summary?.sections;
   const borders = (changes ?? []).map(({ atSec }) => atSec);

@@ -2,9 +2,17 @@ import { activeScale } from '@musical-eq/core';
 import { act } from '@testing-library/react-native';
 import { mountPlayer, page, pick } from '../testing/phone-player';
 import { detectInPlayer } from './detect-in-player';
-import { cancelDetection, useDetectionStore } from './detection-store';
+import {
+  applyDetectedTuning,
+  applyDetection,
+  cancelDetection,
+  useDetectionStore,
+} from './detection-store';
 import { heardState } from './heard-state';
 import { undo } from './history';
+import { setLoop } from './player-store';
+import { editSong } from './song-actions';
+import { currentSong } from './song-store';
 
 beforeEach(async () => {
   await mountPlayer();
@@ -49,4 +57,34 @@ it('waits for the file that is being opened, and forgets its key with the next o
   await pick('Open file', 'next.wav');
   await page.finishOpen();
   expect(shown()).toBe('idle');
+});
+
+describe('on a song that changes slot at 8 s', () => {
+  beforeEach(() => act(() => editSong({ timeline: [{ atSec: 8, slot: 1 }] })));
+
+  it('applies its results to the slot that it was begun for', async () => {
+    const other = currentSong().scaleSlots[1];
+    await start();
+    await answer(0.3);
+    await page.say({ type: 'slot', slot: 1, serial: 1 });
+    act(() => applyDetection({ root: 4, mode: 'minor' }));
+    act(applyDetectedTuning);
+    expect(currentSong().scaleSlots[0].scale).toMatchObject({ root: 4, tuningA4Hz: 432 });
+    expect(currentSong().scaleSlots[1]).toEqual(other);
+  });
+
+  it.each([
+    [true, 12, { fromSec: 9, toSec: 15 }],
+    [false, 12, { fromSec: 8, toSec: 16 }],
+    [true, 2, { fromSec: 0, toSec: 8 }],
+  ])(
+    'with a region in slot 2, Loop %s and the playhead at %d s, hears %o',
+    async (on, atSec, span) => {
+      act(() => editSong({ loopRegion: { startSec: 9, endSec: 15 } }));
+      act(() => setLoop(on));
+      await page.frame(atSec);
+      await start();
+      expect(page.last('detect').span).toEqual(span);
+    },
+  );
 });

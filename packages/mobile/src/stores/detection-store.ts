@@ -15,6 +15,8 @@ interface DetectionStore {
   /** `listening` is to live input, `analysing` is of a file. */
   state: KeyDetection['state'];
   source: DetectionSource;
+  /** The slot that was heard when it began. Its results go there, whichever is heard by then. */
+  slot: number;
   /** From 0 to 1, while listening or analysing. */
   progress: number;
   /** The result, when the state is `done`. */
@@ -26,12 +28,16 @@ interface DetectionStore {
 const IDLE: DetectionStore = {
   state: 'idle',
   source: { kind: 'track' },
+  slot: 0,
   progress: 0,
   detection: null,
   error: null,
 };
 
 export const useDetectionStore = create<DetectionStore>(() => IDLE);
+
+export const isDetecting = ({ state }: DetectionStore) =>
+  state === 'listening' || state === 'analysing';
 
 const show = (fields: Partial<DetectionStore>) =>
   useDetectionStore.setState({ ...IDLE, ...fields });
@@ -53,7 +59,7 @@ export function forgetDetection() {
 export function beginDetection(source: DetectionSource): AbortSignal {
   running?.abort();
   running = new AbortController();
-  show({ state: source.kind === 'live' ? 'listening' : 'analysing', source });
+  show({ state: source.kind === 'live' ? 'listening' : 'analysing', source, slot: heardSlot() });
   return running.signal;
 }
 
@@ -62,18 +68,18 @@ export const showDetectionProgress = (progress: number) => useDetectionStore.set
 export const failDetection = (error: string | null) =>
   useDetectionStore.setState({ state: 'failed', error });
 
-/** A confident result sets the slot that the detection was begun for. */
-export function finishDetection(detection: KeyDetection, slot: number) {
+/** A confident result is applied at once. */
+export function finishDetection(detection: KeyDetection) {
   if (detection.state !== 'done') return failDetection(detection.error ?? null);
   useDetectionStore.setState({ state: 'done', detection });
-  if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection, slot);
+  if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection);
 }
 
-/** Sets a slot to the detection, or to its runner-up, as one undo step. */
-export const applyDetection = ({ root, mode }: Key, slot = heardSlot()) =>
-  chooseKey(slot, (keys) => setKey(keys, root, mode));
+/** Sets the slot to the detection, or to its runner-up, as one undo step. */
+export const applyDetection = ({ root, mode }: Key) =>
+  chooseKey(useDetectionStore.getState().slot, (keys) => setKey(keys, root, mode));
 
 export function applyDetectedTuning() {
-  const { detection } = useDetectionStore.getState();
-  if (detection) editKeys(heardSlot(), (keys) => setTuning(keys, roundTo(detection.tuningA4Hz, 1)));
+  const { detection, slot } = useDetectionStore.getState();
+  if (detection) editKeys(slot, (keys) => setTuning(keys, roundTo(detection.tuningA4Hz, 1)));
 }

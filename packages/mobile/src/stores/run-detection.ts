@@ -8,11 +8,9 @@ import {
   showDetectionProgress,
   type DetectionSource,
 } from './detection-store';
-import { heardSlot } from './heard-state';
 
 /** Has the host find the key of a source, for the slot that is heard now. */
 export async function runDetection(source: DetectionSource) {
-  const slot = heardSlot();
   const signal = beginDetection(source);
   const span = 'fromSec' in source ? { fromSec: source.fromSec, toSec: source.toSec } : undefined;
   const result = await runJob('detected', (id) => ({ type: 'detect', id, span }), {
@@ -20,7 +18,7 @@ export async function runDetection(source: DetectionSource) {
     onProgress: showDetectionProgress,
   });
   if (signal.aborted) return;
-  if (result.type === 'detected') finishDetection(result.detection, slot);
+  if (result.type === 'detected') finishDetection(result.detection);
   else if (result.code === 'cancelled') cancelDetection();
   else failDetection(i18next.t('player:detectionFailed'));
 }

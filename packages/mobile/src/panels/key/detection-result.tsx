@@ -14,8 +14,13 @@ import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { keyName } from '../../locales/key-name';
-import { applyDetectedTuning, applyDetection, cancelDetection } from '../../stores/detection-store';
-import { useScale } from '../../stores/heard-state';
+import {
+  applyDetectedTuning,
+  applyDetection,
+  cancelDetection,
+  useDetectionStore,
+} from '../../stores/detection-store';
+import { useSongStore } from '../../stores/song-store';
 import { Warning } from '../parts/warning';
 
 interface OfferProps {
@@ -51,10 +56,11 @@ function Offer({ name, note, applied, onApply }: OfferProps) {
   );
 }
 
-/** The key, its runner-up and the tuning, each one tap from the active slot. */
+/** The key, its runner-up and the tuning, each one tap from the slot that they were found for. */
 export function DetectionResult({ detection }: { detection: KeyDetection }) {
   const { t } = useTranslation('panels');
-  const scale = useScale();
+  const slot = useDetectionStore((store) => store.slot);
+  const scale = useSongStore((song) => song.scaleSlots[slot].scale);
   const { confidence, runnerUp, tuningA4Hz } = detection;
   const offer = (key: Key) => ({
     name: keyName(buildScale(key.root, key.mode)),

@@ -5,13 +5,13 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { usePlayerParts } from '../../components/player-parts';
 import { ProgressLine } from '../../components/progress-line';
-import { cancelDetection, useDetectionStore } from '../../stores/detection-store';
+import { cancelDetection, isDetecting, useDetectionStore } from '../../stores/detection-store';
 import { Warning } from '../parts/warning';
 import { DetectionResult } from './detection-result';
 
 export function DetectButton() {
   const { t } = useTranslation('panels');
-  const running = useDetectionStore(({ state }) => state === 'listening' || state === 'analysing');
+  const running = useDetectionStore(isDetecting);
   const { detectKey } = usePlayerParts();
   if (!detectKey) return null;
   return (
