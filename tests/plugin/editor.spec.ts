@@ -131,6 +131,15 @@ test('the editor follows automation and a new state, and a drag undoes neither',
   expect(await daw.state()).toEqual(other);
 });
 
+test('an editor that opens later can change what the host has automated', async ({ daw }) => {
+  await daw.add(twoKeys());
+  await daw.automate('bypass', 1);
+  await expect.poll(daw.state).toMatchObject({ bypass: true });
+  const editor = await daw.show();
+  await editor.getByRole('button', { name: 'Bypass' }).tap();
+  await expect.poll(daw.state).toMatchObject({ bypass: false });
+});
+
 test('a band says when it has no sidechain', async ({ daw }) => {
   await daw.add(withBands(DUCKING_BAND));
   const editor = await daw.show();

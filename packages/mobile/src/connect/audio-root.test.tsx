@@ -101,8 +101,8 @@ describe('recovery', () => {
         { type: 'state', state: { bands: [{ gainDb: 5 }], activeSlot: 2 }, slotSerial: 0 },
         { type: 'loop' },
         { type: 'open', role: 'main', source: { sizeBytes: 30 } },
-        { type: 'open', role: 'sidechain', source: { sizeBytes: 12 } },
         { type: 'timeline', timeline: [{ atSec: 41, slot: 2 }] },
+        { type: 'open', role: 'sidechain', source: { sizeBytes: 12 } },
         { type: 'seek', positionSec: 41 },
         { type: 'play' },
       ]);
@@ -141,11 +141,33 @@ describe('recovery', () => {
     expect(page.sent().at(-1)).toEqual({ type: 'play' });
   });
 
+  it.each([
+    [false, 'Demo loop'],
+    [true, 'song.mp3'],
+  ])(
+    'after three deaths, with the song analysed between them: %s, has %s',
+    async (analysed, name) => {
+      await page.start();
+      await pick('Open file', 'song.mp3');
+      await page.finishOpen();
+      for (let deaths = 1; deaths < 3; deaths++) {
+        await page.kill();
+        await page.start();
+        if (analysed) await page.say({ type: 'analysed', input: 'file', summary: null });
+      }
+      await page.kill();
+      expect(screen.getByTestId('track-name')).toHaveTextContent(name);
+      expect(screen.queryAllByText(/could not be started/).length === 0).toBe(analysed);
+    },
+  );
+
   it('falls back to the demo loop, without the song’s timeline, when the song is gone', async () => {
     await page.start();
     await pick('Open file', 'song.wav');
     await page.finishOpen(90);
     act(() => addChange(2));
+    await pick('Choose sidechain file', 'kick.wav');
+    await page.finishOpen(1);
     await page.kill();
     await page.say({ type: 'ready', sampleRate: 48000 });
     await page.say({ type: 'failed', id: page.last('open').id, code: 'unreadable' });
@@ -158,6 +180,8 @@ describe('recovery', () => {
   it('keeps the old track when the page dies while it opens a new one', async () => {
     await page.start();
     await pick('Open file', 'huge.wav');
+    expect(screen.getByTestId('track-name')).toHaveTextContent('Demo loop');
+    expect(screen.getByText('Opening huge.wav…')).toBeTruthy();
     await page.kill();
     await page.start();
     expect(screen.getByText(/stopped while “huge.wav” was opening/)).toBeTruthy();

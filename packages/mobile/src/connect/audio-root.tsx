@@ -5,11 +5,12 @@ import { feedEq } from './eq-feed';
 import { HostView } from '../services/audio/host-view';
 import { feedMeters } from './meter-feed';
 import { feedPlayer } from './player-feed';
-import { recoverHosts, replaceHost } from './recovery';
+import { recoverHosts, replaceLostHost } from './recovery';
 import { feedSpectrum } from './spectrum-feed';
 import { keepAwakeWhileBusy } from './keep-awake';
 import { feedLatency } from './latency-feed';
 import { renewAfterBackground } from './renew-after-background';
+import { feedTimeline } from './timeline-feed';
 import { followTracks } from './track-feed';
 import { watchHost } from './watchdog';
 
@@ -18,6 +19,7 @@ export function AudioRoot() {
   const { phase, generation } = useHostStore();
   useEffect(() => {
     const subscriptions = [
+      ...feedTimeline(),
       ...feedEq(),
       ...feedPlayer(),
       ...followTracks(),
@@ -32,5 +34,5 @@ export function AudioRoot() {
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, []);
-  return phase === 'failed' ? null : <HostView key={generation} onLost={replaceHost} />;
+  return phase === 'failed' ? null : <HostView key={generation} onLost={replaceLostHost} />;
 }

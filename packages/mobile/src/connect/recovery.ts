@@ -8,7 +8,10 @@ import { abandonJobs } from '../services/audio/jobs';
 import { disconnect, onHost } from '../services/audio/link';
 import { openInHost } from '../stores/open-in-host';
 
-/** After this many hosts in a row have died while starting, wait for the user to try again. */
+/**
+ * After this many hosts in a row have died before the track was decoded and analysed, wait for the
+ * user to try again.
+ */
 const MAX_FAILED_STARTS = 3;
 
 let failedStarts = 0;
@@ -24,31 +27,40 @@ async function restore(sampleRate: number) {
 
   const reopened = await openInHost('main', track.file, signal);
   const demo = !reopened && track.file ? await openInHost('main', null, signal) : null;
+  if (signal.aborted) return;
+  if (reopened) usePlayerStore.setState({ track: reopened });
+  else if (demo) adoptTrack(demo);
+  else return replaceLostHost();
+
   const { sidechain } = usePlayerStore.getState();
   const sidechainLost = sidechain && !(await openInHost('sidechain', sidechain.file, signal));
   if (signal.aborted) return;
-
-  if (reopened) usePlayerStore.setState({ track: reopened });
-  else if (demo) adoptTrack(demo);
-  else return replaceHost();
   if (sidechainLost) clearSidechain();
   if (playheadSec() > 0) seekTo(playheadSec());
-  failedStarts = 0;
   useHostStore.setState({ phase: 'ready' });
 }
 
-/** Gives up the host and starts another. The EQ, the track and the position stay. */
-export function replaceHost() {
-  const { phase } = useHostStore.getState();
+function dropHost() {
   const { playing, live } = usePlayerStore.getState();
-  if (phase === 'failed') return;
   disconnect();
   restoring?.abort();
   abandonJobs();
   usePlayerStore.setState({ playing: false, live: false, monitoring: false });
   if (playing || live) notify(i18next.t('player:host.restarted'));
-  if (phase === 'ready' || ++failedStarts < MAX_FAILED_STARTS) return startNewHost();
+}
 
+/** Gives up the host and starts another. The EQ, the track and the position stay. */
+export function replaceHost() {
+  dropHost();
+  startNewHost();
+}
+
+/** As `replaceHost`, for one that has died or hangs, unless that keeps happening. */
+export function replaceLostHost() {
+  if (useHostStore.getState().phase === 'failed') return;
+  if (++failedStarts < MAX_FAILED_STARTS) return replaceHost();
+
+  dropHost();
   // The files may be what kills it.
   failedStarts = 0;
   adoptTrack(DEMO_TRACK);
@@ -57,14 +69,18 @@ export function replaceHost() {
   notify(i18next.t('player:host.failed'), 'error');
 }
 
-export const recoverHosts = () => [
-  onHost('ready', ({ sampleRate }) => void restore(sampleRate)),
-  onHost('crashed', ({ detail }) => {
-    console.warn('The audio host crashed:', detail);
-    replaceHost();
-  }),
-  onHost('unavailable', () => {
-    useHostStore.setState({ phase: 'unavailable' });
-    notify(i18next.t('player:host.unavailable'), 'error');
-  }),
-];
+export function recoverHosts() {
+  failedStarts = 0;
+  return [
+    onHost('ready', ({ sampleRate }) => void restore(sampleRate)),
+    onHost('crashed', ({ detail }) => {
+      console.warn('The audio host crashed:', detail);
+      replaceLostHost();
+    }),
+    onHost('analysed', () => (failedStarts = 0)),
+    onHost('unavailable', () => {
+      useHostStore.setState({ phase: 'unavailable' });
+      notify(i18next.t('player:host.unavailable'), 'error');
+    }),
+  ];
+}

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { useHostStore } from '../stores/host-store';
 import { usePlayerStore } from '../stores/player-store';
 import { isConnected, onHost } from '../services/audio/link';
-import { replaceHost } from './recovery';
+import { replaceLostHost } from './recovery';
 
 // Checks are counted rather than timed, so that a busy or sleeping app doesn't blame the host.
 const CHECK_MS = 1000;
@@ -23,7 +23,7 @@ export function watchHost() {
   const timer = setInterval(() => {
     const allowed = checksAllowed();
     silentChecks = allowed === Infinity ? 0 : silentChecks + 1;
-    if (silentChecks >= allowed) replaceHost();
+    if (silentChecks >= allowed) replaceLostHost();
   }, CHECK_MS);
   const reset = () => (silentChecks = 0);
   return [() => clearInterval(timer), onHost('frame', reset), useHostStore.subscribe(reset)];

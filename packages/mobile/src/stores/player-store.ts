@@ -59,7 +59,7 @@ export function play() {
   else void hostReady().then((ready) => (ready ? playIfAsked() : pause()));
 }
 
-/** Keeps the promise of `playOnceOpen`, when no track is on its way any more. */
+/** Plays if Play was pressed while the track was opening, and it has opened. */
 export function playIfAsked() {
   const { playOnceOpen, opening } = usePlayerStore.getState();
   if (playOnceOpen && opening.main === null) play();

@@ -1,0 +1,28 @@
+import { onHost, send } from '../services/audio/link';
+import { acknowledgeSlot, flushState, queueState } from '../services/audio/state-sender';
+import { heardState } from '../stores/heard-state';
+import { changeListening } from '../stores/listening-store';
+import { usePlayerStore } from '../stores/player-store';
+import { currentSong, useSongStore } from '../stores/song-store';
+
+/** The state goes first, so that the host compares the timeline with the slot that the app shows. */
+function sendTimeline() {
+  flushState();
+  send({ type: 'timeline', timeline: currentSong().timeline });
+}
+
+/**
+ * Keeps the host at the song's timeline, and the app at the slot that the timeline plays. Connect
+ * it before `feedEq`, whose first state to a new host must acknowledge none of the last one's switches.
+ */
+export const feedTimeline = () => [
+  useSongStore.subscribe(({ timeline }, before) => timeline !== before.timeline && sendTimeline()),
+  // Opening a track empties the host's timeline, also when the song is the same one.
+  usePlayerStore.subscribe(({ track }, before) => track !== before.track && sendTimeline()),
+  onHost('ready', () => acknowledgeSlot(0)),
+  onHost('slot', ({ slot, serial }) => {
+    acknowledgeSlot(serial);
+    changeListening({ playingSlot: slot });
+    queueState(heardState());
+  }),
+];
