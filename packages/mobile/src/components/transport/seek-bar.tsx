@@ -71,6 +71,8 @@ export function SeekBar({ editable }: SeekBarProps) {
   const { t } = useTranslation('seek');
   const live = usePlayerStore((player) => player.live);
   const durationSec = usePlayerStore(({ track }) => track.durationSec);
+  // Another song gets a new view, which ends any drag on the last one.
+  const songId = useSongStore((song) => song.id);
   const [width, setWidth] = useState(0);
   const axis = useMemo(() => ({ width, durationSec }), [width, durationSec]);
   return (
@@ -84,7 +86,8 @@ export function SeekBar({ editable }: SeekBarProps) {
               {t('live')}
             </Label>
           )
-        : width >= TOUCH && durationSec > 0 && <TrackView axis={axis} editable={editable} />}
+        : width >= TOUCH &&
+          durationSec > 0 && <TrackView key={songId} axis={axis} editable={editable} />}
     </View>
   );
 }

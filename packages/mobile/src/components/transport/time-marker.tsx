@@ -2,6 +2,7 @@ import { clampTo, formatValue, type Range } from '@musical-eq/core';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { currentSong } from '../../stores/song-store';
 import { adjustableProps } from '../adjustable';
 import { useSideDrag } from '../use-side-drag';
 import type { TimeAxis } from './time-axis';
@@ -25,15 +26,20 @@ interface TimeMarkerProps {
 export function TimeMarker(props: TimeMarkerProps) {
   const { label, axis, atSec, range, left, className, onPreview, onChange, children } = props;
   const draggedSec = useRef(atSec);
+  const draggedSong = useRef<string>(undefined);
   const { gesture } = useSideDrag({
-    onBegin: () => onPreview((draggedSec.current = atSec)),
+    onBegin() {
+      draggedSong.current = currentSong().id;
+      onPreview((draggedSec.current = atSec));
+    },
     onMove(distance) {
       draggedSec.current = clampTo(atSec + (distance / axis.width) * axis.durationSec, range);
       onPreview(draggedSec.current);
     },
     onEnd() {
       onPreview(null);
-      if (draggedSec.current !== atSec) onChange(draggedSec.current);
+      const sameSong = draggedSong.current === currentSong().id;
+      if (sameSong && draggedSec.current !== atSec) onChange(draggedSec.current);
     },
   });
   const valueText = formatValue(atSec, 'clock');
