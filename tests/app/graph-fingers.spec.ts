@@ -98,6 +98,17 @@ test('a lasso selects bands, which then move, scale and go together', async ({
   await graph.expectBands().toMatchObject([{ index: 2 }]);
 });
 
+test('a deleted band is not counted among the selected', async ({ app, graph, page }) => {
+  await app.open({ state: row(4, -6) });
+  await app.touch.tap(await graph.at(0.8, 0.3));
+  await graph.expectBands().toHaveLength(3);
+  await app.touch.drag(await graph.at(0.05, 0.2), await graph.at(0.95, 0.8));
+  const grouped = (count) => page.locator(`[aria-valuetext*="one of ${count} selected"]`);
+  await expect(grouped(3)).toHaveCount(3);
+  await app.button('Undo').tap();
+  await expect(grouped(2)).toHaveCount(2);
+});
+
 test('the Select tool lassoes when zoomed, and picks nodes by tap or by keyboard', async ({
   app,
   graph,

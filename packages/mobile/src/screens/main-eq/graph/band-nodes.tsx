@@ -2,6 +2,7 @@ import { findBand, handleOf, isHarmonic, overlapping, type Band } from '@musical
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { useSelectedIndices } from '../../../panels/band/band-state';
 import { useGraphStore } from '../../../stores/graph-store';
 import { useHeard, useScale } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
@@ -30,12 +31,16 @@ function useBandAtRest(index: number) {
   return band;
 }
 
-const BandNode = memo(function BandNode({ index, pile }: { index: number; pile: number }) {
+interface BandNodeProps {
+  index: number;
+  pile: number;
+  /** The number of selected bands if this is one of them, and else 0. */
+  groupSize: number;
+}
+
+const BandNode = memo(function BandNode({ index, pile, groupSize }: BandNodeProps) {
   const band = useBandAtRest(index);
   const primary = useViewStore((view) => view.selection.primary === index);
-  const groupSize = useViewStore(({ selection: { indices } }) =>
-    indices.includes(index) ? indices.length : 0,
-  );
   const selected = groupSize > 0;
   const scale = useScale();
   if (!band) return null;
@@ -71,7 +76,7 @@ const BandNode = memo(function BandNode({ index, pile }: { index: number; pile: 
 export const BandNodes = memo(function BandNodes({ plot }: PlotProps) {
   const indexes = useHeard(useShallow((state) => state.bands.map((band) => band.index)));
   const nodes = useRestingBands().map((band) => handleOf(plot, band));
-  const selected = useViewStore((view) => view.selection.indices);
+  const selected = useSelectedIndices();
 
   /** The node on top of a pile carries its count. Selected nodes lie over the others. */
   function pileOn(index: number): number {
@@ -81,5 +86,12 @@ export const BandNodes = memo(function BandNodes({ plot }: PlotProps) {
     return top === index ? pile.length : 1;
   }
 
-  return indexes.map((index) => <BandNode key={index} index={index} pile={pileOn(index)} />);
+  return indexes.map((index) => (
+    <BandNode
+      key={index}
+      index={index}
+      pile={pileOn(index)}
+      groupSize={selected.includes(index) ? selected.length : 0}
+    />
+  ));
 });
