@@ -342,3 +342,13 @@ it('keeps all handles of a band in reach, at any gains and place', () => {
     { numRuns: 300, seed: 14 },
   );
 });
+
+it('drags a gain to a round tenth of a decibel, and more finely with Fine', () => {
+  const gainAfter = (fine) => {
+    const graph = fakeGraph(stateWith([{}]), { fine });
+    graph.down(graph.at());
+    graph.slide(0, -37.3);
+    return graph.band().gainDb;
+  };
+  expect([false, true].map(gainAfter)).toEqual([3.7, 0.37]);
+});

@@ -1,4 +1,4 @@
-import { clamp } from '../../math';
+import { clamp, roundTo } from '../../math';
 import { LIMITS } from '../../state/limits';
 import type { Band } from '../../state/types';
 import { heightDb, withHeight } from '../band-axes';
@@ -24,6 +24,8 @@ export interface DragTrack {
 /** How far a vertical drag may stray before it counts as moving sideways: points, plus a share. */
 const STRAY = 20;
 const STRAY_PER_RISE = 0.08;
+/** Up to this scale a finger can't aim between tenths of a decibel, so gains come out round. */
+const TENTHS_POINTS_PER_DB = 30;
 
 /**
  * Drags a handle, and the `group` of bands that follow it. It adds up movements instead of reading
@@ -50,6 +52,7 @@ export function trackHandle(
   let octaves = 0;
   let risenDb = 0;
   let hasRisen = false;
+  let inTenths = true;
   /** Sideways movement ignored while the drag was vertical. The node then catches up at double speed. */
   let lagOctaves = 0;
 
@@ -78,6 +81,7 @@ export function trackHandle(
       octaves += applied;
       lagOctaves += step - applied;
       risenDb += (speed * (last.y - finger.y)) / pointsPerDb(plot);
+      if (finger.y !== last.y) inTenths = speed === 1 && pointsPerDb(plot) <= TENTHS_POINTS_PER_DB;
       hasRisen ||= risenDb !== 0;
       last = finger;
     },
@@ -96,7 +100,7 @@ export function trackHandle(
       const current = bands.find(({ index }) => index === band.index) ?? band;
       const db = scaleExcess(scaleExcess(startDb, 1 / beyondSpeed) + risenDb, beyondSpeed);
       const held = clamp(db, Math.min(startDb, -rangeDb), Math.max(startDb, rangeDb));
-      const move = hasRisen ? withHeight(current, kind, held) : {};
+      const move = hasRisen ? withHeight(current, kind, inTenths ? roundTo(held, 1) : held) : {};
       if (axis === 'free') {
         const freqHz = octaveToHz(hzToOctave(band.freqHz) + octaves);
         move.freqHz = snapHz(freqHz, snap, scale, viewRangeHz(plot.viewport));
