@@ -51,6 +51,20 @@ test('keys sound from touch-down under any number of fingers, and edit nothing',
   expect(await app.stored()).toEqual(state);
 });
 
+test('the graph’s stems rise at the held notes alone', async ({ app, graph, page }) => {
+  await app.open({ state });
+  const keys = await openKeys(app, page);
+  const risen = () =>
+    Promise.all([392, 440, 466.16].map(async (freqHz) => (await graph.drawnDb(freqHz)) > 0));
+  await expect.poll(risen).toEqual([true, true, false]);
+  await app.touch.down(await keys.at('G'), await keys.at('A♯'));
+  await expect.poll(risen).toEqual([true, false, true]);
+  await app.touch.up();
+  await expect.poll(risen).toEqual([false, false, false]);
+  await app.button('Keys').tap();
+  await expect.poll(risen).toEqual([true, true, false]);
+});
+
 test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, page }) => {
   await app.open({ state });
   const keys = await openKeys(app, page);

@@ -9,6 +9,8 @@ export interface CurveContext {
   samples: Samples;
   /** How far its dynamics have moved each band, by index. A band with no entry is at rest. */
   gainChangeDb?: ArrayLike<number>;
+  /** The pitch classes that resonators follow in place of the scale, while the keyboard is played. */
+  heldNotes?: readonly number[] | null;
 }
 
 /** A smaller move would not show, and would cost a new curve. */
@@ -19,9 +21,23 @@ const changeDbOf = (band: Band, { gainChangeDb }: CurveContext): number =>
     ? Math.round(gainChangeDb[band.index] / CHANGE_STEP_DB) * CHANGE_STEP_DB
     : 0;
 
+const heldNotesOf = (band: Band, { heldNotes }: CurveContext) =>
+  (band.type === 'harmonicResonator' && heldNotes) || null;
+
+/** The band and scale that give a played resonator's curve: its held notes, on its floor. */
+function asPlayed(band: Band, context: CurveContext): [Band, Scale] {
+  const held = heldNotesOf(band, context);
+  if (!held) return [band, context.scale];
+  const notes = context.scale.notes.map((_, note) => held.length === 0 || held.includes(note));
+  return [
+    held.length === 0 ? { ...band, inKeyGainDb: band.outKeyGainDb } : band,
+    { ...context.scale, notes, noteAmounts: undefined },
+  ];
+}
+
 /** Keeps each band's last result, at rest and as its dynamics move it. Bands never change in place. */
 function cached<T>(compute: (band: Band, context: CurveContext, changeDb: number) => T) {
-  type Entry = { scale: Scale | null; changeDb: number; value: T };
+  type Entry = { scale: Scale | null; held: CurveContext['heldNotes']; changeDb: number; value: T };
   const bySamples = new WeakMap<Samples, WeakMap<Band, Entry[]>>();
   return (band: Band, context: CurveContext): T => {
     let byBand = bySamples.get(context.samples);
@@ -31,16 +47,18 @@ function cached<T>(compute: (band: Band, context: CurveContext, changeDb: number
     const scale = isHarmonic(band.type) ? context.scale : null;
     const changeDb = changeDbOf(band, context);
     const place = changeDb === 0 ? 0 : 1;
-    if (entries[place]?.scale !== scale || entries[place].changeDb !== changeDb) {
-      entries[place] = { scale, changeDb, value: compute(band, context, changeDb) };
+    const held = heldNotesOf(band, context);
+    const last = entries[place];
+    if (last?.scale !== scale || last.held !== held || last.changeDb !== changeDb) {
+      entries[place] = { scale, held, changeDb, value: compute(band, context, changeDb) };
     }
     return entries[place].value;
   };
 }
 
 /** A band's true curve at the samples. */
-export const curveOf = cached((band, { scale, samples }, changeDb) =>
-  bandCurveDb(band, scale, samples.grid, changeDb),
+export const curveOf = cached((band, context, changeDb) =>
+  bandCurveDb(...asPlayed(band, context), context.samples.grid, changeDb),
 );
 
 const SHARP_DB = 0.3;
@@ -76,6 +94,9 @@ export const envelopesOf = cached((band, { samples }, changeDb) => {
 });
 
 /** A harmonic band's gain at each of the samples' notes. */
-export const noteGainsOf = cached((band, { scale, samples }, changeDb) =>
-  Float64Array.from(samples.notes, ({ midi }) => noteGainDb(band, scale, midi, changeDb)),
-);
+export const noteGainsOf = cached((band, context, changeDb) => {
+  const [played, scale] = asPlayed(band, context);
+  return Float64Array.from(context.samples.notes, ({ midi }) =>
+    noteGainDb(played, scale, midi, changeDb),
+  );
+});

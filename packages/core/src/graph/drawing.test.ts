@@ -173,3 +173,21 @@ it('keeps the read-out on screen, and off the finger and the peaks of its band',
     }),
   );
 });
+
+it('draws a played resonator’s held notes, in key or not, and else its floor', () => {
+  const state = stateWith([{ ...COMB, type: 'harmonicResonator', q: 0.1 }], buildScale(0, 'major'));
+  const drawer = graph.createCurveDrawer();
+  const risen = (heldNotes) => {
+    const { mid, plot } = draw(state, { heldNotes }, drawer);
+    const stems = stemsOf(mid, plot);
+    const tipAt = (midi) =>
+      stems.find(({ x }) => Math.abs(x - graph.xOfHz(plot, midiToHz(midi, 440))) < 0.3).tipDb;
+    return [72, 73, 74, 76].map((midi) => Math.round(tipAt(midi)));
+  };
+  expect([null, [1, 4], [], null].map(risen)).toEqual([
+    [9, -6, 9, 9],
+    [-6, 9, -6, 9],
+    [-6, -6, -6, -6],
+    [9, -6, 9, 9],
+  ]);
+});

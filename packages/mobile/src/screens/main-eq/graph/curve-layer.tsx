@@ -15,6 +15,7 @@ import { anyOf } from '../../../services/frame-loop';
 import { yielding } from '../../../services/frame-throttle';
 import { heardState, onHeardChange, useHeard } from '../../../stores/heard-state';
 import { useHostStore } from '../../../stores/host-store';
+import { useListeningStore } from '../../../stores/listening-store';
 import { useMeterStore } from '../../../stores/meter-store';
 import { useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
@@ -91,6 +92,7 @@ const onChange = anyOf(
   onHeardChange,
   onDrawnView,
   onGainChanges,
+  useListeningStore.subscribe,
   useViewStore.subscribe,
   useHostStore.subscribe,
 );

@@ -18,6 +18,7 @@ import { yieldToFinger } from '../../../services/frame-throttle';
 import { currentPlot, useGraphStore } from '../../../stores/graph-store';
 import { heardScale, heardState } from '../../../stores/heard-state';
 import { useHostStore } from '../../../stores/host-store';
+import { useListeningStore } from '../../../stores/listening-store';
 import { useViewStore } from '../../../stores/view-store';
 import { restView } from '../../../stores/zoom-actions';
 import type { PlotProps } from './use-plot';
@@ -44,6 +45,7 @@ export function curveScene(plot = drawnPlot()): CurveScene {
     bands: heardState().bands,
     selected: useViewStore.getState().selection.indices,
     scale: heardScale(),
+    heldNotes: useListeningStore.getState().heldNotes,
   };
 }
 
