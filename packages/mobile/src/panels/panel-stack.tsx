@@ -57,7 +57,7 @@ export function PanelStack({ size }: { size?: Size }) {
     <ScrollView
       ref={scroller}
       testID="panel-stack"
-      className="flex-1 border-b border-edge bg-screen"
+      className="flex-1 border-y border-edge bg-screen"
       contentContainerClassName="flex-row flex-wrap items-start pb-2"
       bounces={false}
       overScrollMode="never"

@@ -54,12 +54,12 @@ export function KeySections({ axis }: { axis: TimeAxis }) {
               size="axis"
               tone="key"
               numberOfLines={1}
-              className={`font-semibold leading-3 ${isChange ? 'pl-1' : ''}`}
+              className={`font-semibold leading-[12px] ${isChange ? 'pl-1' : ''}`}
             >
               {[name, pitchClassName(scale.root, scale)].find(fits)}
             </Label>
             <View
-              className={`absolute inset-x-0 bottom-[3px] h-[3px] rounded-full bg-key ${slot === heardSlot ? '' : 'opacity-50'}`}
+              className={`absolute inset-x-0 bottom-[3px] h-[3px] rounded-full bg-key-fill ${slot === heardSlot ? '' : 'opacity-50'}`}
             />
           </View>
         );

@@ -35,8 +35,8 @@ export function SectionBorders({ axis, onPreview }: SectionBordersProps) {
         onPreview={onPreview}
         onChange={(toSec) => moveChange(atSec, toSec)}
       >
-        <View className="h-4 w-4 rounded-full bg-key" />
-        <View className="h-[18px] w-px bg-key" />
+        <View className="h-4 w-4 rounded-full bg-key-fill" />
+        <View className="h-[18px] w-px bg-key-fill" />
       </TimeMarker>
     );
   });

@@ -53,7 +53,7 @@ const NoteCell = memo(function NoteCell({ pitchClass, isChosen, onChoose }: Note
         className={`grow items-center justify-center overflow-hidden rounded-lg border bg-raised ${isChosen ? 'border-chosen' : 'border-raised'}`}
       >
         <View
-          className={`absolute bottom-0 left-0 h-[3px] ${isInKey ? 'bg-key' : 'bg-off-key'}`}
+          className={`absolute bottom-0 left-0 h-[3px] ${isInKey ? 'bg-key-fill' : 'bg-off-key-fill'}`}
           style={{ width: `${(100 * amount) / NOTE_AMOUNT_RANGE.max}%` }}
         />
         <Label size="value">{name}</Label>

@@ -25,11 +25,11 @@ export function NoteBars({ scale, noteShares }: { scale: Scale; noteShares: numb
       >
         <View className="w-full justify-end px-0.5" style={{ height: HEIGHT }}>
           <View
-            className={`rounded-sm ${isInKey ? 'bg-key' : 'border-[1.5px] border-off-key bg-off-key-soft'}`}
+            className={`rounded-sm ${isInKey ? 'bg-key-fill' : 'border-[1.5px] border-off-key bg-off-key-soft'}`}
             style={{ height: Math.max(LEAST_HEIGHT, (HEIGHT * share) / most) }}
           />
         </View>
-        <Label size={isInKey ? 'pill' : 'axis'} tone={isInKey ? 'ink' : 'muted'}>
+        <Label size={isInKey ? 'pill' : 'axis'} tone={isInKey ? 'ink' : 'off-key'}>
           {name}
         </Label>
       </View>

@@ -12,9 +12,9 @@ import { Warning } from '../parts/warning';
 const MIDDLE_C = 60;
 
 const LOOKS = {
-  root: { face: 'border-key bg-key', tone: 'on-key' },
+  root: { face: 'border-key-fill bg-key-fill', tone: 'on-key' },
   inKey: { face: 'border-key-soft bg-key-soft', tone: 'ink' },
-  outOfKey: { face: 'border-edge bg-transparent', tone: 'muted' },
+  outOfKey: { face: 'border-off-key-soft bg-transparent', tone: 'off-key' },
 } as const;
 
 /** An octave of toggles. A note of the scale is filled and shows its degree; the root says so. */

@@ -7,14 +7,13 @@ import {
   type Unit,
 } from '@musical-eq/core';
 import type { SliderRange } from '../../components/slider-range';
-import type { Tone } from '../../theme/theme';
 
 export type Field = NumericField | 'slopeDbOct' | 'noteAmountPct' | 'ringSec';
 
 interface Control extends SliderRange {
   unit: Unit;
   /** For a value that is about the notes in or out of the key. */
-  tone?: Tone;
+  tone?: 'key' | 'off-key';
   /** The state holds whole numbers only. */
   whole?: boolean;
   choices?: readonly number[];

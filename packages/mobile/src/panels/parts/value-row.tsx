@@ -24,7 +24,7 @@ export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNo
       <Slider
         {...slider}
         marks={marks}
-        tone={slider.range.tone}
+        tone={slider.range.tone && `${slider.range.tone}-fill`}
         onBegin={beginGesture}
         onEnd={endGesture}
         heading={(unlessDragged) => (

@@ -33,7 +33,7 @@ export function ChordPads({ rowCount }: { rowCount: 1 | 2 }) {
       isOn,
       face: (
         <View
-          className={`flex-1 items-center justify-center rounded-lg ${isOn ? 'bg-key' : 'bg-key-soft'}`}
+          className={`flex-1 items-center justify-center rounded-lg ${isOn ? 'bg-key-fill' : 'bg-key-soft'}`}
         >
           <Label size={rowCount === 1 ? 'value' : 'title'} tone={isOn ? 'on-key' : 'ink'}>
             {symbol}

@@ -11,11 +11,11 @@ const BLACK_KEY_HEIGHT = 0.54;
 
 const LOOKS = {
   inKey: {
-    held: { face: 'border-key bg-key', tone: 'on-key' },
+    held: { face: 'border-key-fill bg-key-fill', tone: 'on-key' },
     free: { face: 'border-key-soft bg-key-soft', tone: 'ink' },
   },
   outOfKey: {
-    held: { face: 'border-off-key bg-off-key', tone: 'on-key' },
+    held: { face: 'border-off-key-fill bg-off-key-fill', tone: 'on-key' },
     free: { face: 'border-edge bg-raised', tone: 'muted' },
   },
 } as const;

@@ -26,8 +26,9 @@ export const NodeFace = memo(function NodeFace(props: NodeFaceProps) {
   const { number, selected, enabled, solo, harmonic, dynamic, channel, pile } = props;
   const { t } = useTranslation('graph');
   const filled = selected && enabled;
-  const ring = harmonic ? 'border-key' : channel === 'side' ? 'border-side' : 'border-chosen';
-  const fill = !filled ? 'bg-card' : harmonic ? 'bg-key' : 'bg-chosen';
+  const ring = harmonic ? 'border-key-fill' : channel === 'side' ? 'border-side' : 'border-chosen';
+  const fill = !filled ? 'bg-card' : harmonic ? 'bg-key-fill' : 'bg-chosen';
+  const onFill = harmonic ? 'on-key' : 'on-chosen';
   return (
     <TextGrowth value={1.2}>
       <View aria-hidden pointerEvents="none" className="items-center justify-center">
@@ -41,14 +42,17 @@ export const NodeFace = memo(function NodeFace(props: NodeFaceProps) {
         <View
           className={`items-center justify-center ${DISC} ${fill} ${enabled ? `border-solid ${ring}` : 'border-dashed border-muted'}`}
         >
-          <Label size="value" tone={filled ? 'on-chosen' : enabled ? 'ink' : 'muted'}>
+          <Label size="value" tone={filled ? onFill : enabled ? 'ink' : 'muted'}>
             {number}
           </Label>
         </View>
         {harmonic && (
           <View testID="harmonic-badge" className={`${BADGE} -left-2 -top-2 gap-px`}>
             {COMB.map((height) => (
-              <View key={height} className={`w-0.5 ${height} ${enabled ? 'bg-key' : 'bg-muted'}`} />
+              <View
+                key={height}
+                className={`w-0.5 ${height} ${enabled ? 'bg-key-fill' : 'bg-muted'}`}
+              />
             ))}
           </View>
         )}

@@ -14,6 +14,7 @@ import {
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TextGrowth } from '../../../components/label';
 import { useLive, type Live } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
@@ -120,16 +121,18 @@ export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {
       </Stretched>
       {pitch >= MIN_KEY_WIDTH && (
         <Sliding plot={plot}>
-          {noteMarks(withMargins(plot), scale).map(({ midi, x, role }) => (
-            <AxisLabel
-              key={midi}
-              x={x - plot.width}
-              y={NAME_TOP}
-              tone={role === 'outOfKey' ? 'off-key' : 'ink'}
-            >
-              {nameOf(midi)}
-            </AxisLabel>
-          ))}
+          <TextGrowth value={1}>
+            {noteMarks(withMargins(plot), scale).map(({ midi, x, role }) => (
+              <AxisLabel
+                key={midi}
+                x={x - plot.width}
+                y={NAME_TOP}
+                tone={role === 'outOfKey' ? 'off-key' : 'ink'}
+              >
+                {nameOf(midi)}
+              </AxisLabel>
+            ))}
+          </TextGrowth>
         </Sliding>
       )}
       <SelectedKey />

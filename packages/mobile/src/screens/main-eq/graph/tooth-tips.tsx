@@ -74,7 +74,7 @@ export function PulledTooth() {
     >
       <View className="absolute inset-0 rounded-full bg-chosen opacity-15" />
       <View
-        className={`h-3.5 w-3.5 rounded-full border-[1.5px] border-chosen ${outOfKey ? 'bg-off-key' : 'bg-key'}`}
+        className={`h-3.5 w-3.5 rounded-full border-[1.5px] border-chosen ${outOfKey ? 'bg-off-key-fill' : 'bg-key-fill'}`}
       />
     </LivePlace>
   );
