@@ -135,3 +135,35 @@ test('the main screen’s handles move the loop, and a tap on one still seeks @t
   await app.button('Undo').tap();
   await expect.poll(() => secondsOf(end)).toBe(4);
 });
+
+test('a handle that is let go after the song has changed leaves the new song alone @phone', async ({
+  app,
+  page,
+  player,
+}) => {
+  await player.start();
+  await player.showScreen();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.button('Open file').tap(),
+  ]);
+  const start = slider(page, 'Loop start');
+  const from = await centre(start);
+  await app.touch.down(from);
+  await app.touch.move(offset(from, 80));
+  await expect(page.getByTestId('time-flag')).toBeVisible();
+  await chooser.setFiles(steps);
+  await expect(player.clock).toHaveText('0:00 / 1:40');
+  await app.touch.move(offset(from, 120));
+  await app.touch.up();
+  await expect(page.getByTestId('time-flag')).toBeHidden();
+  expect(await secondsOf(start)).toBe(0);
+});
+
+test('a phone on its side has a waveform to seek on @phone', async ({ page, player }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await player.start();
+  expect((await player.seekBar.boundingBox()).width).toBeGreaterThan(200);
+  await player.seek(0.55);
+  await expect(player.clock).toHaveText('0:10 / 0:19');
+});

@@ -9,6 +9,7 @@ export { FINE_SPEED, KEY_HOLD_MS } from './gestures/delegate';
 export * from './gestures/wheel';
 export * from './group-move';
 export * from './handles';
+export * from './message-place';
 export * from './note-keys';
 export * from './nudge';
 export { PATH_UNITS, toUnits } from './paths';

@@ -16,7 +16,7 @@ export interface Tooth extends Point {
   gainDb: number;
 }
 
-interface Curve {
+export interface Curve {
   plot: Plot;
   bands: Band[];
   scale: Scale;

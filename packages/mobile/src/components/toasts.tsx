@@ -9,7 +9,7 @@ export const TOAST_WIDTH = 440;
 
 /**
  * The messages, in a column. Each screen gives them a place where they cover no control. Touches
- * pass through a message that has no button.
+ * pass through a message that has no button. A button is an offer, so it doesn't look like an OK.
  */
 export function Toasts(view: ViewProps) {
   const notices = useNoticeStore((store) => store.notices);
@@ -28,9 +28,7 @@ export function Toasts(view: ViewProps) {
           <Label size="caption" className="shrink py-2.5">
             {notice.text}
           </Label>
-          {notice.action && (
-            <Pill primary label={notice.action.label} onPress={() => runAction(notice)} />
-          )}
+          {notice.action && <Pill label={notice.action.label} onPress={() => runAction(notice)} />}
         </View>
       ))}
     </View>

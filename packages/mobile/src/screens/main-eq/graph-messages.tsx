@@ -1,52 +1,66 @@
-import { REACH, visibleHandles } from '@musical-eq/core';
-import { useState } from 'react';
+import {
+  HIDING_COST,
+  placeMessages,
+  PLOT_GUTTER,
+  type Obstacle,
+  type Plot,
+} from '@musical-eq/core';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Label } from '../../components/label';
 import { TOAST_WIDTH, Toasts } from '../../components/toasts';
 import { useHarmonicHint } from '../../panels/band/harmonic-hint';
-import { currentPlot, useGraphStore } from '../../stores/graph-store';
-import { heardState } from '../../stores/heard-state';
 import { useNoticeStore } from '../../stores/notice-store';
-import { currentSelection } from '../../stores/view-store';
+import { useViewStore } from '../../stores/view-store';
 import { TOUCH } from '../../theme/theme';
-import { useDragging } from './graph/use-plot';
+import { useObstacles } from './graph/use-obstacles';
+import { useDragging, usePlot, type PlotProps } from './graph/use-plot';
+import { trayBox, type Layout } from './plan-layout';
 
-/** Under the plot's own line of text. */
-const HIGHEST = 32;
-const STEP = 4;
-
-/** The highest place in the plot at which messages of this height cover the fewest nodes. */
-function clearestTop(height: number): number {
-  const plot = currentPlot();
-  const handles = visibleHandles(plot, heardState().bands, currentSelection().primary).filter(
-    ({ x }) => Math.abs(x - plot.width / 2) < TOAST_WIDTH / 2 + REACH,
-  );
-  const covered = (top: number) =>
-    handles.filter(({ y }) => y > top - REACH && y < top + height + REACH).length;
-  let best = 0;
-  for (let top = STEP; top + height <= plot.height; top += STEP) {
-    if (covered(top) < covered(best) + (top <= HIGHEST ? 1 : 0)) best = top;
-  }
-  return best;
+interface LayoutProps {
+  layout: Layout;
 }
 
-/** Toasts and the first band's hint, on the plot, where they cover no button. */
-export function GraphMessages({ aboveBandBar }: { aboveBandBar: boolean }) {
-  const { t } = useTranslation('bars');
-  const plotHeight = useGraphStore((graph) => graph.height);
+/** The Tools tray would hide a message, so it is the worst place of all. */
+function trayObstacle(layout: Layout, plot: Plot): Obstacle {
+  const [{ graph }, tray] = [layout, trayBox(layout)];
+  const left = tray.left - graph.left - PLOT_GUTTER;
+  const top = tray.top - (graph.top + graph.height - TOUCH - plot.height);
+  const cost = HIDING_COST.message;
+  return { left, right: left + tray.width, top, bottom: top + tray.height, cost };
+}
+
+/** Each new message looks for a place, and then stays there while the plot does. */
+const PlacedToasts = memo(function PlacedToasts({ plot, layout }: PlotProps & LayoutProps) {
   const [height, setHeight] = useState(0);
-  // Each new message looks for a place, and then stays there.
-  useNoticeStore((store) => store.notices);
+  const onPlot = useObstacles(plot);
+  const toolsOpen = useViewStore((view) => view.toolsOpen);
+  const obstacles = () => [...onPlot(), ...(toolsOpen ? [trayObstacle(layout, plot)] : [])];
+  const notices = useNoticeStore((store) => store.notices);
+  const box = { width: TOAST_WIDTH, height: Math.max(height, TOUCH) };
+  return (
+    <Toasts
+      style={{ top: notices.length > 0 ? placeMessages(box, plot, obstacles()) : 0 }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    />
+  );
+});
+
+/** Toasts and the first band's hint, on the plot, where they cover no button. */
+export function GraphMessages({ layout }: LayoutProps) {
+  const { t } = useTranslation('bars');
+  const plot = usePlot();
   // The read-out needs the room.
   const opacity = useDragging() ? 0 : 1;
-  const hinting = useHarmonicHint() && aboveBandBar;
+  const { graph, bandBar } = layout;
+  const hinting = useHarmonicHint() && bandBar?.top === graph.top + graph.height;
   return (
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 bottom-touch"
-      style={{ height: plotHeight, opacity }}
+      style={{ height: plot.height, opacity }}
     >
       {hinting && (
         <View
@@ -59,10 +73,7 @@ export function GraphMessages({ aboveBandBar }: { aboveBandBar: boolean }) {
           </Label>
         </View>
       )}
-      <Toasts
-        style={{ top: clearestTop(Math.max(height, TOUCH)) }}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      />
+      <PlacedToasts plot={plot} layout={layout} />
     </View>
   );
 }

@@ -57,7 +57,7 @@ function Parts({ room }: { room: Size }) {
       </Place>
       <Place box={graph}>
         {GRAPH}
-        <GraphMessages aboveBandBar={bandBar?.top === graph.top + graph.height} />
+        <GraphMessages layout={layout} />
       </Place>
       <Place box={bandBar}>
         <BandBar width={bandBar?.width ?? room.width} />

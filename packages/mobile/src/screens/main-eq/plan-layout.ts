@@ -39,6 +39,8 @@ export interface Situation {
   hasTransport: boolean;
   hasResonator: boolean;
   panelsOpen: boolean;
+  /** The graph is zoomed, in a room that `isCramped`. */
+  crampedZoom?: boolean;
   /** The resonator's keyboard, and whether it was opened after the other panels. */
   keyboard: 'closed' | 'behind' | 'front';
 }
@@ -51,6 +53,12 @@ const KEYBOARD_HEIGHT = 320;
 /** The note strip, and a plot in which a node can still be dragged. */
 const LEAST_GRAPH_HEIGHT = 150;
 const TRAY_WIDTH = 400;
+const TRAY_HEIGHT = 4 * TOUCH + 16;
+/** The band's bar with its type, its main values and Delete, and with Solo too. */
+const BAND_BAR = { least: 320, withSolo: 372 };
+
+/** On the smallest phones a zoomed plot gets 60% of the height only if the band's bar gives way. */
+export const isCramped = ({ width, height }: Size): boolean => width < 375 && height < 667;
 
 /** Cuts boxes off the edges of a room. `rest` is what is left. */
 function cutter(room: Box) {
@@ -122,7 +130,7 @@ const keyboardBelow = (screen: Cutter) => () =>
 
 /** One fixed row of tabs, with the band's bar or the panels above it. */
 function upright(situation: Situation, screen: Cutter): Layout {
-  const { room, hasTransport, hasResonator } = situation;
+  const { room, hasTransport, hasResonator, crampedZoom } = situation;
   const short = room.height < 740;
   const row = short ? TOUCH : ROW;
   const toolbar = screen.top(short ? TOUCH : 48);
@@ -137,7 +145,7 @@ function upright(situation: Situation, screen: Cutter): Layout {
   return {
     toolbar: editBar(toolbar, [...editItems(room.width - TOUCH), 'more']),
     tabs: tabBar(tabs, ['key', ...panelItems(hasResonator), 'tools', 'zoom']),
-    bandBar: dock.panels || dock.keyboard ? undefined : screen.bottom(row),
+    bandBar: dock.panels || dock.keyboard || crampedZoom ? undefined : screen.bottom(row),
     graph: screen.rest,
     ...dock,
     transport,
@@ -154,9 +162,7 @@ function low(situation: Situation, screen: Cutter): Layout {
   const keyInTabs = tabsOnTop || hasTransport;
   const tabsWidth = tabsOnTop ? Math.min(368, room.width - 320) : keyInTabs ? 280 : 188;
   const tabs = (tabsOnTop ? top : bottom).right(tabsWidth);
-  const transportWidth = tabsOnTop
-    ? Math.max(300, Math.round(0.46 * room.width) - 16)
-    : room.width - 320;
+  const transportWidth = room.width - (room.width >= 780 ? BAND_BAR.withSolo : BAND_BAR.least);
   const transport = hasTransport ? (tabsOnTop ? bottom : top).right(transportWidth) : undefined;
   const tray = trayIn(screen.rest, tabsOnTop ? 'top' : 'bottom');
   const dockWidth = room.width >= 700 ? 320 : 288;
@@ -255,3 +261,7 @@ export function planLayout(situation: Situation): Layout {
 
 export const shows = ({ toolbar, tabs }: Layout, item: BarItem): boolean =>
   toolbar.items.includes(item) || tabs.items.includes(item);
+
+/** What the open Tools tray covers, at its fullest. */
+export const trayBox = ({ tray: { from, ...room } }: Layout): Box =>
+  cutter(room)[from](TRAY_HEIGHT);

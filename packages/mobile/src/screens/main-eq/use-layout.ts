@@ -1,15 +1,17 @@
 import { hasResonator } from '@musical-eq/core';
 import { useEffect, useMemo } from 'react';
 import { usePlayerParts } from '../../components/player-parts';
+import { useGraphStore } from '../../stores/graph-store';
 import { useHeard } from '../../stores/heard-state';
 import { closePanel, useViewStore } from '../../stores/view-store';
 import type { Size } from '../../theme/device';
-import { planLayout } from './plan-layout';
+import { isCramped, planLayout } from './plan-layout';
 
 export function useLayout(room: Size) {
   const hasTransport = usePlayerParts().Transport !== undefined;
   const resonates = useHeard(({ bands }) => hasResonator(bands));
   const panelsOpen = useViewStore(({ openPanels }) => openPanels.some((name) => name !== 'play'));
+  const crampedZoom = useGraphStore(({ zoomLayout }) => zoomLayout && isCramped(room));
   const keyboard = useViewStore(({ openPanels }) => {
     if (!openPanels.includes('play')) return 'closed';
     return openPanels.at(-1) === 'play' ? 'front' : 'behind';
@@ -20,7 +22,15 @@ export function useLayout(room: Size) {
   }, [resonates, keyboard]);
 
   return useMemo(
-    () => planLayout({ room, hasTransport, hasResonator: resonates, panelsOpen, keyboard }),
-    [room, hasTransport, resonates, panelsOpen, keyboard],
+    () =>
+      planLayout({
+        room,
+        hasTransport,
+        hasResonator: resonates,
+        panelsOpen,
+        keyboard,
+        crampedZoom,
+      }),
+    [room, hasTransport, resonates, panelsOpen, keyboard, crampedZoom],
   );
 }

@@ -24,6 +24,7 @@ import type { PlotProps } from './use-plot';
 
 const LINE = 14;
 const ROOT_LABEL_WIDTH = 20;
+export const AXIS_LABELS_HEIGHT = 36;
 
 /** It keeps to its line through a pinch, which hides the other labels. */
 function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {

@@ -24,7 +24,7 @@ export const InKeyShare = memo(function InKeyShare() {
 
   if (shareBefore === undefined) return null;
   return (
-    <View testID="in-key-share" className="flex-row items-center">
+    <View testID="in-key-share" className="flex-row items-center rounded-md bg-well">
       <Label size="value" tone="muted">
         {`${t('inKey')} `}
         <Label size="value">{percent(shareBefore)}</Label>

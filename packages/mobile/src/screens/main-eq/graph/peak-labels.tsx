@@ -8,7 +8,7 @@ import {
   songPeaks,
   visibleHandles,
 } from '@musical-eq/core';
-import { useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, TextGrowth } from '../../../components/label';
@@ -27,7 +27,7 @@ const NARROW_Q = 16;
 const widthOf = (text: string) => Math.max(PEAK_LABEL_SIZE, 18 + 6.5 * text.length);
 
 /** The peaks that the frozen or the whole-song spectrum names, placed clear of the handles. */
-function usePeaks({ plot }: PlotProps) {
+export function usePeaks({ plot }: PlotProps) {
   const { t } = useTranslation('plot');
   const scale = useScale();
   const bands = useRestingBands();
@@ -60,18 +60,23 @@ function goToPeak(freqHz: number) {
   else createBand({ freqHz, q: NARROW_Q });
 }
 
-/** The names, and the lines to their peaks. They lie under the nodes. */
+/** The names, and plain lines to their peaks, which show on either tint. They lie under the nodes. */
 export function PeakNames({ plot }: PlotProps) {
   const peaks = usePeaks({ plot });
   return (
     <Sliding plot={plot}>
       <TextGrowth value={1}>
-        {peaks.map(({ freqHz, y, tip, inKey }) => (
-          <View
-            key={freqHz}
-            className={`absolute w-px ${inKey ? 'bg-key' : 'bg-off-key'}`}
-            style={{ left: tip.x - 0.5, top: Math.min(y, tip.y), height: Math.abs(tip.y - y) }}
-          />
+        {peaks.map(({ freqHz, y, tip }) => (
+          <Fragment key={freqHz}>
+            <View
+              className="absolute w-px bg-ink opacity-70"
+              style={{ left: tip.x - 0.5, top: Math.min(y, tip.y), height: Math.abs(tip.y - y) }}
+            />
+            <View
+              className="absolute h-[7px] w-[7px] rounded-full border border-well bg-ink"
+              style={{ left: tip.x - 3.5, top: tip.y - 3.5 }}
+            />
+          </Fragment>
         ))}
         {peaks.map(({ freqHz, x, y, width, text, inKey }) => (
           <View

@@ -6,12 +6,14 @@ import { useHeard } from '../../../stores/heard-state';
 import { InKeyShare } from './in-key-share';
 import type { PlotProps } from './use-plot';
 
-/** The plot's width from which the spectrum's legend fits beside the in-key share. */
-const ROOM_FOR_BOTH = 270;
+/** Two lines. */
+export const LEGEND_HEIGHT = 36;
+/** The plot's width from which the spectrum's legend fits beside the in-key share, in large text too. */
+const ROOM_FOR_BOTH = 300;
 
 function Entry({ swatches, children }: { swatches: string[]; children: string }) {
   return (
-    <View className="flex-row items-center gap-1">
+    <View testID="legend-entry" className="flex-row items-center gap-1">
       <View className="flex-row">
         {swatches.map((swatch) => (
           <View key={swatch} className={swatch} />
@@ -35,7 +37,7 @@ export const PlotLegend = memo(function PlotLegend({ plot }: PlotProps) {
         <InKeyShare />
         <View aria-hidden className="flex-1 items-end gap-1.5 pt-0.5">
           {anyBand && plot.width >= ROOM_FOR_BOTH && (
-            <View className="flex-row gap-2">
+            <View className="flex-row gap-2 rounded-md bg-well pl-1">
               <Entry swatches={['h-2 w-2 bg-spectrum-before']}>{t('before')}</Entry>
               <Entry swatches={['h-2 w-1 bg-key-fill', 'h-2 w-1 bg-off-key-fill']}>
                 {t('after')}
@@ -43,7 +45,7 @@ export const PlotLegend = memo(function PlotLegend({ plot }: PlotProps) {
             </View>
           )}
           {split && (
-            <View className="flex-row gap-2">
+            <View className="flex-row gap-2 rounded-md bg-well pl-1">
               <Entry swatches={['h-0.5 w-3 bg-chosen']}>{t('graph:channels.mid')}</Entry>
               <Entry swatches={['h-0.5 w-3 bg-side']}>{t('graph:channels.side')}</Entry>
             </View>

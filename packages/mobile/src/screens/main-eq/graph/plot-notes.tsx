@@ -8,11 +8,14 @@ import { useHeard, useScale } from '../../../stores/heard-state';
 import { useListeningStore } from '../../../stores/listening-store';
 import { useSpectrumStore } from '../../../stores/spectrum-store';
 import { useViewStore } from '../../../stores/view-store';
+import { LEGEND_HEIGHT } from './plot-legend';
 
-/** The empty graph's hint, and whatever makes the sound differ from the curve. */
-export const PlotNotes = memo(function PlotNotes() {
+/** The room for a line of notes. */
+export const NOTE_HEIGHT = 30;
+
+/** Whatever makes the sound differ from the curve. */
+export function usePlotNotes(): string[] {
   const { t } = useTranslation(['graph', 'common', 'plot']);
-  const empty = useHeard((state) => state.bands.length === 0);
   const bypass = useHeard((state) => state.bypass);
   const numbers = useHeard((state) =>
     state.bands.flatMap((band) => (isSoloed(band) ? [band.index + 1] : [])).join(', '),
@@ -22,17 +25,26 @@ export const PlotNotes = memo(function PlotNotes() {
   const unanalysed = useAnalysisStore((analysis) => inputSummary(analysis) === null);
   const noNotes = !useScale().notes.includes(true);
   const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
-  const notes = [
+  return [
     bypass && t('bypassed'),
     delta && !bypass && t('plot:delta'),
     numbers !== '' && !bypass && t('soloing', { numbers }),
     wholeSong && unanalysed && t('plot:notAnalysed'),
     noNotes && !keyPanelWarns && t('common:emptyScale'),
   ].filter((note) => note !== false);
+}
 
+/** Those notes, and the empty graph's hint. */
+export const PlotNotes = memo(function PlotNotes() {
+  const { t } = useTranslation('graph');
+  const empty = useHeard((state) => state.bands.length === 0);
+  const notes = usePlotNotes();
   return (
     <View pointerEvents="none" className="absolute inset-0 items-center">
-      <View className="absolute inset-x-3 top-8 flex-row flex-wrap justify-center gap-1.5">
+      <View
+        className="absolute inset-x-3 flex-row flex-wrap justify-center gap-1.5"
+        style={{ top: LEGEND_HEIGHT }}
+      >
         {notes.map((note) => (
           <View key={note} className="rounded-full border border-track bg-raised px-3 py-1">
             <Label size="pill">{note}</Label>

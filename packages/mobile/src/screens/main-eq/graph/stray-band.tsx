@@ -1,14 +1,18 @@
-import { findBand, NODE_RADIUS, xOfHz } from '@musical-eq/core';
+import { findBand, NODE_RADIUS, xOfHz, type Plot } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/pill';
 import { useHeard } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
+import { TOUCH } from '../../../theme/theme';
 import { focusBand } from './nudge-band';
+import { LEGEND_HEIGHT } from './plot-legend';
 import type { PlotProps } from './use-plot';
 
-/** Points to the selected band when it is out of view, and pans there on a tap. */
-export function StrayBand({ plot }: PlotProps) {
-  const { t } = useTranslation('graph');
+/** The button's width. */
+export const STRAY_BUTTON = 60;
+
+/** The selected band if it is out of view, with the centre of the button that points to it. */
+export function useStrayBand(plot: Plot) {
   const index = useViewStore((view) => view.selection.primary);
   const side = useHeard((state) => {
     const band = findBand(state, index);
@@ -16,13 +20,24 @@ export function StrayBand({ plot }: PlotProps) {
     return x < -NODE_RADIUS ? 'left' : x > plot.width + NODE_RADIUS ? 'right' : null;
   });
   if (index === null || !side) return null;
+  const x = side === 'left' ? STRAY_BUTTON / 2 : plot.width - STRAY_BUTTON / 2;
+  return { index, icon: `arrow-${side}` as const, x, y: LEGEND_HEIGHT + TOUCH / 2 };
+}
+
+/** Points to the selected band when it is out of view, and pans there on a tap. */
+export function StrayBand({ plot }: PlotProps) {
+  const { t } = useTranslation('graph');
+  const stray = useStrayBand(plot);
+  if (!stray) return null;
+  const { index, icon, x, y } = stray;
   return (
     <Pill
       primary
-      icon={`arrow-${side}`}
+      icon={icon}
       label={`${index + 1}`}
       aria-label={t('showBand', { number: index + 1 })}
-      className={`absolute top-4 ${side === 'left' ? 'left-1' : 'right-8'}`}
+      className="absolute"
+      style={{ left: x - STRAY_BUTTON / 2, top: y - TOUCH / 2, width: STRAY_BUTTON }}
       onPress={() => focusBand(index)}
     />
   );
