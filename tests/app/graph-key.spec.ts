@@ -189,7 +189,7 @@ test('a pinch keeps the drawing under the nodes, and names the keys at its end',
 }) => {
   await app.open({ state: stateWith([{ freqHz: 632, gainDb: 12, q: 30 }]) });
   await app.touch.tap(await graph.node());
-  const spot = await graph.at(0.45, 0.8);
+  const spot = await graph.at(0.48, 0.8);
   await app.touch.down(offset(spot, -20), offset(spot, 20));
   for (const half of [35, 40, 70, 62, 130]) {
     await app.touch.move([offset(spot, -half), offset(spot, half)], 2);
