@@ -16,7 +16,6 @@ const DETENT = 0.005;
 
 /** From 0 to 1. */
 export function positionOf(value: number, { min, max, log }: SliderRange): number {
-  'worklet';
   const position = log ? Math.log(value / min) / Math.log(max / min) : (value - min) / (max - min);
   return Math.min(1, Math.max(0, position || 0));
 }

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useRedraw } from '../hooks/use-redraw';
+import type { ChangeSource } from '../services/frame-loop';
 import { usePalette, type Tone } from '../theme/theme';
-import { OWN_LAYER } from './live/live';
+import { useLive } from './live/live';
+import { LiveSlide } from './live/live-slide';
 import { positionOf, type SliderRange } from './slider-range';
 
 export const THUMB = 18;
 
-function percent(fraction: number) {
-  'worklet';
-  return `${(100 * fraction).toFixed(2)}%` as `${number}%`;
+/** A number that may change on every frame. */
+export interface LiveNumber {
+  get: () => number;
+  onChange: ChangeSource;
 }
 
 interface SliderTrackProps {
-  value: SharedValue<number>;
+  value: LiveNumber;
   range: SliderRange;
   held: boolean;
   marks?: ReactNode;
@@ -24,31 +27,34 @@ interface SliderTrackProps {
 export function SliderTrack({ value, range, held, marks, tone = 'chosen' }: SliderTrackProps) {
   const palette = usePalette();
   const paint = { backgroundColor: palette[tone] };
-  const from = positionOf(range.origin ?? range.min, range);
-  const fill = useAnimatedStyle(() => {
-    const to = positionOf(value.get(), range);
-    return {
-      transform: [{ translateX: percent((from + to - 1) / 2) }, { scaleX: Math.abs(to - from) }],
-    };
+  const [fill, thumb] = [useLive<number>(), useLive<number>()];
+  let shown: number | undefined;
+  useRedraw(value.onChange, () => {
+    const position = positionOf(value.get(), range);
+    if (position === shown) return;
+    shown = position;
+    fill.current?.(position);
+    thumb.current?.(position);
   });
-  const thumb = useAnimatedStyle(() => ({
-    transform: [{ translateX: percent(positionOf(value.get(), range) - 1) }],
-  }));
   return (
     <>
       <View style={[styles.rail, { backgroundColor: palette.track }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, OWN_LAYER, paint, fill]} />
+        <LiveSlide
+          ref={fill}
+          from={positionOf(range.origin ?? range.min, range)}
+          style={[styles.rail, paint]}
+        />
       </View>
       {marks ? <View style={styles.span}>{marks}</View> : null}
-      <Animated.View style={[styles.span, OWN_LAYER, thumb]}>
+      <LiveSlide ref={thumb} style={styles.span}>
         <View style={[styles.thumb, paint, held && styles.held]} />
-      </Animated.View>
+      </LiveSlide>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { height: 4, borderRadius: 2, overflow: 'hidden' },
+  rail: { height: 4, borderRadius: 2 },
   span: { position: 'absolute', top: 0, bottom: 0, left: THUMB / 2, right: THUMB / 2 },
   thumb: {
     position: 'absolute',

@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
-import { makeMutable } from 'react-native-reanimated';
 import { Slider } from './slider';
 import { THUMB } from './slider-track';
 
@@ -16,7 +15,7 @@ function mount(value, range) {
     <Slider
       label="Level"
       value={value}
-      liveValue={makeMutable(value)}
+      liveValue={{ get: () => value, onChange: () => () => undefined }}
       valueText="Loud"
       range={range}
       onBegin={() => calls.push('begin')}

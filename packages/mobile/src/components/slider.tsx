@@ -1,10 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
 import { TOUCH, type Tone } from '../theme/theme';
 import { adjustableProps, type Adjustable } from './adjustable';
-import { SliderTrack, THUMB } from './slider-track';
+import { SliderTrack, THUMB, type LiveNumber } from './slider-track';
 import { positionOf, valueAt } from './slider-range';
 import { useSideDrag } from './use-side-drag';
 
@@ -13,7 +12,7 @@ interface SliderProps extends Adjustable {
   onBegin?: () => void;
   onEnd?: () => void;
   /** Moves the thumb, with no render. `value` serves screen readers, and may lag behind. */
-  liveValue: SharedValue<number>;
+  liveValue: LiveNumber;
   /** Drawn over the track, in a box from the lowest value (left: 0%) to the highest (100%). */
   marks?: ReactNode;
   /** The colour of the fill and the thumb. */

@@ -1,9 +1,11 @@
 import type { PluginState } from '@musical-eq/core';
 import { useEffect, useRef, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import type { LiveNumber } from '../../components/slider-track';
 import { watchingFrames, yielding } from '../../services/frame-throttle';
 import { createQuietTimer } from '../../services/quiet-timer';
 import { heardState, onHeardChange } from '../../stores/heard-state';
+
+const onEdit = yielding(onHeardChange);
 
 /**
  * Follows a number of the state that a drag may change on every frame. `live` has each value with
@@ -11,7 +13,6 @@ import { heardState, onHeardChange } from '../../stores/heard-state';
  */
 export function useLiveValue(read: (state: PluginState) => number | undefined) {
   const [settled, setSettled] = useState(() => read(heardState()) ?? NaN);
-  const live = useSharedValue(settled);
   const reader = useRef(read);
 
   useEffect(() => {
@@ -20,17 +21,18 @@ export function useLiveValue(read: (state: PluginState) => number | undefined) {
     const follow = () => {
       const value = reader.current(heardState());
       if (value === undefined || value === latest) return;
-      live.set((latest = value));
+      latest = value;
       if (!timer.isWaiting()) setSettled(value);
       timer.poke();
     };
     follow();
-    const unsubscribe = yielding(onHeardChange)(follow);
+    const unsubscribe = onEdit(follow);
     return () => {
       timer.cancel();
       unsubscribe();
     };
-  }, [live]);
+  }, []);
 
+  const live: LiveNumber = { get: () => read(heardState()) ?? settled, onChange: onEdit };
   return { live, settled };
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { BOXED_TEXT_GROWTH, TextGrowth } from '../../components/label';
+import { OWN_LAYER } from '../../components/live/live';
 import { usePlayerParts } from '../../components/player-parts';
 import { SafeScreen } from '../../components/safe-screen';
 import { BandBar } from '../../panels/band/band-bar';
@@ -82,12 +83,13 @@ function Parts({ room }: { room: Size }) {
 /** One element, so that a new layout doesn't render the graph before it has its new size. */
 const GRAPH = <EqGraph />;
 
+/** In a layer of its own, a part that holds still costs a browser less in each frame of a drag. */
 function Place({ box, children }: { box?: Box; children: ReactNode }) {
   return (
     <View
       aria-hidden={!box}
       className={`absolute ${box ? '' : 'web:hidden'}`}
-      style={box ?? NOWHERE}
+      style={[box ?? NOWHERE, OWN_LAYER]}
     >
       {children}
     </View>
