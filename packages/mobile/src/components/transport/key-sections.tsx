@@ -5,25 +5,24 @@ import { keyName } from '../../locales/key-name';
 import { useHeard } from '../../stores/heard-state';
 import { useSongStore } from '../../stores/song-store';
 import { Label, TextGrowth } from '../label';
-import { xOfSec, type TimeAxis } from './time-axis';
+import { uncrowded, xOfSec, type TimeAxis } from './time-axis';
 
 const POINTS_PER_LETTER = 6.5;
 
 export const sectionName = ({ label, scale }: ScaleSlot): string => label || keyName(scale);
 
 /** The stretches of the track that each play one slot. None while its key is not known. */
-function useSections(durationSec: number) {
+function useSections(axis: TimeAxis) {
   const { timeline, activeSlot, keySource } = useSongStore();
   if (timeline.length === 0 && keySource === 'default') return [];
   const opening = { atSec: 0, slot: timeline.length > 0 ? 0 : activeSlot };
-  const starts = timeline[0]?.atSec === 0 ? timeline : [opening, ...timeline];
-  return starts
-    .filter(({ atSec }) => atSec <= durationSec)
-    .map((start, at) => ({
-      ...start,
-      endSec: starts[at + 1]?.atSec ?? durationSec,
-      isChange: start !== opening,
-    }));
+  const all = timeline[0]?.atSec === 0 ? timeline : [opening, ...timeline];
+  const starts = uncrowded(axis, all);
+  return starts.map((start, at) => ({
+    ...start,
+    endSec: starts[at + 1]?.atSec ?? axis.durationSec,
+    isChange: start !== opening,
+  }));
 }
 
 /** Each section's name above the waveform, shortened to its root if need be, and a line below. */
@@ -33,7 +32,7 @@ export function KeySections({ axis }: { axis: TimeAxis }) {
   const heardSlot = useHeard((state) => state.activeSlot);
   return (
     <TextGrowth value={1}>
-      {useSections(axis.durationSec).map(({ atSec, endSec, slot, isChange }) => {
+      {useSections(axis).map(({ atSec, endSec, slot, isChange }) => {
         const { scale } = slots[slot];
         const left = xOfSec(axis, atSec);
         const width = Math.max(2, xOfSec(axis, endSec) - left - 2);

@@ -4,7 +4,7 @@ import { useSongStore } from '../../stores/song-store';
 import { moveChange } from '../../stores/timeline-actions';
 import { TOUCH } from '../../theme/theme';
 import { sectionName } from './key-sections';
-import { xOfSec, type TimeAxis } from './time-axis';
+import { uncrowded, xOfSec, type TimeAxis } from './time-axis';
 import { TimeMarker } from './time-marker';
 
 /** A border stops this far from its neighbours, so sections keep their order. */
@@ -15,12 +15,14 @@ interface SectionBordersProps {
   onPreview: (atSec: number | null) => void;
 }
 
-/** A knob above each key change. */
+/** A knob above each key change that has room for one. The timeline's list has them all. */
 export function SectionBorders({ axis, onPreview }: SectionBordersProps) {
   const { t } = useTranslation('seek');
   const { timeline, scaleSlots } = useSongStore();
-  return timeline.map(({ atSec, slot }, at) => {
-    if (atSec === 0 || atSec > axis.durationSec) return null;
+  return uncrowded(axis, timeline).map((change) => {
+    const { atSec, slot } = change;
+    const at = timeline.indexOf(change);
+    if (atSec === 0) return null;
     const min = (timeline[at - 1]?.atSec ?? 0) + SHORTEST_SECTION_SEC;
     const max = (timeline[at + 1]?.atSec ?? axis.durationSec) - SHORTEST_SECTION_SEC;
     return (
