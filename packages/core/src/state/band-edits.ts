@@ -34,8 +34,6 @@ export function removeBands<S extends Eq>(eq: S, indices: readonly number[]): S 
   return bands.length === eq.bands.length ? eq : { ...eq, bands };
 }
 
-export const removeBand = <S extends Eq>(eq: S, index: number): S => removeBands(eq, [index]);
-
 /** Returns `eq` itself if no band changes. */
 function mapBands<S extends Eq>(eq: S, change: (band: Band) => Band): S {
   const bands = eq.bands.map(change);

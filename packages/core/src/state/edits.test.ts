@@ -9,7 +9,7 @@ describe('bands', () => {
     let state = eq.defaultState();
     for (let i = 0; i < 16; i++) state = eq.addBand(state, { freqHz: 100 * (i + 1) });
     expect(eq.addBand(state, {})).toBe(state);
-    state = eq.addBand(eq.removeBand(state, 4), { freqHz: 55 });
+    state = eq.addBand(eq.removeBands(state, [4]), { freqHz: 55 });
     expect(state.bands.map((band) => band.index)).toEqual([...Array(16).keys()]);
     expect(state.bands[4].freqHz).toBe(55);
   });

@@ -1,4 +1,12 @@
-import { findBand, LIMITS, updateBand, updateMaster, type Band, type Eq } from '../../state';
+import {
+  findBand,
+  isResonator,
+  LIMITS,
+  updateBand,
+  updateMaster,
+  type Band,
+  type Eq,
+} from '../../state';
 import { tuneResonator } from './resonator-ring';
 
 /** Peaks that stand less than this over their floor colour the sound, but don't replace it. */
@@ -19,6 +27,9 @@ export function setRingTime<S extends Eq>(eq: S, index: number, ringSec: number)
 export const isTooMildToSing = ({ inKeyGainDb, outKeyGainDb }: Band): boolean =>
   inKeyGainDb - outKeyGainDb < LEAST_SINGING_DEPTH_DB;
 
-/** Gives a resonator a clear ring, over as wide a range as it can have. */
-export const makeResonatorSing = <S extends Eq>(eq: S, index: number): S =>
-  setRingTime(updateBand(eq, index, { q: LIMITS.q.min }), index, SINGING_RING_SEC);
+/** Gives a resonator a clear ring, over as wide a range as it can have. Other types stay. */
+export function makeResonatorSing<S extends Eq>(eq: S, index: number): S {
+  const band = findBand(eq, index);
+  if (!band || !isResonator(band)) return eq;
+  return setRingTime(updateBand(eq, index, { q: LIMITS.q.min }), index, SINGING_RING_SEC);
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildScale, describePitch } from '../../music';
-import { defaultDynamics, readState, removeBand, updateBand } from '../../state';
+import { defaultDynamics, readState, removeBands, updateBand } from '../../state';
 import { anyState, stateWith } from '../../testing/states';
 import { distance, FULL_VIEW, hzAt, REACH, selectionOf, viewAround, viewRangeHz } from '..';
 import { fakeGraph } from '../testing/fake-graph';
@@ -166,7 +166,7 @@ describe('tapping', () => {
     const graph = fakeGraph(stateWith([{}, {}, {}, {}]));
     const spot = graph.at(0);
     graph.tap(spot);
-    graph.state = updateBand(removeBand(graph.state, 1), 2, { freqHz: 100 });
+    graph.state = updateBand(removeBands(graph.state, [1]), 2, { freqHz: 100 });
     const order = [0, 1, 2].map(() => (graph.tap(spot), graph.selection.primary));
     expect(order).toEqual([3, 0, 3]);
   });

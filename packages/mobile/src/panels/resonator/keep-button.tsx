@@ -12,7 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/pill';
 import { heardScale, useHeard } from '../../stores/heard-state';
 import { notify } from '../../stores/notice-store';
+import { notifyWithUndo } from '../../stores/offer-undo';
 import { editKeys } from '../../stores/song-actions';
+import { currentSong } from '../../stores/song-store';
 import { slotName } from '../key/slot-name';
 import { Picker } from '../parts/picker';
 import { areSameNotes, useHeldNotesStore } from './held-notes';
@@ -33,12 +35,11 @@ export function KeepButton() {
   const slots = useHeard((state) => state.scaleSlots);
 
   function keep(kept: ScaleSlot) {
-    const before = slots[kept.slot];
+    const song = currentSong();
     fillSlot(kept);
-    notify(t('play.kept', { number: kept.slot + 1, name: kept.label }), 'info', {
-      label: t('play.undo'),
-      run: () => fillSlot(before),
-    });
+    const message = t('play.kept', { number: kept.slot + 1, name: kept.label });
+    if (song === currentSong()) notify(message);
+    else notifyWithUndo(message, () => fillSlot(song.scaleSlots[kept.slot]));
   }
 
   return (

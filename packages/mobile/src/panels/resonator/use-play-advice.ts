@@ -2,12 +2,12 @@ import { findBand, isResonator, isTooMildToSing, makeResonatorSing } from '@musi
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { onMeters } from '../../services/audio/frames';
+import { isSilent } from '../../services/audio/meter-model';
 import { editEq } from '../../stores/eq-actions';
 import { heardState } from '../../stores/heard-state';
 import { useListeningStore } from '../../stores/listening-store';
-import { notify } from '../../stores/notice-store';
+import { notify, type NoticeAction } from '../../stores/notice-store';
 
-const SILENCE_DB = -90;
 const LONGEST_GAP_MS = 2000;
 
 /** When a note is played and can't be heard well, says why. Each cause is told once. */
@@ -29,15 +29,15 @@ export function usePlayAdvice(index: number) {
 
     const stops = [
       onMeters(({ input }) => {
-        if (Math.max(...input.peakDb) > SILENCE_DB) lastSoundMs = Date.now();
+        if (!isSilent(input)) lastSoundMs = Date.now();
       }),
       useListeningStore.subscribe(({ heldNotes }, before) => {
         const cause = heldNotes?.length && heldNotes !== before.heldNotes && findCause();
         if (!cause || told.has(cause)) return;
         told.add(cause);
         const run = () => editEq((eq) => makeResonatorSing(eq, index));
-        const action = cause === 'mild' ? { label: t('play.makeItSing'), run } : undefined;
-        notify(t(`play.${cause}`), 'info', action);
+        const sing: NoticeAction = { label: t('play.makeItSing'), run, topic: 'eq' };
+        notify(t(`play.${cause}`), 'info', cause === 'mild' ? sing : undefined);
       }),
     ];
     return () => stops.forEach((stop) => stop());

@@ -1,9 +1,7 @@
 // Copies of opened songs, in the cache folder, which the system may empty.
 import { Directory, File, Paths } from 'expo-file-system';
 import { readersOf } from './local-file';
-import type { PickedFile } from './types';
-
-type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
+import type { FileIdentity, PickedFile } from './types';
 
 const folder = () => new Directory(Paths.cache, 'songs');
 

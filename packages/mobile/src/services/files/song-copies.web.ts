@@ -1,8 +1,6 @@
 // Copies of opened songs, in the browser's Cache Storage, which it may empty.
 import { fromBrowserFile } from './browser-file';
-import type { PickedFile } from './types';
-
-type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
+import type { FileIdentity, PickedFile } from './types';
 
 const openCache = async () => caches.open('musical-eq-songs');
 

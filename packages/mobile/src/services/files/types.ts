@@ -34,3 +34,6 @@ export const FILE_TYPES = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
   wav: { mimeType: 'audio/wav', UTI: 'com.microsoft.waveform-audio' },
 };
+
+/** What tells one song's file from another's. */
+export type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
