@@ -16,8 +16,6 @@ const PERIODS_PER_FLUSH = 8;
 
 const WRITERS = { bands: writePlain, regions: writeRegion, crossover: writeCrossover };
 
-const twice = <T>(create: () => T): [T, T] => [create(), create()];
-
 /**
  * Band processors in series. A chain of `regions` removes each band's region from the audio, which
  * is how solo is computed.
@@ -32,28 +30,27 @@ export class BandChain {
 
   /** Only a chain of `bands` has the large cascades that harmonic types need. */
   constructor(kind: keyof typeof WRITERS, bandCount: number, sampleRate: number) {
-    const solver = kind === 'bands' ? new PeakSolver(sampleRate) : null;
     const isRegion = kind === 'regions';
-    const plainCascade = () => {
-      const design = new PlainDesign(sampleRate, WRITERS[kind]);
-      return new BiquadCascade(
-        design,
+    const [plainTick, combTick] = [SHORTEST_TICK_SEC, LONGEST_TICK_SEC].map((seconds) =>
+      tickFrames(seconds, sampleRate),
+    );
+    let solver: PeakSolver | undefined;
+    const plain = () =>
+      new BiquadCascade(
+        new PlainDesign(sampleRate, WRITERS[kind]),
         isRegion,
-        tickFrames(SHORTEST_TICK_SEC, sampleRate),
+        plainTick,
         sampleRate,
       );
+    const comb = () => {
+      const design = new CombDesign((solver ??= new PeakSolver(sampleRate)));
+      return new BiquadCascade(design, false, combTick, sampleRate);
     };
-    const combTick = tickFrames(LONGEST_TICK_SEC, sampleRate);
-    this.processors = Array.from({ length: bandCount }, () => {
-      const comb =
-        solver &&
-        twice(() => new BiquadCascade(new CombDesign(solver), false, combTick, sampleRate));
-      return new BandProcessor(
-        { plain: twice(plainCascade), comb },
-        new Detector(sampleRate),
-        sampleRate,
-      );
-    });
+    const makers = { plain, comb: kind === 'bands' ? comb : null };
+    this.processors = Array.from(
+      { length: bandCount },
+      () => new BandProcessor(makers, new Detector(sampleRate), sampleRate),
+    );
   }
 
   get isIdle(): boolean {

@@ -10,15 +10,20 @@ const FADE_SEC = 0.03;
 
 const fadingAudio = createPeriod();
 
-/** Two cascades of each kind, so that one can fade into the other. */
-interface Cascades {
-  plain: [BiquadCascade, BiquadCascade];
+interface CascadeMakers {
+  plain: () => BiquadCascade;
   /** Null where the processor never plays a comb. */
-  comb: [BiquadCascade, BiquadCascade] | null;
+  comb: (() => BiquadCascade) | null;
 }
+
+/** Two cascades of a kind, so that one can fade into the other. */
+type Pair = [BiquadCascade, BiquadCascade];
 
 /** One band: its filter and its detector. It follows a new setting by glide or by crossfade. */
 export class BandProcessor {
+  /** Made when a band first needs them, so that a new engine doesn't hold up the audio thread. */
+  private plainPair: Pair | null = null;
+  private combPair: Pair | null = null;
   private target: Setting | null = null;
   private current: Setting | null = null;
   private cascade: BiquadCascade | null = null;
@@ -28,7 +33,7 @@ export class BandProcessor {
   private isMetered = false;
 
   constructor(
-    private readonly cascades: Cascades,
+    private readonly makers: CascadeMakers,
     private readonly detector: Detector,
     sampleRate: number,
   ) {
@@ -54,6 +59,7 @@ export class BandProcessor {
 
   setTarget(setting: Setting | null): void {
     if (!soundsTheSame(setting, this.target)) this.target = setting;
+    if (setting) this.cascadesFor(setting.band);
   }
 
   /** A metered band measures its region's level even while it has no dynamics. */
@@ -91,7 +97,7 @@ export class BandProcessor {
       this.fadingOut = cascade;
       this.fadeLeft = this.fadeFrames;
     }
-    return target !== null && this.cascadesFor(target.band) === this.cascades.comb;
+    return target !== null && this.cascadesFor(target.band) === this.combPair;
   }
 
   flushDenormals(): void {
@@ -125,8 +131,10 @@ export class BandProcessor {
     region.measure();
   }
 
-  private cascadesFor(band: Band): [BiquadCascade, BiquadCascade] {
-    return (isHarmonic(band.type) && this.cascades.comb) || this.cascades.plain;
+  private cascadesFor(band: Band): Pair {
+    const { plain, comb } = this.makers;
+    if (comb && isHarmonic(band.type)) return (this.combPair ??= [comb(), comb()]);
+    return (this.plainPair ??= [plain(), plain()]);
   }
 
   private startCascade(): void {
