@@ -1,5 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { MAX_RING_SEC } from '../../packages/audio/src/messages';
+import {
+  add,
+  atLevel,
+  drums,
+  piece,
+  RATE,
+} from '../../packages/core/src/analysis/key/testing/sounds';
 import { hasTestData, testData } from '../support/test-data';
 import { convert, decode, loudnessOf, tagsOf } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
@@ -193,4 +200,20 @@ test('a loud song through a harmonic bell keeps to the ceiling', async ({ host }
     const { truePeakDb } = loudnessOf(await host.export({ bits }));
     expect(Math.abs(truePeakDb + 1)).toBeLessThan(0.2);
   }
+});
+
+test('with auto gain, a loud song is exported at its own loudness, within the ceiling', async ({
+  host,
+}) => {
+  const mix = add(atLevel(piece(0, 'major', 2), -20), atLevel(drums(16), -24));
+  const song = wav(RATE, atLevel(mix, -11).map(Math.tanh));
+  await host.open(song);
+  const state = withBands({ type: 'lowCut', freqHz: 400, slopeDbOct: 48 });
+  const outLimiter = { enabled: true, ceilingDb: -2 };
+  host.setState(withMaster(state, { autoGain: true, outLimiter }));
+  const { integratedLufs, truePeakDb } = loudnessOf(await host.export());
+  expect(Math.abs(integratedLufs - loudnessOf(song).integratedLufs)).toBeLessThan(0.15);
+  expect(Math.abs(truePeakDb + 2)).toBeLessThan(0.2);
+  // Playback's limiter is made up for too, once the curve has rested.
+  await host.until(() => host.last('effect').effect.makeUpDb > 0.3);
 });

@@ -124,3 +124,15 @@ test('auto gain settles on live input, and the file keeps its own @realtime', as
   host.send({ type: 'live', enabled: false });
   await expect.poll(gainDb).toBeCloseTo(0, 1);
 });
+
+test('a resonator with auto gain is not loud before the input is known @realtime', async () => {
+  const { host } = await withMicrophone(wav(48_000, tone(440, -30, 10, 48_000)));
+  const state = withBands({ type: 'harmonicResonator', freqHz: 440, q: 0.3, inKeyGainDb: 18 });
+  host.setState({ ...state, master: { ...state.master, autoGain: true } });
+  await host.next('status', LIVE);
+  host.send(MONITOR);
+  await host.until(() => host.last('effect')?.effect);
+  await expectOutput(host, -30);
+  // A sine on a peak is the worst case. With no gain it would start 18 dB up.
+  expect(peakDb(host.output[0])).toBeLessThan(-30 + 7);
+});

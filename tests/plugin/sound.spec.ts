@@ -7,7 +7,7 @@ import {
   OUT_OF_KEY_DB,
   twoKeys,
 } from '../audio/support/sessions';
-import { sineDb, tone, withBands } from '../audio/support/sound';
+import { differenceDb, peakDb, sineDb, tone, withBands } from '../audio/support/sound';
 import { test } from './fixtures';
 
 const RATE = 48_000;
@@ -96,4 +96,16 @@ test('auto gain settles with no editor open @realtime', async ({ daw, page }) =>
   await page.evaluate('context.resume()');
   await daw.loop(sine(1000, -20, 1));
   await daw.expectOutput(-20);
+});
+
+test('a bounce with auto gain starts safely, settles, and is the same each time', async ({
+  daw,
+}) => {
+  const state = withBands({ type: 'harmonicResonator', freqHz: 440, q: 0.3, inKeyGainDb: 18 });
+  state.master.autoGain = true;
+  const project = { state, samples: sine(440, -30, 5) };
+  const output = await daw.bounce(project);
+  expect(peakDb(output)).toBeLessThan(-30 + 7);
+  expect(sineDb(between(output, 4.5, 5))).toBeCloseTo(-30, 0);
+  expect(differenceDb(output, await daw.bounce(project))).toBe(-Infinity);
 });

@@ -1,10 +1,8 @@
-import { createSongAnalyser, EqEffectMeter, hasSignal, summariseSong } from '@musical-eq/core';
+import { createSongAnalyser, EqEffectMeter, summariseSong } from '@musical-eq/core';
 import type { PluginState, SongAnalysis, SongSummary, TimelineChange } from '@musical-eq/core';
+import { LiveListener } from './live-listener';
 import { readBlocks, type Track } from './track/track';
 import type { Tap } from './worklet/wire';
-
-/** Live input is summed up after this many seconds of signal. The last summary holds. */
-const LIVE_SUMMARIES_SEC = [1, 2, 4, 8, 16, 30];
 
 /** A worker analyses one input, and then stays to measure states on it. */
 let meter: EqEffectMeter | undefined;
@@ -25,20 +23,13 @@ export function analyseLiveInput(
   sampleRate: number,
   onSummary: (summary: SongSummary) => void,
 ): void {
-  const analyser = createSongAnalyser(sampleRate);
-  const due = [...LIVE_SUMMARIES_SEC];
-  let heardSec = 0;
+  const listener = new LiveListener(sampleRate);
   taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
-    // Silence is left out, so that waiting for the music takes no memory.
-    if (!tap?.before.some(hasSignal)) return;
-    analyser.push(tap.before);
-    heardSec += tap.before[0].length / sampleRate;
-    if (heardSec < due[0]) return;
-    due.shift();
-    if (due.length === 0) taps.close();
-    onSummary(keep(analyser.result()));
+    const analysis = tap && listener.push(tap.before);
+    if (listener.isDone) taps.close();
+    if (analysis) onSummary(keep(analysis));
   };
 }
 
-export const measureEffect = (state: PluginState, timeline: TimelineChange[]) =>
-  meter?.measure(state, timeline) ?? null;
+export const measureEffect = (state: PluginState, timeline: TimelineChange[], isQuick: boolean) =>
+  meter?.measure(state, timeline, isQuick) ?? null;

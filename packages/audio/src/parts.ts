@@ -4,6 +4,7 @@ export { detectInLiveInput } from './detect';
 export { Analysis } from './host/analysis';
 export { Job } from './host/job';
 export { scriptUrl } from './host/scripts';
+export { LiveListener } from './live-listener';
 export { silentBlock } from './track/track';
 export { serveSpectrum } from './workers/serve-spectrum';
 export { Taps } from './worklet/taps';

@@ -9,14 +9,15 @@ export class EqualizerNode extends WamNode {
 
   constructor(module: WebAudioModule) {
     const context = module.audioContext;
+    const isOffline = 'startRendering' in context;
     super(module, {
       numberOfInputs: 2,
       outputChannelCount: [2],
       channelCount: 2,
       channelCountMode: 'explicit',
-      processorOptions: { isRunning: context.state === 'running' },
+      processorOptions: { isRunning: context.state === 'running', isOffline },
     });
-    this.session = new Session(this.port, context.sampleRate);
+    this.session = new Session(this.port, context.sampleRate, isOffline);
   }
 
   override async getState(): Promise<PluginState> {

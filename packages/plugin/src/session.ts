@@ -23,8 +23,10 @@ export class Session {
   constructor(
     private readonly processor: MessagePort,
     private readonly sampleRate: number,
+    isOffline: boolean,
   ) {
-    const source = { tracks: {}, isLive: true, sampleRate, threads: this };
+    // Offline, the processor listens for itself.
+    const source = { tracks: {}, isLive: !isOffline, sampleRate, threads: this };
     this.analysis = new Analysis(source, this, this.emit);
     this.analysis.followInput();
   }

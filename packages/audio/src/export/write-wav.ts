@@ -2,12 +2,14 @@ import { dbToGain, LoudnessMeter } from '@musical-eq/core';
 import type { ExportBits, ExportReport } from '../messages';
 import { readBlocks, type Block, type ReportProgress, type Track } from '../track/track';
 import { encodeWav, quantize } from './encode-wav';
-import { limitTruePeaks } from './true-peak-limiter';
+import { limitTruePeaks, measureMakeUpDb } from './true-peak-limiter';
 
 export interface WavOptions {
   bits: ExportBits;
   /** The output limiter's. Null if it is off or bypassed. */
   ceilingDb: number | null;
+  /** With auto gain, the limiter's loss is made up, but for what the master gains' boost adds to it. */
+  makeUp: { boostDb: number } | null;
 }
 
 export interface WavFile {
@@ -20,6 +22,13 @@ class Overload extends Error {}
 function exceeds(samples: Float32Array, limit: number): boolean {
   for (let i = 0; i < samples.length; i++) if (Math.abs(samples[i]) > limit) return true;
   return false;
+}
+
+async function* amplified(blocks: AsyncIterable<Block>, gain: number): AsyncGenerator<Block> {
+  for await (const block of blocks) {
+    for (const samples of block) for (let i = 0; i < samples.length; i++) samples[i] *= gain;
+    yield block;
+  }
 }
 
 async function write(
@@ -46,7 +55,7 @@ async function write(
  */
 export async function writeWav(
   segments: Track[],
-  { bits, ceilingDb }: WavOptions,
+  { bits, ceilingDb, makeUp }: WavOptions,
   report: ReportProgress,
 ): Promise<WavFile> {
   async function* blocksWithin(limit: number) {
@@ -66,12 +75,13 @@ export async function writeWav(
     return await write(blocksWithin(ceiling), track, bits);
   } catch (error) {
     if (!(error instanceof Overload)) throw error;
-    const blocks = blocksWithin(Infinity);
-    if (ceilingDb === null) return write(blocks, track, 32);
-    return write(
-      limitTruePeaks(blocks, ceiling, track.channels, track.info.sampleRate),
-      track,
-      bits,
-    );
+    const all = () => blocksWithin(Infinity);
+    if (ceilingDb === null) return write(all(), track, 32);
+    const { sampleRate } = track.info;
+    const gainDb = makeUp
+      ? await measureMakeUpDb(all(), ceilingDb + makeUp.boostDb, sampleRate)
+      : 0;
+    const blocks = gainDb === 0 ? all() : amplified(all(), dbToGain(gainDb));
+    return write(limitTruePeaks(blocks, ceiling, track.channels, sampleRate), track, bits);
   }
 }

@@ -21,8 +21,12 @@ export class AnalysisWorker {
     return Promise.race([work(this.remote), this.ended]);
   }
 
-  measure(state: PluginState, timeline: TimelineChange[]): Promise<EqEffect | null> {
-    return this.run((remote) => remote.measureEffect(state, timeline));
+  measure(
+    state: PluginState,
+    timeline: TimelineChange[],
+    isQuick = false,
+  ): Promise<EqEffect | null> {
+    return this.run((remote) => remote.measureEffect(state, timeline, isQuick));
   }
 
   close(): void {

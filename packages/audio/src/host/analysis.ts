@@ -1,3 +1,4 @@
+import { guessAutoGainDb } from '@musical-eq/core';
 import type { EqEffect, PluginState, SongSummary, TimelineChange } from '@musical-eq/core';
 import { proxy, transfer } from 'comlink';
 import type { Command, HostEvent } from '../messages';
@@ -6,6 +7,9 @@ import type { Playback } from './playback';
 import type { SharedTrack } from './shared-track';
 
 type StateCommand = Extract<Command, { type: 'state' }>;
+
+/** A drag is measured quickly, and in full once it has rested this long. */
+const REST_MS = 120;
 
 /** What there is to listen to, and the way to the engine. The plugin has one too. */
 type Source = Pick<Playback, 'tracks' | 'isLive' | 'sampleRate'> & {
@@ -34,7 +38,10 @@ export class Analysis {
   private passed = 0;
   private isMeasuring = false;
   private isOutdated = false;
+  private wantsFull = false;
+  private restTimer?: ReturnType<typeof setTimeout>;
   private lastEffect = 'null';
+  private toldGainDb = 0;
 
   constructor(
     private readonly playback: Source,
@@ -60,27 +67,33 @@ export class Analysis {
     this.waiting = waits ? command : undefined;
     if (!waits) {
       this.passed++;
+      if (!this.input?.isAnalysed) this.publish(null);
       this.playback.threads.tell(command);
     }
     this.remeasure();
   }
 
   /** One measurement runs at a time, and the next takes the latest state. */
-  remeasure(): void {
+  remeasure(inFull = false): void {
+    clearTimeout(this.restTimer);
+    const { autoGain } = this.edits.state.master;
+    if (autoGain && !inFull) this.restTimer = setTimeout(() => this.remeasure(true), REST_MS);
+    this.wantsFull = inFull && autoGain === true;
     this.isOutdated = true;
     if (!this.isMeasuring) void this.measureUntilCurrent();
   }
 
   /** Waits for the main track's analysis, if the state has auto gain on. */
-  async exportGainDb(state: PluginState, timeline: TimelineChange[]): Promise<number> {
+  async exportEffect(state: PluginState, timeline: TimelineChange[]): Promise<EqEffect | null> {
     const { file } = this;
-    if (!file || !state.master.autoGain) return 0;
+    if (!file || !state.master.autoGain) return null;
     const effect = file.summary.then(() => file.worker.measure(state, timeline));
     file.exports = Promise.allSettled([file.exports, effect]);
-    return (await effect)?.autoGainDb ?? 0;
+    return effect;
   }
 
   close(): void {
+    clearTimeout(this.restTimer);
     this.closeLive();
     this.file?.worker.close();
   }
@@ -122,18 +135,20 @@ export class Analysis {
     if (input !== this.file && input !== this.live) return;
     input.isAnalysed = summary !== null;
     this.emit({ type: 'analysed', input: input === this.live ? 'live' : 'file', summary });
-    this.remeasure();
+    this.remeasure(true);
   }
 
   private async measureUntilCurrent(): Promise<void> {
     this.isMeasuring = true;
     while (this.isOutdated) {
-      const { input, waiting, passed } = this;
+      const { input, waiting, passed, wantsFull } = this;
       const { state, timeline } = this.edits;
       this.isOutdated = false;
       this.waiting = undefined;
       const effect = input?.isAnalysed
-        ? await input.worker.measure(state, input === this.live ? [] : timeline).catch(() => null)
+        ? await input.worker
+            .measure(state, input === this.live ? [] : timeline, !wantsFull)
+            .catch(() => null)
         : null;
       if (input === this.input) this.publish(effect);
       if (waiting && passed === this.passed) this.playback.threads.tell(waiting);
@@ -141,12 +156,17 @@ export class Analysis {
     this.isMeasuring = false;
   }
 
+  /** Until the input is known the engine gets a guess, which is not shown. */
   private publish(effect: EqEffect | null): void {
+    const { threads, sampleRate } = this.playback;
+    const { state } = this.edits;
+    const autoGainDb =
+      effect?.autoGainDb ?? (state.master.autoGain ? guessAutoGainDb(state, sampleRate) : 0);
+    if (autoGainDb !== this.toldGainDb)
+      threads.tell({ type: 'listening', listening: { autoGainDb } });
+    this.toldGainDb = autoGainDb;
     const text = JSON.stringify(effect);
-    if (text === this.lastEffect) return;
+    if (text !== this.lastEffect) this.emit({ type: 'effect', effect });
     this.lastEffect = text;
-    const listening = { autoGainDb: effect?.autoGainDb ?? 0 };
-    this.playback.threads.tell({ type: 'listening', listening });
-    this.emit({ type: 'effect', effect });
   }
 }

@@ -1,3 +1,4 @@
+import { masterBoostDb } from '@musical-eq/core';
 import { fromByteArray } from 'base64-js';
 import { proxy, transfer } from 'comlink';
 import type { Session } from '../export/render';
@@ -48,9 +49,14 @@ export async function exportTrack(
 
   const { bypass, master } = sound.state;
   const ceilingDb = master.outLimiter.enabled && !bypass ? master.outLimiter.ceilingDb : null;
+  const makeUp = master.autoGain ? { boostDb: masterBoostDb(master) } : null;
   const share = delivery === 'chunks' ? WRITE_SHARE : 1;
   const onProgress = proxy((fraction: number) => job.report(share * fraction));
-  const { blob, report } = await job.worker.writeWav(tracks, { bits, ceilingDb }, onProgress);
+  const { blob, report } = await job.worker.writeWav(
+    tracks,
+    { bits, ceilingDb, makeUp },
+    onProgress,
+  );
 
   if (delivery === 'chunks') await sendInChunks(job, blob);
   return {

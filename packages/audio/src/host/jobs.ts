@@ -76,7 +76,9 @@ export class Jobs {
     job.run(
       async () => {
         const { state, timeline } = edits;
-        const autoGainDb = await this.analysis.exportGainDb(state, timeline);
+        const effect = await this.analysis.exportEffect(state, timeline);
+        // The writer makes up for its own limiter, which is not playback's.
+        const autoGainDb = effect ? effect.autoGainDb - effect.makeUpDb : 0;
         return exportTrack(job, command, { state, timeline, autoGainDb }, main, sidechain);
       },
       (exported) => exported,

@@ -15,6 +15,12 @@ export { warmUpEngine, warmUpSteps } from './engine/warm-up';
 export { powerToLufs } from './loudness/gating';
 export { kWeightingPower } from './loudness/k-weighting';
 export { LoudnessMeter, measureLoudness, type Loudness } from './loudness/loudness-meter';
+export {
+  EnvelopeRecorder,
+  holdPeaks,
+  limitEnvelope,
+  type PeakEnvelope,
+} from './loudness/peak-envelope';
 export { TRUE_PEAK_DELAY, TruePeakDetector } from './loudness/true-peak';
 export { bandCurveDb } from './response/curve';
 export { createCurveGrid, type CurveGrid } from './response/grid';

@@ -3,6 +3,7 @@ import type { ParameterValues } from '@musical-eq/audio/plugin-messages';
 import { createAudioEngine, defaultState, LoudnessMeter } from '@musical-eq/core';
 import { AutomationLog, withParameters } from '../automation';
 import type { ProcessorCommand, ProcessorEvent } from '../wire';
+import { BounceGain } from './bounce-gain';
 
 /** An input has no channels between its sources' notes, just as when nothing is connected. */
 const SIDECHAIN_HOLD_SEC = 5;
@@ -20,8 +21,15 @@ export class Effect {
   private reportCount = 0;
   private sidechainFramesLeft = 0;
   private hasEditor = false;
+  private readonly bounce: BounceGain | null;
+  private bounceGainDb = 0;
 
-  constructor(private readonly emit: (event: ProcessorEvent) => void) {}
+  constructor(
+    private readonly emit: (event: ProcessorEvent) => void,
+    isOffline: boolean,
+  ) {
+    this.bounce = isOffline ? new BounceGain() : null;
+  }
 
   receive(command: ProcessorCommand): void {
     switch (command.type) {
@@ -29,7 +37,10 @@ export class Effect {
         this.state = this.automation.update(command.state, command.slotSerial);
         return;
       case 'listening':
-        return this.engine.setListening(command.listening);
+        return this.engine.setListening({
+          ...command.listening,
+          ...(this.bounce && { autoGainDb: this.bounceGainDb }),
+        });
       case 'resetLoudness':
         return this.loudness.resetTotals();
       case 'tap':
@@ -53,8 +64,11 @@ export class Effect {
   /** Each input has two channels, or none. */
   process([input, sidechain]: Float32Array[][], output: Float32Array[]): void {
     const { engine, taps } = this;
-    if (this.state !== this.applied) engine.setState((this.applied = this.state));
     output.forEach((samples, side) => samples.set(input[side] ?? SILENCE[side]));
+    const autoGainDb = this.bounce?.follow(output, this.state) ?? 0;
+    if (autoGainDb !== this.bounceGainDb) engine.setListening({ autoGainDb });
+    this.bounceGainDb = autoGainDb;
+    if (this.state !== this.applied) engine.setState((this.applied = this.state));
     taps.record('before', output);
     engine.process(output, this.holdSidechain(sidechain));
     taps.record('after', output);

@@ -15,7 +15,7 @@ declare const webAudioModules: {
 };
 
 /** Leaves the audio thread time to catch up after each step. */
-const FRAMES_PER_WARM_UP_STEP = 1024;
+const FRAMES_PER_WARM_UP_STEP = 512;
 
 const scope = webAudioModules.getModuleScope(DESCRIPTOR.identifier);
 /** Compiled code belongs to the worklet's scope, so all instances share one warm-up. */
@@ -23,10 +23,14 @@ const warmUp = warmUpSteps(sampleRate);
 let nextWarmUpFrame = 0;
 
 class EqualizerProcessor extends scope.WamProcessor {
-  private readonly effect = new Effect((event) => this.port.postMessage(event));
+  private readonly effect: Effect;
 
   constructor(options: AudioWorkletNodeOptions) {
     super(options);
+    this.effect = new Effect(
+      (event) => this.port.postMessage(event),
+      options.processorOptions.isOffline,
+    );
     // All at once only where that can't hold up sound.
     if (!options.processorOptions.isRunning) Array.from(warmUp);
   }

@@ -10,14 +10,15 @@ import { hzToMidi, pitchClassOf } from '../../music';
 import { isHarmonic, slotAt } from '../../state';
 import type { Band, PluginState, Scale, TimelineChange } from '../../state';
 import type { SongAnalysis } from './analyser';
-import { ABSOLUTE_GATE, gatedPower } from './gating';
-import { sumFrames, type Spectrogram, type SpectrogramFrame } from './spectrogram';
+import { ABSOLUTE_GATE, gatedPower, gatingBlocks } from './gating';
+import { LimiterModel } from './limiter-model';
+import { sumFrames, type Spectrogram, type Spectrum } from './spectrogram';
+import { CHANNELS, stepPowers, type Gains, type Steps } from './step-powers';
 
 /** A curve that leaves almost nothing is not brought all the way back up. */
-const AUTO_GAIN_RANGE_DB = { min: -60, max: 36 };
+const AUTO_GAIN_RANGE_DB = { min: -60, max: 48 };
 /** Pitched energy is what lies this near to a note, within this range. */
 const PITCHED = { cents: 25, minHz: 100, maxHz: 4000 };
-const CHANNELS = ['mid', 'side'] as const;
 
 /** The part of the pitched energy that is on the scale's notes, from 0 to 1. */
 export interface InKeyShare {
@@ -25,18 +26,17 @@ export interface InKeyShare {
   after: number;
 }
 
-/** What an EQ does to a song, with its dynamics and limiters at rest and no band soloed. */
+/** What an EQ does to a song, with its dynamics and input limiter at rest and no band soloed. */
 export interface EqEffect {
-  /** The gain that makes the song as loud with the bands as without them. */
+  /** The gain that makes the song as loud with the bands and the output limiter as without them. */
   autoGainDb: number;
+  /** The part of that which makes up for the limiter. */
+  makeUpDb: number;
   /** Null if the song has no pitched energy. */
   inKey: InKeyShare | null;
 }
 
-/** A power gain at each point of the spectrogram. */
-type Gains = Record<'mid' | 'side', Float64Array>;
-
-function weigh({ mid, side }: SpectrogramFrame, gains: Gains): number {
+function weigh({ mid, side }: Spectrum, gains: Gains): number {
   const { mid: midGains, side: sideGains } = gains;
   let midPower = 0;
   let sidePower = 0;
@@ -58,27 +58,31 @@ const toPower = (db: number): number => Math.exp((db * Math.LN10) / 10);
 export class EqEffectMeter {
   private readonly grid: CurveGrid;
   private readonly kWeights: Float64Array;
+  private readonly limiter: LimiterModel;
   private cache = new Map<string, unknown>();
   private previousCache = this.cache;
 
   constructor(private readonly spectrogram: Spectrogram) {
     this.grid = createCurveGrid(spectrogram.freqsHz, spectrogram.sampleRate);
     this.kWeights = kWeightingPower(spectrogram.freqsHz, spectrogram.sampleRate);
+    this.limiter = new LimiterModel(spectrogram);
   }
 
-  /** With no timeline, the active slot plays all through. */
-  measure(state: PluginState, timeline: readonly TimelineChange[] = []): EqEffect {
+  /**
+   * With no timeline, the active slot plays all through. A quick measurement, for a step of a drag,
+   * takes the song to be as peaky as the last full one found it.
+   */
+  measure(state: PluginState, timeline: readonly TimelineChange[] = [], isQuick = false): EqEffect {
     [this.previousCache, this.cache] = [this.cache, new Map()];
     const { frames, hopSec } = this.spectrogram;
     const slots = frames.map((_, frame) => slotAt(timeline, frame * hopSec) ?? state.activeSlot);
     const stereoGains = this.stereoGains(state);
-    const weighted: Gains[] = [];
+    const slotGains: Gains[] = [];
     const energy = { before: [0, 0], after: [0, 0] };
 
     for (const slot of new Set(slots)) {
       const { scale } = state.scaleSlots[slot];
-      const gains = this.withBands(stereoGains, state.bands, scale);
-      weighted[slot] = times(gains, this.kWeights);
+      const gains = (slotGains[slot] = this.withBands(stereoGains, state.bands, scale));
       const played = this.kept(['frames', slot, timeline], () =>
         sumFrames(
           frames.filter((_, frame) => slots[frame] === slot),
@@ -91,20 +95,26 @@ export class EqEffectMeter {
       });
     }
 
-    const without = this.kept(['loudness', stereoGains.key], () => {
-      const gains = times(stereoGains, this.kWeights);
-      return Float64Array.from(frames, (frame) => weigh(frame, gains));
-    });
-    // The absolute gate is judged without the bands, since auto gain restores that level.
-    const withBands = without.map((power, frame) =>
-      power > ABSOLUTE_GATE ? weigh(frames[frame], weighted[slots[frame]]) : 0,
+    const blocksOf = ({ weighted, stepSec }: Steps) => gatingBlocks(weighted, stepSec);
+    const without = this.kept(['loudness', stereoGains.key], () =>
+      blocksOf(stepPowers(this.spectrogram, this.kWeights, () => stereoGains)),
     );
-    const ratio = gatedPower(without, ABSOLUTE_GATE) / gatedPower(withBands, 0);
+    const gainsOf = (frame: number) => slotGains[slots[frame]];
+    const steps = stepPowers(this.spectrogram, this.kWeights, gainsOf);
+    // The absolute gate is judged without the bands, since auto gain restores that level.
+    const withBands = blocksOf(steps).map((power, block) =>
+      without[block] > ABSOLUTE_GATE ? power : 0,
+    );
+    const ratio = gatedPower(without) / gatedPower(withBands, 0);
+    const matchDb = clampTo(10 * Math.log10(ratio) || 0, AUTO_GAIN_RANGE_DB);
+    const sound = { gainsOf, steps, gainDb: matchDb };
+    const makeUpDb = this.limiter.makeUpDb(sound, state.master, isQuick);
     const [before, after] = [energy.before, state.bypass ? energy.before : energy.after].map(
       ([inKey, pitched]) => roundTo(inKey / pitched, 3),
     );
     return {
-      autoGainDb: roundTo(clampTo(10 * Math.log10(ratio) || 0, AUTO_GAIN_RANGE_DB), 2),
+      autoGainDb: roundTo(matchDb + makeUpDb, 2),
+      makeUpDb: roundTo(makeUpDb, 2),
       inKey: Number.isNaN(before + after) ? null : { before, after },
     };
   }
@@ -165,9 +175,15 @@ export class EqEffectMeter {
   }
 }
 
+const meters = new WeakMap<Spectrogram, EqEffectMeter>();
+
 /** See `EqEffect`. It is the same whether `master.autoGain` is on or off. */
-export const autoGainDb = (
+export function autoGainDb(
   state: PluginState,
-  analysis: SongAnalysis,
+  { spectrogram }: SongAnalysis,
   timeline?: readonly TimelineChange[],
-): number => new EqEffectMeter(analysis.spectrogram).measure(state, timeline).autoGainDb;
+): number {
+  const meter = meters.get(spectrogram) ?? new EqEffectMeter(spectrogram);
+  meters.set(spectrogram, meter);
+  return meter.measure(state, timeline).autoGainDb;
+}

@@ -1,4 +1,6 @@
 import FFT from 'fft.js';
+import { ExcerptRecorder, type Excerpt } from './excerpts';
+import { measureTiming } from './timing';
 
 /** About 65,536 samples at 48 kHz: long enough to resolve a 15-cent peak in the bass. */
 const WINDOW_SEC = 1.37;
@@ -11,12 +13,17 @@ const POINT_CENTS = 3.7;
 const MAX_SAMPLE = 1e6;
 
 /** The mean square at each point of the grid. Together they make the mean square of the frame. */
-export interface SpectrogramFrame {
+export interface Spectrum {
   mid: Float32Array;
   side: Float32Array;
 }
 
-/** A sound's power, finely resolved in frequency. It takes 1.5 MB a minute. */
+export interface SpectrogramFrame extends Spectrum {
+  /** See `measureTiming`. */
+  timing: Record<keyof Spectrum, Float32Array>;
+}
+
+/** A sound's power, finely resolved in frequency. It takes 1.8 MB a minute, and 10 MB of excerpts. */
 export interface Spectrogram {
   sampleRate: number;
   freqsHz: Float64Array;
@@ -25,6 +32,7 @@ export interface Spectrogram {
   /** Frame `n` is centred on `n * hopSec`. */
   hopSec: number;
   frames: SpectrogramFrame[];
+  excerpts: readonly Excerpt[];
 }
 
 /** The first FFT line of each point, and then the end of the last. */
@@ -34,6 +42,23 @@ function poolEdges(lineCount: number): number[] {
     line = Math.min(lineCount, line + Math.max(1, Math.round((line * POINT_CENTS) / 1731)));
   }
   return edges;
+}
+
+const frameSize = (sampleRate: number): number =>
+  2 ** Math.round(Math.log2(sampleRate * WINDOW_SEC));
+
+/** All of a spectrogram that follows from the sample rate. */
+export function frameGrid(sampleRate: number): Omit<Spectrogram, 'frames' | 'excerpts'> {
+  const size = frameSize(sampleRate);
+  const edges = poolEdges(size / 2);
+  const lineHz = sampleRate / size;
+  const ends = Float64Array.from(edges.slice(1));
+  return {
+    sampleRate,
+    freqsHz: ends.map((end, point) => ((edges[point] + end - 1) / 2) * lineHz),
+    widthsHz: ends.map((end, point) => (end - edges[point]) * lineHz),
+    hopSec: size / 2 / sampleRate,
+  };
 }
 
 const mended = (sample: number): number => (Math.abs(sample) < MAX_SAMPLE ? sample : 0);
@@ -49,16 +74,18 @@ export class SpectrogramRecorder {
   private readonly transform: Float64Array;
   private readonly edges: number[];
   private readonly frames: SpectrogramFrame[] = [];
+  private readonly excerptRecorder: ExcerptRecorder;
   private filled: number;
 
   constructor(private readonly sampleRate: number) {
-    const size = (this.size = 2 ** Math.round(Math.log2(sampleRate * WINDOW_SEC)));
+    const size = (this.size = frameSize(sampleRate));
     this.fft = new FFT(size);
     this.window = new Float64Array(size).map((_, i) => Math.sin((Math.PI * (i + 0.5)) / size));
     this.samples = new Float64Array(2 * size);
     this.windowed = new Float64Array(2 * size);
     this.transform = new Float64Array(2 * size);
     this.edges = poolEdges(size / 2);
+    this.excerptRecorder = new ExcerptRecorder(size);
     this.filled = size / 2;
   }
 
@@ -75,6 +102,7 @@ export class SpectrogramRecorder {
       this.filled += to - from;
       from = to;
       if (this.filled < size) return;
+      this.excerptRecorder.offer(this.frames.length, samples);
       this.frames.push(this.measure(samples));
       samples.copyWithin(0, size).fill(0, size);
       this.filled = size / 2;
@@ -83,16 +111,12 @@ export class SpectrogramRecorder {
 
   /** Everything pushed so far. More can be pushed afterwards. */
   result(): Spectrogram {
-    const { sampleRate, size, edges, samples } = this;
-    const lineHz = sampleRate / size;
+    const { sampleRate, size, samples } = this;
     const tails = [samples, samples.slice().copyWithin(0, size).fill(0, size)];
-    const ends = Float64Array.from(edges.slice(1));
     return {
-      sampleRate,
-      freqsHz: ends.map((end, point) => ((edges[point] + end - 1) / 2) * lineHz),
-      widthsHz: ends.map((end, point) => (end - edges[point]) * lineHz),
-      hopSec: size / 2 / sampleRate,
+      ...frameGrid(sampleRate),
       frames: [...this.frames, ...tails.map((tail) => this.measure(tail))],
+      excerpts: this.excerptRecorder.excerpts,
     };
   }
 
@@ -116,12 +140,18 @@ export class SpectrogramRecorder {
       mid[point] = midPower / (size * size);
       side[point] = sidePower / (size * size);
     }
-    return { mid, side };
+    return { mid, side, timing: { mid: this.timeChannel(0), side: this.timeChannel(1) } };
+  }
+
+  private timeChannel(channel: number): Float32Array {
+    const { size, windowed, transform: scratch } = this;
+    for (let i = 0; i < size; i++) scratch[i] = windowed[2 * i + channel];
+    return measureTiming(scratch.subarray(0, size));
   }
 }
 
 /** The sum of some frames. */
-export function sumFrames(frames: readonly SpectrogramFrame[], points: number): SpectrogramFrame {
+export function sumFrames(frames: readonly Spectrum[], points: number): Spectrum {
   const total = { mid: new Float32Array(points), side: new Float32Array(points) };
   for (const { mid, side } of frames) {
     for (let point = 0; point < points; point++) {

@@ -4,7 +4,7 @@ import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
 import type { MeteredIo } from './metered-io';
 import { lagStep } from './timing';
 
-const RELEASE_SEC = 0.06;
+export const RELEASE_SEC = 0.06;
 /** One step of a 32-bit float, so that rounding the output cannot lift it over the ceiling. */
 const ROUNDING_ROOM = 1 - 2 ** -23;
 
