@@ -34,7 +34,9 @@ const SURROUND = {
   'caf pcm_s24le': '2.1 4.0 quad 5.1 7.1',
   'flac flac': '2.1 3.0 4.0 quad 5.1 6.1 7.1',
   'm4a alac': '3.0 4.0 5.1 6.1',
-  'm4a aac': '3.0 4.0 5.0 5.1 7.1',
+  'm4a aac': '2.1 3.0 4.0 quad 5.0 5.1 6.1 7.1',
+  'mov pcm_s24le': '2.1 3.1 4.0 quad 5.1 7.1',
+  'mka flac': '2.1 4.0 5.1',
   'ogg libvorbis': '3.0 quad 5.0 5.1 6.1 7.1',
   'ogg libopus': '3.0 quad 5.1 7.1',
 };
@@ -127,12 +129,18 @@ test('what is not read is refused with its true cause', async ({ host }) => {
     'mpg mp2': 'MPEG video',
     'ogg flac': 'FLAC in Ogg',
     'caf alac': 'ALAC in CAF',
+    'mka alac': 'ALAC in Matroska',
+    'ts aac': 'MPEG transport stream',
   };
   for (const [kind, format] of Object.entries(unsupported)) {
     expect
       .soft(await host.open(makeFile(kind)), kind)
       .toMatchObject({ code: 'unsupportedFormat', format });
   }
+  const padded = makeFile('wav pcm_s32le');
+  padded.writeUInt16LE(1, 20);
+  padded.writeUInt16LE(24, 34);
+  expect.soft((await host.open(padded)).format).toBe('24-bit PCM padded to 32 bits');
   const joined = (kind) => Buffer.concat([44_100, 32_000].map((rate) => makeFile(kind, { rate })));
   expect.soft((await host.open(joined('mp3 libmp3lame'))).code).toBe('formatChanges');
   expect.soft((await host.open(joined('flac flac'))).code).toBe('formatChanges');

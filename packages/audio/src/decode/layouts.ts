@@ -74,3 +74,13 @@ export const vorbisLayout = (channels: number): ChannelLayout | undefined =>
     'L C R Ls Rs Cs LFE',
     'L C R Ls Rs Ls Rs LFE',
   ][channels - 3];
+
+/**
+ * Decoders put AAC's channels in the usual order, but three or four can be several sets of speakers.
+ * An `AudioSpecificConfig` either numbers a standard set, or lists its own, with a count of LFEs.
+ */
+export function aacLayout(channels: number, config?: Uint8Array): ChannelLayout | undefined {
+  const isListed = config !== undefined && (config[1] & 0x78) === 0;
+  if (!isListed) return channels === 4 ? 'L R C Cs' : undefined;
+  return config[4] & 3 ? ['L R LFE', 'L R C LFE', 'L R C LFE Cs'][channels - 3] : undefined;
+}

@@ -7,6 +7,7 @@ import {
   EncodedPacketSink,
   FLAC,
   Input,
+  IsobmffInputFormat,
   MATROSKA,
   MP4,
   OGG,
@@ -20,8 +21,8 @@ import { MAX_TRACK_MINUTES } from '../messages';
 import type { DecodedBlock } from '../track/store-track';
 import { silentBlock } from '../track/track';
 import { readAlacConfig, type AlacConfig } from './alac';
-import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
-import { alacLayout, layoutOfMask, vorbisLayout } from './layouts';
+import { byteText, readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
+import { aacLayout, alacLayout, layoutOfMask, readCoreAudioLayout, vorbisLayout } from './layouts';
 import { startAlac, startFlac, startMp3, streamPackets } from './packet-decoders';
 import type { FileFacts, Probe } from './probe';
 import { streamThrough } from './stream-through';
@@ -34,12 +35,14 @@ import { readInputTags } from './tags';
 const WHOLE_FILE_BYTES = 120 * 2 ** 20;
 /** WebKit's streaming decoder crashes the page on AAC (seen in WebKitGTK 2.50), so it is not used. */
 const IS_WEBKIT = /AppleWebKit(?!.*Chrome\/)/.test(navigator.userAgent);
+const ALAC_CONFIG_BYTES = 24;
 const CODEC_NAMES: Record<string, string | undefined> = {
   aac: 'AAC',
   opus: 'Opus',
   vorbis: 'Vorbis',
   ac3: 'AC-3',
   eac3: 'E-AC-3',
+  A_ALAC: 'ALAC in Matroska',
 };
 
 export const openInput = (
@@ -71,17 +74,21 @@ async function* streamTrack(track: InputAudioTrack): AsyncGenerator<DecodedBlock
   }
 }
 
-/** Mediabunny gives no settings for a codec that it doesn't know, so they are sought in `moov`. */
-async function findAlacConfig(file: FileBytes): Promise<AlacConfig> {
+/** What follows a marker in `moov`, for the settings that Mediabunny doesn't give. */
+async function findInMoov(file: FileBytes, marker: string): Promise<FileBytes | undefined> {
   const header = await readView(file, 0, 16);
   const boxBytes = header.getUint32(0) === 1 ? Number(header.getBigUint64(8)) : header.getUint32(0);
   if ((await readText(file, 4, 8)) !== 'moov')
-    return findAlacConfig(sliceFile(file, boxBytes || Infinity));
-  const moov = await readAll(sliceFile(file, 0, boxBytes || Infinity));
-  const marker = '\0\0\0$alac\0\0\0\0';
-  const at = new TextDecoder('latin1').decode(moov).indexOf(marker);
-  if (at < 0) throw new JobError('cutShort');
-  return readAlacConfig(new DataView(moov.buffer, at + marker.length));
+    return findInMoov(sliceFile(file, boxBytes || Infinity), marker);
+  const moov = sliceFile(file, 0, boxBytes || Infinity);
+  const at = new TextDecoder('latin1').decode(await readAll(moov)).indexOf(marker);
+  return at < 0 ? undefined : sliceFile(moov, at + marker.length);
+}
+
+async function findAlacConfig(file: FileBytes): Promise<AlacConfig> {
+  const config = await findInMoov(file, '\0\0\0$alac\0\0\0\0');
+  if (!config) throw new JobError('cutShort');
+  return readAlacConfig(await readView(config, 0, ALAC_CONFIG_BYTES));
 }
 
 /** Where no length is stated, it counts packets, and stops just past the length limit. */
@@ -96,14 +103,24 @@ async function durationOf(track: InputAudioTrack): Promise<number> {
 }
 
 /** The layout of what the decoder gives, where that is not the usual one. */
-async function decodedLayout(track: InputAudioTrack) {
+async function decodedLayout(file: FileBytes, track: InputAudioTrack) {
   const channels = await track.getNumberOfChannels();
   if (channels <= 2) return undefined;
   const codec = await track.getCodec();
   if (codec === 'vorbis') return vorbisLayout(channels);
-  if (codec === 'aac' && channels === 4) return 'L R C Cs';
+  if (codec?.startsWith('pcm-') && (await track.input.getFormat()) instanceof IsobmffInputFormat)
+    return readCoreAudioLayout(await findInMoov(file, 'chan\0\0\0\0'));
+  // Mediabunny gives the codec's own header as a Uint8Array.
+  const header = (await track.getDecoderConfig())?.description as Uint8Array | undefined;
+  if (codec === 'aac') return aacLayout(channels, header);
+  // FLAC's mask is a tag: the file's, or in another container the header's.
   const { raw } = await track.input.getMetadataTags();
-  return layoutOfMask(Number(raw?.WAVEFORMATEXTENSIBLE_CHANNEL_MASK));
+  return layoutOfMask(
+    Number(
+      raw?.WAVEFORMATEXTENSIBLE_CHANNEL_MASK ??
+        /CHANNEL_MASK=(0x[\da-f]+)/i.exec(byteText(header ?? new Uint8Array()))?.[1],
+    ),
+  );
 }
 
 type Decoding = Pick<Probe, 'stream'> & Pick<FileFacts, 'layout' | 'rareFormat'>;
@@ -117,7 +134,7 @@ async function bundledDecoding(file: FileBytes, track: InputAudioTrack): Promise
       stream: () => streamPackets(track, startAlac(config)),
     };
   }
-  const [codec, layout] = [await track.getCodec(), await decodedLayout(track)];
+  const [codec, layout] = [await track.getCodec(), await decodedLayout(file, track)];
   if (codec === 'flac') return { layout, stream: () => streamPackets(track, startFlac()) };
   if (codec === 'mp3') return { stream: () => streamPackets(track, startMp3()) };
   if (codec !== 'vorbis') return null;
@@ -141,9 +158,10 @@ async function platformDecoding(
   const isDecodable = await track.canDecode();
   // Every platform decodes mono and stereo AAC, so there a failure is the file's fault.
   const isCommon = channels <= 2 && (isDecodable || codec === 'aac');
-  const name = CODEC_NAMES[codec ?? ''] ?? String(codec ?? (await track.getInternalCodecId()));
+  const id = String(codec ?? (await track.getInternalCodecId()));
+  const name = CODEC_NAMES[id] ?? id;
   return {
-    layout: await decodedLayout(track),
+    layout: await decodedLayout(file, track),
     rareFormat: isCommon ? undefined : `${channels > 2 ? 'surround ' : ''}${name}`,
     stream: wantsStream && isDecodable ? () => streamTrack(track) : undefined,
   };

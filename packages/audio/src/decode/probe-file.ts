@@ -37,6 +37,9 @@ const UNREAD_FORMATS = {
   MThd: 'MIDI',
   FLV: 'Flash video',
   '\0\0\x01\xba': 'MPEG video',
+  'G@\0': 'MPEG transport stream',
+  'G@\x11': 'MPEG transport stream',
+  '\x06\x0e+4': 'MXF',
   '\x0bw': 'AC-3',
   '\x7f\xfe\x80\x01': 'DTS',
 };

@@ -1,4 +1,5 @@
 import { decoder as createWavDecoder } from '@audio/decode-wav';
+import { JobError } from '../job-error';
 import { riffChunk } from '../riff';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type Chunk, type ChunkFormat } from './chunks';
 import { readAll, readText, readView, type FileBytes } from './file-bytes';
@@ -59,6 +60,10 @@ async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean)
 
   const codec = PCM_CODECS[tag];
   if (codec) {
+    // Without the extensible header, writers disagree on where in a wider word the sample is.
+    const wordBits = (8 * short(12)) / channels;
+    if (wordBits > bits && wordBits <= 32 && long(8) === short(12) * sampleRate)
+      throw new JobError('unsupportedFormat', `${bits}-bit PCM padded to ${wordBits} bits`);
     const isUnsigned = codec === 'lpcm' && bits === 8;
     const encoding = { codec, bits, isFloat: tag === FLOAT, isLittleEndian, isUnsigned };
     const { facts, stream } = probePcm({ ...encoding, sampleRate, channels }, data);
