@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { addBand } from '@musical-eq/core';
+import { addBand, makeResonatorSing } from '@musical-eq/core';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import '../../locales/i18n';
 import { editEq } from '../../stores/eq-actions';
 import { useListeningStore } from '../../stores/listening-store';
+import { useMeterStore } from '../../stores/meter-store';
+import { useNoticeStore } from '../../stores/notice-store';
 import { ResonatorPanel } from './resonator-panel';
 
 jest.useFakeTimers();
@@ -53,4 +55,15 @@ it('latches what a screen reader presses', () => {
   expect(pad()).toBeSelected();
   activate();
   expect(held()).toEqual([]);
+});
+
+it.each([
+  [-20, []],
+  [-60, [expect.stringMatching(/nothing is playing/)]],
+])('judges the first note by the sound from before it opened, at %d dB', async (heldDb, told) => {
+  await act(async () => editEq((eq) => makeResonatorSing(eq, 0)));
+  useMeterStore.setState(({ input }) => ({ input: { ...input, peaks: [{ heldDb }] } }));
+  useNoticeStore.setState({ notices: [] });
+  await touch('onTouchesDown', [25], 1);
+  expect(useNoticeStore.getState().notices.map(({ text }) => text)).toEqual(told);
 });

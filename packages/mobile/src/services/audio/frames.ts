@@ -1,10 +1,7 @@
-// Meters, spectrum and playhead arrive 30 times a second or more. Keep them out of React state.
-import type { MeterReading, SpectrumFrame } from '@musical-eq/core';
+// Spectrum and playhead arrive 30 times a second or more. Keep them out of React state.
+import type { SpectrumFrame } from '@musical-eq/core';
 import { createStore } from 'zustand';
 import { onHost } from './link';
-
-export const onMeters = (listener: (meters: MeterReading) => void) =>
-  onHost('frame', ({ meters }) => listener(meters));
 
 export const onSpectrum = (listener: (frame: SpectrumFrame) => void) =>
   onHost('spectrum', ({ spectrum }) => listener(spectrum));
