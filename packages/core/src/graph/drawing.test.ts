@@ -191,3 +191,18 @@ it('draws a played resonator’s held notes, in key or not, and else its floor',
     [9, -6, 9, 9],
   ]);
 });
+
+it('ties a dynamic band’s node to its range handle, also where that swings aside', () => {
+  const plot = { width: 390, height: 520, viewport: graph.FULL_VIEW, rangeDb: 24 };
+  for (const rangeDb of [12, 1]) {
+    const [band] = stateWith([{ gainDb: 3, dynamics: { ...defaultDynamics(), rangeDb } }]).bands;
+    expect(pointsOf(graph.rangePath(plot, band), plot)).toMatchObject([
+      { x: expect.closeTo(graph.handleOf(plot, band).x, 0), db: expect.closeTo(3, 1) },
+      {
+        x: expect.closeTo(graph.handleOf(plot, band, 'range').x, 0),
+        db: expect.closeTo(3 - rangeDb, 1),
+      },
+    ]);
+  }
+  expect(graph.rangePath(plot, stateWith([{}]).bands[0])).toBe('');
+});

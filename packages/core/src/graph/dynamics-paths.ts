@@ -1,6 +1,6 @@
 import type { Band } from '../state/types';
 import { heightDb } from './band-axes';
-import { NODE_RADIUS, pointOnPlot } from './handles';
+import { handleOf, NODE_RADIUS, pointOnPlot } from './handles';
 import { barPath, toUnits } from './paths';
 import type { Plot } from './plot';
 
@@ -18,4 +18,11 @@ export function gainChangePath(plot: Plot, bands: Band[], gainChangeDb: ArrayLik
     path += barPath(toUnits(rest.x - WIDTH / 2), toUnits(WIDTH), toUnits(rest.y), toUnits(now.y));
   }
   return path;
+}
+
+/** A line that ties a dynamic band's node to the handle for its range. */
+export function rangePath(plot: Plot, band: Band | undefined): string {
+  if (!band?.dynamics?.enabled) return '';
+  const [node, range] = [handleOf(plot, band), handleOf(plot, band, 'range')];
+  return `M${toUnits(node.x)} ${toUnits(node.y)}L${toUnits(range.x)} ${toUnits(range.y)}`;
 }

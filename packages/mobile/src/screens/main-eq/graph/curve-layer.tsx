@@ -1,8 +1,10 @@
 import {
   createCurveDrawer,
   drawsStems,
+  findBand,
   gainChangePath,
   isSoloed,
+  rangePath,
   type ByKey,
   type ChannelDrawing,
 } from '@musical-eq/core';
@@ -17,7 +19,7 @@ import { heardState, onHeardChange, useHeard } from '../../../stores/heard-state
 import { useHostStore } from '../../../stores/host-store';
 import { useListeningStore } from '../../../stores/listening-store';
 import { useMeterStore } from '../../../stores/meter-store';
-import { useViewStore } from '../../../stores/view-store';
+import { currentSelection, useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
 import { curveScene, onDrawnView } from './drawn-view';
 import { KeyPaths } from './key-paths';
@@ -103,7 +105,7 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const moving = useDragging();
   const [draw] = useState(createCurveDrawer);
   const [mid, side] = [useLive<ChannelDrawing>(), useLive<ChannelDrawing>()];
-  const [selection, gainChanges] = [useLive<string>(), useLive<string>()];
+  const [selection, range, gainChanges] = [useLive<string>(), useLive<string>(), useLive<string>()];
 
   useRedraw(onChange, () => {
     const scene = curveScene();
@@ -112,6 +114,7 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
     selection.current?.(paths.selection);
     side.current?.(paths.side);
     mid.current?.(paths.mid);
+    range.current?.(rangePath(scene.plot, findBand(heardState(), currentSelection().primary)));
     gainChanges.current?.(gainChangePath(scene.plot, scene.bands, gainChangeDb));
   });
 
@@ -119,6 +122,7 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   return (
     <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : Infinity}>
       <LivePath ref={selection} testID="band-shape" fill={palette.ink} fillOpacity={0.06} />
+      <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={units(1)} />
       <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />
       <ChannelCurve ref={mid} channel="mid" {...paint} />
