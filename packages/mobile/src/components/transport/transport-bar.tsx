@@ -18,6 +18,7 @@ import { SeekBar } from './seek-bar';
 const TWO_LINES = 60;
 /** In a narrower bar the button would leave the waveform no room. The Player has it too. */
 const FITS_OPEN_FILE = 296;
+const FITS_LONGER_NAME = 440;
 
 interface MiddleProps {
   openPlayer: () => void;
@@ -46,14 +47,14 @@ function TwoLines({ openPlayer }: MiddleProps) {
   );
 }
 
-function OneLine({ wide, openPlayer }: MiddleProps & { wide: boolean }) {
+function OneLine({ wide, width, openPlayer }: MiddleProps & { wide: boolean; width: number }) {
   const { t } = useTranslation('player');
   const live = usePlayerStore((player) => player.live);
   return (
     <>
       <Tappable
         accessibilityHint={t('opensPlayer')}
-        className={`justify-center ${wide ? 'w-36' : 'w-20'}`}
+        className={`justify-center ${wide ? 'w-36' : width >= FITS_LONGER_NAME ? 'w-28' : 'w-20'}`}
         onPress={openPlayer}
       >
         <NowPlaying />
@@ -84,7 +85,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
         {height >= TWO_LINES && !wide ? (
           <TwoLines openPlayer={openPlayer} />
         ) : (
-          <OneLine wide={wide} openPlayer={openPlayer} />
+          <OneLine wide={wide} width={width} openPlayer={openPlayer} />
         )}
         {width >= FITS_OPEN_FILE && (
           <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, View } from 'react-native';
 import { Label } from '../../components/label';
-import { PillChoice } from '../../components/pill-choice';
+import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
 import { StateFileButtons } from '../../components/state-file-buttons';
 import { SubScreen } from '../../components/sub-screen';
@@ -45,13 +45,16 @@ export function PresetsScreen() {
         value={query}
         onChangeText={setQuery}
       />
-      <PillChoice
-        label={t('categories')}
-        options={CATEGORIES}
-        value={category}
-        nameOf={nameOf}
-        onChange={setCategory}
-      />
+      <View role="group" aria-label={t('categories')} className="flex-row flex-wrap gap-x-1.5">
+        {CATEGORIES.map((group) => (
+          <Pill
+            key={group}
+            label={nameOf(group)}
+            on={group === category}
+            onPress={() => setCategory(group)}
+          />
+        ))}
+      </View>
     </View>
   );
 

@@ -78,7 +78,7 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
           ref={before}
           testID="spectrum-before"
           fill={palette['spectrum-before']}
-          fillOpacity={0.5}
+          fillOpacity={0.4}
         />
       </Layer>
     </>
