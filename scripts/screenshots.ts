@@ -1,7 +1,9 @@
 // Pictures of the built web app for the docs, in both themes: `corepack pnpm screenshots`.
 // They show the demo loop, or the audio file that SONG names. SCENE picks scenes by a pattern.
+// FFmpeg takes each down to 256 colours.
+import { execFileSync } from 'node:child_process';
 import { chromium } from '@playwright/test';
-import { buildScale, defaultDynamics } from '../packages/core/src';
+import { buildScale, defaultDynamics, isHarmonic, tuneResonator } from '../packages/core/src';
 import { stateWith } from '../packages/core/src/testing/states';
 import { driveApp } from '../tests/support/app';
 import { launchOptions } from '../tests/support/browser.mjs';
@@ -15,7 +17,6 @@ import { centre, offset } from '../tests/support/touch';
 const { SONG, SCENE = '' } = process.env;
 const TABLET = { width: 1180, height: 820 };
 const PHONE = { width: 390, height: 844 };
-const HARMONIC = 2;
 
 const dynamics = { ...defaultDynamics(), thresholdDb: -42, ratio: 2, rangeDb: 3 };
 const state = stateWith(
@@ -28,7 +29,12 @@ const state = stateWith(
   ],
   buildScale(9, 'minor'),
 );
-state.master.autoGain = true;
+const resonator = stateWith(
+  [{ type: 'harmonicResonator', freqHz: 600, q: 0.25, ...tuneResonator(600, 1.2) }],
+  buildScale(9, 'minor'),
+);
+for (const { master } of [state, resonator])
+  Object.assign(master, { autoGain: true, outputGainDb: -1.2 });
 
 /** Leaves a finger on a point after pulling it up, so that the read-out shows. */
 async function pull({ app }, point, points) {
@@ -43,57 +49,67 @@ async function toothTip({ page, graph }) {
   return offset(box, tips[3].x + 3, tips[3].y);
 }
 
-/** The size, the theme, and what to do once the harmonic band is selected and the song plays. */
+async function pullTooth(scene) {
+  await scene.graph.zoom();
+  await pull(scene, await toothTip(scene), 50);
+}
+
+async function holdChord({ app, page }) {
+  await openPanel(app, 'Keys');
+  await app.touch.down(await centre(page.getByRole('button', { name: /minor chord/ }).last()));
+}
+
+/** `arrange` runs once the harmonic band is selected and the song plays. */
 const SCENES = {
-  tablet: [TABLET, 'dark', ({ app }) => openPanel(app, 'Key')],
-  'tablet-light': [TABLET, 'light', ({ app }) => setTool(app, 'Spectrum: Whole song')],
-  'tablet-zoomed': [
-    TABLET,
-    'light',
-    async (scene) => {
-      await scene.graph.zoom();
-      await pull(scene, await toothTip(scene), 70);
-    },
-  ],
-  phone: [PHONE, 'dark', () => undefined],
-  'phone-light': [
-    PHONE,
-    'light',
-    async (scene) => pull(scene, await scene.graph.node(HARMONIC), 12),
-  ],
-  'phone-band': [PHONE, 'light', ({ app }) => openPanel(app, 'Band')],
-  'phone-zoomed': [
-    PHONE,
-    'dark',
-    async (scene) => {
-      await scene.graph.zoom();
-      await pull(scene, await toothTip(scene), 70);
-    },
-  ],
-  'phone-landscape': [{ width: 844, height: 390 }, 'dark', () => undefined],
+  tablet: { viewport: TABLET, theme: 'dark', arrange: ({ app }) => openPanel(app, 'Key') },
+  'tablet-zoomed': { viewport: TABLET, theme: 'light', arrange: pullTooth },
+  phone: { viewport: PHONE, theme: 'dark' },
+  'phone-zoomed': { viewport: PHONE, theme: 'dark', arrange: pullTooth },
+  'phone-song': {
+    viewport: PHONE,
+    theme: 'light',
+    arrange: ({ app }) => setTool(app, 'Spectrum: Whole song'),
+  },
+  'phone-band': { viewport: PHONE, theme: 'light', arrange: ({ app }) => openPanel(app, 'Band') },
+  'phone-keys': {
+    viewport: PHONE,
+    theme: 'dark',
+    eq: resonator,
+    graphRangeDb: 24,
+    arrange: holdChord,
+  },
+  'phone-landscape': { viewport: { width: 844, height: 390 }, theme: 'dark' },
 };
+
+function save(png, path) {
+  const palette =
+    'split[a][b];[a]palettegen=reserve_transparent=0[p];[b][p]paletteuse=dither=bayer:bayer_scale=4';
+  execFileSync('ffmpeg', ['-v', 'error', '-y', '-i', '-', '-vf', palette, path], { input: png });
+}
 
 const server = await serve();
 const browser = await chromium.launch(launchOptions());
-for (const [name, [viewport, theme, arrange]] of Object.entries(SCENES)) {
+for (const [name, scene] of Object.entries(SCENES)) {
   if (!name.match(SCENE)) continue;
+  const { viewport, theme, eq = state, graphRangeDb = 12, arrange } = scene;
   const page = await browser.newPage({ viewport, hasTouch: true, deviceScaleFactor: 2 });
   const app = await driveApp(page, server.url);
   const player = drivePlayer(page, app);
-  const settings = { theme, graphRangeDb: 12, meterRelease: 'medium', phoneZoomDefault: false };
-  await player.start({ state, settings });
+  const settings = { theme, graphRangeDb, meterRelease: 'medium', phoneZoomDefault: false };
+  await player.start({ state: eq, settings });
   if (SONG) {
     await player.open(SONG);
     await player.toast(/key/i).waitFor();
   }
+  await player.toast(/./).first().waitFor({ state: 'hidden' });
   await player.seek(0.3);
   if (await app.button('Play').isVisible()) await app.button('Play').tap();
-  await player.toast(/./).first().waitFor({ state: 'hidden' });
-  await app.touch.tap(await centre(app.node(HARMONIC)));
+  const harmonic = eq.bands.find(({ type }) => isHarmonic(type));
+  await app.touch.tap(await centre(app.node(harmonic.index)));
   await page.getByTestId('in-key-share').waitFor();
-  await arrange({ page, app, graph: readGraph(page, app) });
+  await arrange?.({ page, app, graph: readGraph(page, app) });
   await page.waitForTimeout(1500);
-  await page.screenshot({ path: `docs/images/${name}.png` });
+  save(await page.screenshot(), `docs/images/${name}.png`);
   await page.close();
 }
 await browser.close();
