@@ -1,11 +1,11 @@
-// A spectrogram has no phase, so it can't say how high the peaks will be after a filter. A few dozen
+// A spectrogram has no phase, so it can't say how high the peaks will be after a filter. A hundred
 // short stretches of the sound itself can.
 import FFT from 'fft.js';
 import { STEPS_PER_FRAME, STEPS_PER_HOP } from './timing';
 
 /** Filters and limiter settle in the first step, and the others are measured. */
 export const EXCERPT_STEPS = 4;
-const MAX_EXCERPTS = 80;
+const MAX_EXCERPTS = 128;
 /** Lines over about 24 kHz are left out, so that a high rate costs no more. */
 const MAX_LINES = 8192;
 /** Multiples of these, less their whole part, spread evenly and fall in step with no beat. */

@@ -1,5 +1,6 @@
 import type { MasterSettings } from '../../state';
 import { ExcerptFilter, type Response } from './excerpt-filter';
+import { EXCERPT_STEPS, type Excerpt } from './excerpts';
 import { canReach, Crest, predictMakeUp } from './limiter-loss';
 import { masterBoostDb } from './make-up';
 import type { Spectrogram } from './spectrogram';
@@ -7,8 +8,21 @@ import type { Gains, Steps } from './step-powers';
 import { STEPS_PER_HOP } from './timing';
 
 const FEWEST_EXCERPTS = 16;
+const MOST_EXCERPTS = 64;
 /** The error is about half the loss over the root of the count, and this many keep it to 0.04 LU. */
-const excerptsFor = (lossLu: number): number => Math.ceil((lossLu / 2 / 0.04) ** 2);
+const excerptsFor = (lossLu: number): number =>
+  Math.min(MOST_EXCERPTS, Math.ceil((lossLu / 2 / 0.04) ** 2));
+
+/** In an order that samples the song by its loudness, since loud passages lose most. */
+function byImportance(excerpts: readonly Excerpt[], { weighted }: Steps): Excerpt[] {
+  const powerOf = ({ step }: Excerpt) =>
+    weighted.subarray(step + 1, step + EXCERPT_STEPS).reduce((total, power) => total + power, 0);
+  return excerpts
+    .map((excerpt) => ({ excerpt, turn: excerpt.rank / powerOf(excerpt) }))
+    .filter(({ turn }) => Number.isFinite(turn))
+    .sort((a, b) => a.turn - b.turn)
+    .map(({ excerpt }) => excerpt);
+}
 
 /** The song on its way to the limiter. */
 interface Sound {
@@ -45,8 +59,9 @@ export class LimiterModel {
 
     const filter = (this.filter ??= new ExcerptFilter(this.spectrogram));
     const responses = new Map<Gains, Response>();
+    const queue = byImportance(excerpts, song);
     const playUpTo = (count: number) => {
-      for (const excerpt of excerpts.slice(this.crests.length, count)) {
+      for (const excerpt of queue.slice(this.crests.length, count)) {
         const gains = sound.gainsOf(Math.round(excerpt.step / STEPS_PER_HOP));
         const response =
           responses.get(gains) ??

@@ -23,7 +23,7 @@ export interface SpectrogramFrame extends Spectrum {
   timing: Record<keyof Spectrum, Float32Array>;
 }
 
-/** A sound's power, finely resolved in frequency. It takes 1.8 MB a minute, and 10 MB of excerpts. */
+/** A sound's power, finely resolved in frequency. It takes 1.8 MB a minute, and 17 MB of excerpts. */
 export interface Spectrogram {
   sampleRate: number;
   freqsHz: Float64Array;
