@@ -45,7 +45,7 @@ function poolEdges(lineCount: number): number[] {
 }
 
 const frameSize = (sampleRate: number): number =>
-  2 ** Math.round(Math.log2(sampleRate * WINDOW_SEC));
+  1 << Math.round(Math.log2(sampleRate * WINDOW_SEC));
 
 /** All of a spectrogram that follows from the sample rate. */
 export function frameGrid(sampleRate: number): Omit<Spectrogram, 'frames' | 'excerpts'> {
@@ -122,7 +122,15 @@ export class SpectrogramRecorder {
 
   private measure(samples: Float64Array): SpectrogramFrame {
     const { size, window, windowed, transform, edges } = this;
-    for (let i = 0; i < 2 * size; i++) windowed[i] = samples[i] * window[i >> 1];
+    // Until the FFT, its output is working space for the two channels.
+    for (let i = 0; i < size; i++) {
+      transform[i] = windowed[2 * i] = samples[2 * i] * window[i];
+      transform[size + i] = windowed[2 * i + 1] = samples[2 * i + 1] * window[i];
+    }
+    const timing = {
+      mid: measureTiming(transform.subarray(0, size)),
+      side: measureTiming(transform.subarray(size)),
+    };
     this.fft.transform(transform, windowed);
     const mid = new Float32Array(edges.length - 1);
     const side = new Float32Array(edges.length - 1);
@@ -140,13 +148,7 @@ export class SpectrogramRecorder {
       mid[point] = midPower / (size * size);
       side[point] = sidePower / (size * size);
     }
-    return { mid, side, timing: { mid: this.timeChannel(0), side: this.timeChannel(1) } };
-  }
-
-  private timeChannel(channel: number): Float32Array {
-    const { size, windowed, transform: scratch } = this;
-    for (let i = 0; i < size; i++) scratch[i] = windowed[2 * i + channel];
-    return measureTiming(scratch.subarray(0, size));
+    return { mid, side, timing };
   }
 }
 

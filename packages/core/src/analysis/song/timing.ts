@@ -18,7 +18,7 @@ export const octaveOf = (freqHz: number, sampleRate: number): number =>
 export function measureTiming(samples: Float64Array): Float32Array {
   const shares = new Float32Array(OCTAVES * STEPS_PER_FRAME);
   const energies = new Float64Array(STEPS_PER_FRAME);
-  let stepLength = samples.length / STEPS_PER_FRAME;
+  let stepLength = (samples.length / STEPS_PER_FRAME) | 0;
   for (let octave = 0; octave < OCTAVES; octave++) {
     const isLowest = octave === OCTAVES - 1;
     if (!isLowest) stepLength >>= 1;
