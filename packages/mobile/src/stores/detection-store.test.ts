@@ -21,11 +21,11 @@ beforeEach(async () => {
 
 const start = () => act(async () => void detectInPlayer());
 const shown = () => useDetectionStore.getState().state;
-const answer = (confidence) =>
+const answer = (confidence, root = 4) =>
   page.say({
     type: 'detected',
     id: page.last('detect').id,
-    detection: { state: 'done', root: 4, mode: 'minor', confidence, tuningA4Hz: 432 },
+    detection: { state: 'done', root, mode: 'minor', confidence, tuningA4Hz: 432 },
   });
 
 it('sets the key only when it is confident, as one undo step, and leaves the tuning', async () => {
@@ -37,6 +37,14 @@ it('sets the key only when it is confident, as one undo step, and leaves the tun
   expect(activeScale(heardState())).toMatchObject({ root: 4, name: 'minor', tuningA4Hz: 440 });
   act(undo);
   expect(activeScale(heardState()).root).toBe(9);
+});
+
+it('leaves a song as detected when it finds the same key', async () => {
+  const song = currentSong();
+  await start();
+  await answer(0.9, 9);
+  expect(song.keySource).toBe('detected');
+  expect(currentSong()).toBe(song);
 });
 
 it('takes no result after a cancel', async () => {

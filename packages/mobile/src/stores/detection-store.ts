@@ -68,11 +68,13 @@ export const showDetectionProgress = (progress: number) => useDetectionStore.set
 export const failDetection = (error: string | null) =>
   useDetectionStore.setState({ state: 'failed', error });
 
-/** A confident result is applied at once. */
+/** A confident result is applied at once. One that only confirms the slot's key changes nothing. */
 export function finishDetection(detection: KeyDetection) {
   if (detection.state !== 'done') return failDetection(detection.error ?? null);
   useDetectionStore.setState({ state: 'done', detection });
-  if (detection.confidence >= LOW_CONFIDENCE) applyDetection(detection);
+  const { root, mode, confidence } = detection;
+  if (confidence < LOW_CONFIDENCE) return;
+  editKeys(useDetectionStore.getState().slot, (keys) => setKey(keys, root, mode));
 }
 
 /** Sets the slot to the detection, or to its runner-up, as one undo step. */
