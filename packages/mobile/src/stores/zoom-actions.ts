@@ -16,6 +16,7 @@ import { TOUCH } from '../theme/theme';
 import { changeGraph, currentPlot, useGraphStore } from './graph-store';
 import { heardState } from './heard-state';
 import { useViewStore, type PanelName } from './view-store';
+import { primaryIndex } from './selected-bands';
 
 const GLIDE_MS = 220;
 const ease = Easing.out(Easing.cubic);
@@ -85,7 +86,7 @@ export function closeView(x?: number): Viewport {
   const plot = currentPlot();
   const span = closeSpan(plot.width);
   if (x !== undefined) return viewAround(octaveAt(plot, x), x / plot.width, span);
-  const band = findBand(heardState(), useViewStore.getState().selection.primary);
+  const band = findBand(heardState(), primaryIndex());
   return viewAround(band ? hzToOctave(band.freqHz) : FULL_VIEW.span / 2, 0.5, span);
 }
 

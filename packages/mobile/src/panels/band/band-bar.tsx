@@ -9,6 +9,7 @@ import { shieldLastTap } from '../../components/tap-shield';
 import { Tappable } from '../../components/tappable';
 import { createBand } from '../../stores/band-actions';
 import { openPanel } from '../../stores/view-store';
+import { usePrimaryIndex, useSelectedIndices } from '../../stores/selected-bands';
 import {
   AddBandPill,
   BandBadge,
@@ -18,13 +19,7 @@ import {
   PowerButton,
   SoloButton,
 } from './band-buttons';
-import {
-  useBand,
-  useSelectedIndex,
-  useSelectedIndices,
-  type BandProps,
-  type BandsProps,
-} from './band-state';
+import { useBand, type BandProps, type BandsProps } from './band-state';
 import { BarValue } from './bar-value';
 import { useHarmonicHint } from './harmonic-hint';
 import { TypeGlyph } from './type-glyph';
@@ -50,16 +45,16 @@ interface Fit {
 /** The selection in one row: one band's type and values, or what several bands can share. */
 export function BandBar({ width }: { width: number }) {
   const { t } = useTranslation('panels');
-  const index = useSelectedIndex();
+  const index = usePrimaryIndex();
   const indices = useSelectedIndices();
   const fits: Fit['fits'] = (extra) => width >= FITS[extra];
   return (
     <View
       role="group"
-      aria-label={index === undefined ? t('band.bar') : t('band.barOf', { number: index + 1 })}
+      aria-label={index === null ? t('band.bar') : t('band.barOf', { number: index + 1 })}
       className="flex-1 flex-row items-center px-1"
     >
-      {index === undefined ? (
+      {index === null ? (
         <View className="px-0.5">
           <AddBandPill />
         </View>

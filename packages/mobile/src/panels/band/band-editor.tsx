@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { useHeard } from '../../stores/heard-state';
+import { usePrimaryIndex, useSelectedIndices } from '../../stores/selected-bands';
 import { textScale } from '../../theme/text-scale';
 import { MenuButton } from '../parts/menu-button';
 import { Warning } from '../parts/warning';
@@ -14,13 +15,7 @@ import {
   PowerButton,
   SoloButton,
 } from './band-buttons';
-import {
-  useBand,
-  useSelectedIndex,
-  useSelectedIndices,
-  type BandProps,
-  type BandsProps,
-} from './band-state';
+import { useBand, type BandProps, type BandsProps } from './band-state';
 import { DynamicsSection } from './dynamics-section';
 import { ShapeRows } from './shape-rows';
 import { TypePicker } from './type-picker';
@@ -29,9 +24,9 @@ import { TypePicker } from './type-picker';
 const TYPE_WIDTH = 140;
 
 export function BandEditor() {
-  const index = useSelectedIndex();
+  const index = usePrimaryIndex();
   const indices = useSelectedIndices();
-  if (index === undefined) return <NoBand />;
+  if (index === null) return <NoBand />;
   // The key ends a drag or a dialog that belongs to the band selected before.
   return (
     <View key={index}>

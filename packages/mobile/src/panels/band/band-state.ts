@@ -9,10 +9,8 @@ import {
   type Scale,
   type ShapeField,
 } from '@musical-eq/core';
-import { useShallow } from 'zustand/react/shallow';
 import { editEq } from '../../stores/eq-actions';
 import { useHeard } from '../../stores/heard-state';
-import { useViewStore } from '../../stores/view-store';
 import type { FieldBinding } from '../parts/use-field';
 
 export interface BandProps {
@@ -36,19 +34,6 @@ export const useShared = <T>(indices: readonly number[], pick: (band: Band) => T
     const values = new Set(bands.filter(({ index }) => indices.includes(index)).map(pick));
     return values.size === 1 ? [...values][0] : null;
   });
-
-/** The selected bands that exist. */
-export function useSelectedIndices(): number[] {
-  const indices = useViewStore((view) => view.selection.indices);
-  return useHeard(useShallow((state) => indices.filter((index) => findBand(state, index))));
-}
-
-/** The primary band, or the last selected one if that is gone. Undefined if none exists. */
-export function useSelectedIndex(): number | undefined {
-  const primary = useViewStore((view) => view.selection.primary);
-  const indices = useSelectedIndices();
-  return indices.find((index) => index === primary) ?? indices.at(-1);
-}
 
 export const editBands = (indices: readonly number[], patch: BandPatch) =>
   editEq((eq) => updateBands(eq, Object.fromEntries(indices.map((index) => [index, patch]))));

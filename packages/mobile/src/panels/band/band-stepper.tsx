@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/icon-button';
 import { heardState, useHeard } from '../../stores/heard-state';
 import { selectBand } from '../../stores/view-store';
-import { useSelectedIndex } from './band-state';
+import { usePrimaryIndex } from '../../stores/selected-bands';
 
 /** Goes round the bands by number, so that each can be reached without the graph. */
 export function BandStepper() {
   const { t } = useTranslation('panels');
-  const selected = useSelectedIndex();
+  const selected = usePrimaryIndex();
   const count = useHeard((state) => state.bands.length);
-  const disabled = count <= (selected === undefined ? 0 : 1);
+  const disabled = count <= (selected === null ? 0 : 1);
 
   const step = (by: 1 | -1) => {
     const { bands } = heardState();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { TextGrowth } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { useHeard } from '../../stores/heard-state';
-import { useViewStore } from '../../stores/view-store';
+import { usePrimaryIndex } from '../../stores/selected-bands';
 import { ChordPads } from './chord-pads';
 import { stopPlaying, toggleLatch, useHeldNotesStore } from './held-notes';
 import { KeepButton } from './keep-button';
@@ -58,7 +58,7 @@ function Instrument({ index }: { index: number }) {
 
 /** Chord pads and a keyboard that play the resonator. Closing it gives that back to the scale. */
 export function ResonatorPanel() {
-  const selected = useViewStore(({ selection }) => selection.primary);
+  const selected = usePrimaryIndex();
   const index = useHeard(({ bands }) => editedResonator(bands, selected));
   return index === undefined ? null : <Instrument index={index} />;
 }

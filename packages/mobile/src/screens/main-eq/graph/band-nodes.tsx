@@ -2,10 +2,10 @@ import { findBand, handleOf, isHarmonic, overlapping, type Band } from '@musical
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useSelectedIndices } from '../../../panels/band/band-state';
 import { useGraphStore } from '../../../stores/graph-store';
 import { useHeard, useScale } from '../../../stores/heard-state';
 import { useViewStore } from '../../../stores/view-store';
+import { usePrimaryIndex, useSelectedIndices } from '../../../stores/selected-bands';
 import { HandleSpot } from './handle-spot';
 import { nodeAccess } from './node-access';
 import { NodeFace } from './node-face';
@@ -36,11 +36,11 @@ interface BandNodeProps {
   pile: number;
   /** The number of selected bands if this is one of them, and else 0. */
   groupSize: number;
+  primary: boolean;
 }
 
-const BandNode = memo(function BandNode({ index, pile, groupSize }: BandNodeProps) {
+const BandNode = memo(function BandNode({ index, pile, groupSize, primary }: BandNodeProps) {
   const band = useBandAtRest(index);
-  const primary = useViewStore((view) => view.selection.primary === index);
   const selected = groupSize > 0;
   const scale = useScale();
   if (!band) return null;
@@ -77,6 +77,7 @@ export const BandNodes = memo(function BandNodes({ plot }: PlotProps) {
   const indexes = useHeard(useShallow((state) => state.bands.map((band) => band.index)));
   const nodes = useRestingBands().map((band) => handleOf(plot, band));
   const selected = useSelectedIndices();
+  const primary = usePrimaryIndex();
 
   /** The node on top of a pile carries its count. Selected nodes lie over the others. */
   function pileOn(index: number): number {
@@ -90,6 +91,7 @@ export const BandNodes = memo(function BandNodes({ plot }: PlotProps) {
     <BandNode
       key={index}
       index={index}
+      primary={index === primary}
       pile={pileOn(index)}
       groupSize={selected.includes(index) ? selected.length : 0}
     />

@@ -17,7 +17,8 @@ import { inputSummary, useAnalysisStore } from '../../../stores/analysis-store';
 import { createBand } from '../../../stores/band-actions';
 import { heardState, useScale } from '../../../stores/heard-state';
 import { useSpectrumStore } from '../../../stores/spectrum-store';
-import { selectBand, useViewStore } from '../../../stores/view-store';
+import { selectBand } from '../../../stores/view-store';
+import { usePrimaryIndex } from '../../../stores/selected-bands';
 import { pitchText, roleText } from './band-text';
 import { Sliding } from './drawn-view';
 import { useRestingBands, type PlotProps } from './use-plot';
@@ -31,7 +32,7 @@ export function usePeaks({ plot }: PlotProps) {
   const { t } = useTranslation('plot');
   const scale = useScale();
   const bands = useRestingBands();
-  const primary = useViewStore((view) => view.selection.primary);
+  const primary = usePrimaryIndex();
   const { mode, frozen } = useSpectrumStore();
   const song = useAnalysisStore((analysis) => (mode === 'song' ? inputSummary(analysis) : null));
 

@@ -2,14 +2,14 @@ import { findBand, rangeDirection } from '@musical-eq/core';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useHeard } from '../../../stores/heard-state';
-import { useViewStore } from '../../../stores/view-store';
+import { usePrimaryIndex } from '../../../stores/selected-bands';
 import { usePalette } from '../../../theme/theme';
 import { HandleSpot } from './handle-spot';
 
 /** A triangle at the farthest that the selected band's dynamics may move it. */
 export function RangeHandle() {
   const { fine, well } = usePalette();
-  const index = useViewStore((view) => view.selection.primary);
+  const index = usePrimaryIndex();
   const direction = useHeard((state) => {
     const dynamics = findBand(state, index)?.dynamics;
     return dynamics?.enabled ? rangeDirection(dynamics) : null;

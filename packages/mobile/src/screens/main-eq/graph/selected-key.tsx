@@ -5,7 +5,7 @@ import { useRedraw } from '../../../hooks/use-redraw';
 import { anyOf } from '../../../services/frame-loop';
 import { currentPlot } from '../../../stores/graph-store';
 import { heardScale, heardState, onHeardChange } from '../../../stores/heard-state';
-import { useViewStore } from '../../../stores/view-store';
+import { usePrimaryIndex } from '../../../stores/selected-bands';
 import { usePalette } from '../../../theme/theme';
 import { onViewport } from './drawn-view';
 
@@ -14,7 +14,7 @@ const onChange = anyOf(onHeardChange, onViewport);
 
 /** A bar over the key that is nearest to the selected band. */
 export function SelectedKey() {
-  const index = useViewStore((view) => view.selection.primary);
+  const index = usePrimaryIndex();
   const place = useLive<Placement>();
 
   useRedraw(onChange, () => {

@@ -2,7 +2,7 @@ import { findBand, NODE_RADIUS, xOfHz, type Plot } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/pill';
 import { useHeard } from '../../../stores/heard-state';
-import { useViewStore } from '../../../stores/view-store';
+import { usePrimaryIndex } from '../../../stores/selected-bands';
 import { TOUCH } from '../../../theme/theme';
 import { focusBand } from './nudge-band';
 import { LEGEND_HEIGHT } from './plot-legend';
@@ -13,7 +13,7 @@ export const STRAY_BUTTON = 60;
 
 /** The selected band if it is out of view, with the centre of the button that points to it. */
 export function useStrayBand(plot: Plot) {
-  const index = useViewStore((view) => view.selection.primary);
+  const index = usePrimaryIndex();
   const side = useHeard((state) => {
     const band = findBand(state, index);
     const x = band ? xOfHz(plot, band.freqHz) : 0;

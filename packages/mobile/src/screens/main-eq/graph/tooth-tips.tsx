@@ -13,7 +13,7 @@ import { LivePlace } from '../../../components/live/live-place';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { useGraphStore } from '../../../stores/graph-store';
 import { useHeard, useScale } from '../../../stores/heard-state';
-import { useViewStore } from '../../../stores/view-store';
+import { usePrimaryIndex } from '../../../stores/selected-bands';
 import { usePalette } from '../../../theme/theme';
 import { Layer, units } from './layer';
 import { useDragging, useRestingBands, type PlotProps } from './use-plot';
@@ -21,7 +21,7 @@ import { useDragging, useRestingBands, type PlotProps } from './use-plot';
 function Dots({ plot, bands }: PlotProps & { bands: Band[] }) {
   const palette = usePalette();
   const scale = useScale();
-  const selectedIndex = useViewStore((view) => view.selection.primary);
+  const selectedIndex = usePrimaryIndex();
   const teeth = visibleTeeth({ plot, bands, scale }, selectedIndex);
   if (teeth.length === 0) return null;
   const dots = (inKey: boolean) =>
