@@ -50,11 +50,11 @@ it.each([
 });
 
 it('each host has low latency while the resonator’s keys are on screen', async () => {
-  act(() => openPanel('play'));
+  act(() => openPanel('keyboard'));
   expect(page.sent('lowLatency')).toMatchObject([{ enabled: true }]);
   await page.kill();
   await page.start();
-  act(() => closePanel('play'));
+  act(() => closePanel('keyboard'));
   expect(page.sent('lowLatency')).toMatchObject([{ enabled: true }, { enabled: false }]);
 });
 

@@ -5,9 +5,9 @@ import { ResonatorPanel } from './resonator/resonator-panel';
 
 /** The resonator's keys are outside the stack, whose scrolling would take their touches. */
 export function KeyboardPanel({ inView }: { inView: boolean }) {
-  useEffect(() => setPanelInView('play', inView), [inView]);
+  useEffect(() => setPanelInView('keyboard', inView), [inView]);
   return (
-    <Panel bare name="play">
+    <Panel bare name="keyboard">
       <ResonatorPanel />
     </Panel>
   );

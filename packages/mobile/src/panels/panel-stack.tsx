@@ -22,7 +22,7 @@ const TWO_COLUMNS_WIDTH = 680;
 /** The open panels, newest first, in one scroll view. With no `size` the stack is out of view. */
 export function PanelStack({ size }: { size?: Size }) {
   const openPanels = useViewStore((view) => view.openPanels);
-  const names = openPanels.filter((name) => name !== 'play').reverse();
+  const names = openPanels.filter((name) => name !== 'keyboard').reverse();
   const scroller = useRef<ScrollView>(null);
   const [atTop, setAtTop] = useState(true);
   const scrolled = useRef(0);

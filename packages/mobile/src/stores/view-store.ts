@@ -1,7 +1,7 @@
 import type { Selection } from '@musical-eq/core';
 import { create } from 'zustand';
 
-export type PanelName = 'band' | 'key' | 'master' | 'play';
+export type PanelName = 'band' | 'key' | 'master' | 'keyboard';
 
 /** What is on screen. None of it is saved, and none of it is an undo step. */
 interface ViewStore {

@@ -25,8 +25,8 @@ export function OutputMeter({ wide }: { wide: boolean }) {
       className={`gap-[3px] pt-2 ${wide ? 'w-28' : 'w-14'}`}
     >
       <LimitingBar stage="output" className="h-1" />
-      <LevelBar stage="output" side={0} />
-      <LevelBar stage="output" side={1} />
+      <LevelBar stage="output" channel={0} />
+      <LevelBar stage="output" channel={1} />
       <TextGrowth value={1}>
         <MeterNumber
           read={text}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePlayerStore } from '../../stores/player-store';
 import { chooseTrack } from '../../stores/track-actions';
 import { IconButton } from '../icon-button';
 import { TextGrowth } from '../label';
 import { OutputMeter } from '../meters/output-meter';
+import { Pressable } from '../pressable';
 import { Tappable } from '../tappable';
 import { LiveButton, MonitorButton } from './live-button';
 import { LoopButton } from './loop-button';

@@ -8,7 +8,7 @@ import { Tappable } from '../../components/tappable';
 import type { MeterStage } from '../../services/audio/meter-model';
 import { resetClip, useMeterStore } from '../../stores/meter-store';
 
-const SIDES = [0, 1] as const;
+const CHANNELS = [0, 1] as const;
 const SCALE_DB = [-60, -40, -20, 0];
 const NOTCHES_DB = [-50, -40, -30, -20, -10];
 const NUMBER_BOX = { width: 42, textAlign: 'right' } as const;
@@ -54,8 +54,8 @@ function Stage({ stage }: { stage: MeterStage }) {
         {t(`${stage}.short`)}
       </Label>
       <View className="flex-1">
-        {SIDES.map((side) => (
-          <SideRow key={side} stage={stage} side={side} />
+        {CHANNELS.map((channel) => (
+          <ChannelRow key={channel} stage={stage} channel={channel} />
         ))}
       </View>
       <ClipLight stage={stage} />
@@ -63,28 +63,28 @@ function Stage({ stage }: { stage: MeterStage }) {
   );
 }
 
-function SideRow({ stage, side }: { stage: MeterStage; side: 0 | 1 }) {
+function ChannelRow({ stage, channel }: { stage: MeterStage; channel: 0 | 1 }) {
   const { t } = useTranslation('meters');
   return (
     <View className="flex-row items-center">
       <Label size="axis" tone="muted" className="w-[12px]">
-        {t(`sides.${side}`)}
+        {t(`channels.${channel}`)}
       </Label>
       <View className="flex-1">
-        <LevelBar stage={stage} side={side} className="h-1.5" />
+        <LevelBar stage={stage} channel={channel} className="h-1.5" />
         {NOTCHES_DB.map((db) => (
           <View key={db} className="absolute h-1.5 w-px bg-card" style={placeAt(db)} />
         ))}
       </View>
       <MeterNumber
-        read={(meters) => levelText(meters[stage].peaks[side].heldDb)}
+        read={(meters) => levelText(meters[stage].peaks[channel].heldDb)}
         box={NUMBER_BOX}
-        testID={`${stage}-peakDb-${side}`}
+        testID={`${stage}-peakDb-${channel}`}
       />
       <MeterNumber
-        read={(meters) => levelText(meters[stage].rmsDb[side])}
+        read={(meters) => levelText(meters[stage].rmsDb[channel])}
         box={NUMBER_BOX}
-        testID={`${stage}-rmsDb-${side}`}
+        testID={`${stage}-rmsDb-${channel}`}
       />
     </View>
   );

@@ -49,7 +49,7 @@ export function MainEqScreen() {
 function Parts({ room }: { room: Size }) {
   const layout = useLayout(room);
   const { Transport } = usePlayerParts();
-  const keyboardOpen = useViewStore((view) => view.openPanels.includes('play'));
+  const keyboardOpen = useViewStore((view) => view.openPanels.includes('keyboard'));
   const { toolbar, tabs, graph, bandBar, panels, keyboard, transport } = layout;
   return (
     <>

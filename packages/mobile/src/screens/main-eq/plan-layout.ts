@@ -5,7 +5,7 @@ import { TOUCH } from '../../theme/theme';
 // prettier-ignore
 export type BarItem =
   | 'preset' | 'undo' | 'redo' | 'compare' | 'copy' | 'autoGain' | 'delta' | 'bypass'
-  | 'key' | 'play' | 'band' | 'master' | 'zoom' | 'settings' | 'more'
+  | 'key' | 'keyboard' | 'band' | 'master' | 'zoom' | 'settings' | 'more'
   | 'fine' | 'select' | 'snap' | 'spectrum' | 'tools' | 'rule';
 
 export interface Box extends Size {
@@ -97,7 +97,7 @@ const editItems = (width: number): BarItem[] => [
 ];
 
 const panelItems = (withKeyboard: boolean): BarItem[] => [
-  ...when(withKeyboard, 'play'),
+  ...when(withKeyboard, 'keyboard'),
   'band',
   'master',
 ];

@@ -10,15 +10,17 @@ import { isCramped, planLayout } from './plan-layout';
 export function useLayout(room: Size) {
   const hasTransport = usePlayerParts().Transport !== undefined;
   const resonates = useHeard(({ bands }) => hasResonator(bands));
-  const panelsOpen = useViewStore(({ openPanels }) => openPanels.some((name) => name !== 'play'));
+  const panelsOpen = useViewStore(({ openPanels }) =>
+    openPanels.some((name) => name !== 'keyboard'),
+  );
   const crampedZoom = useGraphStore(({ zoomLayout }) => zoomLayout && isCramped(room));
   const keyboard = useViewStore(({ openPanels }) => {
-    if (!openPanels.includes('play')) return 'closed';
-    return openPanels.at(-1) === 'play' ? 'front' : 'behind';
+    if (!openPanels.includes('keyboard')) return 'closed';
+    return openPanels.at(-1) === 'keyboard' ? 'front' : 'behind';
   });
 
   useEffect(() => {
-    if (!resonates && keyboard !== 'closed') closePanel('play');
+    if (!resonates && keyboard !== 'closed') closePanel('keyboard');
   }, [resonates, keyboard]);
 
   return useMemo(

@@ -39,7 +39,7 @@ const CONTROLS: Record<BarItem, ComponentType<{ layout: Layout }>> = {
   delta: DeltaButton,
   bypass: BypassButton,
   key: KeyPlace,
-  play: () => <PanelButton name="play" />,
+  keyboard: () => <PanelButton name="keyboard" />,
   band: () => <PanelButton name="band" />,
   master: () => <PanelButton name="master" />,
   zoom: ZoomButton,

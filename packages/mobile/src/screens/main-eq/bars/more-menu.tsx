@@ -83,8 +83,8 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
         entry('layers', t('duplicate', { count: selected.length }), () => duplicateBands(selected))}
       {!shows(layout, 'copy') && entry('copy', t('copy', sides), () => copySide(sides))}
       {resonates &&
-        !shows(layout, 'play') &&
-        entry('music', t('panels.play'), () => openPanel('play'))}
+        !shows(layout, 'keyboard') &&
+        entry('music', t('panels.keyboard'), () => openPanel('keyboard'))}
       {layout.transport && entry('disc', t('player'), () => navigation.navigate('Player'))}
       <MenuItem icon="help-circle" label={t('guide')} onPress={onGuide} />
       {!shows(layout, 'settings') &&

@@ -4,7 +4,7 @@ import { togglePanel, useViewStore } from '../../../stores/view-store';
 import { toggleZoom } from '../../../stores/zoom-actions';
 import { BarButton } from './bar-button';
 
-const PANEL_ICONS = { play: 'music', band: 'activity', master: 'sliders' } as const;
+const PANEL_ICONS = { keyboard: 'music', band: 'activity', master: 'sliders' } as const;
 
 export function PanelButton({ name }: { name: keyof typeof PANEL_ICONS }) {
   const { t } = useTranslation('bars');

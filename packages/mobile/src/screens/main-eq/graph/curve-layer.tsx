@@ -5,6 +5,7 @@ import {
   gainChangePath,
   isSoloed,
   rangePath,
+  toUnits,
   type ByKey,
   type ChannelDrawing,
 } from '@musical-eq/core';
@@ -23,7 +24,7 @@ import { currentSelection, useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
 import { curveScene, onDrawnView } from './drawn-view';
 import { KeyPaths } from './key-paths';
-import { Layer, units } from './layer';
+import { Layer } from './layer';
 import { useDragging, type PlotProps } from './use-plot';
 
 /** The pixels that the curve gets while a finger moves it. */
@@ -55,7 +56,7 @@ function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
     ({
       fill: 'none',
       stroke: color,
-      strokeWidth: units(width),
+      strokeWidth: toUnits(width),
       strokeOpacity: opacity * strength,
       strokeLinejoin: 'bevel',
     }) as const;
@@ -122,7 +123,7 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   return (
     <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : Infinity}>
       <LivePath ref={selection} testID="band-shape" fill={palette.ink} fillOpacity={0.06} />
-      <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={units(1)} />
+      <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={toUnits(1)} />
       <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />
       <ChannelCurve ref={mid} channel="mid" {...paint} />

@@ -3,6 +3,7 @@ import {
   keyWidth,
   noteMarks,
   spectrumHeight,
+  toUnits,
   yOfDb,
   type NoteRole,
 } from '@musical-eq/core';
@@ -14,7 +15,7 @@ import { useRedraw } from '../../../hooks/use-redraw';
 import { useScale } from '../../../stores/heard-state';
 import { usePalette } from '../../../theme/theme';
 import { drawnPlot, onDrawnView } from './drawn-view';
-import { Layer, units } from './layer';
+import { Layer } from './layer';
 import type { PlotProps } from './use-plot';
 
 /** Below this many points a semitone, a line for each note of the key would be a wash. */
@@ -32,7 +33,9 @@ export const NoteLines = memo(function NoteLines({ plot: { width, height } }: Pl
     const uprights = (wanted: NoteRole) =>
       marks
         .map(({ x, role }) =>
-          role === wanted ? `M${units(x - 0.5)} 0h${units(1)}V${units(height)}h-${units(1)}z` : '',
+          role === wanted
+            ? `M${toUnits(x - 0.5)} 0h${toUnits(1)}V${toUnits(height)}h-${toUnits(1)}z`
+            : '',
         )
         .join('');
     roots.current?.(uprights('root'));
@@ -50,8 +53,9 @@ export const NoteLines = memo(function NoteLines({ plot: { width, height } }: Pl
 /** The gain axis's lines, and a fade that takes the spectrum from under the labels at the floor. */
 export const GainLines = memo(function GainLines({ plot }: PlotProps) {
   const { well, ink } = usePalette();
-  const [width, fadeHeight] = [units(plot.width), units(0.6 * spectrumHeight(plot))];
-  const line = (db: number) => `M0 ${units(Math.floor(yOfDb(plot, db)))}H${width}v${units(1)}H0z`;
+  const [width, fadeHeight] = [toUnits(plot.width), toUnits(0.6 * spectrumHeight(plot))];
+  const line = (db: number) =>
+    `M0 ${toUnits(Math.floor(yOfDb(plot, db)))}H${width}v${toUnits(1)}H0z`;
   return (
     <Layer {...plot} uniform="across">
       <Defs>
@@ -61,7 +65,7 @@ export const GainLines = memo(function GainLines({ plot }: PlotProps) {
         </LinearGradient>
       </Defs>
       <Rect
-        y={units(plot.height) - fadeHeight}
+        y={toUnits(plot.height) - fadeHeight}
         width={width}
         height={fadeHeight}
         fill="url(#fade)"

@@ -1,16 +1,17 @@
+import { toUnits } from '@musical-eq/core';
 import { useLive } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { useGraphStore } from '../../../stores/graph-store';
 import { usePalette } from '../../../theme/theme';
-import { Layer, units } from './layer';
+import { Layer } from './layer';
 import type { PlotProps } from './use-plot';
 
 export function LassoOutline({ plot }: PlotProps) {
   const { chosen } = usePalette();
   const outline = useLive<string>();
   useRedraw(useGraphStore.subscribe, () => {
-    const points = useGraphStore.getState().lasso?.map(({ x, y }) => `${units(x)} ${units(y)}`);
+    const points = useGraphStore.getState().lasso?.map(({ x, y }) => `${toUnits(x)} ${toUnits(y)}`);
     if (points) outline.current?.(`M${points.join('L')}Z`);
   });
   return (
@@ -22,8 +23,8 @@ export function LassoOutline({ plot }: PlotProps) {
         fillOpacity={0.08}
         fillRule="evenodd"
         stroke={chosen}
-        strokeWidth={units(1)}
-        strokeDasharray={[units(4), units(4)]}
+        strokeWidth={toUnits(1)}
+        strokeDasharray={[toUnits(4), toUnits(4)]}
       />
     </Layer>
   );

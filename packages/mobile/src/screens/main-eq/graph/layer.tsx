@@ -18,9 +18,6 @@ interface LayerProps {
 
 const FEW = 16;
 
-/** A length in points, in the units that a layer's paths use. */
-export const units = toUnits;
-
 /**
  * A drawing surface of its own, so that redrawing one layer leaves the others alone. Phones paint
  * it on the CPU, so it may be painted small, and enlarged by a transform.
@@ -44,7 +41,7 @@ export function Layer({ width, height, top = 0, pixels, uniform, testID, childre
         testID={testID}
         width={across}
         height={down}
-        viewBox={`0 0 ${units(width)} ${units(height)}`}
+        viewBox={`0 0 ${toUnits(width)} ${toUnits(height)}`}
         preserveAspectRatio="none"
       >
         {children}

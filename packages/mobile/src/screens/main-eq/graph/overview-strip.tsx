@@ -5,6 +5,7 @@ import {
   handleOf,
   PLOT_GUTTER,
   stretchBetween,
+  toUnits,
   viewAround,
   viewRangeHz,
 } from '@musical-eq/core';
@@ -21,7 +22,7 @@ import { useScale } from '../../../stores/heard-state';
 import { setViewport } from '../../../stores/zoom-actions';
 import { TOUCH, usePalette } from '../../../theme/theme';
 import { curveScene, onViewport } from './drawn-view';
-import { Layer, units } from './layer';
+import { Layer } from './layer';
 import { useRestingBands, type PlotProps } from './use-plot';
 
 /** The curve is drawn into a plot that reaches past the strip by that plot's own margins. */
@@ -38,10 +39,12 @@ const Miniature = memo(function Miniature({ width, rangeDb }: { width: number; r
     <Layer {...plot} top={-BLEED}>
       <Path d={mid.inKey} fill={palette['key-fill']} />
       <Path d={mid.outOfKey} fill={palette['off-key-fill']} />
-      <Path d={mid.line} fill="none" stroke={palette.muted} strokeWidth={units(1)} />
+      <Path d={mid.line} fill="none" stroke={palette.muted} strokeWidth={toUnits(1)} />
       {bands.map((band) => {
         const { x, y } = handleOf(plot, band);
-        return <Circle key={band.id} cx={units(x)} cy={units(y)} r={units(2)} fill={palette.ink} />;
+        return (
+          <Circle key={band.id} cx={toUnits(x)} cy={toUnits(y)} r={toUnits(2)} fill={palette.ink} />
+        );
       })}
     </Layer>
   );

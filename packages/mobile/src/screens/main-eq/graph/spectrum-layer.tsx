@@ -1,4 +1,11 @@
-import { spectrumHeight, spectrumPath, TINT_STEPS, tintPaths, type ByKey } from '@musical-eq/core';
+import {
+  spectrumHeight,
+  spectrumPath,
+  TINT_STEPS,
+  tintPaths,
+  toUnits,
+  type ByKey,
+} from '@musical-eq/core';
 import { memo, useRef } from 'react';
 import { useLive, type Live } from '../../../components/live/live';
 import { LivePath } from '../../../components/live/live-path';
@@ -8,7 +15,7 @@ import { useScale } from '../../../stores/heard-state';
 import { usePalette } from '../../../theme/theme';
 import { drawnPlot, onDrawnView } from './drawn-view';
 import { KeyPaths } from './key-paths';
-import { Layer, units } from './layer';
+import { Layer } from './layer';
 import { onShownSpectrum, shownSpectrum, SILENCE } from './shown-spectrum';
 import { useDragging, type PlotProps } from './use-plot';
 
@@ -25,7 +32,7 @@ function Tint({ width, height, top }: { width: number; height: number; top: numb
   const steps = useRef<(Live<ByKey> | null)[]>([]);
 
   useRedraw(onDrawnView, () => {
-    ground.current?.(`M${units(1)} 0H${units(width - 1)}V${units(height)}H${units(1)}Z`);
+    ground.current?.(`M${toUnits(1)} 0H${toUnits(width - 1)}V${toUnits(height)}H${toUnits(1)}Z`);
     tintPaths(drawnPlot(), scale).forEach((paths, step) => steps.current[step]?.(paths));
   });
 

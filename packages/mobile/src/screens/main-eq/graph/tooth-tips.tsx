@@ -2,6 +2,7 @@ import {
   noteAmount,
   noteRole,
   pitchClassOf,
+  toUnits,
   visibleTeeth,
   type Band,
   type Point,
@@ -15,7 +16,7 @@ import { useGraphStore } from '../../../stores/graph-store';
 import { useHeard, useScale } from '../../../stores/heard-state';
 import { usePrimaryIndex } from '../../../stores/selected-bands';
 import { usePalette } from '../../../theme/theme';
-import { Layer, units } from './layer';
+import { Layer } from './layer';
 import { useDragging, useRestingBands, type PlotProps } from './use-plot';
 
 function Dots({ plot, bands }: PlotProps & { bands: Band[] }) {
@@ -28,12 +29,12 @@ function Dots({ plot, bands }: PlotProps & { bands: Band[] }) {
     teeth
       .filter(({ midi }) => scale.notes[pitchClassOf(midi)] === inKey)
       .map(({ x, y, midi }) => {
-        const r = units(noteAmount(scale, pitchClassOf(midi)) === 1 ? 3 : 5);
+        const r = toUnits(noteAmount(scale, pitchClassOf(midi)) === 1 ? 3 : 5);
         const half = (sign: number) => `a${r} ${r} 0 1 0 ${2 * sign * r} 0`;
-        return `M${units(x) - r} ${units(y)}${half(1)}${half(-1)}`;
+        return `M${toUnits(x) - r} ${toUnits(y)}${half(1)}${half(-1)}`;
       })
       .join('');
-  const ring = { stroke: palette.chosen, strokeWidth: units(1) };
+  const ring = { stroke: palette.chosen, strokeWidth: toUnits(1) };
   return (
     <Layer {...plot}>
       <Path testID="tooth-tips" d={dots(true)} fill={palette['key-fill']} {...ring} />
