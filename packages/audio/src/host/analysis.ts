@@ -10,6 +10,8 @@ type StateCommand = Extract<Command, { type: 'state' }>;
 
 /** A drag is measured quickly, and in full once it has rested this long. */
 const REST_MS = 120;
+/** Without auto gain a measurement only moves the in-key share, which needs fewer. */
+const SHARE_GAP_MS = 80;
 
 /** What there is to listen to, and the way to the engine. The plugin has one too. */
 type Source = Pick<Playback, 'tracks' | 'isLive' | 'sampleRate'> & {
@@ -152,6 +154,9 @@ export class Analysis {
         : null;
       if (input === this.input) this.publish(effect);
       if (waiting && passed === this.passed) this.playback.threads.tell(waiting);
+      if (effect && !this.edits.state.master.autoGain) {
+        await new Promise((resolve) => setTimeout(resolve, SHARE_GAP_MS));
+      }
     }
     this.isMeasuring = false;
   }

@@ -19,7 +19,11 @@ function sceneOf(state, { viewport = graph.FULL_VIEW, width = 390, height = 4840
 
 function draw(state, options = {}, drawer = graph.createCurveDrawer()) {
   const scene = sceneOf(state, options);
-  return { plot: scene.plot, ...drawer(scene) };
+  return {
+    plot: scene.plot,
+    ...drawer(scene),
+    selection: graph.selectionPath(scene, scene.selected),
+  };
 }
 
 const stemsOf = ({ inKey, outOfKey }, plot) => barsOf(inKey + outOfKey, plot);

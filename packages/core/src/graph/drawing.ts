@@ -14,8 +14,6 @@ export interface CurveScene extends Omit<CurveContext, 'samples'> {
   sampled?: Viewport;
   sampleRate: number;
   bands: Band[];
-  /** The indices of the selected bands. */
-  selected: readonly number[];
 }
 
 /** A path is empty when there is nothing to show. */
@@ -30,8 +28,6 @@ export interface CurveDrawing {
   /** The mid channel, which is the whole response unless `side` has paths too. */
   mid: ChannelDrawing;
   side: ChannelDrawing;
-  /** The area that each selected band covers by itself, at rest. A lone comb has its envelopes. */
-  selection: string;
 }
 
 const NO_TEETH = { inKey: '', outOfKey: '' };
@@ -114,13 +110,23 @@ function ownArea(band: Band, { plot, scale, samples }: SampledScene): string {
   return stretch ? areaBetween(a, b, ...stretch) : '';
 }
 
-/** Gives a function that turns bands into the graph's paths: all the work of one drag step. */
+/** The area that each selected band covers by itself, at rest. A lone comb has its envelopes. */
+export function selectionPath(scene: CurveScene, selected: readonly number[]): string {
+  const combs = scene.bands.filter(({ type, enabled }) => enabled && isHarmonic(type));
+  const isOnlyComb = (band: Band) => combs.length === 1 && combs[0] === band;
+  return scene.bands
+    .filter((band) => selected.includes(band.index) && !isOnlyComb(band))
+    .map((band) => ownArea(band, withSamples(scene)))
+    .join('');
+}
+
+/** Gives a function that turns bands into the graph's curves. */
 export function createCurveDrawer() {
   const [drawMid, drawSide] = [createChannelDrawer(), createChannelDrawer()];
 
   return (unsampled: CurveScene): CurveDrawing => {
     const scene = withSamples(unsampled);
-    const { bands, selected, scale, plot } = scene;
+    const { bands, scale, plot } = scene;
     const heard = bands.filter((band) => band.enabled);
     const mid = drawMid(
       heard.filter(({ channel }) => channel !== 'side'),
@@ -150,16 +156,9 @@ export function createCurveDrawer() {
       (name) => side.paths[name] !== mid.paths[name],
     );
 
-    const combs = heard.filter(({ type }) => isHarmonic(type));
-    const isOnlyComb = (band: Band) => combs.length === 1 && combs[0] === band;
-
     return {
       mid: withStems(mid.paths, mid.stems, -1),
       side: differs ? withStems(side.paths, sideStems, 1) : NOTHING,
-      selection: bands
-        .filter((band) => selected.includes(band.index) && !isOnlyComb(band))
-        .map((band) => ownArea(band, scene))
-        .join(''),
     };
   };
 }

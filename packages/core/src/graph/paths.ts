@@ -49,7 +49,7 @@ export function project({ octaves, db }: Trace, plot: Plot): Polyline {
 }
 
 /** How far a simplified line may lie above or below a point that it leaves out, in path units. */
-const TOLERANCE = 1;
+const TOLERANCE = 2;
 
 /**
  * Commands that go on from point `from` to point `to`, in either direction, and leave out the points

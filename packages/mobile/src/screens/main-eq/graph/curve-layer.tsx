@@ -6,6 +6,7 @@ import {
   isSoloed,
   rangePath,
   toUnits,
+  selectionPath,
   type ByKey,
   type ChannelDrawing,
 } from '@musical-eq/core';
@@ -20,6 +21,7 @@ import { heardState, onHeardChange, useHeard } from '../../../stores/heard-state
 import { useHostStore } from '../../../stores/host-store';
 import { useListeningStore } from '../../../stores/listening-store';
 import { useMeterStore } from '../../../stores/meter-store';
+import { primaryIndex } from '../../../stores/selected-bands';
 import { currentSelection, useViewStore } from '../../../stores/view-store';
 import { usePalette } from '../../../theme/theme';
 import { curveScene, onDrawnView } from './drawn-view';
@@ -91,14 +93,24 @@ const onGainChanges = yielding((changed) =>
   ),
 );
 
-const onChange = anyOf(
-  onHeardChange,
+/** All that the paths depend on, beside the state. */
+const onSceneChange = anyOf(
   onDrawnView,
-  onGainChanges,
   useListeningStore.subscribe,
   useViewStore.subscribe,
   useHostStore.subscribe,
 );
+const onChange = anyOf(onHeardChange, onGainChanges, onSceneChange);
+const onShapeChange = anyOf(yielding(onHeardChange), onSceneChange);
+
+/** It is faint, so on a slow device it gives way to the curve. */
+function SelectionShape() {
+  const shape = useLive<string>();
+  useRedraw(onShapeChange, () =>
+    shape.current?.(selectionPath(curveScene(), currentSelection().indices)),
+  );
+  return <LivePath ref={shape} testID="band-shape" fill={usePalette().ink} fillOpacity={0.06} />;
+}
 
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const palette = usePalette();
@@ -106,23 +118,22 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const moving = useDragging();
   const [draw] = useState(createCurveDrawer);
   const [mid, side] = [useLive<ChannelDrawing>(), useLive<ChannelDrawing>()];
-  const [selection, range, gainChanges] = [useLive<string>(), useLive<string>(), useLive<string>()];
+  const [range, gainChanges] = [useLive<string>(), useLive<string>()];
 
   useRedraw(onChange, () => {
     const scene = curveScene();
     const gainChangeDb = heardState().bypass ? [] : useMeterStore.getState().gainChangeDb;
     const paths = draw({ ...scene, gainChangeDb });
-    selection.current?.(paths.selection);
     side.current?.(paths.side);
     mid.current?.(paths.mid);
-    range.current?.(rangePath(scene.plot, findBand(heardState(), currentSelection().primary)));
+    range.current?.(rangePath(scene.plot, findBand(heardState(), primaryIndex())));
     gainChanges.current?.(gainChangePath(scene.plot, scene.bands, gainChangeDb));
   });
 
   const paint = { stems: drawsStems(plot), opacity: dimmed ? 0.3 : 1 };
   return (
     <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : Infinity}>
-      <LivePath ref={selection} testID="band-shape" fill={palette.ink} fillOpacity={0.06} />
+      <SelectionShape />
       <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={toUnits(1)} />
       <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />

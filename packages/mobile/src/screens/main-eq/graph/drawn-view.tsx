@@ -19,7 +19,6 @@ import { currentPlot, useGraphStore } from '../../../stores/graph-store';
 import { heardScale, heardState } from '../../../stores/heard-state';
 import { useHostStore } from '../../../stores/host-store';
 import { useListeningStore } from '../../../stores/listening-store';
-import { useViewStore } from '../../../stores/view-store';
 import { restView } from '../../../stores/zoom-actions';
 import type { PlotProps } from './use-plot';
 
@@ -43,7 +42,6 @@ export function curveScene(plot = drawnPlot()): CurveScene {
     sampled: drawn.getState().resting ? plot.viewport : FULL_VIEW,
     sampleRate: useHostStore.getState().sampleRate,
     bands: heardState().bands,
-    selected: useViewStore.getState().selection.indices,
     scale: heardScale(),
     heldNotes: useListeningStore.getState().heldNotes,
   };

@@ -34,7 +34,7 @@ const Miniature = memo(function Miniature({ width, rangeDb }: { width: number; r
   const [bands, scale] = [useRestingBands(), useScale()];
   const plot = { width, height: TOUCH + 2 * BLEED, viewport: FULL_VIEW, rangeDb };
   const [draw] = useState(createCurveDrawer);
-  const { mid } = draw({ ...curveScene(plot), bands, scale, selected: [], heldNotes: null });
+  const { mid } = draw({ ...curveScene(plot), bands, scale, heldNotes: null });
   return (
     <Layer {...plot} top={-BLEED}>
       <Path d={mid.inKey} fill={palette['key-fill']} />
