@@ -14,7 +14,7 @@ test('a track is analysed unasked, and each state is measured on it', async ({ h
   expect([input, summary.sections]).toMatchObject(['file', [{ root: 9, mode: 'minor' }]]);
   expect(JSON.stringify(summary).length).toBeLessThan(15_000);
 
-  const { effect } = await host.next('effect', { type: 'state', state: twoKeys(), slotSerial: 0 });
+  const { effect } = await host.next('effect', { type: 'state', state: twoKeys(), seenSerial: 0 });
   expect(effect.autoGainDb).toBeLessThan(-0.5);
   expect(effect.inKey.after).toBeGreaterThan(effect.inKey.before);
 });

@@ -78,10 +78,10 @@ export interface PlayerStatus {
 
 export type Command =
   /**
-   * `slotSerial` is the `serial` of the last `slot` event that the app has applied, and 0 after
+   * `seenSerial` is the `serial` of the last `slot` event that the app has applied, and 0 after
    * `ready`. While it lags, `state.activeSlot` is out of date and the host keeps its own.
    */
-  | { type: 'state'; state: PluginState; slotSerial: number }
+  | { type: 'state'; state: PluginState; seenSerial: number }
   /** Changes the fields that are given. Delta and held notes never reach an export. */
   | { type: 'listening'; listening: Partial<EngineListening> }
   /** In order of time. It acts on the main track, not on live input. */

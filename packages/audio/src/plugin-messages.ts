@@ -9,7 +9,7 @@ export type ParameterValues = Record<
   number
 >;
 
-/** Send the last `serial` with each later `state`, as its `slotSerial`. */
+/** Send the last `serial` with each later `state`, as its `seenSerial`. */
 export type PluginEvent =
   | HostEvent
   /** Comes before `ready`, and whenever the host sets a state. Answer with `loaded`. */

@@ -1,4 +1,4 @@
-import type { Session } from './session';
+import type { Instance } from './instance';
 
 const STYLE =
   'display:block;border:0;width:960px;height:600px;max-width:100%;min-width:480px;min-height:320px';
@@ -17,14 +17,14 @@ function passKeysOn(frame: HTMLIFrameElement, page: Window) {
 }
 
 /** The editor in a frame, which keeps its stores and styles from the host and other instances. */
-export function createEditorFrame(html: string, title: string, session: Session): HTMLElement {
+export function createEditorFrame(html: string, title: string, instance: Instance): HTMLElement {
   const frame = Object.assign(document.createElement('iframe'), { title, srcdoc: html });
   frame.style.cssText = STYLE;
   // It loads again each time that the host moves it in the document.
   frame.onload = () => {
     const page = frame.contentWindow as Window;
     const { port1, port2 } = new MessageChannel();
-    page.addEventListener('pagehide', session.openEditor(port1));
+    page.addEventListener('pagehide', instance.openEditor(port1));
     page.postMessage('connect', '*', [port2]);
     passKeysOn(frame, page);
   };

@@ -38,7 +38,7 @@ export default class MusicalEqualizer extends WebAudioModule<EqualizerNode> {
 
   override async createGui() {
     const { default: html } = await import('./editor.js');
-    return createEditorFrame(html, this.name, this.audioNode.session);
+    return createEditorFrame(html, this.name, this.audioNode.instance);
   }
 
   override destroyGui(gui: Element) {

@@ -1,11 +1,11 @@
 import { readState, type PluginState } from '@musical-eq/core';
 import type { WebAudioModule } from '@webaudiomodules/api';
 import { WamNode } from '@webaudiomodules/sdk';
-import { Session } from './session';
+import { Instance } from './instance';
 
 /** The first input is the sound, and the second the sidechain. */
 export class EqualizerNode extends WamNode {
-  readonly session: Session;
+  readonly instance: Instance;
 
   constructor(module: WebAudioModule) {
     const context = module.audioContext;
@@ -17,12 +17,12 @@ export class EqualizerNode extends WamNode {
       channelCountMode: 'explicit',
       processorOptions: { isRunning: context.state === 'running', isOffline },
     });
-    this.session = new Session(this.port, context.sampleRate, isOffline);
+    this.instance = new Instance(this.port, context.sampleRate, isOffline);
   }
 
   override async getState(): Promise<PluginState> {
     await this.hearFromProcessor();
-    return structuredClone(this.session.state);
+    return structuredClone(this.instance.state);
   }
 
   /** Rejects with "Not a valid EQ state" and its reason, and then changes nothing. */
@@ -30,17 +30,17 @@ export class EqualizerNode extends WamNode {
     const { state, warnings } = readState(value);
     for (const warning of warnings) console.warn(`${DESCRIPTOR.name}: ${warning}`);
     await this.hearFromProcessor();
-    this.session.load(state);
+    this.instance.load(state);
     await this.hearFromProcessor();
   }
 
   override destroy(): void {
-    this.session.close();
+    this.instance.close();
     super.destroy();
   }
 
   override _onMessage(message: MessageEvent): void {
-    if ('type' in message.data) this.session.onProcessorEvent(message.data);
+    if ('type' in message.data) this.instance.onProcessorEvent(message.data);
     else super._onMessage(message);
   }
 

@@ -1,4 +1,4 @@
-// What the session and the processor say to each other, beside the SDK's own messages.
+// What the instance and the processor say to each other, beside the SDK's own messages.
 import type { WorkletCommand } from '@musical-eq/audio/parts';
 import type { PluginEvent } from '@musical-eq/audio/plugin-messages';
 

@@ -73,8 +73,8 @@ export class Driver {
     return file;
   }
 
-  setState(state, slotSerial = 0) {
-    this.send({ type: 'state', state, slotSerial });
+  setState(state, seenSerial = 0) {
+    this.send({ type: 'state', state, seenSerial });
   }
 
   all(type) {

@@ -10,7 +10,7 @@ const BEXT_BYTES = 602;
 const INFO_CHUNKS = { title: 'INAM', artist: 'IART', album: 'IPRD' } as const;
 
 /** Rounds to whole steps of an integer format, in place. */
-function roundTo(samples: Float32Array, bits: number, withDither: boolean): void {
+function roundToSteps(samples: Float32Array, bits: number, withDither: boolean): void {
   const steps = 2 ** (bits - 1);
   for (let i = 0; i < samples.length; i++) {
     const dither = withDither ? Math.random() - Math.random() : 0;
@@ -25,7 +25,7 @@ export function quantize(block: Block, bits: Bits): void {
   const needsRounding = (samples: Float32Array) =>
     samples.some((x) => !Number.isInteger(x * 2 ** 15));
   const withDither = bits === 16 && block.some(needsRounding);
-  for (const samples of block) roundTo(samples, bits, withDither);
+  for (const samples of block) roundToSteps(samples, bits, withDither);
 }
 
 function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {

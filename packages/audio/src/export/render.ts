@@ -13,7 +13,7 @@ import { readBlocks, silentBlock, waitUntilStored, type Block, type Track } from
 import { BLOCK_FRAMES } from '../worklet/wire';
 import type { Segment } from './segments';
 
-export interface Session {
+export interface ExportInput {
   main: Track;
   sidechain: Track | undefined;
   state: PluginState;
@@ -32,11 +32,11 @@ const TAIL_FADE_SEC = 2;
 const isAudible = (block: Block): boolean =>
   block.some((samples) => samples.some((sample) => Math.abs(sample) >= SMALLEST_SAMPLE));
 
-const hasTail = ({ letRing, main }: Session, segment: Segment): boolean =>
+const hasTail = ({ letRing, main }: ExportInput, segment: Segment): boolean =>
   letRing && segment.end === main.frames;
 
-function* renderTail(engine: AudioEngine, session: Session, ringSec: number): Generator<Block> {
-  const { main, sidechain } = session;
+function* renderTail(engine: AudioEngine, input: ExportInput, ringSec: number): Generator<Block> {
+  const { main, sidechain } = input;
   const { sampleRate } = main.info;
   const stepFrames = Math.ceil(TAIL_STEP_SEC * sampleRate);
   const limit = MAX_RING_SEC * sampleRate;
@@ -50,13 +50,13 @@ function* renderTail(engine: AudioEngine, session: Session, ringSec: number): Ge
   }
 }
 
-async function* renderBlocks(session: Session, segment: Segment): AsyncGenerator<DecodedBlock> {
-  const { main, sidechain, autoGainDb } = session;
+async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerator<DecodedBlock> {
+  const { main, sidechain, autoGainDb } = input;
   const { sampleRate } = main.info;
-  const follower = new TimelineFollower(session.timeline);
-  const { master, activeSlot } = session.state;
+  const follower = new TimelineFollower(input.timeline);
+  const { master, activeSlot } = input.state;
   let state: PluginState = {
-    ...session.state,
+    ...input.state,
     master: { ...master, outLimiter: { ...master.outLimiter, enabled: false } },
     activeSlot: follower.jumpTo(0) ?? activeSlot,
   };
@@ -92,14 +92,14 @@ async function* renderBlocks(session: Session, segment: Segment): AsyncGenerator
     yield { block: kept, sampleRate };
   }
 
-  const ringSec = hasTail(session, segment) ? ringTimeSec(state, sampleRate) : 0;
-  for (const block of renderTail(engine, session, ringSec)) yield { block, sampleRate };
+  const ringSec = hasTail(input, segment) ? ringTimeSec(state, sampleRate) : 0;
+  for (const block of renderTail(engine, input, ringSec)) yield { block, sampleRate };
 }
 
 /** A segment of the track through all but the output limiter, which `writeWav` replaces. */
-export function render(session: Session, segment: Segment, onStored: OnStored): Promise<Track> {
-  const { info, tags } = session.main;
-  const tailFrames = hasTail(session, segment) ? MAX_RING_SEC * info.sampleRate : 0;
+export function render(input: ExportInput, segment: Segment, onStored: OnStored): Promise<Track> {
+  const { info, tags } = input.main;
+  const tailFrames = hasTail(input, segment) ? MAX_RING_SEC * info.sampleRate : 0;
   const expectedFrames = segment.end - segment.start + tailFrames;
-  return storeTrack(renderBlocks(session, segment), { tags, expectedFrames, onStored });
+  return storeTrack(renderBlocks(input, segment), { tags, expectedFrames, onStored });
 }

@@ -1,7 +1,7 @@
 import { masterBoostDb } from '@musical-eq/core';
 import { fromByteArray } from 'base64-js';
 import { proxy, transfer } from 'comlink';
-import type { Session } from '../export/render';
+import type { ExportInput } from '../export/render';
 import type { Segment } from '../export/segments';
 import { CHUNK_BYTES, type Command, type HostEvent } from '../messages';
 import type { Job } from './job';
@@ -24,14 +24,14 @@ async function sendInChunks(job: Job, file: Blob): Promise<void> {
 export async function exportTrack(
   job: Job,
   { delivery, bits = 24, letRing = false }: Extract<Command, { type: 'export' }>,
-  sound: Pick<Session, 'state' | 'timeline' | 'autoGainDb'>,
+  sound: Pick<ExportInput, 'state' | 'timeline' | 'autoGainDb'>,
   main: SharedTrack,
   sidechain: SharedTrack | undefined,
 ): Promise<HostEvent> {
   function renderSegment(worker: Job['worker'], segment: Segment): Promise<SharedTrack> {
-    const session = { ...sound, letRing, main: main.share(), sidechain: sidechain?.share() };
-    transfer(session, portsOf(session.main, session.sidechain));
-    return SharedTrack.from((onStored) => worker.render(session, segment, onStored));
+    const input = { ...sound, letRing, main: main.share(), sidechain: sidechain?.share() };
+    transfer(input, portsOf(input.main, input.sidechain));
+    return SharedTrack.from((onStored) => worker.render(input, segment, onStored));
   }
 
   const firstWorker = job.addWorker();

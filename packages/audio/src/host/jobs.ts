@@ -1,5 +1,5 @@
 import { proxy, transfer } from 'comlink';
-import type { Session } from '../export/render';
+import type { ExportInput } from '../export/render';
 import type { Command, HostEvent, JobId, TrackRole } from '../messages';
 import type { Analysis } from './analysis';
 import { exportTrack } from './export-track';
@@ -67,7 +67,7 @@ export class Jobs {
     );
   }
 
-  export(command: CommandOf<'export'>, edits: Pick<Session, 'state' | 'timeline'>): void {
+  export(command: CommandOf<'export'>, edits: Pick<ExportInput, 'state' | 'timeline'>): void {
     const { id } = command;
     const { main, sidechain } = this.playback.tracks;
     if (!main) return this.emit({ type: 'failed', id, code: 'noTrack' });

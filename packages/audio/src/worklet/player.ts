@@ -52,7 +52,7 @@ export class Player {
     this.loudness.notice(command, transport.positionSec);
     switch (command.type) {
       case 'state':
-        return this.slots.setState(command.state, command.slotSerial);
+        return this.slots.setState(command.state, command.seenSerial);
       case 'listening':
         return this.engine.setListening(command.listening);
       case 'timeline': {

@@ -36,7 +36,7 @@ describe('the web view', () => {
     expect(page.sent()).toEqual([]);
     await page.start();
     expect(page.sent()).toMatchObject([
-      { type: 'state', state: heardState(), slotSerial: 0 },
+      { type: 'state', state: heardState(), seenSerial: 0 },
       { type: 'loop', enabled: true },
       { type: 'open', role: 'main', source: { kind: 'demo' } },
       { type: 'timeline', timeline: [] },
@@ -59,7 +59,7 @@ describe('the web view', () => {
     act(() => useSongStore.setState({ timeline: [{ atSec: 5, slot: 3 }] }));
     await page.say({ type: 'slot', slot: 3, serial: 7 });
     await wait(20);
-    expect(page.last('state')).toMatchObject({ state: { activeSlot: 3 }, slotSerial: 7 });
+    expect(page.last('state')).toMatchObject({ state: { activeSlot: 3 }, seenSerial: 7 });
     expect(renderHook(() => useHasStep('past')).result.current).toBe(false);
   });
 
@@ -98,7 +98,7 @@ describe('recovery', () => {
       await press('Play');
 
       expect(page.sent()).toMatchObject([
-        { type: 'state', state: { bands: [{ gainDb: 5 }], activeSlot: 2 }, slotSerial: 0 },
+        { type: 'state', state: { bands: [{ gainDb: 5 }], activeSlot: 2 }, seenSerial: 0 },
         { type: 'loop' },
         { type: 'open', role: 'main', source: { sizeBytes: 30 } },
         { type: 'timeline', timeline: [{ atSec: 41, slot: 2 }] },

@@ -1,5 +1,5 @@
 import { onHost, send } from '../services/audio/link';
-import { acknowledgeSlot, flushState, queueState } from '../services/audio/state-sender';
+import { acknowledge, flushState, queueState } from '../services/audio/state-sender';
 import { heardState } from '../stores/heard-state';
 import { changeListening } from '../stores/listening-store';
 import { usePlayerStore } from '../stores/player-store';
@@ -19,9 +19,9 @@ export const feedTimeline = () => [
   useSongStore.subscribe(({ timeline }, before) => timeline !== before.timeline && sendTimeline()),
   // Opening a track empties the host's timeline, also when the song is the same one.
   usePlayerStore.subscribe(({ track }, before) => track !== before.track && sendTimeline()),
-  onHost('ready', () => acknowledgeSlot(0)),
+  onHost('ready', () => acknowledge(0)),
   onHost('slot', ({ slot, serial }) => {
-    acknowledgeSlot(serial);
+    acknowledge(serial);
     changeListening({ playingSlot: slot });
     queueState(heardState());
   }),

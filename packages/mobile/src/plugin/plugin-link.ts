@@ -5,7 +5,7 @@ import { feedEq } from '../connect/eq-feed';
 import { feedMeters } from '../connect/meter-feed';
 import { onSpectrum } from '../services/audio/frames';
 import { receive } from '../services/audio/link';
-import { acknowledgeSlot } from '../services/audio/state-sender';
+import { acknowledge } from '../services/audio/state-sender';
 import { setKeyPrefix } from '../services/storage';
 import { useAnalysisStore } from '../stores/analysis-store';
 import { heardSide, onlySide, useEqStore } from '../stores/eq-store';
@@ -40,11 +40,11 @@ function showAutomation({ activeSlot, bypass, ...gains }: Partial<ParameterValue
 function onEvent(event: PluginEvent, port: MessagePort) {
   switch (event.type) {
     case 'load':
-      acknowledgeSlot(event.serial);
+      acknowledge(event.serial);
       showState(event.state);
       return port.postMessage({ type: 'loaded' });
     case 'automated':
-      acknowledgeSlot(event.serial);
+      acknowledge(event.serial);
       return showAutomation(event.values);
     case 'sidechain':
       return pluginLink.setState({ hasSidechain: event.connected });

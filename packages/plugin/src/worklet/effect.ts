@@ -34,7 +34,7 @@ export class Effect {
   receive(command: ProcessorCommand): void {
     switch (command.type) {
       case 'state':
-        this.state = this.automation.update(command.state, command.slotSerial);
+        this.state = this.automation.update(command.state, command.seenSerial);
         return;
       case 'listening':
         return this.engine.setListening({

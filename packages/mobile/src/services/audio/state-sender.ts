@@ -6,18 +6,18 @@ const GATHER_MS = 16;
 
 let waiting: PluginState | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
-let slotSerial = 0;
+let seenSerial = 0;
 
-/** Later states tell the host which of its slot switches the app has applied. */
-export function acknowledgeSlot(serial: number) {
-  slotSerial = serial;
+/** Later states tell the host the last of its own changes that the app has applied: a slot switch, or automation. */
+export function acknowledge(serial: number) {
+  seenSerial = serial;
 }
 
 /** Sends the state that is waiting, if there is one. */
 export function flushState() {
   clearTimeout(timer);
   timer = undefined;
-  if (waiting) send({ type: 'state', state: waiting, slotSerial });
+  if (waiting) send({ type: 'state', state: waiting, seenSerial });
   waiting = null;
 }
 

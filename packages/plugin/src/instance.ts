@@ -10,7 +10,7 @@ import type { ProcessorEvent } from './wire';
 const LASTING_EVENTS: PluginEvent['type'][] = ['analysed', 'effect', 'sidechain'];
 
 /** One instance, on the main thread. It owns the state, and an editor is only a view of it. */
-export class Session {
+export class Instance {
   state = defaultState();
   readonly timeline = [];
   private readonly automation = new AutomationLog();
@@ -91,7 +91,7 @@ export class Session {
         return;
       case 'state':
         // An edit of the state that the host has since replaced is dropped.
-        if (editor.loadsOnTheWay === 0) this.takeState(command.state, command.slotSerial);
+        if (editor.loadsOnTheWay === 0) this.takeState(command.state, command.seenSerial);
         return;
       case 'listening':
       case 'resetLoudness':
@@ -103,9 +103,9 @@ export class Session {
     }
   }
 
-  private takeState(state: PluginState, slotSerial: number): void {
-    this.state = this.automation.update(state, slotSerial);
-    this.analysis.passState({ type: 'state', state, slotSerial });
+  private takeState(state: PluginState, seenSerial: number): void {
+    this.state = this.automation.update(state, seenSerial);
+    this.analysis.passState({ type: 'state', state, seenSerial });
   }
 
   private showState(): void {
