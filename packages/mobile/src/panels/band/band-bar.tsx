@@ -63,7 +63,7 @@ export function BandBar({ width }: { width: number }) {
       ) : (
         <OneBand key={index} index={index} fits={fits} />
       )}
-      {index !== undefined && (
+      {index !== null && (
         <>
           {fits('solo') && <SoloButton indices={indices} />}
           {fits('power') && <PowerButton indices={indices} />}
