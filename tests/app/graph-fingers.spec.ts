@@ -109,6 +109,27 @@ test('a deleted band is not counted among the selected', async ({ app, graph, pa
   await expect(grouped(2)).toHaveCount(2);
 });
 
+test('when the primary band is gone, the next one’s diamond is dragged', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({
+    state: stateWith([{ type: 'harmonicBell', freqHz: 300, inKeyGainDb: 6, outKeyGainDb: -6 }]),
+  });
+  await app.touch.tap(await graph.at(0.8, 0.3));
+  await graph.expectBands().toHaveLength(2);
+  await app.touch.drag(await graph.at(0.05, 0.2), await graph.at(0.95, 0.8));
+  const diamond = page.getByTestId('out-of-key-handle-0');
+  await expect(page.locator('[aria-valuetext*="one of 2 selected"]')).toHaveCount(2);
+  await expect(diamond).toHaveCount(0);
+  await app.button('Undo').tap();
+  const from = await centre(diamond);
+  await app.touch.drag(from, offset(from, 0, 60));
+  await expect.poll(async () => (await app.saved()).bands[0].outKeyGainDb).toBeLessThan(-8);
+  await graph.expectBands().toMatchObject([{ inKeyGainDb: 6 }]);
+});
+
 test('the Select tool lassoes when zoomed, and picks nodes by tap or by keyboard', async ({
   app,
   graph,

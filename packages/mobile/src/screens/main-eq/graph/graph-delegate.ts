@@ -9,6 +9,7 @@ import { heardState } from '../../../stores/heard-state';
 import { beginGesture, endGesture, revertGesture } from '../../../stores/history';
 import { toggleNoteAndTell } from '../../../stores/note-actions';
 import { notify } from '../../../stores/notice-store';
+import { primaryIndex } from '../../../stores/selected-bands';
 import { editKeys } from '../../../stores/song-actions';
 import { currentSelection, openPanel, selectBands } from '../../../stores/view-store';
 import { setViewport, toggleZoom, zoomIn } from '../../../stores/zoom-actions';
@@ -24,7 +25,7 @@ export const graphDelegate: GraphDelegate = {
       abSide: useEqStore.getState().side,
       scale: activeScale(state),
       slot: state.activeSlot,
-      selection: currentSelection(),
+      selection: { ...currentSelection(), primary: primaryIndex() },
       snap,
       fine: fine || shiftHeld,
       selecting,

@@ -7,7 +7,7 @@ import {
   type Plot,
 } from '@musical-eq/core';
 import { heardScale, heardState } from '../../../stores/heard-state';
-import { currentSelection } from '../../../stores/view-store';
+import { primaryIndex } from '../../../stores/selected-bands';
 import { AXIS_LABELS_HEIGHT } from './axis-labels';
 import { usePeaks } from './peak-labels';
 import { LEGEND_HEIGHT } from './plot-legend';
@@ -21,10 +21,7 @@ export function useObstacles(plot: Plot): () => Obstacle[] {
   const stray = useStrayBand(plot);
   const { text } = HIDING_COST;
   return () => [
-    ...curveObstacles(
-      { plot, bands: heardState().bands, scale: heardScale() },
-      currentSelection().primary,
-    ),
+    ...curveObstacles({ plot, bands: heardState().bands, scale: heardScale() }, primaryIndex()),
     ...peaks.map((peak) => controlAt(peak, peak.width)),
     ...(stray ? [controlAt(stray, STRAY_BUTTON)] : []),
     acrossPlot(0, LEGEND_HEIGHT, text),
