@@ -12,7 +12,7 @@ test('a tap right after a quick drag is not swallowed', async ({ app, graph }) =
   await expect(app.button('Redo')).toBeEnabled();
 });
 
-test('A and B hold two whole states, and one can be copied to the other', async ({
+test('A and B hold two EQs under one bypass, and one can be copied to the other', async ({
   app,
   graph,
   page,
@@ -23,7 +23,7 @@ test('A and B hold two whole states, and one can be copied to the other', async 
   await app.button('Bypass').tap();
   await expect(page.getByText('Bypassed')).toBeVisible();
   await app.button('A/B: B').tap();
-  await expect.poll(() => app.stored()).toEqual(stateWith([{ gainDb: 6 }]));
+  expect(await app.saved()).toEqual({ ...stateWith([{ gainDb: 6 }]), bypass: true });
 
   await tapInToolbar(app, 'Copy A to B');
   await app.button('A/B: A').tap();

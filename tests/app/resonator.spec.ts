@@ -87,7 +87,7 @@ test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, p
   await keys.button('Latch').tap();
   await keys.expectHeld('');
   await app.button('Undo').first().tap();
-  await expect.poll(app.stored).toEqual(state);
+  await expect.poll(app.saved).toEqual(state);
 });
 
 test('a press with no touch latches, as from a screen reader @tablet', async ({ app, page }) => {
@@ -161,6 +161,6 @@ test('one hand holds a chord while the other drags a node, and Undo keeps the ch
   await expect.poll(async () => firstBand(await app.stored()).freqHz).toBeGreaterThan(500);
   await app.touch.down(await centre(app.button('Undo')));
   await app.touch.liftLast();
-  await expect.poll(app.stored).toEqual(state);
+  await expect.poll(app.saved).toEqual(state);
   await keys.expectHeld('B D G');
 });

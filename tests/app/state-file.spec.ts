@@ -22,7 +22,7 @@ test('an exported state comes back the same on a fresh install', async ({ app, p
   await page.reload();
   await presets.open();
   await presets.importFile(`\ufeff${text.replaceAll('\n', '\r\n')}`, 'NO EXTENSION');
-  await expect.poll(app.stored).toEqual(STATE);
+  await expect.poll(app.saved).toEqual(STATE);
   await app.button('Back').tap();
   await app.button('Undo').tap();
   await expect.poll(app.stored).toEqual(setKey(defaultState(), 9, 'minor'));
@@ -56,5 +56,5 @@ test('a newer version’s file loads what is known, and warns @tablet', async ({
   await presets.open();
   await presets.importFile(JSON.stringify({ ...STATE, version: 3, bands, oversampling: 4 }));
   await expect(page.getByText('from a newer version')).toBeVisible();
-  await expect.poll(app.stored).toEqual(STATE);
+  await expect.poll(app.saved).toEqual(STATE);
 });
