@@ -2,24 +2,24 @@
 import '../../packages/mobile/src/locales/i18n';
 import { feedAnalysis } from '../../packages/mobile/src/connect/analysis-feed';
 import { receive } from '../../packages/mobile/src/services/audio/link';
-import { useHostStore } from '../../packages/mobile/src/stores/host-store';
+import { useHostStore } from '../../packages/mobile/src/stores/player/host-store';
 
 export { restoreAndAutosave } from '../../packages/mobile/src/connect/restore';
-export * from '../../packages/mobile/src/stores/eq-actions';
-export * from '../../packages/mobile/src/stores/eq-store';
-export * from '../../packages/mobile/src/stores/heard-state';
-export * from '../../packages/mobile/src/stores/history';
-export * from '../../packages/mobile/src/stores/listening-store';
-export * from '../../packages/mobile/src/stores/notice-store';
-export * from '../../packages/mobile/src/stores/preset-actions';
-export * from '../../packages/mobile/src/stores/preset-store';
-export * from '../../packages/mobile/src/stores/recent-songs';
-export * from '../../packages/mobile/src/stores/reset';
-export * from '../../packages/mobile/src/stores/song-actions';
-export * from '../../packages/mobile/src/stores/song-store';
-export * from '../../packages/mobile/src/stores/state-file-actions';
-export * from '../../packages/mobile/src/stores/timeline-actions';
-export * from '../../packages/mobile/src/stores/track-actions';
+export * from '../../packages/mobile/src/stores/eq/eq-actions';
+export * from '../../packages/mobile/src/stores/eq/eq-store';
+export * from '../../packages/mobile/src/stores/listening/heard-state';
+export * from '../../packages/mobile/src/stores/history/history';
+export * from '../../packages/mobile/src/stores/listening/listening-store';
+export * from '../../packages/mobile/src/stores/view/notice-store';
+export * from '../../packages/mobile/src/stores/presets/preset-actions';
+export * from '../../packages/mobile/src/stores/presets/preset-store';
+export * from '../../packages/mobile/src/stores/song/recent-songs';
+export * from '../../packages/mobile/src/stores/settings/reset';
+export * from '../../packages/mobile/src/stores/song/song-actions';
+export * from '../../packages/mobile/src/stores/song/song-store';
+export * from '../../packages/mobile/src/stores/presets/state-file-actions';
+export * from '../../packages/mobile/src/stores/song/timeline-actions';
+export * from '../../packages/mobile/src/stores/player/track-actions';
 
 function reply({ type, id, role }) {
   const track = { durationSec: 100, sampleRate: 48_000, channels: 2 };

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePresetTitle } from '../stores/preset-store';
+import { usePresetTitle } from '../stores/presets/preset-store';
 import {
   exportState,
   importState,
   pickStateFile,
   replacesSongKeys,
   type StateFile,
-} from '../stores/state-file-actions';
+} from '../stores/presets/state-file-actions';
 import { DialogCard } from './dialog-card';
 import { Label } from './label';
 import { Pill } from './pill';

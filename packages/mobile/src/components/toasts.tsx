@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View, type ViewProps } from 'react-native';
-import { runAction, useNoticeStore } from '../stores/notice-store';
+import { runAction, useNoticeStore } from '../stores/view/notice-store';
 import { Icon } from './icon';
 import { Label } from './label';
 import { Pill } from './pill';

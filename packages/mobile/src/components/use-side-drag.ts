@@ -2,7 +2,7 @@ import { FINE_SPEED } from '@musical-eq/core';
 import { useEffect, useMemo, useRef } from 'react';
 import { Dimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useGraphStore } from '../stores/graph-store';
+import { useGraphStore } from '../stores/view/graph-store';
 import { claimTouch } from './claim-touch';
 
 interface SideDragHandlers {

@@ -7,7 +7,7 @@ import {
   valueExamples,
 } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
-import { heardState } from '../stores/heard-state';
+import { heardState } from '../stores/listening/heard-state';
 import { EntryDialog } from './entry-dialog';
 
 interface ValueDialogProps {

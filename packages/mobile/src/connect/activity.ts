@@ -1,6 +1,6 @@
-import { isDetecting, useDetectionStore } from '../stores/detection-store';
-import { useExportStore } from '../stores/export-store';
-import { usePlayerStore } from '../stores/player-store';
+import { isDetecting, useDetectionStore } from '../stores/analysis/detection-store';
+import { useExportStore } from '../stores/player/export-store';
+import { usePlayerStore } from '../stores/player/player-store';
 
 /** True while the host plays, listens, opens a file, detects a key or exports. */
 export function isHostBusy(): boolean {

@@ -1,11 +1,11 @@
 import { buildScale, setKey } from '@musical-eq/core';
 import { act, screen } from '@testing-library/react-native';
-import { useAnalysisStore } from '../stores/analysis-store';
-import { detectInPlayer } from '../stores/detect-in-player';
-import { heardScale } from '../stores/heard-state';
-import { undo } from '../stores/history';
-import { chooseKey, setLoopRegion } from '../stores/song-actions';
-import { currentSong } from '../stores/song-store';
+import { useAnalysisStore } from '../stores/analysis/analysis-store';
+import { detectInPlayer } from '../stores/analysis/detect-in-player';
+import { heardScale } from '../stores/listening/heard-state';
+import { undo } from '../stores/history/history';
+import { chooseKey, setLoopRegion } from '../stores/song/song-actions';
+import { currentSong } from '../stores/song/song-store';
 import { mountPlayer, page, pick, press } from '../testing/phone-player';
 
 const section = (atSec, root, mode = 'major') => ({

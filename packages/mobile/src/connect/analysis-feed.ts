@@ -1,10 +1,10 @@
 import { onHost } from '../services/audio/link';
-import { useAnalysisStore } from '../stores/analysis-store';
-import { announceDetectedKeys, applyDetectedKeys } from '../stores/detected-keys';
-import { forgetDetection } from '../stores/detection-store';
-import { useHostStore } from '../stores/host-store';
-import { usePlayerStore } from '../stores/player-store';
-import { useSongStore } from '../stores/song-store';
+import { useAnalysisStore } from '../stores/analysis/analysis-store';
+import { announceDetectedKeys, applyDetectedKeys } from '../stores/analysis/detected-keys';
+import { forgetDetection } from '../stores/analysis/detection-store';
+import { useHostStore } from '../stores/player/host-store';
+import { usePlayerStore } from '../stores/player/player-store';
+import { useSongStore } from '../stores/song/song-store';
 
 function awaitAnalysis() {
   useAnalysisStore.setState({ status: 'listening', summary: null });

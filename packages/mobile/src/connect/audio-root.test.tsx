@@ -4,12 +4,12 @@ import { addBand, updateMaster } from '@musical-eq/core';
 import { act, renderHook, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { editEq } from '../stores/eq-actions';
-import { heardState } from '../stores/heard-state';
-import { useHasStep } from '../stores/history';
-import { useHostStore } from '../stores/host-store';
-import { useSongStore } from '../stores/song-store';
-import { addChange } from '../stores/timeline-actions';
+import { editEq } from '../stores/eq/eq-actions';
+import { heardState } from '../stores/listening/heard-state';
+import { useHasStep } from '../stores/history/history';
+import { useHostStore } from '../stores/player/host-store';
+import { useSongStore } from '../stores/song/song-store';
+import { addChange } from '../stores/song/timeline-actions';
 import { mountPlayer, page, pick, press, wait } from '../testing/phone-player';
 
 beforeEach(mountPlayer);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useHostStore } from '../stores/host-store';
+import { useHostStore } from '../stores/player/host-store';
 import { feedAnalysis } from './analysis-feed';
 import { feedEq } from './eq-feed';
 import { HostView } from '../services/audio/host-view';

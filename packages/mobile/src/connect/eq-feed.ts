@@ -1,6 +1,6 @@
 import { onHost } from '../services/audio/link';
 import { flushState, queueState } from '../services/audio/state-sender';
-import { heardState, onHeardChange } from '../stores/heard-state';
+import { heardState, onHeardChange } from '../stores/listening/heard-state';
 import { feedListening } from './listening-feed';
 
 /** Keeps the engine at the state that is heard. */

@@ -1,5 +1,5 @@
 import { onHost, send } from '../services/audio/link';
-import { useViewStore } from '../stores/view-store';
+import { useViewStore } from '../stores/view/view-store';
 
 const showsKeyboard = (view = useViewStore.getState()) => view.openPanels.includes('keyboard');
 

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { onHost, send } from '../services/audio/link';
-import { useListeningStore } from '../stores/listening-store';
+import { useListeningStore } from '../stores/listening/listening-store';
 
 type Listening = ReturnType<typeof useListeningStore.getState>;
 

@@ -1,12 +1,12 @@
 import { defaultBand, defaultState, findBand, updateDynamics } from '@musical-eq/core';
 import { receive } from '../services/audio/link';
 import { hasStayedUnder } from '../services/audio/meter-model';
-import { setDynamicsEnabled } from '../stores/dynamics-actions';
-import { editEq } from '../stores/eq-actions';
-import { heardState } from '../stores/heard-state';
-import { undo } from '../stores/history';
-import { useMeterStore } from '../stores/meter-store';
-import { changeSettings } from '../stores/settings-store';
+import { setDynamicsEnabled } from '../stores/eq/dynamics-actions';
+import { editEq } from '../stores/eq/eq-actions';
+import { heardState } from '../stores/listening/heard-state';
+import { undo } from '../stores/history/history';
+import { useMeterStore } from '../stores/listening/meter-store';
+import { changeSettings } from '../stores/settings/settings-store';
 import { feedMeters } from './meter-feed';
 
 const FRAME_MS = 25;

@@ -1,8 +1,8 @@
 import type { MeterReading } from '@musical-eq/core';
 import { onHost } from '../services/audio/link';
 import { advanceMeters, isAtRest, isSilent, silentReading } from '../services/audio/meter-model';
-import { useMeterStore } from '../stores/meter-store';
-import { useSettingsStore, type AppSettings } from '../stores/settings-store';
+import { useMeterStore } from '../stores/listening/meter-store';
+import { useSettingsStore, type AppSettings } from '../stores/settings/settings-store';
 
 const FALL_DB_PER_SEC: Record<AppSettings['meterRelease'], number> = {
   fast: 40,

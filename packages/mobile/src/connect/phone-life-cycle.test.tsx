@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { closePanel, openPanel } from '../stores/view-store';
+import { closePanel, openPanel } from '../stores/view/view-store';
 import { mountPlayer, page, pick, press, wait } from '../testing/phone-player';
 
 jest.mock('expo-keep-awake');

@@ -1,11 +1,11 @@
 import i18next from 'i18next';
-import { useHostStore } from '../stores/host-store';
-import { showLiveError } from '../stores/live-actions';
-import { sendLoop, usePlayerStore } from '../stores/player-store';
-import { notify } from '../stores/notice-store';
+import { useHostStore } from '../stores/player/host-store';
+import { showLiveError } from '../stores/player/live-actions';
+import { sendLoop, usePlayerStore } from '../stores/player/player-store';
+import { notify } from '../stores/view/notice-store';
 import { showPlayhead } from '../services/audio/frames';
 import { onHost } from '../services/audio/link';
-import { useSongStore } from '../stores/song-store';
+import { useSongStore } from '../stores/song/song-store';
 
 /** Keeps the player's stores and the host in step. */
 export const feedPlayer = () => [

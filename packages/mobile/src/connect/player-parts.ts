@@ -2,8 +2,8 @@ import type { PlayerParts } from '../components/player-parts';
 import { TransportBar } from '../components/transport/transport-bar';
 import { SidechainRow } from '../screens/player/sidechain-row';
 import { TimelineList } from '../screens/player/timeline-list';
-import { detectInPlayer } from '../stores/detect-in-player';
-import { pause, play, usePlayerStore } from '../stores/player-store';
+import { detectInPlayer } from '../stores/analysis/detect-in-player';
+import { pause, play, usePlayerStore } from '../stores/player/player-store';
 
 export const PLAYER_PARTS: PlayerParts = {
   Transport: TransportBar,

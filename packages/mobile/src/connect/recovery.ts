@@ -1,12 +1,12 @@
 import i18next from 'i18next';
-import { startNewHost, useHostStore } from '../stores/host-store';
-import { DEMO_TRACK, seekTo, sendLoop, usePlayerStore } from '../stores/player-store';
-import { notify } from '../stores/notice-store';
-import { adoptTrack, clearSidechain } from '../stores/track-actions';
+import { startNewHost, useHostStore } from '../stores/player/host-store';
+import { DEMO_TRACK, seekTo, sendLoop, usePlayerStore } from '../stores/player/player-store';
+import { notify } from '../stores/view/notice-store';
+import { adoptTrack, clearSidechain } from '../stores/player/track-actions';
 import { playheadSec } from '../services/audio/frames';
 import { abandonJobs } from '../services/audio/jobs';
 import { disconnect, onHost } from '../services/audio/link';
-import { openInHost } from '../stores/open-in-host';
+import { openInHost } from '../stores/player/open-in-host';
 
 /**
  * After this many hosts in a row have died before the track was decoded and analysed, wait for the

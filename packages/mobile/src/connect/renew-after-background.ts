@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import { useHostStore } from '../stores/host-store';
+import { useHostStore } from '../stores/player/host-store';
 import { isHostBusy, onActivity } from './activity';
 import { replaceHost } from './recovery';
 

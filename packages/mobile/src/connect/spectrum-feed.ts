@@ -1,6 +1,6 @@
 import { onSpectrum } from '../services/audio/frames';
-import { usePlayerStore } from '../stores/player-store';
-import { forgetSpectrum, receiveSpectrum } from '../stores/spectrum-store';
+import { usePlayerStore } from '../stores/player/player-store';
+import { forgetSpectrum, receiveSpectrum } from '../stores/listening/spectrum-store';
 
 /** Gives the graph the host's spectrum, and tells it when the input changes. */
 export const feedSpectrum = () => [

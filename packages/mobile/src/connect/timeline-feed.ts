@@ -1,9 +1,9 @@
 import { onHost, send } from '../services/audio/link';
 import { acknowledge, flushState, queueState } from '../services/audio/state-sender';
-import { heardState } from '../stores/heard-state';
-import { changeListening } from '../stores/listening-store';
-import { usePlayerStore } from '../stores/player-store';
-import { currentSong, useSongStore } from '../stores/song-store';
+import { heardState } from '../stores/listening/heard-state';
+import { changeListening } from '../stores/listening/listening-store';
+import { usePlayerStore } from '../stores/player/player-store';
+import { currentSong, useSongStore } from '../stores/song/song-store';
 
 /** The state goes first, so that the host compares the timeline with the slot that the app shows. */
 function sendTimeline() {

@@ -1,8 +1,8 @@
 import { onHost } from '../services/audio/link';
-import { forgetExport } from '../stores/export-store';
-import { reportOpenFailure } from '../stores/open-in-host';
-import { usePlayerStore } from '../stores/player-store';
-import { clearSidechain, openTrack } from '../stores/track-actions';
+import { forgetExport } from '../stores/player/export-store';
+import { reportOpenFailure } from '../stores/player/open-in-host';
+import { usePlayerStore } from '../stores/player/player-store';
+import { clearSidechain, openTrack } from '../stores/player/track-actions';
 
 /** Acts on a track that is replaced, or whose decoding fails after it has opened. */
 export const followTracks = () => [

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { keepPresets } from '../stores/preset-store';
+import { keepPresets } from '../stores/presets/preset-store';
 import { restoreAndAutosave } from './restore';
 
 let restoring: Promise<void> | undefined;

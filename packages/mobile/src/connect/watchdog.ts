@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { useHostStore } from '../stores/host-store';
-import { usePlayerStore } from '../stores/player-store';
+import { useHostStore } from '../stores/player/host-store';
+import { usePlayerStore } from '../stores/player/player-store';
 import { isConnected, onHost } from '../services/audio/link';
 import { replaceLostHost } from './recovery';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { setPanelInView } from '../stores/view-store';
+import { setPanelInView } from '../stores/view/view-store';
 import { Panel } from './panel';
 import { ResonatorPanel } from './resonator/resonator-panel';
 

@@ -3,9 +3,9 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { BackHandler, Platform, View } from 'react-native';
-import { createBand } from '../stores/band-actions';
-import { heardState } from '../stores/heard-state';
-import { openPanel, useViewStore } from '../stores/view-store';
+import { createBand } from '../stores/eq/band-actions';
+import { heardState } from '../stores/listening/heard-state';
+import { openPanel, useViewStore } from '../stores/view/view-store';
 import { PanelStack } from './panel-stack';
 import { useBackToClose } from './use-back-to-close';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { shieldLastTap } from '../components/tap-shield';
-import { setPanelInView, useViewStore, type PanelName } from '../stores/view-store';
+import { setPanelInView, useViewStore, type PanelName } from '../stores/view/view-store';
 import type { Size } from '../theme/device';
 import { BandEditor } from './band/band-editor';
 import { BandStepper } from './band/band-stepper';

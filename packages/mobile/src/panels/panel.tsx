@@ -7,7 +7,7 @@ import { Card } from '../components/card';
 import { IconButton } from '../components/icon-button';
 import { TextGrowth } from '../components/label';
 import { SectionTitle } from '../components/section-title';
-import { closePanel, type PanelName } from '../stores/view-store';
+import { closePanel, type PanelName } from '../stores/view/view-store';
 import { useSwipeToClose } from './use-swipe-to-close';
 
 interface PanelProps {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { BackHandler, Platform } from 'react-native';
-import { closePanel, showTools, useViewStore } from '../stores/view-store';
+import { closePanel, showTools, useViewStore } from '../stores/view/view-store';
 
 function listenForBack() {
   if (Platform.OS !== 'android') return;

@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { claimTouch } from '../components/claim-touch';
-import { closePanel, type PanelName } from '../stores/view-store';
+import { closePanel, type PanelName } from '../stores/view/view-store';
 
 /** Under the distance at which the systems' scroll views take a touch for themselves. */
 const SLOP = 7;

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { AppFrame } from '../app-frame';
 import type { PlayerParts } from '../components/player-parts';
 import { RootStack } from '../navigation/root-stack';
-import { runDetection } from '../stores/run-detection';
+import { runDetection } from '../stores/analysis/run-detection';
 import { connectToPlugin, pluginLink } from './plugin-link';
 import { SidechainInput } from './sidechain-input';
 

@@ -11,16 +11,16 @@ import { PlayerScreen } from '../screens/player/player-screen';
 import { AudioRoot } from '../connect/audio-root';
 import { showPlayhead } from '../services/audio/frames';
 import { disconnect } from '../services/audio/link';
-import { useAnalysisStore } from '../stores/analysis-store';
-import { useDetectionStore } from '../stores/detection-store';
-import { useEqStore } from '../stores/eq-store';
-import { useHostStore } from '../stores/host-store';
-import { usePlayerStore } from '../stores/player-store';
-import { useSongStore } from '../stores/song-store';
-import { useListeningStore } from '../stores/listening-store';
-import { forgetHistory } from '../stores/history';
+import { useAnalysisStore } from '../stores/analysis/analysis-store';
+import { useDetectionStore } from '../stores/analysis/detection-store';
+import { useEqStore } from '../stores/eq/eq-store';
+import { useHostStore } from '../stores/player/host-store';
+import { usePlayerStore } from '../stores/player/player-store';
+import { useSongStore } from '../stores/song/song-store';
+import { useListeningStore } from '../stores/listening/listening-store';
+import { forgetHistory } from '../stores/history/history';
 import { listSongs, removeRecord } from '../stores/stored/song-library';
-import { useNoticeStore } from '../stores/notice-store';
+import { useNoticeStore } from '../stores/view/notice-store';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { useSettingsStore } from '../stores/settings-store';
+import { useSettingsStore } from '../stores/settings/settings-store';
 import palettes from './palettes.json';
 
 export type Palette = typeof palettes.dark;

@@ -2,7 +2,7 @@ import { clamp, formatSigned } from '@musical-eq/core';
 import type { ViewProps } from 'react-native';
 import { useRedraw } from '../../hooks/use-redraw';
 import { METER_FLOOR_DB } from '../../services/audio/meter-model';
-import { onMeterChange, useMeterStore, type ShownMeters } from '../../stores/meter-store';
+import { onMeterChange, useMeterStore, type ShownMeters } from '../../stores/listening/meter-store';
 import { usePalette, type Tone } from '../../theme/theme';
 import { useLive } from '../live/live';
 import { LiveSlide } from '../live/live-slide';

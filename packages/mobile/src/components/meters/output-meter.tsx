@@ -1,7 +1,7 @@
 import { formatSigned } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMeterStore, type ShownMeters } from '../../stores/meter-store';
+import { useMeterStore, type ShownMeters } from '../../stores/listening/meter-store';
 import { TextGrowth } from '../label';
 import { LevelBar } from './level-bar';
 import { LimitingBar } from './limiting-bar';

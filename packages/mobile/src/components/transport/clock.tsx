@@ -1,7 +1,7 @@
 import { formatClock } from '@musical-eq/core';
 import { useSyncExternalStore } from 'react';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
-import { usePlayerStore } from '../../stores/player-store';
+import { usePlayerStore } from '../../stores/player/player-store';
 import { Label } from '../label';
 
 /** Renders again once a second. */

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fromBrowserFile } from '../../services/files';
-import { openTrack } from '../../stores/track-actions';
+import { openTrack } from '../../stores/player/track-actions';
 import { Card } from '../card';
 import { Label } from '../label';
 

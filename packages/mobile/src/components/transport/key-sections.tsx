@@ -2,8 +2,8 @@ import { formatClock, pitchClassName, type ScaleSlot } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keyName } from '../../locales/key-name';
-import { useHeard } from '../../stores/heard-state';
-import { useSongStore } from '../../stores/song-store';
+import { useHeard } from '../../stores/listening/heard-state';
+import { useSongStore } from '../../stores/song/song-store';
 import { Label, TextGrowth } from '../label';
 import { uncrowded, xOfSec, type TimeAxis } from './time-axis';
 

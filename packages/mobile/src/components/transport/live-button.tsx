@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setLive, setMonitoring } from '../../stores/live-actions';
-import { usePlayerStore } from '../../stores/player-store';
+import { setLive, setMonitoring } from '../../stores/player/live-actions';
+import { usePlayerStore } from '../../stores/player/player-store';
 import { DialogCard } from '../dialog-card';
 import { IconButton } from '../icon-button';
 import { LiveError } from './live-error';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openSystemSettings } from '../../services/audio/microphone';
-import { usePlayerStore } from '../../stores/player-store';
+import { usePlayerStore } from '../../stores/player/player-store';
 import { Label } from '../label';
 import { Pill } from '../pill';
 

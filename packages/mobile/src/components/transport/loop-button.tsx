@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { setLoop, usePlayerStore } from '../../stores/player-store';
+import { setLoop, usePlayerStore } from '../../stores/player/player-store';
 import { IconButton } from '../icon-button';
 
 export function LoopButton() {

@@ -1,7 +1,7 @@
 import type { LoopRegion } from '@musical-eq/audio/messages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { loopRegion, SHORTEST_LOOP_SEC } from '../../stores/loop-actions';
+import { loopRegion, SHORTEST_LOOP_SEC } from '../../stores/song/loop-actions';
 import { TOUCH } from '../../theme/theme';
 import { xOfSec, type TimeAxis } from './time-axis';
 import { TimeMarker } from './time-marker';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { trackName, usePlayerStore } from '../../stores/player-store';
+import { trackName, usePlayerStore } from '../../stores/player/player-store';
 import { Label } from '../label';
 import { Clock } from './clock';
 

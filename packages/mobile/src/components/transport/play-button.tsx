@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { pause, play, usePlayerStore } from '../../stores/player-store';
+import { pause, play, usePlayerStore } from '../../stores/player/player-store';
 import { Icon } from '../icon';
 import { Tappable } from '../tappable';
 import { View } from 'react-native';

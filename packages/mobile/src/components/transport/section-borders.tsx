@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSongStore } from '../../stores/song-store';
-import { moveChange } from '../../stores/timeline-actions';
+import { useSongStore } from '../../stores/song/song-store';
+import { moveChange } from '../../stores/song/timeline-actions';
 import { TOUCH } from '../../theme/theme';
 import { sectionName } from './key-sections';
 import { uncrowded, xOfSec, type TimeAxis } from './time-axis';

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePlayerStore } from '../../stores/player-store';
-import { useSongStore } from '../../stores/song-store';
+import { usePlayerStore } from '../../stores/player/player-store';
+import { useSongStore } from '../../stores/song/song-store';
 import { TOUCH } from '../../theme/theme';
 import { Label } from '../label';
 import { KeySections } from './key-sections';

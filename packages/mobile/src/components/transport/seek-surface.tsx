@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { seekTo } from '../../stores/player-store';
+import { seekTo } from '../../stores/player/player-store';
 import { adjustableProps } from '../adjustable';
 import { useWholeSeconds } from './clock';
 import { secAt, type TimeAxis } from './time-axis';

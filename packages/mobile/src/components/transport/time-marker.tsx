@@ -2,7 +2,7 @@ import { clampTo, formatValue, type Range } from '@musical-eq/core';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { currentSong } from '../../stores/song-store';
+import { currentSong } from '../../stores/song/song-store';
 import { adjustableProps } from '../adjustable';
 import { useSideDrag } from '../use-side-drag';
 import type { TimeAxis } from './time-axis';

@@ -2,7 +2,7 @@ import type { LoopRegion } from '@musical-eq/audio/messages';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useAnalysisStore } from '../../stores/analysis-store';
+import { useAnalysisStore } from '../../stores/analysis/analysis-store';
 import { usePalette } from '../../theme/theme';
 import { xOfSec, type TimeAxis } from './time-axis';
 

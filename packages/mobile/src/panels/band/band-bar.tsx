@@ -7,9 +7,9 @@ import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { shieldLastTap } from '../../components/tap-shield';
 import { Tappable } from '../../components/tappable';
-import { createBand } from '../../stores/band-actions';
-import { openPanel } from '../../stores/view-store';
-import { usePrimaryIndex, useSelectedIndices } from '../../stores/selected-bands';
+import { createBand } from '../../stores/eq/band-actions';
+import { openPanel } from '../../stores/view/view-store';
+import { usePrimaryIndex, useSelectedIndices } from '../../stores/view/selected-bands';
 import {
   AddBandPill,
   BandBadge,

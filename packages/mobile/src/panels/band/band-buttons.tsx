@@ -5,8 +5,8 @@ import { IconButton } from '../../components/icon-button';
 import { Label, TextGrowth } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { PillChoice } from '../../components/pill-choice';
-import { createBand, deleteBands, duplicateBands } from '../../stores/band-actions';
-import { setSolo } from '../../stores/listening-store';
+import { createBand, deleteBands, duplicateBands } from '../../stores/eq/band-actions';
+import { setSolo } from '../../stores/listening/listening-store';
 import { editBands, useBand, useShared, type BandProps, type BandsProps } from './band-state';
 
 /** The band's number, as on its node. It is hollow while the band is off. */

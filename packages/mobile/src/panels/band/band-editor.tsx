@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
-import { useHeard } from '../../stores/heard-state';
-import { usePrimaryIndex, useSelectedIndices } from '../../stores/selected-bands';
+import { useHeard } from '../../stores/listening/heard-state';
+import { usePrimaryIndex, useSelectedIndices } from '../../stores/view/selected-bands';
 import { textScale } from '../../theme/text-scale';
 import { MenuButton } from '../parts/menu-button';
 import { Warning } from '../parts/warning';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MeterFill } from '../../components/meters/meter-parts';
 import { hasStayedUnder } from '../../services/audio/meter-model';
-import { heardState } from '../../stores/heard-state';
-import { changeListening } from '../../stores/listening-store';
-import { useMeterStore } from '../../stores/meter-store';
+import { heardState } from '../../stores/listening/heard-state';
+import { changeListening } from '../../stores/listening/listening-store';
+import { useMeterStore } from '../../stores/listening/meter-store';
 import { Warning } from '../parts/warning';
 import type { BandProps } from './band-state';
 

@@ -9,8 +9,8 @@ import {
   type Scale,
   type ShapeField,
 } from '@musical-eq/core';
-import { editEq } from '../../stores/eq-actions';
-import { useHeard } from '../../stores/heard-state';
+import { editEq } from '../../stores/eq/eq-actions';
+import { useHeard } from '../../stores/listening/heard-state';
 import type { FieldBinding } from '../parts/use-field';
 
 export interface BandProps {

@@ -1,9 +1,9 @@
 import { mod } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/icon-button';
-import { heardState, useHeard } from '../../stores/heard-state';
-import { selectBand } from '../../stores/view-store';
-import { usePrimaryIndex } from '../../stores/selected-bands';
+import { heardState, useHeard } from '../../stores/listening/heard-state';
+import { selectBand } from '../../stores/view/view-store';
+import { usePrimaryIndex } from '../../stores/view/selected-bands';
 
 /** Goes round the bands by number, so that each can be reached without the graph. */
 export function BandStepper() {

@@ -7,7 +7,7 @@ import { Label, TextGrowth } from '../../components/label';
 import { positionOf, valueAt } from '../../components/slider-range';
 import { Tappable } from '../../components/tappable';
 import { useSideDrag } from '../../components/use-side-drag';
-import { beginGesture, endGesture } from '../../stores/history';
+import { beginGesture, endGesture } from '../../stores/history/history';
 import { StateText } from '../parts/state-text';
 import { useField } from '../parts/use-field';
 import { bindBand, nearestNote, type BandField, type BandProps } from './band-state';

@@ -2,8 +2,8 @@ import { DYNAMICS_SOURCES, findBand, updateDynamics, type Dynamics } from '@musi
 import { useTranslation } from 'react-i18next';
 import { usePlayerParts } from '../../components/player-parts';
 import { ToggleRow } from '../../components/toggle-row';
-import { setDynamicsEnabled } from '../../stores/dynamics-actions';
-import { editEq } from '../../stores/eq-actions';
+import { setDynamicsEnabled } from '../../stores/eq/dynamics-actions';
+import { editEq } from '../../stores/eq/eq-actions';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { BandLevelBar, IdleSidechainWarning, useMeteredBand } from './band-level';

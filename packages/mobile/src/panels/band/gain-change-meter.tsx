@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { FROM_RIGHT, MeterFill, MeterNumber } from '../../components/meters/meter-parts';
-import { heardState } from '../../stores/heard-state';
-import type { ShownMeters } from '../../stores/meter-store';
+import { heardState } from '../../stores/listening/heard-state';
+import type { ShownMeters } from '../../stores/listening/meter-store';
 import type { BandProps } from './band-state';
 
 /** Reduction grows to the left of the middle and expansion to the right, each up to the range. */

@@ -1,7 +1,7 @@
 import { isHarmonic } from '@musical-eq/core';
-import { useHeard } from '../../stores/heard-state';
-import { useViewStore } from '../../stores/view-store';
-import { usePrimaryIndex } from '../../stores/selected-bands';
+import { useHeard } from '../../stores/listening/heard-state';
+import { useViewStore } from '../../stores/view/view-store';
+import { usePrimaryIndex } from '../../stores/view/selected-bands';
 
 /** Whether to point to the harmonic types: at a first, plain band, until the picker has been seen. */
 export function useHarmonicHint(): boolean {

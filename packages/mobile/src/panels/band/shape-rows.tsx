@@ -1,7 +1,7 @@
 import { findBand, isHarmonic, shapeFields, SLOPES } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { useHeard, useScale } from '../../stores/heard-state';
+import { useHeard, useScale } from '../../stores/listening/heard-state';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { Warning } from '../parts/warning';

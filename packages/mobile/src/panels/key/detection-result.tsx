@@ -19,8 +19,8 @@ import {
   applyDetection,
   cancelDetection,
   useDetectionStore,
-} from '../../stores/detection-store';
-import { useSongStore } from '../../stores/song-store';
+} from '../../stores/analysis/detection-store';
+import { useSongStore } from '../../stores/song/song-store';
 import { Warning } from '../parts/warning';
 
 interface OfferProps {

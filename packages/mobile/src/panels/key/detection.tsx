@@ -5,7 +5,11 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { usePlayerParts } from '../../components/player-parts';
 import { ProgressLine } from '../../components/progress-line';
-import { cancelDetection, isDetecting, useDetectionStore } from '../../stores/detection-store';
+import {
+  cancelDetection,
+  isDetecting,
+  useDetectionStore,
+} from '../../stores/analysis/detection-store';
 import { Warning } from '../parts/warning';
 import { DetectionResult } from './detection-result';
 

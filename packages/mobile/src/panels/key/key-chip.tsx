@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Label, TextGrowth } from '../../components/label';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
-import { useScale } from '../../stores/heard-state';
-import { togglePanel, useViewStore } from '../../stores/view-store';
+import { useScale } from '../../stores/listening/heard-state';
+import { togglePanel, useViewStore } from '../../stores/view/view-store';
 import { useKeyStatus } from './use-heard-key';
 
 /** A generous width for a character of the name, and the room that the outline takes. */

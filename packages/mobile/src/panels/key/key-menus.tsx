@@ -11,8 +11,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useScale, heardSlot, useHeard } from '../../stores/heard-state';
-import { chooseKey } from '../../stores/song-actions';
+import { useScale, heardSlot, useHeard } from '../../stores/listening/heard-state';
+import { chooseKey } from '../../stores/song/song-actions';
 import { MenuButton } from '../parts/menu-button';
 import { Picker } from '../parts/picker';
 

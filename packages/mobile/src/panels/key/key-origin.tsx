@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { keyName } from '../../locales/key-name';
-import { useAnalysisStore } from '../../stores/analysis-store';
-import { useHeard, useScale } from '../../stores/heard-state';
-import { useSongStore } from '../../stores/song-store';
+import { useAnalysisStore } from '../../stores/analysis/analysis-store';
+import { useHeard, useScale } from '../../stores/listening/heard-state';
+import { useSongStore } from '../../stores/song/song-store';
 import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
 
 /** "Detected · 95% · 9B", and under it "Changes to A major at 1:58". */

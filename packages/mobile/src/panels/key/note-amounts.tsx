@@ -16,8 +16,8 @@ import { Label, TextGrowth } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
-import { heardSlot, useHeard } from '../../stores/heard-state';
-import { editKeys } from '../../stores/song-actions';
+import { heardSlot, useHeard } from '../../stores/listening/heard-state';
+import { editKeys } from '../../stores/song/song-actions';
 import { useLiveValue } from '../parts/use-live-value';
 import { ValueRow } from '../parts/value-row';
 

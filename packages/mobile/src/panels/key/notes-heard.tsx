@@ -15,8 +15,8 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
 import { keyName } from '../../locales/key-name';
-import { useHeard, useScale } from '../../stores/heard-state';
-import { chooseKey, editKeys } from '../../stores/song-actions';
+import { useHeard, useScale } from '../../stores/listening/heard-state';
+import { chooseKey, editKeys } from '../../stores/song/song-actions';
 import { NoteBars } from './note-bars';
 import { useHeardSection } from './use-heard-key';
 

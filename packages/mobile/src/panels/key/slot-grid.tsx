@@ -8,8 +8,8 @@ import { Label } from '../../components/label';
 import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
-import { useHeard } from '../../stores/heard-state';
-import { editKeys, pickSlot } from '../../stores/song-actions';
+import { useHeard } from '../../stores/listening/heard-state';
+import { editKeys, pickSlot } from '../../stores/song/song-actions';
 import { columnsForText } from '../../theme/text-scale';
 import { slotName } from './slot-name';
 

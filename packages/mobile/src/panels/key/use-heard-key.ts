@@ -1,8 +1,8 @@
 import { LOW_CONFIDENCE, sectionAt, type KeySection } from '@musical-eq/core';
 import { useSyncExternalStore } from 'react';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
-import { inputSummary, useAnalysisStore } from '../../stores/analysis-store';
-import { useSongStore } from '../../stores/song-store';
+import { inputSummary, useAnalysisStore } from '../../stores/analysis/analysis-store';
+import { useSongStore } from '../../stores/song/song-store';
 
 /** Renders again only when what is picked at the playhead changes. */
 export const useAtPlayhead = <T>(pick: (positionSec: number) => T): T =>

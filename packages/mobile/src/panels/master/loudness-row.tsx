@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Label, TextGrowth } from '../../components/label';
 import { MeterNumber } from '../../components/meters/meter-parts';
-import { resetLoudness } from '../../stores/meter-store';
+import { resetLoudness } from '../../stores/listening/meter-store';
 
 const FIGURES = ['shortTermLufs', 'integratedLufs', 'truePeakDb'] as const;
 

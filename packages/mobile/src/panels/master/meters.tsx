@@ -6,7 +6,7 @@ import { LevelBar } from '../../components/meters/level-bar';
 import { levelFraction, levelText, MeterNumber } from '../../components/meters/meter-parts';
 import { Tappable } from '../../components/tappable';
 import type { MeterStage } from '../../services/audio/meter-model';
-import { resetClip, useMeterStore } from '../../stores/meter-store';
+import { resetClip, useMeterStore } from '../../stores/listening/meter-store';
 
 const CHANNELS = [0, 1] as const;
 const SCALE_DB = [-60, -40, -20, 0];

@@ -3,7 +3,7 @@ import { useLive } from '../../components/live/live';
 import { LiveText, type LiveTextProps } from '../../components/live/live-text';
 import { useRedraw } from '../../hooks/use-redraw';
 import { yielding } from '../../services/frame-throttle';
-import { heardState, onHeardChange } from '../../stores/heard-state';
+import { heardState, onHeardChange } from '../../stores/listening/heard-state';
 
 interface StateTextProps extends Omit<LiveTextProps, 'ref'> {
   of: (state: PluginState) => string;

@@ -2,10 +2,10 @@ import { formatValue, type Eq, type Keys, type PluginState, type Range } from '@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueDialog } from '../../components/value-dialog';
-import { editEq } from '../../stores/eq-actions';
-import { heardSlot } from '../../stores/heard-state';
-import { editedSlot } from '../../stores/history';
-import { editKeys } from '../../stores/song-actions';
+import { editEq } from '../../stores/eq/eq-actions';
+import { heardSlot } from '../../stores/listening/heard-state';
+import { editedSlot } from '../../stores/history/history';
+import { editKeys } from '../../stores/song/song-actions';
 import { CONTROLS, nearestLegal, type Field } from './fields';
 import { useLiveValue } from './use-live-value';
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { LiveNumber } from '../../components/slider-track';
 import { watchingFrames, yielding } from '../../services/frame-throttle';
 import { createQuietTimer } from '../../services/quiet-timer';
-import { heardState, onHeardChange } from '../../stores/heard-state';
+import { heardState, onHeardChange } from '../../stores/listening/heard-state';
 
 const onEdit = yielding(onHeardChange);
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Slider } from '../../components/slider';
 import { Tappable } from '../../components/tappable';
-import { beginGesture, endGesture } from '../../stores/history';
+import { beginGesture, endGesture } from '../../stores/history/history';
 import { textScale } from '../../theme/text-scale';
 import { StateText } from './state-text';
 import { useField, type FieldBinding } from './use-field';

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
-import { useScale } from '../../stores/heard-state';
-import { useListeningStore } from '../../stores/listening-store';
+import { useScale } from '../../stores/listening/heard-state';
+import { useListeningStore } from '../../stores/listening/listening-store';
 import { areSameNotes, useHeldNotesStore } from './held-notes';
 import { NoteSurface, type NoteZone } from './note-surface';
 

@@ -1,6 +1,6 @@
 // What the fingers and the latch hold. The engine hears of it through the listening store.
 import { create } from 'zustand';
-import { changeListening } from '../../stores/listening-store';
+import { changeListening } from '../../stores/listening/listening-store';
 
 /** What a key or a chord pad plays: one pitch class, or several. */
 type Notes = readonly number[];

@@ -10,11 +10,11 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/pill';
-import { heardScale, useHeard } from '../../stores/heard-state';
-import { notify } from '../../stores/notice-store';
-import { notifyWithUndo } from '../../stores/offer-undo';
-import { editKeys } from '../../stores/song-actions';
-import { currentSong } from '../../stores/song-store';
+import { heardScale, useHeard } from '../../stores/listening/heard-state';
+import { notify } from '../../stores/view/notice-store';
+import { notifyWithUndo } from '../../stores/history/offer-undo';
+import { editKeys } from '../../stores/song/song-actions';
+import { currentSong } from '../../stores/song/song-store';
 import { slotName } from '../key/slot-name';
 import { Picker } from '../parts/picker';
 import { areSameNotes, useHeldNotesStore } from './held-notes';

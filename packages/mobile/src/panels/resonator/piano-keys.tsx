@@ -2,8 +2,8 @@ import { pitchClassName } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
-import { useScale } from '../../stores/heard-state';
-import { useListeningStore } from '../../stores/listening-store';
+import { useScale } from '../../stores/listening/heard-state';
+import { useListeningStore } from '../../stores/listening/listening-store';
 import { KEY_COLUMNS, WHITE_KEY_COUNT } from '../parts/piano-layout';
 import { NoteSurface, type NoteZone } from './note-surface';
 

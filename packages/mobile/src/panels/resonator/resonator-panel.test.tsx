@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { addBand, makeResonatorSing } from '@musical-eq/core';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import '../../locales/i18n';
-import { editEq } from '../../stores/eq-actions';
-import { useListeningStore } from '../../stores/listening-store';
-import { useMeterStore } from '../../stores/meter-store';
-import { useNoticeStore } from '../../stores/notice-store';
+import { editEq } from '../../stores/eq/eq-actions';
+import { useListeningStore } from '../../stores/listening/listening-store';
+import { useMeterStore } from '../../stores/listening/meter-store';
+import { useNoticeStore } from '../../stores/view/notice-store';
 import { ResonatorPanel } from './resonator-panel';
 
 jest.useFakeTimers();

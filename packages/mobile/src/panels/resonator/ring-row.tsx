@@ -1,5 +1,5 @@
 import { findBand, resonatorRingRange, resonatorRingSec, setRingTime } from '@musical-eq/core';
-import { useHeard } from '../../stores/heard-state';
+import { useHeard } from '../../stores/listening/heard-state';
 import { ValueRow } from '../parts/value-row';
 
 /** The ring time of one resonator, in seconds. Give it a new key for another. */

@@ -2,11 +2,11 @@ import { findBand, isResonator, isTooMildToSing, makeResonatorSing } from '@musi
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { METER_FLOOR_DB } from '../../services/audio/meter-model';
-import { editEq } from '../../stores/eq-actions';
-import { heardState } from '../../stores/heard-state';
-import { useListeningStore } from '../../stores/listening-store';
-import { useMeterStore } from '../../stores/meter-store';
-import { notify, type NoticeAction } from '../../stores/notice-store';
+import { editEq } from '../../stores/eq/eq-actions';
+import { heardState } from '../../stores/listening/heard-state';
+import { useListeningStore } from '../../stores/listening/listening-store';
+import { useMeterStore } from '../../stores/listening/meter-store';
+import { notify, type NoticeAction } from '../../stores/view/notice-store';
 
 /** The meter holds its peak, so a gap between two drum hits is not silence. */
 const inputSounds = () =>

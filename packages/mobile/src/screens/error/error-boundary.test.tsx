@@ -2,9 +2,9 @@ import '../../locales/i18n';
 import { addBand } from '@musical-eq/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { editEq } from '../../stores/eq-actions';
-import { useHeard } from '../../stores/heard-state';
-import { openPanel, useViewStore } from '../../stores/view-store';
+import { editEq } from '../../stores/eq/eq-actions';
+import { useHeard } from '../../stores/listening/heard-state';
+import { openPanel, useViewStore } from '../../stores/view/view-store';
 import { ErrorBoundary } from './error-boundary';
 
 function BreaksWithAPanel() {

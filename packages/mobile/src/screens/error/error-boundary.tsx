@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { SafeScreen } from '../../components/safe-screen';
-import { useViewStore } from '../../stores/view-store';
+import { useViewStore } from '../../stores/view/view-store';
 
 /** Stands in for a screen that throws. The stores, autosave and the sound are outside it, and go on. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {

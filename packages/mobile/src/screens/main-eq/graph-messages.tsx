@@ -12,10 +12,10 @@ import { Icon } from '../../components/icon';
 import { Label } from '../../components/label';
 import { TOAST_WIDTH, Toasts } from '../../components/toasts';
 import { useHarmonicHint } from '../../panels/band/harmonic-hint';
-import { useNoticeStore } from '../../stores/notice-store';
-import { useViewStore } from '../../stores/view-store';
+import { useNoticeStore } from '../../stores/view/notice-store';
+import { useViewStore } from '../../stores/view/view-store';
 import { TOUCH } from '../../theme/theme';
-import { useObstacles } from './graph/use-obstacles';
+import { useObstacles } from './graph/captions/use-obstacles';
 import { useDragging, usePlot, type PlotProps } from './graph/use-plot';
 import { trayBox, type Layout } from './plan-layout';
 

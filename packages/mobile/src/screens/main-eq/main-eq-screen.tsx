@@ -8,7 +8,7 @@ import { BandBar } from '../../panels/band/band-bar';
 import { KeyboardPanel } from '../../panels/keyboard-panel';
 import { PanelStack } from '../../panels/panel-stack';
 import { useBackToClose } from '../../panels/use-back-to-close';
-import { useViewStore } from '../../stores/view-store';
+import { useViewStore } from '../../stores/view/view-store';
 import type { Size } from '../../theme/device';
 import { ButtonBar } from './bars/button-bar';
 import { ToolsTray } from './bars/tools-tray';

@@ -1,9 +1,9 @@
 import { hasResonator } from '@musical-eq/core';
 import { useEffect, useMemo } from 'react';
 import { usePlayerParts } from '../../components/player-parts';
-import { useGraphStore } from '../../stores/graph-store';
-import { useHeard } from '../../stores/heard-state';
-import { closePanel, useViewStore } from '../../stores/view-store';
+import { useGraphStore } from '../../stores/view/graph-store';
+import { useHeard } from '../../stores/listening/heard-state';
+import { closePanel, useViewStore } from '../../stores/view/view-store';
 import type { Size } from '../../theme/device';
 import { isCramped, planLayout } from './plan-layout';
 

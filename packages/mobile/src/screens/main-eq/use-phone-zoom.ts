@@ -1,9 +1,9 @@
 import { closeSpan, isZoomed, viewAround } from '@musical-eq/core';
 import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
-import { useGraphStore } from '../../stores/graph-store';
-import { useSettingsStore } from '../../stores/settings-store';
-import { closeView, setViewport } from '../../stores/zoom-actions';
+import { useGraphStore } from '../../stores/view/graph-store';
+import { useSettingsStore } from '../../stores/settings/settings-store';
+import { closeView, setViewport } from '../../stores/view/zoom-actions';
 import { isPhone } from '../../theme/device';
 
 /** Starts a phone zoomed if the settings say so, and keeps zoomed keys wide enough in a new width. */

@@ -15,9 +15,9 @@ import {
   ringsByDefault,
   startExport,
   useExportStore,
-} from '../../stores/export-store';
-import { useHeard } from '../../stores/heard-state';
-import { usePlayerStore } from '../../stores/player-store';
+} from '../../stores/player/export-store';
+import { useHeard } from '../../stores/listening/heard-state';
+import { usePlayerStore } from '../../stores/player/player-store';
 import { Actions, Note, Section } from './parts';
 
 const BIT_DEPTHS: ExportBits[] = [24, 16];

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ToggleRow } from '../../components/toggle-row';
 import { LiveError } from '../../components/transport/live-error';
-import { setLive, setMonitoring } from '../../stores/live-actions';
-import { usePlayerStore } from '../../stores/player-store';
+import { setLive, setMonitoring } from '../../stores/player/live-actions';
+import { usePlayerStore } from '../../stores/player/player-store';
 import { Note, Section } from './parts';
 
 export function LiveSection() {

@@ -9,9 +9,9 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
-import { openRecent, removeSong } from '../../stores/recent-songs';
-import { MAX_CACHE_BYTES } from '../../stores/song-cache';
-import { DEMO_ID, fileOfSong, useSongStore, type Song } from '../../stores/song-store';
+import { openRecent, removeSong } from '../../stores/song/recent-songs';
+import { MAX_CACHE_BYTES } from '../../stores/song/song-cache';
+import { DEMO_ID, fileOfSong, useSongStore, type Song } from '../../stores/song/song-store';
 import { listSongs, type ListedSong } from '../../stores/stored/song-library';
 import { Actions, Note, Section } from './parts';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
-import { usePlayerStore } from '../../stores/player-store';
-import { chooseSidechain } from '../../stores/track-actions';
+import { usePlayerStore } from '../../stores/player/player-store';
+import { chooseSidechain } from '../../stores/player/track-actions';
 import { NoSidechain } from '../../panels/parts/no-sidechain';
 
 /** The file that a band set to Sidechain listens to, and a way to load one. */

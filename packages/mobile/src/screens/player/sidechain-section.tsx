@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
-import { trackName, usePlayerStore } from '../../stores/player-store';
-import { chooseSidechain, clearSidechain } from '../../stores/track-actions';
+import { trackName, usePlayerStore } from '../../stores/player/player-store';
+import { chooseSidechain, clearSidechain } from '../../stores/player/track-actions';
 import { Actions, Note, Section } from './parts';
 
 export function SidechainSection() {

@@ -6,9 +6,9 @@ import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
 import { playheadSec } from '../../services/audio/frames';
-import { usePlayerStore } from '../../stores/player-store';
-import { currentSong, useSongStore } from '../../stores/song-store';
-import { addChange } from '../../stores/timeline-actions';
+import { usePlayerStore } from '../../stores/player/player-store';
+import { currentSong, useSongStore } from '../../stores/song/song-store';
+import { addChange } from '../../stores/song/timeline-actions';
 import { TimelineRow } from './timeline-row';
 
 const PAGE_ROWS = 6;

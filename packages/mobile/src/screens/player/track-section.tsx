@@ -7,12 +7,12 @@ import { LoopButton } from '../../components/transport/loop-button';
 import { NowPlaying } from '../../components/transport/now-playing';
 import { PlayButton } from '../../components/transport/play-button';
 import { SeekBar } from '../../components/transport/seek-bar';
-import { useHostStore } from '../../stores/host-store';
-import { loopRecent, RECENT_LOOP_SEC } from '../../stores/loop-actions';
-import { usePlayerStore } from '../../stores/player-store';
-import { setLoopRegion } from '../../stores/song-actions';
-import { useSongStore } from '../../stores/song-store';
-import { chooseTrack, openTrack } from '../../stores/track-actions';
+import { useHostStore } from '../../stores/player/host-store';
+import { loopRecent, RECENT_LOOP_SEC } from '../../stores/song/loop-actions';
+import { usePlayerStore } from '../../stores/player/player-store';
+import { setLoopRegion } from '../../stores/song/song-actions';
+import { useSongStore } from '../../stores/song/song-store';
+import { chooseTrack, openTrack } from '../../stores/player/track-actions';
 import { Actions, Note, Section } from './parts';
 
 function LoopActions() {

@@ -10,10 +10,10 @@ import {
   duplicatePreset,
   renamePreset,
   updatePreset,
-} from '../../stores/preset-actions';
-import { notify } from '../../stores/notice-store';
-import { type AnyPreset } from '../../stores/preset-store';
-import { exportState } from '../../stores/state-file-actions';
+} from '../../stores/presets/preset-actions';
+import { notify } from '../../stores/view/notice-store';
+import { type AnyPreset } from '../../stores/presets/preset-store';
+import { exportState } from '../../stores/presets/state-file-actions';
 
 /** Its steps share one dialog: iOS can't present a modal while another is being dismissed. */
 export function PresetMenu({ preset, onClose }: { preset: AnyPreset; onClose: () => void }) {

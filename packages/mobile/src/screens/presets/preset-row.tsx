@@ -7,8 +7,8 @@ import { IconButton } from '../../components/icon-button';
 import { Label } from '../../components/label';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
-import { loadPreset } from '../../stores/preset-actions';
-import { useLoadedPresetId, type AnyPreset } from '../../stores/preset-store';
+import { loadPreset } from '../../stores/presets/preset-actions';
+import { useLoadedPresetId, type AnyPreset } from '../../stores/presets/preset-store';
 
 interface PresetRowProps {
   preset: AnyPreset;

@@ -8,7 +8,7 @@ import { SectionTitle } from '../../components/section-title';
 import { StateFileButtons } from '../../components/state-file-buttons';
 import { SubScreen } from '../../components/sub-screen';
 import { TextField } from '../../components/text-field';
-import { type AnyPreset } from '../../stores/preset-store';
+import { type AnyPreset } from '../../stores/presets/preset-store';
 import { PresetMenu } from './preset-menu';
 import { PresetRow } from './preset-row';
 import { SaveAsButton } from './save-as-button';

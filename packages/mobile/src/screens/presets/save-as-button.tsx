@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DialogCard } from '../../components/dialog-card';
 import { EntryForm } from '../../components/entry-form';
 import { Pill } from '../../components/pill';
-import { savePresetAs } from '../../stores/preset-actions';
+import { savePresetAs } from '../../stores/presets/preset-actions';
 
 export function SaveAsButton({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation('library', { keyPrefix: 'presets' });

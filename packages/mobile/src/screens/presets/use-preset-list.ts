@@ -1,6 +1,6 @@
 import { FACTORY_PRESETS, matcher, USER_CATEGORY } from '@musical-eq/core';
 import { useMemo } from 'react';
-import { type AnyPreset, usePresetStore } from '../../stores/preset-store';
+import { type AnyPreset, usePresetStore } from '../../stores/presets/preset-store';
 
 export const ALL = 'All';
 const GROUPS = [USER_CATEGORY, ...new Set(FACTORY_PRESETS.map(({ category }) => category))];

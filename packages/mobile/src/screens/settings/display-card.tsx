@@ -7,7 +7,7 @@ import {
   METER_RELEASES,
   THEMES,
   useSettingsStore,
-} from '../../stores/settings-store';
+} from '../../stores/settings/settings-store';
 import { ChoiceRow } from './setting-row';
 
 export function DisplayCard() {

@@ -4,8 +4,8 @@ import { DialogCard } from '../../components/dialog-card';
 import { DialogButtons } from '../../components/dialog-buttons';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
-import { resetApp } from '../../stores/reset';
-import { notify } from '../../stores/notice-store';
+import { resetApp } from '../../stores/settings/reset';
+import { notify } from '../../stores/view/notice-store';
 
 export function ResetButton() {
   const { t } = useTranslation('library', { keyPrefix: 'settings' });

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { keepStored, type KeptValue, type Problem } from '../../services/storage';
-import { notify } from '../notice-store';
+import { notify } from '../view/notice-store';
 
 /** `what` is the data's name in the message, as in "Your saved presets could not be read". */
 export const reportProblem = (what: string) => (problem: Problem) =>

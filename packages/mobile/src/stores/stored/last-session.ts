@@ -3,8 +3,8 @@ import type { PluginState, TimelineChange } from '@musical-eq/core';
 import i18next from 'i18next';
 import * as v from 'valibot';
 import { createStore } from 'zustand';
-import { heardState } from '../heard-state';
-import { currentSong } from '../song-store';
+import { heardState } from '../listening/heard-state';
+import { currentSong } from '../song/song-store';
 import { keep } from './keep';
 import { readStoredState, timelineSchema } from './song-record';
 

@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import { deviceStorage, type Keeper } from '../../services/storage';
-import { fileOfSong, type Song } from '../song-store';
+import { fileOfSong, type Song } from '../song/song-store';
 import { keep } from './keep';
 import { mergeRecords, readSongRecord, type SongRecord } from './song-record';
 

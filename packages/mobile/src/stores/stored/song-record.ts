@@ -9,8 +9,8 @@ import {
 } from '@musical-eq/core';
 import * as v from 'valibot';
 import { mergeChanges, type MergeRules, type Versions } from '../../services/storage';
-import type { Sides } from '../eq-store';
-import { KEY_SOURCES, type Song } from '../song-store';
+import type { Sides } from '../eq/eq-store';
+import { KEY_SOURCES, type Song } from '../song/song-store';
 
 export interface SongRecord {
   version: 2;

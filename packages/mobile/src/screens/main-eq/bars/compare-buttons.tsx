@@ -10,12 +10,12 @@ import { Tappable } from '../../../components/tappable';
 import { useMomentary } from '../../../components/use-momentary';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { yielding } from '../../../services/frame-throttle';
-import { useAnalysisStore } from '../../../stores/analysis-store';
-import { copyToOtherSide, editEq, switchSide } from '../../../stores/eq-actions';
-import { otherSideName, useEqStore } from '../../../stores/eq-store';
-import { useHeard } from '../../../stores/heard-state';
-import { changeListening, useListeningStore } from '../../../stores/listening-store';
-import { notify } from '../../../stores/notice-store';
+import { useAnalysisStore } from '../../../stores/analysis/analysis-store';
+import { copyToOtherSide, editEq, switchSide } from '../../../stores/eq/eq-actions';
+import { otherSideName, useEqStore } from '../../../stores/eq/eq-store';
+import { useHeard } from '../../../stores/listening/heard-state';
+import { changeListening, useListeningStore } from '../../../stores/listening/listening-store';
+import { notify } from '../../../stores/view/notice-store';
 import { useDragging } from '../graph/use-plot';
 import { BarButton, ButtonWidth } from './bar-button';
 

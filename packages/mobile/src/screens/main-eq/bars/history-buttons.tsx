@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
-import { redo, undo, useHasStep } from '../../../stores/history';
+import { redo, undo, useHasStep } from '../../../stores/history/history';
 
 export function UndoButton() {
   const { t } = useTranslation('bars');

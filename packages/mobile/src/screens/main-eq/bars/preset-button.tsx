@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/icon';
 import { Label, TextGrowth } from '../../../components/label';
 import { Tappable } from '../../../components/tappable';
-import { usePresetTitle } from '../../../stores/preset-store';
+import { usePresetTitle } from '../../../stores/presets/preset-store';
 
 /** A generous width for a character of the title, and the room for the marks beside it. */
 const CHARACTER_WIDTH = 8.2;

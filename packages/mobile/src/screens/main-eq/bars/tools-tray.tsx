@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/icon-button';
 import { Label } from '../../../components/label';
 import { SectionTitle } from '../../../components/section-title';
-import { showTools, useViewStore } from '../../../stores/view-store';
+import { showTools, useViewStore } from '../../../stores/view/view-store';
 import { shows, type BarItem, type Layout } from '../plan-layout';
 import { BarButton, ButtonWidth } from './bar-button';
 import { DeltaButton } from './compare-buttons';

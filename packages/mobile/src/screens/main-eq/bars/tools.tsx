@@ -4,10 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../../components/label';
 import { PillChoice } from '../../../components/pill-choice';
-import { changeGraph, useGraphStore } from '../../../stores/graph-store';
-import { useListeningStore } from '../../../stores/listening-store';
-import { changeSettings, GRAPH_RANGES_DB, useSettingsStore } from '../../../stores/settings-store';
-import { setSpectrumMode, SPECTRUM_MODES, useSpectrumStore } from '../../../stores/spectrum-store';
+import { changeGraph, useGraphStore } from '../../../stores/view/graph-store';
+import { useListeningStore } from '../../../stores/listening/listening-store';
+import {
+  changeSettings,
+  GRAPH_RANGES_DB,
+  useSettingsStore,
+} from '../../../stores/settings/settings-store';
+import {
+  setSpectrumMode,
+  SPECTRUM_MODES,
+  useSpectrumStore,
+} from '../../../stores/listening/spectrum-store';
 import type { BarItem } from '../plan-layout';
 import { BarButton } from './bar-button';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useGraphStore } from '../../../stores/graph-store';
-import { togglePanel, useViewStore } from '../../../stores/view-store';
-import { toggleZoom } from '../../../stores/zoom-actions';
+import { useGraphStore } from '../../../stores/view/graph-store';
+import { togglePanel, useViewStore } from '../../../stores/view/view-store';
+import { toggleZoom } from '../../../stores/view/zoom-actions';
 import { BarButton } from './bar-button';
 
 const PANEL_ICONS = { keyboard: 'music', band: 'activity', master: 'sliders' } as const;

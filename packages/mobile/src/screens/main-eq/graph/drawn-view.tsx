@@ -15,11 +15,11 @@ import { LivePlace, type Placement } from '../../../components/live/live-place';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { anyOf, type ChangeSource } from '../../../services/frame-loop';
 import { yieldToFinger } from '../../../services/frame-throttle';
-import { currentPlot, useGraphStore } from '../../../stores/graph-store';
-import { heardScale, heardState } from '../../../stores/heard-state';
-import { useHostStore } from '../../../stores/host-store';
-import { useListeningStore } from '../../../stores/listening-store';
-import { restView } from '../../../stores/zoom-actions';
+import { currentPlot, useGraphStore } from '../../../stores/view/graph-store';
+import { heardScale, heardState } from '../../../stores/listening/heard-state';
+import { useHostStore } from '../../../stores/player/host-store';
+import { useListeningStore } from '../../../stores/listening/listening-store';
+import { restView } from '../../../stores/view/zoom-actions';
 import type { PlotProps } from './use-plot';
 
 /** Fingers that stand still for this long get the labels back. */

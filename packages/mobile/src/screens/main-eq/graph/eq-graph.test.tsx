@@ -2,10 +2,10 @@ import { FULL_VIEW, handleOf, PLOT_GUTTER } from '@musical-eq/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from '../../../testing/render-app';
-import { useEqStore } from '../../../stores/eq-store';
-import { changeGraph, currentPlot, useGraphStore } from '../../../stores/graph-store';
-import { heardState } from '../../../stores/heard-state';
-import { useViewStore } from '../../../stores/view-store';
+import { useEqStore } from '../../../stores/eq/eq-store';
+import { changeGraph, currentPlot, useGraphStore } from '../../../stores/view/graph-store';
+import { heardState } from '../../../stores/listening/heard-state';
+import { useViewStore } from '../../../stores/view/view-store';
 
 const KINDS = { down: 'onTouchesDown', move: 'onTouchesMove', up: 'onTouchesUp' };
 const manager = { activate: jest.fn(), end: jest.fn(), fail: jest.fn() };

@@ -1,9 +1,9 @@
 import type { Band, Plot } from '@musical-eq/core';
 import { useEffect, useMemo, useState } from 'react';
 import { createQuietTimer } from '../../../services/quiet-timer';
-import { useGraphStore } from '../../../stores/graph-store';
-import { heardState, onHeardChange } from '../../../stores/heard-state';
-import { useSettingsStore } from '../../../stores/settings-store';
+import { useGraphStore } from '../../../stores/view/graph-store';
+import { heardState, onHeardChange } from '../../../stores/listening/heard-state';
+import { useSettingsStore } from '../../../stores/settings/settings-store';
 
 export interface PlotProps {
   plot: Plot;

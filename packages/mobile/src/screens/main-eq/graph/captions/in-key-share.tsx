@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Label } from '../../../../components/label';
+import { useLive } from '../../../../components/live/live';
+import { LiveText } from '../../../../components/live/live-text';
+import { useRedraw } from '../../../../hooks/use-redraw';
+import { yielding } from '../../../../services/frame-throttle';
+import { useAnalysisStore } from '../../../../stores/analysis/analysis-store';
+
+const onShare = yielding(useAnalysisStore.subscribe);
+const percent = (share: number) => `${Math.round(100 * share)}%`;
+
+/** The part of the song's pitched energy that is on the scale's notes, before and after the EQ. */
+export const InKeyShare = memo(function InKeyShare() {
+  const { t } = useTranslation('plot');
+  const shareBefore = useAnalysisStore(({ effect }) => effect?.inKey?.before);
+  const after = useLive<string>();
+
+  useRedraw(onShare, () => {
+    const share = useAnalysisStore.getState().effect?.inKey;
+    if (share) after.current?.(percent(share.after));
+  });
+
+  if (shareBefore === undefined) return null;
+  return (
+    <View testID="in-key-share" className="flex-row items-center rounded-md bg-well">
+      <Label size="value" tone="muted">
+        {`${t('inKey')} `}
+        <Label size="value">{percent(shareBefore)}</Label>
+        {' → '}
+      </Label>
+      <LiveText ref={after} size="value" tone="key" box={{ width: 44, textAlign: 'left' }} />
+    </View>
+  );
+});

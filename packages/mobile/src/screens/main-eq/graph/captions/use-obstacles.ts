@@ -1,0 +1,31 @@
+import {
+  acrossPlot,
+  controlAt,
+  curveObstacles,
+  HIDING_COST,
+  type Obstacle,
+  type Plot,
+} from '@musical-eq/core';
+import { heardScale, heardState } from '../../../../stores/listening/heard-state';
+import { primaryIndex } from '../../../../stores/view/selected-bands';
+import { AXIS_LABELS_HEIGHT } from '../axes/axis-labels';
+import { usePeaks } from '../spectrum/peak-labels';
+import { LEGEND_HEIGHT } from './plot-legend';
+import { NOTE_HEIGHT, usePlotNotes } from './plot-notes';
+import { STRAY_BUTTON, useStrayBand } from '../bands/stray-band';
+
+/** Gives a function that lists what messages should leave in view. */
+export function useObstacles(plot: Plot): () => Obstacle[] {
+  const peaks = usePeaks({ plot });
+  const noteCount = usePlotNotes().length;
+  const stray = useStrayBand(plot);
+  const { text } = HIDING_COST;
+  return () => [
+    ...curveObstacles({ plot, bands: heardState().bands, scale: heardScale() }, primaryIndex()),
+    ...peaks.map((peak) => controlAt(peak, peak.width)),
+    ...(stray ? [controlAt(stray, STRAY_BUTTON)] : []),
+    acrossPlot(0, LEGEND_HEIGHT, text),
+    acrossPlot(LEGEND_HEIGHT, LEGEND_HEIGHT + noteCount * NOTE_HEIGHT, noteCount * text),
+    acrossPlot(plot.height - AXIS_LABELS_HEIGHT, plot.height, text / 2),
+  ];
+}

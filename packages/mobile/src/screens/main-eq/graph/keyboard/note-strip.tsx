@@ -1,0 +1,141 @@
+import {
+  KEY_BOTTOM,
+  keysPath,
+  keyWidth,
+  litKeyPaths,
+  MIN_KEY_WIDTH,
+  noteMarks,
+  noteName,
+  pitchClassName,
+  withMargins,
+  type ByKey,
+  type NoteRole,
+} from '@musical-eq/core';
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TextGrowth } from '../../../../components/label';
+import { useLive, type Live } from '../../../../components/live/live';
+import { LivePath } from '../../../../components/live/live-path';
+import { useRedraw } from '../../../../hooks/use-redraw';
+import { keyName } from '../../../../locales/key-name';
+import { anyOf } from '../../../../services/frame-loop';
+import { yielding } from '../../../../services/frame-throttle';
+import { useScale } from '../../../../stores/listening/heard-state';
+import { liveSpectrum, useSpectrumStore } from '../../../../stores/listening/spectrum-store';
+import { TOUCH, usePalette } from '../../../../theme/theme';
+import { AxisLabel } from '../axes/axis-label';
+import { drawnPlot, onDrawnView, Sliding, Stretched } from '../drawn-view';
+import { KeyPaths } from './key-paths';
+import { Layer } from '../layer';
+import { SelectedKey } from './selected-key';
+import type { PlotProps } from '../use-plot';
+
+const ROOM_FOR_OCTAVES = 30;
+const UNLIT: Record<NoteRole, number> = { root: 0.9, inKey: 0.6, outOfKey: 0.5 };
+/** A lit key's brightness, from a quiet note to the loudest. */
+const GLOWS = [0.35, 0.7, 1];
+/** A key with a name lights only above it, so that the name keeps its contrast. */
+const NAME_TOP = KEY_BOTTOM - 15;
+
+function Keys({ width }: { width: number }) {
+  const palette = usePalette();
+  const scale = useScale();
+  const live = { root: useLive<string>(), inKey: useLive<string>(), outOfKey: useLive<string>() };
+  const roles = Object.keys(live) as NoteRole[];
+
+  useRedraw(onDrawnView, () => {
+    const plot = drawnPlot();
+    const marks = noteMarks(plot, scale);
+    for (const role of roles) {
+      const keys = marks.filter((mark) => mark.role === role);
+      live[role].current?.(keysPath(keys, plot));
+    }
+  });
+
+  return (
+    <Layer width={width} height={TOUCH}>
+      {roles.map((role) => (
+        <LivePath
+          key={role}
+          ref={live[role]}
+          testID={`keys-${role}`}
+          fill={palette[role === 'outOfKey' ? 'off-key-soft' : 'key-soft']}
+          fillOpacity={UNLIT[role]}
+        />
+      ))}
+    </Layer>
+  );
+}
+
+const onNotes = anyOf(yielding(liveSpectrum.subscribe), useSpectrumStore.subscribe, onDrawnView);
+
+function LitKeys({ width }: { width: number }) {
+  const scale = useScale();
+  const glows = useRef<(Live<ByKey> | null)[]>([]);
+
+  useRedraw(onNotes, () => {
+    const frame = useSpectrumStore.getState().frozen ?? liveSpectrum.getState();
+    const plot = drawnPlot();
+    const bottom = keyWidth(plot) >= MIN_KEY_WIDTH ? NAME_TOP : KEY_BOTTOM;
+    litKeyPaths(frame?.after ?? [], GLOWS.length, plot, scale, bottom).forEach((paths, step) =>
+      glows.current[step]?.(paths),
+    );
+  });
+
+  return (
+    <Layer width={width} height={TOUCH} testID="lit-keys" pixels={140_000}>
+      {GLOWS.map((opacity, step) => (
+        <KeyPaths
+          key={step}
+          ref={(show) => void (glows.current[step] = show)}
+          name={`lit-${step}`}
+          opacity={opacity}
+        />
+      ))}
+    </Layer>
+  );
+}
+
+/** A key for each note, under its place on the frequency axis. It lights while its note sounds. */
+export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {
+  const { t } = useTranslation('graph');
+  const scale = useScale();
+  const pitch = keyWidth(plot);
+  const nameOf = (midi: number) =>
+    pitch >= ROOM_FOR_OCTAVES || /^C\d$/.test(noteName(midi, scale))
+      ? noteName(midi, scale)
+      : pitchClassName(midi, scale);
+
+  return (
+    <View
+      testID="note-strip"
+      accessible
+      role="img"
+      aria-label={t('noteStrip', { key: keyName(scale) })}
+      className="h-touch overflow-hidden web:cursor-pointer web:!overflow-clip"
+    >
+      <Stretched>
+        <Keys width={plot.width} />
+        <LitKeys width={plot.width} />
+      </Stretched>
+      {pitch >= MIN_KEY_WIDTH && (
+        <Sliding plot={plot}>
+          <TextGrowth value={1}>
+            {noteMarks(withMargins(plot), scale).map(({ midi, x, role }) => (
+              <AxisLabel
+                key={midi}
+                x={x - plot.width}
+                y={NAME_TOP}
+                tone={role === 'outOfKey' ? 'off-key' : 'ink'}
+              >
+                {nameOf(midi)}
+              </AxisLabel>
+            ))}
+          </TextGrowth>
+        </Sliding>
+      )}
+      <SelectedKey />
+    </View>
+  );
+});

@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import { useGraphStore } from '../../../../stores/view/graph-store';
+import { HeldKey } from '../keyboard/held-key';
+import { LassoOutline } from './lasso-outline';
+import { RangeHandle } from '../bands/range-handle';
+import { PulledTooth, ToothTips } from '../bands/tooth-tips';
+import type { PlotProps } from '../use-plot';
+
+/** What the gestures add to the plot. Each part is mounted only while it has something to show. */
+export const GestureOverlays = memo(function GestureOverlays({ plot }: PlotProps) {
+  const zoomed = useGraphStore((graph) => graph.zoomLayout && !graph.selecting);
+  const lassoing = useGraphStore((graph) => graph.lasso !== null);
+  const pulling = useGraphStore((graph) => graph.grips.some(({ tooth }) => tooth));
+  const heldKey = useGraphStore((graph) => graph.heldKey);
+  return (
+    <>
+      {zoomed && <ToothTips plot={plot} />}
+      {pulling && <PulledTooth />}
+      <RangeHandle />
+      {lassoing && <LassoOutline plot={plot} />}
+      {heldKey !== null && <HeldKey key={heldKey} plot={plot} midi={heldKey} />}
+    </>
+  );
+});

@@ -1,0 +1,31 @@
+import { toUnits } from '@musical-eq/core';
+import { useLive } from '../../../../components/live/live';
+import { LivePath } from '../../../../components/live/live-path';
+import { useRedraw } from '../../../../hooks/use-redraw';
+import { useGraphStore } from '../../../../stores/view/graph-store';
+import { usePalette } from '../../../../theme/theme';
+import { Layer } from '../layer';
+import type { PlotProps } from '../use-plot';
+
+export function LassoOutline({ plot }: PlotProps) {
+  const { chosen } = usePalette();
+  const outline = useLive<string>();
+  useRedraw(useGraphStore.subscribe, () => {
+    const points = useGraphStore.getState().lasso?.map(({ x, y }) => `${toUnits(x)} ${toUnits(y)}`);
+    if (points) outline.current?.(`M${points.join('L')}Z`);
+  });
+  return (
+    <Layer {...plot}>
+      <LivePath
+        ref={outline}
+        testID="lasso"
+        fill={chosen}
+        fillOpacity={0.08}
+        fillRule="evenodd"
+        stroke={chosen}
+        strokeWidth={toUnits(1)}
+        strokeDasharray={[toUnits(4), toUnits(4)]}
+      />
+    </Layer>
+  );
+}

@@ -1,0 +1,51 @@
+import { SPECTRUM_SHOWN_FROM_DB, type SpectrumFrame } from '@musical-eq/core';
+import i18next from 'i18next';
+import { create, createStore } from 'zustand';
+import { notify } from '../view/notice-store';
+
+export const SPECTRUM_MODES = ['live', 'frozen', 'song'] as const;
+export type SpectrumMode = (typeof SPECTRUM_MODES)[number];
+
+interface SpectrumStore {
+  mode: SpectrumMode;
+  /** Set in the frozen mode only. */
+  frozen: SpectrumFrame | null;
+}
+
+export const useSpectrumStore = create<SpectrumStore>(() => ({ mode: 'live', frozen: null }));
+
+/** The latest frame. It changes 30 times a second, so it is kept out of React. */
+export const liveSpectrum = createStore<SpectrumFrame | null>(() => null);
+
+/** Sound that has stopped fades faster than this, in dB a frame, and music mostly does not. */
+const FADE_DB = 0.5;
+/** A frame this far under the last sounding one is what is left after the sound. */
+const FADED_DB = 12;
+
+let sounding: { frame: SpectrumFrame; peakDb: number; age: number } | null = null;
+
+const peakDbOf = (frame: SpectrumFrame): number => Math.max(...frame.before);
+
+export function receiveSpectrum(frame: SpectrumFrame) {
+  const peakDb = peakDbOf(frame);
+  const leastDb = sounding ? sounding.peakDb - FADE_DB * ++sounding.age : -Infinity;
+  if (peakDb > Math.max(leastDb, SPECTRUM_SHOWN_FROM_DB)) sounding = { frame, peakDb, age: 0 };
+  liveSpectrum.setState(frame, true);
+}
+
+/** A frozen spectrum belongs to the sound that it was taken from. */
+export function forgetSpectrum() {
+  sounding = null;
+  if (useSpectrumStore.getState().mode === 'frozen') setSpectrumMode('live');
+}
+
+/** After a pause, Frozen shows the last sound that played. */
+export function setSpectrumMode(mode: SpectrumMode) {
+  const latest = liveSpectrum.getState();
+  if (mode !== 'frozen') useSpectrumStore.setState({ mode, frozen: null });
+  else if (!sounding || !latest) notify(i18next.t('plot:nothingToFreeze'));
+  else {
+    const faded = peakDbOf(latest) < sounding.peakDb - FADED_DB;
+    useSpectrumStore.setState({ mode, frozen: faded ? sounding.frame : latest });
+  }
+}

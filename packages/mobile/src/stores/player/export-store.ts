@@ -1,0 +1,106 @@
+import type { ExportBits, ExportReport } from '@musical-eq/audio/messages';
+import { formatSigned, hasResonator, type PluginState } from '@musical-eq/core';
+import i18next from 'i18next';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+import { flushState } from '../../services/audio/state-sender';
+import { runJob } from '../../services/audio/jobs';
+import { shareFile } from '../../services/files';
+import { heardState } from '../listening/heard-state';
+import { hostReady } from './host-store';
+import { trackName, usePlayerStore } from './player-store';
+import { notify } from '../view/notice-store';
+
+interface ExportStore {
+  bits: ExportBits;
+  /** Null until it is set by hand for this track. It is then on only with a resonator. */
+  letRing: boolean | null;
+  /** Null when no export is running. */
+  percent: number | null;
+  /** Of this track's last export. */
+  report: ExportReport | null;
+}
+
+export const useExportStore = create<ExportStore>(() => ({
+  bits: 24,
+  letRing: null,
+  percent: null,
+  report: null,
+}));
+
+export const ringsByDefault = ({ bands }: PluginState) =>
+  hasResonator(bands.filter((band) => band.enabled));
+
+export const chooseBits = (bits: ExportBits) => useExportStore.setState({ bits });
+
+export const chooseLetRing = (letRing: boolean) => useExportStore.setState({ letRing });
+
+/** For when the track is replaced. */
+export const forgetExport = () => useExportStore.setState({ letRing: null, report: null });
+
+const DELIVERY = Platform.OS === 'web' ? 'blob' : 'chunks';
+/** Leaves room for "(EQ)" within a file name's length limit. */
+const MAX_STEM_CHARACTERS = 50;
+
+let running: AbortController | undefined;
+
+function exportName() {
+  const stem = trackName(usePlayerStore.getState().track.file).replace(/\.[a-z]\w{1,3}$/i, '');
+  const name = [...stem.normalize()].slice(0, MAX_STEM_CHARACTERS).join('');
+  return i18next.t('player:export.fileName', { name });
+}
+
+/** "24-bit · −14.2 LUFS · −1.0 dBTP". */
+export function exportFigures({ bits, integratedLufs, truePeakDb }: ExportReport): string {
+  const { t } = i18next;
+  const figures = [
+    t(`player:export.bits.${bits}`),
+    integratedLufs !== null &&
+      t('player:export.loudness', { lufs: formatSigned(integratedLufs, 1) }),
+    truePeakDb === null
+      ? t('player:export.silent')
+      : t('player:export.truePeak', { db: formatSigned(truePeakDb, 1) }),
+  ];
+  return figures.filter(Boolean).join(' · ');
+}
+
+/** Renders the track as it sounds now, and shares the file. */
+export async function startExport() {
+  if (running) return;
+  const { signal } = (running = new AbortController());
+  const { file } = usePlayerStore.getState().track;
+  const { bits, letRing } = useExportStore.getState();
+  const options = {
+    delivery: DELIVERY,
+    bits,
+    letRing: letRing ?? ringsByDefault(heardState()),
+  } as const;
+  useExportStore.setState({ percent: 0, report: null });
+  let failure = 'unwritable';
+
+  async function render(writeChunk: (base64: string) => void) {
+    flushState();
+    const result = await runJob('exported', (id) => ({ type: 'export', id, ...options }), {
+      signal,
+      writeChunk,
+      onProgress: (fraction) => useExportStore.setState({ percent: Math.round(fraction * 100) }),
+    });
+    if (result.type === 'failed') throw new Error((failure = result.code));
+    const { report } = result;
+    if (file === usePlayerStore.getState().track.file) useExportStore.setState({ report });
+    const figures = exportFigures(report);
+    notify(i18next.t(`player:export.${report.bits === 32 ? 'doneAsFloat' : 'done'}`, { figures }));
+    return result.blob;
+  }
+
+  try {
+    if (await hostReady()) await shareFile({ name: exportName(), kind: 'wav', content: render });
+  } catch {
+    const cause = failure === 'unwritable' || failure === 'outOfMemory' ? failure : 'unexpected';
+    if (!signal.aborted) notify(i18next.t(`player:export.errors.${cause}`), 'error');
+  }
+  running = undefined;
+  useExportStore.setState({ percent: null });
+}
+
+export const cancelExport = () => running?.abort();

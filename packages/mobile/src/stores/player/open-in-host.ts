@@ -1,0 +1,48 @@
+import {
+  MAX_FILE_BYTES,
+  MAX_TRACK_MINUTES,
+  type TrackRole,
+  type TrackSource,
+} from '@musical-eq/audio/messages';
+import i18next from 'i18next';
+import { trackName, type Track } from './player-store';
+import { notify } from '../view/notice-store';
+import type { PickedFile } from '../../services/files';
+import { runJob, type FailedJob } from '../../services/audio/jobs';
+
+function sourceOf(file: PickedFile | null): TrackSource {
+  if (!file) return { kind: 'demo' };
+  if ('blob' in file) return { kind: 'blob', blob: file.blob };
+  return { kind: 'chunks', sizeBytes: file.sizeBytes };
+}
+
+export function reportOpenFailure(
+  { code, format }: Omit<FailedJob, 'type'>,
+  file: PickedFile | null,
+) {
+  if (code === 'cancelled') return;
+  const cause = code === 'noTrack' || code === 'unwritable' ? 'unexpected' : code;
+  const message = i18next.t(`player:openErrors.${cause}`, {
+    name: trackName(file),
+    format,
+    minutes: MAX_TRACK_MINUTES,
+    gigabytes: MAX_FILE_BYTES / 2 ** 30,
+  });
+  notify(message, 'error');
+}
+
+/** Gives the host a file, or the demo loop for null. If that fails, it tells the user why. */
+export async function openInHost(
+  role: TrackRole,
+  file: PickedFile | null,
+  signal?: AbortSignal,
+): Promise<Track | null> {
+  const source = sourceOf(file);
+  const result = await runJob('opened', (id) => ({ type: 'open', id, role, source }), {
+    signal,
+    readChunk: file && 'readBase64' in file ? file.readBase64 : undefined,
+  });
+  if (result.type === 'opened') return { ...result.track, file };
+  reportOpenFailure(result, file);
+  return null;
+}

@@ -1,0 +1,85 @@
+import type { LiveErrorCode, TrackInfo } from '@musical-eq/audio/messages';
+import { clamp } from '@musical-eq/core';
+import i18next from 'i18next';
+import { create } from 'zustand';
+import { showPlayhead } from '../../services/audio/frames';
+import { send } from '../../services/audio/link';
+import type { PickedFile } from '../../services/files';
+import { hostReady, USUAL_RATE, useHostStore } from './host-store';
+import { currentSong } from '../song/song-store';
+
+export interface Track extends TrackInfo {
+  /** Null for the demo loop. */
+  file: PickedFile | null;
+}
+
+interface PlayerStore {
+  /** Its length is 0 until the host has opened it. */
+  track: Track;
+  sidechain: Track | null;
+  /** The name of the file that is being opened, for each role. */
+  opening: { main: string | null; sidechain: string | null };
+  playing: boolean;
+  /** Play was pressed while the track was still on its way. */
+  playOnceOpen: boolean;
+  loop: boolean;
+  live: boolean;
+  monitoring: boolean;
+  /** Why live input did not start, the last time that it was asked for. */
+  liveError: LiveErrorCode | null;
+}
+
+export const DEMO_TRACK: Track = {
+  file: null,
+  durationSec: 0,
+  sampleRate: USUAL_RATE,
+  channels: 2,
+};
+
+export const usePlayerStore = create<PlayerStore>(() => ({
+  track: DEMO_TRACK,
+  sidechain: null,
+  opening: { main: null, sidechain: null },
+  playing: false,
+  playOnceOpen: false,
+  loop: true,
+  live: false,
+  monitoring: false,
+  liveError: null,
+}));
+
+export const trackName = (file: PickedFile | null) => file?.name ?? i18next.t('player:demo');
+
+export function play() {
+  const hostIsReady = useHostStore.getState().phase === 'ready';
+  const playOnceOpen = !hostIsReady || usePlayerStore.getState().opening.main !== null;
+  // Shown at once, which also sets the watchdog on a host that no longer answers.
+  usePlayerStore.setState({ playing: hostIsReady, playOnceOpen });
+  if (hostIsReady) send({ type: 'play' });
+  else void hostReady().then((ready) => (ready ? playIfAsked() : pause()));
+}
+
+/** Plays if Play was pressed while the track was opening, and it has opened. */
+export function playIfAsked() {
+  const { playOnceOpen, opening } = usePlayerStore.getState();
+  if (playOnceOpen && opening.main === null) play();
+}
+
+export function pause() {
+  usePlayerStore.setState({ playing: false, playOnceOpen: false });
+  send({ type: 'pause' });
+}
+
+export function seekTo(wantedSec: number) {
+  const positionSec = clamp(wantedSec, 0, usePlayerStore.getState().track.durationSec);
+  showPlayhead(positionSec);
+  send({ type: 'seek', positionSec });
+}
+
+export const sendLoop = () =>
+  send({ type: 'loop', enabled: usePlayerStore.getState().loop, region: currentSong().loopRegion });
+
+export function setLoop(loop: boolean) {
+  usePlayerStore.setState({ loop });
+  sendLoop();
+}
