@@ -11,7 +11,7 @@ test('a newer file with bands alone loads them, and leaves the song’s key @pho
   const { bands } = stateWith([{ gainDb: 5 }]);
   await app.open({ state: stateWith([], scale) });
   await presets.open();
-  await presets.importFile(JSON.stringify({ version: 3, bands }));
+  await presets.importFile(JSON.stringify({ version: 4, bands }));
   await expect(page.getByText('The list of scale slots is not in the file')).toBeVisible();
   await expect.poll(app.stored).toEqual(stateWith(bands, scale));
 });

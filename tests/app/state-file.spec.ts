@@ -5,7 +5,7 @@ import { drivePresets } from '../support/library';
 import { userPreset } from '../support/user-preset';
 
 const V1 = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
-const STATE = { ...V1, version: 2 };
+const STATE = { ...V1, version: 3 };
 
 test('an exported state comes back the same on a fresh install', async ({ app, page }) => {
   const presets = drivePresets(page);
@@ -54,7 +54,7 @@ test('a newer version’s file loads what is known, and warns @tablet', async ({
   const bands = [...STATE.bands, { id: 'new', index: 15, type: 'spectral' }];
   await app.open();
   await presets.open();
-  await presets.importFile(JSON.stringify({ ...STATE, version: 3, bands, oversampling: 4 }));
+  await presets.importFile(JSON.stringify({ ...STATE, version: 4, bands, oversampling: 4 }));
   await expect(page.getByText('from a newer version')).toBeVisible();
   await expect.poll(app.saved).toEqual(STATE);
 });

@@ -27,7 +27,7 @@ describe('what version 1 stored', () => {
 
   async function expectWhole(tab) {
     const { otherState, preset, otherPreset } = v1.comparison;
-    expect(tab.heardState()).toEqual({ ...v1.state, version: 2, activeSlot: 0 });
+    expect(tab.heardState()).toEqual({ ...v1.state, version: 3, activeSlot: 0 });
     expect(tab.currentSong()).toMatchObject({ timeline: v1.timeline, keySource: 'chosen' });
     expect(tab.useEqStore.getState()).toEqual({
       side: 'B',
@@ -35,7 +35,7 @@ describe('what version 1 stored', () => {
       B: { eq: core.splitState(v1.state).eq, origin: { presetId: preset.id } },
     });
     expect(tab.usePresetStore.getState().presets.slice(0, v1.presets.length)).toEqual(
-      v1.presets.map((each) => ({ ...each, state: { ...each.state, version: 2 } })),
+      v1.presets.map((each) => ({ ...each, state: { ...each.state, version: 3 } })),
     );
     await tab.openTrack('main', MY_SONG);
     expect(tab.currentSong()).toMatchObject({
@@ -61,7 +61,7 @@ describe('what version 1 stored', () => {
     browser.isFull = () => false;
     const { presets } = (await browser.openTab()).usePresetStore.getState();
     expect(presets.slice(v1.presets.length)).toMatchObject([
-      { name: 'Side A with its scales', state: { ...otherState, version: 2 } },
+      { name: 'Side A with its scales', state: { ...otherState, version: 3 } },
     ]);
   });
 
@@ -100,8 +100,10 @@ it('opens what version 2 stored, unchanged', async () => {
   const v2 = samples('v2');
   const browser = createBrowser(v2);
   const tab = await browser.openTab();
-  expect(tab.heardState()).toEqual(v2.state);
-  expect(tab.usePresetStore.getState().presets).toEqual(v2.presets);
+  expect(tab.heardState()).toEqual({ ...v2.state, version: 3 });
+  expect(tab.usePresetStore.getState().presets).toEqual(
+    v2.presets.map((each) => ({ ...each, state: { ...each.state, version: 3 } })),
+  );
   for (const file of [audioFile('My song.wav', 1764044), null]) {
     await tab.openTrack('main', file);
     const { song, sides } = v2[`song.${tab.songIdOf(file)}`];

@@ -2,6 +2,7 @@ export * from './band-edits';
 export * from './band-traits';
 export * from './compose';
 export * from './defaults';
+export * from './harmony';
 export * from './limits';
 export * from './master-edits';
 export * from './parse-state';

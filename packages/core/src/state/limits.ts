@@ -1,6 +1,6 @@
 import type { Range } from '../math';
 
-export const STATE_VERSION = 2;
+export const STATE_VERSION = 3;
 export const MAX_BANDS = 16;
 export const SLOT_COUNT = 8;
 export const MAX_SLOT_LABEL_LENGTH = 40;
@@ -16,6 +16,7 @@ export const LIMITS = {
   q: { min: 0.1, max: 30 },
   inKeyGainDb: GAIN,
   outKeyGainDb: GAIN,
+  offChordGainDb: GAIN,
   harmonicWidthCents: { min: 1, max: 100 },
   thresholdDb: { min: -60, max: 0 },
   ratio: { min: 0.1, max: 10 },

@@ -45,7 +45,7 @@ it.each([
   ['{\0"\0v\0', 'not UTF-8 JSON'],
   ['{"version": 1,', 'the file is damaged or cut short ('],
   ['null', 'some other kind of file (the top level should be an object, not null)'],
-  ['{"version": 3, "sources": []}', 'some other kind of file (no bands)'],
+  ['{"version": 4, "sources": []}', 'some other kind of file (no bands)'],
   ['{"name": "x"}', 'some other kind of file (no version)'],
   [fileWith(() => {}, '2'), 'the version number can’t be read'],
   [fileWith((s) => delete s.master.widthPct), 'the stereo width is missing (no master.widthPct)'],
@@ -104,7 +104,7 @@ it('orders the bands, and fills in absent slots and dynamics', () => {
 
 describe('a newer version', () => {
   it('drops unknown fields, and warns', () => {
-    const { state, warnings } = parseState(fileWith((s) => (s.phase = s.bands[0].drive = 1), 3));
+    const { state, warnings } = parseState(fileWith((s) => (s.phase = s.bands[0].drive = 1), 4));
     expect(state).toEqual(sample());
     expect(warnings).toEqual([expect.stringContaining('newer version')]);
   });
@@ -112,7 +112,7 @@ describe('a newer version', () => {
   it.each([{ type: 'spectral' }, { channel: 'left' }, { index: 20 }])(
     'leaves out a band with %o',
     (patch) => {
-      const { state, warnings } = parseState(fileWith((s) => Object.assign(s.bands[0], patch), 3));
+      const { state, warnings } = parseState(fileWith((s) => Object.assign(s.bands[0], patch), 4));
       expect(state.bands).toEqual([sample().bands[1]]);
       expect(warnings[1]).toContain(`Band 1 was left out (bands[0].${Object.keys(patch)}`);
     },
@@ -120,21 +120,21 @@ describe('a newer version', () => {
 
   it.each(['scaleSlots', 'master', 'bands'])('loads what it has when %s is missing', (part) => {
     const whole = setKey(updateMaster(sample(), { widthPct: 150 }), 9, 'minor');
-    const parsed = readState({ ...whole, version: 3, [part]: undefined });
+    const parsed = readState({ ...whole, version: 4, [part]: undefined });
     expect(parsed.state).toEqual({ ...whole, [part]: defaultState()[part] });
     expect(parsed.warnings[1]).toContain(`is not in the file (no ${part})`);
     expect(parsed.lacksKeys ?? false).toBe(part === 'scaleSlots');
   });
 
   it('says once that a band of a new type is left out, whatever fields it lacks', () => {
-    const { warnings } = readState({ ...sample(), version: 3, bands: [{ type: 'spectral' }] });
+    const { warnings } = readState({ ...sample(), version: 4, bands: [{ type: 'spectral' }] });
     expect(warnings.slice(1)).toEqual([
       'Band 1 was left out (bands[0].type should be a known band type, not "spectral")',
     ]);
   });
 
   it('loads 16 bands of a file that has more', () => {
-    const parsed = readState({ ...stateWith(Array(18).fill({ gainDb: 2 })), version: 3 });
+    const parsed = readState({ ...stateWith(Array(18).fill({ gainDb: 2 })), version: 4 });
     expect(parsed.state.bands).toHaveLength(16);
   });
 
@@ -145,7 +145,7 @@ describe('a newer version', () => {
       Object.assign(s.master, { bassMono: 'auto', widthPct: 150 });
       s.scaleSlots.push({ ...s.scaleSlots[0], slot: 8 });
       s.activeSlot = 8;
-    }, 3);
+    }, 4);
     const expected = sample();
     expected.bands[1].dynamics.ratio = 5;
     expected.master.widthPct = 150;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_BANDS, SLOT_COUNT } from './limits';
-import { BAND_TYPES, CHANNELS, DYNAMICS_SOURCES, SLOPES } from './types';
+import { BAND_TYPES, CHANNELS, DYNAMICS_SOURCES, FOLLOWS, SLOPES } from './types';
 
 // Each message ends the sentence "<field> should be …".
 const number = v.number('a number');
@@ -29,6 +29,7 @@ export const dynamicsSchema = group({
   releaseMs: number,
   source: oneOf(DYNAMICS_SOURCES),
   rangeDb: number,
+  eachNote: v.optional(flag),
 });
 
 export const bandSchema = group({
@@ -46,6 +47,10 @@ export const bandSchema = group({
   outKeyGainDb: number,
   harmonicWidthCents: number,
   dynamics: v.nullish(dynamicsSchema, null),
+  follows: v.optional(oneOf(FOLLOWS)),
+  offChordGainDb: v.optional(number),
+  keepAttacks: v.optional(flag),
+  keepTone: v.optional(flag),
 });
 
 export const slotSchema = group({

@@ -16,6 +16,7 @@ export const BAND_TYPES = [
 ] as const;
 export const SLOPES = [6, 12, 24, 48] as const;
 export const CHANNELS = ['stereo', 'mid', 'side'] as const;
+export const FOLLOWS = ['key', 'chords'] as const;
 export const DYNAMICS_SOURCES = ['self', 'sidechain'] as const;
 
 export type BandType = (typeof BAND_TYPES)[number];
@@ -31,6 +32,8 @@ export interface Dynamics {
   releaseMs: number;
   source: (typeof DYNAMICS_SOURCES)[number];
   rangeDb: number;
+  /** In a harmonic band, every note has its own level and change of gain. Absent means off. */
+  eachNote?: boolean;
 }
 
 export interface Band {
@@ -49,6 +52,14 @@ export interface Band {
   outKeyGainDb: number;
   harmonicWidthCents: number;
   dynamics: Dynamics | null;
+  /** Whose notes get the in-key gain. Absent means the key's. */
+  follows?: (typeof FOLLOWS)[number];
+  /** While a chord is followed, the gain of the key's other notes. Absent means 0. */
+  offChordGainDb?: number;
+  /** Only the sustained part of the sound feeds a harmonic band. Absent means off. */
+  keepAttacks?: boolean;
+  /** A smooth gain takes back what a harmonic band adds to each octave. Absent means off. */
+  keepTone?: boolean;
 }
 
 export interface Scale {
@@ -61,6 +72,8 @@ export interface Scale {
   /** Twelve factors on the harmonic bands' gains, 0 to 2, from C. Absent means 1 for every note. */
   noteAmounts?: number[];
   tuningA4Hz: number;
+  /** The pitch classes of the chord that sounds, the root first. `withChord` sets it; it is never stored. */
+  chord?: readonly number[];
 }
 
 export interface ScaleSlot {

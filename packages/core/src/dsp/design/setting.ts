@@ -6,6 +6,7 @@ import {
   isHarmonic,
   isResonator,
   MAX_BANDS,
+  NO_CHORD,
 } from '../../state';
 import type { Band, PluginState, Scale } from '../../state';
 
@@ -29,13 +30,14 @@ export interface Plan {
 export const hasEmptyScale = ({ band, scale }: Setting): boolean =>
   isHarmonic(band.type) && !scale.notes.includes(true);
 
-export function planOf(state: PluginState): Plan {
+export function planOf(state: PluginState, chord = NO_CHORD): Plan {
   const active = activeScale(state);
   const scale = {
     ...active,
     notes: [...active.notes],
     noteAmounts: active.notes.map((_, note) => noteAmount(active, note)),
   };
+  const chordScale = chord.length > 0 ? { ...scale, chord } : scale;
   const settings = new Array<Setting | null>(MAX_BANDS).fill(null);
   for (const band of state.bands) {
     if (!band.enabled) continue;
@@ -44,7 +46,10 @@ export function planOf(state: PluginState): Plan {
     if (place < 0) throw new RangeError(`Maximum ${MAX_BANDS} bands`);
     // Laid over the defaults, every copy has its fields in one order, which keeps compiled code valid.
     const dynamics = band.dynamics?.enabled ? { ...defaultDynamics(), ...band.dynamics } : null;
-    settings[place] = { band: { ...defaultBand(place), ...band, dynamics }, scale };
+    settings[place] = {
+      band: { ...defaultBand(place), ...band, dynamics },
+      scale: band.follows === 'chords' ? chordScale : scale,
+    };
   }
   const { bassMono, bassMonoHz } = state.master;
   return {

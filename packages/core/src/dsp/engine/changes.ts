@@ -27,6 +27,7 @@ const sameDynamics = comparing<Dynamics>({
   releaseMs: 'value',
   source: 'value',
   rangeDb: 'value',
+  eachNote: 'value',
 });
 
 const sameBand = comparing<Band>({
@@ -43,6 +44,10 @@ const sameBand = comparing<Band>({
   inKeyGainDb: 'value',
   outKeyGainDb: 'value',
   harmonicWidthCents: 'value',
+  follows: 'value',
+  offChordGainDb: 'value',
+  keepAttacks: 'value',
+  keepTone: 'value',
   dynamics: ({ dynamics: a }, { dynamics: b }) => (a && b ? sameDynamics(a, b) : a === b),
 });
 
@@ -50,6 +55,7 @@ const sameScale = comparing<Scale>({
   root: 'ignored',
   name: 'ignored',
   tuningA4Hz: 'value',
+  chord: 'value',
   notes: (a, b) => a.notes.every((isOn, note) => isOn === b.notes[note]),
   noteAmounts: (a, b) => a.notes.every((_, note) => noteAmount(a, note) === noteAmount(b, note)),
 });

@@ -1,5 +1,5 @@
 import { detectKey, type KeyDetection } from '../../analysis/key';
-import { defaultState, type PluginState } from '../../state';
+import { defaultState, harmonyAt, NO_HARMONY, type Harmony, type PluginState } from '../../state';
 import type { EngineListening } from './listening';
 import { SignalChain, type MeterReading } from './signal-chain';
 import { PERIOD_FRAMES } from './timing';
@@ -7,6 +7,10 @@ import { PERIOD_FRAMES } from './timing';
 export interface AudioEngine {
   /** The first call applies at once, and later ones glide. The state is copied. */
   setState(state: PluginState): void;
+  /** The engine switches key and chord by itself. Time starts at 0, and `process` moves it on. */
+  setHarmony(harmony: Harmony): void;
+  /** Sets the time in the harmony, as for a seek or a loop's turn. The filters keep ringing. */
+  seek(positionSec: number): void;
   /** Changes the fields that are given. They glide, unless the first `setState` is still to come. */
   setListening(listening: Partial<EngineListening>): void;
   /** One or two channels of any length, in place. A sidechain that ends early goes on silent. */
@@ -19,18 +23,34 @@ export interface AudioEngine {
 
 class Engine implements AudioEngine {
   private readonly chain: SignalChain;
+  private state = defaultState();
   private hasState = false;
+  private harmony = NO_HARMONY;
+  private now = harmonyAt(NO_HARMONY, 0);
+  private positionFrames = 0;
+  private hasSounded = false;
   private frameInPeriod = 0;
 
   constructor(private readonly sampleRate: number) {
     this.chain = new SignalChain(sampleRate);
-    this.chain.setState(defaultState());
+    this.applyState();
   }
 
   setState(state: PluginState): void {
-    this.chain.setState(state);
+    this.state = JSON.parse(JSON.stringify(state)) as PluginState;
+    this.applyState();
     if (!this.hasState) this.reset();
     this.hasState = true;
+  }
+
+  setHarmony(harmony: Harmony): void {
+    this.harmony = harmony;
+    this.followHarmony();
+  }
+
+  seek(positionSec: number): void {
+    this.positionFrames = Math.round(positionSec * this.sampleRate);
+    this.followHarmony();
   }
 
   setListening(listening: Partial<EngineListening>): void {
@@ -46,7 +66,10 @@ class Engine implements AudioEngine {
     for (let start = 0; start < frameCount;) {
       const from = this.frameInPeriod;
       const to = Math.min(PERIOD_FRAMES, from + frameCount - start);
+      if (this.positionFrames / this.sampleRate >= this.now.untilSec) this.followHarmony();
       this.chain.process(buffer, sidechain, start, from, to);
+      this.hasSounded = true;
+      this.positionFrames += to - from;
       start += to - from;
       this.frameInPeriod = to % PERIOD_FRAMES;
     }
@@ -63,6 +86,21 @@ class Engine implements AudioEngine {
   reset(): void {
     this.chain.restart();
     this.frameInPeriod = 0;
+    this.hasSounded = false;
+  }
+
+  private followHarmony(): void {
+    const before = this.now;
+    this.now = harmonyAt(this.harmony, this.positionFrames / this.sampleRate);
+    if (this.now.slot === before.slot && this.now.chord === before.chord) return;
+    this.applyState();
+    // Before any sound there is nothing to glide from.
+    if (!this.hasSounded) this.reset();
+  }
+
+  private applyState(): void {
+    const { state, now } = this;
+    this.chain.setState({ ...state, activeSlot: now.slot ?? state.activeSlot }, now.chord);
   }
 }
 

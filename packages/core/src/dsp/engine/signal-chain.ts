@@ -83,12 +83,12 @@ export class SignalChain {
     this.outputMeter = new Meter(sampleRate);
   }
 
-  setState(state: PluginState): void {
+  setState(state: PluginState, chord: readonly number[]): void {
     const { inputGainDb, outputGainDb, widthPct, inLimiter, outLimiter, autoGain, ...others } =
       state.master;
     // `planOf` takes these two. Any other master field is a type error here, until it is dealt with.
     void (others satisfies Record<Exclude<keyof typeof others, 'bassMono' | 'bassMonoHz'>, never>);
-    const plan = planOf(state);
+    const plan = planOf(state, chord);
     this.inputGain.set(dbToGain(inputGainDb));
     this.outputGain.set(dbToGain(outputGainDb));
     this.width.set(widthPct / 100);

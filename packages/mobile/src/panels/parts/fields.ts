@@ -28,6 +28,7 @@ export const CONTROLS: Record<Field, Control> = {
   freqHz: { ...LIMITS.freqHz, unit: 'hz', log: true, step: 2 ** (1 / 12), decimals: 1 },
   gainDb: { ...LIMITS.gainDb, ...GAIN },
   inKeyGainDb: { ...LIMITS.inKeyGainDb, ...GAIN, tone: 'key' },
+  offChordGainDb: { ...LIMITS.offChordGainDb, ...GAIN, tone: 'key' },
   outKeyGainDb: { ...LIMITS.outKeyGainDb, ...GAIN, tone: 'off-key' },
   harmonicWidthCents: { ...LIMITS.harmonicWidthCents, unit: 'cents', step: 1, decimals: 0 },
   q: { ...LIMITS.q, unit: 'q', log: true, step: 2 ** (1 / 6), decimals: 2 },
