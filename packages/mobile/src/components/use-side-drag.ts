@@ -1,7 +1,7 @@
 import { FINE_SPEED } from '@musical-eq/core';
 import { useEffect, useMemo, useRef } from 'react';
-import { Dimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { onDragsEnd } from '../services/drags';
 import { useGraphStore } from '../stores/view/graph-store';
 import { claimTouch } from './claim-touch';
 
@@ -63,12 +63,6 @@ export function useSideDrag(handlers: SideDragHandlers) {
     return { gesture, finish, unlessDragged };
   }, []);
 
-  useEffect(() => {
-    const resizing = Dimensions.addEventListener('change', drag.finish);
-    return () => {
-      resizing.remove();
-      drag.finish();
-    };
-  }, [drag]);
+  useEffect(() => onDragsEnd(drag.finish), [drag]);
   return drag;
 }

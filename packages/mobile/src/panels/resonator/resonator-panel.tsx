@@ -6,6 +6,7 @@ import { TextGrowth } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { useHeard } from '../../stores/listening/heard-state';
 import { usePrimaryIndex } from '../../stores/view/selected-bands';
+import { useViewStore } from '../../stores/view/view-store';
 import { ChordPads } from './chord-pads';
 import { stopPlaying, toggleLatch, useHeldNotesStore } from './held-notes';
 import { KeepButton } from './keep-button';
@@ -27,7 +28,6 @@ function Instrument({ index }: { index: number }) {
   const { t } = useTranslation('notes');
   const isLatched = useHeldNotesStore(({ latched }) => latched !== null);
   const [isWide, setWide] = useState(false);
-  useEffect(() => stopPlaying, []);
   usePlayAdvice(index);
 
   return (
@@ -56,9 +56,15 @@ function Instrument({ index }: { index: number }) {
   );
 }
 
+/** A panel that only gives way to the zoom keeps its latched chord. */
+function stopIfClosed() {
+  if (!useViewStore.getState().shelvedPanels.includes('keyboard')) stopPlaying();
+}
+
 /** Chord pads and a keyboard that play the resonator. Closing it gives that back to the scale. */
 export function ResonatorPanel() {
   const selected = usePrimaryIndex();
   const index = useHeard(({ bands }) => editedResonator(bands, selected));
+  useEffect(() => stopIfClosed, []);
   return index === undefined ? null : <Instrument index={index} />;
 }

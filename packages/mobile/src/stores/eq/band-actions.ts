@@ -12,6 +12,7 @@ import {
   type BandType,
 } from '@musical-eq/core';
 import i18next from 'i18next';
+import { endDrags } from '../../services/drags';
 import { editEq, editedEq } from './eq-actions';
 import { useGraphStore } from '../view/graph-store';
 import { heardState } from '../listening/heard-state';
@@ -31,6 +32,7 @@ const sayFull = () => notify(i18next.t('maxBands', { count: MAX_BANDS }), 'error
 export function createBand(
   patch: BandPatch & { type?: BandType } = { freqHz: freeSpot() },
 ): number | null {
+  endDrags();
   const index = freeBandIndex(editedEq());
   if (index === null) {
     sayFull();
@@ -44,6 +46,7 @@ export function createBand(
 
 /** Adds and selects a copy of each band, as one undo step. With no room for all it adds none. */
 export function duplicateBands(indices: readonly number[]) {
+  endDrags();
   const before = editedEq();
   const originals = before.bands.filter(({ index }) => indices.includes(index));
   if (before.bands.length + originals.length > MAX_BANDS) return sayFull();
@@ -55,6 +58,7 @@ export function duplicateBands(indices: readonly number[]) {
 
 /** The selection stays on the indices, so that undo brings the bands back selected. */
 export function deleteBands(indices: readonly number[]) {
+  endDrags();
   editEq((eq) => removeBands(eq, indices));
   setSolo(indices, false);
 }

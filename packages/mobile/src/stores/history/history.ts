@@ -1,5 +1,6 @@
 // Undo. Each side of A/B has a history, and the song has one that both sides share.
 import { create } from 'zustand';
+import { endDrags } from '../../services/drags';
 import { useEqStore, type Side, type SideName } from '../eq/eq-store';
 import { heardSlot } from '../listening/heard-state';
 import { useSongStore, type Song } from '../song/song-store';
@@ -30,6 +31,8 @@ const MAX_STEPS = 500;
 const RUN_GAP_MS = 600;
 
 const useHistoryStore = create<History>(() => ({ past: [], future: [] }));
+/** Whether the gesture under way has made an edit, which Undo would take back. */
+const useGestureEdited = create(() => false);
 
 let stepCount = 0;
 let lastRun: { name: string; step: number; atMs: number } | null = null;
@@ -84,7 +87,8 @@ export function asUndoStep(change: () => void, run?: string) {
   if (gesture && gesture.songId !== useSongStore.getState().id) return;
   const before = snapshot();
   change();
-  if (!gesture) recordStep(before, run);
+  if (gesture) useGestureEdited.setState(true);
+  else recordStep(before, run);
 }
 
 /** The side that edits go to: the one heard, or the one that the gesture under way began on. */
@@ -117,6 +121,7 @@ export function endGesture() {
   const { start } = gesture;
   gesture = null;
   recordStep(start);
+  useGestureEdited.setState(false);
 }
 
 /**
@@ -130,6 +135,7 @@ function nextStep(stack: Change[]): Change[] {
 }
 
 function applyHistoryStep(from: keyof History, to: keyof History, end: 'before' | 'after') {
+  endDrags();
   if (gesture) return;
   const history = useHistoryStore.getState();
   const changes = nextStep(history[from]);
@@ -148,7 +154,8 @@ export const redo = () => applyHistoryStep('future', 'past', 'after');
 /** Whether there is a step to undo (`past`) or to redo (`future`). */
 export function useHasStep(direction: keyof History): boolean {
   useEqStore((sides) => sides.side);
-  return useHistoryStore((history) => history[direction].some(isHeard));
+  const hasStep = useHistoryStore((history) => history[direction].some(isHeard));
+  return useGestureEdited((edited) => hasStep || (edited && direction === 'past'));
 }
 
 /** Call it after owners were replaced without an edit, so that no undo goes back past that. */

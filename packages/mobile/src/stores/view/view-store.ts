@@ -8,6 +8,8 @@ interface ViewStore {
   selection: Selection;
   /** In the order in which they were opened. */
   openPanels: PanelName[];
+  /** Panels that gave way when a phone zoomed, and come back when it zooms out. */
+  shelvedPanels: PanelName[];
   toolsOpen: boolean;
   /** The type picker has been open since the app started. */
   typesSeen: boolean;
@@ -16,6 +18,7 @@ interface ViewStore {
 export const useViewStore = create<ViewStore>(() => ({
   selection: { indices: [], primary: null },
   openPanels: [],
+  shelvedPanels: [],
   toolsOpen: false,
   typesSeen: false,
 }));
@@ -42,7 +45,11 @@ export function setPanelInView(name: PanelName, inView: boolean) {
 export const openPanel = (name: PanelName) =>
   useViewStore.setState({ openPanels: [...without(name), name], toolsOpen: false });
 
-export const closePanel = (name: PanelName) => useViewStore.setState({ openPanels: without(name) });
+export const closePanel = (name: PanelName) =>
+  useViewStore.setState(({ shelvedPanels }) => ({
+    openPanels: without(name),
+    shelvedPanels: shelvedPanels.filter((each) => each !== name),
+  }));
 
 /** Closes a panel that is in view, and shows any other. */
 export function togglePanel(name: PanelName) {

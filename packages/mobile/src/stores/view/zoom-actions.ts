@@ -15,7 +15,7 @@ import { isPhone } from '../../theme/device';
 import { TOUCH } from '../../theme/theme';
 import { changeGraph, currentPlot, useGraphStore } from './graph-store';
 import { heardState } from '../listening/heard-state';
-import { useViewStore, type PanelName } from './view-store';
+import { useViewStore } from './view-store';
 import { primaryIndex } from './selected-bands';
 
 const GLIDE_MS = 220;
@@ -23,8 +23,6 @@ const ease = Easing.out(Easing.cubic);
 
 let glide: { to: Viewport; stop: () => void } | null = null;
 let fingersOnGraph = 0;
-/** The panels that gave way when a phone zoomed. */
-let shelved: PanelName[] = [];
 /** A view that was pinched by hand and then toggled away; a tap in the same place brings it back. */
 let pinched: { viewport: Viewport; x: number } | null = null;
 
@@ -34,13 +32,14 @@ function fitLayout() {
   const zoomLayout = isZoomed(destination());
   if (fingersOnGraph > 0 || zoomLayout === useGraphStore.getState().zoomLayout) return;
   changeGraph({ zoomLayout });
-  const { openPanels } = useViewStore.getState();
-  if (zoomLayout) {
-    shelved = isPhone(Dimensions.get('window')) ? openPanels : [];
-    if (shelved.length > 0) useViewStore.setState({ openPanels: [] });
-  } else if (shelved.length > 0) {
-    useViewStore.setState({ openPanels: [...new Set([...shelved, ...openPanels])] });
-  }
+  const { openPanels, shelvedPanels } = useViewStore.getState();
+  const panels = [...new Set([...shelvedPanels, ...openPanels])];
+  if (panels.length === 0) return;
+  useViewStore.setState(
+    zoomLayout && isPhone(Dimensions.get('window'))
+      ? { openPanels: [], shelvedPanels: panels }
+      : { openPanels: panels, shelvedPanels: [] },
+  );
 }
 
 export function setViewport(viewport: Viewport) {

@@ -1,9 +1,9 @@
 import { createGraphTouch, PLOT_GUTTER, type Finger, type TouchInput } from '@musical-eq/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AppState, Dimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../../../components/claim-touch';
 import { rawTouchGesture } from '../../../../components/raw-touch-gesture';
+import { onDragsEnd } from '../../../../services/drags';
 import { requestDraw } from '../../../../services/frame-loop';
 import { throttleSlowFrames } from '../../../../services/frame-throttle';
 import { useGraphStore } from '../../../../stores/view/graph-store';
@@ -52,17 +52,7 @@ function connect() {
 /** Sends the touches on its child to core's gestures. */
 export function TouchSurface({ children }: { children: ReactElement }) {
   const [{ gesture, cancel }] = useState(connect);
-  useEffect(() => {
-    // Rotation moves the surface under a resting finger, which would read as a long drag.
-    const subscriptions = [
-      AppState.addEventListener('change', cancel),
-      Dimensions.addEventListener('change', cancel),
-    ];
-    return () => {
-      for (const subscription of subscriptions) subscription.remove();
-      cancel();
-    };
-  }, [cancel]);
+  useEffect(() => onDragsEnd(cancel), [cancel]);
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
       {children}
