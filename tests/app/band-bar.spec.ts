@@ -13,7 +13,7 @@ async function barWithBand(app) {
   return bar;
 }
 
-test('edits the selected band with panels closed', async ({ app, page }) => {
+test('edits the selected band with panels closed @both', async ({ app, page }) => {
   const bar = await barWithBand(app);
   await bar.type('Q', '4');
   const from = await centre(bar.value('Q'));
@@ -40,11 +40,7 @@ test('edits the selected band with panels closed', async ({ app, page }) => {
 
 const HARMONIC = { type: 'harmonicBell', freqHz: 440, inKeyGainDb: 6, outKeyGainDb: -4, q: 0.7 };
 
-test('shows the note, frequency, gains and Q at every size @phone', async ({
-  app,
-  graph,
-  page,
-}) => {
+test('shows the note, frequency, gains and Q at every size', async ({ app, graph, page }) => {
   await app.open({ state: stateWith([HARMONIC]) });
   await app.touch.tap(await graph.node());
   const bar = barIn(app);
@@ -65,7 +61,7 @@ test('shows the note, frequency, gains and Q at every size @phone', async ({
   await expectValues(1024, 768);
 });
 
-test('the first band points to the harmonic types, whose picker leaves the curve in view', async ({
+test('the first band points to the harmonic types, whose picker leaves the curve in view @both', async ({
   app,
   graph,
   page,
@@ -90,7 +86,7 @@ test('Fine slows a value in the bar, down to the steps beside zero', async ({ ap
   await expectSaved(app, firstBand, { gainDb: 0.2 });
 });
 
-test('on/off, channel, Duplicate and Delete act on every selected band, each as one step', async ({
+test('on/off, channel, Duplicate and Delete act on every selected band, each as one step @both', async ({
   app,
   graph,
   page,

@@ -106,7 +106,7 @@ test('reaches and deletes any band without the graph', async ({ app }) => {
   await expect(editor.value('Frequency')).toContainText('200.0 Hz');
 });
 
-test('follows a node that is dragged on the graph', async ({ app }) => {
+test('follows a node that is dragged on the graph @both', async ({ app }) => {
   await app.open({ state: stateWith([{}]) });
   const editor = await openBandEditor(app);
   const from = await centre(app.node(0));

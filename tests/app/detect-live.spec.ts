@@ -1,7 +1,6 @@
 import { launchOptions } from '../support/browser.mjs';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openPanel } from '../support/panels';
-import { test } from '../support/player';
 
 test.use({
   launchOptions: launchOptions('--use-fake-device-for-media-stream'),

@@ -1,14 +1,12 @@
 import { buildScale } from '../../packages/core/src';
 import { noise, tone, wav } from '../audio/support/sound';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { musicFile } from '../support/music';
-import { expectSaved, openPanel } from '../support/panels';
-import { test } from '../support/player';
+import { expectSaved, firstScale, openPanel } from '../support/panels';
 
 const RATE = 16_000;
 const SLOW = { timeout: 60_000 };
 const file = (samples) => ({ name: 'take.wav', mimeType: '', buffer: wav(RATE, samples) });
-const firstScale = (state) => state.scaleSlots[0].scale;
 
 async function keyPanelWith(app, player, track) {
   await player.start();
@@ -17,7 +15,7 @@ async function keyPanelWith(app, player, track) {
   return { key, status: key.root.getByTestId('detection') };
 }
 
-test('finds A minor in a struck piece, and sets the active slot as one undo step @realtime', async ({
+test('finds A minor in a struck piece, and sets the active slot as one undo step', async ({
   app,
   player,
 }) => {
@@ -49,7 +47,7 @@ test('fails on silence with "No signal detected", and asks for more of a short s
   await expect(app.button('Undo')).toBeDisabled();
 });
 
-test('a result of low confidence waits to be applied @phone', async ({ app, player }) => {
+test('a result of low confidence waits to be applied', async ({ app, player }) => {
   const { key, status } = await keyPanelWith(app, player, file(noise(8, RATE)));
   await key.button('Detect').tap();
   await expect(status.getByRole('alert')).toContainText('Low confidence', SLOW);

@@ -1,5 +1,5 @@
 import { expect, stateWith, test } from '../support/fixtures';
-import { drivePresets } from '../support/library';
+import { drivePresets, expectPresetNames } from '../support/library';
 import { controlsIn, expectSaved, openPanel, panelRegion } from '../support/panels';
 import { tapInToolbar } from '../support/tools';
 import { centre, whenClear } from '../support/touch';
@@ -15,7 +15,10 @@ async function doubleTap(app, button) {
   await whenClear(page, point);
 }
 
-test('a double tap opens a dialog, and neither confirms nor closes it', async ({ app, page }) => {
+test('a double tap opens a dialog, and neither confirms nor closes it @both', async ({
+  app,
+  page,
+}) => {
   await app.open({ state: stateWith([{}]) });
   await app.touch.tap(await centre(app.node(0)));
   const bar = controlsIn(app, page.getByRole('group', { name: 'Selected band' }));
@@ -30,7 +33,7 @@ test('a double tap opens a dialog, and neither confirms nor closes it', async ({
   await expectSaved(app, (state) => state, { bands: [{ type: 'harmonicBell' }] });
 });
 
-test('a double tap neither loads the preset under Save nor confirms Delete', async ({
+test('a double tap neither loads the preset under Save nor confirms Delete @both', async ({
   app,
   page,
 }) => {
@@ -45,7 +48,7 @@ test('a double tap neither loads the preset under Save nor confirms Delete', asy
   await app.button('More for Mine').tap();
   await doubleTap(app, presets.dialog.getByRole('button', { name: 'Delete' }));
   await expect(presets.dialog.getByRole('button', { name: 'Cancel' })).toBeVisible();
-  await expect.poll(presets.storedNames).toEqual(['Mine']);
+  await expectPresetNames(app, ['Mine']);
 });
 
 test('a double tap on Reset leaves its question open', async ({ app, page }) => {
@@ -56,7 +59,7 @@ test('a double tap on Reset leaves its question open', async ({ app, page }) => 
   expect((await app.saved()).bands).toHaveLength(1);
 });
 
-test('a double tap on a cross closes one panel', async ({ app, page }) => {
+test('a double tap on a cross closes one panel @both', async ({ app, page }) => {
   await app.open();
   await openPanel(app, 'Master');
   const key = await openPanel(app, 'Key');

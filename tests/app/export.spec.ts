@@ -1,18 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { readWav, sineDb } from '../audio/support/sound';
-import { expect, stateWith } from '../support/fixtures';
+import { sineDb } from '../audio/support/sound';
+import { expect, stateWith, test } from '../support/fixtures';
 import { toneFile } from '../support/listen';
-import { test } from '../support/player';
 
-async function exportWav(app, page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app.button('Export WAV').tap(),
-  ]);
-  return { name: download.suggestedFilename(), ...readWav(readFileSync(await download.path())) };
-}
-
-test('exports what is heard, as 24-bit WAV at the file’s rate under a new name @realtime', async ({
+test('exports what is heard, as 24-bit WAV at the file’s rate under a new name', async ({
   app,
   page,
   player,
@@ -24,7 +14,7 @@ test('exports what is heard, as 24-bit WAV at the file’s rate under a new name
   await app.button('Play').tap();
   await ear.expectLevel(-15);
 
-  const { channels, ...facts } = await exportWav(app, page);
+  const { channels, ...facts } = await player.exportWav();
   expect(facts).toEqual({ name: 'Take 1.2 (EQ).wav', sampleRate: 32_000, bitDepth: '24' });
   expect(channels[0]).toHaveLength(4 * 32_000);
   expect(sineDb(channels[0].slice(32_000, 96_000))).toBeCloseTo(-15, 1);
@@ -34,7 +24,7 @@ test('exports what is heard, as 24-bit WAV at the file’s rate under a new name
   );
 });
 
-test('a resonator rings on by default, and a choice by hand lasts for the track @phone', async ({
+test('a resonator rings on by default, and a choice by hand lasts for the track', async ({
   app,
   page,
   player,
@@ -46,11 +36,11 @@ test('a resonator rings on by default, and a choice by hand lasts for the track 
   await player.open(toneFile('loop.wav', { rate: 32_000 }));
   await player.showScreen();
   await expect(ring).toBeChecked();
-  expect((await exportWav(app, page)).channels[0].length).toBeGreaterThan(4 * 32_000);
+  expect((await player.exportWav()).channels[0].length).toBeGreaterThan(4 * 32_000);
 
   await ring.tap();
   await app.button('16-bit, dithered').tap();
-  const { bitDepth, channels } = await exportWav(app, page);
+  const { bitDepth, channels } = await player.exportWav();
   expect([bitDepth, channels[0].length]).toEqual(['16', 4 * 32_000]);
 
   await player.open(toneFile('next.wav'));
@@ -58,25 +48,21 @@ test('a resonator rings on by default, and a choice by hand lasts for the track 
   await expect(page.getByTestId('export-report')).toBeHidden();
 });
 
-test('says when it wrote floats so as not to clip @phone', async ({ app, page, player }) => {
+test('says when it wrote floats so as not to clip', async ({ page, player }) => {
   const state = stateWith([{ freqHz: 1000, gainDb: 24 }]);
   Object.assign(state.master, { outputGainDb: 6, outLimiter: { enabled: false, ceilingDb: 0 } });
   await player.start({ state });
   await player.open(toneFile('hot.wav'));
   await player.showScreen();
   await expect(player.toggle('Let it ring')).not.toBeChecked();
-  const { bitDepth, channels } = await exportWav(app, page);
+  const { bitDepth, channels } = await player.exportWav();
   expect(bitDepth).toBe('32f');
   expect(sineDb(channels[0].slice(48_000))).toBeCloseTo(6, 1);
   await expect(player.toast(/saved as 32-bit float/)).toBeVisible();
   await expect(page.getByTestId('export-report')).toContainText('32-bit float · +3.0 LUFS');
 });
 
-test('shows progress, and a cancelled export saves nothing @phone', async ({
-  app,
-  page,
-  player,
-}) => {
+test('shows progress, and a cancelled export saves nothing', async ({ app, page, player }) => {
   const slow = Array(16).fill({ type: 'harmonicBell', q: 0.1, inKeyGainDb: 1, outKeyGainDb: -1 });
   const downloads = [];
   page.on('download', (download) => downloads.push(download.suggestedFilename()));
@@ -88,6 +74,6 @@ test('shows progress, and a cancelled export saves nothing @phone', async ({
   await app.button('Cancel export').tap();
 
   await player.open(toneFile('short.wav', { seconds: 1 }));
-  await exportWav(app, page);
+  await player.exportWav();
   expect(downloads).toEqual(['short (EQ).wav']);
 });

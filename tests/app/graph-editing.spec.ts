@@ -1,5 +1,5 @@
 import { expect, stateWith, test } from '../support/fixtures';
-import { expectAccessible } from '../support/library';
+import { expectAccessible, THEMES_AND_SIZES } from '../support/library';
 import { offset } from '../support/touch';
 import { tapInToolbar } from '../support/tools';
 
@@ -87,8 +87,8 @@ test('a drag changes only what shows that band', async ({ app, graph, page }) =>
   expect(changed.filter((id) => /^(band-node-[12]|keys-|preset|key-chip)/.test(id))).toEqual([]);
 });
 
-for (const theme of ['dark', 'light']) {
-  test(`axe finds nothing in the ${theme} theme`, async ({ app, graph }) => {
+for (const [theme, size] of THEMES_AND_SIZES) {
+  test(`axe finds nothing in the ${theme} theme ${size}`, async ({ app, graph }) => {
     const bands = [
       { type: 'harmonicBell', inKeyGainDb: 6 },
       { freqHz: 90, gainDb: 4, channel: 'side' },

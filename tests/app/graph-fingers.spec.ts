@@ -201,7 +201,7 @@ test('the triangle sets a dynamic band’s range', async ({ app, graph, page }) 
   await expectOneStep(app, graph, state);
 });
 
-test('rotation ends a drag where it was', async ({ app, graph, page }) => {
+test('rotation ends a drag where it was @both', async ({ app, graph, page }) => {
   const state = row(0);
   await app.open({ state });
   const node = await graph.node();

@@ -8,14 +8,17 @@ const MIDDLE_HZ = 632;
 const around = (point, half) => [offset(point, -half), offset(point, half)];
 
 for (const zoomed of [false, true]) {
-  test.describe(zoomed ? 'zoomed' : 'unzoomed', () => {
+  test.describe(zoomed ? 'zoomed' : 'unzoomed @tablet', () => {
     async function open({ app, graph }, ...bands) {
       await app.open({ state: stateWith(bands.map((band) => ({ freqHz: MIDDLE_HZ, ...band }))) });
       if (zoomed) await graph.zoom();
       return graph.box();
     }
 
-    test('a tap adds a flat bell under the finger, and moves nothing', async ({ app, graph }) => {
+    test('a tap adds a flat bell under the finger, and moves nothing @both', async ({
+      app,
+      graph,
+    }) => {
       const box = await open({ app, graph });
       const spot = { x: await graph.xOf(800), y: box.y + 50 };
       await app.touch.tap(spot);
@@ -182,7 +185,7 @@ for (const zoomed of [false, true]) {
         ]);
     });
 
-    test('a two-finger tap toggles the zoom, and never adds or moves a band', async ({
+    test('a two-finger tap toggles the zoom, and never adds or moves a band @both', async ({
       app,
       graph,
     }) => {
@@ -234,7 +237,7 @@ for (const zoomed of [false, true]) {
       expect(await graph.savedBands()).toHaveLength(1);
     });
 
-    test('a key takes the selected band, or zooms where keys are narrow', async ({
+    test('a key takes the selected band, or zooms where keys are narrow @both', async ({
       app,
       graph,
       page,
@@ -258,14 +261,12 @@ for (const zoomed of [false, true]) {
       await app.touch.down({ x: await graph.xOf(466.2), y });
       await app.touch.hold();
       if (zoomed)
-        await expect
-          .poll(async () => (await app.stored()).scaleSlots[0].scale.notes[10])
-          .toBe(true);
+        await expect.poll(async () => (await app.saved()).scaleSlots[0].scale.notes[10]).toBe(true);
       await app.touch.up();
       await expect(app.button('Undo').first()).toBeEnabled({ enabled: zoomed });
     });
 
-    test('a swipe down closes a panel, and leaves the view', async ({ app, graph, page }) => {
+    test('a swipe down closes a panel, and leaves the view @both', async ({ app, graph, page }) => {
       const box = await open({ app, graph }, {});
       const view = await graph.view();
       await app.touch.tap(await graph.node());
@@ -278,7 +279,7 @@ for (const zoomed of [false, true]) {
       expect([await graph.box(), await graph.view()]).toEqual([box, view]);
     });
 
-    test('a node dragged off the graph stays on its edge, in reach', async ({
+    test('a node dragged off the graph stays on its edge, in reach @both', async ({
       app,
       graph,
       page,
@@ -360,7 +361,11 @@ test('a two-finger tap zooms around the fingers, and returns to a pinched view',
   expect(await graph.view()).toEqual(pinched);
 });
 
-test('nodes are grabbed where they are drawn after a resize', async ({ app, graph, page }) => {
+test('nodes are grabbed where they are drawn after a resize @both', async ({
+  app,
+  graph,
+  page,
+}) => {
   await app.open({ state: stateWith([{ freqHz: 800, gainDb: 6 }]) });
   await graph.zoom();
   const { width, height } = page.viewportSize();

@@ -1,13 +1,12 @@
 import { buildScale, defaultDynamics } from '../../packages/core/src';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { openPanel } from '../support/panels';
-import { test } from '../support/player';
 import { setTool } from '../support/tools';
 import { offset } from '../support/touch';
 
 const COMB = { type: 'harmonicBell', freqHz: 632, inKeyGainDb: 12, outKeyGainDb: -12, q: 0.1 };
 
-test('a fresh install is flat, and a tap at 1 kHz adds a bell there', async ({
+test('a fresh install is flat, and a tap at 1 kHz adds a bell there @both', async ({
   app,
   graph,
   page,
@@ -113,7 +112,7 @@ test('a node beyond the range waits at the edge, and can be grabbed', async ({ a
   await graph.expectBand().toMatchObject({ gainDb: expect.closeTo(4, 1) });
 });
 
-test('nodes at 20 Hz and 20 kHz are whole, clear of the screen’s edges, and can be dragged', async ({
+test('nodes at 20 Hz and 20 kHz are whole, clear of the screen’s edges, and can be dragged @both', async ({
   app,
   graph,
   page,
@@ -129,7 +128,7 @@ test('nodes at 20 Hz and 20 kHz are whole, clear of the screen’s edges, and ca
   }
 });
 
-test('a node shows what it is @phone', async ({ app }) => {
+test('a node shows what it is', async ({ app }) => {
   const bands = [
     { ...COMB, freqHz: 100 },
     { freqHz: 500, dynamics: defaultDynamics(), channel: 'side' },
@@ -152,7 +151,7 @@ test('a node shows what it is @phone', async ({ app }) => {
   await expect(app.node(3)).toHaveText('4M×2');
 });
 
-test('the read-out keeps off a wide comb that is dragged to the top', async ({
+test('the read-out keeps off a wide comb that is dragged to the top @both', async ({
   app,
   graph,
   page,

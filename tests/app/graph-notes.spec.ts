@@ -7,7 +7,7 @@ const [G_SHARP, G_SHARP5_HZ] = [8, 830.6];
 /** So wide that every note in view gets nearly its whole gain. */
 const COMB = { type: 'harmonicBell', freqHz: 632, q: 0.1, inKeyGainDb: 8, outKeyGainDb: -10 };
 
-const expectScale = (app) => expect.poll(async () => (await app.stored()).scaleSlots[0].scale);
+const expectScale = (app) => expect.poll(async () => (await app.saved()).scaleSlots[0].scale);
 
 test.beforeEach(async ({ app, graph, page }) => {
   await app.open({ state: stateWith([COMB], buildScale(9, 'minor')) });

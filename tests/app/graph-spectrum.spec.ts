@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { defaultDynamics } from '../../packages/core/src';
-import { noise, readWav, tone, wav } from '../audio/support/sound';
-import { expect, stateWith } from '../support/fixtures';
-import { test } from '../support/player';
+import { noise, tone, wav } from '../audio/support/sound';
+import { expect, stateWith, test } from '../support/fixtures';
 import { setTool } from '../support/tools';
 import { centre, offset } from '../support/touch';
 
@@ -109,7 +107,7 @@ function powerAt(samples, freqHz) {
   return along(Math.sin) ** 2 + along(Math.cos) ** 2;
 }
 
-test('the in-key share follows a drag, and agrees with the export @phone', async ({
+test('the in-key share follows a drag, and agrees with the export', async ({
   app,
   graph,
   page,
@@ -127,14 +125,7 @@ test('the in-key share follows a drag, and agrees with the export @phone', async
   await app.touch.up();
 
   await player.showScreen();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page
-      .getByRole('button', { name: /^Export/ })
-      .first()
-      .tap(),
-  ]);
-  const [samples] = readWav(readFileSync(await download.path())).channels;
+  const [samples] = (await player.exportWav()).channels;
   const [a, bFlat, e] = [A4, B_FLAT4, E5].map((hz) => powerAt(samples.slice(RATE, 3 * RATE), hz));
   const shown = +(await share.textContent()).match(/→ (\d+)/)[1];
   expect(Math.abs(shown - (100 * (a + e)) / (a + bFlat + e))).toBeLessThan(2);

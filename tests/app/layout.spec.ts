@@ -58,7 +58,7 @@ const places = (app) =>
   );
 
 for (const size of SIZES) {
-  test(`every control fits at ${size}, and none moves when tapped @phone`, async ({
+  test(`every control fits at ${size}, and none moves when tapped`, async ({
     app,
     graph,
     page,
@@ -90,7 +90,7 @@ for (const size of SIZES) {
   });
 }
 
-test('Tools says which tools are on @phone', async ({ app, page }) => {
+test('Tools says which tools are on', async ({ app, page }) => {
   await app.open();
   await setTool(app, 'Snap: Key');
   await expect(page.getByTestId('tools-on')).toHaveText('Snap');
@@ -114,7 +114,7 @@ const overlapping = (locator, selector) =>
       .map((other) => other.ariaLabel ?? other.textContent);
   }, selector);
 
-test('a message covers no node and no button', async ({ app, graph, page }) => {
+test('a message covers no node and no button @both', async ({ app, graph, page }) => {
   await app.open({
     state: stateWith([
       { freqHz: 640, gainDb: 21 },
@@ -128,7 +128,7 @@ test('a message covers no node and no button', async ({ app, graph, page }) => {
   }
 });
 
-test('a message keeps clear of the peaks’ names, the plot’s text and Tools @phone', async ({
+test('a message keeps clear of the peaks’ names, the plot’s text and Tools', async ({
   app,
   graph,
   page,
@@ -150,7 +150,7 @@ test('a message keeps clear of the peaks’ names, the plot’s text and Tools @
   expect(await overlapping(toast, CONTROLS)).toEqual([]);
 });
 
-test('the legend leaves the in-key share clear on any plot, in large text too @phone', async ({
+test('the legend leaves the in-key share clear on any plot, in large text too', async ({
   app,
   graph,
   page,
@@ -171,7 +171,7 @@ test('the legend leaves the in-key share clear on any plot, in large text too @p
   }
 });
 
-test('rotation keeps a dialog and its text, and ends a drag where it was @phone', async ({
+test('rotation keeps a dialog and its text, and ends a drag where it was', async ({
   app,
   graph,
   page,
@@ -218,11 +218,7 @@ test('panels dock at the side, and the graph stays live @tablet', async ({ app, 
   await graph.expectBands().toHaveLength(2);
 });
 
-test('panels give way to the zoom, and come back with the view @phone', async ({
-  app,
-  graph,
-  page,
-}) => {
+test('panels give way to the zoom, and come back with the view', async ({ app, graph, page }) => {
   await app.open({ state: STATE });
   await openPanel(app, 'Key');
   await graph.rest();
@@ -246,7 +242,7 @@ test('panels give way to the zoom, and come back with the view @phone', async ({
   await expect(panelRegion(page, 'Key')).toBeVisible();
 });
 
-test('a phone can start zoomed @phone', async ({ app, graph }) => {
+test('a phone can start zoomed', async ({ app, graph }) => {
   await app.open({
     settings: { theme: 'dark', graphRangeDb: 24, meterRelease: 'medium', phoneZoomDefault: true },
   });

@@ -2,9 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { launchOptions } from '../support/browser.mjs';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test as base } from '../support/fixtures';
 import { toneFile } from '../support/listen';
-import { test as base } from '../support/player';
 
 const BOOST = { state: stateWith([{ freqHz: 1000, gainDb: 6 }]) };
 
@@ -29,7 +28,7 @@ const test = base.extend({
   ],
 });
 
-test('with the microphone denied, live input is disabled and a file still plays through the EQ @realtime', async ({
+test('with the microphone denied, live input is disabled and a file still plays through the EQ', async ({
   app,
   page,
   player,
@@ -57,7 +56,7 @@ test('no microphone is a different message @tablet', async ({ app, page, player 
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(/No microphone was found/);
 });
 
-test('live input starts muted, and is heard through the EQ once monitored @tablet @realtime', async ({
+test('live input starts muted, and is heard through the EQ once monitored @tablet', async ({
   app,
   context,
   page,
@@ -86,12 +85,7 @@ test('live input starts muted, and is heard through the EQ once monitored @table
   await expect(page.getByText('Monitoring muted')).toBeVisible();
 });
 
-test('export is off during live input, and says why @phone', async ({
-  app,
-  context,
-  page,
-  player,
-}) => {
+test('export is off during live input, and says why', async ({ app, context, page, player }) => {
   await context.grantPermissions(['microphone']);
   await player.start();
   await player.showScreen();

@@ -1,8 +1,7 @@
 import { defaultDynamics } from '../../packages/core/src';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { toneFile } from '../support/listen';
 import { openBandEditor, openPanel, expectSaved } from '../support/panels';
-import { test } from '../support/player';
 
 const readDb = async (readout) =>
   Number((await readout.textContent()).replace('−', '-').replace(' dB', ''));
@@ -24,7 +23,7 @@ async function playTone(app, player, db, state = stateWith()) {
   await app.button('Play').tap();
 }
 
-test('the gain-change meter shows reduction at 4:1 and expansion at 1:2 @realtime', async ({
+test('the gain-change meter shows reduction at 4:1 and expansion at 1:2', async ({
   app,
   page,
   player,
@@ -46,7 +45,7 @@ test('the gain-change meter shows reduction at 4:1 and expansion at 1:2 @realtim
   expect(await filled(page.getByTestId('reduction-bar'))).toBeCloseTo(0, 1);
 });
 
-test('a sidechain loaded from the Band editor ducks the band @tablet @realtime', async ({
+test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
   app,
   player,
   ear,
@@ -63,7 +62,7 @@ test('a sidechain loaded from the Band editor ducks the band @tablet @realtime',
   await ear.expectLevel(-36);
 });
 
-test('the threshold starts from the band’s live level, which its slider shows @tablet @realtime', async ({
+test('the threshold starts from the band’s live level, which its slider shows @tablet', async ({
   app,
   page,
   player,
@@ -79,7 +78,7 @@ test('the threshold starts from the band’s live level, which its slider shows 
   await expect.poll(() => filled(page.getByTestId('band-level'))).toBeCloseTo(20 / 60, 2);
 });
 
-test('dynamics that are turned on in a pause act once the song plays @phone @realtime', async ({
+test('dynamics that are turned on in a pause act once the song plays', async ({
   app,
   page,
   player,
@@ -96,10 +95,7 @@ test('dynamics that are turned on in a pause act once the song plays @phone @rea
     .toBeLessThan(-1);
 });
 
-test('a sidechain with nothing in the band’s region says so @tablet @realtime', async ({
-  app,
-  player,
-}) => {
+test('a sidechain with nothing in the band’s region says so @tablet', async ({ app, player }) => {
   const dynamics = { ...defaultDynamics(), source: 'sidechain' };
   await playTone(app, player, -20, stateWith([{ freqHz: 5000, dynamics }]));
   const editor = await openBandEditor(app);
@@ -110,7 +106,7 @@ test('a sidechain with nothing in the band’s region says so @tablet @realtime'
   await expect(warning).toBeHidden();
 });
 
-test('the transport shows the output limiter at work, and Master shows both @realtime', async ({
+test('the transport shows the output limiter at work, and Master shows both', async ({
   app,
   page,
   player,
@@ -131,7 +127,7 @@ test('the transport shows the output limiter at work, and Master shows both @rea
   await expect(page.getByTestId('limiting')).toHaveText('', { timeout: 40_000 });
 });
 
-test('Master shows loudness and true peak, which outlast a pause until they are reset @phone @realtime', async ({
+test('Master shows loudness and true peak, which outlast a pause until they are reset', async ({
   app,
   page,
   player,
@@ -150,7 +146,7 @@ test('Master shows loudness and true peak, which outlast a pause until they are 
   await expect(page.getByTestId('truePeakDb')).toHaveText('–');
 });
 
-test('a band set to Side has no effect on mono input @realtime', async ({ app, player, ear }) => {
+test('a band set to Side has no effect on mono input', async ({ app, player, ear }) => {
   await playTone(app, player, -24, stateWith([{ gainDb: 12 }]));
   const editor = await openBandEditor(app);
   await ear.expectLevel(-12);
@@ -160,7 +156,7 @@ test('a band set to Side has no effect on mono input @realtime', async ({ app, p
   await ear.expectLevel(-12);
 });
 
-test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes −1 dB @realtime', async ({
+test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes −1 dB', async ({
   app,
   page,
   player,
@@ -189,7 +185,7 @@ test('with +12 dB into a ceiling of −1 dB, the output peak meter never passes 
   await expect(master.button('Output clip light: off')).toBeVisible();
 });
 
-test('a clip is caught while the panel is closed, and a tap resets its light @realtime', async ({
+test('a clip is caught while the panel is closed, and a tap resets its light', async ({
   app,
   player,
   ear,
@@ -208,7 +204,7 @@ test('a clip is caught while the panel is closed, and a tap resets its light @re
   await expect(master.button('Output clip light: off')).toBeVisible();
 });
 
-test('the meters move at least 30 times in each second of sound @tablet @realtime', async ({
+test('the meters move at least 30 times in each second of sound @tablet', async ({
   app,
   page,
   player,

@@ -2,7 +2,7 @@ import { buildScale } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
 import { drivePresets } from '../support/library';
 
-test('a newer file with bands alone loads them, and leaves the song’s key @phone', async ({
+test('a newer file with bands alone loads them, and leaves the song’s key', async ({
   app,
   page,
 }) => {
@@ -13,5 +13,5 @@ test('a newer file with bands alone loads them, and leaves the song’s key @pho
   await presets.open();
   await presets.importFile(JSON.stringify({ version: 4, bands }));
   await expect(page.getByText('The list of scale slots is not in the file')).toBeVisible();
-  await expect.poll(app.stored).toEqual(stateWith(bands, scale));
+  await expect.poll(app.saved).toEqual(stateWith(bands, scale));
 });

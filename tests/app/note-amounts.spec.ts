@@ -1,15 +1,14 @@
 import { buildScale } from '../../packages/core/src';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { toneFile } from '../support/listen';
 import { openPanel } from '../support/panels';
-import { test } from '../support/player';
 
 const G_SHARP = 8;
 const BELL = { type: 'harmonicBell', freqHz: 415, q: 0.1, inKeyGainDb: 6, outKeyGainDb: -9 };
 const state = stateWith([BELL], buildScale(9, 'minor'));
 const expectAmounts = (app, edited) =>
   expect
-    .poll(async () => (await app.stored()).scaleSlots[0].scale.noteAmounts)
+    .poll(async () => (await app.saved()).scaleSlots[0].scale.noteAmounts)
     .toEqual(edited && Array.from({ length: 12 }, (_, note) => edited[note] ?? 1));
 
 test('a note’s amount is dragged, typed and reset, each as one undo step', async ({ app }) => {
@@ -35,7 +34,7 @@ test('a note’s amount is dragged, typed and reset, each as one undo step', asy
   await expect(key.button('Amount of C♯, 0%')).toBeVisible();
 });
 
-test('Leave alone is heard @tablet @realtime', async ({ app, player, ear }) => {
+test('Leave alone is heard @tablet', async ({ app, player, ear }) => {
   await player.start({ state });
   await player.open(toneFile('tone.wav', { freqHz: 415 }));
   const key = await openPanel(app, 'Key');

@@ -1,12 +1,11 @@
 import { tone, wav } from '../audio/support/sound';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { toneFile } from '../support/listen';
-import { test } from '../support/player';
 import { hasTestData, testData } from '../support/test-data';
 
 const file = (name, buffer) => ({ name, mimeType: '', buffer });
 
-test('a bad file gets a message with its cause, and the loaded one plays on @phone @realtime', async ({
+test('a bad file gets a message with its cause, and the loaded one plays on', async ({
   app,
   player,
   ear,
@@ -42,11 +41,7 @@ test('a bad file gets a message with its cause, and the loaded one plays on @pho
   await ear.expectLevel(-24);
 });
 
-test('a name makes no difference, and a mix-down is told @phone @realtime', async ({
-  app,
-  player,
-  ear,
-}) => {
+test('a name makes no difference, and a mix-down is told', async ({ app, player, ear }) => {
   await player.start();
   await player.open(toneFile('ÉTUDE Nº 1', { db: -30 }));
   await app.button('Play').tap();
@@ -58,12 +53,7 @@ test('a name makes no difference, and a mix-down is told @phone @realtime', asyn
   await expect(app.button('Play')).toBeVisible();
 });
 
-test('opens a file that is dropped on the window @tablet @realtime', async ({
-  app,
-  page,
-  player,
-  ear,
-}) => {
+test('opens a file that is dropped on the window @tablet', async ({ app, page, player, ear }) => {
   await player.start();
   const dataTransfer = await page.evaluateHandle(
     (bytes) => {
@@ -93,7 +83,7 @@ test('opens an AIFF recording, and says that a WAV with no samples is empty @tab
   await expect(player.clock).toHaveText('0:00 / 0:08');
 });
 
-test('a sidechain file ducks a band, unheard, until it is removed @phone @realtime', async ({
+test('a sidechain file ducks a band, unheard, until it is removed', async ({
   app,
   page,
   player,

@@ -10,7 +10,7 @@ async function tapWithOtherHand(app, button) {
   await Promise.all([app.touch.down(point), app.touch.liftLast()]);
 }
 
-test('the other hand presses Bypass, Delta, A/B and Fine, and the drag goes on', async ({
+test('the other hand presses Bypass, Delta, A/B and Fine, and the drag goes on @both', async ({
   app,
   graph,
 }) => {

@@ -5,7 +5,7 @@ import { centre, offset } from '../support/touch';
 const topOf = async (panel) => (await panel.root.boundingBox()).y;
 const header = (panel) => centre(panel.root.getByRole('heading').first());
 
-test('the newest panel comes into view, and each has a close button', async ({ app }) => {
+test('the newest panel comes into view, and each has a close button @both', async ({ app }) => {
   await app.open();
   const master = await openPanel(app, 'Master');
   await master.toggle('Bass mono').scrollIntoViewIfNeeded();
@@ -16,7 +16,7 @@ test('the newest panel comes into view, and each has a close button', async ({ a
   await expect(master.button('Close Master')).toBeInViewport();
 });
 
-test('a panel follows a swipe down, and closes when it is long enough', async ({ app }) => {
+test('a panel follows a swipe down, and closes when it is long enough @both', async ({ app }) => {
   await app.open();
   const master = await openPanel(app, 'Master');
   await master.button('Close Master').tap({ trial: true });
@@ -65,7 +65,9 @@ test('a swipe on the body scrolls back to the top first, and closes from there',
   await expect(key.button('D')).toHaveAttribute('aria-pressed', 'true');
 });
 
-test('a panel’s button shows it when it is scrolled away, and then closes it', async ({ app }) => {
+test('a panel’s button shows it when it is scrolled away, and then closes it @both', async ({
+  app,
+}) => {
   await app.open();
   const master = await openPanel(app, 'Master');
   await openPanel(app, 'Key');
@@ -76,7 +78,7 @@ test('a panel’s button shows it when it is scrolled away, and then closes it',
   await expect(master.root).toBeHidden();
 });
 
-test('the keyboard is offered while there is a resonator, and takes turns with the panels @phone', async ({
+test('the keyboard is offered while there is a resonator, and takes turns with the panels', async ({
   app,
 }) => {
   await app.open({ state: stateWith([{ type: 'harmonicResonator' }]) });

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { defaultDynamics } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
-import { expectAccessible } from '../support/library';
+import { expectAccessible, THEMES_AND_SIZES } from '../support/library';
 import { openBandEditor, openPanel } from '../support/panels';
 import { setTool } from '../support/tools';
 
@@ -13,8 +13,11 @@ function crowdedState() {
   return state;
 }
 
-for (const theme of ['dark', 'light']) {
-  test(`axe finds nothing in the panels and their dialogs, ${theme}`, async ({ app, page }) => {
+for (const [theme, size] of THEMES_AND_SIZES) {
+  test(`axe finds nothing in the panels and their dialogs, ${theme} ${size}`, async ({
+    app,
+    page,
+  }) => {
     const check = async (selector) => {
       const { violations } = await new AxeBuilder({ page }).include(selector).analyze();
       expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => id + html))).toEqual([]);
@@ -48,10 +51,7 @@ for (const theme of ['dark', 'light']) {
   });
 }
 
-test('on the smallest phone every control fits and is large enough @phone', async ({
-  app,
-  page,
-}) => {
+test('on the smallest phone every control fits and is large enough', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open({ state: crowdedState() });
   await openPanel(app, 'Master');
@@ -69,8 +69,8 @@ test('on the smallest phone every control fits and is large enough @phone', asyn
   expect(misfits).toEqual([]);
 });
 
-for (const theme of ['dark', 'light']) {
-  test(`axe finds nothing with every tool on, ${theme}`, async ({ app, graph, page }) => {
+for (const [theme, size] of THEMES_AND_SIZES) {
+  test(`axe finds nothing with every tool on, ${theme} ${size}`, async ({ app, graph, page }) => {
     const bands = [{ type: 'harmonicResonator' }, { type: 'lowCut', freqHz: 80 }];
     await app.open({ state: stateWith(bands), settings: { theme } });
     await app.touch.tap(await graph.node());

@@ -1,7 +1,7 @@
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { expectAccessible } from '../support/library';
 import { toneFile } from '../support/listen';
-import { test } from '../support/player';
+import { demoTimeline } from '../support/songs';
 import { centre, offset } from '../support/touch';
 import { tone, wav } from '../audio/support/sound';
 
@@ -14,11 +14,7 @@ const meterDb = (page) =>
     return (60 * (rms.right - track.right)) / track.width;
   });
 
-test('plays the demo loop at the first press of Play, and pauses @realtime', async ({
-  app,
-  player,
-  ear,
-}) => {
+test('plays the demo loop at the first press of Play, and pauses', async ({ app, player, ear }) => {
   await app.open();
   await app.button('Play').tap();
   await ear.expectSound();
@@ -29,7 +25,7 @@ test('plays the demo loop at the first press of Play, and pauses @realtime', asy
   await expect(app.button('Play')).toBeVisible();
 });
 
-test('a file, a band added and raised by touch, and the same rise in the sound @realtime', async ({
+test('a file, a band added and raised by touch, and the same rise in the sound', async ({
   app,
   page,
   player,
@@ -44,8 +40,8 @@ test('a file, a band added and raised by touch, and the same rise in the sound @
   await app.touch.tap({ x: x + (width * Math.log10(1000 / 20)) / 3, y: y + height / 3 });
   const node = await centre(app.node(0));
   await app.touch.drag(node, offset(node, 0, -height / 4));
-  await expect.poll(async () => (await app.stored())?.bands[0]?.gainDb).toBeGreaterThan(11);
-  const [{ gainDb }] = (await app.stored()).bands;
+  await expect.poll(async () => (await app.saved())?.bands[0]?.gainDb).toBeGreaterThan(11);
+  const [{ gainDb }] = (await app.saved()).bands;
   await ear.expectLevel(-24 + gainDb);
   await expect.poll(() => meterDb(page)).toBeCloseTo(-27 + gainDb, 0);
 
@@ -55,7 +51,7 @@ test('a file, a band added and raised by touch, and the same rise in the sound @
   await expect.poll(() => meterDb(page)).toBeCloseTo(-60, 1);
 });
 
-test('seeks by a tap, a drag and the keyboard @realtime', async ({ app, player, ear }) => {
+test('seeks by a tap, a drag and the keyboard', async ({ app, player, ear }) => {
   const steps = [...tone(1000, -30, 50, 8000), ...tone(1000, -12, 50, 8000)];
   await player.start();
   await player.open({ name: 'steps.wav', mimeType: '', buffer: wav(8000, steps) });
@@ -74,7 +70,7 @@ test('seeks by a tap, a drag and the keyboard @realtime', async ({ app, player, 
   await expect(player.clock).toHaveText('0:05 / 1:40');
 });
 
-test('loops until Loop is turned off, then stops at the end @tablet @realtime', async ({
+test('loops until Loop is turned off, then stops at the end @tablet', async ({
   app,
   player,
   ear,
@@ -94,7 +90,7 @@ test('loops until Loop is turned off, then stops at the end @tablet @realtime', 
   await ear.expectSilence();
 });
 
-test('an interruption stops playback, and Play starts it again @phone @realtime', async ({
+test('an interruption stops playback, and Play starts it again', async ({
   app,
   page,
   player,
@@ -111,7 +107,7 @@ test('an interruption stops playback, and Play starts it again @phone @realtime'
   await ear.expectLevel(-18);
 });
 
-test('a dead audio host is replaced, with the EQ, the file and the position @tablet @realtime', async ({
+test('a dead audio host is replaced, with the EQ, the file and the position @tablet', async ({
   app,
   page,
   player,
@@ -133,13 +129,13 @@ test('a dead audio host is replaced, with the EQ, the file and the position @tab
   await expect(player.clock).toHaveText(/^1:/);
 });
 
-test('the Player fits the smallest screen with a long name, and axe finds nothing @phone', async ({
+test('the Player fits the smallest screen with a long name, and axe finds nothing', async ({
   app,
   page,
   player,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await player.start({ timeline: [{ atSec: 4, slot: 1 }] });
+  await player.start(demoTimeline([{ atSec: 4, slot: 1 }]));
   await player.showScreen();
   await expect(player.marks).toHaveCount(1);
   await expectAccessible(page);

@@ -1,13 +1,12 @@
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { expectAccessible } from '../support/library';
-import { test } from '../support/player';
-import { countCopies, recordKey, songFile, songRecord, TWO_KEYS } from '../support/songs';
+import { countCopies, knownSong, lastSong, savedEqs, songFile, TWO_KEYS } from '../support/songs';
 
 const [OLD, NEW] = [songFile('old.wav', 60), songFile('<b>new {{name}}.wav', 10)];
-const stored = { [recordKey(OLD)]: songRecord(OLD, TWO_KEYS, stateWith([{ gainDb: 2 }])) };
+const stored = knownSong(OLD, TWO_KEYS, stateWith([{ gainDb: 2 }]));
 
 const expectGains = (app, gains) =>
-  expect.poll(async () => (await app.stored()).bands.map(({ gainDb }) => gainDb)).toEqual(gains);
+  expect.poll(async () => (await app.saved()).bands.map(({ gainDb }) => gainDb)).toEqual(gains);
 
 test('a new song takes the EQ that plays, and a known one its own', async ({ app, player }) => {
   await player.start({ ...stored, state: stateWith([{ gainDb: 7 }]) });
@@ -17,12 +16,12 @@ test('a new song takes the EQ that plays, and a known one its own', async ({ app
   await expectGains(app, [2]);
   await app.button('Keep the previous EQ').tap();
   await expectGains(app, [7]);
-  expect((await app.stored()).scaleSlots).toEqual(TWO_KEYS.scaleSlots);
+  expect((await app.saved()).scaleSlots).toEqual(TWO_KEYS.scaleSlots);
   await app.button('Undo').tap();
   await expectGains(app, [2]);
 });
 
-test('the last song is there after a restart, paused, and plays @phone @realtime', async ({
+test('the last song is there after a restart, paused, and plays', async ({
   app,
   page,
   player,
@@ -58,12 +57,11 @@ test('the Player lists songs with their keys, opens one and removes one', async 
   await app.button('Remove old.wav').tap();
   await app.button('Remove').tap();
   await expect(oldRow).toHaveCount(0);
-  expect([await app.saved(recordKey(OLD)), await countCopies(page)]).toEqual([null, 1]);
+  expect([await savedEqs(app, OLD), await countCopies(page)]).toEqual([null, 1]);
 });
 
 test('a last song whose copy is gone asks for its file @tablet', async ({ app, player }) => {
-  const { id } = stored[recordKey(OLD)].song;
-  await player.start({ ...stored, lastSong: { id, editedAt: 1 } });
+  await player.start({ ...stored, ...lastSong(OLD) });
   await expect(player.name).toHaveText('Demo loop');
   await player.pick(OLD, 'Find the file');
   await expectGains(app, [2]);

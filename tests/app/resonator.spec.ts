@@ -1,8 +1,7 @@
 import { buildScale, resonatorRingSec, tuneResonator } from '../../packages/core/src';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { toneFile } from '../support/listen';
 import { controlsIn, expectSaved, firstBand } from '../support/panels';
-import { test } from '../support/player';
 import { centre, offset } from '../support/touch';
 
 const RESONATOR = { type: 'harmonicResonator', freqHz: 440, q: 0.1, ...tuneResonator(440, 1) };
@@ -26,7 +25,7 @@ async function openKeys(app, page) {
   };
 }
 
-test('keys sound from touch-down under any number of fingers, and edit nothing', async ({
+test('keys sound from touch-down under any number of fingers, and edit nothing @both', async ({
   app,
   page,
 }) => {
@@ -48,7 +47,7 @@ test('keys sound from touch-down under any number of fingers, and edit nothing',
   await app.touch.cancel();
   await keys.expectHeld('');
   await expect(app.button('Undo')).toBeDisabled();
-  expect(await app.stored()).toEqual(state);
+  expect(await app.saved()).toEqual(state);
 });
 
 test('the graph’s stems rise at the held notes alone', async ({ app, graph, page }) => {
@@ -82,7 +81,7 @@ test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, p
   await keys.button('Keep the latched notes in a slot').tap();
   await keys.dialog.getByRole('button', { name: /^3 / }).tap();
   const kept = { slot: 2, label: 'Em', scale: buildScale(4, 'minorTriad') };
-  await expect.poll(app.stored).toEqual({ ...state, scaleSlots: state.scaleSlots.with(2, kept) });
+  await expect.poll(app.saved).toEqual({ ...state, scaleSlots: state.scaleSlots.with(2, kept) });
   await keys.expectHeld('B E G');
   await keys.button('Latch').tap();
   await keys.expectHeld('');
@@ -104,7 +103,7 @@ test('a press with no touch latches, as from a screen reader @tablet', async ({ 
 test('Ring is set in seconds, under a held chord too', async ({ app, page }) => {
   await app.open({ state });
   const keys = await openKeys(app, page);
-  const ringSec = async () => resonatorRingSec(firstBand(await app.stored()));
+  const ringSec = async () => resonatorRingSec(firstBand(await app.saved()));
   await keys.type('Ring', '2,5');
   await expect.poll(ringSec).toBeCloseTo(2.5, 1);
   await expect(keys.value('Ring')).toHaveText('2.5 s');
@@ -119,7 +118,7 @@ test('Ring is set in seconds, under a held chord too', async ({ app, page }) => 
   await keys.expectHeld('C E G');
 });
 
-test('a mild resonator offers to sing @phone', async ({ app, page }) => {
+test('a mild resonator offers to sing', async ({ app, page }) => {
   await app.open({ state: stateWith([{ type: 'harmonicResonator', inKeyGainDb: 6 }]) });
   const keys = await openKeys(app, page);
   await app.touch.tap(await keys.at('C'));
@@ -127,7 +126,7 @@ test('a mild resonator offers to sing @phone', async ({ app, page }) => {
   await expectSaved(app, firstBand, { q: 0.1, outKeyGainDb: -24 });
 });
 
-test('a key is heard, and the scale returns when the panel closes @realtime', async ({
+test('a key is heard, and the scale returns when the panel closes', async ({
   app,
   page,
   player,
@@ -158,7 +157,7 @@ test('one hand holds a chord while the other drags a node, and Undo keeps the ch
   await app.touch.down(node);
   await app.touch.move([pad, offset(node, 50)]);
   await app.touch.liftLast();
-  await expect.poll(async () => firstBand(await app.stored()).freqHz).toBeGreaterThan(500);
+  await expect.poll(async () => firstBand(await app.saved()).freqHz).toBeGreaterThan(500);
   await app.touch.down(await centre(app.button('Undo')));
   await app.touch.liftLast();
   await expect.poll(app.saved).toEqual(state);

@@ -1,7 +1,7 @@
 import { buildScale } from '../../packages/core/src';
 import { tone, wav } from '../audio/support/sound';
-import { expect, stateWith } from '../support/fixtures';
-import { test } from '../support/player';
+import { expect, stateWith, test } from '../support/fixtures';
+import { demoTimeline } from '../support/songs';
 import { centre, offset } from '../support/touch';
 
 /** 100 s, at −30 dB and then, from the middle on, at −12 dB. */
@@ -21,7 +21,7 @@ async function dragBy(app, player, handle, fraction) {
   await app.touch.drag(from, offset(from, fraction * width + 5 * Math.sign(fraction)));
 }
 
-test('the main screen shows the waveform, and a drag the time under the finger', async ({
+test('the main screen shows the waveform, and a drag the time under the finger @both', async ({
   app,
   page,
   player,
@@ -51,7 +51,7 @@ test('sections are named, and a border is dragged in the Player as one undo step
 }) => {
   const state = stateWith([], buildScale(7, 'major'));
   state.scaleSlots[1].scale = buildScale(9, 'major');
-  await player.start({ state, timeline: [{ atSec: 8, slot: 1 }] });
+  await player.start({ state, ...demoTimeline([{ atSec: 8, slot: 1 }]) });
   const section = (name) => page.getByRole('img', { name });
   await expect(section('G major from 0:00')).toHaveText('G major');
   await expect(section('A major from 0:08')).toHaveText('A major');
@@ -64,7 +64,7 @@ test('sections are named, and a border is dragged in the Player as one undo step
   await expect(section('A major from 0:08')).toBeVisible();
 });
 
-test('two handles set a loop, which plays and stays with its song @realtime', async ({
+test('two handles set a loop, which plays and stays with its song', async ({
   app,
   page,
   player,
@@ -94,11 +94,7 @@ test('two handles set a loop, which plays and stays with its song @realtime', as
   await expect.poll(() => secondsOf(end)).toBeCloseTo(startSec + 0.5);
 });
 
-test('“Loop the last 4 s” turns at the playhead @phone @realtime', async ({
-  app,
-  page,
-  player,
-}) => {
+test('“Loop the last 4 s” turns at the playhead', async ({ app, page, player }) => {
   await player.start();
   await player.open(steps);
   await player.showScreen();
@@ -136,7 +132,7 @@ test('the main screen’s handles move the loop, and a tap on one still seeks @t
   await expect.poll(() => secondsOf(end)).toBe(4);
 });
 
-test('a handle that is let go after the song has changed leaves the new song alone @phone', async ({
+test('a handle that is let go after the song has changed leaves the new song alone', async ({
   app,
   page,
   player,
@@ -160,7 +156,7 @@ test('a handle that is let go after the song has changed leaves the new song alo
   expect(await secondsOf(start)).toBe(0);
 });
 
-test('a phone on its side has a waveform to seek on @phone', async ({ page, player }) => {
+test('a phone on its side has a waveform to seek on', async ({ page, player }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await player.start();
   expect((await player.seekBar.boundingBox()).width).toBeGreaterThan(180);

@@ -1,5 +1,5 @@
 import { defaultState, setKey } from '../../packages/core/src';
-import { expect, stateWith, test } from '../support/fixtures';
+import { expect, stateWith, test, UNTOUCHED } from '../support/fixtures';
 import { userPreset } from '../support/user-preset';
 import { tapInToolbar } from '../support/tools';
 
@@ -13,7 +13,7 @@ const CHANGED = { theme: 'light', graphRangeDb: 6, meterRelease: 'slow', phoneZo
 const DARK = 'rgb(10, 10, 10)';
 const LIGHT = 'rgb(244, 244, 243)';
 
-test('settings act at once, and survive a restart', async ({ app, page }) => {
+test('settings act at once, and survive a restart @both', async ({ app, page }) => {
   await app.open();
   await tapInToolbar(app, 'Settings');
   for (const choice of ['Light', '±6 dB', 'Slow']) await app.button(choice).tap();
@@ -21,10 +21,10 @@ test('settings act at once, and survive a restart', async ({ app, page }) => {
   await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT);
   await page.reload();
   await expect(page.getByRole('main')).toHaveCSS('background-color', LIGHT);
-  expect(await app.stored('settings')).toEqual(CHANGED);
+  expect(await app.saved('settings')).toEqual(CHANGED);
 });
 
-test('the system theme follows the system @phone', async ({ app, page }) => {
+test('the system theme follows the system', async ({ app, page }) => {
   await app.open({ settings: { ...DEFAULTS, theme: 'system' } });
   await expect(page.getByRole('main')).toHaveCSS('background-color', DARK);
   await page.emulateMedia({ colorScheme: 'light' });
@@ -40,7 +40,7 @@ test('reset asks first, and keeps the user’s presets', async ({ app, page }) =
   await expect(app.button('Light')).toHaveAttribute('aria-pressed', 'true');
   await app.button('Reset').tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Reset' }).tap();
-  await expect.poll(() => app.stored('settings')).toEqual(DEFAULTS);
-  await expect.poll(app.stored).toEqual(setKey(defaultState(), 9, 'minor'));
-  expect(await app.stored('presets')).toEqual(presets);
+  await expect.poll(() => app.saved('settings')).toEqual(DEFAULTS);
+  await expect.poll(app.saved).toEqual(setKey(defaultState(), 9, 'minor'));
+  expect(await app.saved('presets')).toBe(UNTOUCHED);
 });

@@ -1,16 +1,12 @@
-import { readFileSync } from 'node:fs';
 import { buildScale, midiToHz } from '../../packages/core/src';
 import * as sounds from '../../packages/core/src/analysis/key/testing/sounds';
-import { readWav } from '../audio/support/sound';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { musicFile, soundFile } from '../support/music';
-import { expectSaved, openPanel } from '../support/panels';
-import { test } from '../support/player';
+import { expectSaved, firstScale, openPanel } from '../support/panels';
 
 const { RATE } = sounds;
 const SLOW = { timeout: 60_000 };
 const B_FLAT = musicFile('b-flat.wav', [10, 'major', 2]);
-const firstScale = (state) => state.scaleSlots[0].scale;
 const chipOf = (page) => page.getByTestId('key-chip').filter({ visible: true });
 
 test('a song in B♭ is in B♭ major by the time that a harmonic bell is added', async ({
@@ -31,11 +27,7 @@ test('a song in B♭ is in B♭ major by the time that a harmonic bell is added'
   await expectSaved(app, firstScale, buildScale(10, 'major'));
 });
 
-test('the previous key can be kept, and the song then keeps it @phone', async ({
-  app,
-  page,
-  player,
-}) => {
+test('the previous key can be kept, and the song then keeps it', async ({ app, page, player }) => {
   await player.start();
   await player.open(B_FLAT);
   await app.button('Keep A minor').tap(SLOW);
@@ -50,7 +42,7 @@ test('the previous key can be kept, and the song then keeps it @phone', async ({
   await expect(chipOf(page)).toHaveText('A minor8A · chosen');
 });
 
-test('drums have no key, and leave the scale as it is @phone', async ({ app, page, player }) => {
+test('drums have no key, and leave the scale as it is', async ({ app, page, player }) => {
   await player.start();
   await player.open(soundFile('drums.wav', sounds.drums(12)));
   await expect(chipOf(page)).toHaveText('A minorno key found', SLOW);
@@ -78,7 +70,7 @@ function levelDb(samples, freqHz, fromSec, toSec) {
   return 20 * Math.log10((2 * Math.hypot(re, im)) / ((toSec - fromSec) * RATE));
 }
 
-test('a song that goes up a semitone switches there, in playback and in the export @tablet @realtime', async ({
+test('a song that goes up a semitone switches there, in playback and in the export @tablet', async ({
   app,
   page,
   player,
@@ -106,14 +98,7 @@ test('a song that goes up a semitone switches there, in playback and in the expo
   );
 
   await player.showScreen();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app
-      .button(/^Export/)
-      .first()
-      .tap(),
-  ]);
-  const [exported] = readWav(readFileSync(await download.path())).channels;
+  const [exported] = (await player.exportWav()).channels;
   expect(levelDb(exported, probeHz, 20, 22)).toBeCloseTo(-14, 0);
   expect(levelDb(exported, probeHz, 26, 28)).toBeCloseTo(-26, 0);
 });

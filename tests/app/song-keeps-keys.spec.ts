@@ -1,11 +1,17 @@
 // A song's keys belong to it: nothing but its analysis and the user's own choice changes them.
 import { buildScale, defaultState, setKey } from '../../packages/core/src';
 import { driveApp } from '../support/app';
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { drivePresets } from '../support/library';
 import { openPanel } from '../support/panels';
-import { test } from '../support/player';
-import { countCopies, recordKey, songFile, songRecord, TWO_KEYS } from '../support/songs';
+import {
+  countCopies,
+  knownSong,
+  savedEqs,
+  savedTimeline,
+  songFile,
+  TWO_KEYS,
+} from '../support/songs';
 import { userPreset } from '../support/user-preset';
 
 const SONG = songFile('song.wav');
@@ -13,7 +19,7 @@ const IN_E = stateWith([{ type: 'harmonicBell', inKeyGainDb: 5 }], buildScale(4,
 
 test.beforeEach(async ({ page, player }) => {
   await player.start({
-    [recordKey(SONG)]: songRecord(SONG, TWO_KEYS, stateWith([{ gainDb: 2 }])),
+    ...knownSong(SONG, TWO_KEYS, stateWith([{ gainDb: 2 }])),
     presets: [userPreset('Mine', { ...IN_E, bypass: true })],
   });
   await player.open(SONG);
@@ -24,7 +30,7 @@ async function expectKeysAfterRestart({ app, page, player }, scaleSlots = TWO_KE
   await page.reload();
   await expect(player.name).toHaveText(SONG.name);
   expect((await app.saved()).scaleSlots).toEqual(scaleSlots);
-  expect(await app.saved('timeline')).toEqual(TWO_KEYS.timeline);
+  expect(await savedTimeline(app)).toEqual(TWO_KEYS.timeline);
 }
 
 test('an own preset sets the EQ, and only offers its scale @tablet', async ({
@@ -35,7 +41,7 @@ test('an own preset sets the EQ, and only offers its scale @tablet', async ({
   const presets = drivePresets(page);
   await presets.open();
   await presets.row('Mine').tap();
-  await expect.poll(app.stored).toMatchObject({ bands: IN_E.bands, bypass: false });
+  await expect.poll(app.saved).toMatchObject({ bands: IN_E.bands, bypass: false });
   await expectKeysAfterRestart({ app, page, player });
 
   await presets.open();
@@ -46,19 +52,19 @@ test('an own preset sets the EQ, and only offers its scale @tablet', async ({
   await expectKeysAfterRestart({ app, page, player }, [{ ...verse, scale }, ...rest]);
 });
 
-test('an import asks before it replaces chosen keys @phone', async ({ app, page, player }) => {
+test('an import asks before it replaces chosen keys', async ({ app, page, player }) => {
   const presets = drivePresets(page);
   await presets.open();
   await presets.importFile(JSON.stringify(IN_E), 'Warm mix.json');
   await app.button('Keep my keys').tap();
-  await expect.poll(app.stored).toMatchObject({ bands: IN_E.bands });
+  await expect.poll(app.saved).toMatchObject({ bands: IN_E.bands });
   await expectKeysAfterRestart({ app, page, player });
   await expect(presets.title).toHaveText('Warm mix');
 
   await presets.open();
   await presets.importFile(JSON.stringify(IN_E));
   await app.button('Replace them').tap();
-  await expect.poll(app.stored).toEqual(IN_E);
+  await expect.poll(app.saved).toEqual(IN_E);
   await app.button('Back').tap();
   await app.button('Undo').tap();
   await expectKeysAfterRestart({ app, page, player });
@@ -102,22 +108,22 @@ test('a second tab leaves the keys and side B @tablet', async ({
   await second.saved();
   await secondPage.close();
   await expectKeysAfterRestart({ app, page, player }, scaleSlots);
-  expect((await app.saved(recordKey(SONG))).sides).toMatchObject({
-    A: { eq: { bands: [{ gainDb: 2 }] } },
-    B: { eq: { bands: [{ gainDb: 2.5 }] } },
+  expect(await savedEqs(app, SONG)).toMatchObject({
+    A: { bands: [{ gainDb: 2 }] },
+    B: { bands: [{ gainDb: 2.5 }] },
   });
 });
 
-test('the demo loop has its own keys after a restart @phone', async ({ app, page, player }) => {
+test('the demo loop has its own keys after a restart', async ({ app, page, player }) => {
   await page.reload();
   await player.loaded();
   await player.showScreen();
   await app.button('Use demo loop').tap();
-  await expect.poll(app.stored).toEqual(setKey(defaultState(), 9, 'minor'));
-  expect(await app.saved('timeline')).toEqual([]);
+  await expect.poll(app.saved).toEqual(setKey(defaultState(), 9, 'minor'));
+  expect(await savedTimeline(app)).toEqual([]);
 });
 
-test('a list sets the slot that it was opened for, while the timeline moves on @tablet @realtime', async ({
+test('a list sets the slot that it was opened for, while the timeline moves on @tablet', async ({
   app,
   page,
   player,
@@ -126,9 +132,9 @@ test('a list sets the slot that it was opened for, while the timeline moves on @
   await player.seek(0.46);
   await app.button('Play').tap();
   await key.value('Root').tap();
-  await expect.poll(async () => (await app.stored()).activeSlot).toBe(1);
+  await expect.poll(async () => (await app.saved()).activeSlot).toBe(1);
   await page.getByRole('dialog').getByRole('button', { name: 'G', exact: true }).tap();
-  const roots = async () => (await app.stored()).scaleSlots.map(({ scale }) => scale.root);
+  const roots = async () => (await app.saved()).scaleSlots.map(({ scale }) => scale.root);
   await expect.poll(roots).toEqual([7, 1, 0, 0, 0, 0, 0, 0]);
   await expect(key.button('Slot 2: Chorus, D♭ major')).toContainText('D♭ major');
 });

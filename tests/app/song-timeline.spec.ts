@@ -1,10 +1,9 @@
-import { expect, stateWith } from '../support/fixtures';
+import { expect, stateWith, test } from '../support/fixtures';
 import { openPanel } from '../support/panels';
-import { test } from '../support/player';
-import { recordKey, songFile, songRecord, TWO_KEYS } from '../support/songs';
+import { knownSong, savedTimeline, songFile, TWO_KEYS } from '../support/songs';
 
 const SONG = songFile('song.wav');
-const expectTimeline = (app, list) => expect.poll(() => app.stored('timeline')).toEqual(list);
+const expectTimeline = (app, list) => expect.poll(() => savedTimeline(app)).toEqual(list);
 
 /** Adds a change in the middle of the song, and returns it. */
 async function addChange(key, player, slot) {
@@ -15,20 +14,20 @@ async function addChange(key, player, slot) {
   return { atSec: expect.closeTo(50.5, 0), slot };
 }
 
-test('a scale change is heard on its side of the mark, and is no undo step @tablet @realtime', async ({
+test('a scale change is heard on its side of the mark, and is no undo step @tablet', async ({
   app,
   player,
   ear,
 }) => {
   // A4 is raised 6 dB in C major, and cut 6 dB in D♭ major.
   const eq = stateWith([{ type: 'harmonicBell', freqHz: 440, inKeyGainDb: 6, outKeyGainDb: -6 }]);
-  await player.start({ [recordKey(SONG)]: songRecord(SONG, TWO_KEYS, eq) });
+  await player.start(knownSong(SONG, TWO_KEYS, eq));
   await player.open(SONG);
   await app.button('Play').tap();
   await ear.expectLevel(-18);
   await player.seek(0.49);
   await ear.expectLevel(-30);
-  await expect.poll(async () => (await app.stored()).activeSlot).toBe(1);
+  await expect.poll(async () => (await app.saved()).activeSlot).toBe(1);
   await player.seek(0.1);
   await ear.expectLevel(-18);
   await expect(app.button('Undo')).toBeDisabled();
@@ -61,7 +60,7 @@ test('a long timeline is listed a page at a time, at the change that was added @
   player,
 }) => {
   const timeline = Array.from({ length: 20 }, (_, i) => ({ atSec: 1 + 5 * i, slot: i % 2 }));
-  await player.start({ [recordKey(SONG)]: songRecord(SONG, { ...TWO_KEYS, timeline }) });
+  await player.start(knownSong(SONG, { ...TWO_KEYS, timeline }));
   await player.open(SONG);
   const key = await openPanel(app, 'Key');
   await expect(key.root.getByText('1 to 6 of 20')).toBeVisible();

@@ -12,9 +12,9 @@ test('an exported state comes back the same on a fresh install', async ({ app, p
   await app.open({ state: STATE, presets: [userPreset('../Åir: 声?', STATE)] });
   await presets.open();
   await presets.row('../Åir: 声?').tap();
-  const [download] = await Promise.all([page.waitForEvent('download'), app.button('Export').tap()]);
-  expect(download.suggestedFilename()).toBe('_Åir_ 声_.json');
-  const text = readFileSync(await download.path(), 'utf8');
+  const { name, bytes } = await app.download('Export');
+  expect(name).toBe('_Åir_ 声_.json');
+  const text = bytes.toString();
   expect(JSON.parse(text)).toEqual(STATE);
 
   expect(await app.saved()).toEqual(STATE);
@@ -25,10 +25,10 @@ test('an exported state comes back the same on a fresh install', async ({ app, p
   await expect.poll(app.saved).toEqual(STATE);
   await app.button('Back').tap();
   await app.button('Undo').tap();
-  await expect.poll(app.stored).toEqual(setKey(defaultState(), 9, 'minor'));
+  await expect.poll(app.saved).toEqual(setKey(defaultState(), 9, 'minor'));
 });
 
-test('a bad file names its fault and changes nothing @phone', async ({ app, page }) => {
+test('a bad file names its fault and changes nothing', async ({ app, page }) => {
   const presets = drivePresets(page);
   await app.open({ state: STATE });
   await presets.open();
@@ -46,7 +46,7 @@ test('a bad file names its fault and changes nothing @phone', async ({ app, page
   }
   await app.button('Back').tap();
   await expect(app.button('Undo')).toBeDisabled();
-  expect(await app.stored()).toEqual(STATE);
+  expect(await app.saved()).toEqual(STATE);
 });
 
 test('a newer version’s file loads what is known, and warns @tablet', async ({ app, page }) => {

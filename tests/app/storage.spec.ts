@@ -1,12 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { expect, stateWith, test } from '../support/fixtures';
-import { drivePresets } from '../support/library';
+import { expect, stateWith, test, UNTOUCHED } from '../support/fixtures';
+import { drivePresets, expectPresetNames } from '../support/library';
+import { savedTimeline } from '../support/songs';
 import { userPreset } from '../support/user-preset';
 
 const SAMPLES = 'tests/stored-samples';
+// These tests are about when autosave writes, so they read without `app.saved`, which makes it write.
 const storedText = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);
-const bandCount = async (app) => (await app.stored())?.bands.length;
+const bandCount = async (page) => JSON.parse(await storedText(page, 'state'))?.bands.length;
 
 test('an edit made just before the page closes is kept, with no undo step', async ({
   app,
@@ -16,14 +18,14 @@ test('an edit made just before the page closes is kept, with no undo step', asyn
   await app.open();
   await page.clock.pauseAt(Date.now() + 600_000);
   await app.button('Add band').dispatchEvent('click');
-  expect(await bandCount(app)).toBe(0);
+  expect(await bandCount(page)).toBe(0);
   await page.reload();
   await page.clock.resume();
   await expect(app.node(0)).toBeVisible();
   await expect(app.button('Undo')).toBeDisabled();
 });
 
-test('unreadable data is copied aside, and the rest still loads @phone', async ({ app, page }) => {
+test('unreadable data is copied aside, and the rest still loads', async ({ app, page }) => {
   const presets = drivePresets(page);
   const state = '{"version":1,"bands":[{"id';
   const list = JSON.stringify([userPreset('Good'), userPreset('Bad', { bands: 3 })]);
@@ -33,7 +35,7 @@ test('unreadable data is copied aside, and the rest still loads @phone', async (
   await app.button('Add band').tap();
   await presets.open();
   await presets.saveAs('New');
-  await expect.poll(presets.storedNames).toEqual(['Good', 'New']);
+  await expectPresetNames(app, ['Good', 'New']);
   await expect.poll(() => storedText(page, 'state.backup.1')).toBe(state);
   expect(await storedText(page, 'presets.backup.1')).toBe(list);
 });
@@ -54,9 +56,9 @@ test('full storage is told, and the save follows when there is room @tablet', as
   });
   await app.button('Add band').tap();
   await expect(page.getByText('Could not save your EQ.')).toBeVisible();
-  expect(await bandCount(app)).toBe(1);
+  expect(await bandCount(page)).toBe(1);
   await page.evaluate(() => localStorage.removeItem('filler0'));
-  await expect.poll(() => bandCount(app)).toBe(2);
+  await expect.poll(() => bandCount(page)).toBe(2);
 });
 
 for (const version of readdirSync(SAMPLES)) {
@@ -74,14 +76,14 @@ for (const version of readdirSync(SAMPLES)) {
     for (const { index } of samples.state.bands) await expect(app.node(index)).toBeAttached();
     await page.getByRole('button', { name: /^A\/B/ }).tap();
     await expect(presets.title).toContainText('Telephone');
-    await expect.poll(app.stored).toMatchObject({ bands: [{ type: 'lowCut' }, {}, {}] });
+    await expect.poll(app.saved).toMatchObject({ bands: [{ type: 'lowCut' }, {}, {}] });
     await presets.open();
     for (const { name } of samples.presets) await expect(presets.row(name)).toBeVisible();
 
     await page.reload();
     expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('backup');
-    expect(await app.saved('settings')).toEqual(samples.settings);
-    expect(await app.saved('timeline')).toEqual(samples.timeline);
+    expect(await app.saved('settings')).toBe(UNTOUCHED);
+    expect(await savedTimeline(app)).toEqual(samples.timeline);
     expect((await app.saved()).scaleSlots).toEqual(samples.state.scaleSlots);
   });
 }

@@ -62,7 +62,7 @@ for (const [width, height, scale] of [
   [744, 1133, 2],
   [1180, 820, 2],
 ]) {
-  test(`no text is cut at ${width}×${height} with text at ${100 * scale}% @phone`, async ({
+  test(`no text is cut at ${width}×${height} with text at ${100 * scale}%`, async ({
     app,
     graph,
     page,

@@ -1,15 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { toneFile } from '../support/listen';
 import { openPanel } from '../support/panels';
-import { test } from '../support/player';
+import { savedTimeline } from '../support/songs';
 
 test('adds a change at the playhead, moves it, changes its slot and deletes it', async ({
   app,
   page,
   player,
 }) => {
-  const expectTimeline = (...list) => expect.poll(() => app.stored('timeline')).toEqual(list);
+  const expectTimeline = (...list) => expect.poll(() => savedTimeline(app)).toEqual(list);
   await player.start();
   await player.open(toneFile('song.wav', { seconds: 20, rate: 8000 }));
   const key = await openPanel(app, 'Key');

@@ -2,9 +2,7 @@ import { cpSync } from 'node:fs';
 import { expect, test } from '../support/fixtures';
 import { serve } from '../support/serve';
 
-test('the export opens and plays from a sub-path of another folder @phone', async ({
-  page,
-}, info) => {
+test('the export opens and plays from a sub-path of another folder', async ({ page }, info) => {
   cpSync('packages/mobile/dist', info.outputPath('site/some/where'), { recursive: true });
   const { url, close } = await serve(info.outputPath('site'));
   const home = `${url}some/where/`;
@@ -30,10 +28,7 @@ test('the export opens and plays from a sub-path of another folder @phone', asyn
   }
 });
 
-test('the page is dark before its script loads, and can be zoomed @phone', async ({
-  page,
-  appUrl,
-}) => {
+test('the page is dark before its script loads, and can be zoomed', async ({ page, appUrl }) => {
   await page.route('**/*.js', (route) => route.abort());
   await page.goto(appUrl);
   await expect(page).toHaveTitle('Musical Equalizer');

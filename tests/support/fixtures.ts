@@ -1,9 +1,12 @@
 import { test as base, expect } from '@playwright/test';
 import { driveApp } from './app';
 import { readGraph } from './graph';
+import { listen } from './listen';
+import { drivePlayer } from './player';
 import { serve } from './serve';
 
 export { expect };
+export { UNTOUCHED } from './app';
 export { stateWith } from '../../packages/core/src/testing/states';
 
 export const test = base.extend({
@@ -30,4 +33,6 @@ export const test = base.extend({
   },
 
   graph: ({ page, app }, use) => use(readGraph(page, app)),
+  player: ({ page, app }, use) => use(drivePlayer(page, app)),
+  ear: async ({ page }, use) => use(await listen(page)),
 });

@@ -87,9 +87,9 @@ export function readGraph(page, app) {
       return (box.height / 2 - y) / (await graph.pointsPerDb());
     },
 
-    /** Polls the autosaved bands. */
-    expectBands: () => expect.poll(async () => (await app.stored())?.bands),
-    expectBand: (index = 0) => expect.poll(async () => (await app.stored())?.bands[index]),
+    /** Polls the saved bands. */
+    expectBands: () => expect.poll(async () => (await app.saved())?.bands),
+    expectBand: (index = 0) => expect.poll(async () => (await app.saved())?.bands[index]),
 
     savedBands: async () => (await app.saved()).bands,
   };

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { chooseFile } from './app';
 
 /** Drives the Presets screen. */
 export function drivePresets(page) {
@@ -27,18 +28,20 @@ export function drivePresets(page) {
       await button(`More for ${name}`).tap();
       await button(action, dialog).tap();
     },
-    async importFile(content, name = 'eq.json') {
-      const [chooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        button('Import').tap(),
-      ]);
-      await chooser.setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
-    },
-    storedNames: () =>
-      page.evaluate(() => JSON.parse(localStorage.presets ?? '[]').map(({ name }) => name)),
+    importFile: (content, name = 'eq.json') =>
+      chooseFile(button('Import'), { name, mimeType: '', buffer: Buffer.from(content) }),
   };
   return presets;
 }
+
+export const expectPresetNames = (app, names) =>
+  expect.poll(() => app.saved('presets')).toMatchObject(names.map((name) => ({ name })));
+
+/** Contrast depends on the theme and roles on the layout, so two runs of axe cover both of each. */
+export const THEMES_AND_SIZES = [
+  ['dark', '@phone'],
+  ['light', '@tablet'],
+];
 
 /** It polls, because a button that was just tapped stays dimmed for a moment. */
 export async function expectAccessible(page) {

@@ -61,13 +61,14 @@ export async function openBandEditor(app) {
   return editor;
 }
 
-/** Waits for autosave to hold these fields, in the part of the state that `pick` gives. */
+/** Waits until the app has saved these fields, in the part of the state that `pick` gives. */
 export const expectSaved = (app, pick, fields) =>
   expect
     .poll(async () => {
-      const state = await app.stored();
+      const state = await app.saved();
       return (state && pick(state)) ?? {};
     })
     .toMatchObject(fields);
 
 export const firstBand = (state) => state.bands[0];
+export const firstScale = (state) => state.scaleSlots[0].scale;

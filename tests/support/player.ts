@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
-import { expect, test as base } from './fixtures';
-import { listen } from './listen';
+import { expect } from '@playwright/test';
+import { readWav } from '../audio/support/sound';
+import { chooseFile } from './app';
 
 const OPENING = { timeout: 60_000 };
 
@@ -23,18 +24,17 @@ export function drivePlayer(page, app) {
     },
     loaded: () => expect(player.clock).toContainText(' / ', OPENING),
 
-    /** `file` is a path, or Playwright's description of a file. */
-    async pick(file, button = 'Open file') {
-      const [chooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        app.button(button).tap(),
-      ]);
-      await chooser.setFiles(file);
-    },
+    pick: (file, button = 'Open file') => chooseFile(app.button(button), file),
     async open(file) {
       await player.pick(file);
       await expect(player.name).toHaveText(file.name ?? basename(file));
       await player.loaded();
+    },
+
+    /** Exports from the Player screen, and returns the file's name, format and samples. */
+    async exportWav() {
+      const { name, bytes } = await app.download('Export WAV');
+      return { name, ...readWav(bytes) };
     },
 
     /** The point on the seek bar that is this fraction of the way through the track. */
@@ -46,9 +46,3 @@ export function drivePlayer(page, app) {
   };
   return player;
 }
-
-/** Adds `player`, which drives the transport, and `ear`, which measures the app's sound. */
-export const test = base.extend({
-  ear: [async ({ page }, use) => use(await listen(page)), { auto: true }],
-  player: async ({ page, app }, use) => use(drivePlayer(page, app)),
-});

@@ -7,7 +7,7 @@ export const songFile = (name, seconds = 100) =>
 
 const songId = ({ buffer, name }) => `${buffer.length} ${name}`;
 
-export const recordKey = (file) => `song.${songId(file)}`;
+const recordKey = (file) => `song.${songId(file)}`;
 
 const [verse, chorus, ...unused] = defaultState().scaleSlots;
 
@@ -21,13 +21,32 @@ export const TWO_KEYS = {
   timeline: [{ atSec: 50, slot: 1 }],
 };
 
-/** What the app stores for a song whose keys were chosen. Store it under `recordKey`. */
-export const songRecord = (file, keys, state = defaultState()) => ({
+const songRecord = (file, keys, state) => ({
   version: 2,
   openedAt: 1,
   song: { id: songId(file), activeSlot: 0, loopRegion: null, keySource: 'chosen', ...keys },
   sides: { side: 'A', A: { eq: splitState(state).eq, origin: null }, B: null },
 });
+
+/** Entries for `app.open`: a song that was opened before, with these chosen keys and this EQ. */
+export const knownSong = (file, keys, state = defaultState()) => ({
+  [recordKey(file)]: songRecord(file, keys, state),
+});
+
+/** Entries for `app.open`: this known song was open when the app was closed. */
+export const lastSong = (file) => ({ lastSong: { id: songId(file), editedAt: 1 } });
+
+/** Entries for `app.open`: the demo loop has these key changes. */
+export const demoTimeline = (timeline) => ({ timeline });
+
+/** The open song's key changes, as the app has saved them. */
+export const savedTimeline = (app) => app.saved('timeline');
+
+/** A song's saved EQs as `{ A, B }`, or null if the app doesn't know the song. */
+export async function savedEqs(app, file) {
+  const record = await app.saved(recordKey(file));
+  return record && { A: record.sides.A?.eq, B: record.sides.B?.eq };
+}
 
 export const countCopies = (page) =>
   page.evaluate(async () => (await (await caches.open('musical-eq-songs')).keys()).length);
