@@ -1,6 +1,7 @@
 export { writeWeights } from './design/envelope';
 export type { MeterReading } from './engine/signal-chain';
-export { noteGainDb } from './design/note-gains';
+export { noteGainDb, type ChangeDb } from './design/note-gains';
+export { LOWEST_MIDI } from './design/note-table';
 export { isTooMildToSing, makeResonatorSing, setRingTime } from './design/resonator-edits';
 export {
   resonatorRingRange,

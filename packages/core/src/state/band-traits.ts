@@ -1,4 +1,4 @@
-import type { Band, BandType } from './types';
+import type { Band, BandType, Scale } from './types';
 
 export type ShapeField =
   'gainDb' | 'inKeyGainDb' | 'outKeyGainDb' | 'harmonicWidthCents' | 'q' | 'slopeDbOct';
@@ -59,3 +59,25 @@ export const widthField = (band: Band): 'q' | 'slopeDbOct' =>
 export const isResonator = (band: Band): boolean => band.type === 'harmonicResonator';
 
 export const hasResonator = (bands: readonly Band[]): boolean => bands.some(isResonator);
+
+export const followsChords = (band: Band): boolean =>
+  band.follows === 'chords' && isHarmonic(band.type);
+
+/** Whether the band's dynamics are on, and move each note by itself. */
+export const movesEachNote = ({ type, dynamics }: Band): boolean =>
+  dynamics?.eachNote === true && dynamics.enabled && isHarmonic(type);
+
+export type NoteGainField = 'inKeyGainDb' | 'offChordGainDb' | 'outKeyGainDb';
+
+/** Which of a harmonic band's gains a pitch class gets. With no chord, the band follows the key. */
+export function noteGainField(
+  band: Band,
+  scale: Scale,
+  pitchClass: number,
+  chord = scale.chord,
+): NoteGainField {
+  const hasChord = band.follows === 'chords' && chord !== undefined && chord.length > 0;
+  if (hasChord && chord.includes(pitchClass)) return 'inKeyGainDb';
+  if (!scale.notes[pitchClass]) return 'outKeyGainDb';
+  return hasChord ? 'offChordGainDb' : 'inKeyGainDb';
+}

@@ -1,7 +1,7 @@
 import type { Band, Scale } from '../../state';
 import { applyPower, createSections, DB_PER_NEPER } from '../sections';
 import { writeBell } from './bell';
-import { writeNoteGains } from './note-gains';
+import { writeNoteGains, type ChangeDb } from './note-gains';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from './note-table';
 import { Shape } from './shape';
 
@@ -42,7 +42,7 @@ export function writeTargets(
   band: Band,
   scale: Scale,
   notes: NoteTable,
-  changeDb: number,
+  changeDb: ChangeDb,
 ): void {
   writeFloorPower(floorPower, band, notes.xs, notes.sampleRate);
   writeNoteGains(targetsDb, band, scale, notes.freqsHz, LOWEST_MIDI, changeDb);

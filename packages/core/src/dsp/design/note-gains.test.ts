@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { buildScale, midiToHz } from '../../music';
-import { activeScale, defaultDynamics, setNoteAmount } from '../../state';
+import { activeScale, defaultDynamics, setNoteAmount, withChord } from '../../state';
 import { stateWith } from '../../testing/states';
-import { bandCurveDb, createCurveGrid, noteGainDb } from '..';
+import { bandCurveDb, createCurveGrid, noteGainDb, responseDb } from '..';
 import { engineWith, lastHalf, RATE, rmsDb, run, sine } from '../testing/sound';
 import { sineGainDb, trebleDb } from '../testing/sound';
 
@@ -48,4 +48,25 @@ it('reaches a running engine with no click', () => {
   output.set(run(engine, [input.subarray(RATE / 4)])[0], RATE / 4);
   expect(rmsDb(lastHalf(output)) - rmsDb(input)).toBeCloseTo(12, 1);
   expect(trebleDb(output)).toBeLessThan(-90);
+});
+
+const E_MAJOR = [4, 8, 11];
+it.each([
+  ['a chord note outside the key', G_SHARP_4, E_MAJOR, 'chords', 6],
+  ['a note of the key outside the chord', A4, E_MAJOR, 'chords', 2],
+  ['a note outside both', A4 + 1, E_MAJOR, 'chords', -9],
+  ['a note of the key where there is no chord', A4, [], 'chords', 6],
+  ['a band that follows the key', G_SHARP_4, E_MAJOR, 'key', -9],
+])('the chord law for %s: heard, drawn and reported', (_, midi, notes, follows, expectedDb) => {
+  const state = inAMinor({ follows, offChordGainDb: 2 });
+  const [scale, [bell]] = [withChord(activeScale(state), notes), state.bands];
+  const engine = engineWith(state);
+  engine.setHarmony({ timeline: [], chords: [{ atSec: 0, notes }] });
+  const input = sine(hz(midi), -30, 2);
+  const heard = rmsDb(lastHalf(run(engine, [input])[0])) - rmsDb(input);
+  const [drawn] = bandCurveDb(bell, scale, createCurveGrid([hz(midi)], RATE));
+  const [response] = responseDb(state, RATE, [hz(midi)], 'mid', notes);
+  for (const db of [heard, drawn, response, noteGainDb(bell, scale, midi)]) {
+    expect(Math.abs(db - expectedDb)).toBeLessThan(0.05);
+  }
 });

@@ -18,6 +18,11 @@ export interface MeterReading {
   output: Levels;
   /** What each band's dynamics add to its gain, by band index. Negative is reduction. */
   gainChangeDb: number[];
+  /**
+   * For the bands with Each note, by band index: every note's change from `LOWEST_MIDI` up, before
+   * w(f). Their `gainChangeDb` is the largest change that is heard.
+   */
+  noteChangesDb?: Partial<Record<number, number[]>>;
   /** Each limiter's deepest gain reduction since the last reading, as a positive number. */
   limitingDb: { input: number; output: number };
   /** The level that the metered band's threshold is compared with. */

@@ -2,6 +2,7 @@ import { clamp } from '../../math';
 import { CONCERT_A4_HZ } from '../../music';
 import type { Band, Scale } from '../../state';
 import { writeFloorPower, writeTargets } from '../design/comb';
+import type { ChangeDb } from '../design/note-gains';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from '../design/note-table';
 import { createSolution, peaksPower, type PeakSolver, type Solution } from '../design/peak-solver';
 import { DB_PER_NEPER } from '../sections';
@@ -21,7 +22,7 @@ const lastSolved = new Map<string, { layout: string; solution: Solution }>();
 
 function warmStart(band: Band, scale: Scale, notes: NoteTable, isAtRest: boolean): Solution {
   const owner = `${band.index} ${isAtRest}`;
-  const layout = `${band.type} ${scale.notes} ${notes.first} ${notes.end}`;
+  const layout = `${band.type} ${scale.notes} ${scale.chord} ${notes.first} ${notes.end}`;
   let last = lastSolved.get(owner);
   if (last?.layout !== layout)
     lastSolved.set(owner, (last = { layout, solution: createSolution() }));
@@ -32,7 +33,7 @@ export function combCurveDb(
   band: Band,
   scale: Scale,
   grid: CurveGrid,
-  changeDb: number,
+  changeDb: ChangeDb,
 ): Float64Array {
   const solver = cachedSolver(grid.sampleRate);
   solver.sums.tune(scale.tuningA4Hz);

@@ -1,4 +1,4 @@
-import type { PluginState } from '../../state';
+import { NO_CHORD, type PluginState } from '../../state';
 import type { Cascade } from '../design/design';
 import { planOf, type Setting } from '../design/setting';
 import { applyPower, halfSineSquared, powerToDb, SECTION_SIZE } from '../sections';
@@ -39,10 +39,11 @@ export function responseDb(
   sampleRate: number,
   freqsHz: ArrayLike<number>,
   channel: 'mid' | 'side',
+  chord = NO_CHORD,
 ): Float64Array {
   if (state.bypass) return new Float64Array(freqsHz.length);
   const xs = Float64Array.from(freqsHz, (freqHz) => halfSineSquared(freqHz, sampleRate));
-  const { bands, solos, bassMono } = planOf(state);
+  const { bands, solos, bassMono } = planOf(state, chord);
   const { inputGainDb, outputGainDb, widthPct } = state.master;
   const acts = (setting: Setting | null): setting is Setting =>
     setting?.band.channel === 'stereo' || setting?.band.channel === channel;
