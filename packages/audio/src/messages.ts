@@ -45,6 +45,8 @@ export interface TrackInfo {
   sampleRate: number;
   /** As in the file. More than two have been mixed down to stereo: tell the user. */
   channels: number;
+  /** Identifies the sound: a hash of all the coded audio, without tags. `demo` for the demo loop. */
+  audioHash: string;
 }
 
 export interface TimeSpan {
@@ -200,7 +202,7 @@ export type HostEvent =
   | { type: 'exported'; id: JobId; sizeBytes: number; report: ExportReport; blob?: Blob }
   /** `format` names what is unsupported. `detail` is for logs, not for users. */
   | { type: 'failed'; id: JobId; code: JobErrorCode; format?: string; detail?: string }
-  /** An MP3 file is `opened` while it still decodes. That has failed, so open another track. */
+  /** A file is `opened` while it still decodes. That has failed, so open another track. */
   | { type: 'trackLost'; role: TrackRole; code: JobErrorCode };
 
 export interface AudioHost {

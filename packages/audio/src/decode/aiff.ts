@@ -1,7 +1,14 @@
 import decodeWholeAiff from '@audio/decode-aiff';
 import type { Block } from '../track/track';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type ChunkFormat } from './chunks';
-import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
+import {
+  readAll,
+  readDescribed,
+  readText,
+  readView,
+  sliceFile,
+  type FileBytes,
+} from './file-bytes';
 import { readCoreAudioLayout } from './layouts';
 import { containerBits, probePcm, type PcmEncoding } from './pcm';
 import type { Probe } from './probe';
@@ -52,19 +59,24 @@ export async function probeAiff(file: FileBytes): Promise<Probe> {
 
   const encoding = ENCODINGS[compression.toLowerCase()];
   if (encoding) {
-    const { facts, stream } = probePcm(
+    const { facts, ...pcm } = probePcm(
       { codec: 'lpcm', bits, ...encoding, sampleRate, channels },
       data,
     );
-    return { facts: { ...facts, layout: await readCoreAudioLayout(CHAN) }, stream, readTags };
+    return { facts: { ...facts, layout: await readCoreAudioLayout(CHAN) }, ...pcm, readTags };
   }
+  const readCoded = () => readDescribed(`${compression} ${sampleRate} ${channels}`, data);
   if (compression.toLowerCase() === 'gsm ') {
     const durationSec = (data.sizeBytes * GSM_SAMPLES_PER_BYTE) / sampleRate;
     async function* stream() {
       yield { block: decodeWholeAiff(await readAll(file)).channelData as Block, sampleRate };
     }
-    return { facts: { sampleRate, durationSec }, stream, readTags };
+    return { facts: { sampleRate, durationSec }, readCoded, stream, readTags };
   }
   const durationSec = common.getUint32(2) / sampleRate;
-  return { facts: { sampleRate, durationSec, rareFormat: `${compression} in AIFF` }, readTags };
+  return {
+    facts: { sampleRate, durationSec, rareFormat: `${compression} in AIFF` },
+    readCoded,
+    readTags,
+  };
 }

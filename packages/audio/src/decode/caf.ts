@@ -1,6 +1,13 @@
 import type { Tags } from '../track/track';
 import { findChunks, readChunks, type ChunkFormat } from './chunks';
-import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
+import {
+  readAll,
+  readDescribed,
+  readText,
+  readView,
+  sliceFile,
+  type FileBytes,
+} from './file-bytes';
 import { readCoreAudioLayout } from './layouts';
 import { probePcm } from './pcm';
 import type { Probe } from './probe';
@@ -30,6 +37,8 @@ export async function probeCaf(file: FileBytes): Promise<Probe> {
   const view = await readView(desc, 0, 32);
   const [sampleRate, codec] = [Math.round(view.getFloat64(0)), await readText(desc, 8, 12)];
   const [flags, packetBytes, channels] = [12, 16, 24].map((offset) => view.getUint32(offset));
+  // The audio follows a count of edits.
+  const audio = sliceFile(data, 4);
   const readTags = () => readInfo(info);
 
   if (codec === 'lpcm' || codec === 'alaw' || codec === 'ulaw' || codec === 'ima4') {
@@ -40,11 +49,14 @@ export async function probeCaf(file: FileBytes): Promise<Probe> {
       isFloat: (flags & 1) > 0,
       isLittleEndian: (flags & 2) > 0,
     } as const;
-    // The samples follow a count of edits.
-    const { facts, stream } = probePcm({ ...encoding, sampleRate, channels }, sliceFile(data, 4));
-    return { facts: { ...facts, layout: await readCoreAudioLayout(chan) }, stream, readTags };
+    const { facts, ...pcm } = probePcm({ ...encoding, sampleRate, channels }, audio);
+    return { facts: { ...facts, layout: await readCoreAudioLayout(chan) }, ...pcm, readTags };
   }
   const frames = pakt ? Number((await readView(pakt, 8, 16)).getBigInt64(0)) : 0;
   const rareFormat = `${codec.trim().toUpperCase()} in CAF`;
-  return { facts: { sampleRate, durationSec: frames / sampleRate, rareFormat }, readTags };
+  return {
+    facts: { sampleRate, durationSec: frames / sampleRate, rareFormat },
+    readCoded: () => readDescribed(`${codec} ${sampleRate} ${channels}`, audio),
+    readTags,
+  };
 }

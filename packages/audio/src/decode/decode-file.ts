@@ -1,6 +1,7 @@
 import { isJobError, JobError } from '../job-error';
 import { storeTrack, type OnStored } from '../track/store-track';
 import type { ReportProgress, Track } from '../track/track';
+import { hashAudio } from './audio-hash';
 import type { FileBytes } from './file-bytes';
 import { refuseTooLong, type FileFacts } from './probe';
 import { probeFile } from './probe-file';
@@ -22,8 +23,9 @@ export async function decodeFile(
   report: ReportProgress,
   onPlayable: OnStored,
 ): Promise<Track> {
-  const { facts, stream, exactFrames, readTags } = await probeFile(file).catch(asDamage);
+  const { facts, stream, exactFrames, readCoded, readTags } = await probeFile(file).catch(asDamage);
   refuseTooLong(facts.durationSec);
+  const audioHash = await hashAudio(readCoded()).catch(asDamage);
   // Broken tags are no reason to refuse the sound.
   const tags = await readTags().catch(() => undefined);
 
@@ -32,7 +34,7 @@ export async function decodeFile(
     refuseTooLong(track.info.durationSec);
     report(track.info.durationSec / facts.durationSec);
   }
-  const options = { layout: facts.layout, tags, expectedFrames: exactFrames, onStored };
+  const options = { layout: facts.layout, tags, audioHash, expectedFrames: exactFrames, onStored };
   // If a library fails on a file that is not playing yet, the platform's decoder is tried.
   const rethrowOrSkip = (error: unknown) =>
     isJobError(error) || exactFrames ? asDamage(error) : null;
@@ -40,5 +42,5 @@ export async function decodeFile(
   const track = streamed ?? { ...(await decodeWhole(facts)), tags };
   refuseTooLong(track.info.durationSec);
   if (track.info.durationSec < (facts.shortestSec ?? 0)) throw new JobError('cutShort');
-  return track;
+  return { ...track, info: { ...track.info, audioHash } };
 }

@@ -69,3 +69,9 @@ export const readText = async (file: FileBytes, start: number, end: number): Pro
   byteText(await file.read(start, end));
 
 export const readAll = (file: FileBytes) => file.read(0, file.sizeBytes);
+
+/** The bytes in pieces, after a description of their format. */
+export async function* readDescribed(format: Uint8Array | string, data: FileBytes) {
+  yield format;
+  for (let at = 0; at < data.sizeBytes; at += CHUNK_BYTES) yield data.read(at, at + CHUNK_BYTES);
+}

@@ -1,13 +1,12 @@
 // A FLAC file's header may state no length, or that of the file it was trimmed from. Its frames
 // are numbered, so the first and the last give the true one (RFC 9639, section 9).
 import { JobError } from '../job-error';
-import { byteText, readView, type FileBytes } from './file-bytes';
+import { readView, type FileBytes } from './file-bytes';
 
 /** Holds the last frame, unless that is of a size that encoders don't use. */
 const TAIL_BYTES = 2 ** 18;
 /** Sync codes turn up by chance once in 32 kB. */
 const MAX_SYNC_CODES = 32;
-const ID3V1_BYTES = 128;
 
 const isSyncCode = (bytes: Uint8Array, at: number) =>
   bytes[at] === 0xff && (bytes[at + 1] & 0xfe) === 0xf8;
@@ -60,9 +59,7 @@ async function readFirstFrame(file: FileBytes): Promise<Uint8Array> {
 }
 
 async function readLastFrame(file: FileBytes): Promise<Uint8Array | null> {
-  let tail = await file.read(Math.max(0, file.sizeBytes - TAIL_BYTES), file.sizeBytes);
-  if (byteText(tail.subarray(-ID3V1_BYTES)).startsWith('TAG'))
-    tail = tail.subarray(0, -ID3V1_BYTES);
+  const tail = await file.read(Math.max(0, file.sizeBytes - TAIL_BYTES), file.sizeBytes);
   for (let at = tail.length - 2, tried = 0; at >= 0 && tried < MAX_SYNC_CODES; at--) {
     if (!isSyncCode(tail, at)) continue;
     if (crc16(tail.subarray(at)) === 0) return tail.subarray(at);

@@ -188,6 +188,10 @@ export async function probeMedia(file: FileBytes, measuredFrames?: number | null
       durationSec,
       shortestSec: hasVideo ? 0 : durationSec - marginSec,
     },
+    async *readCoded() {
+      yield `${sampleRate} ${await track.getNumberOfChannels()}`;
+      for await (const { data } of new EncodedPacketSink(track).packets()) yield data;
+    },
     stream,
     readTags: () => readInputTags(input),
   };

@@ -71,6 +71,10 @@ export async function probeMp3(file: FileBytes): Promise<Omit<Probe, 'readTags'>
   return {
     facts: { sampleRate, durationSec: length / sampleRate },
     exactFrames: length,
+    async *readCoded() {
+      for (let i = 0; i < packets.length; i += FRAMES_AT_ONCE)
+        yield concatBytes(packets.slice(i, i + FRAMES_AT_ONCE));
+    },
     stream: () => decodePackets(packets, { sampleRate, channels, skip, length }),
   };
 }

@@ -1,7 +1,7 @@
 // Uncompressed samples, and the simple codecs that WAV, AIFF and CAF share.
 import { decoder as createCafDecoder } from '@audio/decode-caf';
 import { JobError } from '../job-error';
-import type { FileBytes } from './file-bytes';
+import { readDescribed, type FileBytes } from './file-bytes';
 import type { Probe } from './probe';
 import { streamThrough } from './stream-through';
 
@@ -54,6 +54,7 @@ export function probePcm(format: PcmFormat, data: FileBytes): Omit<Probe, 'readT
   const samples = format.isUnsigned ? toSigned(data) : data;
   return {
     facts: { sampleRate, durationSec: (8 * data.sizeBytes) / (sampleBits * channels * sampleRate) },
+    readCoded: () => readDescribed(`${codec} ${bits} ${sampleRate} ${channels}`, data),
     stream: () => streamThrough(createCafDecoder(), samples, cafHeader(format)),
   };
 }

@@ -2,20 +2,26 @@ import { MP3 } from 'mediabunny';
 import { JobError } from '../job-error';
 import { probeAiff } from './aiff';
 import { probeCaf } from './caf';
-import { byteText, readText, sliceFile, type FileBytes } from './file-bytes';
+import { readText, type FileBytes } from './file-bytes';
 import { measureFlac } from './flac';
 import { openInput, probeMedia } from './media';
 import { probeMp3 } from './mp3';
 import { checkOgg } from './ogg';
+import { withoutLeadingTags, withoutTrailingTags } from './outer-tags';
 import type { Probe } from './probe';
 import { readInputTags } from './tags';
 import { probeWav } from './wav';
+
+async function probeFlac(tagged: FileBytes): Promise<Probe> {
+  const file = await withoutTrailingTags(tagged);
+  return probeMedia(file, await measureFlac(file));
+}
 
 const CONTAINERS: [signature: RegExp, probe: (file: FileBytes) => Promise<Probe>][] = [
   [/^(RIFF|RIFX|RF64|BW64)....WAVE/s, probeWav],
   [/^FORM....AIF[FC]/s, probeAiff],
   [/^caff/, probeCaf],
-  [/^fLaC/, async (file) => probeMedia(file, await measureFlac(file))],
+  [/^fLaC/, probeFlac],
   [/^OggS/, (file) => checkOgg(file).then(() => probeMedia(file))],
   // MP4 and QuickTime, then Matroska and WebM.
   [/^\0...(ftyp|moov|mdat|wide|free)/s, (file) => probeMedia(file)],
@@ -44,18 +50,9 @@ const UNREAD_FORMATS = {
   '\x7f\xfe\x80\x01': 'DTS',
 };
 
-/** ID3v2 tags may come before any container. Their sizes have seven bits to the byte. */
-async function skipId3Tags(file: FileBytes): Promise<FileBytes> {
-  const header = await file.read(0, 10);
-  if (!byteText(header).startsWith('ID3')) return file;
-  const size = header.subarray(6).reduce((sum, byte) => sum * 128 + byte, 0);
-  const footerBytes = header[5] & 0x10 ? 10 : 0;
-  return skipId3Tags(sliceFile(file, 10 + size + footerBytes));
-}
-
 /** A container's signature decides first, since samples can look like MP3 or AAC frames. */
 export async function probeFile(file: FileBytes): Promise<Probe> {
-  const body = await skipId3Tags(file);
+  const body = await withoutLeadingTags(file);
   const head = await readText(body, 0, 12);
   const container = CONTAINERS.find(([signature]) => signature.test(head));
   if (container) return container[1](body);
@@ -63,8 +60,8 @@ export async function probeFile(file: FileBytes): Promise<Probe> {
   if (unread) throw new JobError('unsupportedFormat', unread[1]);
   if (head.endsWith('AVI ')) throw new JobError('unsupportedFormat', 'AVI');
 
-  const mp3 = await probeMp3(body);
+  const mp3 = await probeMp3(await withoutTrailingTags(body));
   if (mp3) return { ...mp3, readTags: () => readInputTags(openInput(file, [MP3])) };
-  if (await openInput(file).canRead()) return probeMedia(file);
+  if (await openInput(file).canRead()) return probeMedia(await withoutTrailingTags(file));
   throw new JobError(body === file ? 'notAudio' : 'cutShort');
 }

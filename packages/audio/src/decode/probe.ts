@@ -18,6 +18,8 @@ export interface FileFacts {
 
 export interface Probe {
   facts: FileFacts;
+  /** All the audio as it is coded, and whatever else decides its samples. No tags. */
+  readCoded(): AsyncIterable<Uint8Array | string>;
   /** Decodes the file piece by piece. Without it, the platform decodes the file whole. */
   stream?: () => AsyncIterable<DecodedBlock>;
   /** Set if `stream` reads no more of the file and gives exactly this many frames. */

@@ -2,7 +2,7 @@ import { decoder as createWavDecoder } from '@audio/decode-wav';
 import { JobError } from '../job-error';
 import { riffChunk } from '../riff';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type Chunk, type ChunkFormat } from './chunks';
-import { readAll, readText, readView, type FileBytes } from './file-bytes';
+import { readAll, readDescribed, readText, readView, type FileBytes } from './file-bytes';
 import { layoutOfMask } from './layouts';
 import { probeMp3 } from './mp3';
 import { containerBits, probePcm, type PcmEncoding } from './pcm';
@@ -66,12 +66,13 @@ async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean)
       throw new JobError('unsupportedFormat', `${bits}-bit PCM padded to ${wordBits} bits`);
     const isUnsigned = codec === 'lpcm' && bits === 8;
     const encoding = { codec, bits, isFloat: tag === FLOAT, isLittleEndian, isUnsigned };
-    const { facts, stream } = probePcm({ ...encoding, sampleRate, channels }, data);
-    return { facts: { ...facts, layout }, stream };
+    const { facts, ...pcm } = probePcm({ ...encoding, sampleRate, channels }, data);
+    return { facts: { ...facts, layout }, ...pcm };
   }
   const mp3 = MPEG.includes(tag) && (await probeMp3(data));
   if (mp3) return mp3;
 
+  const readCoded = () => readDescribed(`${tag} ${sampleRate} ${channels}`, data);
   if ((tag === MS_ADPCM && channels <= 2) || (tag === IMA_ADPCM && short(14) === 4)) {
     const header = riffChunk(
       'RIFF',
@@ -82,11 +83,14 @@ async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean)
     const [blockBytes, blockFrames] = [short(12), short(18)];
     const durationSec = ((data.sizeBytes / blockBytes) * blockFrames) / sampleRate;
     const stream = () => streamThrough(createWavDecoder(), data, header);
-    return { facts: { sampleRate, durationSec, layout }, stream };
+    return { facts: { sampleRate, durationSec, layout }, readCoded, stream };
   }
   const rareFormat = `${CODEC_NAMES[tag] ?? `codec 0x${tag.toString(16)}`} in WAV`;
   const bytesPerSec = long(8) || Infinity;
-  return { facts: { sampleRate, durationSec: data.sizeBytes / bytesPerSec, layout, rareFormat } };
+  return {
+    facts: { sampleRate, durationSec: data.sizeBytes / bytesPerSec, layout, rareFormat },
+    readCoded,
+  };
 }
 
 /** WAV, RF64, BW64, and RIFX, which is big-endian. */

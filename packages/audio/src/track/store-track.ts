@@ -13,6 +13,8 @@ export type OnStored = (track: Track) => void;
 export interface StoreOptions {
   layout?: ChannelLayout;
   tags?: Tags;
+  /** A rendered track has none. */
+  audioHash?: string;
   /** The length that the track is given until all of it is stored. */
   expectedFrames?: number;
   onStored?: OnStored;
@@ -44,7 +46,7 @@ function interleave(block: Block, start: number, count: number, into: Float32Arr
 /** Stores decoded or rendered blocks as a track, holding only a few megabytes of it at a time. */
 export async function storeTrack(
   decoded: AsyncIterable<DecodedBlock> | Iterable<DecodedBlock>,
-  { layout, tags, expectedFrames, onStored }: StoreOptions = {},
+  { layout, tags, audioHash = '', expectedFrames, onStored }: StoreOptions = {},
 ): Promise<Track> {
   const parts: Blob[] = [];
   const part = new Float32Array(PART_SAMPLES);
@@ -56,7 +58,7 @@ export async function storeTrack(
     samples: new Blob(parts),
     frames,
     channels: source.channels === 1 ? 1 : 2,
-    info: { ...source, durationSec: frames / source.sampleRate },
+    info: { ...source, durationSec: frames / source.sampleRate, audioHash },
     tags,
   });
 

@@ -12,7 +12,8 @@ import { storeTrack, type OnStored } from '../track/store-track';
 import type { ReportProgress } from '../track/track';
 
 const jobs = {
-  openDemo: (sampleRate: number) => storeTrack([{ block: renderDemoLoop(sampleRate), sampleRate }]),
+  openDemo: (sampleRate: number) =>
+    storeTrack([{ block: renderDemoLoop(sampleRate), sampleRate }], { audioHash: 'demo' }),
   openFile: (
     sizeBytes: number,
     read: ReadChunk,

@@ -34,6 +34,7 @@ export const DEMO_TRACK: Track = {
   durationSec: 0,
   sampleRate: USUAL_RATE,
   channels: 2,
+  audioHash: 'demo',
 };
 
 export const usePlayerStore = create<PlayerStore>(() => ({
