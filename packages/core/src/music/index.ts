@@ -1,3 +1,5 @@
+export * from './chord-names';
+export * from './chord-types';
 export * from './chords';
 export * from './pitch';
 export * from './scales';

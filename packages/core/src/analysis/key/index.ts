@@ -8,6 +8,7 @@ export {
 export type { Key, KeyDetection } from './detection';
 export * from './key-plan';
 export * from './listener';
+export { noteSharesIn } from './note-levels';
 export * from './notes-heard';
 export { hasSignal } from './partial-tracker';
 export type { KeySection } from './sections';

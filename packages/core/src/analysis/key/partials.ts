@@ -1,5 +1,6 @@
 import FFT from 'fft.js';
 import { CONCERT_A4_HZ, hzToMidi, midiToHz } from '../../music';
+import { createPitchBinner } from './pitch-spectrum';
 
 /** About a third of a second at the analysis rate: long enough to part the notes of a bass line. */
 export const FRAME_LENGTH = 2048;
@@ -17,6 +18,8 @@ export interface Partials {
   /** Note numbers with their fractions, at A4 = 440 Hz. */
   pitches: Float32Array;
   amplitudes: Float32Array;
+  /** The whole spectrum, in thirds of a semitone. */
+  pitchSpectrum: Float32Array;
 }
 
 const WINDOW = new Float64Array(FRAME_LENGTH).map(
@@ -34,6 +37,8 @@ export function createPartialFinder(sampleRate: number): (channels: Float32Array
   const windowed = new Float64Array(FRAME_LENGTH);
   const spectrum = new Float64Array(2 * FRAME_LENGTH);
   const power = new Float64Array(binCount);
+  const magnitudes = new Float64Array(binCount);
+  const toPitchSpectrum = createPitchBinner(binHz);
   const logs = new Float64Array(binCount);
   const logSums = new Float64Array(binCount + 1);
   const pitches = new Float32Array(binCount);
@@ -49,7 +54,8 @@ export function createPartialFinder(sampleRate: number): (channels: Float32Array
       }
     }
     for (let bin = 0; bin < binCount; bin++) {
-      logs[bin] = Math.log(power[bin]) / 2;
+      magnitudes[bin] = Math.sqrt(power[bin]);
+      logs[bin] = Math.log(magnitudes[bin]);
       logSums[bin + 1] = logSums[bin] + logs[bin];
     }
   }
@@ -63,12 +69,16 @@ export function createPartialFinder(sampleRate: number): (channels: Float32Array
       if (rise <= 0 || fall < 0) continue;
       const logFloor =
         (logSums[bin + FLOOR_BINS + 1] - logSums[bin - FLOOR_BINS]) / (2 * FLOOR_BINS + 1);
-      const amplitude = Math.sqrt(power[bin]) - FLOOR_MARGIN * Math.exp(logFloor);
+      const amplitude = magnitudes[bin] - FLOOR_MARGIN * Math.exp(logFloor);
       if (amplitude <= 0) continue;
       const vertex = bin + (rise - fall) / (2 * (rise + fall));
       pitches[count] = hzToMidi(vertex * binHz, CONCERT_A4_HZ);
       amplitudes[count++] = amplitude;
     }
-    return { pitches: pitches.slice(0, count), amplitudes: amplitudes.slice(0, count) };
+    return {
+      pitches: pitches.slice(0, count),
+      amplitudes: amplitudes.slice(0, count),
+      pitchSpectrum: toPitchSpectrum(magnitudes),
+    };
   };
 }

@@ -10,6 +10,12 @@ export function unit(values: readonly number[]): number[] {
   return values.map((value) => value / length);
 }
 
+/** Scales to a sum of one. All zeros become equal shares. */
+export function normalise(values: readonly number[]): number[] {
+  const total = sum(values);
+  return values.map((value) => (total > 0 ? value / total : 1 / values.length));
+}
+
 /** Zero mean and unit length, so that the dot product of two such vectors is their correlation. */
 export function standardise(values: readonly number[]): number[] {
   const mean = sum(values) / values.length;

@@ -1,4 +1,5 @@
 import { roundTo } from '../../math';
+import { findChords, type SongChords } from '../chords/find-chords';
 import { createPartialTracker } from '../key/partial-tracker';
 import { findSections, type SongKeys } from '../key/sections';
 import { strongestPeaks, type SpectrumPeak } from '../spectrum/peaks';
@@ -11,8 +12,8 @@ import { WaveformRecorder } from './waveform';
 const PEAK_RANGE_HZ = { min: 60, max: 4200 };
 const PEAK_COUNT = 48;
 
-/** What is known of a song, as about 10 kB of JSON. */
-export interface SongSummary extends SongKeys {
+/** What is known of a song, as about 20 kB of JSON. */
+export interface SongSummary extends SongKeys, SongChords {
   durationSec: number;
   /** Narrow regions that stand out all through the song. Up to five, worst first. */
   resonances: Resonance[];
@@ -57,6 +58,7 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
       const peaks = strongestPeaks(spectrum, PEAK_RANGE_HZ.min, PEAK_RANGE_HZ.max, PEAK_COUNT);
       return {
         ...findSections(tracker.frames),
+        ...findChords(tracker.frames),
         durationSec: length / sampleRate,
         resonances: findResonances(spectrogram),
         spectrum,
