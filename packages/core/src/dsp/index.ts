@@ -13,7 +13,8 @@ export { createAudioEngine, type AudioEngine } from './engine/engine';
 export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';
 export { warmUpEngine, warmUpSteps } from './engine/warm-up';
-export { powerToLufs } from './loudness/gating';
+export { AUTO_GAIN_RANGE_DB, masterGainDb } from './live-gain/range';
+export { integratedLufs, powerToLufs } from './loudness/gating';
 export { kWeightingPower } from './loudness/k-weighting';
 export { LoudnessMeter, measureLoudness, type Loudness } from './loudness/loudness-meter';
 export {
@@ -23,6 +24,7 @@ export {
   type PeakEnvelope,
 } from './loudness/peak-envelope';
 export { TRUE_PEAK_DELAY, TruePeakDetector } from './loudness/true-peak';
+export { WeightedEnergy } from './loudness/weighted-energy';
 export { bandCurveDb } from './response/curve';
 export { createCurveGrid, type CurveGrid } from './response/grid';
 export { responseDb } from './response/response';

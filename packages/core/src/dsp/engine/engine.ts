@@ -13,6 +13,10 @@ export interface AudioEngine {
   seek(positionSec: number): void;
   /** Changes the fields that are given. They glide, unless the first `setState` is still to come. */
   setListening(listening: Partial<EngineListening>): void;
+  /** Auto gain on live input, to save it. Null until it rests on sound or on a saved gain. */
+  readLiveGainDb(): number | null;
+  /** Goes on from a saved gain. Call it after `setListening` and `setState`. */
+  resumeLiveGain(gainDb: number): void;
   /** One or two channels of any length, in place. A sidechain that ends early goes on silent. */
   process(buffer: Float32Array[], sidechain?: Float32Array[]): void;
   detectKey(buffer: Float32Array[]): KeyDetection;
@@ -55,6 +59,15 @@ class Engine implements AudioEngine {
 
   setListening(listening: Partial<EngineListening>): void {
     this.chain.setListening(listening);
+  }
+
+  readLiveGainDb(): number | null {
+    return this.chain.readLiveGainDb();
+  }
+
+  resumeLiveGain(gainDb: number): void {
+    this.chain.resumeLiveGain(gainDb);
+    if (!this.hasSounded) this.reset();
   }
 
   process(buffer: Float32Array[], sidechain?: Float32Array[]): void {

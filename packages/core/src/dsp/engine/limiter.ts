@@ -14,7 +14,7 @@ const ROUNDING_ROOM = 1 - 2 ** -23;
  */
 export class PeakLimiter {
   private ceiling = Infinity;
-  private gain = 1;
+  gain = 1;
   /** Since the last reading. */
   private lowestGain = 1;
   private readonly release: number;

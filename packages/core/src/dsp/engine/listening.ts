@@ -6,6 +6,8 @@ export interface EngineListening {
   heldNotes: readonly number[] | null;
   /** The gain before the output limiter while `master.autoGain` is on. */
   autoGainDb: number;
+  /** The input can't be measured ahead: `autoGainDb` is an estimate, which the engine corrects. */
+  isLive: boolean;
   /** The index of the band whose level the meters report, or null. */
   meteredBand: number | null;
 }
@@ -14,5 +16,6 @@ export const defaultListening = (): EngineListening => ({
   delta: false,
   heldNotes: null,
   autoGainDb: 0,
+  isLive: false,
   meteredBand: null,
 });

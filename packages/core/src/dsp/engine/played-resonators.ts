@@ -41,7 +41,7 @@ export class PlayedResonators {
   private autoDivisor = 1;
   /** What brings the notes to the input's loudness. It never rises on a ring that dies away. */
   private levelGain = 1;
-  private isPlayed = false;
+  isPlayed = false;
   private hasHeldNotes = false;
   /** True from the first key until the last ring has faded. */
   private isActive = false;

@@ -1,6 +1,7 @@
 import { dbToGain } from '../../math';
 import { MAX_BANDS, type PluginState } from '../../state';
 import { planOf, type Plan } from '../design/setting';
+import { LiveGain } from '../live-gain/live-gain';
 import { GlidingValue } from './gliding-value';
 import { PeakLimiter } from './limiter';
 import { defaultListening, type EngineListening } from './listening';
@@ -27,6 +28,8 @@ export interface MeterReading {
   limitingDb: { input: number; output: number };
   /** The level that the metered band's threshold is compared with. */
   bandLevel?: RegionLevel & { index: number };
+  /** Auto gain on live input, once it rests on sound. */
+  liveGainDb?: number;
 }
 
 // Working space. Nothing in it outlives a call to `process`, so all engines share it.
@@ -68,9 +71,11 @@ export class SignalChain {
   private readonly outputMeter: Meter;
   private plan!: Plan;
   private listening = defaultListening();
-  private hasAutoGain = false;
+  private state!: PluginState;
+  /** There is one while the input is live and auto gain is on. */
+  private liveGain: LiveGain | null = null;
 
-  constructor(sampleRate: number) {
+  constructor(private readonly sampleRate: number) {
     this.inputGain = new GlidingValue(1, sampleRate);
     this.outputGain = new GlidingValue(1, sampleRate);
     this.autoDivisor = new GlidingValue(1, sampleRate);
@@ -89,10 +94,10 @@ export class SignalChain {
   }
 
   setState(state: PluginState, chord: readonly number[]): void {
-    const { inputGainDb, outputGainDb, widthPct, inLimiter, outLimiter, autoGain, ...others } =
-      state.master;
-    // `planOf` takes these two. Any other master field is a type error here, until it is dealt with.
-    void (others satisfies Record<Exclude<keyof typeof others, 'bassMono' | 'bassMonoHz'>, never>);
+    const { inputGainDb, outputGainDb, widthPct, inLimiter, outLimiter, ...others } = state.master;
+    // Any other master field is a type error here, until it is dealt with.
+    type UsedElsewhere = 'bassMono' | 'bassMonoHz' | 'autoGain';
+    void (others satisfies Record<Exclude<keyof typeof others, UsedElsewhere>, never>);
     const plan = planOf(state, chord);
     this.inputGain.set(dbToGain(inputGainDb));
     this.outputGain.set(dbToGain(outputGainDb));
@@ -104,12 +109,21 @@ export class SignalChain {
     this.plan = plan;
     this.solos.setTarget(plan.solos);
     this.bassMono.setTarget(plan.bassMono);
-    this.hasAutoGain = autoGain === true;
+    this.state = state;
     this.applyListening();
   }
 
   setListening(listening: Partial<EngineListening>): void {
     this.listening = { ...this.listening, ...listening };
+    this.applyListening();
+  }
+
+  readLiveGainDb(): number | null {
+    return this.liveGain?.isKnown ? this.liveGain.gainDb : null;
+  }
+
+  resumeLiveGain(gainDb: number): void {
+    this.liveGain?.resume(gainDb);
     this.applyListening();
   }
 
@@ -122,6 +136,7 @@ export class SignalChain {
     for (const part of [this.inLimiter, this.outLimiter, this.inputMeter, this.outputMeter]) {
       part.clear();
     }
+    this.liveGain?.clear();
   }
 
   readMeters(): MeterReading {
@@ -138,6 +153,7 @@ export class SignalChain {
       gainChangeDb: this.bands.processors.map((processor) => (isBypassed ? 0 : processor.changeDb)),
       limitingDb: isBypassed ? { input: 0, output: 0 } : limitingDb,
       bandLevel: region && { ...region, index },
+      liveGainDb: this.readLiveGainDb() ?? undefined,
     };
   }
 
@@ -167,10 +183,14 @@ export class SignalChain {
   }
 
   private applyListening(): void {
-    const { delta, heldNotes, autoGainDb, meteredBand } = this.listening;
+    const { delta, heldNotes, autoGainDb, isLive, meteredBand } = this.listening;
     this.bands.processors.forEach((processor, i) => processor.setMetered(i === meteredBand));
     this.delta.set(delta ? 1 : 0);
-    const divisor = this.hasAutoGain && Number.isFinite(autoGainDb) ? dbToGain(-autoGainDb) : 1;
+    const { autoGain } = this.state.master;
+    const givenDb = autoGain && Number.isFinite(autoGainDb) ? autoGainDb : 0;
+    this.liveGain = autoGain && isLive ? (this.liveGain ?? new LiveGain(this.sampleRate)) : null;
+    this.liveGain?.set(this.state, givenDb);
+    const divisor = dbToGain(-(this.liveGain?.gainDb ?? givenDb));
     this.autoDivisor.set(divisor);
     this.bands.setTarget(this.resonators.setTarget(this.plan, heldNotes, divisor));
   }
@@ -184,6 +204,7 @@ export class SignalChain {
       sanitize(LOUDEST_INPUT, audio, from, to);
       io.write(buffer, start, audio, from, to);
     }
+    this.liveGain?.listen(audio, io, from, to);
     // The chain runs on under a bypass, so that it comes back as it would have sounded.
     if (!bypass.restsAt(0)) dry.set(audio);
     if (!inputGain.restsAt(1) || !inLimiter.passes(io)) {
@@ -198,6 +219,7 @@ export class SignalChain {
     const { io } = this.outputMeter;
     amplify(this.outputGain, from, to);
     if (!this.autoDivisor.restsAt(1)) this.applyAutoGain(from, to);
+    if (this.liveGain) this.followLoudness(this.liveGain, from, to);
     io.write(buffer, start, audio, from, to);
     const isOutOfRange = !io.isWithin(LOUDEST_OUTPUT);
     const needsDry = !this.bypass.restsAt(0);
@@ -249,6 +271,13 @@ export class SignalChain {
       audio[i] *= gain;
       audio[i + 1] *= gain;
     }
+  }
+
+  private followLoudness(liveGain: LiveGain, from: number, to: number): void {
+    const isOwnSound = this.bandsLevel.restsAt(1) && this.delta.restsAt(0);
+    if (!isOwnSound || this.resonators.isPlayed) liveGain.skipStep();
+    const hasMoved = liveGain.process(audio, this.inLimiter.gain, this.outLimiter.gain, from, to);
+    if (hasMoved) this.autoDivisor.set(dbToGain(-liveGain.gainDb));
   }
 
   private mixDry(from: number, to: number): void {

@@ -2,6 +2,7 @@ import { powerToDb } from '../sections';
 
 const ABSOLUTE_GATE_LUFS = -70;
 const RELATIVE_GATE_LU = -10;
+const BLOCK_SEC = 0.4;
 const BINS_PER_LU = 20;
 const BIN_COUNT = 100 * BINS_PER_LU;
 
@@ -43,6 +44,19 @@ export class GatedLoudness {
     }
     return count === 0 ? null : powerToLufs(power / count);
   }
+}
+
+/** The integrated loudness of a sound after a gain, from its K-weighted power in equal steps. */
+export function integratedLufs(steps: Float64Array, stepSec: number, gainDb = 0): number | null {
+  const gated = new GatedLoudness();
+  const span = Math.min(steps.length, BLOCK_SEC / stepSec);
+  const scale = 10 ** (gainDb / 10) / span;
+  for (let first = 0; first + span <= steps.length; first++) {
+    let total = 0;
+    for (let i = 0; i < span; i++) total += Math.min(1, span - i) * steps[first + i];
+    gated.add(scale * total);
+  }
+  return gated.lufs();
 }
 
 /** Null under the absolute gate. */
