@@ -36,7 +36,7 @@ test('an export that starts before the analysis ends has the auto gain', async (
   const song = atLevel(join(piece(0, 'major', 2), piece(0, 'minor', 2)), -26);
   host.setState(withAutoGain(twoKeys()));
   await host.open(wav(RATE, song));
-  host.send({ type: 'timeline', timeline: [{ atSec: 16, slot: 1 }] });
+  host.send({ type: 'harmony', harmony: { timeline: [{ atSec: 16, slot: 1 }], chords: [] } });
   const [exported] = readWav(await host.export()).channels;
   expect(host.last('effect').effect.autoGainDb).toBeLessThan(-2);
   expect(Math.abs(lufs(exported) - lufs(song))).toBeLessThan(0.1);

@@ -98,11 +98,14 @@ test('keys get low latency, and the song goes on from its place with its EQ and 
   const host = await start(page);
   host.setState(twoKeys());
   host.send({
-    type: 'timeline',
-    timeline: [
-      { atSec: 0, slot: 0 },
-      { atSec: 30, slot: 1 },
-    ],
+    type: 'harmony',
+    harmony: {
+      timeline: [
+        { atSec: 0, slot: 0 },
+        { atSec: 30, slot: 1 },
+      ],
+      chords: [],
+    },
   });
   host.send({ type: 'seek', positionSec: 40 }, PLAY);
   await expectOutput(host, -20 + OUT_OF_KEY_DB);

@@ -29,7 +29,7 @@ test('export matches playback, with the timeline and the sidechain @realtime', a
   await host.open(wav(rate, sound, noise(2, rate, 2)));
   await host.open(wav(32_000, tone(1000, -12, 1.5, 32_000).fill(0, 0, 16_000)), 'sidechain');
   host.setState({ ...twoKeys(DUCKING_BAND), activeSlot: 3 });
-  host.send({ type: 'timeline', timeline: [{ atSec: 0.9, slot: 1 }] });
+  host.send({ type: 'harmony', harmony: { timeline: [{ atSec: 0.9, slot: 1 }], chords: [] } });
 
   const exported = readWav(await host.export()).channels;
   const heard = await host.playThrough();

@@ -145,7 +145,8 @@ async function startSession() {
         Reflect.deleteProperty(step, owner);
       }
     },
-    listen: (n, bypass) => tab.changeListening({ bypass, soloed: [n % 2], playingSlot: n % 3 }),
+    listen: (n, bypass) =>
+      tab.changeListening({ bypass, soloed: [n % 2], audition: { atSec: 0, slot: n % 3 } }),
     async restart() {
       await vi.advanceTimersByTimeAsync(0);
       tab.changeListening({});

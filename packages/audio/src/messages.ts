@@ -4,19 +4,19 @@
 // phones the host runs in a web view (`@musical-eq/audio/page`) and each message is its JSON text.
 // Only the fields typed `Blob` can't cross as text; files then go in chunks.
 //
-// The app owns all state. After each `ready` it sends `state`, `timeline`, `loop` and `open`.
+// The app owns all state. After each `ready` it sends `state`, `harmony`, `loop` and `open`.
 // Commands take effect in the order sent, except that a job (`open`, `detect`, `export`) takes
 // time: wait for `opened` before seeking in the new track or playing it.
 import type {
   EngineListening,
   EqEffect,
+  Harmony,
   KeyDetection,
   Loudness,
   MeterReading,
   PluginState,
   SongSummary,
   SpectrumFrame,
-  TimelineChange,
 } from '@musical-eq/core';
 
 /** The secure origin that the web view must give the page. Nothing is loaded from it. */
@@ -79,15 +79,12 @@ export interface PlayerStatus {
 }
 
 export type Command =
-  /**
-   * `seenSerial` is the `serial` of the last `slot` event that the app has applied, and 0 after
-   * `ready`. While it lags, `state.activeSlot` is out of date and the host keeps its own.
-   */
+  /** Only the plugin reads `seenSerial`: see plugin-messages.ts. */
   | { type: 'state'; state: PluginState; seenSerial: number }
   /** Changes the fields that are given. Delta and held notes never reach an export. */
   | { type: 'listening'; listening: Partial<EngineListening> }
-  /** In order of time. It acts on the main track, not on live input. */
-  | { type: 'timeline'; timeline: TimelineChange[] }
+  /** Holds until the next one, whichever track or input plays. */
+  | { type: 'harmony'; harmony: Harmony }
   /** Ends live input. On the web, send it from within the tap: Safari starts sound only there. */
   | { type: 'play' }
   | { type: 'pause' }
@@ -99,7 +96,7 @@ export type Command =
   /** Off at first. With no `region`, the whole track loops. */
   | { type: 'loop'; enabled: boolean; region?: LoopRegion | null }
   /**
-   * Ends in `opened`. A new main track starts paused at 0 with an empty timeline, and ends live
+   * Ends in `opened`. A new main track starts paused at 0, and ends live
    * input. On failure what was loaded stays. A later `open` for the same role cancels this one.
    */
   | { type: 'open'; id: JobId; role: TrackRole; source: TrackSource }
@@ -117,7 +114,7 @@ export type Command =
    */
   | { type: 'detect'; id: JobId; span?: TimeSpan }
   /**
-   * Ends in `exported`. Renders the main track with the state, timeline and sidechain of now, in
+   * Ends in `exported`. Renders the main track with the state, harmony and sidechain of now, in
    * 24 bits unless told otherwise. It keeps the track's length, unless `letRing` adds the tail.
    */
   | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks'; bits?: ExportBits; letRing?: boolean }
@@ -176,8 +173,6 @@ export type HostEvent =
   | { type: 'frame'; positionSec: number; meters: MeterReading; loudness: Loudness }
   /** As often as `frame`. The last one before a silence is all at the floor. */
   | { type: 'spectrum'; spectrum: SpectrumFrame }
-  /** The timeline has switched slot. Set `activeSlot`, and send `serial` with each later `state`. */
-  | { type: 'slot'; slot: number; serial: number }
   /**
    * Unasked: once after each main track has opened, and a few times in the first 30 s of live
    * input. `summary` is null if the analysis failed.

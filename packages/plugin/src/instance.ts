@@ -1,7 +1,7 @@
 import { Analysis, Job, scriptUrl } from '@musical-eq/audio/parts';
 import type { TapListener, WorkletCommand } from '@musical-eq/audio/parts';
 import type { EditorCommand, PluginEvent } from '@musical-eq/audio/plugin-messages';
-import { defaultState, type PluginState } from '@musical-eq/core';
+import { defaultState, NO_HARMONY, type PluginState } from '@musical-eq/core';
 import { proxy, transfer } from 'comlink';
 import { AutomationLog, withParameters } from './automation';
 import type { ProcessorEvent } from './wire';
@@ -12,7 +12,7 @@ const LASTING_EVENTS: PluginEvent['type'][] = ['analysed', 'effect', 'sidechain'
 /** One instance, on the main thread. It owns the state, and an editor is only a view of it. */
 export class Instance {
   state = defaultState();
-  readonly timeline = [];
+  readonly harmony = NO_HARMONY;
   private readonly automation = new AutomationLog();
   private automationSerial = 0;
   private readonly analysis: Analysis;

@@ -26,7 +26,7 @@ async function loadSession(host, rate) {
   await host.open(wav(rate, noise(2, rate, 1), noise(2, rate, 2)));
   await host.open(wav(32_000, tone(1000, -12, 1, 32_000)), 'sidechain');
   host.setState(twoKeys(DUCKING_BAND, ...everyType));
-  host.send({ type: 'timeline', timeline: [{ atSec: 0.9, slot: 1 }] });
+  host.send({ type: 'harmony', harmony: { timeline: [{ atSec: 0.9, slot: 1 }], chords: [] } });
 }
 
 test("WebKit plays, processes and exports within −100 dBFS of Chromium's export", async ({

@@ -1,23 +1,22 @@
 import {
   createAudioEngine,
   ringTimeSec,
+  stateAt,
   type AudioEngine,
+  type Harmony,
   type PluginState,
-  type TimelineChange,
 } from '@musical-eq/core';
 import { MAX_RING_SEC } from '../messages';
-import { TimelineFollower } from '../timeline-follower';
 import { readAtRate } from '../track/resample';
 import { storeTrack, type DecodedBlock, type OnStored } from '../track/store-track';
 import { readBlocks, silentBlock, waitUntilStored, type Block, type Track } from '../track/track';
-import { BLOCK_FRAMES } from '../worklet/wire';
 import type { Segment } from './segments';
 
 export interface ExportInput {
   main: Track;
   sidechain: Track | undefined;
   state: PluginState;
-  timeline: TimelineChange[];
+  harmony: Harmony;
   /** Applied if the state has auto gain on. */
   autoGainDb: number;
   letRing: boolean;
@@ -51,18 +50,18 @@ function* renderTail(engine: AudioEngine, input: ExportInput, ringSec: number): 
 }
 
 async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerator<DecodedBlock> {
-  const { main, sidechain, autoGainDb } = input;
+  const { main, sidechain, harmony, autoGainDb } = input;
   const { sampleRate } = main.info;
-  const follower = new TimelineFollower(input.timeline);
-  const { master, activeSlot } = input.state;
-  let state: PluginState = {
+  const { master } = input.state;
+  const state: PluginState = {
     ...input.state,
     master: { ...master, outLimiter: { ...master.outLimiter, enabled: false } },
-    activeSlot: follower.jumpTo(0) ?? activeSlot,
   };
   const engine = createAudioEngine(sampleRate);
   engine.setListening({ autoGainDb });
   engine.setState(state);
+  engine.setHarmony(harmony);
+  engine.seek((segment.start - segment.preRoll) / sampleRate);
   // Resampling its start reads its end.
   if (sidechain) await waitUntilStored(sidechain);
 
@@ -74,25 +73,13 @@ async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerat
   )) {
     const frames = block[0].length;
     const sidechainBlock = sidechain && (await readAtRate(sidechain, sampleRate, start, frames));
-    let done = 0;
-    const processUpTo = (end: number) => {
-      const cut = (samples: Float32Array) => samples.subarray(done, end);
-      engine.process(block.map(cut), sidechainBlock?.map(cut));
-      done = end;
-    };
-    // The slot changes between the worklet's blocks, so that export and playback agree.
-    for (let at = 0; at < frames; at += BLOCK_FRAMES) {
-      const slot = follower.advanceTo((start + at) / sampleRate);
-      if (slot === null) continue;
-      processUpTo(at);
-      engine.setState((state = { ...state, activeSlot: slot }));
-    }
-    processUpTo(frames);
+    engine.process(block, sidechainBlock);
     const kept = block.map((samples) => samples.subarray(Math.max(0, segment.start - start)));
     yield { block: kept, sampleRate };
   }
 
-  const ringSec = hasTail(input, segment) ? ringTimeSec(state, sampleRate) : 0;
+  const lastState = stateAt(state, harmony, segment.end / sampleRate);
+  const ringSec = hasTail(input, segment) ? ringTimeSec(lastState, sampleRate) : 0;
   for (const block of renderTail(engine, input, ringSec)) yield { block, sampleRate };
 }
 

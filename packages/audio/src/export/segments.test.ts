@@ -36,7 +36,7 @@ describe('an export in segments', () => {
     const sameInSegments = async (bands) => {
       const state = stateWith(bands);
       state.master.bassMono = true;
-      const session = { state, timeline: [{ atSec: 0, slot: 1 }] };
+      const session = { state, harmony: { timeline: [{ atSec: 0, slot: 1 }], chords: [] } };
       fc.pre(planSegments(session, FRAMES, RATE, 3).length > 1);
       const [segments, whole] = [await renderLeft(session, 3), await renderLeft(session, 1)];
       expect(segments.length).toBe(FRAMES);
@@ -50,7 +50,7 @@ describe('an export in segments', () => {
 
   it('is not made where the engine is no fixed filter, or the track is short', () => {
     const count = (state, timeline = [], frames = FRAMES) =>
-      planSegments({ state, timeline }, frames, RATE, 3).length;
+      planSegments({ state, harmony: { timeline, chords: [] } }, frames, RATE, 3).length;
     const [bell, limited] = [stateWith([{ gainDb: 3 }]), stateWith([])];
     limited.master.inLimiter.enabled = true;
     expect(count(bell)).toBe(3);

@@ -1,5 +1,5 @@
 import { guessAutoGainDb } from '@musical-eq/core';
-import type { EqEffect, PluginState, SongSummary, TimelineChange } from '@musical-eq/core';
+import type { EqEffect, Harmony, PluginState, SongSummary } from '@musical-eq/core';
 import { proxy, transfer } from 'comlink';
 import type { Command, HostEvent } from '../messages';
 import { AnalysisWorker } from './analysis-worker';
@@ -47,7 +47,7 @@ export class Analysis {
 
   constructor(
     private readonly playback: Source,
-    private readonly edits: { readonly state: PluginState; readonly timeline: TimelineChange[] },
+    private readonly edits: { readonly state: PluginState; readonly harmony: Harmony },
     private readonly emit: (event: HostEvent) => void,
   ) {}
 
@@ -86,10 +86,10 @@ export class Analysis {
   }
 
   /** Waits for the main track's analysis, if the state has auto gain on. */
-  async exportEffect(state: PluginState, timeline: TimelineChange[]): Promise<EqEffect | null> {
+  async exportEffect(state: PluginState, harmony: Harmony): Promise<EqEffect | null> {
     const { file } = this;
     if (!file || !state.master.autoGain) return null;
-    const effect = file.summary.then(() => file.worker.measure(state, timeline));
+    const effect = file.summary.then(() => file.worker.measure(state, harmony.timeline));
     file.exports = Promise.allSettled([file.exports, effect]);
     return effect;
   }
@@ -144,12 +144,12 @@ export class Analysis {
     this.isMeasuring = true;
     while (this.isOutdated) {
       const { input, waiting, passed, wantsFull } = this;
-      const { state, timeline } = this.edits;
+      const { state, harmony } = this.edits;
       this.isOutdated = false;
       this.waiting = undefined;
       const effect = input?.isAnalysed
         ? await input.worker
-            .measure(state, input === this.live ? [] : timeline, !wantsFull)
+            .measure(state, input === this.live ? [] : harmony.timeline, !wantsFull)
             .catch(() => null)
         : null;
       if (input === this.input) this.publish(effect);

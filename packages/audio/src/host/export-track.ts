@@ -24,7 +24,7 @@ async function sendInChunks(job: Job, file: Blob): Promise<void> {
 export async function exportTrack(
   job: Job,
   { delivery, bits = 24, letRing = false }: Extract<Command, { type: 'export' }>,
-  sound: Pick<ExportInput, 'state' | 'timeline' | 'autoGainDb'>,
+  sound: Pick<ExportInput, 'state' | 'harmony' | 'autoGainDb'>,
   main: SharedTrack,
   sidechain: SharedTrack | undefined,
 ): Promise<HostEvent> {

@@ -1,4 +1,4 @@
-import { defaultState, type TimelineChange } from '@musical-eq/core';
+import { defaultState, NO_HARMONY } from '@musical-eq/core';
 import type { AudioHost, Command, HostEvent } from '../messages';
 import { Analysis } from './analysis';
 import { Jobs } from './jobs';
@@ -17,7 +17,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
     return { send: ignore, close: () => void (closed = true) };
   }
 
-  const edits = { state: defaultState(), timeline: [] as TimelineChange[] };
+  const edits = { state: defaultState(), harmony: NO_HARMONY };
   const playback = new Playback(emit);
   const analysis = new Analysis(playback, edits, emit);
   const jobs = new Jobs(playback, analysis, emit);
@@ -34,7 +34,6 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
   );
 
   function emit(event: HostEvent): void {
-    if (event.type === 'opened' && event.role === 'main') edits.timeline = [];
     if (early) early.push(event);
     else deliver(event);
     if (event.type === 'opened' || event.type === 'status') analysis.followInput();
@@ -48,8 +47,8 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
       case 'state':
         edits.state = command.state;
         return analysis.passState(command);
-      case 'timeline':
-        edits.timeline = command.timeline;
+      case 'harmony':
+        edits.harmony = command.harmony;
         analysis.remeasure();
         return threads.tell(command);
       case 'resetLoudness':

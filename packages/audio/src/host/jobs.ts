@@ -67,7 +67,7 @@ export class Jobs {
     );
   }
 
-  export(command: CommandOf<'export'>, edits: Pick<ExportInput, 'state' | 'timeline'>): void {
+  export(command: CommandOf<'export'>, edits: Pick<ExportInput, 'state' | 'harmony'>): void {
     const { id } = command;
     const { main, sidechain } = this.playback.tracks;
     if (!main) return this.emit({ type: 'failed', id, code: 'noTrack' });
@@ -75,11 +75,11 @@ export class Jobs {
     const job = this.start('export', id);
     job.run(
       async () => {
-        const { state, timeline } = edits;
-        const effect = await this.analysis.exportEffect(state, timeline);
+        const { state, harmony } = edits;
+        const effect = await this.analysis.exportEffect(state, harmony);
         // The writer makes up for its own limiter, which is not playback's.
         const autoGainDb = effect ? effect.autoGainDb - effect.makeUpDb : 0;
-        return exportTrack(job, command, { state, timeline, autoGainDb }, main, sidechain);
+        return exportTrack(job, command, { state, harmony, autoGainDb }, main, sidechain);
       },
       (exported) => exported,
     );

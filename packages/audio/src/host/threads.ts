@@ -136,7 +136,6 @@ export class Threads {
 
   private remember(command: WorkletCommand): void {
     if (command.type === 'tap' && !command.port) this.tapRelays.delete(command.listener);
-    if (command.type === 'track' && command.role === 'main') this.settings.delete('timeline');
     if (ACTIONS.includes(command.type)) return;
     const last = this.settings.get(command.type);
     if (command.type === 'listening' && last?.type === 'listening')

@@ -1,10 +1,13 @@
-import { createAudioEngine, defaultState, type AudioEngine } from '@musical-eq/core';
-import { TimelineFollower } from '../timeline-follower';
+import {
+  createAudioEngine,
+  defaultState,
+  type AudioEngine,
+  type PluginState,
+} from '@musical-eq/core';
 import { silentBlock } from '../track/track';
 import { Fade } from './fade';
 import { OutputLoudness } from './output-loudness';
 import { PagedTrack } from './paged-track';
-import { SlotKeeper } from './slot-keeper';
 import { Taps } from './taps';
 import { Transport } from './transport';
 import { BLOCK_FRAMES, type WorkletCommand, type WorkletEvent } from './wire';
@@ -20,11 +23,11 @@ export class Player {
   private readonly taps: Taps;
   private readonly loudness: OutputLoudness;
   private readonly outputFade: Fade;
-  private readonly follower = new TimelineFollower();
-  private readonly slots = new SlotKeeper((slot, serial) =>
-    this.emit({ type: 'slot', slot, serial }),
-  );
   private readonly sidechainBlock = silentBlock(2, BLOCK_FRAMES);
+  /** Applied before the next block, so that a burst of edits costs one filter design. */
+  private nextState: PluginState | null = defaultState();
+  /** The engine's time. It stays at the track's end, so the last chord rings out in its own key. */
+  private harmonySec = 0;
   private live = false;
   private monitoring = false;
   /** What the engine is fed now. It lags `live` by a fade. */
@@ -36,15 +39,10 @@ export class Player {
     private readonly emit: (event: WorkletEvent) => void,
   ) {
     this.engine = createAudioEngine(sampleRate);
-    this.transport = new Transport(sampleRate, () => {
-      // The slot stays until the next play, so that the last chord rings out in its own key.
-      this.follower.jumpTo(0);
-      emit({ type: 'ended' });
-    });
+    this.transport = new Transport(sampleRate, () => emit({ type: 'ended' }));
     this.taps = new Taps(sampleRate);
     this.loudness = new OutputLoudness(sampleRate);
     this.outputFade = new Fade(sampleRate);
-    this.slots.setState(defaultState(), 0);
   }
 
   receive(command: WorkletCommand): void {
@@ -52,16 +50,15 @@ export class Player {
     this.loudness.notice(command, transport.positionSec);
     switch (command.type) {
       case 'state':
-        return this.slots.setState(command.state, command.seenSerial);
+        this.nextState = command.state;
+        return;
       case 'listening':
         return this.engine.setListening(command.listening);
-      case 'timeline': {
-        const slot = this.follower.edit(command.timeline);
-        return this.slots.switchTo(this.live ? null : slot);
-      }
+      case 'harmony':
+        return this.engine.setHarmony(command.harmony);
       case 'play':
         transport.playing = true;
-        return this.slots.switchTo(this.follower.jumpTo(transport.positionSec));
+        return;
       case 'pause':
         transport.playing = false;
         return;
@@ -75,7 +72,6 @@ export class Player {
         if (command.role === 'sidechain') return transport.setSidechain(track);
         transport.load(track);
         transport.seek(command.startSec);
-        this.follower.edit([]);
         return this.announceJump();
       }
       case 'closeSidechain':
@@ -106,9 +102,10 @@ export class Player {
     if (transport.isSounding || this.live) this.linger();
     else if (wasQuiet) return;
 
-    if (transport.playing) this.slots.switchTo(this.follower.advanceTo(transport.positionSec));
-    const state = this.slots.takeChange();
-    if (state) engine.setState(state);
+    if (this.nextState) engine.setState(this.nextState);
+    this.nextState = null;
+    if (transport.playing) this.harmonySec = transport.positionSec;
+    engine.seek(this.harmonySec);
 
     // The file and the microphone take turns, and only while the output is shut.
     const wantsLive = this.live && !transport.isSounding;
@@ -152,8 +149,7 @@ export class Player {
   }
 
   private announceJump(): void {
-    const slot = this.follower.jumpTo(this.transport.positionSec);
-    this.slots.switchTo(this.live ? null : slot);
+    this.harmonySec = this.transport.positionSec;
     this.sendFrame();
   }
 

@@ -9,7 +9,7 @@ export const BLOCK_FRAMES = 128;
 export const PAGE_FRAMES = 2 ** 14;
 
 export type WorkletCommand =
-  | Extract<Command, { type: 'state' | 'timeline' | 'play' | 'pause' | 'seek' | 'loop' }>
+  | Extract<Command, { type: 'state' | 'harmony' | 'play' | 'pause' | 'seek' | 'loop' }>
   | Extract<
       Command,
       { type: 'listening' | 'live' | 'monitor' | 'closeSidechain' | 'resetLoudness' }
@@ -31,7 +31,7 @@ export type WorkletCommand =
 export type TapListener = 'spectrum' | 'key' | 'analysis';
 
 export type WorkletEvent =
-  | Extract<HostEvent, { type: 'frame' | 'slot' }>
+  | Extract<HostEvent, { type: 'frame' }>
   | { type: 'ended' }
   /** Nothing has sounded for a while, and frames have stopped. */
   | { type: 'quiet' };

@@ -1,4 +1,4 @@
-import type { Scale, TimelineChange } from './types';
+import type { Keys, Scale, TimelineChange } from './types';
 
 export interface ChordChange {
   atSec: number;
@@ -48,6 +48,12 @@ export function harmonyAt({ timeline, chords }: Harmony, atSec: number): Harmony
     untilSec: Math.min(timeline.at(key)?.atSec ?? Infinity, chords.at(chord)?.atSec ?? Infinity),
   };
 }
+
+/** The state with the slot that the harmony plays at a time. */
+export const stateAt = <S extends Keys>(state: S, harmony: Harmony, atSec: number): S => ({
+  ...state,
+  activeSlot: harmonyAt(harmony, atSec).slot ?? state.activeSlot,
+});
 
 /** Curves are cached by scale object, so a scale under a chord must be the same object each time. */
 const scalesByChord = new WeakMap<Scale, Map<string, Scale>>();

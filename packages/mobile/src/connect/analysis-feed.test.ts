@@ -40,7 +40,7 @@ it('fills the slots and the timeline, and a key that returns reuses its slot', a
   expect(currentSong().scaleSlots.map(({ scale }) => scale.root)).toEqual([
     10, 11, 0, 0, 0, 0, 0, 0,
   ]);
-  expect(page.last('timeline').timeline).toEqual([
+  expect(page.last('harmony').harmony.timeline).toEqual([
     { atSec: 60, slot: 1 },
     { atSec: 120, slot: 0 },
   ]);

@@ -37,9 +37,9 @@ describe('the web view', () => {
     await page.start();
     expect(page.sent()).toMatchObject([
       { type: 'state', state: heardState(), seenSerial: 0 },
+      { type: 'harmony', harmony: { timeline: [] } },
       { type: 'loop', enabled: true },
       { type: 'open', role: 'main', source: { kind: 'demo' } },
-      { type: 'timeline', timeline: [] },
       { type: 'play' },
     ]);
     expect(useHostStore.getState().sampleRate).toBe(44100);
@@ -54,12 +54,12 @@ describe('the web view', () => {
     expect(page.sent('state').slice(1)).toMatchObject([{ state: heardState() }]);
   });
 
-  it('switches the slot with no undo step, and is told that the app knows', async () => {
+  it('switches the slot with no undo step', async () => {
     await page.start();
     act(() => useSongStore.setState({ timeline: [{ atSec: 5, slot: 3 }] }));
-    await page.say({ type: 'slot', slot: 3, serial: 7 });
+    await page.frame(5);
     await wait(20);
-    expect(page.last('state')).toMatchObject({ state: { activeSlot: 3 }, seenSerial: 7 });
+    expect(page.last('state')).toMatchObject({ state: { activeSlot: 3 } });
     expect(renderHook(() => useHasStep('past')).result.current).toBe(false);
   });
 
@@ -86,7 +86,6 @@ describe('recovery', () => {
       await press('Play');
       await page.frame(41);
       act(() => addChange(2));
-      await page.say({ type: 'slot', slot: 2, serial: 1 });
 
       await page.kill(callback);
       expect(WebView.mounted).toHaveLength(2);
@@ -99,9 +98,9 @@ describe('recovery', () => {
 
       expect(page.sent()).toMatchObject([
         { type: 'state', state: { bands: [{ gainDb: 5 }], activeSlot: 2 }, seenSerial: 0 },
+        { type: 'harmony', harmony: { timeline: [{ atSec: 41, slot: 2 }] } },
         { type: 'loop' },
         { type: 'open', role: 'main', source: { sizeBytes: 30 } },
-        { type: 'timeline', timeline: [{ atSec: 41, slot: 2 }] },
         { type: 'open', role: 'sidechain', source: { sizeBytes: 12 } },
         { type: 'seek', positionSec: 41 },
         { type: 'play' },
@@ -174,7 +173,7 @@ describe('recovery', () => {
     await page.finishOpen();
     expect(screen.getByText(/“song.wav” could not be read/)).toBeTruthy();
     expect(screen.getByTestId('track-name')).toHaveTextContent('Demo loop');
-    expect(page.last('timeline').timeline).toEqual([]);
+    expect(page.last('harmony').harmony.timeline).toEqual([]);
   });
 
   it('keeps the old track when the page dies while it opens a new one', async () => {

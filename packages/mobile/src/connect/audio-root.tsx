@@ -10,7 +10,7 @@ import { feedSpectrum } from './spectrum-feed';
 import { keepAwakeWhileBusy } from './keep-awake';
 import { feedLatency } from './latency-feed';
 import { renewAfterBackground } from './renew-after-background';
-import { feedTimeline } from './timeline-feed';
+import { feedHarmony } from './harmony-feed';
 import { followTracks } from './track-feed';
 import { watchHost } from './watchdog';
 
@@ -19,8 +19,8 @@ export function AudioRoot() {
   const { phase, generation } = useHostStore();
   useEffect(() => {
     const subscriptions = [
-      ...feedTimeline(),
       ...feedEq(),
+      ...feedHarmony(),
       ...feedPlayer(),
       ...followTracks(),
       ...feedLatency(),

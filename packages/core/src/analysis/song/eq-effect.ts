@@ -7,7 +7,7 @@ import {
 } from '../../dsp';
 import { clampTo, roundTo } from '../../math';
 import { hzToMidi, pitchClassOf } from '../../music';
-import { isHarmonic, slotAt } from '../../state';
+import { harmonyAt, isHarmonic } from '../../state';
 import type { Band, PluginState, Scale, TimelineChange } from '../../state';
 import type { SongAnalysis } from './analyser';
 import { ABSOLUTE_GATE, gatedPower, gatingBlocks } from './gating';
@@ -75,7 +75,10 @@ export class EqEffectMeter {
   measure(state: PluginState, timeline: readonly TimelineChange[] = [], isQuick = false): EqEffect {
     [this.previousCache, this.cache] = [this.cache, new Map()];
     const { frames, hopSec } = this.spectrogram;
-    const slots = frames.map((_, frame) => slotAt(timeline, frame * hopSec) ?? state.activeSlot);
+    const slots = frames.map(
+      (_, frame) =>
+        harmonyAt({ timeline: [...timeline], chords: [] }, frame * hopSec).slot ?? state.activeSlot,
+    );
     const stereoGains = this.stereoGains(state);
     const slotGains: Gains[] = [];
     const energy = { before: [0, 0], after: [0, 0] };

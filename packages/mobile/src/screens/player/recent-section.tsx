@@ -1,4 +1,4 @@
-import { slotAt } from '@musical-eq/core';
+import { harmonyAt } from '@musical-eq/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,10 @@ const nameOf = (song: Song) => fileOfSong(song.id)?.name ?? '';
 
 /** The song's keys, in the order in which they first play. */
 function keysOf({ scaleSlots, activeSlot, timeline }: Song): string {
-  const slots = [slotAt(timeline, 0) ?? activeSlot, ...timeline.map(({ slot }) => slot)];
+  const slots = [
+    harmonyAt({ timeline, chords: [] }, 0).slot ?? activeSlot,
+    ...timeline.map(({ slot }) => slot),
+  ];
   return [...new Set([...new Set(slots)].map((slot) => keyName(scaleSlots[slot].scale)))].join(
     ' → ',
   );

@@ -8,7 +8,7 @@ let waiting: PluginState | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let seenSerial = 0;
 
-/** Later states tell the host the last of its own changes that the app has applied: a slot switch, or automation. */
+/** Later states tell the plugin the last automation that the editor has applied. */
 export function acknowledge(serial: number) {
   seenSerial = serial;
 }

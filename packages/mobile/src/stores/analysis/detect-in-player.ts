@@ -1,8 +1,9 @@
-import { MIN_SIGNAL_SEC, slotAt } from '@musical-eq/core';
+import { harmonyAt, MIN_SIGNAL_SEC } from '@musical-eq/core';
 import type { LoopRegion } from '@musical-eq/audio/messages';
 import { playheadSec } from '../../services/audio/frames';
 import { useAnalysisStore } from './analysis-store';
 import { beginDetection, cancelDetection, type DetectionSource } from './detection-store';
+import { heardHarmony } from '../listening/heard-state';
 import { hostReady } from '../player/host-store';
 import { usePlayerStore } from '../player/player-store';
 import { runDetection } from './run-detection';
@@ -11,8 +12,9 @@ import { waitForState } from '../wait-for-state';
 
 /** Whether a region is long enough to tell a key from, and lies under the playhead's slot. */
 function tellsPlayingKey({ startSec, endSec }: LoopRegion): boolean {
-  const { timeline } = currentSong();
-  const sharesSlot = slotAt(timeline, (startSec + endSec) / 2) === slotAt(timeline, playheadSec());
+  const sharesSlot =
+    harmonyAt(heardHarmony(), (startSec + endSec) / 2).slot ===
+    harmonyAt(heardHarmony(), playheadSec()).slot;
   return sharesSlot && endSec - startSec >= MIN_SIGNAL_SEC;
 }
 

@@ -74,7 +74,7 @@ describe('on a song that changes slot at 8 s', () => {
     const other = currentSong().scaleSlots[1];
     await start();
     await answer(0.3);
-    await page.say({ type: 'slot', slot: 1, serial: 1 });
+    await page.frame(9);
     act(() => applyDetection({ root: 4, mode: 'minor' }));
     act(applyDetectedTuning);
     expect(currentSong().scaleSlots[0].scale).toMatchObject({ root: 4, tuningA4Hz: 432 });

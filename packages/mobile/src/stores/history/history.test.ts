@@ -90,7 +90,7 @@ it('keeps a drag on the side and the slot that it began on', () => {
   beginGesture();
   setGain(1);
   switchSide();
-  changeListening({ playingSlot: 1 });
+  changeListening({ audition: { atSec: 0, slot: 1 } });
   setGain(2);
   expect([gain(), editedSlot()]).toEqual([1, 0]);
   endGesture();
@@ -114,7 +114,7 @@ it('takes back a slot that was tapped, but not one that the timeline plays', () 
   expect(heardState().activeSlot).toBe(0);
   editSong({ timeline: [{ atSec: 5, slot: 3 }] });
   setGain(5);
-  changeListening({ playingSlot: 3 });
+  changeListening({ audition: { atSec: 0, slot: 3 } });
   undo();
   switchSide();
   expect([gain(), heardState().activeSlot]).toEqual([0, 3]);

@@ -1,16 +1,38 @@
 // The `PluginState` that is heard, composed from its owners. Read it here, and write to them.
-import { activeScale, composeState, slotAt, type PluginState } from '@musical-eq/core';
+import {
+  activeScale,
+  composeState,
+  harmonyAt,
+  tidyTimeline,
+  withChord,
+  type Harmony,
+  type PluginState,
+  type TimelineChange,
+} from '@musical-eq/core';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { heardSide, useEqStore } from '../eq/eq-store';
+import { memoLast } from '../memo-last';
 import { useListeningStore } from './listening-store';
 import { currentSong, useSongStore } from '../song/song-store';
 
-export function heardSlot(): number {
-  const { timeline, activeSlot } = currentSong();
-  const openingSlot = slotAt(timeline, 0);
-  if (openingSlot === null) return activeSlot;
-  return useListeningStore.getState().playingSlot ?? openingSlot;
-}
+const withAudition = memoLast(
+  (timeline: TimelineChange[], audition: TimelineChange | null): Harmony => ({
+    timeline: audition && timeline.length > 0 ? tidyTimeline([...timeline, audition]) : timeline,
+    chords: [],
+  }),
+);
+
+/** What the engine is given. It is the same object until it changes. */
+export const heardHarmony = () =>
+  withAudition(currentSong().timeline, useListeningStore.getState().audition);
+
+export const heardSlot = () =>
+  harmonyAt(heardHarmony(), playheadSec()).slot ?? currentSong().activeSlot;
+
+/** The pitch classes of the chord at the playhead, the root first. None means no chord. */
+export const heardChord = () => harmonyAt(heardHarmony(), playheadSec()).chord;
 
 let latest: { inputs: unknown[]; state: PluginState } | undefined;
 
@@ -36,17 +58,33 @@ export function onOwnerChange(listener: () => void): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-export function onHeardChange(listener: (state: PluginState, before: PluginState) => void) {
-  let seen = heardState();
-  return onOwnerChange(() => {
-    const before = seen;
-    seen = heardState();
-    if (seen !== before) listener(seen, before);
-  });
-}
+/** Makes a function that calls a listener whenever `read` gives another value. */
+const watch =
+  <T>(read: () => T) =>
+  (listener: (now: T, before: T) => void) => {
+    let seen = read();
+    function check() {
+      const before = seen;
+      seen = read();
+      if (seen !== before) listener(seen, before);
+    }
+    const stops = [onOwnerChange(check), onPlayhead(check)];
+    return () => stops.forEach((stop) => stop());
+  };
+
+export const onHeardChange = watch(heardState);
+
+export const onHarmonyChange = watch(heardHarmony);
 
 const heard = { getState: heardState, getInitialState: heardState, subscribe: onHeardChange };
 
 export const useHeard = <T>(select: (state: PluginState) => T): T => useStore(heard, select);
 
 export const useScale = () => useHeard(activeScale);
+
+/** The heard scale with its chord. The state has no chord, so a chord change reaches only this. */
+export const soundingScale = () => withChord(heardScale(), heardChord());
+
+export const onSoundingScale = watch(soundingScale);
+
+export const useSoundingScale = () => useSyncExternalStore(onSoundingScale, soundingScale);

@@ -1,11 +1,11 @@
-import { PLAIN_LISTENING, type Listening } from '@musical-eq/core';
+import { PLAIN_LISTENING, type Listening, type TimelineChange } from '@musical-eq/core';
 import { create } from 'zustand';
 
 /** Ways of listening. None is an undo step, and presets and A/B leave them as they are. */
 interface ListeningStore extends Listening {
   delta: boolean;
-  /** The slot that plays in a song with a timeline. Null is the one that the song starts in. */
-  playingSlot: number | null;
+  /** A slot that is tried in one section of the timeline, until the playhead leaves that. */
+  audition: TimelineChange | null;
   /** The pitch classes that are held on the resonator's keyboard. */
   heldNotes: number[] | null;
   /** The band whose level the engine measures, for its threshold's slider. */
@@ -15,7 +15,7 @@ interface ListeningStore extends Listening {
 export const useListeningStore = create<ListeningStore>(() => ({
   ...PLAIN_LISTENING,
   delta: false,
-  playingSlot: null,
+  audition: null,
   heldNotes: null,
   meteredBand: null,
 }));

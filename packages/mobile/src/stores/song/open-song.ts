@@ -67,7 +67,7 @@ export function openSong(id: string) {
       });
     }
   }
-  changeListening({ playingSlot: null });
+  changeListening({ audition: null });
   rememberOpenSong(Date.now());
   if (isRecorded(id)) return;
   notify(i18next.t('player:songs.full', { name: fileOfSong(id)?.name }), 'error');

@@ -2,6 +2,7 @@ import type { LoopRegion } from '@musical-eq/audio/messages';
 import {
   setActiveSlot,
   buildScale,
+  changesUpTo,
   setScale,
   tidyTimeline,
   type Keys,
@@ -10,8 +11,9 @@ import {
   type TimelineChange,
 } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
+import { playheadSec } from '../../services/audio/frames';
 import { amendSong, asUndoStep } from '../history/history';
-import { changeListening } from '../listening/listening-store';
+import { changeListening, useListeningStore } from '../listening/listening-store';
 import { currentSong, useSongStore, type Song } from './song-store';
 
 /** Which key plays when. Labels and note amounts are no part of that. */
@@ -41,10 +43,21 @@ export const editKeys = (slot: number, edit: (keys: Keys) => Keys, run?: string)
 export const chooseKey = (slot: number, edit: (keys: Keys) => Keys) =>
   editSong({ scaleSlots: editSlot(currentSong(), slot, edit), keySource: 'chosen' });
 
+/** When the section of the timeline that the playhead is in began. */
+function sectionStartSec(): number {
+  const { timeline } = currentSong();
+  return timeline[changesUpTo(timeline, playheadSec()) - 1]?.atSec ?? 0;
+}
+
+export function endAuditionIfLeft() {
+  const { audition } = useListeningStore.getState();
+  if (audition && audition.atSec !== sectionStartSec()) changeListening({ audition: null });
+}
+
 /** With a timeline this is listening, and holds until the timeline next switches. */
 export function pickSlot(slot: number) {
   const song = currentSong();
-  if (song.timeline.length > 0) changeListening({ playingSlot: slot });
+  if (song.timeline.length > 0) changeListening({ audition: { atSec: sectionStartSec(), slot } });
   else editSong(setActiveSlot(song, slot));
 }
 
@@ -77,7 +90,7 @@ function withDetectedKeys(song: Song, { keys, tuningA4Hz, timeline }: DetectedKe
 export function setDetectedKeys(songId: string, detected: DetectedKeys) {
   const { id, keySource } = currentSong();
   if (id !== songId || keySource !== 'default') return false;
-  changeListening({ playingSlot: null });
+  changeListening({ audition: null });
   amendSong((song) => withDetectedKeys(song, detected));
   return true;
 }

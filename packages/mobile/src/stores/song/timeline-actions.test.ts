@@ -1,5 +1,4 @@
 import '../../locales/i18n';
-import { slotAt } from '@musical-eq/core';
 import fc from 'fast-check';
 import { showPlayhead } from '../../services/audio/frames';
 import { heardSlot } from '../listening/heard-state';
@@ -53,7 +52,7 @@ it('a new change acts at the playhead, and the list stays in order with one chan
     begin();
     for (const [time, slot, moveTo] of additions) {
       addAt(time, slot);
-      expect(slotAt(changes(), time)).toBe(slot);
+      expect(heardSlot()).toBe(slot);
       const count = changes().length;
       moveChange(changes()[0].atSec, moveTo);
       expect(changes()).toHaveLength(count);

@@ -24,7 +24,7 @@ export const setChangeSlot = (atSec: number, slot: number) =>
 
 /** Adds a change at the playhead, in place of one that is already there. */
 export function addChange(slot = heardSlot()) {
-  changeListening({ playingSlot: slot });
+  changeListening({ audition: null });
   setChangeSlot(onTrack(playheadSec()), slot);
 }
 

@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 import fc from 'fast-check';
 import { createAudioEngine } from '../../../dsp';
-import { CHANNELS, slotAt } from '../../../state';
+import { CHANNELS, harmonyAt } from '../../../state';
 import { anyShape, linear, logarithmic } from '../../../testing/states';
 
 /** Up to six static bands of any type and channel, of a size that people use. */
@@ -24,7 +24,7 @@ export const anyCurve = fc.array(
 function stretches(state, timeline, channels, rate) {
   const starts = [0, ...timeline.map(({ atSec }) => atSec)];
   return starts.map((atSec, i) => ({
-    slot: slotAt(timeline, atSec) ?? state.activeSlot,
+    slot: harmonyAt({ timeline, chords: [] }, atSec).slot ?? state.activeSlot,
     part: channels.map((samples) =>
       samples.subarray(atSec * rate, (starts[i + 1] ?? Infinity) * rate),
     ),
