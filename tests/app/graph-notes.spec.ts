@@ -9,11 +9,9 @@ const COMB = { type: 'harmonicBell', freqHz: 632, q: 0.1, inKeyGainDb: 8, outKey
 
 const expectScale = (app) => expect.poll(async () => (await app.saved()).scaleSlots[0].scale);
 
-test.beforeEach(async ({ app, graph, page }) => {
+test.beforeEach(async ({ app, graph }) => {
   await app.open({ state: stateWith([COMB], buildScale(9, 'minor')) });
-  await app.touch.tap(await graph.node());
   await graph.zoom();
-  await expect(page.getByTestId('tooth-tips')).toBeVisible();
 });
 
 /** The place on the plot for a gain at the leading note. */
@@ -22,19 +20,20 @@ const atLeadingNote = async (graph, db) => ({
   y: (await graph.at(0, 0.5)).y - db * (await graph.pointsPerDb()),
 });
 
-test('a pulled tooth sets its note’s amount, and a double tap resets it', async ({
+test('a tooth pulled by its middle selects its band and sets its amount, and a double tap resets it', async ({
   app,
   graph,
   page,
 }) => {
   const readout = page.getByTestId('readout');
-  await app.touch.down(await atLeadingNote(graph, -10));
-  await app.touch.move(await atLeadingNote(graph, -15));
+  await app.touch.down(await atLeadingNote(graph, -6));
+  await app.touch.move(await atLeadingNote(graph, -11));
   await expect(readout).toHaveText(/Every G♯.*7th.*out of key.*150% · −15\.0 dB here/);
-  await app.touch.move(await atLeadingNote(graph, -10.2));
+  await app.touch.move(await atLeadingNote(graph, -6.2));
   await expect(readout).toContainText('100%');
-  await app.touch.move(await atLeadingNote(graph, -0.2));
+  await app.touch.move(await atLeadingNote(graph, 3.8));
   await app.touch.up();
+  await expect(page.getByTestId('tooth-tips')).toBeVisible();
   await expectScale(app).toMatchObject({ noteAmounts: [1, 1, 1, 1, 1, 1, 1, 1, 0, 1, 1, 1] });
 
   await app.touch.doubleTap(await atLeadingNote(graph, 0));
@@ -46,13 +45,27 @@ test('a pulled tooth sets its note’s amount, and a double tap resets it', asyn
   await graph.expectBands().toMatchObject([COMB]);
 });
 
-test('a resting finger slows the pull', async ({ app, graph }) => {
-  const rest = await graph.at(0.15, 0.9);
-  await app.touch.drag(
-    [await atLeadingNote(graph, -10), rest],
-    [await atLeadingNote(graph, 0), rest],
-  );
-  await expectScale(app).toHaveProperty(['noteAmounts', G_SHARP], 0.9);
+test('two fingers pull two teeth, and a key pulls the tooth under the node', async ({
+  app,
+  graph,
+  page,
+}) => {
+  const perDb = await graph.pointsPerDb();
+  const teeth = [
+    await atLeadingNote(graph, -7),
+    { ...(await atLeadingNote(graph, 6)), x: await graph.xOf(440) },
+  ];
+  await app.touch.down(...teeth);
+  await app.touch.move([offset(teeth[0], 0, -5 * perDb), offset(teeth[1], 0, -4 * perDb)]);
+  await expect(page.getByTestId('readout')).toHaveText(/G♯ 50%.*A 150%/);
+  await app.touch.up();
+  const key = { ...(await centre(page.getByTestId('note-strip'))), x: await graph.xOf(659.3) };
+  await Promise.all([app.touch.down(key), app.touch.move(offset(key, 0, -6 * perDb), 1)]);
+  await app.touch.up();
+  await expectScale(app).toMatchObject({
+    noteAmounts: [1, 1, 1, 1, 1.75, 1, 1, 1, 0.5, 1.5, 1, 1],
+  });
+  await graph.expectBands().toMatchObject([COMB]);
 });
 
 test('a held key fills, then says what it did, with Undo', async ({ app, graph, page }) => {

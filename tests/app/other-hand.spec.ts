@@ -38,6 +38,36 @@ test('the other hand presses Bypass, Delta, A/B and Fine, and the drag goes on @
   await graph.expectBands().toMatchObject([{ gainDb: 0 }]);
 });
 
+test('Undo, Delete and Add under the other hand end the drag, and then act @tablet', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({ state: stateWith([{ freqHz: 100 }]) });
+  const perDb = await graph.pointsPerDb();
+  async function pressInDrag(...buttons) {
+    const node = await graph.node();
+    await app.touch.down(node);
+    await app.touch.move(offset(node, 0, -6 * perDb), 2);
+    for (const button of buttons) {
+      await expect(button).toBeEnabled();
+      await tapWithOtherHand(app, button);
+    }
+    await app.touch.move(offset(node, 0, -12 * perDb), 2);
+    await app.touch.up();
+  }
+  await pressInDrag(app.button('Undo'));
+  await graph.expectBands().toMatchObject([{ gainDb: 0 }]);
+  await expect(app.button('Redo')).toBeEnabled();
+
+  await pressInDrag(page.getByRole('button', { name: /^Delete/ }), app.button('Add band'));
+  await graph.expectBands().toMatchObject([{ gainDb: 0 }]);
+  for (const bands of [[], [{ freqHz: 100, gainDb: 6 }], [{ freqHz: 100, gainDb: 0 }]]) {
+    await app.button('Undo').tap();
+    await graph.expectBands().toMatchObject(bands);
+  }
+});
+
 for (const name of ['Bypass', 'Delta']) {
   test(`holding ${name} is momentary, and a tap or a key latches it`, async ({ app }) => {
     await app.open();

@@ -64,7 +64,7 @@ test('the graph’s stems rise at the held notes alone', async ({ app, graph, pa
   await expect.poll(risen).toEqual([true, true, false]);
 });
 
-test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, page }) => {
+test('Latch catches a held chord, and Store puts it in a slot', async ({ app, page }) => {
   await app.open({ state });
   const keys = await openKeys(app, page);
   await app.touch.down(await keys.at(/A minor chord/));
@@ -78,7 +78,7 @@ test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, p
   await app.touch.tap(await keys.at(/E minor chord/));
   await keys.expectHeld('B E G');
 
-  await keys.button('Keep the latched notes in a slot').tap();
+  await keys.button('Store the latched notes in a slot').tap();
   await keys.dialog.getByRole('button', { name: /^3 / }).tap();
   const kept = { slot: 2, label: 'Em', scale: buildScale(4, 'minorTriad') };
   await expect.poll(app.saved).toEqual({ ...state, scaleSlots: state.scaleSlots.with(2, kept) });
@@ -87,6 +87,31 @@ test('Latch catches a held chord, and Keep stores it in a slot', async ({ app, p
   await keys.expectHeld('');
   await app.button('Undo').first().tap();
   await expect.poll(app.saved).toEqual(state);
+});
+
+test('a slide or a roll changes the chord, and a latched one outlasts the zoom', async ({
+  app,
+  graph,
+  page,
+}) => {
+  await app.open({ state });
+  const keys = await openKeys(app, page);
+  const [c, d, e] = await Promise.all([/C major/, /D major/, /E minor/].map(keys.at));
+  await app.touch.down(c);
+  await app.touch.move(d);
+  await keys.expectHeld('A D F♯');
+  await app.touch.down(e);
+  await keys.expectHeld('B E G');
+  await app.touch.up();
+
+  await keys.button('Latch').tap();
+  await app.touch.down(d);
+  await app.touch.down(c);
+  await app.touch.up();
+  await graph.zoom();
+  expect(await graph.drawnDb(440)).toBeLessThan(0);
+  await graph.zoom();
+  await keys.expectHeld('C E G');
 });
 
 test('a press with no touch latches, as from a screen reader @tablet', async ({ app, page }) => {

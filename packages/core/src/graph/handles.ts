@@ -49,7 +49,7 @@ export function visibleHandles(plot: Plot, bands: Band[], selectedIndex: number 
   return handles.filter(({ x }) => x > -overhang && x < plot.width + overhang);
 }
 
-/** The selected band is drawn on top, so it wins unless another is this much nearer. */
+/** The selected band is drawn on top, so it wins over one that it overlaps unless that is this much nearer. */
 const SELECTED_ADVANTAGE = 10;
 
 export function handleNear(
@@ -58,10 +58,15 @@ export function handleNear(
   selectedIndex: number | null,
   reach = REACH,
 ): Handle | null {
-  const cost = (handle: Handle) =>
-    distance(handle, point) - (handle.band.index === selectedIndex ? SELECTED_ADVANTAGE : 0);
-  const inReach = handles.filter((handle) => distance(handle, point) <= reach);
-  return inReach.sort((a, b) => cost(a) - cost(b))[0] ?? null;
+  const away = (handle: Handle) => distance(handle, point);
+  const inReach = handles.filter((each) => away(each) <= reach).sort((a, b) => away(a) - away(b));
+  const nearest = inReach.at(0);
+  if (!nearest) return null;
+  const covers = (handle: Handle) =>
+    handle.band.index === selectedIndex &&
+    distance(handle, nearest) < 2 * NODE_RADIUS &&
+    away(handle) < away(nearest) + SELECTED_ADVANTAGE;
+  return inReach.find(covers) ?? nearest;
 }
 
 /** The nodes that overlap a node, itself included, in the order of their bands. */

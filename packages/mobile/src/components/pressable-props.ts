@@ -1,4 +1,5 @@
-import type { ViewProps } from 'react-native';
+import type { Ref } from 'react';
+import type { View, ViewProps } from 'react-native';
 
 /** Where in the window a finger or the mouse was, and when. */
 export interface Contact {
@@ -8,6 +9,7 @@ export interface Contact {
 }
 
 export interface PressableProps extends Omit<ViewProps, 'hitSlop'> {
+  ref?: Ref<View>;
   disabled?: boolean;
   onPress?: () => void;
   /** Every press has these two, and so has a touch that is cancelled. A key has no `contact`. */

@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import type { RefObject } from 'react';
+import { Platform, type View } from 'react-native';
 import { create } from 'zustand';
 import { Pressable } from './pressable';
 import type { Contact } from './pressable-props';
@@ -7,10 +8,15 @@ import type { Contact } from './pressable-props';
 const DOUBLE_TAP = { ms: 400, radius: 40 };
 /** A slow device may take this long to show what a tap asked for. */
 const RESPONSE_MS = 1000;
+const WATCHED_FRAMES = 20;
+/** A touch this far outside a button may still have pressed it. */
+const EDGE = 4;
+
+type Button = RefObject<View | null>;
 
 const useShield = create<{ at: Contact | null }>(() => ({ at: null }));
 let touch: Contact | undefined;
-let lastTap: { contact: Contact; button?: object; seenAtMs: number } | null = null;
+let lastTap: { contact: Contact; button?: Button; seenAtMs: number } | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 function lowerAfter(ms: number) {
@@ -24,17 +30,32 @@ export function notePressIn(contact?: Contact) {
   lastTap = null;
 }
 
-/** Every button reports its taps. `button` is anything that stands for it. */
-export function noteTap(button?: object) {
-  lastTap = touch ? { contact: touch, button, seenAtMs: Date.now() } : null;
+function hasLeft(button: Button, { x, y }: Contact): boolean {
+  const box = button.current?.getBoundingClientRect();
+  return (
+    !!box &&
+    (x < box.left - EDGE || x > box.right + EDGE || y < box.top - EDGE || y > box.bottom + EDGE)
+  );
+}
+
+/** Every button reports its taps, and is then watched in case the tap moves it. */
+export function noteTap(button?: Button) {
+  const tap = touch ? { contact: touch, button, seenAtMs: Date.now() } : null;
+  lastTap = tap;
   touch = undefined;
+  function watch(framesLeft: number) {
+    if (!button || !tap || tap !== lastTap) return;
+    if (hasLeft(button, tap.contact)) shieldLastTap();
+    else if (framesLeft > 0) requestAnimationFrame(() => watch(framesLeft - 1));
+  }
+  requestAnimationFrame(() => watch(WATCHED_FRAMES));
 }
 
 /**
  * Covers the place of the last tap for a moment, because something else is there now. With a
  * `button`, only if the tap was on that one.
  */
-export function shieldLastTap(button?: object) {
+export function shieldLastTap(button?: Button) {
   if (!lastTap || Date.now() - lastTap.seenAtMs > RESPONSE_MS) return;
   if (button && button !== lastTap.button) return;
   useShield.setState({ at: lastTap.contact });

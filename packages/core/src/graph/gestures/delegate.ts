@@ -6,6 +6,13 @@ import type { Selection } from '../selection';
 import type { SnapMode } from '../snap';
 import type { Viewport } from '../viewport';
 
+/** A name or a message on the plot, by its centre. It takes taps, and all other gestures pass through. */
+export interface TapArea extends Point {
+  width: number;
+  height: number;
+  onTap?: () => void;
+}
+
 export interface GraphScene {
   plot: Plot;
   bands: Band[];
@@ -19,6 +26,8 @@ export interface GraphScene {
   fine: boolean;
   /** The Select tool is on. */
   selecting: boolean;
+  /** The one on top comes first. */
+  tapAreas: TapArea[];
 }
 
 /** What is under one finger, for the halo and the readout. */
@@ -38,6 +47,8 @@ export type Cancel = () => void;
 /** What the gestures read from the app, and what they can do to it. */
 export interface GraphDelegate {
   scene(): GraphScene;
+  /** Whether this touch landed together with one on a button that lies over the plot. */
+  isPaired(): boolean;
   select(selection: Selection): void;
   /** Adds and selects a band. Gives its index, or null when there is no room. */
   add(freqHz: number): number | null;

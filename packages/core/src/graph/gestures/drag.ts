@@ -4,22 +4,16 @@ import { distance, pointsPerOctave, type Point } from '../plot';
 import { withPrimary } from '../selection';
 import { panView } from '../viewport';
 import { trackHandle, type DragTrack } from './handle-track';
-import type { Stage } from './stages';
+import { joinsDrag, targetAt } from './intent';
+import { RESTING, START_OVER, type Stage } from './stages';
 import { FINE_SPEED, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
-import { gripOn, targetAt, type Target } from './target';
+import { gripOn, subjectOf, type Grab } from './target';
 import { trackTooth } from './tooth-track';
-import { resting, twoFingers } from './two-fingers';
 
 /** A finger that has come to rest on a handle carries it once it moves this far. */
 export const DRAG_SLOP = 4;
 const EDGE_ZONE = 36;
 const EDGE_POINTS_PER_MS = 0.45;
-
-/** A target, and where a finger landed on it. */
-export interface Grab {
-  origin: Finger;
-  target: Target;
-}
 
 interface Hold extends Grab {
   track: DragTrack;
@@ -31,15 +25,10 @@ interface Hold extends Grab {
 
 /**
  * Each finger drags what it grabbed, all as one undo step. A finger that holds nothing makes the
- * others slow. `formerSelection` comes back if the touch turns out to be half of a pinch.
+ * others slow.
  */
-export function dragging(
-  delegate: GraphDelegate,
-  grabs: Grab[],
-  fingers: Finger[],
-  formerSelection = delegate.scene().selection,
-): Stage {
-  const { abSide } = delegate.scene();
+export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger[]): Stage {
+  const { abSide, selection: formerSelection } = delegate.scene();
   const holds = new Map<number, Hold>();
   let fingerCount = fingers.length;
 
@@ -47,9 +36,11 @@ export function dragging(
   /** While the other hand plays the other half of A/B, the drag waits. */
   const isPaused = () => delegate.scene().abSide !== abSide;
 
+  const heldTargets = () => [...holds.values()].map(({ target }) => target);
+
   function grab({ origin, target }: Grab, isAlone: boolean) {
     const { index } = target.band;
-    if ([...holds.values()].some((hold) => hold.target.band.index === index)) return;
+    if (heldTargets().map(subjectOf).includes(subjectOf(target))) return;
     for (const { track } of holds.values()) track.dropFollower?.(index);
     const { bands, selection } = delegate.scene();
     const followers = isAlone && target.kind === 'node' ? followersOf(index, bands, selection) : [];
@@ -65,11 +56,11 @@ export function dragging(
     if (finger.x === hold.finger.x && finger.y === hold.finger.y) return;
     const { plot, selection } = delegate.scene();
     hold.finger = finger;
-    hold.track.follow(finger, plot, isPaused() ? 0 : speed());
-    if (isPaused()) return;
+    if (isPaused()) return hold.track.follow(finger, plot, 0);
     const wasStill = hold.farthest < hold.slop;
     hold.farthest = Math.max(hold.farthest, distance(finger, hold.origin));
     if (hold.farthest < hold.slop) return;
+    hold.track.follow(finger, plot, speed());
     if (wasStill) delegate.select(withPrimary(selection, hold.target.band.index));
     hold.track.apply();
   }
@@ -126,18 +117,19 @@ export function dragging(
   return {
     move,
     down(touching) {
-      if (takeBackIfUnmoved()) return twoFingers(delegate, touching);
+      if (takeBackIfUnmoved()) return START_OVER;
       canTakeBack = false;
       fingerCount = touching.length;
       const origin = touching[touching.length - 1];
       const target = targetAt(delegate.scene(), origin);
-      if (target?.kind === 'node' && !isPaused()) grab({ origin, target }, false);
+      if (target && joinsDrag(target, heldTargets()) && !isPaused())
+        grab({ origin, target }, false);
       show();
       return undefined;
     },
     up(id, left) {
       holds.delete(id);
-      if (holds.size === 0) return resting(delegate);
+      if (holds.size === 0) return RESTING;
       fingerCount = left.length;
       show();
       return undefined;

@@ -1,9 +1,9 @@
-import { onEmpty } from './empty-touch';
-import { onTarget } from './target-touch';
-import { runStages } from './stages';
 import type { GraphDelegate, TouchInput } from './delegate';
+import { onPlot } from './plot-touch';
+import { runStages } from './stages';
 import { onKey, onOverview } from './strip-touch';
 import { createTaps } from './taps';
+import { twoFingers } from './two-fingers';
 
 /**
  * Every touch gesture of the graph, in the plot's coordinates. The overview above the plot and the
@@ -11,12 +11,11 @@ import { createTaps } from './taps';
  */
 export function createGraphTouch(delegate: GraphDelegate): TouchInput {
   const taps = createTaps(delegate);
-  return runStages((origin, enter) => {
+  return runStages((fingers, enter) => {
+    if (fingers.length > 1) return twoFingers(delegate, fingers);
+    const [origin] = fingers;
     if (origin.y < 0) return onOverview(delegate, origin);
     if (origin.y > delegate.scene().plot.height) return onKey(delegate, origin, enter);
-    const target = taps.target(origin);
-    return target
-      ? onTarget(delegate, taps, target, origin)
-      : onEmpty(delegate, taps, origin, enter);
+    return onPlot(delegate, taps, origin);
   });
 }

@@ -1,10 +1,9 @@
 import { NODE_RADIUS } from '../handles';
 import { distance, type Point } from '../plot';
 import { selectionOf } from '../selection';
-import { ENDED, type Stage } from './stages';
+import { ENDED, START_OVER, type Stage } from './stages';
 import type { GraphDelegate } from './delegate';
 import { handlesOf } from './target';
-import { twoFingers } from './two-fingers';
 
 /** The path keeps a point each time the finger has gone this far. */
 const SPACING = 6;
@@ -61,9 +60,9 @@ export function lassoing(delegate: GraphDelegate, origin: Point, finger: Point):
   move([finger]);
   return {
     move,
-    down(fingers) {
+    down() {
       delegate.select(former);
-      return twoFingers(delegate, fingers);
+      return START_OVER;
     },
     up: () => ENDED,
     cancel: () => delegate.select(former),

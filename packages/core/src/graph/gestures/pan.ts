@@ -1,7 +1,6 @@
 import { pointsPerOctave, type Point } from '../plot';
 import { panView } from '../viewport';
-import { ENDED, type Stage } from './stages';
-import { twoFingers } from './two-fingers';
+import { ENDED, START_OVER, type Stage } from './stages';
 import type { GraphDelegate } from './delegate';
 
 /** One finger slides the frequency axis. */
@@ -10,5 +9,5 @@ export function panning(delegate: GraphDelegate, origin: Point, finger: Point): 
   const move = ([{ x }]: Point[]) =>
     void delegate.setViewport(panView(plot.viewport, (origin.x - x) / pointsPerOctave(plot)));
   move([finger]);
-  return { move, down: (fingers) => twoFingers(delegate, fingers), up: () => ENDED };
+  return { move, down: () => START_OVER, up: () => ENDED };
 }

@@ -1,29 +1,17 @@
 import { widened } from '../band-axes';
-import { handleNear, handleOf, REACH, type Handle } from '../handles';
+import { handleOf, type Handle } from '../handles';
 import { distance, octaveAt, type Point } from '../plot';
 import { withPrimary } from '../selection';
 import { viewAround } from '../viewport';
 import { ENDED, type Stage } from './stages';
 import { FINE_SPEED, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
-import { gripOn, handlesOf } from './target';
+import { midpoint } from './intent';
+import { gripOn } from './target';
 
 /** Q spans a ratio of 300 and a pinch about 4, so the band widens faster than the fingers. */
 const WIDTH_EXPONENT = 1.5;
 
-export const midpoint = ([a, b]: Point[]): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 export const spread = ([a, b]: Point[]): number => Math.max(TAP_SLOP, distance(a, b));
-
-/** The handle that a pinch belongs to: one under either finger, or near their midpoint. */
-function pinchedHandle(delegate: GraphDelegate, fingers: Point[]): Handle | null {
-  const handles = handlesOf(delegate.scene());
-  const { primary } = delegate.scene().selection;
-  const found = [
-    handleNear(handles, fingers[0], primary),
-    handleNear(handles, fingers[1], primary),
-    handleNear(handles, midpoint(fingers), primary, 1.5 * REACH),
-  ].filter((handle) => handle !== null);
-  return found.find(({ band }) => band.index === primary) ?? found[0] ?? null;
-}
 
 function widening(delegate: GraphDelegate, { band }: Handle, start: Point[]): Stage {
   const { plot, selection, abSide } = delegate.scene();
@@ -59,9 +47,8 @@ function zooming(delegate: GraphDelegate, start: Point[]): Stage {
   };
 }
 
-/** Two fingers change a band's width if they are on or around its node, and else the zoom. */
-export function pinching(delegate: GraphDelegate, start: Finger[]): Stage {
-  const handle = pinchedHandle(delegate, start);
+/** Two fingers change the width of a handle's band, or with no handle the zoom. */
+export function pinching(delegate: GraphDelegate, handle: Handle | null, start: Finger[]): Stage {
   delegate.beginEdit();
   return {
     ...(handle ? widening(delegate, handle, start) : zooming(delegate, start)),

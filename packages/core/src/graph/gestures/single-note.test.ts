@@ -89,7 +89,39 @@ describe('pulling a tooth', () => {
     expect(graph.state.scaleSlots[0].scale.noteAmounts).toBeUndefined();
   });
 
-  it('needs a zoomed view, and a selected harmonic band that is on', () => {
+  it.each([25, 50, 80])('works %d points under its tip, and selects its band', (under) => {
+    const graph = zoomed([COMB, { ...COMB, freqHz: 60, q: 2 }]);
+    const { x, y } = graph.tip(C5);
+    graph.selection = selectionOf([]);
+    graph.down({ x: x + 5, y: y + under });
+    graph.slide(0, -50);
+    graph.up();
+    expect(graph).toMatchObject({ selection: { primary: 0 }, undoSteps: 1 });
+    expect([graph.tip(C5).y, graph.state.bands.length]).toEqual([expect.closeTo(y - 50, -0.5), 2]);
+  });
+
+  it.each([0, 900])('works with two fingers, the second %d ms later', (lateMs) => {
+    const graph = zoomed();
+    const [high, low] = [graph.tip(C5), graph.tip(63)];
+    graph.down(high);
+    if (lateMs) graph.slide(0, -20);
+    graph.wait(lateMs);
+    graph.down(low, 1);
+    graph.slideAll([0, lateMs ? -20 : -40], [0, 30]);
+    expect([graph.tip(C5).y - high.y, graph.tip(63).y - low.y].map(Math.round)).toEqual([-40, 30]);
+  });
+
+  it('works from its key, for a tooth that a node hides', () => {
+    const graph = zoomed([{ ...COMB, inKeyGainDb: 1 }]);
+    const before = graph.state.bands;
+    graph.down({ x: graph.at().x, y: 540 });
+    graph.slide(0, -24);
+    graph.wait(900);
+    graph.up();
+    expect([graph.amount(A4), graph.state.bands, graph.undoSteps]).toEqual([2, before, 1]);
+  });
+
+  it('needs a zoomed view, and a harmonic band that is on', () => {
     const wide = zoomed();
     wide.plot = { ...wide.plot, width: 2000, viewport: FULL_VIEW };
     const graphs = [wide, zoomed([{}, COMB]), zoomed([{ ...COMB, enabled: false }])];
@@ -110,5 +142,12 @@ describe('holding a key', () => {
   }
 
   it('edits the slot that was heard when it began', () => expect(hold(700)).toEqual([true, false]));
+  it('does nothing to the scale where keys are narrow', () => {
+    const graph = fakeGraph(stateWith([COMB]));
+    graph.down({ x: 400, y: 540 });
+    graph.wait(900);
+    graph.up();
+    expect(graph.undoSteps).toBe(0);
+  });
   it('is not what a slow tap does', () => expect(hold(500)).toEqual([false, false]));
 });

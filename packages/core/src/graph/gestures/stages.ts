@@ -22,8 +22,16 @@ export type EnterStage = (next: Stage) => void;
 /** The gesture is over; fingers that are still down do nothing. */
 export const ENDED: Stage = {};
 
+/** Reads the fingers that are down as a new gesture, from where they are now. */
+export const START_OVER: Stage = {};
+
+/** The fingers that are still down hold nothing, but a second may begin a gesture with the first. */
+export const RESTING: Stage = {
+  down: (fingers) => (fingers.length === 2 ? START_OVER : undefined),
+};
+
 /** Follows the fingers on a surface through the stages that begin with `first`. */
-export function runStages(first: (finger: Finger, enter: EnterStage) => Stage): TouchInput {
+export function runStages(first: (fingers: Finger[], enter: EnterStage) => Stage): TouchInput {
   const fingers = new Map<number, Finger>();
   let stage = ENDED;
 
@@ -31,7 +39,7 @@ export function runStages(first: (finger: Finger, enter: EnterStage) => Stage): 
   function enter(next: Stage | undefined) {
     if (!next) return;
     const left = stage;
-    stage = next;
+    stage = next === START_OVER ? first(touching(), enter) : next;
     left.leave?.();
   }
   function cancel() {
@@ -47,7 +55,7 @@ export function runStages(first: (finger: Finger, enter: EnterStage) => Stage): 
       if (changed.some(known)) cancel();
       for (const finger of changed) {
         fingers.set(finger.id, finger);
-        enter(fingers.size === 1 ? first(finger, enter) : stage.down?.(touching()));
+        enter(fingers.size === 1 ? START_OVER : stage.down?.(touching()));
       }
     },
     move(changed) {

@@ -3,13 +3,13 @@ import { LIMITS } from '../../state/limits';
 import { distance, hzAt, keyWidth, type Point } from '../plot';
 import { snapHz } from '../snap';
 import { FULL_VIEW, MIN_KEY_WIDTH, panView, viewAround } from '../viewport';
-import { panning } from './pan';
-import { ENDED, type EnterStage, type Stage } from './stages';
-import { KEY_HOLD_MS, TAP_SLOP, type GraphDelegate } from './delegate';
-import { twoFingers } from './two-fingers';
+import { toothOfKey } from './intent';
+import { ENDED, START_OVER, type EnterStage, type Stage } from './stages';
+import { KEY_HOLD_MS, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
+import { beginStroke } from './stroke';
 
 /** The note strip, which shares the plot's frequency axis. */
-export function onKey(delegate: GraphDelegate, origin: Point, enter: EnterStage): Stage {
+export function onKey(delegate: GraphDelegate, origin: Finger, enter: EnterStage): Stage {
   const { plot, scale, slot, bands, selection } = delegate.scene();
   const keysAreWide = keyWidth(plot) >= MIN_KEY_WIDTH;
   const noteHz = snapHz(hzAt(plot, origin.x), 'notes', scale, LIMITS.freqHz);
@@ -21,10 +21,15 @@ export function onKey(delegate: GraphDelegate, origin: Point, enter: EnterStage)
   };
   const stopHold = keysAreWide ? delegate.after(KEY_HOLD_MS, toggle) : undefined;
   if (keysAreWide) delegate.showHeldKey(midi);
+  const tooth = toothOfKey(delegate.scene(), origin);
+  const sliding = {
+    move: ([finger]: Finger[]) => beginStroke(delegate, tooth, origin, finger),
+    down: () => START_OVER,
+  };
   return {
-    move: ([finger]) =>
-      distance(finger, origin) < TAP_SLOP ? undefined : panning(delegate, origin, finger),
-    down: (fingers) => twoFingers(delegate, fingers),
+    move: (fingers) =>
+      distance(fingers[0], origin) < TAP_SLOP ? undefined : (sliding.move(fingers) ?? sliding),
+    down: () => START_OVER,
     up() {
       if (!keysAreWide) delegate.zoomIn(origin.x);
       else if (band) delegate.edit({ [band.index]: { freqHz: noteHz } });
@@ -48,6 +53,6 @@ export function onOverview(delegate: GraphDelegate, origin: Point): Stage {
   delegate.setViewport(grabbed);
   return {
     move: ([{ x }]) => void delegate.setViewport(panView(grabbed, octaves(x - origin.x))),
-    down: (fingers) => twoFingers(delegate, fingers),
+    down: () => START_OVER,
   };
 }

@@ -1,29 +1,33 @@
 import { pitchClassOf } from '../../music/pitch';
 import { resetHandle } from '../band-axes';
 import { handleNear, overlapping, type Handle } from '../handles';
-import { distance, type Point } from '../plot';
-import { selectionOf, toggleSelected } from '../selection';
+import { distance, hzAt, type Point } from '../plot';
+import { selectedAmong, selectionOf, toggleSelected, withPrimary } from '../selection';
+import { snapHz } from '../snap';
+import { viewRangeHz } from '../viewport';
 import { type Cancel, type GraphDelegate } from './delegate';
-import { handlesOf, targetAt, type Target } from './target';
+import { tapIntent, targetAt } from './intent';
+import { handlesOf, type Target } from './target';
 
 const DOUBLE_TAP_MS = 350;
-const SAME_SPOT = 12;
+/** Two taps at one place may land this far apart. */
+const SAME_SPOT = 24;
 
 export type Taps = ReturnType<typeof createTaps>;
 
 const idOf = (target: Target) =>
   `${target.band.index} ${target.kind === 'tooth' ? target.midi : target.kind}`;
 
-/** Decides which target a finger means, and what a tap on it does, from the taps before it. */
+/** Carries out taps, and remembers what the next touch needs to know of them. */
 export function createTaps(delegate: GraphDelegate) {
   /** Where taps are cycling through a pile of nodes. Its members are looked up at each tap. */
   let pileSpot: Point | null = null;
   let justTappedId: string | null = null;
-  let justTappedEmptyAt: Point | null = null;
+  let justTappedEmpty: { at: Point; added: number | null } | null = null;
   let stopTimer: Cancel | undefined;
 
   const earlierSpot = (point: Point) =>
-    pileSpot && distance(point, pileSpot) <= SAME_SPOT ? pileSpot : null;
+    pileSpot && distance(point, pileSpot) <= SAME_SPOT / 2 ? pileSpot : null;
 
   /** The node nearest to a point, with those that overlap it. */
   function pileAt(point: Point): Handle[] {
@@ -34,7 +38,7 @@ export function createTaps(delegate: GraphDelegate) {
 
   function forget() {
     stopTimer?.();
-    pileSpot = justTappedId = justTappedEmptyAt = null;
+    pileSpot = justTappedId = justTappedEmpty = null;
   }
 
   /** The node that taps chose from a pile is the one that a finger on that spot grabs. */
@@ -52,7 +56,7 @@ export function createTaps(delegate: GraphDelegate) {
     else delegate.edit({ [tapped.band.index]: resetHandle(tapped.band, tapped.kind) });
   }
 
-  function tap(tapped: Target, point: Point) {
+  function tapTarget(tapped: Target, point: Point) {
     const { selection, selecting } = delegate.scene();
     const { index } = tapped.band;
     const isNode = tapped.kind === 'node';
@@ -70,21 +74,47 @@ export function createTaps(delegate: GraphDelegate) {
     } else if (twice) {
       reset(tapped);
     } else {
-      if (isNode) delegate.select(selectionOf([index]));
+      delegate.select(isNode ? selectionOf([index]) : withPrimary(selection, index));
       justTappedId = idOf(tapped);
       stopTimer = delegate.after(DOUBLE_TAP_MS, forget);
     }
   }
 
-  /** A double tap on the empty graph acts once, so that it adds one band and not a pile. */
-  function tapEmpty(point: Point, act: () => void) {
-    const twice = justTappedEmptyAt && distance(point, justTappedEmptyAt) <= SAME_SPOT;
+  const repeatsEmptyTap = (point: Point) =>
+    justTappedEmpty !== null && distance(point, justTappedEmpty.at) <= SAME_SPOT;
+
+  /** Ends a selection of several, or else adds a band if the tap can mean nothing else. */
+  function tapEmpty(point: Point, isClear: boolean) {
+    const { plot, bands, selection, selecting, snap, scale } = delegate.scene();
+    const freqHz = snapHz(hzAt(plot, point.x), snap, scale, viewRangeHz(plot.viewport));
+    const deselects = selecting || selectedAmong(bands, selection).length > 1;
+    if (deselects) delegate.select(selectionOf([]));
+    return !deselects && isClear ? delegate.add(freqHz) : null;
+  }
+
+  function tap(point: Point, landedOn: Target | null) {
+    if (delegate.isPaired()) return delegate.toggleZoom(point.x);
+    const intent = tapIntent(delegate.scene(), point, landedOn);
+    if (intent.kind === 'target') return tapTarget(intent.target, point);
     forget();
-    if (twice) return;
-    act();
-    justTappedEmptyAt = point;
+    if (intent.kind === 'area') intent.area.onTap?.();
+    const added = intent.kind === 'area' ? null : tapEmpty(point, intent.kind === 'empty');
+    justTappedEmpty = { at: point, added };
     stopTimer = delegate.after(DOUBLE_TAP_MS, forget);
   }
 
-  return { target, tap, tapEmpty, forget };
+  /**
+   * What a finger that lands here holds, and what its tap does. The second touch of a double tap on
+   * the empty graph adds nothing more, and holds the band that the first one added.
+   */
+  function land(point: Point): { target: Target | null; tap?: () => void } {
+    if (repeatsEmptyTap(point)) {
+      const nodes = handlesOf(delegate.scene());
+      return { target: nodes.find(({ band }) => band.index === justTappedEmpty?.added) ?? null };
+    }
+    const landedOn = target(point);
+    return { target: landedOn, tap: () => tap(point, landedOn) };
+  }
+
+  return { land, forget };
 }

@@ -1,13 +1,12 @@
 import { clamp, clampTo, roundTo } from '../../math';
 import { pitchClassOf } from '../../music/pitch';
 import { noteAmount } from '../../music/scales';
-import { isHarmonic } from '../../state/band-traits';
 import { NOTE_AMOUNT_RANGE } from '../../state/limits';
-import { bandsOnCurve } from '../curve-height';
 import { pointsPerDb, type Point } from '../plot';
-import { fullNoteGainDb, type Tooth } from '../teeth';
+import type { Tooth } from '../teeth';
 import type { DragTrack } from './handle-track';
 import type { GraphDelegate } from './delegate';
+import { tipDbAt } from './whole-teeth';
 
 /** However short the tooth, 100% takes a pull of this many points. */
 const MIN_PULL = 24;
@@ -15,18 +14,13 @@ const DETENTS = [0, 1];
 /** A detent catches the tip from this many points away, within limits on the amount. */
 const DETENT_REACH = { points: 4, min: 0.03, max: 0.12 };
 
-/** Pulls a tooth's tip, which sets its note's amount in the slot that was heard at the grab. */
-export function trackTooth(
-  delegate: GraphDelegate,
-  { band, midi }: Tooth,
-  origin: Point,
-): DragTrack {
-  const { plot, bands, scale, slot } = delegate.scene();
-  const pitchClass = pitchClassOf(midi);
-  // The amount acts on every harmonic band, so all of them move the tip.
-  const fullDb = bandsOnCurve(bands, band.channel)
-    .filter(({ type }) => isHarmonic(type))
-    .reduce((sum, each) => sum + fullNoteGainDb(each, scale, midi), 0);
+/** Pulls a tooth, which sets its note's amount in the slot that was heard at the grab. */
+export function trackTooth(delegate: GraphDelegate, tooth: Tooth, origin: Point): DragTrack {
+  const scene = delegate.scene();
+  const { plot, scale, slot } = scene;
+  const pitchClass = pitchClassOf(tooth.midi);
+  // Fixed at the grab, so a change of chord doesn't change what the finger does.
+  const fullDb = tipDbAt(scene, tooth, 1) - tipDbAt(scene, tooth, 0);
   const pull = Math.max(MIN_PULL, Math.abs(fullDb) * pointsPerDb(plot));
   const amountPerPoint = (fullDb < 0 ? -1 : 1) / pull;
   const fullReach = clamp(DETENT_REACH.points / pull, DETENT_REACH.min, DETENT_REACH.max);

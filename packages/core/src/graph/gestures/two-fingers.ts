@@ -1,39 +1,23 @@
 import { distance, type Point } from '../plot';
-import { dragging, type Grab } from './drag';
-import { ENDED, type Stage } from './stages';
-import { midpoint, pinching, spread } from './pinch';
 import { TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
-import { isUpright, targetAt } from './target';
+import { dragging } from './drag';
+import { grabsAt, midpoint, pairReader, type PairIntent } from './intent';
+import { pinching, spread } from './pinch';
+import { ENDED, RESTING, type Stage } from './stages';
 
 const TAP_MS = 500;
 /** Two fingers that land and lift in one quick move slide further than one, and still mean a tap. */
 const QUICK_MS = 250;
 const QUICK_SLOP = 20;
-/** A finger rests if it has gone less than this share of the other's way. */
-const RESTING_SHARE = 1 / 3;
-/** One finger of a pinch may start this much later than the other. */
+/** One finger may start this much later than the other. Until then the first reading can change. */
 const LATE_START_MS = 300;
-
-/** The fingers that are still down hold nothing, but one more may begin a gesture with them. */
-export const resting = (delegate: GraphDelegate): Stage => ({
-  down: (fingers) => (fingers.length === 2 ? twoFingers(delegate, fingers) : undefined),
-});
-
-function grabsOf(delegate: GraphDelegate, fingers: Finger[]): Grab[] {
-  return fingers.flatMap((origin) => {
-    const target = targetAt(delegate.scene(), origin);
-    return target ? [{ origin, target }] : [];
-  });
-}
-
-const onHandles = (grabs: Grab[]) => grabs.filter(({ target }) => target.kind !== 'tooth');
 
 /** One finger of a two-finger tap has lifted. If the other follows soon, the zoom toggles. */
 function lastFinger(delegate: GraphDelegate, from: Point, x: number): Stage {
   let quick = true;
   return {
-    ...resting(delegate),
-    move: ([finger]) => (distance(finger, from) < QUICK_SLOP ? undefined : resting(delegate)),
+    ...RESTING,
+    move: ([finger]) => (distance(finger, from) < QUICK_SLOP ? undefined : RESTING),
     up() {
       if (quick) delegate.toggleZoom(x);
       return ENDED;
@@ -43,20 +27,17 @@ function lastFinger(delegate: GraphDelegate, from: Point, x: number): Stage {
 }
 
 /**
- * Two fingers are down, and what they do first says what they mean:
- * - lift: a tap, which toggles the zoom;
- * - move, from two bands' handles: each drags its own;
- * - one moves from a handle or tooth while the other rests: a fine drag;
- * - anything else: a pinch.
- * The chosen gesture runs inside this stage for as long as it may have to be taken back.
+ * Two fingers are down. If they lift at once it is a tap, which toggles the zoom. What their moves
+ * mean runs inside this stage, so that it can be taken back.
  */
 export function twoFingers(delegate: GraphDelegate, start: Finger[]): Stage {
   const { plot, selection } = delegate.scene();
-  const grabs = grabsOf(delegate, start);
-  const onTwoBands = new Set(onHandles(grabs).map(({ target }) => target.band.index)).size === 2;
+  const read = pairReader(delegate.scene(), start);
+  let intent: PairIntent | null = null;
   let gesture: Stage | undefined;
-  /** Which of `start` rests in a fine drag, for as long as it may still begin a pinch. */
-  let restingIndex: number | null = null;
+  let isSettled = false;
+  /** The fingers' joint travel at the last reading. A way back tells nothing new. */
+  let travelRead = 0;
   let farthest = 0;
   /** How far the fingers may have moved if lifting them is to count as a tap. */
   let slop = QUICK_SLOP;
@@ -65,23 +46,22 @@ export function twoFingers(delegate: GraphDelegate, start: Finger[]): Stage {
     delegate.after(TAP_MS, () => (slop = 0)),
   ];
 
-  function choose(fingers: Finger[], distances: number[]): Stage {
-    if (onTwoBands) return dragging(delegate, grabs, start);
-    const [moving, other] = distances[0] >= distances[1] ? [0, 1] : [1, 0];
-    const grab = grabs.find(({ origin }) => origin === start[moving]);
-    const rests = distances[other] < Math.min(TAP_SLOP, RESTING_SHARE * distances[moving]);
-    const pulls = grab?.target.kind !== 'tooth' || isUpright(start[moving], fingers[moving]);
-    if (!grab || !rests || !pulls) return pinching(delegate, start);
-    restingIndex = other;
-    timers.push(delegate.after(LATE_START_MS, () => (restingIndex = null)));
-    return dragging(delegate, [grab], start);
+  function follow(next: PairIntent | null) {
+    if (next === intent) return;
+    if (intent) takeBack();
+    else timers.push(delegate.after(LATE_START_MS, () => (isSettled = true)));
+    intent = next;
+    if (!next) return;
+    gesture =
+      next.kind === 'drag'
+        ? dragging(delegate, next.grabs, start)
+        : pinching(delegate, next.handle, start);
   }
 
   function takeBack() {
     if (gesture) delegate.revertEdit();
     gesture?.leave?.();
     gesture = undefined;
-    restingIndex = null;
     delegate.select(selection);
     delegate.setViewport(plot.viewport);
   }
@@ -95,18 +75,18 @@ export function twoFingers(delegate: GraphDelegate, start: Finger[]): Stage {
   }
 
   function dragEach(fingers: Finger[]) {
-    const held = onHandles(grabsOf(delegate, fingers));
-    return held.length > 0 ? dragging(delegate, held, fingers) : resting(delegate);
+    const held = grabsAt(delegate.scene(), fingers).filter(({ target }) => target.kind !== 'tooth');
+    return held.length > 0 ? dragging(delegate, held, fingers) : RESTING;
   }
 
   return {
     move(fingers) {
       const distances = start.map((from, at) => distance(from, fingers[at]));
-      if (restingIndex !== null && distances[restingIndex] >= TAP_SLOP) {
-        takeBack();
-        gesture = pinching(delegate, start);
+      const travel = distances[0] + distances[1];
+      if (!(isSettled && intent) && Math.max(...distances) >= TAP_SLOP && travel > travelRead) {
+        travelRead = travel;
+        follow(read(fingers));
       }
-      if (Math.max(...distances) >= TAP_SLOP) gesture ??= choose(fingers, distances);
       const spreading = gesture ? Math.abs(spread(fingers) - spread(start)) : 0;
       farthest = Math.max(farthest, ...distances, spreading);
       return gesture?.move?.(fingers);

@@ -16,6 +16,8 @@ export function fakeGraph(state, scene = {}) {
     abSide: 'A',
     snap: 'off',
     fine: false,
+    tapAreas: [],
+    paired: false,
     ...scene,
     openEdits: 0,
     undoSteps: 0,
@@ -51,6 +53,7 @@ export function fakeGraph(state, scene = {}) {
       scale: activeScale(graph.state),
       slot: graph.state.activeSlot,
     }),
+    isPaired: () => graph.paired,
     select: (selection) => (graph.selection = selection),
     add(freqHz) {
       const index = freeBandIndex(graph.state);
@@ -90,6 +93,7 @@ export function fakeGraph(state, scene = {}) {
   const input = createGraphTouch(graph.delegate);
   const places = new Map();
   return Object.assign(graph, {
+    input,
     cancel: input.cancel,
     down({ x, y }, id = 0) {
       places.set(id, { x, y });

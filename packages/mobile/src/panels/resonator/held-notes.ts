@@ -22,10 +22,23 @@ const union = (lists: Notes[]) => [...new Set(lists.flat())];
 export const areSameNotes = (notes: Notes, list: Notes): boolean =>
   notes.length === list.length && notes.every((note) => list.includes(note));
 
+const isChord = (notes: Notes) => notes.length > 1;
+
+/** A lifted pad sounds on for this long, so that rolling to the next leaves no gap. */
+const ROLL_MS = 120;
+const LIFTED = 'lifted';
+let rollTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** All keys sound, but of the pads only the one that was pressed last. */
+function sounding(pressed: HeldNotesStore['pressed']) {
+  const lists = Object.values(pressed);
+  return union([...lists.filter(isChord).slice(-1), ...lists.filter((notes) => !isChord(notes))]);
+}
+
 function update(patch: Partial<HeldNotesStore>) {
   useHeldNotesStore.setState(patch);
   const { pressed, latched } = useHeldNotesStore.getState();
-  changeListening({ heldNotes: union(latched ? [latched] : Object.values(pressed)) });
+  changeListening({ heldNotes: latched ? [...latched] : sounding(pressed) });
 }
 
 /** A key adds or removes its note. A pad replaces the chord, or ends it if it is that chord. */
@@ -35,22 +48,32 @@ function toggled(latched: Notes, notes: Notes): Notes {
   return latched.includes(note) ? latched.filter((each) => each !== note) : [...latched, note];
 }
 
+const without = (pressed: HeldNotesStore['pressed'], ...fingers: string[]) =>
+  Object.fromEntries(Object.entries(pressed).filter(([finger]) => !fingers.includes(finger)));
+
 /** A finger comes down on a key or a pad, or slides onto it. */
 export function press(finger: string, notes: Notes) {
   const { pressed, latched } = useHeldNotesStore.getState();
-  const { [finger]: left, ...others } = pressed;
-  const joinsOthers = notes.length > 1 && Object.keys(others).length > 0;
+  const left = finger in pressed ? pressed[finger] : null;
+  const now = { ...without(pressed, finger, LIFTED), [finger]: notes };
   let next = latched;
-  // Under Latch a slide takes its notes along, instead of toggling every key on the way.
-  if (latched && left) next = union([latched.filter((note) => !left.includes(note)), notes]);
-  else if (latched) next = joinsOthers ? union([latched, notes]) : toggled(latched, notes);
-  update({ pressed: { ...others, [finger]: notes }, latched: next });
+  if (latched && isChord(notes) && (left || Object.keys(now).length > 1)) next = sounding(now);
+  // Under Latch a slide takes its note along, instead of toggling every key on the way.
+  else if (latched && left) next = union([latched.filter((note) => !left.includes(note)), notes]);
+  else if (latched) next = toggled(latched, notes);
+  update({ pressed: now, latched: next });
 }
 
 export function release(finger: string) {
   const { [finger]: notes, ...pressed } = useHeldNotesStore.getState().pressed;
   // A finger may lift after the panel has closed under it.
-  if (notes) update({ pressed });
+  if (!notes) return;
+  if (finger === LIFTED || !isChord(notes) || Object.values(pressed).some(isChord)) {
+    return update({ pressed });
+  }
+  useHeldNotesStore.setState({ pressed: { ...pressed, [LIFTED]: notes } });
+  clearTimeout(rollTimer);
+  rollTimer = setTimeout(() => release(LIFTED), ROLL_MS);
 }
 
 /** A screen reader or a computer's keyboard can't hold a key, so its press latches. */
@@ -60,7 +83,7 @@ export const toggleLatched = (notes: Notes) =>
 /** Turning it on catches what the fingers hold. Until a note is played, the scale stays. */
 export function toggleLatch() {
   const { pressed, latched } = useHeldNotesStore.getState();
-  const next = latched ? null : union(Object.values(pressed));
+  const next = latched ? null : sounding(pressed);
   if (latched?.length || next?.length) update({ latched: next });
   else useHeldNotesStore.setState({ latched: next });
 }

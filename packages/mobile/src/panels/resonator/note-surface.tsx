@@ -1,15 +1,9 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type KeyboardEvent,
-  type MouseEvent,
-  type ReactNode,
-} from 'react';
-import { AppState, Platform, View, type ViewProps } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { AppState, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../components/claim-touch';
 import { rawTouchGesture, type TouchReceiver } from '../../components/raw-touch-gesture';
+import { touchlessButton } from '../../components/touchless-button';
 import { press, release, toggleLatched } from './held-notes';
 
 /** A key or a pad. Its box is in shares of the surface, and a later one lies over an earlier. */
@@ -66,25 +60,6 @@ function followFingers(
   return { gesture: rawTouchGesture(name, receive), cancel: () => receive('cancel', [], 0) };
 }
 
-/** Fingers are the surface's to follow. This takes the presses that come with no touch. */
-function buttonProps({ notes, label, isOn }: NoteZone): ViewProps {
-  const named = { role: 'button', 'aria-label': label } as const;
-  if (Platform.OS === 'web') {
-    const onClick = ({ detail }: MouseEvent) => detail === 0 && toggleLatched(notes);
-    // The gesture would also take these keys, for a touch in the middle of the button.
-    const onKeyDownCapture = (event: KeyboardEvent) =>
-      ['Enter', ' '].includes(event.key) && event.stopPropagation();
-    return { ...named, ...({ 'aria-pressed': isOn, onClick, onKeyDownCapture } as object) };
-  }
-  return {
-    ...named,
-    accessible: true,
-    'aria-selected': isOn,
-    accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: () => toggleLatched(notes),
-  };
-}
-
 /** Plays the zone under each finger, from touch-down until it lifts or slides to another. */
 export function NoteSurface({ name, label, zones }: NoteSurfaceProps) {
   const surface = useRef({ zones, width: 1, height: 1 }).current;
@@ -115,7 +90,7 @@ export function NoteSurface({ name, label, zones }: NoteSurfaceProps) {
         {zones.map((zone, index) => (
           <View
             key={index}
-            {...buttonProps(zone)}
+            {...touchlessButton(zone.label, () => toggleLatched(zone.notes), zone.isOn)}
             className="absolute p-0.5"
             style={{
               left: `${100 * zone.left}%`,

@@ -6,6 +6,7 @@ import { editEq } from '../../stores/eq/eq-actions';
 import { useListeningStore } from '../../stores/listening/listening-store';
 import { useMeterStore } from '../../stores/listening/meter-store';
 import { useNoticeStore } from '../../stores/view/notice-store';
+import { press, release } from './held-notes';
 import { ResonatorPanel } from './resonator-panel';
 
 jest.useFakeTimers();
@@ -38,6 +39,21 @@ it('holds a note for each finger, until it lifts or the system takes the touch',
   expect(held()).toEqual([0, 7]);
   await touch('onTouchesCancelled', [], 0);
   expect(held()).toEqual([]);
+});
+
+it('leaves no gap when a pad lifts just before the next lands', () => {
+  const heard = [];
+  const stop = useListeningStore.subscribe(() => heard.push(`${held()}`));
+  act(() => {
+    press('first', [0, 4, 7]);
+    release('first');
+    jest.advanceTimersByTime(100);
+    press('second', [2, 5, 9]);
+    release('second');
+    jest.advanceTimersByTime(200);
+  });
+  stop();
+  expect(heard).toEqual(['0,4,7', '2,5,9', '']);
 });
 
 it('gives the resonator back to the scale when it closes under a finger', async () => {

@@ -9,7 +9,7 @@ import { usePrimaryIndex } from '../../stores/view/selected-bands';
 import { useViewStore } from '../../stores/view/view-store';
 import { ChordPads } from './chord-pads';
 import { stopPlaying, toggleLatch, useHeldNotesStore } from './held-notes';
-import { KeepButton } from './keep-button';
+import { StoreButton } from './store-button';
 import { PianoKeys } from './piano-keys';
 import { RingRow } from './ring-row';
 import { usePlayAdvice } from './use-play-advice';
@@ -40,7 +40,7 @@ function Instrument({ index }: { index: number }) {
           <RingRow key={index} index={index} />
         </View>
         <View className="flex-row gap-2">
-          <KeepButton />
+          <StoreButton />
           <Pill label={t('play.latch')} on={isLatched} onPress={toggleLatch} />
         </View>
       </View>

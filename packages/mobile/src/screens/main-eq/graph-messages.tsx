@@ -10,12 +10,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Label } from '../../components/label';
+import { OverPlot } from '../../components/over-plot';
 import { TOAST_WIDTH, Toasts } from '../../components/toasts';
 import { useHarmonicHint } from '../../panels/band/harmonic-hint';
-import { useNoticeStore } from '../../stores/view/notice-store';
+import { dismiss, useNoticeStore } from '../../stores/view/notice-store';
 import { useViewStore } from '../../stores/view/view-store';
 import { TOUCH } from '../../theme/theme';
 import { useObstacles } from './graph/captions/use-obstacles';
+import { useTapAreas } from './graph/touch/tap-areas';
 import { useDragging, usePlot, type PlotProps } from './graph/use-plot';
 import { trayBox, type Layout } from './plan-layout';
 
@@ -34,16 +36,20 @@ function trayObstacle(layout: Layout, plot: Plot): Obstacle {
 
 /** Each new message looks for a place, and then stays there while the plot does. */
 const PlacedToasts = memo(function PlacedToasts({ plot, layout }: PlotProps & LayoutProps) {
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const onPlot = useObstacles(plot);
   const toolsOpen = useViewStore((view) => view.toolsOpen);
   const obstacles = () => [...onPlot(), ...(toolsOpen ? [trayObstacle(layout, plot)] : [])];
   const notices = useNoticeStore((store) => store.notices);
   const box = { width: TOAST_WIDTH, height: Math.max(height, TOUCH) };
+  const top = notices.length > 0 ? placeMessages(box, plot, obstacles()) : 0;
+  const area = { x: plot.width / 2, y: top + height / 2, width, height };
+  const onTap = () => notices.filter(({ action }) => !action).forEach(dismiss);
+  useTapAreas('messages', notices.length > 0 ? [{ ...area, onTap }] : []);
   return (
     <Toasts
-      style={{ top: notices.length > 0 ? placeMessages(box, plot, obstacles()) : 0 }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={{ top, alignSelf: 'center', maxWidth: '100%' }}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     />
   );
 });
@@ -73,7 +79,9 @@ export function GraphMessages({ layout }: LayoutProps) {
           </Label>
         </View>
       )}
-      <PlacedToasts plot={plot} layout={layout} />
+      <OverPlot value>
+        <PlacedToasts plot={plot} layout={layout} />
+      </OverPlot>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { PLOT_GUTTER } from '@musical-eq/core';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { OverPlot } from '../../../components/over-plot';
 import { useUiFrameWatch } from '../../../hooks/use-ui-frame-watch';
 import { changeGraph, useGraphStore } from '../../../stores/view/graph-store';
 import { useSpectrumStore } from '../../../stores/listening/spectrum-store';
@@ -98,8 +99,10 @@ export function EqGraph() {
         className="absolute inset-x-0 bottom-touch"
         style={[IN_GUTTERS, { top: plotTop(zoomed) }]}
       >
-        {peaksNamed && !gripped && <PeakButtons plot={plot} />}
-        {zoomed && <StrayBand plot={plot} />}
+        <OverPlot value>
+          {peaksNamed && !gripped && <PeakButtons plot={plot} />}
+          {zoomed && <StrayBand plot={plot} />}
+        </OverPlot>
         {gripped && <Readout />}
       </View>
     </View>

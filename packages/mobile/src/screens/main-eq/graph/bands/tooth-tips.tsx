@@ -55,14 +55,12 @@ export function ToothTips({ plot }: PlotProps) {
   return !dragging && bandsRest && viewRests ? <Dots plot={plot} bands={bands} /> : null;
 }
 
-const pulledGrip = () => useGraphStore.getState().grips.find(({ tooth }) => tooth);
-
 /** The tip that a finger holds. */
-export function PulledTooth() {
+export function PulledTooth({ midi }: { midi: number }) {
   const place = useLive<Point>();
-  const outOfKey = noteRole(pulledGrip()?.tooth?.midi ?? 0, useScale()) === 'outOfKey';
+  const outOfKey = noteRole(midi, useScale()) === 'outOfKey';
   useRedraw(useGraphStore.subscribe, () => {
-    const grip = pulledGrip();
+    const grip = useGraphStore.getState().grips.find(({ tooth }) => tooth?.midi === midi);
     if (grip) place.current?.(grip.at);
   });
   return (

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useGraphStore } from '../../../../stores/view/graph-store';
 import { HeldKey } from '../keyboard/held-key';
 import { LassoOutline } from './lasso-outline';
@@ -10,12 +11,16 @@ import type { PlotProps } from '../use-plot';
 export const GestureOverlays = memo(function GestureOverlays({ plot }: PlotProps) {
   const zoomed = useGraphStore((graph) => graph.zoomLayout && !graph.selecting);
   const lassoing = useGraphStore((graph) => graph.lasso !== null);
-  const pulling = useGraphStore((graph) => graph.grips.some(({ tooth }) => tooth));
+  const pulled = useGraphStore(
+    useShallow(({ grips }) => grips.flatMap(({ tooth }) => tooth?.midi ?? [])),
+  );
   const heldKey = useGraphStore((graph) => graph.heldKey);
   return (
     <>
       {zoomed && <ToothTips plot={plot} />}
-      {pulling && <PulledTooth />}
+      {pulled.map((midi) => (
+        <PulledTooth key={midi} midi={midi} />
+      ))}
       <RangeHandle />
       {lassoing && <LassoOutline plot={plot} />}
       {heldKey !== null && <HeldKey key={heldKey} plot={plot} midi={heldKey} />}

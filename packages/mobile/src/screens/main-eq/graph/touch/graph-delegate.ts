@@ -1,5 +1,6 @@
 import { activeScale, setNoteAmount, updateBands, type GraphDelegate } from '@musical-eq/core';
 import i18next from 'i18next';
+import { isPaired } from '../../../../components/over-plot';
 import { eachFrame } from '../../../../services/frame-loop';
 import { createBand } from '../../../../stores/eq/band-actions';
 import { editEq } from '../../../../stores/eq/eq-actions';
@@ -13,6 +14,7 @@ import { primaryIndex } from '../../../../stores/view/selected-bands';
 import { editKeys } from '../../../../stores/song/song-actions';
 import { currentSelection, openPanel, selectBands } from '../../../../stores/view/view-store';
 import { setViewport, toggleZoom, zoomIn } from '../../../../stores/view/zoom-actions';
+import { tapAreas } from './tap-areas';
 
 /** Joins core's gestures to the stores. */
 export const graphDelegate: GraphDelegate = {
@@ -29,8 +31,10 @@ export const graphDelegate: GraphDelegate = {
       snap,
       fine: fine || shiftHeld,
       selecting,
+      tapAreas: tapAreas(),
     };
   },
+  isPaired,
   select(selection) {
     const { indices, primary } = currentSelection();
     if (selection.indices !== indices || selection.primary !== primary)

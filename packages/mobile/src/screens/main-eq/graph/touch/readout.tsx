@@ -4,6 +4,7 @@ import {
   formatDb,
   heightDb,
   peakColumns,
+  pitchClassName,
   placeReadout,
   READOUT,
   type Grip,
@@ -68,7 +69,7 @@ function OneGrip() {
   );
 }
 
-/** The number, note and height of the band under each of several fingers. */
+/** The number, note and height of the band under each of several fingers, or a tooth's amount. */
 function SeveralGrips() {
   const cells = useRef<(Live<string> | null)[]>([]);
 
@@ -81,8 +82,12 @@ function SeveralGrips() {
       const band = bandOf(grips[place]);
       if (!band) return show?.('');
       const { kind, tooth } = grips[place];
-      const db = tooth?.gainDb ?? heightDb(band, kind === 'tooth' ? 'node' : kind);
-      show?.(`${band.index + 1}: ${describePitch(band.freqHz, heardScale()).name} ${formatDb(db)}`);
+      const scale = heardScale();
+      if (tooth) show?.(`${pitchClassName(tooth.midi, scale)} ${Math.round(100 * tooth.amount)}%`);
+      else if (kind !== 'tooth') {
+        const { name } = describePitch(band.freqHz, scale);
+        show?.(`${band.index + 1}: ${name} ${formatDb(heightDb(band, kind))}`);
+      }
     });
   });
 

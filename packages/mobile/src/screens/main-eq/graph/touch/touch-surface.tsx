@@ -2,6 +2,7 @@ import { createGraphTouch, PLOT_GUTTER, type Finger, type TouchInput } from '@mu
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../../../components/claim-touch';
+import { noteLanding, noteLift } from '../../../../components/over-plot';
 import { rawTouchGesture } from '../../../../components/raw-touch-gesture';
 import { onDragsEnd } from '../../../../services/drags';
 import { requestDraw } from '../../../../services/frame-loop';
@@ -29,7 +30,8 @@ function connect() {
 
   function receive(kind: keyof TouchInput, fingers: Finger[], fingersLeft: number) {
     if (kind === 'down' && releases.length === 0) {
-      releases = [holdLayout(), throttleSlowFrames()];
+      releases = [holdLayout(), throttleSlowFrames(), () => noteLift(input)];
+      noteLanding(input);
       claimTouch();
     }
     const top = plotTop(useGraphStore.getState().zoomLayout);

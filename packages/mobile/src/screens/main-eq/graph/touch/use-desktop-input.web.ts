@@ -38,7 +38,7 @@ function actionFor(
     return togglePlayback;
   }
   const { indices, primary: index } = graphDelegate.scene().selection;
-  const onNode = plot.contains(target);
+  const onNode = plot.contains(target) && target.role === 'slider';
   if (event.key === 'Enter' && onNode) return activateFocusedNode;
   if (index === null || event.altKey || (!onNode && target.role === 'slider')) return undefined;
   const nudge = NUDGES[event.key];

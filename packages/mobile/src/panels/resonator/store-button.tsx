@@ -28,25 +28,25 @@ const fillSlot = ({ slot, scale, label }: ScaleSlot) =>
   editKeys(slot, (keys) => setSlotLabel(setScale(keys, slot, scale), slot, label));
 
 /** Stores the latched notes as the scale of a slot, where they are saved and exported. */
-export function KeepButton() {
+export function StoreButton() {
   const { t } = useTranslation('notes');
   const latched = useHeldNotesStore((held) => held.latched);
   const [chord, setChord] = useState<Omit<ScaleSlot, 'slot'> | null>(null);
   const slots = useHeard((state) => state.scaleSlots);
 
-  function keep(kept: ScaleSlot) {
+  function store(stored: ScaleSlot) {
     const song = currentSong();
-    fillSlot(kept);
-    const message = t('play.kept', { number: kept.slot + 1, name: kept.label });
+    fillSlot(stored);
+    const message = t('play.stored', { number: stored.slot + 1, name: stored.label });
     if (song === currentSong()) notify(message);
-    else notifyWithUndo(message, () => fillSlot(song.scaleSlots[kept.slot]));
+    else notifyWithUndo(message, () => fillSlot(song.scaleSlots[stored.slot]));
   }
 
   return (
     <>
       <Pill
-        label={t('play.keep')}
-        aria-label={t('play.keepLabel')}
+        label={t('play.store')}
+        aria-label={t('play.storeLabel')}
         disabled={!latched?.length}
         onPress={() => {
           if (!latched?.length) return;
@@ -59,12 +59,12 @@ export function KeepButton() {
       />
       {chord && (
         <Picker
-          title={t('play.keepTitle', { name: chord.label })}
+          title={t('play.storeTitle', { name: chord.label })}
           groups={[{ options: slots.map(({ slot }) => slot) }]}
           columns={2}
           value={null}
           nameOf={(slot) => `${slot + 1}  ${slotName(slots[slot])}`}
-          onPick={(slot) => keep({ ...chord, slot })}
+          onPick={(slot) => store({ ...chord, slot })}
           onClose={() => setChord(null)}
         />
       )}
