@@ -1,5 +1,6 @@
 export * from './analysis/spectrum';
 export * from './analysis/key';
+export { MAX_MATCH_BANDS, matchBands } from './analysis/match/match-bands';
 export * from './analysis/song';
 export * from './dsp';
 export * from './graph';
