@@ -1,7 +1,8 @@
-import type { SongSummary } from '../analysis/song';
+import type { Resonance, SongSummary } from '../analysis/song';
 import { spectrumBinAt, strongestPeaks } from '../analysis/spectrum';
 import { clamp, clampTo } from '../math';
 import { hzToMidi } from '../music/pitch';
+import type { BandPatch } from '../state/band-edits';
 import type { Band, Scale } from '../state/types';
 import { keySide } from './comb-shapes';
 import { REACH } from './handles';
@@ -64,8 +65,8 @@ export function placePeakLabels<P extends Peak>(
 
 export interface NamedPeak {
   freqHz: number;
-  /** A ring stands out all through the song, whatever is played. */
-  isRing: boolean;
+  /** Set if the peak stands out all through the song, whatever is played. */
+  ring?: Resonance;
 }
 
 const peakCount = (plot: Plot): number => clamp(Math.floor(plot.width / 90), 5, 10);
@@ -74,7 +75,7 @@ const peakCount = (plot: Plot): number => clamp(Math.floor(plot.width / 90), 5, 
 export function momentPeaks(levelsDb: ArrayLike<number>, plot: Plot): NamedPeak[] {
   const { min, max } = viewRangeHz(plot.viewport);
   const peaks = strongestPeaks(levelsDb, min, max, peakCount(plot));
-  return peaks.map(({ freqHz }) => ({ freqHz, isRing: false }));
+  return peaks.map(({ freqHz }) => ({ freqHz }));
 }
 
 const SEMITONE = 1 / 12;
@@ -95,13 +96,20 @@ export function songPeaks(
       rings.every((ring) => Math.abs(Math.log2(ring.freqHz / freqHz)) > SEMITONE / 2),
   );
   return [
-    ...rings.map(({ freqHz }) => ({ freqHz, isRing: true })),
-    ...outOfKey.slice(0, peakCount(plot) / 2).map(({ freqHz }) => ({ freqHz, isRing: false })),
+    ...rings.map((ring) => ({ freqHz: ring.freqHz, ring })),
+    ...outOfKey.slice(0, peakCount(plot) / 2).map(({ freqHz }) => ({ freqHz })),
   ];
 }
 
 /** A band that is at least this narrow is there for one peak. */
 const NARROW_Q = 4;
+
+/** About a semitone wide. */
+const NOTE_Q = 16;
+
+/** The band for a tap on a peak's name: one that takes a ring away, or a flat one on a note. */
+export const bandForPeak = ({ freqHz, ring }: NamedPeak): BandPatch =>
+  ring ? { freqHz, q: ring.q, gainDb: -Math.round(ring.heightDb) } : { freqHz, q: NOTE_Q };
 
 /** The narrow band that already sits on a peak. */
 export const bandOnPeak = (bands: Band[], freqHz: number): Band | undefined =>

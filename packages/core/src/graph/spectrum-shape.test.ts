@@ -59,9 +59,9 @@ it('passes a song’s spectrum through the bands that the mid channel has', () =
 it('names a song’s rings, and then its peaks that are out of key', () => {
   const peaks = [440, 466.2, 1244.5, 277.2].map((freqHz) => ({ freqHz, db: -30 }));
   expect(graph.songPeaks({ resonances: [{ freqHz: 1250 }], peaks }, C_MAJOR, PLOT)).toEqual([
-    { freqHz: 1250, isRing: true },
-    { freqHz: 466.2, isRing: false },
-    { freqHz: 277.2, isRing: false },
+    { freqHz: 1250, ring: { freqHz: 1250 } },
+    { freqHz: 466.2 },
+    { freqHz: 277.2 },
   ]);
 });
 

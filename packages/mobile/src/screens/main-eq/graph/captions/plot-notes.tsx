@@ -13,7 +13,7 @@ import { LEGEND_HEIGHT } from './plot-legend';
 /** The room for a line of notes. */
 export const NOTE_HEIGHT = 30;
 
-/** Whatever makes the sound differ from the curve. */
+/** What makes the sound differ from the curve, and what the whole song's spectrum lacks. */
 export function usePlotNotes(): string[] {
   const { t } = useTranslation(['graph', 'common', 'plot']);
   const bypass = useHeard((state) => state.bypass);
@@ -23,6 +23,7 @@ export function usePlotNotes(): string[] {
   const delta = useListeningStore((listening) => listening.delta);
   const wholeSong = useSpectrumStore(({ mode }) => mode === 'song');
   const unanalysed = useAnalysisStore((analysis) => inputSummary(analysis) === null);
+  const noRings = useAnalysisStore((analysis) => inputSummary(analysis)?.resonances.length === 0);
   const noNotes = !useScale().notes.includes(true);
   const keyPanelWarns = useViewStore((view) => view.openPanels.includes('key'));
   return [
@@ -30,6 +31,7 @@ export function usePlotNotes(): string[] {
     delta && !bypass && t('plot:delta'),
     numbers !== '' && !bypass && t('soloing', { numbers }),
     wholeSong && unanalysed && t('plot:notAnalysed'),
+    wholeSong && noRings && t('plot:noRings'),
     noNotes && !keyPanelWarns && t('common:emptyScale'),
   ].filter((note) => note !== false);
 }

@@ -1,12 +1,15 @@
 import {
+  bandForPeak,
   bandOnPeak,
   describePitch,
   formatHz,
+  formatSigned,
   momentPeaks,
   PEAK_LABEL_SIZE,
   placePeakLabels,
   songPeaks,
   visibleHandles,
+  type NamedPeak,
 } from '@musical-eq/core';
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +26,6 @@ import { pitchText, roleText } from '../bands/band-text';
 import { Sliding } from '../drawn-view';
 import { useRestingBands, type PlotProps } from '../use-plot';
 
-/** About a semitone wide. */
-const NARROW_Q = 16;
 const widthOf = (text: string) => Math.max(PEAK_LABEL_SIZE, 18 + 6.5 * text.length);
 
 /** The peaks that the frozen or the whole-song spectrum names, placed clear of the handles. */
@@ -40,25 +41,26 @@ export function usePeaks({ plot }: PlotProps) {
     const levelsDb = frozen?.after ?? song?.spectrum;
     if (!levelsDb) return [];
     const peaks = song ? songPeaks(song, scale, plot) : momentPeaks(levelsDb, plot);
-    const named = peaks.map(({ freqHz, isRing }) => {
+    const named = peaks.map(({ freqHz, ring }) => {
       const pitch = describePitch(freqHz, scale);
-      const text = isRing ? `${pitch.name} ${t('ring')}` : pitch.name;
+      const height = ring && t('ring', { db: formatSigned(ring.heightDb) });
+      const text = height ? `${pitch.name} ${height}` : pitch.name;
       const spoken = {
-        note: isRing ? `${pitchText(pitch)}, ${t('ring')}` : pitch.name,
+        note: height ? `${pitchText(pitch)}, ${height}` : pitch.name,
         role: roleText(pitch),
         hz: formatHz(freqHz),
       };
       const label = t(bandOnPeak(bands, freqHz) ? 'selectAtPeak' : 'addAtPeak', spoken);
-      return { freqHz, text, label, inKey: pitch.role !== 'outOfKey', width: widthOf(text) };
+      return { freqHz, ring, text, label, inKey: pitch.role !== 'outOfKey', width: widthOf(text) };
     });
     return placePeakLabels(named, levelsDb, plot, visibleHandles(plot, bands, primary));
   }, [frozen, song, plot, bands, primary, scale, t]);
 }
 
-function goToPeak(freqHz: number) {
-  const band = bandOnPeak(heardState().bands, freqHz);
+function goToPeak(peak: NamedPeak) {
+  const band = bandOnPeak(heardState().bands, peak.freqHz);
   if (band) selectBand(band.index);
-  else createBand({ freqHz, q: NARROW_Q });
+  else createBand(bandForPeak(peak));
 }
 
 /** The names, and plain lines to their peaks, which show on either tint. They lie under the nodes. */
@@ -102,14 +104,14 @@ export function PeakNames({ plot }: PlotProps) {
 /** A tap on a name adds a narrow band there, or selects the one that is there. */
 export function PeakButtons({ plot }: PlotProps) {
   const peaks = usePeaks({ plot });
-  return peaks.map(({ freqHz, x, y, width, label }) => (
+  return peaks.map(({ freqHz, ring, x, y, width, label }) => (
     <Tappable
       key={freqHz}
       aria-label={label}
       // On Android the graph gets the touches on a view with no background. A radius makes one.
       className="absolute rounded-full active:bg-chosen active:!opacity-20"
       style={{ left: x - width / 2, top: y - PEAK_LABEL_SIZE / 2, width }}
-      onPress={() => goToPeak(freqHz)}
+      onPress={() => goToPeak({ freqHz, ring })}
     />
   ));
 }
