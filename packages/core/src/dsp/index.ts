@@ -1,6 +1,6 @@
 export { writeWeights } from './design/envelope';
 export type { MeterReading } from './engine/signal-chain';
-export { noteGainDb, type ChangeDb } from './design/note-gains';
+export type { ChangeDb } from './design/note-gains';
 export { LOWEST_MIDI } from './design/note-table';
 export { isTooMildToSing, makeResonatorSing, setRingTime } from './design/resonator-edits';
 export {
@@ -27,5 +27,6 @@ export { TRUE_PEAK_DELAY, TruePeakDetector } from './loudness/true-peak';
 export { WeightedEnergy } from './loudness/weighted-energy';
 export { bandCurveDb } from './response/curve';
 export { createCurveGrid, type CurveGrid } from './response/grid';
+export { noteFloorDb, noteGainDb, toneFloorDb } from './response/note-gain';
 export { responseDb } from './response/response';
 export { ringTimeSec } from './response/ring-time';

@@ -4,8 +4,8 @@
  */
 export const SECTION_SIZE = 5;
 
-/** The harmonic resonator has the most: one for each of 122 notes, and four for its floor. */
-export const MAX_SECTIONS = 126;
+/** The harmonic resonator has the most: one for each of 122 notes, and up to 13 for its floor. */
+export const MAX_SECTIONS = 135;
 
 /** A 48 dB slope is four analog sections, and each of those takes two digital ones. */
 export const MAX_PLAIN_SECTIONS = 8;

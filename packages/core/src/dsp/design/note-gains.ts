@@ -1,5 +1,4 @@
-import { clampTo } from '../../math';
-import { midiToHz, noteAmount, pitchClassOf } from '../../music';
+import { noteAmount, pitchClassOf } from '../../music';
 import { LIMITS, noteGainField, type Band, type Scale } from '../../state';
 import { writeWeights } from './envelope';
 import { LOWEST_MIDI } from './note-table';
@@ -20,6 +19,8 @@ export function writeNoteGains(
   firstMidi: number,
   changeDb: ChangeDb,
 ): void {
+  const { inKeyGainDb, offChordGainDb = 0, outKeyGainDb } = band;
+  const { min, max } = LIMITS.gainDb;
   writeWeights(gainsDb, band, freqsHz);
   for (let note = 0; note < freqsHz.length; note++) {
     const pitchClass = pitchClassOf(firstMidi + note);
@@ -29,18 +30,9 @@ export function writeNoteGains(
     let movedDb = 0;
     if (typeof changeDb !== 'number') movedDb = changeDb[firstMidi + note - LOWEST_MIDI] ?? 0;
     else if (field === 'inKeyGainDb') movedDb = changeDb;
+    const otherDb = field === 'outKeyGainDb' ? outKeyGainDb : offChordGainDb;
+    const restingDb = weight * amount * (field === 'inKeyGainDb' ? inKeyGainDb : otherDb);
     gainsDb[note] =
-      clampTo(weight * amount * (band[field] ?? 0), LIMITS.gainDb) +
-      weight * Math.min(1, amount) * movedDb;
+      Math.min(max, Math.max(min, restingDb)) + weight * Math.min(1, amount) * movedDb;
   }
-}
-
-const point = new Float64Array(1);
-
-/** A harmonic band's own gain at one note, enabled or not. */
-export function noteGainDb(band: Band, scale: Scale, midi: number, changeDb: ChangeDb = 0): number {
-  if (!scale.notes.includes(true)) return 0;
-  point[0] = midiToHz(midi, scale.tuningA4Hz);
-  writeNoteGains(point, band, scale, point, midi, changeDb);
-  return point[0];
 }

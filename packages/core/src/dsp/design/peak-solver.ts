@@ -1,4 +1,4 @@
-import type { Band } from '../../state';
+import type { Band, Scale } from '../../state';
 import { DB_PER_NEPER } from '../sections';
 import { NOTE_COUNT, NoteTable } from './note-table';
 import { Peaks, MAX_WIDTH_SQUARED } from './peaks';
@@ -31,7 +31,7 @@ class PeakSums {
     this.notes = new NoteTable(sampleRate);
   }
 
-  tune(tuningA4Hz: number): void {
+  tune({ tuningA4Hz }: Scale): void {
     if (tuningA4Hz === this.notes.tuningA4Hz) return;
     this.notes.tune(tuningA4Hz);
     const { xs, semitones, first, end } = this.notes;
@@ -89,7 +89,7 @@ export function peaksPower(
 const TOLERANCE_DB = 0.008;
 /** The stop test assumes that a step leaves at least this share of the error. */
 const BEST_PROGRESS = 0.15;
-const MAX_STEPS = 30;
+export const MAX_STEPS = 30;
 
 /** The sum of a²/(n² + a²) over all whole n but 0, given a²: close to πa·coth(πa) − 1. */
 function skirtSum(widthSquared: number): number {
@@ -108,6 +108,12 @@ export const createSolution = (): Solution => ({
   gainsDb: new Float64Array(NOTE_COUNT),
   sumsDb: new Float64Array(NOTE_COUNT),
 });
+
+export function clearSolution(solution: Solution): Solution {
+  solution.gainsDb.fill(0);
+  solution.sumsDb.fill(0);
+  return solution;
+}
 
 /**
  * Finds the gains at which overlapping peaks add up to a wanted gain on every note.
@@ -146,6 +152,16 @@ export class PeakSolver {
       lastDb = worstDb;
     }
     sumsDb.set(targetsDb);
+  }
+
+  /** Takes one step toward targets that have moved a little. */
+  refine(targetsDb: Float64Array, band: Band, { gainsDb, sumsDb }: Solution): void {
+    const { errorsDb, peaks, sums } = this;
+    peaks.widthCents = band.harmonicWidthCents;
+    peaks.shape(gainsDb);
+    sums.write(peaks, sumsDb);
+    for (let note = 0; note < NOTE_COUNT; note++) errorsDb[note] = targetsDb[note] - sumsDb[note];
+    this.step(gainsDb);
   }
 
   /**

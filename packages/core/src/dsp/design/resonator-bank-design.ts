@@ -1,9 +1,9 @@
 import { buildScale } from '../../music';
-import { writeTargets } from './comb';
+import type { Band, Scale } from '../../state';
+import { CombFloor } from './comb';
 import { LOWEST_MIDI, NOTE_COUNT, NoteTable, SEMITONE } from './note-table';
 import { Peaks } from './peaks';
 import { resonatorRingSec, RING_TIME_CONSTANTS } from './resonator-ring';
-import type { Setting } from './setting';
 import type { GainChange } from './shape';
 
 /*
@@ -25,13 +25,16 @@ export const BANK_PARAM_COUNT = 3 * NOTE_COUNT;
 const MUTED_RING_SEC = 0.06;
 /** Any note can be played, and at its full gain, whatever the song's scale and amounts. */
 const EVERY_NOTE = buildScale(0, 'chromatic');
+/** The scale of the comb that plays the floor meanwhile. */
+const NO_NOTE = { ...EVERY_NOTE, notes: EVERY_NOTE.notes.map(() => false) };
 
+const floor = new CombFloor();
 const gainsDb = new Float64Array(NOTE_COUNT);
 const peaks = new Peaks();
 
 export class ResonatorBankDesign {
   private readonly notes: NoteTable;
-  private setting!: Setting;
+  private band!: Band;
   private readonly isHeld = new Uint8Array(NOTE_COUNT);
   /** No released note is damped less than this, so that none outlasts the ring time. */
   private releaseDamping = 0;
@@ -40,9 +43,9 @@ export class ResonatorBankDesign {
     this.notes = new NoteTable(sampleRate);
   }
 
-  load(setting: Setting, heldNotes: readonly number[]): void {
+  load(band: Band, scale: Scale, heldNotes: readonly number[]): void {
     const { notes } = this;
-    const { band, scale } = (this.setting = setting);
+    this.band = band;
     if (notes.tuningA4Hz !== scale.tuningA4Hz) notes.tune(scale.tuningA4Hz);
     this.isHeld.fill(0);
     for (let note = notes.first; note < notes.end; note++) {
@@ -57,9 +60,9 @@ export class ResonatorBankDesign {
   }
 
   readParams({ changeDb }: GainChange, params: Float64Array): void {
-    const { notes, isHeld, releaseDamping } = this;
-    const { band } = this.setting;
-    writeTargets(gainsDb, band, EVERY_NOTE, notes, changeDb);
+    const { band, notes, isHeld, releaseDamping } = this;
+    floor.design(band, NO_NOTE, notes.sampleRate);
+    floor.writeTargets(gainsDb, band, EVERY_NOTE, notes, changeDb);
     peaks.widthCents = band.harmonicWidthCents;
     peaks.shape(gainsDb);
     for (let note = 0; note < NOTE_COUNT; note++) {

@@ -1,10 +1,9 @@
-import { noteAmount } from '../../music';
+import { CONCERT_A4_HZ, noteAmount } from '../../music';
 import {
-  activeScale,
   defaultBand,
   defaultDynamics,
+  followsChords,
   isHarmonic,
-  isResonator,
   MAX_BANDS,
   NO_CHORD,
 } from '../../state';
@@ -16,50 +15,93 @@ export interface Setting {
   readonly scale: Scale;
 }
 
-/** The filters of a state. Nothing in it is shared with that state, which its owner may change. */
-export interface Plan {
-  /** By band index; null where nothing sounds. */
-  bands: (Setting | null)[];
-  solos: (Setting | null)[];
-  /** What the keyboard can play, even when the scale has no notes. */
-  resonators: (Setting | null)[];
-  /** The crossover's filters for the mid and the side. */
-  bassMono: (Setting | null)[];
-}
-
 export const hasEmptyScale = ({ band, scale }: Setting): boolean =>
   isHarmonic(band.type) && !scale.notes.includes(true);
 
-export function planOf(state: PluginState, chord = NO_CHORD): Plan {
-  const active = activeScale(state);
-  const scale = {
-    ...active,
-    notes: [...active.notes],
-    noteAmounts: active.notes.map((_, note) => noteAmount(active, note)),
+const NO_NOTES = new Array<boolean>(12).fill(false);
+const FULL_AMOUNTS = NO_NOTES.map(() => 1);
+
+/** A setting that is overwritten in place, so that a change of key or chord allocates nothing. */
+export class ReusedSetting implements Setting {
+  band!: Band;
+  readonly scale: Scale = {
+    root: 0,
+    name: '',
+    notes: NO_NOTES,
+    noteAmounts: FULL_AMOUNTS,
+    tuningA4Hz: CONCERT_A4_HZ,
+    chord: NO_CHORD,
   };
-  const chordScale = chord.length > 0 ? { ...scale, chord } : scale;
-  const settings = new Array<Setting | null>(MAX_BANDS).fill(null);
+
+  set(band: Band, scale: Scale, chord = scale.chord): this {
+    this.band = band;
+    this.scale.notes = scale.notes;
+    this.scale.noteAmounts = scale.noteAmounts;
+    this.scale.tuningA4Hz = scale.tuningA4Hz;
+    this.scale.chord = followsChords(band) ? chord : NO_CHORD;
+    return this;
+  }
+
+  /** Puts every note out of key, which leaves a resonator only its floor. */
+  dropNotes(): void {
+    this.scale.notes = NO_NOTES;
+    this.scale.noteAmounts = FULL_AMOUNTS;
+    this.scale.chord = NO_CHORD;
+  }
+}
+
+/** The filters of a state. Nothing in it is shared with that state, which its owner may change. */
+export interface Plan {
+  /** By band index; null where no band is enabled. */
+  bands: (Band | null)[];
+  solos: (Band | null)[];
+  /** The crossover's filters for the mid and the side. */
+  bassMono: (Band | null)[];
+  /** By slot. */
+  scales: Scale[];
+  activeSlot: number;
+}
+
+/** Every copy has every field, in one order, which keeps compiled code valid. */
+const copyBand = (band: Band): Required<Band> => ({
+  ...defaultBand(0),
+  follows: 'key',
+  offChordGainDb: 0,
+  keepAttacks: false,
+  keepTone: false,
+  ...band,
+  dynamics: band.dynamics?.enabled
+    ? { ...defaultDynamics(), eachNote: false, ...band.dynamics }
+    : null,
+});
+
+export function planOf(state: PluginState): Plan {
+  const bands = new Array<Band | null>(MAX_BANDS).fill(null);
   for (const band of state.bands) {
     if (!band.enabled) continue;
     // A state built by hand may repeat an index.
-    const place = settings[band.index] === null ? band.index : settings.indexOf(null);
+    const place = bands[band.index] === null ? band.index : bands.indexOf(null);
     if (place < 0) throw new RangeError(`Maximum ${MAX_BANDS} bands`);
-    // Laid over the defaults, every copy has its fields in one order, which keeps compiled code valid.
-    const dynamics = band.dynamics?.enabled ? { ...defaultDynamics(), ...band.dynamics } : null;
-    settings[place] = {
-      band: { ...defaultBand(place), ...band, dynamics },
-      scale: band.follows === 'chords' ? chordScale : scale,
-    };
+    bands[place] = copyBand(band);
   }
   const { bassMono, bassMonoHz } = state.master;
   return {
-    bands: settings.map((setting) => (setting && !hasEmptyScale(setting) ? setting : null)),
-    resonators: settings.map((setting) => (setting && isResonator(setting.band) ? setting : null)),
-    solos: settings.map((setting) =>
-      setting?.band.solo ? { band: { ...setting.band, dynamics: null }, scale } : null,
-    ),
+    bands,
+    solos: bands.map((band) => (band?.solo ? { ...band, dynamics: null } : null)),
     bassMono: (['mid', 'side'] as const).map((channel) =>
-      bassMono ? { band: { ...defaultBand(0), channel, freqHz: bassMonoHz }, scale } : null,
+      bassMono ? copyBand({ ...defaultBand(0), channel, freqHz: bassMonoHz }) : null,
     ),
+    scales: state.scaleSlots.map(({ scale }) => ({
+      root: scale.root,
+      name: scale.name,
+      notes: [...scale.notes],
+      noteAmounts: scale.notes.map((_, note) => noteAmount(scale, note)),
+      tuningA4Hz: scale.tuningA4Hz,
+    })),
+    activeSlot: state.activeSlot,
   };
 }
+
+/** The settings of those of a plan's bands that sound in this scale. */
+export const settingsOf = (bands: (Band | null)[], scale: Scale): Setting[] =>
+  bands.flatMap((band) => (band && !hasEmptyScale({ band, scale }) ? [{ band, scale }] : []));

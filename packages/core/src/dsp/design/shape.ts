@@ -39,4 +39,8 @@ export class Shape {
 /** What a band's dynamics add to its gain. */
 export interface GainChange {
   readonly changeDb: number;
+  /** With Each note, every note's change, in place of `changeDb`. */
+  readonly noteChangesDb?: Float64Array | null;
+  /** Whether the comb still has to follow those. */
+  readonly areNotesMoving?: boolean;
 }

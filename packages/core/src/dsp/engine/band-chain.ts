@@ -1,17 +1,23 @@
+import { MAX_BANDS, type Band } from '../../state';
 import { CombDesign } from '../design/comb-design';
 import { writeCrossover } from '../design/crossover';
 import { PlainDesign } from '../design/design';
 import { PeakSolver } from '../design/peak-solver';
 import { writePlain } from '../design/plain';
 import { writeRegion } from '../design/region';
-import type { Setting } from '../design/setting';
 import { Detector } from './detector';
-import { BandProcessor } from './band-processor';
-import { LONGEST_TICK_SEC, SHORTEST_TICK_SEC, tickFrames } from './timing';
+import { BandProcessor, type Sounding } from './band-processor';
+import {
+  LONGEST_TICK_SEC,
+  PERIOD_FRAMES,
+  SHORTEST_TICK_SEC,
+  tickFrames,
+  type Clock,
+} from './timing';
 import { BiquadCascade } from './biquad-cascade';
 
-/** When the scale changes under many combs, they take turns, so that no block runs late. */
-const COMB_DESIGNS_PER_PERIOD = 2;
+/** At a change under many combs they take turns, so that no block runs late. All start in this time. */
+const ALL_TURNS_SEC = 0.012;
 const PERIODS_PER_FLUSH = 8;
 
 const WRITERS = { bands: writePlain, regions: writeRegion, crossover: writeCrossover };
@@ -25,11 +31,13 @@ export class BandChain {
   /** The processors from here on are idle. */
   private usedCount = 0;
   private hasPendingChange = false;
+  private readonly designsPerPeriod: number;
   private nextTurn = 0;
   private periodCount = 0;
 
   /** Only a chain of `bands` has the large cascades that harmonic types need. */
-  constructor(kind: keyof typeof WRITERS, bandCount: number, sampleRate: number) {
+  constructor(kind: keyof typeof WRITERS, bandCount: number, sampleRate: number, clock: Clock) {
+    this.designsPerPeriod = Math.ceil((MAX_BANDS * PERIOD_FRAMES) / (ALL_TURNS_SEC * sampleRate));
     const isRegion = kind === 'regions';
     const [plainTick, combTick] = [SHORTEST_TICK_SEC, LONGEST_TICK_SEC].map((seconds) =>
       tickFrames(seconds, sampleRate),
@@ -49,7 +57,7 @@ export class BandChain {
     const makers = { plain, comb: kind === 'bands' ? comb : null };
     this.processors = Array.from(
       { length: bandCount },
-      () => new BandProcessor(makers, new Detector(sampleRate), sampleRate),
+      () => new BandProcessor(makers, new Detector(sampleRate, clock), sampleRate),
     );
   }
 
@@ -57,15 +65,15 @@ export class BandChain {
     return this.usedCount === 0;
   }
 
-  setTarget(settings: (Setting | null)[]): void {
-    this.processors.forEach((processor, i) => processor.setTarget(settings[i]));
+  setTarget(bands: (Band | null)[], sounding: Sounding): void {
+    for (let i = 0; i < bands.length; i++) this.processors[i].setTarget(bands[i], sounding);
     this.hasPendingChange = true;
   }
 
   restart(): void {
     for (const processor of this.processors) processor.restart();
     this.periodCount = 0;
-    this.hasPendingChange = true;
+    this.applyTargets(false);
   }
 
   startPeriod(): void {
@@ -82,7 +90,7 @@ export class BandChain {
   /** Starts each processor toward its target setting, and counts those in use. */
   private applyTargets(isFlushDue: boolean): void {
     const { processors } = this;
-    for (let i = 0, designs = 0; i < processors.length && designs < COMB_DESIGNS_PER_PERIOD; i++) {
+    for (let i = 0, designs = 0; i < processors.length && designs < this.designsPerPeriod; i++) {
       if (processors[this.nextTurn].update()) designs++;
       this.nextTurn = (this.nextTurn + 1) % processors.length;
     }
@@ -93,5 +101,7 @@ export class BandChain {
       if (processors[i].hasPendingChange) this.hasPendingChange = true;
       if (!processors[i].isIdle) this.usedCount = i + 1;
     }
+    // Each round starts at the first band, so that its order doesn't depend on earlier rounds.
+    if (!this.hasPendingChange) this.nextTurn = 0;
   }
 }

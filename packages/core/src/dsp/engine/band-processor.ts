@@ -1,8 +1,8 @@
-import { isHarmonic, type Band } from '../../state';
-import type { Setting } from '../design/setting';
+import { isHarmonic, isResonator, type Band, type Scale } from '../../state';
+import { hasEmptyScale, ReusedSetting, type Setting } from '../design/setting';
+import { AttackGate } from './attack-gate';
 import { canGlide, soundsTheSame } from './changes';
 import type { Detector } from './detector';
-import type { RegionLevel } from './region-peak';
 import { createPeriod, nextTick } from './timing';
 import type { BiquadCascade } from './biquad-cascade';
 
@@ -16,32 +16,38 @@ interface CascadeMakers {
   comb: (() => BiquadCascade) | null;
 }
 
+/** What the harmonic bands follow now. */
+export interface Sounding {
+  scale: Scale;
+  chord: readonly number[];
+  /** The keyboard's pitch classes, or null while it isn't played. */
+  heldNotes: readonly number[] | null;
+}
+
 /** Two cascades of a kind, so that one can fade into the other. */
 type Pair = [BiquadCascade, BiquadCascade];
 
 /** One band: its filter and its detector. It follows a new setting by glide or by crossfade. */
 export class BandProcessor {
+  hasPendingChange = false;
   /** Made when a band first needs them, so that a new engine doesn't hold up the audio thread. */
   private plainPair: Pair | null = null;
   private combPair: Pair | null = null;
+  private gate: AttackGate | null = null;
+  private readonly reused = { target: new ReusedSetting(), current: new ReusedSetting() };
   private target: Setting | null = null;
   private current: Setting | null = null;
   private cascade: BiquadCascade | null = null;
   private fadingOut: BiquadCascade | null = null;
   private readonly fadeFrames: number;
   private fadeLeft = 0;
-  private isMetered = false;
 
   constructor(
     private readonly makers: CascadeMakers,
-    private readonly detector: Detector,
-    sampleRate: number,
+    readonly detector: Detector,
+    private readonly sampleRate: number,
   ) {
     this.fadeFrames = Math.round(FADE_SEC * sampleRate);
-  }
-
-  get changeDb(): number {
-    return this.detector.changeDb;
   }
 
   get isIdle(): boolean {
@@ -53,46 +59,38 @@ export class BandProcessor {
     return this.fadeLeft === 0 && !this.hasPendingChange;
   }
 
-  get hasPendingChange(): boolean {
-    return this.target !== this.current;
-  }
-
-  setTarget(setting: Setting | null): void {
-    if (!soundsTheSame(setting, this.target)) this.target = setting;
-    if (setting) this.cascadesFor(setting.band);
-  }
-
-  /** A metered band measures its region's level even while it has no dynamics. */
-  setMetered(isMetered: boolean): void {
-    const { detector } = this;
-    if (isMetered && !this.isMetered) {
-      if (detector.dynamics) detector.region.read();
-      else detector.region.clear();
+  /** A played resonator keeps only its floor here. Any other harmonic band with no notes is off. */
+  setTarget(band: Band | null, { scale, chord, heldNotes }: Sounding): void {
+    this.target = null;
+    if (band) {
+      this.prepare(band);
+      const target = this.reused.target.set(band, scale, chord);
+      const isPlayed = heldNotes !== null && isResonator(band);
+      if (isPlayed) target.dropNotes();
+      if (isPlayed || !hasEmptyScale(target)) this.target = target;
     }
-    this.isMetered = isMetered;
-  }
-
-  readRegion(): RegionLevel {
-    return this.detector.region.read();
+    this.hasPendingChange = !soundsTheSame(this.target, this.current);
   }
 
   /** Takes up the target setting at once, with empty memory. */
   restart(): void {
     this.detector.clear();
+    this.takeTarget(true);
     this.startCascade();
+    this.gate?.clear();
     this.fadeLeft = 0;
   }
 
   /** Starts toward the target, between periods. Returns whether a comb had to be designed. */
   update(): boolean {
-    const { target, current, cascade, detector } = this;
-    if (target === current) return false;
+    const { target, current, cascade } = this;
+    if (!this.hasPendingChange) return false;
     if (target && current && cascade && canGlide(current, target)) {
-      this.current = target;
-      detector.set(target.band, false);
-      cascade.glideTo(target, detector);
+      this.takeTarget(false);
+      cascade.glideTo(target, this.detector);
     } else {
       if (this.fadeLeft > 0) return false;
+      this.takeTarget(true);
       this.startCascade();
       this.fadingOut = cascade;
       this.fadeLeft = this.fadeFrames;
@@ -102,33 +100,27 @@ export class BandProcessor {
 
   flushDenormals(): void {
     this.cascade?.flushDenormals();
-    if (this.detector.dynamics || this.isMetered) this.detector.region.flushDenormals();
+    this.detector.flushDenormals();
   }
 
   process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
-    const { cascade, detector } = this;
-    const dynamics = cascade && detector.dynamics;
-    if (this.isMetered && cascade && !dynamics) this.meterRegion(audio, from, to);
-    if (!cascade || !(dynamics || cascade.isMoving)) return this.play(audio, from, to);
-    if (from === 0) cascade.chooseTick(detector.longestTickFrames);
-    if (dynamics) detector.setTickFrames(cascade.tickFrames);
-    if (dynamics) detector.region.filter(audio, sidechain, from, to);
-    for (let start = from, end; start < to; start = end) {
-      end = Math.min(to, nextTick(start, cascade.tickFrames));
-      if (start % cascade.tickFrames === 0) {
-        if (dynamics) detector.tick();
-        cascade.tick(detector);
-      }
-      if (dynamics) detector.region.scan(start, end);
-      this.play(audio, start, end);
+    const { cascade, detector, gate } = this;
+    detector.listen(audio, sidechain, from, to);
+    const hasAttacks = gate?.remove(audio, from, to);
+    if (cascade && (detector.dynamics || cascade.isMoving)) {
+      this.playInTicks(cascade, audio, from, to);
+    } else {
+      if (cascade) detector.scan(from, to);
+      this.play(audio, from, to);
     }
+    if (hasAttacks) gate?.restore(audio, from, to);
   }
 
-  private meterRegion(audio: Float64Array, from: number, to: number): void {
-    const { region } = this.detector;
-    region.filter(audio, null, from, to);
-    region.scan(from, to);
-    region.measure();
+  /** Allocates what the band needs, so that `process` doesn't have to. */
+  private prepare(band: Band): void {
+    if (this.cascadesFor(band) !== this.combPair) return;
+    this.gate ??= new AttackGate(this.sampleRate);
+    this.detector.prepareNotes();
   }
 
   private cascadesFor(band: Band): Pair {
@@ -137,17 +129,44 @@ export class BandProcessor {
     return (this.plainPair ??= [plain(), plain()]);
   }
 
-  private startCascade(): void {
+  /** Makes the target current, for the detector and the gate. */
+  private takeTarget(isNewShape: boolean): void {
     const { target, detector } = this;
-    this.current = target;
-    if (!target) {
+    this.current = target && this.reused.current.set(target.band, target.scale);
+    this.hasPendingChange = false;
+    if (target) detector.set(target, isNewShape);
+    else detector.clear();
+    // A played resonator has no notes here, and needs the attacks: they are what strikes it.
+    const keepsAttacks =
+      target?.band.keepAttacks && isHarmonic(target.band.type) && !hasEmptyScale(target);
+    this.gate?.listenTo(keepsAttacks ? target.band.channel : null);
+  }
+
+  private startCascade(): void {
+    const { current, detector } = this;
+    if (!current) {
       this.cascade = null;
-      return detector.clear();
+      return;
     }
-    const pair = this.cascadesFor(target.band);
+    const pair = this.cascadesFor(current.band);
     this.cascade = pair[0] === this.cascade ? pair[1] : pair[0];
-    detector.set(target.band, true);
-    this.cascade.start(target, detector);
+    this.cascade.start(current, detector);
+    this.cascade.chooseTick(detector.longestTickFrames, detector);
+  }
+
+  private playInTicks(cascade: BiquadCascade, audio: Float64Array, from: number, to: number): void {
+    const { detector } = this;
+    if (from === 0) cascade.chooseTick(detector.longestTickFrames, detector);
+    detector.setTickFrames(cascade.tickFrames);
+    for (let start = from, end; start < to; start = end) {
+      end = Math.min(to, nextTick(start, cascade.tickFrames));
+      if (start % cascade.tickFrames === 0) {
+        detector.tick(start);
+        cascade.tick(detector);
+      }
+      detector.scan(start, end);
+      this.play(audio, start, end);
+    }
   }
 
   /**

@@ -68,23 +68,25 @@ export class BiquadCascade {
     this.changeDb = change.changeDb;
     this.design.load(setting);
     this.design.readParams(change, params);
-    for (let i = 0; i < params.length; i++) this.glide.absorb(i, before[i] - params[i]);
+    this.glide.absorbAll(before, params);
   }
 
-  /** Between periods. While only dynamics move the filter, it may tick as slowly as they allow. */
-  chooseTick(longestFrames: number): void {
-    this.tickFrames = Math.max(this.glideTickFrames, this.glide.isMoving ? 0 : longestFrames);
+  /** Between periods. A glide needs a short tick, except with Each note; dynamics may allow a longer. */
+  chooseTick(longestFrames: number, change: GainChange): void {
+    const needsShort = this.glide.isMoving && !change.noteChangesDb;
+    this.tickFrames = Math.max(this.glideTickFrames, needsShort ? 0 : longestFrames);
   }
 
   /** Computes the coefficient ramp for the next `tickFrames` frames. */
   tick(change: GainChange): void {
     const { params, glided, glide, coefs, goal, slopes } = this;
     if (this.isRamping) coefs.set(goal);
-    this.isRamping = glide.isMoving || change.changeDb !== this.changeDb;
+    const hasChanged = change.changeDb !== this.changeDb || change.areNotesMoving === true;
+    this.isRamping = glide.isMoving || hasChanged;
     if (!this.isRamping) return;
-    if (change.changeDb !== this.changeDb) this.design.readParams(change, params);
+    if (hasChanged) this.design.readParams(change, params);
     this.changeDb = change.changeDb;
-    glide.step();
+    for (let frame = 0; frame < this.tickFrames; frame += this.glideTickFrames) glide.step();
     for (let i = 0; i < params.length; i++) glided[i] = params[i] + glide.offsets[i];
     this.design.writeSections(glided, goal);
     const perFrame = 1 / this.tickFrames;

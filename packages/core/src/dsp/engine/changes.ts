@@ -11,11 +11,14 @@ type Comparisons<T> = Record<keyof T, 'value' | 'ignored' | ((a: T, b: T) => boo
 
 function comparing<T>(comparisons: Comparisons<T>): (a: T, b: T) => boolean {
   const fields = Object.keys(comparisons) as (keyof T)[];
-  return (a, b) =>
-    fields.every((field) => {
-      const how: Comparisons<T>[keyof T] = comparisons[field];
-      return typeof how === 'function' ? how(a, b) : how === 'ignored' || a[field] === b[field];
-    });
+  return (a, b) => {
+    for (let i = 0; i < fields.length && a !== b; i++) {
+      const how: Comparisons<T>[keyof T] = comparisons[fields[i]];
+      if (how === 'ignored') continue;
+      if (typeof how === 'function' ? !how(a, b) : a[fields[i]] !== b[fields[i]]) return false;
+    }
+    return true;
+  };
 }
 
 // `planOf` has dealt with `index`, `enabled` and `solo` by the time that settings are compared.
@@ -51,13 +54,19 @@ const sameBand = comparing<Band>({
   dynamics: ({ dynamics: a }, { dynamics: b }) => (a && b ? sameDynamics(a, b) : a === b),
 });
 
+const comparingNotes =
+  (read: (scale: Scale, pitchClass: number) => unknown) => (a: Scale, b: Scale) => {
+    for (let note = 0; note < 12; note++) if (read(a, note) !== read(b, note)) return false;
+    return true;
+  };
+
 const sameScale = comparing<Scale>({
   root: 'ignored',
   name: 'ignored',
-  tuningA4Hz: 'value',
-  chord: 'value',
-  notes: (a, b) => a.notes.every((isOn, note) => isOn === b.notes[note]),
-  noteAmounts: (a, b) => a.notes.every((_, note) => noteAmount(a, note) === noteAmount(b, note)),
+  tuningA4Hz: (a, b) => a.tuningA4Hz === b.tuningA4Hz,
+  chord: comparingNotes((scale, note) => scale.chord?.includes(note)),
+  notes: comparingNotes((scale, note) => scale.notes[note]),
+  noteAmounts: comparingNotes(noteAmount),
 });
 
 export function soundsTheSame(a: Setting | null, b: Setting | null): boolean {
@@ -83,6 +92,7 @@ export const canGlide = (from: Setting, to: Setting): boolean =>
 const canBandGlide = (from: Band, to: Band): boolean =>
   from.type === to.type &&
   from.channel === to.channel &&
+  from.keepTone === to.keepTone &&
   (from.slopeDbOct === to.slopeDbOct || !hasSlope(to)) &&
   (isHarmonic(to.type) || !gainJumps(from, to)) &&
   Math.max(from.freqHz / to.freqHz, to.freqHz / from.freqHz) <= FARTHEST_GLIDE;

@@ -1,13 +1,26 @@
 import { clamp } from '../../math';
-import { isHarmonic, type Band, type Dynamics } from '../../state';
+import { isHarmonic, movesEachNote, type Band, type Dynamics } from '../../state';
 import { hasSlope, regionFloorHz } from '../design/region';
-import { DB_PER_NEPER } from '../sections';
+import type { Setting } from '../design/setting';
+import type { GainChange } from '../design/shape';
+import { takeChannel } from './channels';
+import { GainComputer } from './gain-computer';
+import { NoteDynamics } from './note-dynamics';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
-import { RegionPeak } from './region-peak';
-import { lagStep, LONGEST_TICK_SEC, tickFrames } from './timing';
+import { regionAudio, RegionPeak } from './region-peak';
+import { createPeriod, lagStep, LONGEST_TICK_SEC, NOTE_TICK_SEC, tickFrames } from './timing';
+import type { Clock } from './timing';
 
-/** Nearer than this to its goal, the change stops, and the band costs what a still one does. */
-const SETTLED_DB = 0.002;
+/** The levels that a band's threshold can be compared with: the highest since the last reading. */
+export interface BandLevel {
+  /** The level of the band's region. */
+  peakDb: number;
+  /** The level of a harmonic band's loudest note, for Each note. */
+  notePeakDb?: number;
+  /** False also when the band asks for a sidechain, and there is none. */
+  isSidechain: boolean;
+}
+
 const SHORTEST_HOLD_SEC = 0.002;
 /** The gain is set about this often in the shorter of the attack and the release. */
 const TICKS_PER_TIME_CONSTANT = 8;
@@ -21,102 +34,171 @@ function shortestTimeConstantSec(band: Band): number {
   return hasQ ? band.q / (8 * Math.PI * band.freqHz) : 0;
 }
 
-/** Peak detector and gain computer: turns the level of a band's region into its gain change. */
-export class Detector {
+const notesAudio = createPeriod();
+
+/** A band's dynamics: turns the level of its region, or of each note, into a change of gain. */
+export class Detector implements GainChange {
   changeDb = 0;
   dynamics: Dynamics | null = null;
-  readonly region: RegionPeak;
   /** The longest tick that still follows the attack and the release. */
   longestTickFrames = 0;
+  private band: Band | null = null;
+  private isMetered = false;
+  private isSidechain = false;
   private tickFrames = 0;
   private attackSec = 0;
   private releaseSec = 0;
   private holdSec = 0;
-  /** Where the attack or the release is taking the change. */
-  private goalDb = 0;
-  private attack = 0;
-  private release = 0;
-  private thresholdDb = 0;
-  private rangeDb = 0;
-  /** Decibels of change for each decibel over the threshold. */
-  private slope = 0;
+  private readonly region: RegionPeak;
   private readonly hold = new PeakHold();
+  private readonly gain = new GainComputer(1);
+  /** Made when the band first becomes harmonic. */
+  private notes: NoteDynamics | null = null;
+  /** `notes`, while Each note is on. */
+  private eachNote: NoteDynamics | null = null;
 
-  constructor(private readonly sampleRate: number) {
+  constructor(
+    private readonly sampleRate: number,
+    private readonly clock: Clock,
+  ) {
     this.region = new RegionPeak(sampleRate);
   }
 
+  get noteChangesDb(): Float64Array | null {
+    return this.eachNote && this.eachNote.gains.changesDb;
+  }
+
+  get areNotesMoving(): boolean {
+    return this.eachNote !== null && this.eachNote.isMoving;
+  }
+
+  /** The change for the meter: with Each note, the largest. */
+  get meteredChangeDb(): number {
+    return this.eachNote?.largestChangeDb() ?? this.changeDb;
+  }
+
+  private get hearsRegion(): boolean {
+    return this.isMetered || (this.dynamics !== null && !this.eachNote);
+  }
+
+  /** `notes`, while Each note or the meter needs their levels. */
+  private get heardNotes(): NoteDynamics | null {
+    return this.isMetered && this.band && isHarmonic(this.band.type) ? this.notes : this.eachNote;
+  }
+
+  /** Allocates what a harmonic band needs. Call it before `set` gets one. */
+  prepareNotes(): void {
+    this.notes ??= new NoteDynamics(this.sampleRate);
+  }
+
   /** `isNewShape` says that the region has jumped, so that the filter's memory is of no use. */
-  set(band: Band, isNewShape: boolean): void {
+  set(setting: Setting, isNewShape: boolean): void {
+    const { band } = setting;
     const { dynamics } = band;
+    this.notes?.set(setting);
+    if (band === this.band) return;
+    this.clearUnheard();
+    this.band = band;
     this.dynamics = dynamics;
     this.region.set(band, isNewShape);
-    if (!dynamics) return this.rest();
-    this.setLaw(dynamics);
+    const eachNote = movesEachNote(band) ? this.notes : null;
+    if (!dynamics || eachNote !== this.eachNote) this.rest();
+    this.eachNote = eachNote;
+    this.tickFrames = this.longestTickFrames = 0;
+    if (!dynamics) return;
+    (eachNote?.gains ?? this.gain).setLaw(dynamics);
+    this.changeDb = this.gain.changesDb[0];
     this.holdSec = clamp(0.5 / regionFloorHz(band), SHORTEST_HOLD_SEC, LONGEST_HALF_CYCLE_SEC);
     this.attackSec = Math.max(dynamics.attackMs / 1000, shortestTimeConstantSec(band));
     this.releaseSec = Math.max(dynamics.releaseMs / 1000, shortestTimeConstantSec(band));
-    const tickSec = Math.min(this.attackSec, this.releaseSec) / TICKS_PER_TIME_CONSTANT;
-    this.longestTickFrames = tickFrames(Math.min(tickSec, LONGEST_TICK_SEC), this.sampleRate);
-    this.tickFrames = 0;
+    const neededSec = Math.min(this.attackSec, this.releaseSec) / TICKS_PER_TIME_CONSTANT;
+    const tickSec = eachNote ? NOTE_TICK_SEC : Math.min(neededSec, LONGEST_TICK_SEC);
+    this.longestTickFrames = tickFrames(tickSec, this.sampleRate);
+  }
+
+  /** A metered band measures its levels even while it has no dynamics. */
+  setMetered(isMetered: boolean): void {
+    if (isMetered === this.isMetered) return;
+    this.clearUnheard();
+    this.readLevel();
+    this.isMetered = isMetered;
+  }
+
+  readLevel(): BandLevel {
+    const { region, heardNotes, isSidechain } = this;
+    return { peakDb: region.readPeakDb(), notePeakDb: heardNotes?.readPeakDb(), isSidechain };
   }
 
   /** Sets how many frames there are from one `tick` to the next. */
   setTickFrames(frames: number): void {
-    if (frames === this.tickFrames) return;
+    if (frames === this.tickFrames || !this.dynamics) return;
     this.tickFrames = frames;
     const tickSec = frames / this.sampleRate;
-    this.attack = lagStep(tickSec, this.attackSec);
-    this.release = lagStep(tickSec, this.releaseSec);
+    const gain = this.eachNote?.gains ?? this.gain;
+    gain.attack = lagStep(tickSec, this.attackSec);
+    gain.release = lagStep(tickSec, this.releaseSec);
     this.hold.setWindow(this.holdSec / tickSec);
   }
 
   clear(): void {
     this.rest();
     this.region.clear();
+    this.notes?.clear();
+    this.band = this.dynamics = this.eachNote = null;
+    this.isSidechain = false;
   }
 
-  /** Moves the gain change one attack or release step toward its goal. */
-  tick(): void {
-    const { region, hold } = this;
-    region.measure();
+  flushDenormals(): void {
+    if (this.hearsRegion) this.region.flushDenormals();
+    this.heardNotes?.levels.flushDenormals();
+  }
+
+  /** Takes the band's input. `scan` these frames before another detector listens. */
+  listen(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
+    const { band, hearsRegion, heardNotes } = this;
+    if (!band || !(hearsRegion || heardNotes)) return;
+    // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
+    this.isSidechain = sidechain !== null && this.dynamics?.source === 'sidechain';
+    if (sidechain && this.isSidechain) regionAudio.set(sidechain);
+    else takeChannel(band.channel, input, regionAudio, from, to);
+    if (heardNotes) notesAudio.set(regionAudio);
+    if (hearsRegion) this.region.filter(from, to);
+  }
+
+  scan(from: number, to: number): void {
+    const { hearsRegion, heardNotes } = this;
+    if (hearsRegion) this.region.scan(from, to);
+    heardNotes?.levels.listen(notesAudio, from, to);
+    if (this.dynamics) return;
+    if (hearsRegion) this.region.measure();
+    heardNotes?.measure();
+  }
+
+  /** Measures what has been scanned, and moves the change one step toward its goal. */
+  tick(frame: number): void {
+    const { region, hold, gain } = this;
+    if (!this.dynamics) return;
+    if (this.hearsRegion) region.measure();
+    if (this.eachNote) return this.eachNote.tick();
+    this.heardNotes?.measure();
     if (region.power > hold.filling) hold.filling = region.power;
+    hold.align(this.clock, frame, this.tickFrames);
     hold.step();
-    this.updateGoal();
-    const { goalDb } = this;
-    const distanceDb = goalDb - this.changeDb;
-    if (Math.abs(distanceDb) < SETTLED_DB) {
-      if (goalDb === 0) this.changeDb = 0;
-      return;
-    }
-    const isAttack = Math.abs(goalDb) > Math.abs(this.changeDb);
-    this.changeDb += distanceDb * (isAttack ? this.attack : this.release);
+    gain.powers[0] = hold.peak;
+    gain.step();
+    this.changeDb = gain.changesDb[0];
   }
 
   private rest(): void {
-    this.changeDb = this.goalDb = this.longestTickFrames = 0;
+    this.changeDb = 0;
+    this.gain.clear();
     this.hold.clear();
+    this.notes?.gains.clear();
   }
 
-  /** Sets the goal from the level that is held now. */
-  private updateGoal(): void {
-    const overDb = Math.max(0, DB_PER_NEPER * Math.log(this.hold.peak) - this.thresholdDb);
-    this.goalDb = Math.sign(this.slope) * Math.min(overDb * Math.abs(this.slope), this.rangeDb);
-  }
-
-  /**
-   * The change jumps as far as the new law moves its goal, and the cascade glides over that jump.
-   * Left to a fast attack, each step of a slider would click.
-   */
-  private setLaw({ thresholdDb, ratio, rangeDb }: Dynamics): void {
-    const { goalDb: lastGoalDb, changeDb } = this;
-    this.thresholdDb = thresholdDb;
-    this.rangeDb = rangeDb;
-    this.slope = 1 / ratio - 1;
-    this.updateGoal();
-    const { goalDb } = this;
-    const movedDb = changeDb + goalDb - lastGoalDb;
-    const nearerDb = clamp(movedDb, Math.min(changeDb, goalDb), Math.max(changeDb, goalDb));
-    this.changeDb = clamp(nearerDb, -rangeDb, rangeDb);
+  /** Filters that have not been running hold old sound, which must not be measured later. */
+  private clearUnheard(): void {
+    if (!this.hearsRegion) this.region.clear();
+    if (!this.heardNotes) this.notes?.clear();
   }
 }

@@ -1,15 +1,19 @@
 import { detectKey, type KeyDetection } from '../../analysis/key';
+import { mod } from '../../math';
 import { defaultState, harmonyAt, NO_HARMONY, type Harmony, type PluginState } from '../../state';
 import type { EngineListening } from './listening';
 import { SignalChain, type MeterReading } from './signal-chain';
-import { PERIOD_FRAMES } from './timing';
+import { PERIOD_FRAMES, type Clock } from './timing';
 
 export interface AudioEngine {
   /** The first call applies at once, and later ones glide. The state is copied. */
   setState(state: PluginState): void;
   /** The engine switches key and chord by itself. Time starts at 0, and `process` moves it on. */
   setHarmony(harmony: Harmony): void;
-  /** Sets the time in the harmony, as for a seek or a loop's turn. The filters keep ringing. */
+  /**
+   * Sets the time in the harmony, as for a loop's turn: the filters keep ringing. In a new or reset
+   * engine it starts a render, which converges to one that began at 0.
+   */
   seek(positionSec: number): void;
   /** Changes the fields that are given. They glide, unless the first `setState` is still to come. */
   setListening(listening: Partial<EngineListening>): void;
@@ -27,34 +31,36 @@ export interface AudioEngine {
 
 class Engine implements AudioEngine {
   private readonly chain: SignalChain;
-  private state = defaultState();
   private hasState = false;
-  private harmony = NO_HARMONY;
-  private now = harmonyAt(NO_HARMONY, 0);
-  private positionFrames = 0;
   private hasSounded = false;
+  private harmony = NO_HARMONY;
+  private readonly now = harmonyAt(NO_HARMONY, 0);
+  private positionFrames = 0;
+  private readonly clock: Clock = { periodStart: 0 };
   private frameInPeriod = 0;
 
   constructor(private readonly sampleRate: number) {
-    this.chain = new SignalChain(sampleRate);
-    this.applyState();
+    this.chain = new SignalChain(sampleRate, this.clock, this.now);
+    this.chain.setState(defaultState());
   }
 
   setState(state: PluginState): void {
-    this.state = JSON.parse(JSON.stringify(state)) as PluginState;
-    this.applyState();
+    this.chain.setState(state);
     if (!this.hasState) this.reset();
     this.hasState = true;
   }
 
   setHarmony(harmony: Harmony): void {
     this.harmony = harmony;
-    this.followHarmony();
+    // Before any sound there is nothing to glide from.
+    if (this.followHarmony() && !this.hasSounded) this.reset();
   }
 
   seek(positionSec: number): void {
+    if (!Number.isFinite(positionSec)) throw new RangeError(`Can't seek to ${positionSec} s`);
     this.positionFrames = Math.round(positionSec * this.sampleRate);
-    this.followHarmony();
+    this.setHarmony(this.harmony);
+    if (!this.hasSounded) this.setClock();
   }
 
   setListening(listening: Partial<EngineListening>): void {
@@ -79,12 +85,14 @@ class Engine implements AudioEngine {
     for (let start = 0; start < frameCount;) {
       const from = this.frameInPeriod;
       const to = Math.min(PERIOD_FRAMES, from + frameCount - start);
-      if (this.positionFrames / this.sampleRate >= this.now.untilSec) this.followHarmony();
+      const isChangeDue = this.positionFrames / this.sampleRate >= this.now.untilSec;
+      if (from === 0 && isChangeDue) this.followHarmony();
       this.chain.process(buffer, sidechain, start, from, to);
       this.hasSounded = true;
       this.positionFrames += to - from;
       start += to - from;
       this.frameInPeriod = to % PERIOD_FRAMES;
+      if (to === PERIOD_FRAMES) this.clock.periodStart += PERIOD_FRAMES;
     }
   }
 
@@ -97,23 +105,25 @@ class Engine implements AudioEngine {
   }
 
   reset(): void {
+    this.followHarmony();
+    this.setClock();
     this.chain.restart();
-    this.frameInPeriod = 0;
     this.hasSounded = false;
   }
 
-  private followHarmony(): void {
-    const before = this.now;
-    this.now = harmonyAt(this.harmony, this.positionFrames / this.sampleRate);
-    if (this.now.slot === before.slot && this.now.chord === before.chord) return;
-    this.applyState();
-    // Before any sound there is nothing to glide from.
-    if (!this.hasSounded) this.reset();
+  private setClock(): void {
+    this.frameInPeriod = mod(this.positionFrames, PERIOD_FRAMES) | 0;
+    this.clock.periodStart = this.positionFrames - this.frameInPeriod;
   }
 
-  private applyState(): void {
-    const { state, now } = this;
-    this.chain.setState({ ...state, activeSlot: now.slot ?? state.activeSlot }, now.chord);
+  /** Returns whether the key or the chord has changed. */
+  private followHarmony(): boolean {
+    const { now } = this;
+    const { slot, chord } = now;
+    Object.assign(now, harmonyAt(this.harmony, this.positionFrames / this.sampleRate));
+    const hasChanged = now.slot !== slot || now.chord !== chord;
+    if (hasChanged) this.chain.followHarmony();
+    return hasChanged;
   }
 }
 

@@ -1,8 +1,8 @@
 import { lagStep } from './timing';
 
 const LAG_SEC = 0.006;
-/** By then, less than a millionth of a jump is left. */
-const SETTLE_SEC = 20 * LAG_SEC;
+/** After this many lags, less than a millionth of a jump is left. */
+const SETTLE_LAGS = 20;
 const NEGLIGIBLE = 1e-20;
 
 /**
@@ -17,12 +17,12 @@ export class Glide {
   private stepCount = 0;
   private stepsLeft = 0;
 
-  constructor(size: number, stepSec: number) {
+  constructor(size: number, stepSec: number, lagSec = LAG_SEC) {
     this.offsets = new Float64Array(size);
     this.first = new Float64Array(size);
     this.second = new Float64Array(size);
-    this.rate = lagStep(stepSec, LAG_SEC);
-    this.stepCount = Math.ceil(SETTLE_SEC / stepSec);
+    this.rate = lagStep(stepSec, lagSec);
+    this.stepCount = Math.ceil((SETTLE_LAGS * lagSec) / stepSec);
   }
 
   get isMoving(): boolean {
@@ -36,6 +36,11 @@ export class Glide {
     this.second[index] += distance;
     this.offsets[index] += distance;
     this.stepsLeft = this.stepCount;
+  }
+
+  /** Starts to smooth a jump of every value. */
+  absorbAll(before: Float64Array, after: Float64Array): void {
+    for (let i = 0; i < after.length; i++) this.absorb(i, before[i] - after[i]);
   }
 
   step(): void {

@@ -7,8 +7,9 @@ export class GlidingValue {
   constructor(
     private target: number,
     sampleRate: number,
+    lagSec?: number,
   ) {
-    this.glide = new Glide(1, 1 / sampleRate);
+    this.glide = new Glide(1, 1 / sampleRate, lagSec);
   }
 
   restsAt(value: number): boolean {

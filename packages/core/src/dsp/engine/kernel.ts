@@ -19,7 +19,10 @@ const QUIETEST = 1e-40;
 const LOUDEST = 1e100;
 
 /** Zeroes the filter memory that is near denormal, or has blown up. */
-export function tidyMemory(memory: Float64Array, sectionCount: number): void {
+export function tidyMemory(
+  memory: Float64Array,
+  sectionCount = memory.length / TAP_SIZE - 1,
+): void {
   for (let at = 0; at < (sectionCount + 1) * TAP_SIZE; at += 2) {
     const size = Math.abs(memory[at]) + Math.abs(memory[at + 1]);
     if (!(size > QUIETEST && size < LOUDEST)) memory[at] = memory[at + 1] = 0;

@@ -2,7 +2,7 @@ import { dbToGain, gainToDb } from '../../math';
 import type { Limiter } from '../../state';
 import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
 import type { MeteredIo } from './metered-io';
-import { lagStep } from './timing';
+import { lagStep, type Clock } from './timing';
 
 export const RELEASE_SEC = 0.06;
 /** One step of a 32-bit float, so that rounding the output cannot lift it over the ceiling. */
@@ -20,7 +20,10 @@ export class PeakLimiter {
   private readonly release: number;
   private readonly hold = new PeakHold();
 
-  constructor(sampleRate: number) {
+  constructor(
+    sampleRate: number,
+    private readonly clock: Clock,
+  ) {
     this.release = lagStep(1 / sampleRate, RELEASE_SEC);
     this.hold.setWindow(LONGEST_HALF_CYCLE_SEC * sampleRate);
   }
@@ -54,7 +57,10 @@ export class PeakLimiter {
     for (let i = 2 * from; i < 2 * to; i += 2) {
       const left = Math.abs(audio[i]);
       const right = Math.abs(audio[i + 1]);
-      if (gain === 1 && left <= ceiling && right <= ceiling) continue;
+      if (gain === 1) {
+        if (left <= ceiling && right <= ceiling) continue;
+        hold.align(this.clock, i >> 1, 1);
+      }
       hold.filling = Math.max(hold.filling, left, right);
       hold.step();
       const allowed = hold.peak > ceiling ? ceiling / hold.peak : 1;

@@ -1,3 +1,5 @@
+import type { Clock } from './timing';
+
 /** Half a cycle of 20 Hz: a window this long always holds a crest of any audible tone. */
 export const LONGEST_HALF_CYCLE_SEC = 0.025;
 
@@ -15,6 +17,12 @@ export class PeakHold {
 
   setWindow(stepCount: number): void {
     this.bucketSteps = Math.ceil(stepCount / BUCKETS);
+  }
+
+  /** Places the buckets' edges as if it had taken a step every `stepFrames` since the clock read 0. */
+  align(clock: Clock, frame: number, stepFrames: number): void {
+    const step = (clock.periodStart + frame) / stepFrames;
+    this.steps = (step - Math.floor(step / this.bucketSteps) * this.bucketSteps) | 0;
   }
 
   step(): void {

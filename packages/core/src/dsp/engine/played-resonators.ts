@@ -1,7 +1,6 @@
 import { dbToGain } from '../../math';
-import { MAX_BANDS } from '../../state';
-import type { Plan, Setting } from '../design/setting';
-import type { BandProcessor } from './band-processor';
+import { isResonator, MAX_BANDS, type Band } from '../../state';
+import type { BandProcessor, Sounding } from './band-processor';
 import { GlidingValue } from './gliding-value';
 import { LoudnessFollower } from './loudness-follower';
 import { ResonatorBank } from './resonator-bank';
@@ -13,16 +12,9 @@ const MOST_GAIN = 2.8;
 const NOTES_LEVEL = 0.82;
 /** A ring takes time to build. A gain that rose at once to meet it would overshoot. */
 const RISE_DB_PER_SEC = 20;
-const NO_NOTES = new Array<boolean>(12).fill(false);
 
 const notesAudio = createPeriod();
 const gains = new Float64Array(PERIOD_FRAMES);
-
-/** With no note in key and no amounts, a resonator's comb is its floor alone. */
-const floorOf = ({ band, scale: { root, name, tuningA4Hz } }: Setting): Setting => ({
-  band,
-  scale: { root, name, notes: NO_NOTES, tuningA4Hz },
-});
 
 /**
  * Lets the keyboard play the resonators. Each keeps only its floor among the bands, and gets a bank
@@ -53,27 +45,24 @@ export class PlayedResonators {
     this.gain = new GlidingValue(1, sampleRate);
   }
 
-  /**
-   * Returns the settings that are left for the bands. Auto gain is worked out for the scale, not for
-   * the held notes, so they are first multiplied by what it divides by.
-   */
-  setTarget(
-    plan: Plan,
-    heldNotes: readonly number[] | null,
-    autoDivisor: number,
-  ): (Setting | null)[] {
+  /** Auto gain is for the scale, not for the held notes, so they are multiplied by its divisor. */
+  setAutoDivisor(autoDivisor: number): void {
     this.autoDivisor = autoDivisor;
-    this.isPlayed = heldNotes !== null && plan.resonators.some(Boolean);
-    this.hasHeldNotes = this.isPlayed && heldNotes?.length !== 0;
-    return plan.resonators.map((resonator, index) => {
-      if (!resonator) {
+  }
+
+  setTarget(bands: (Band | null)[], { scale, heldNotes }: Sounding): void {
+    this.isPlayed = false;
+    for (let index = 0; index < MAX_BANDS; index++) {
+      const band = bands[index];
+      if (!band || !isResonator(band)) {
         this.banks[index]?.mute();
-        return plan.bands[index];
+        continue;
       }
-      if (heldNotes) this.banks[index] ??= new ResonatorBank(resonator, this.sampleRate);
-      this.banks[index]?.play(resonator, heldNotes);
-      return heldNotes ? floorOf(resonator) : plan.bands[index];
-    });
+      this.isPlayed = heldNotes !== null;
+      if (heldNotes) this.banks[index] ??= new ResonatorBank(band, scale, this.sampleRate);
+      this.banks[index]?.play(band, scale, heldNotes);
+    }
+    this.hasHeldNotes = this.isPlayed && heldNotes?.length !== 0;
   }
 
   restart(): void {

@@ -1,21 +1,14 @@
-import type { Band, Channel } from '../../state';
+import type { Band } from '../../state';
 import { writeRegion } from '../design/region';
 import { Shape } from '../design/shape';
 import { createSections, MAX_PLAIN_SECTIONS } from '../sections';
-import { takeChannel } from './channels';
 import { createMemory, runStill, tidyMemory } from './kernel';
 import { meterDb } from './meter';
 import { createPeriod, INDEX_MASK, PERIOD_FRAMES } from './timing';
 
-export interface RegionLevel {
-  /** The highest since the last reading. */
-  peakDb: number;
-  /** False also when the band asks for a sidechain, and there is none. */
-  isSidechain: boolean;
-}
-
 const shape = new Shape();
-const regionAudio = createPeriod();
+/** What `filter` takes, and filters in place. All regions share it. */
+export const regionAudio = createPeriod();
 
 const regionWords = new Int32Array(regionAudio.buffer);
 const INDEX_BITS = 2 * PERIOD_FRAMES - 1;
@@ -33,15 +26,12 @@ const [LAST, BEFORE_LAST, LAST_RANK] = [0, 1, 2];
 const [LARGEST, BEFORE_LARGEST, AFTER_LARGEST, LARGEST_RANK] = [3, 4, 5, 6];
 const SCAN_SIZE = 7;
 
-/** Measures the peak level of a band's region, in the band's input or in the sidechain. */
+/** Measures the peak level of a band's region. */
 export class RegionPeak {
   /** The squared peak of the louder side, over the frames that were scanned before `measure`. */
   power = 0;
   /** The highest `power` since the last reading. */
   private highest = 0;
-  private channel: Channel = 'stereo';
-  private wantsSidechain = false;
-  private isSidechain = false;
   private sectionCount = 0;
   private readonly coefs = createSections(MAX_PLAIN_SECTIONS);
   private readonly memory = createMemory(MAX_PLAIN_SECTIONS);
@@ -52,22 +42,19 @@ export class RegionPeak {
   /** `isNewShape` says that the region has jumped, so that the filter's memory is of no use. */
   set(band: Band, isNewShape: boolean): void {
     if (isNewShape) this.memory.fill(0);
-    this.channel = band.channel;
-    this.wantsSidechain = band.dynamics?.source === 'sidechain';
     this.sectionCount = writeRegion(this.coefs, band, shape.place(band, this.sampleRate));
   }
 
   clear(): void {
     this.power = this.highest = 0;
-    this.isSidechain = false;
     this.memory.fill(0);
     this.scans.fill(0);
   }
 
-  read(): RegionLevel {
+  readPeakDb(): number {
     const peakDb = meterDb(this.highest);
     this.highest = 0;
-    return { peakDb, isSidechain: this.isSidechain };
+    return peakDb;
   }
 
   flushDenormals(): void {
@@ -75,11 +62,7 @@ export class RegionPeak {
   }
 
   /** Filters these frames down to the region. Scan them before another region is filtered. */
-  filter(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
-    // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
-    this.isSidechain = sidechain !== null && this.wantsSidechain;
-    if (sidechain && this.wantsSidechain) regionAudio.set(sidechain);
-    else takeChannel(this.channel, input, regionAudio, from, to);
+  filter(from: number, to: number): void {
     runStill(this.coefs, this.memory, this.sectionCount, regionAudio, from, to);
   }
 

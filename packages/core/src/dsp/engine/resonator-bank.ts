@@ -1,4 +1,4 @@
-import type { Channel } from '../../state';
+import { NO_CHORD, type Band, type Channel, type Scale } from '../../state';
 import { NOTE_COUNT, SEMITONE } from '../design/note-table';
 import {
   ANGLE,
@@ -7,7 +7,6 @@ import {
   DRIVE,
   ResonatorBankDesign,
 } from '../design/resonator-bank-design';
-import type { Setting } from '../design/setting';
 import type { BandProcessor } from './band-processor';
 import { Glide } from './glide';
 import { GlidingValue } from './gliding-value';
@@ -54,12 +53,12 @@ export class ResonatorBank {
   private channel: Channel | null = null;
   private isInputOpen = false;
 
-  constructor(setting: Setting, sampleRate: number) {
+  constructor(band: Band, scale: Scale, sampleRate: number) {
     this.design = new ResonatorBankDesign(sampleRate);
     this.glide = new Glide(BANK_PARAM_COUNT, PERIOD_FRAMES / sampleRate);
     this.mid = new GlidingValue(0, sampleRate);
     this.side = new GlidingValue(0, sampleRate);
-    this.play(setting, null);
+    this.play(band, scale, null);
     this.restart();
   }
 
@@ -68,10 +67,10 @@ export class ResonatorBank {
   }
 
   /** Notes that are not in the list ring out, and with null all do. */
-  play(setting: Setting, heldNotes: readonly number[] | null): void {
-    this.channel = heldNotes && setting.band.channel;
+  play(band: Band, scale: Scale, heldNotes: readonly number[] | null): void {
+    this.channel = heldNotes && band.channel;
     this.hasHeldNotes = Boolean(heldNotes?.length);
-    this.design.load(setting, heldNotes ?? []);
+    this.design.load(band, scale, heldNotes ?? NO_CHORD);
     this.glideToDesign();
   }
 
@@ -90,7 +89,7 @@ export class ResonatorBank {
   }
 
   /** Takes the processor that runs this resonator's floor. */
-  startPeriod({ changeDb, isSettled }: BandProcessor): void {
+  startPeriod({ detector: { changeDb }, isSettled }: BandProcessor): void {
     this.routeInput(isSettled);
     if (this.hasHeldNotes && changeDb !== this.changeDb) {
       this.changeDb = changeDb;
@@ -132,7 +131,7 @@ export class ResonatorBank {
     const { params, earlierParams } = this;
     earlierParams.set(params);
     this.design.readParams(this, params);
-    for (let i = 0; i < params.length; i++) this.glide.absorb(i, earlierParams[i] - params[i]);
+    this.glide.absorbAll(earlierParams, params);
   }
 
   private takeStep(): void {

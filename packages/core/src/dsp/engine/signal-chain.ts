@@ -1,6 +1,6 @@
-import { dbToGain } from '../../math';
-import { MAX_BANDS, type PluginState } from '../../state';
-import { planOf, type Plan } from '../design/setting';
+import { dbToGain, roundTo } from '../../math';
+import { defaultState, MAX_BANDS, NO_CHORD, type HarmonyNow, type PluginState } from '../../state';
+import { planOf } from '../design/setting';
 import { LiveGain } from '../live-gain/live-gain';
 import { GlidingValue } from './gliding-value';
 import { PeakLimiter } from './limiter';
@@ -9,9 +9,10 @@ import { Meter, type Levels } from './meter';
 import { MeteredIo } from './metered-io';
 import { PlayedResonators } from './played-resonators';
 import { BandChain } from './band-chain';
-import type { RegionLevel } from './region-peak';
+import type { Sounding } from './band-processor';
+import type { BandLevel } from './detector';
 import { sanitize, LOUDEST_INPUT, LOUDEST_OUTPUT } from './sample-limits';
-import { createPeriod, PERIOD_FRAMES } from './timing';
+import { createPeriod, PERIOD_FRAMES, type Clock } from './timing';
 
 export interface MeterReading {
   /** After the input gain and limiter: what the bands get. */
@@ -27,10 +28,17 @@ export interface MeterReading {
   /** Each limiter's deepest gain reduction since the last reading, as a positive number. */
   limitingDb: { input: number; output: number };
   /** The level that the metered band's threshold is compared with. */
-  bandLevel?: RegionLevel & { index: number };
+  bandLevel?: BandLevel & { index: number };
   /** Auto gain on live input, once it rests on sound. */
   liveGainDb?: number;
 }
+
+/** For regions and the crossover, which are the same in any key. */
+const ANY_NOTES: Sounding = {
+  scale: planOf(defaultState()).scales[0],
+  chord: NO_CHORD,
+  heldNotes: null,
+};
 
 // Working space. Nothing in it outlives a call to `process`, so all engines share it.
 const sidechainIo = new MeteredIo();
@@ -69,13 +77,23 @@ export class SignalChain {
   private readonly bassMono: BandChain;
   private readonly inputMeter: Meter;
   private readonly outputMeter: Meter;
-  private plan!: Plan;
+  private plan = planOf(defaultState());
+  private readonly sounding: Sounding = {
+    scale: this.plan.scales[0],
+    chord: NO_CHORD,
+    heldNotes: null,
+  };
   private listening = defaultListening();
   private state!: PluginState;
   /** There is one while the input is live and auto gain is on. */
   private liveGain: LiveGain | null = null;
 
-  constructor(private readonly sampleRate: number) {
+  /** `harmony` is kept up to date by the engine, which calls `followHarmony` at each change. */
+  constructor(
+    private readonly sampleRate: number,
+    clock: Clock,
+    private readonly harmony: HarmonyNow,
+  ) {
     this.inputGain = new GlidingValue(1, sampleRate);
     this.outputGain = new GlidingValue(1, sampleRate);
     this.autoDivisor = new GlidingValue(1, sampleRate);
@@ -83,22 +101,22 @@ export class SignalChain {
     this.bandsLevel = new GlidingValue(1, sampleRate);
     this.delta = new GlidingValue(0, sampleRate);
     this.bypass = new GlidingValue(0, sampleRate);
-    this.inLimiter = new PeakLimiter(sampleRate);
-    this.outLimiter = new PeakLimiter(sampleRate);
-    this.bands = new BandChain('bands', MAX_BANDS, sampleRate);
+    this.inLimiter = new PeakLimiter(sampleRate, clock);
+    this.outLimiter = new PeakLimiter(sampleRate, clock);
+    this.bands = new BandChain('bands', MAX_BANDS, sampleRate, clock);
     this.resonators = new PlayedResonators(sampleRate);
-    this.solos = new BandChain('regions', MAX_BANDS, sampleRate);
-    this.bassMono = new BandChain('crossover', 2, sampleRate);
+    this.solos = new BandChain('regions', MAX_BANDS, sampleRate, clock);
+    this.bassMono = new BandChain('crossover', 2, sampleRate, clock);
     this.inputMeter = new Meter(sampleRate);
     this.outputMeter = new Meter(sampleRate);
   }
 
-  setState(state: PluginState, chord: readonly number[]): void {
+  setState(state: PluginState): void {
     const { inputGainDb, outputGainDb, widthPct, inLimiter, outLimiter, ...others } = state.master;
     // Any other master field is a type error here, until it is dealt with.
     type UsedElsewhere = 'bassMono' | 'bassMonoHz' | 'autoGain';
     void (others satisfies Record<Exclude<keyof typeof others, UsedElsewhere>, never>);
-    const plan = planOf(state, chord);
+    const plan = planOf(state);
     this.inputGain.set(dbToGain(inputGainDb));
     this.outputGain.set(dbToGain(outputGainDb));
     this.width.set(widthPct / 100);
@@ -107,9 +125,13 @@ export class SignalChain {
     this.inLimiter.set(inLimiter);
     this.outLimiter.set(outLimiter);
     this.plan = plan;
-    this.solos.setTarget(plan.solos);
-    this.bassMono.setTarget(plan.bassMono);
-    this.state = state;
+    this.solos.setTarget(plan.solos, ANY_NOTES);
+    this.bassMono.setTarget(plan.bassMono, ANY_NOTES);
+    this.state = {
+      ...state,
+      bands: plan.bands.filter((band) => band !== null),
+      master: { ...state.master },
+    };
     this.applyListening();
   }
 
@@ -125,6 +147,17 @@ export class SignalChain {
   resumeLiveGain(gainDb: number): void {
     this.liveGain?.resume(gainDb);
     this.applyListening();
+  }
+
+  /** Gives the bands the key and the chord that hold now. Held notes take the chord's place. */
+  followHarmony(): void {
+    const { plan, sounding, harmony } = this;
+    const { heldNotes } = this.listening;
+    sounding.scale = plan.scales[harmony.slot ?? plan.activeSlot] ?? plan.scales[plan.activeSlot];
+    sounding.chord = heldNotes?.length ? heldNotes : harmony.chord;
+    sounding.heldNotes = heldNotes;
+    this.bands.setTarget(plan.bands, sounding);
+    this.resonators.setTarget(plan.bands, sounding);
   }
 
   /** Ends every glide, and clears the filters, limiters and meters. */
@@ -146,13 +179,20 @@ export class SignalChain {
       output: this.outLimiter.readReductionDb(),
     };
     const index = this.listening.meteredBand ?? -1;
-    const region = this.bands.processors[index]?.readRegion();
+    const detectors = this.bands.processors.map(({ detector }) => detector);
+    const level = detectors[index]?.readLevel();
+    const noteChanges = detectors.flatMap(({ noteChangesDb }, band): [number, number[]][] =>
+      noteChangesDb && !isBypassed
+        ? [[band, Array.from(noteChangesDb, (db) => roundTo(db, 1))]]
+        : [],
+    );
     return {
       input: this.inputMeter.read(),
       output: this.outputMeter.read(),
-      gainChangeDb: this.bands.processors.map((processor) => (isBypassed ? 0 : processor.changeDb)),
+      gainChangeDb: detectors.map((detector) => (isBypassed ? 0 : detector.meteredChangeDb)),
+      noteChangesDb: noteChanges.length > 0 ? Object.fromEntries(noteChanges) : undefined,
       limitingDb: isBypassed ? { input: 0, output: 0 } : limitingDb,
-      bandLevel: region && { ...region, index },
+      bandLevel: level && { ...level, index },
       liveGainDb: this.readLiveGainDb() ?? undefined,
     };
   }
@@ -183,8 +223,8 @@ export class SignalChain {
   }
 
   private applyListening(): void {
-    const { delta, heldNotes, autoGainDb, isLive, meteredBand } = this.listening;
-    this.bands.processors.forEach((processor, i) => processor.setMetered(i === meteredBand));
+    const { delta, autoGainDb, isLive, meteredBand } = this.listening;
+    this.bands.processors.forEach(({ detector }, i) => detector.setMetered(i === meteredBand));
     this.delta.set(delta ? 1 : 0);
     const { autoGain } = this.state.master;
     const givenDb = autoGain && Number.isFinite(autoGainDb) ? autoGainDb : 0;
@@ -192,7 +232,8 @@ export class SignalChain {
     this.liveGain?.set(this.state, givenDb);
     const divisor = dbToGain(-(this.liveGain?.gainDb ?? givenDb));
     this.autoDivisor.set(divisor);
-    this.bands.setTarget(this.resonators.setTarget(this.plan, heldNotes, divisor));
+    this.resonators.setAutoDivisor(divisor);
+    this.followHarmony();
   }
 
   /** Audio that gain or limiting changes is written back, so that the meter measures the result. */

@@ -61,7 +61,7 @@ function* combDesignSteps(sampleRate: number): Generator<void> {
     const design = new CombDesign(solver);
     const params = new Float64Array(design.paramCount);
     yield;
-    solver.sums.tune(scaleSlots[0].scale.tuningA4Hz);
+    solver.sums.tune(scaleSlots[0].scale);
     yield;
     design.load({ band: { ...bands[0], freqHz: rate / 3 }, scale: scaleSlots[0].scale });
     design.readParams({ changeDb: 0 }, params);

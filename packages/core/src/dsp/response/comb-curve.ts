@@ -1,7 +1,7 @@
 import { clamp } from '../../math';
 import { CONCERT_A4_HZ } from '../../music';
 import type { Band, Scale } from '../../state';
-import { writeFloorPower, writeTargets } from '../design/comb';
+import { CombFloor } from '../design/comb';
 import type { ChangeDb } from '../design/note-gains';
 import { LOWEST_MIDI, NOTE_COUNT, type NoteTable } from '../design/note-table';
 import { createSolution, peaksPower, type PeakSolver, type Solution } from '../design/peak-solver';
@@ -14,6 +14,7 @@ const MARGIN = 2;
 /** How far past the first and last note a cubic holds, in semitones. */
 const OVERHANG = 0.25;
 
+const floor = new CombFloor();
 const targetsDb = new Float64Array(NOTE_COUNT);
 const farDb = new Float64Array(4);
 
@@ -36,14 +37,15 @@ export function combCurveDb(
   changeDb: ChangeDb,
 ): Float64Array {
   const solver = cachedSolver(grid.sampleRate);
-  solver.sums.tune(scale.tuningA4Hz);
-  writeTargets(targetsDb, band, scale, solver.sums.notes, changeDb);
+  solver.sums.tune(scale);
+  floor.design(band, scale, grid.sampleRate);
+  floor.writeTargets(targetsDb, band, scale, solver.sums.notes, changeDb);
   const solution = warmStart(band, scale, solver.sums.notes, changeDb === 0);
   solver.solve(targetsDb, band, solution);
   solver.peaks.shape(solution.gainsDb);
 
   const curve = new Float64Array(grid.xs.length);
-  writeFloorPower(curve, band, grid.xs, grid.sampleRate);
+  floor.writePower(curve, band, grid.xs, grid.sampleRate);
   addPeaks(solver, grid, curve);
   return curve;
 }

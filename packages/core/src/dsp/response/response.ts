@@ -1,6 +1,6 @@
-import { NO_CHORD, type PluginState } from '../../state';
+import { activeScale, NO_CHORD, type Band, type PluginState } from '../../state';
 import type { Cascade } from '../design/design';
-import { planOf, type Setting } from '../design/setting';
+import { planOf, settingsOf } from '../design/setting';
 import { applyPower, halfSineSquared, powerToDb, SECTION_SIZE } from '../sections';
 import { bandCascade, crossoverCascade, regionCascade } from './cascades';
 
@@ -43,18 +43,19 @@ export function responseDb(
 ): Float64Array {
   if (state.bypass) return new Float64Array(freqsHz.length);
   const xs = Float64Array.from(freqsHz, (freqHz) => halfSineSquared(freqHz, sampleRate));
-  const { bands, solos, bassMono } = planOf(state, chord);
+  const { bands, solos, bassMono } = planOf(state);
   const { inputGainDb, outputGainDb, widthPct } = state.master;
-  const acts = (setting: Setting | null): setting is Setting =>
-    setting?.band.channel === 'stereo' || setting?.band.channel === channel;
+  const scale = { ...activeScale(state), chord };
+  const onChannel = (planned: (Band | null)[]) =>
+    settingsOf(planned, scale).filter(({ band }) => ['stereo', channel].includes(band.channel));
 
   const hasSolo = solos.some(Boolean);
-  const regions = solos.filter(acts).map((setting) => regionCascade(setting, sampleRate));
+  const regions = onChannel(solos).map((setting) => regionCascade(setting, sampleRate));
   const width = channel === 'side' ? widthPct / 100 : 1;
   const power = xs.map((x) => width * width * (hasSolo ? soloPower(regions, x) : 1));
   const cascades = [
-    ...(hasSolo ? [] : bands).filter(acts).map((setting) => bandCascade(setting, sampleRate)),
-    ...bassMono.filter(acts).map((setting) => crossoverCascade(setting, sampleRate)),
+    ...onChannel(hasSolo ? [] : bands).map((setting) => bandCascade(setting, sampleRate)),
+    ...onChannel(bassMono).map((setting) => crossoverCascade(setting, sampleRate)),
   ];
   for (const { coefs, sectionCount } of cascades) applyPower(coefs, sectionCount, xs, power);
   return power.map((value) => powerToDb(value) + inputGainDb + outputGainDb);

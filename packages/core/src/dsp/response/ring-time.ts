@@ -1,9 +1,12 @@
 import { dbToGain } from '../../math';
-import type { PluginState } from '../../state';
+import { activeScale, followsChords, type PluginState } from '../../state';
 import type { Cascade } from '../design/design';
-import { planOf } from '../design/setting';
+import { planOf, settingsOf } from '../design/setting';
 import { SECTION_SIZE } from '../sections';
 import { bandCascade, crossoverCascade, regionCascade } from './cascades';
+
+/** Between them, these put every note into a chord and out of one. */
+const PROBE_CHORDS = [0, 1].map((first) => [0, 2, 4, 6, 8, 10].map((step) => first + step));
 
 function ringFrames({ coefs, sectionCount }: Cascade, faint: number): number {
   let longest = 0;
@@ -26,12 +29,16 @@ export function ringTimeSec(state: PluginState, sampleRate: number, fallDb = 60)
   if (state.bypass) return 0;
   const faint = dbToGain(-fallDb);
   const { bands, solos, bassMono } = planOf(state);
-  const cascades = [
-    ...bands.map((setting) => setting && bandCascade(setting, sampleRate)),
-    ...bassMono.map((setting) => setting && crossoverCascade(setting, sampleRate)),
-    ...solos.map((setting) => setting && regionCascade(setting, sampleRate)),
+  const scale = activeScale(state);
+  const followers = bands.filter((band) => band && followsChords(band));
+  const settings = [
+    ...settingsOf(bands, scale),
+    ...PROBE_CHORDS.flatMap((chord) => settingsOf(followers, { ...scale, chord })),
   ];
-  return (
-    Math.max(...cascades.map((cascade) => (cascade ? ringFrames(cascade, faint) : 0))) / sampleRate
-  );
+  const cascades = [
+    ...settings.map((setting) => bandCascade(setting, sampleRate)),
+    ...settingsOf(bassMono, scale).map((setting) => crossoverCascade(setting, sampleRate)),
+    ...settingsOf(solos, scale).map((setting) => regionCascade(setting, sampleRate)),
+  ];
+  return Math.max(0, ...cascades.map((cascade) => ringFrames(cascade, faint))) / sampleRate;
 }
