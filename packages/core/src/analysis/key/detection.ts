@@ -21,8 +21,9 @@ export interface KeyDetection extends Key {
 
 export const MIN_SIGNAL_SEC = 5;
 export const LOW_CONFIDENCE = 0.5;
+/** The values of `error`, for programs to compare. What users read is in the language files. */
 export const NO_SIGNAL = 'No signal detected';
-export const MORE_SIGNAL_NEEDED = `More signal is needed: play at least ${MIN_SIGNAL_SEC} seconds of music.`;
+export const MORE_SIGNAL_NEEDED = 'More signal is needed';
 
 /** 443 Hz and 437 Hz. A piano tuned to 440 Hz reads a few cents sharp, and singers stray. */
 const RETUNED_CENTS = 11.5;
