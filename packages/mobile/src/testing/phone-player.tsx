@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { WebView } from 'react-native-webview';
@@ -80,13 +80,14 @@ export async function pick(button, name, bytes = Buffer.from('some audio')) {
   const copy = new File(Paths.cache, `copy-of-${name}`);
   copy.write(new Uint8Array(bytes));
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: copy.uri }] });
+  copyAsync.mockImplementation(({ from, to }) => new File(from).copy(new File(to)));
   readAsStringAsync.mockImplementation(async (uri, { position, length }) =>
     Buffer.from(new File(uri).bytesSync())
       .subarray(position, position + length)
       .toString('base64'),
   );
   await press(button);
-  // On Android the app makes the copy, and does so at once for a file of no stated size.
+  // On Android the app makes the copy.
   return Platform.OS === 'ios' ? copy : new Directory(Paths.cache, 'DocumentPicker').list().at(-1);
 }
 

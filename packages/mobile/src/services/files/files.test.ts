@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import '../../locales/i18n';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { shareFile } from '.';
 import { safeFileName } from './file-name';
@@ -45,4 +46,33 @@ it('writes a big file in chunks, and leaves nothing behind when the job fails', 
   );
   expect(shared.exists).toBe(false);
   expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+describe('on a full phone', () => {
+  const setFreeMegabytes = (megabytes) =>
+    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(megabytes * 1e6);
+  afterEach(() => jest.restoreAllMocks());
+
+  it('says how much room is needed, before the job starts', async () => {
+    setFreeMegabytes(50);
+    const content = jest.fn();
+    await expect(
+      shareFile({ name: 'song', kind: 'wav', content, expectedBytes: 63.5e6 }),
+    ).rejects.toThrow(
+      'There is no room for this file of 64 MB. Free 34 MB of storage and try again.',
+    );
+    expect(content).not.toHaveBeenCalled();
+  });
+
+  it('appends nothing once the room has gone', async () => {
+    const write = jest.spyOn(File.prototype, 'write');
+    async function content(append) {
+      append(btoa('abc'));
+      setFreeMegabytes(0);
+      append(btoa('def'));
+    }
+    await expect(shareFile({ name: 'song', kind: 'wav', content })).rejects.toThrow('no room');
+    expect(write).toHaveBeenCalledTimes(1);
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
 });

@@ -1,4 +1,4 @@
 export { fromBrowserFile } from './browser-file';
 export { pickFile } from './pick-file';
 export { shareFile } from './share-file';
-export type { PickedFile } from './types';
+export { NoRoomError, type PickedFile } from './types';

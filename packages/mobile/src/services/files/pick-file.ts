@@ -1,5 +1,7 @@
+import { MAX_FILE_BYTES } from '@musical-eq/audio/messages';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { readersOf } from './local-file';
 import type { PickedFile } from './types';
@@ -18,7 +20,8 @@ async function copyToCache(uri: string, name: string): Promise<File> {
   copies().create({ idempotent: true });
   const copy = new File(copies(), name);
   try {
-    await new File(uri).copy(copy);
+    // `File.copy` copies as many bytes as the source's size, which for a pipe is 0.
+    await copyAsync({ from: uri, to: copy.uri });
     return copy;
   } catch (error) {
     remove(copy);
@@ -26,33 +29,40 @@ async function copyToCache(uri: string, name: string): Promise<File> {
   }
 }
 
+/** The size is the copy's, since a provider may state none, or a wrong one. */
+const fromCopy = (name: string, copy: File): PickedFile => ({
+  name,
+  sizeBytes: copy.size,
+  uri: copy.uri,
+  ...readersOf(() => copy),
+  release: () => remove(copy),
+});
+
 /**
  * Null if the user cancels. There is no filter, as it would hide files with no extension.
  *
- * Android's picker would copy the file on the UI thread. So it is copied here, at its first read,
- * and a file that is refused for its size is never copied.
+ * Android's picker would copy the file on the UI thread, so it is copied here. From a cloud drive
+ * that can take long: `onFetching` is told when it starts.
  */
-export async function pickFile(): Promise<PickedFile | null> {
+export async function pickFile(onFetching?: (name: string) => void): Promise<PickedFile | null> {
   // Copies from earlier runs of the app have no owner left to release them.
   if (pickCount === 0) remove(copies());
   const copyName = String(++pickCount);
   const pickerCopies = Platform.OS !== 'android';
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: pickerCopies });
   if (!assets) return null;
-  const [{ name, uri, size }] = assets;
+  const [{ name, uri, size = 0 }] = assets;
+  if (pickerCopies) return fromCopy(name, new File(uri));
 
-  let copy = pickerCopies ? new File(uri) : null;
-  let copying = copy && Promise.resolve(copy);
-  const copied = () => (copying ??= copyToCache(uri, copyName).then((file) => (copy = file)));
-  return {
-    name,
-    // A cloud provider may not know the size.
-    sizeBytes: size || (await copied()).size,
-    get uri() {
-      return copy?.uri ?? uri;
-    },
-    ...readersOf(copied),
-    // A copy that failed has removed itself.
-    release: () => void copying?.then(remove, () => undefined),
-  };
+  // It will be refused for its size, unread.
+  if (size > MAX_FILE_BYTES)
+    return {
+      name,
+      sizeBytes: size,
+      uri,
+      ...readersOf(() => new File(uri)),
+      release: () => undefined,
+    };
+  onFetching?.(name);
+  return fromCopy(name, await copyToCache(uri, copyName));
 }

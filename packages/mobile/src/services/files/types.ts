@@ -8,7 +8,7 @@ interface FileFacts {
 
 /**
  * The web has the file as a Blob. Phones read it in chunks, so that it is never whole in memory.
- * Their `uri` is one that `File.copy` takes: the app's copy once there is one, else the provider's.
+ * Their `uri` is that of the app's own copy.
  */
 export type PickedFile = FileFacts &
   (
@@ -28,7 +28,12 @@ export interface OutgoingFile {
    * returns a Blob. If the job rejects, nothing is shared and nothing is left behind.
    */
   content: string | ((appendBase64: (chunk: string) => void) => Promise<Blob | undefined>);
+  /** About how large the job's file will be. Phones check for room before they start it. */
+  expectedBytes?: number;
 }
+
+/** A file doesn't fit in the phone's storage. The message tells the user how much to free. */
+export class NoRoomError extends Error {}
 
 export const FILE_TYPES = {
   json: { mimeType: 'application/json', UTI: 'public.json' },

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { flushState } from '../../services/audio/state-sender';
 import { runJob } from '../../services/audio/jobs';
-import { shareFile } from '../../services/files';
+import { NoRoomError, shareFile } from '../../services/files';
 import { heardState } from '../listening/heard-state';
 import { hostReady } from './host-store';
 import { trackName, usePlayerStore } from './player-store';
@@ -68,13 +68,14 @@ export function exportFigures({ bits, integratedLufs, truePeakDb }: ExportReport
 export async function startExport() {
   if (running) return;
   const { signal } = (running = new AbortController());
-  const { file } = usePlayerStore.getState().track;
+  const { file, durationSec, sampleRate, channels } = usePlayerStore.getState().track;
   const { bits, letRing } = useExportStore.getState();
   const options = {
     delivery: DELIVERY,
     bits,
     letRing: letRing ?? ringsByDefault(heardState()),
   } as const;
+  const expectedBytes = (durationSec * sampleRate * Math.min(channels, 2) * bits) / 8;
   useExportStore.setState({ percent: 0, report: null });
   let failure = 'unwritable';
 
@@ -94,10 +95,13 @@ export async function startExport() {
   }
 
   try {
-    if (await hostReady()) await shareFile({ name: exportName(), kind: 'wav', content: render });
-  } catch {
+    if (await hostReady())
+      await shareFile({ name: exportName(), kind: 'wav', content: render, expectedBytes });
+  } catch (error) {
     const cause = failure === 'unwritable' || failure === 'outOfMemory' ? failure : 'unexpected';
-    if (!signal.aborted) notify(i18next.t(`player:export.errors.${cause}`), 'error');
+    const message =
+      error instanceof NoRoomError ? error.message : i18next.t(`player:export.errors.${cause}`);
+    if (!signal.aborted) notify(message, 'error');
   }
   running = undefined;
   useExportStore.setState({ percent: null });
