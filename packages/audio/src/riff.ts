@@ -2,24 +2,24 @@
 
 const utf8 = new TextEncoder();
 
-export function concatBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  parts.reduce((at, part) => (bytes.set(part, at), at + part.length), 0);
+/** Text stands for its UTF-8. */
+export type BytesLike = Uint8Array | number[] | string;
+
+export function concatBytes(parts: BytesLike[]): Uint8Array<ArrayBuffer> {
+  const encoded = parts.map((part) => (typeof part === 'string' ? utf8.encode(part) : part));
+  const bytes = new Uint8Array(encoded.reduce((sum, part) => sum + part.length, 0));
+  encoded.reduce((at, part) => (bytes.set(part, at), at + part.length), 0);
   return bytes;
 }
 
-export function chunkHeader(id: string, sizeBytes: number): Uint8Array<ArrayBuffer> {
-  const header = new Uint8Array(8);
-  header.set(utf8.encode(id));
-  new DataView(header.buffer).setUint32(4, sizeBytes, true);
-  return header;
-}
+/** Little-endian. */
+export const uint32s = (...values: number[]): number[] =>
+  values.flatMap((value) => [0, 8, 16, 24].map((shift) => (value >>> shift) & 0xff));
 
-/** Text is written as UTF-8. */
-export function riffChunk(id: string, ...parts: (Uint8Array | string)[]): Uint8Array<ArrayBuffer> {
-  const body = concatBytes(
-    parts.map((part) => (typeof part === 'string' ? utf8.encode(part) : part)),
-  );
+export const chunkHeader = (id: string, sizeBytes: number) => concatBytes([id, uint32s(sizeBytes)]);
+
+export function riffChunk(id: string, ...parts: BytesLike[]): Uint8Array<ArrayBuffer> {
+  const body = concatBytes(parts);
   return concatBytes([chunkHeader(id, body.length), body, new Uint8Array(body.length % 2)]);
 }
 

@@ -1,4 +1,5 @@
 import decodeWholeAiff from '@audio/decode-aiff';
+import { readAiffTags } from '../tags/chunk-tags';
 import type { Block } from '../track/track';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type ChunkFormat } from './chunks';
 import {
@@ -12,7 +13,6 @@ import {
 import { readCoreAudioLayout } from './layouts';
 import { containerBits, probePcm, type PcmEncoding } from './pcm';
 import type { Probe } from './probe';
-import { readChunkTags } from './tags';
 
 const CHUNKS: ChunkFormat = {
   firstOffset: 12,
@@ -55,7 +55,7 @@ export async function probeAiff(file: FileBytes): Promise<Probe> {
   const isAifc = (await readText(file, 8, 12)) === 'AIFC';
   const compression = (isAifc && (await readText(COMM, 18, 22))) || 'none';
   const data = sliceFile(SSND, 8 + (await readView(SSND, 0, 4)).getUint32(0));
-  const readTags = () => readChunkTags(readChunks(file, CHUNKS));
+  const readTags = () => readAiffTags(readChunks(file, CHUNKS), sampleRate);
 
   const encoding = ENCODINGS[compression.toLowerCase()];
   if (encoding) {
@@ -71,11 +71,11 @@ export async function probeAiff(file: FileBytes): Promise<Probe> {
     async function* stream() {
       yield { block: decodeWholeAiff(await readAll(file)).channelData as Block, sampleRate };
     }
-    return { facts: { sampleRate, durationSec }, readCoded, stream, readTags };
+    return { facts: { sampleRate, channels, durationSec }, readCoded, stream, readTags };
   }
   const durationSec = common.getUint32(2) / sampleRate;
   return {
-    facts: { sampleRate, durationSec, rareFormat: `${compression} in AIFF` },
+    facts: { sampleRate, channels, durationSec, rareFormat: `${compression} in AIFF` },
     readCoded,
     readTags,
   };

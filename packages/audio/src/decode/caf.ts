@@ -1,13 +1,6 @@
-import type { Tags } from '../track/track';
+import { readCafTags } from '../tags/chunk-tags';
 import { findChunks, readChunks, type ChunkFormat } from './chunks';
-import {
-  readAll,
-  readDescribed,
-  readText,
-  readView,
-  sliceFile,
-  type FileBytes,
-} from './file-bytes';
+import { readDescribed, readText, readView, sliceFile, type FileBytes } from './file-bytes';
 import { readCoreAudioLayout } from './layouts';
 import { probePcm } from './pcm';
 import type { Probe } from './probe';
@@ -19,27 +12,14 @@ const CHUNKS: ChunkFormat = {
   sizeOf: (header) => (header.getInt32(4) < 0 ? Infinity : Number(header.getBigInt64(4))),
 };
 
-/** After a count come keys and values by turns, each ended by a zero byte. */
-async function readInfo(chunk?: FileBytes): Promise<Tags> {
-  const words = chunk
-    ? new TextDecoder().decode(await readAll(sliceFile(chunk, 4))).split('\0')
-    : [];
-  const valueOf = (key: string) => words.find((_, i) => i % 2 === 1 && words[i - 1] === key);
-  return { title: valueOf('title'), artist: valueOf('artist'), album: valueOf('album') };
-}
-
 export async function probeCaf(file: FileBytes): Promise<Probe> {
-  const { desc, data, chan, info, pakt } = await findChunks(
-    readChunks(file, CHUNKS),
-    'desc',
-    'data',
-  );
+  const { desc, data, chan, pakt } = await findChunks(readChunks(file, CHUNKS), 'desc', 'data');
   const view = await readView(desc, 0, 32);
   const [sampleRate, codec] = [Math.round(view.getFloat64(0)), await readText(desc, 8, 12)];
   const [flags, packetBytes, channels] = [12, 16, 24].map((offset) => view.getUint32(offset));
   // The audio follows a count of edits.
   const audio = sliceFile(data, 4);
-  const readTags = () => readInfo(info);
+  const readTags = () => readCafTags(readChunks(file, CHUNKS));
 
   if (codec === 'lpcm' || codec === 'alaw' || codec === 'ulaw' || codec === 'ima4') {
     const bits = (8 * packetBytes) / channels;
@@ -55,7 +35,7 @@ export async function probeCaf(file: FileBytes): Promise<Probe> {
   const frames = pakt ? Number((await readView(pakt, 8, 16)).getBigInt64(0)) : 0;
   const rareFormat = `${codec.trim().toUpperCase()} in CAF`;
   return {
-    facts: { sampleRate, durationSec: frames / sampleRate, rareFormat },
+    facts: { sampleRate, channels, durationSec: frames / sampleRate, rareFormat },
     readCoded: () => readDescribed(`${codec} ${sampleRate} ${channels}`, audio),
     readTags,
   };

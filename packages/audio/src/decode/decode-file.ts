@@ -1,4 +1,7 @@
 import { isJobError, JobError } from '../job-error';
+import { readOuterTags } from '../tags/outer-tags';
+import type { Tag } from '../tags/tags';
+import { toWavChunks } from '../tags/wav-chunks';
 import { storeTrack, type OnStored } from '../track/store-track';
 import type { ReportProgress, Track } from '../track/track';
 import { hashAudio } from './audio-hash';
@@ -13,6 +16,18 @@ export type DecodeWhole = (facts: FileFacts) => Promise<Track>;
 const asDamage = (error: unknown) =>
   Promise.reject(isJobError(error) ? error : new JobError('cutShort'));
 
+async function collectTags(...sources: (AsyncIterable<Tag> | undefined)[]): Promise<Tag[]> {
+  const tags: Tag[] = [];
+  for (const source of sources) {
+    try {
+      for await (const tag of source ?? []) tags.push(tag);
+    } catch {
+      // A broken tag is no reason to refuse the sound, or to drop the tags before it.
+    }
+  }
+  return tags;
+}
+
 /**
  * The content decides how a file is read. Its name plays no part. `onPlayable` gets the track while
  * it grows, but only once nothing in the file can make it fail or change its length.
@@ -26,8 +41,10 @@ export async function decodeFile(
   const { facts, stream, exactFrames, readCoded, readTags } = await probeFile(file).catch(asDamage);
   refuseTooLong(facts.durationSec);
   const audioHash = await hashAudio(readCoded()).catch(asDamage);
-  // Broken tags are no reason to refuse the sound.
-  const tags = await readTags().catch(() => undefined);
+  const tags = toWavChunks(
+    await collectTags(readTags?.(), readOuterTags(file)),
+    facts.channels > 2,
+  );
 
   function onStored(track: Track): void {
     if (exactFrames) return onPlayable(track);

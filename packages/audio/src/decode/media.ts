@@ -18,6 +18,7 @@ import {
 } from 'mediabunny';
 import { JobError } from '../job-error';
 import { MAX_TRACK_MINUTES } from '../messages';
+import { readMediaTags } from '../tags/media-tags';
 import type { DecodedBlock } from '../track/store-track';
 import { silentBlock } from '../track/track';
 import { readAlacConfig, type AlacConfig } from './alac';
@@ -26,7 +27,6 @@ import { aacLayout, alacLayout, layoutOfMask, readCoreAudioLayout, vorbisLayout 
 import { startAlac, startFlac, startMp3, streamPackets } from './packet-decoders';
 import type { FileFacts, Probe } from './probe';
 import { streamThrough } from './stream-through';
-import { readInputTags } from './tags';
 
 /**
  * Up to this size a compressed file goes to the platform's whole-file decoder, which trims the
@@ -185,6 +185,7 @@ export async function probeMedia(file: FileBytes, measuredFrames?: number | null
     facts: {
       ...decoding,
       sampleRate,
+      channels: await track.getNumberOfChannels(),
       durationSec,
       shortestSec: hasVideo ? 0 : durationSec - marginSec,
     },
@@ -193,6 +194,8 @@ export async function probeMedia(file: FileBytes, measuredFrames?: number | null
       for await (const { data } of new EncodedPacketSink(track).packets()) yield data;
     },
     stream,
-    readTags: () => readInputTags(input),
+    async *readTags() {
+      yield* await readMediaTags(input);
+    },
   };
 }

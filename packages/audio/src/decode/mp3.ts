@@ -44,7 +44,7 @@ async function* decodePackets(
 }
 
 /** Null unless the bytes are MPEG audio. They are all read here, so decoding needs the file no more. */
-export async function probeMp3(file: FileBytes): Promise<Omit<Probe, 'readTags'> | null> {
+export async function probeMp3(file: FileBytes): Promise<Probe | null> {
   const head = await file.read(0, HEAD_BYTES);
   const first = findFrame(head, 0);
   if (!first) return null;
@@ -69,7 +69,7 @@ export async function probeMp3(file: FileBytes): Promise<Omit<Probe, 'readTags'>
   const channels = frames.some((frame) => frame.channels === 2) ? 2 : 1;
   const packets = frames.map((frame) => bytes.subarray(frame.offset, endOf(frame)));
   return {
-    facts: { sampleRate, durationSec: length / sampleRate },
+    facts: { sampleRate, channels, durationSec: length / sampleRate },
     exactFrames: length,
     async *readCoded() {
       for (let i = 0; i < packets.length; i += FRAMES_AT_ONCE)

@@ -44,7 +44,7 @@ const toSigned = (data: FileBytes): FileBytes => ({
   read: async (start, end) => (await data.read(start, end)).map((byte) => byte ^ 0x80),
 });
 
-export function probePcm(format: PcmFormat, data: FileBytes): Omit<Probe, 'readTags'> {
+export function probePcm(format: PcmFormat, data: FileBytes): Probe {
   const { sampleRate, channels, codec, bits, isFloat } = format;
   if (!(channels > 0 && sampleRate > 0)) throw new JobError('cutShort');
   if (codec === 'lpcm' && !(isFloat ? [32, 64] : [8, 16, 24, 32]).includes(bits)) {
@@ -53,7 +53,11 @@ export function probePcm(format: PcmFormat, data: FileBytes): Omit<Probe, 'readT
   const sampleBits = { lpcm: bits, alaw: 8, ulaw: 8, ima4: IMA4_BITS }[codec];
   const samples = format.isUnsigned ? toSigned(data) : data;
   return {
-    facts: { sampleRate, durationSec: (8 * data.sizeBytes) / (sampleBits * channels * sampleRate) },
+    facts: {
+      sampleRate,
+      channels,
+      durationSec: (8 * data.sizeBytes) / (sampleBits * channels * sampleRate),
+    },
     readCoded: () => readDescribed(`${codec} ${bits} ${sampleRate} ${channels}`, data),
     stream: () => streamThrough(createCafDecoder(), samples, cafHeader(format)),
   };

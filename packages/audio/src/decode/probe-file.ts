@@ -1,5 +1,5 @@
-import { MP3 } from 'mediabunny';
 import { JobError } from '../job-error';
+import { splitLeadingTags, splitTrailingTags } from '../tags/outer-tags';
 import { probeAiff } from './aiff';
 import { probeCaf } from './caf';
 import { readText, type FileBytes } from './file-bytes';
@@ -7,13 +7,11 @@ import { measureFlac } from './flac';
 import { openInput, probeMedia } from './media';
 import { probeMp3 } from './mp3';
 import { checkOgg } from './ogg';
-import { withoutLeadingTags, withoutTrailingTags } from './outer-tags';
 import type { Probe } from './probe';
-import { readInputTags } from './tags';
 import { probeWav } from './wav';
 
 async function probeFlac(tagged: FileBytes): Promise<Probe> {
-  const file = await withoutTrailingTags(tagged);
+  const { rest: file } = await splitTrailingTags(tagged);
   return probeMedia(file, await measureFlac(file));
 }
 
@@ -52,7 +50,7 @@ const UNREAD_FORMATS = {
 
 /** A container's signature decides first, since samples can look like MP3 or AAC frames. */
 export async function probeFile(file: FileBytes): Promise<Probe> {
-  const body = await withoutLeadingTags(file);
+  const { rest: body } = await splitLeadingTags(file);
   const head = await readText(body, 0, 12);
   const container = CONTAINERS.find(([signature]) => signature.test(head));
   if (container) return container[1](body);
@@ -60,8 +58,9 @@ export async function probeFile(file: FileBytes): Promise<Probe> {
   if (unread) throw new JobError('unsupportedFormat', unread[1]);
   if (head.endsWith('AVI ')) throw new JobError('unsupportedFormat', 'AVI');
 
-  const mp3 = await probeMp3(await withoutTrailingTags(body));
-  if (mp3) return { ...mp3, readTags: () => readInputTags(openInput(file, [MP3])) };
-  if (await openInput(file).canRead()) return probeMedia(await withoutTrailingTags(file));
+  const { rest: frames } = await splitTrailingTags(body);
+  const mp3 = await probeMp3(frames);
+  if (mp3) return mp3;
+  if (await openInput(frames).canRead()) return probeMedia(frames);
   throw new JobError(body === file ? 'notAudio' : 'cutShort');
 }

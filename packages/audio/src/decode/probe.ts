@@ -1,12 +1,13 @@
 import { JobError } from '../job-error';
 import { MAX_TRACK_MINUTES } from '../messages';
+import type { Tag } from '../tags/tags';
 import type { ChannelLayout } from '../track/mix-down';
 import type { DecodedBlock } from '../track/store-track';
-import type { Tags } from '../track/track';
 
 /** What is known of a file before it is decoded. */
 export interface FileFacts {
   sampleRate: number;
+  channels: number;
   /** The best estimate. Past the length limit it may be too low, but stays past it. */
   durationSec: number;
   /** Decoders report no shortfall, so a file that decodes to less is cut short or damaged. */
@@ -24,7 +25,8 @@ export interface Probe {
   stream?: () => AsyncIterable<DecodedBlock>;
   /** Set if `stream` reads no more of the file and gives exactly this many frames. */
   exactFrames?: number;
-  readTags(): Promise<Tags>;
+  /** Those inside the container. */
+  readTags?(): AsyncIterable<Tag>;
 }
 
 /** Encoders pad a track, so one of exactly the limit decodes a little longer. */

@@ -1,6 +1,7 @@
 import { decoder as createWavDecoder } from '@audio/decode-wav';
 import { JobError } from '../job-error';
 import { riffChunk } from '../riff';
+import { readRifxTags, readWavTags } from '../tags/chunk-tags';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type Chunk, type ChunkFormat } from './chunks';
 import { readAll, readDescribed, readText, readView, type FileBytes } from './file-bytes';
 import { layoutOfMask } from './layouts';
@@ -8,7 +9,6 @@ import { probeMp3 } from './mp3';
 import { containerBits, probePcm, type PcmEncoding } from './pcm';
 import type { Probe } from './probe';
 import { streamThrough } from './stream-through';
-import { readChunkTags } from './tags';
 
 const FLOAT = 3;
 const MS_ADPCM = 2;
@@ -83,12 +83,12 @@ async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean)
     const [blockBytes, blockFrames] = [short(12), short(18)];
     const durationSec = ((data.sizeBytes / blockBytes) * blockFrames) / sampleRate;
     const stream = () => streamThrough(createWavDecoder(), data, header);
-    return { facts: { sampleRate, durationSec, layout }, readCoded, stream };
+    return { facts: { sampleRate, channels, durationSec, layout }, readCoded, stream };
   }
   const rareFormat = `${CODEC_NAMES[tag] ?? `codec 0x${tag.toString(16)}`} in WAV`;
   const bytesPerSec = long(8) || Infinity;
   return {
-    facts: { sampleRate, durationSec: data.sizeBytes / bytesPerSec, layout, rareFormat },
+    facts: { sampleRate, channels, durationSec: data.sizeBytes / bytesPerSec, layout, rareFormat },
     readCoded,
   };
 }
@@ -100,6 +100,6 @@ export async function probeWav(file: FileBytes): Promise<Probe> {
   const chunks = await findChunks(readChunks(file, format), 'fmt ', 'data');
   return {
     ...(await probeSamples(chunks['fmt '], chunks.data, isLittleEndian)),
-    readTags: () => readChunkTags(readChunks(file, format)),
+    readTags: () => (isLittleEndian ? readWavTags : readRifxTags)(readChunks(file, format), format),
   };
 }

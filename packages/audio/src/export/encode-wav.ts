@@ -1,13 +1,16 @@
-import { TIME_REFERENCE_OFFSET } from '../decode/tags';
 import type { ExportReport } from '../messages';
-import { chunkHeader, concatBytes, formatChunk, riffChunk } from '../riff';
+import { chunkHeader, concatBytes, formatChunk, riffChunk, uint32s } from '../riff';
 import { storeBytes } from '../track/store-track';
-import type { Block, Tags, Track } from '../track/track';
+import type { Block, TagChunk } from '../track/track';
 
 type Bits = ExportReport['bits'];
 
-const BEXT_BYTES = 602;
-const INFO_CHUNKS = { title: 'INAM', artist: 'IART', album: 'IPRD' } as const;
+export interface WavFormat {
+  sampleRate: number;
+  channels: number;
+  bits: Bits;
+  tags: TagChunk[];
+}
 
 /** Rounds to whole steps of an integer format, in place. */
 function roundToSteps(samples: Float32Array, bits: number, withDither: boolean): void {
@@ -46,35 +49,24 @@ function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
   return view;
 }
 
-function tagChunks(tags: Tags): Uint8Array[] {
-  const texts = Object.entries(INFO_CHUNKS).flatMap(([name, id]) => {
-    const text = tags[name as keyof typeof INFO_CHUNKS];
-    return text ? [riffChunk(id, text, '\0')] : [];
-  });
-  const chunks = texts.length > 0 ? [riffChunk('LIST', 'INFO', ...texts)] : [];
-  if (tags.timeReference === undefined) return chunks;
-  const bext = new Uint8Array(BEXT_BYTES);
-  new DataView(bext.buffer).setBigUint64(TIME_REFERENCE_OFFSET, tags.timeReference, true);
-  return [riffChunk('bext', bext), ...chunks];
-}
-
-/** Writes quantized blocks as a WAV file with a track's format and tags, one block at a time. */
+/** Writes quantized blocks as a WAV file, one block at a time. */
 export async function encodeWav(
   blocks: AsyncIterable<Block>,
-  track: Track,
-  bits: Bits,
+  { sampleRate, channels, bits, tags }: WavFormat,
 ): Promise<Blob> {
   const parts: Blob[] = [];
   for await (const block of blocks) parts.push(await storeBytes(packSamples(block, bits)));
 
   const data = new Blob(parts);
-  const padding = new Uint8Array(data.size % 2);
-  const header = concatBytes([
-    new TextEncoder().encode('WAVE'),
-    formatChunk(track.info.sampleRate, track.channels, bits),
-    ...tagChunks(track.tags ?? {}),
+  const frames = data.size / ((channels * bits) / 8);
+  // Any format but integer PCM must state its length in frames.
+  const fact = bits === 32 ? riffChunk('fact', uint32s(frames)) : [];
+  const body = new Blob([
+    concatBytes(['WAVE', formatChunk(sampleRate, channels, bits), fact]),
+    ...tags.map(({ bytes }) => bytes),
     chunkHeader('data', data.size),
+    data,
+    new Uint8Array(data.size % 2),
   ]);
-  const riff = chunkHeader('RIFF', header.length + data.size + padding.length);
-  return new Blob([riff, header, data, padding], { type: 'audio/wav' });
+  return new Blob([chunkHeader('RIFF', body.size), body], { type: 'audio/wav' });
 }

@@ -85,8 +85,8 @@ async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerat
 
 /** A segment of the track through all but the output limiter, which `writeWav` replaces. */
 export function render(input: ExportInput, segment: Segment, onStored: OnStored): Promise<Track> {
-  const { info, tags } = input.main;
+  const { info } = input.main;
   const tailFrames = hasTail(input, segment) ? MAX_RING_SEC * info.sampleRate : 0;
   const expectedFrames = segment.end - segment.start + tailFrames;
-  return storeTrack(renderBlocks(input, segment), { tags, expectedFrames, onStored });
+  return storeTrack(renderBlocks(input, segment), { expectedFrames, onStored });
 }

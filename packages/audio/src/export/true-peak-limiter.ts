@@ -1,10 +1,4 @@
-import {
-  dbToGain,
-  EnvelopeRecorder,
-  makeUpDbOf,
-  TRUE_PEAK_DELAY,
-  TruePeakDetector,
-} from '@musical-eq/core';
+import { TRUE_PEAK_DELAY, TruePeakDetector } from '@musical-eq/core';
 import { silentBlock, type Block } from '../track/track';
 
 /** The gain is worked out once in this many frames, and moves in a straight line between. */
@@ -18,7 +12,7 @@ const RELEASE_SEC = 0.06;
  * A stereo-linked limiter of true peaks. Its gain is the lowest that a sliding window allows, then
  * a moving average as long as the look-ahead, so it has fallen all the way when the peak arrives.
  */
-class TruePeakLimiter {
+export class TruePeakLimiter {
   readonly delayFrames: number;
   private readonly detectors: TruePeakDetector[];
   private readonly releaseStep: number;
@@ -108,24 +102,4 @@ export async function* limitTruePeaks(
   };
   for await (const block of blocks) yield process(block);
   yield process(silentBlock(channels, limiter.delayFrames));
-}
-
-/** The gain before `limitTruePeaks` that leaves the audio as loud as it is now. */
-export async function measureMakeUpDb(
-  blocks: AsyncIterable<Block> | Iterable<Block>,
-  ceilingDb: number,
-  sampleRate: number,
-): Promise<number> {
-  const recorder = new EnvelopeRecorder(sampleRate);
-  const detectors = [new TruePeakDetector(sampleRate), new TruePeakDetector(sampleRate)];
-  // Lower peaks seldom reach the ceiling, so their samples will do.
-  const floor = dbToGain(ceilingDb) / 2;
-  for await (const block of blocks) {
-    const peaks = new Float32Array(block[0].length);
-    block.forEach((samples, side) => detectors[side].process(samples, floor, peaks));
-    recorder.push(block, peaks);
-  }
-  // On average the gain moves half way through the look-ahead, both down and up.
-  const aheadSec = LOOK_AHEAD_SEC / 2;
-  return makeUpDbOf(recorder.result(), { ceilingDb, holdSec: HOLD_SEC + aheadSec, aheadSec });
 }

@@ -1,4 +1,3 @@
-import { masterBoostDb } from '@musical-eq/core';
 import { fromByteArray } from 'base64-js';
 import { proxy, transfer } from 'comlink';
 import type { ExportInput } from '../export/render';
@@ -49,12 +48,12 @@ export async function exportTrack(
 
   const { bypass, master } = sound.state;
   const ceilingDb = master.outLimiter.enabled && !bypass ? master.outLimiter.ceilingDb : null;
-  const makeUp = master.autoGain ? { boostDb: masterBoostDb(master) } : null;
   const share = delivery === 'chunks' ? WRITE_SHARE : 1;
   const onProgress = proxy((fraction: number) => job.report(share * fraction));
   const { blob, report } = await job.worker.writeWav(
     tracks,
-    { bits, ceilingDb, makeUp },
+    main.share(),
+    { bits, ceilingDb, letRing },
     onProgress,
   );
 

@@ -77,8 +77,7 @@ export class Jobs {
       async () => {
         const { state, harmony } = edits;
         const effect = await this.analysis.exportEffect(state, harmony);
-        // The writer makes up for its own limiter, which is not playback's.
-        const autoGainDb = effect ? effect.autoGainDb - effect.makeUpDb : 0;
+        const autoGainDb = effect?.autoGainDb ?? 0;
         return exportTrack(job, command, { state, harmony, autoGainDb }, main, sidechain);
       },
       (exported) => exported,

@@ -1,6 +1,6 @@
 import { JobError } from '../job-error';
 import { mixDown, type ChannelLayout } from './mix-down';
-import type { Block, Tags, Track } from './track';
+import type { Block, TagChunk, Track } from './track';
 
 export interface DecodedBlock {
   block: Block;
@@ -12,7 +12,7 @@ export type OnStored = (track: Track) => void;
 
 export interface StoreOptions {
   layout?: ChannelLayout;
-  tags?: Tags;
+  tags?: TagChunk[];
   /** A rendered track has none. */
   audioHash?: string;
   /** The length that the track is given until all of it is stored. */

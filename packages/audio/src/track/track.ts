@@ -1,13 +1,10 @@
 import { JobError } from '../job-error';
 import type { JobErrorCode, TrackInfo } from '../messages';
 
-/** What an export carries over from its source. */
-export interface Tags {
-  title?: string;
-  artist?: string;
-  album?: string;
-  /** BWF's time stamp: the first sample's time, in samples since midnight. */
-  timeReference?: bigint;
+/** A whole WAV chunk that carries some of a file's tags into its export. */
+export interface TagChunk {
+  id: string;
+  bytes: Blob;
 }
 
 /**
@@ -20,7 +17,7 @@ export interface Track {
   frames: number;
   channels: 1 | 2;
   info: TrackInfo;
-  tags?: Tags;
+  tags?: TagChunk[];
   /** Brings a `TrackUpdate` each time that more is stored. */
   updates?: MessagePort;
 }

@@ -1,5 +1,6 @@
 import { updateLimiter, updateMaster } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
+import { Label } from '../../components/label';
 import { SectionTitle } from '../../components/section-title';
 import { ToggleRow } from '../../components/toggle-row';
 import { editEq } from '../../stores/eq/eq-actions';
@@ -63,6 +64,11 @@ function LimiterRows({ which }: { which: 'inLimiter' | 'outLimiter' }) {
           read={(state) => state.master[which].ceilingDb}
           write={(state, ceilingDb) => updateLimiter(state, which, { ceilingDb })}
         />
+      )}
+      {enabled && which === 'outLimiter' && (
+        <Label size="caption" tone="muted" className="pb-1">
+          {t('ceilingNote', { ns: 'meters' })}
+        </Label>
       )}
     </>
   );
