@@ -1,12 +1,14 @@
-import { TRUE_PEAK_DELAY, TruePeakDetector } from '@musical-eq/core';
+import {
+  LIMITER_HOLD_SEC,
+  LIMITER_RELEASE_SEC,
+  TRUE_PEAK_DELAY,
+  TruePeakDetector,
+} from '@musical-eq/core';
 import { silentBlock, type Block } from '../track/track';
 
 /** The gain is worked out once in this many frames, and moves in a straight line between. */
 const TICK_FRAMES = 32;
 const LOOK_AHEAD_SEC = 0.005;
-// As in the engine's limiter, so that an export is as loud as playback.
-const HOLD_SEC = 0.025;
-const RELEASE_SEC = 0.06;
 
 /**
  * A stereo-linked limiter of true peaks. Its gain is the lowest that a sliding window allows, then
@@ -38,8 +40,8 @@ export class TruePeakLimiter {
     this.delayFrames = TRUE_PEAK_DELAY + (lookAheadTicks + 2) * TICK_FRAMES;
     this.delayed = silentBlock(channels, this.delayFrames);
     this.detectors = this.delayed.map(() => new TruePeakDetector(sampleRate));
-    this.releaseStep = 1 - Math.exp(-TICK_FRAMES / (RELEASE_SEC * sampleRate));
-    this.allowedGains = new Float64Array(lookAheadTicks + 2 + ticksIn(HOLD_SEC)).fill(1);
+    this.releaseStep = 1 - Math.exp(-TICK_FRAMES / (LIMITER_RELEASE_SEC * sampleRate));
+    this.allowedGains = new Float64Array(lookAheadTicks + 2 + ticksIn(LIMITER_HOLD_SEC)).fill(1);
     this.heldGains = new Float64Array(lookAheadTicks).fill(1);
   }
 

@@ -10,6 +10,7 @@ export {
   tuneResonator,
 } from './design/resonator-ring';
 export { createAudioEngine, type AudioEngine } from './engine/engine';
+export { LIMITER_HOLD_SEC, LIMITER_RELEASE_SEC } from './engine/limiter';
 export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';
 export { warmUpEngine, warmUpSteps } from './engine/warm-up';

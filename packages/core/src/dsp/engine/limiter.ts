@@ -4,7 +4,8 @@ import { LONGEST_HALF_CYCLE_SEC, PeakHold } from './peak-hold';
 import type { MeteredIo } from './metered-io';
 import { lagStep, type Clock } from './timing';
 
-export const RELEASE_SEC = 0.06;
+export const LIMITER_HOLD_SEC = LONGEST_HALF_CYCLE_SEC;
+export const LIMITER_RELEASE_SEC = 0.06;
 /** One step of a 32-bit float, so that rounding the output cannot lift it over the ceiling. */
 const ROUNDING_ROOM = 1 - 2 ** -23;
 
@@ -24,8 +25,8 @@ export class PeakLimiter {
     sampleRate: number,
     private readonly clock: Clock,
   ) {
-    this.release = lagStep(1 / sampleRate, RELEASE_SEC);
-    this.hold.setWindow(LONGEST_HALF_CYCLE_SEC * sampleRate);
+    this.release = lagStep(1 / sampleRate, LIMITER_RELEASE_SEC);
+    this.hold.setWindow(LIMITER_HOLD_SEC * sampleRate);
   }
 
   set({ enabled, ceilingDb }: Limiter): void {

@@ -1,7 +1,7 @@
 // What a limiter takes from the loudness can be told from an outline of the sound, at any gain, far
 // sooner than by limiting it.
 import { createMemory, runStill, tidyMemory } from '../engine/kernel';
-import { RELEASE_SEC } from '../engine/limiter';
+import { LIMITER_RELEASE_SEC } from '../engine/limiter';
 import { lagStep, tickFrames } from '../engine/timing';
 import { K_WEIGHTING_SECTIONS, kWeightingSections } from './k-weighting';
 
@@ -84,7 +84,7 @@ export function holdPeaks(envelope: PeakEnvelope, holdSec: number, aheadSec = 0)
 /** Writes the mean square that a limiter leaves in each of `steps`, which share the ticks equally. */
 export function limitEnvelope(held: PeakEnvelope, ceiling: number, steps: Float64Array): void {
   const { peaks, powers } = held;
-  const release = lagStep(held.tickSec, RELEASE_SEC);
+  const release = lagStep(held.tickSec, LIMITER_RELEASE_SEC);
   for (let step = 0, tick = 0, gain = 1; step < steps.length; step++) {
     const first = tick;
     let total = 0;
