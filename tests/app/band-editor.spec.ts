@@ -80,7 +80,7 @@ test('text that is no legal value gets a message, and changes nothing', async ({
   await editor.dialog.getByRole('button', { name: 'Cancel' }).tap();
 
   await editor.value('Frequency').tap();
-  await expect(editor.dialog.getByRole('textbox')).toHaveValue('1.2345 kHz');
+  await expect(editor.dialog.getByRole('textbox')).toHaveValue('1234.5 Hz');
   await expect(editor.dialog.getByRole('textbox')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(editor.dialog).toBeHidden();

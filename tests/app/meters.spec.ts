@@ -244,6 +244,6 @@ test('every field of the Master panel reaches the state', async ({ app }) => {
     outLimiter: { enabled: false },
     widthPct: 150,
     bassMono: true,
-    bassMonoHz: 82,
+    bassMonoHz: expect.closeTo(82.407, 3),
   });
 });

@@ -49,7 +49,7 @@ export const resetHandle = (band: Band, kind: HandleKind): BandPatch =>
 
 /** The edit that makes a band `factor` times as wide: a lower Q, or a gentler slope. */
 export function widened(band: Band, factor: number): BandPatch {
-  if (widthField(band) === 'q') return { q: roundTo(band.q / factor, 4) };
+  if (widthField(band) === 'q') return { q: band.q / factor };
   const step = SLOPES.indexOf(band.slopeDbOct) - Math.round(Math.log2(factor));
   return { slopeDbOct: SLOPES[clamp(step, 0, SLOPES.length - 1)] };
 }

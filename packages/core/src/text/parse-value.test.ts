@@ -31,6 +31,7 @@ it.each([
   ['hz', 116.541, ['Bb2', 'bb2', 'B♭2', 'A#2', 'B2−100']],
   ['hz', 123.471, ['b2', 'Cb3']],
   ['db', -3.5, ['-3,5 dB', '−3.5 dB', '–3.5', '- 3.5db', '-3.500 dBFS']],
+  ['db', -1, ['-1 dBTP', '-1dbtp', '−1.0 dB TP', '-1 dB(TP)', '-1 dB FS']],
   ['dbSpan', 6, ['6', '±6.0 dB', '+/- 6']],
   ['q', 1.414, ['1.414', '1,414', 'Q 1.414', 'q=1,414']],
   ['ratio', 4, ['4:1', '4', '4 : 1', '8/2', '4 to 1']],
@@ -71,6 +72,20 @@ it('reads back whatever the app prints, with a point or a comma', () => {
     fc.property(anyValue, fc.constantFrom('.', ','), ([unit, value], point) => {
       const text = formatValue(unit === 'slope' ? Math.round(value) : value, unit);
       expect(formatValue(parse(text.replace('.', point), unit).value, unit)).toBe(text);
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+it('takes a typed number exactly, and shows all of it', () => {
+  const anyValue = anyUnit.chain((unit) => fc.tuple(fc.constant(unit), linear(RANGES[unit])));
+  fc.assert(
+    fc.property(anyValue, fc.nat(6), ([unit, near], decimals) => {
+      const value = Number((near * 0.99991237).toFixed(decimals));
+      // A ratio under 1 is shown by its inverse.
+      fc.pre(value >= (unit === 'ratio' ? 1 : RANGES[unit].min));
+      expect(parse(String(value), unit)).toEqual({ value: value + 0 });
+      expect(parse(formatValue(value, unit), unit)).toEqual({ value: value + 0 });
     }),
     { numRuns: 2000 },
   );

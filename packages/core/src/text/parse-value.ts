@@ -8,7 +8,7 @@ export type ValueProblem = 'unreadable' | 'ambiguous' | 'outOfRange';
 
 const MAX_LENGTH = 40;
 const CENTS = /^(c|ct|cents?|¢)?$/;
-const DECIBELS = /^(db ?(fs)?|decibels?)?$/;
+const DECIBELS = /^(db ?(fs|tp|\(fs\)|\(tp\))?|decibels?)?$/;
 const SECONDS = /^(s|secs?|seconds?)$/;
 const MILLISECONDS = /^(ms|msecs?|milliseconds?)$/;
 

@@ -31,4 +31,4 @@ export function valueAt(position: number, range: SliderRange, fine = false): num
 }
 
 export const stepValue = (value: number, steps: number, range: SliderRange): number =>
-  clampTo(range.log ? value * range.step ** steps : roundTo(value + range.step * steps, 6), range);
+  clampTo(range.log ? value * range.step ** steps : roundTo(value + range.step * steps, 12), range);

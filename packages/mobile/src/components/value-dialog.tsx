@@ -21,9 +21,6 @@ interface ValueDialogProps {
   onClose: () => void;
 }
 
-/** A field has more room than a row, so it shows all that was typed. */
-const EXTRA_DECIMALS = 4;
-
 /** Takes a typed value. Text that is no legal value gets a message, and changes nothing. */
 export function ValueDialog({
   unit,
@@ -54,7 +51,7 @@ export function ValueDialog({
   return (
     <EntryDialog
       {...dialog}
-      initialText={formatValue(value, unit, EXTRA_DECIMALS)}
+      initialText={formatValue(value, unit)}
       apply={apply}
       field={{
         label: t(spansNotes ? 'typing.rangeOrNote' : 'typing.range', words),

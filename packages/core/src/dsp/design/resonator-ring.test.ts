@@ -21,7 +21,7 @@ it('gives a legal band with the ring time asked for, at any frequency', () => {
       const ringSec = min * (max / min) ** (position - 1);
       const band = resonator(freqHz, ringSec);
       expect(readState(stateWith([band])).warnings).toEqual([]);
-      expect(resonatorRingSec(band) / ringSec).toBeCloseTo(1, 2);
+      expect(resonatorRingSec(band) / ringSec).toBeCloseTo(1, 13);
     }),
   );
 });

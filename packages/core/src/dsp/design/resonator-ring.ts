@@ -44,7 +44,7 @@ export const resonatorRingRange = (freqHz: number): Range => ({
 /** The lowest value in the range that passes a test which all higher values pass too. */
 function bisect({ min, max }: Range, passes: (value: number) => boolean): number {
   let [low, high] = [min, max];
-  for (let step = 0; step < 20; step++) {
+  for (let step = 0; step < 56; step++) {
     const middle = (low + high) / 2;
     if (passes(middle)) high = middle;
     else low = middle;
@@ -67,6 +67,7 @@ export function tuneResonator(freqHz: number, ringSec: number): Resonance {
     bisect({ min: LIMITS.outKeyGainDb.min, max: 0 }, (db) => isWideEnough(db, WIDEST_CENTS)),
     1,
   );
+  // Not rounded, so that a typed ring time reads back exactly.
   const cents = bisect(LIMITS.harmonicWidthCents, (each) => isWideEnough(outKeyGainDb, each));
-  return { inKeyGainDb, outKeyGainDb, harmonicWidthCents: roundTo(cents, 2) };
+  return { inKeyGainDb, outKeyGainDb, harmonicWidthCents: cents };
 }

@@ -6,6 +6,7 @@ import {
   pitchClassName,
   pitchClassOf,
   resetNoteAmounts,
+  roundTo,
   setNoteAmount,
 } from '@musical-eq/core';
 import { memo, useState } from 'react';
@@ -23,6 +24,7 @@ import { ValueRow } from '../parts/value-row';
 
 const SEMITONES = Array.from({ length: 12 }, (_, steps) => steps);
 const LEADING_NOTE = 11;
+const CELL_DIGITS = 4;
 
 const useNoteName = (pitchClass: number) =>
   useHeard((state) => pitchClassName(pitchClass, activeScale(state)));
@@ -41,7 +43,7 @@ const NoteCell = memo(function NoteCell({ pitchClass, isChosen, onChoose }: Note
   const name = useNoteName(pitchClass);
   const isInKey = useHeard((state) => activeScale(state).notes[pitchClass]);
   const amount = useAmount(pitchClass);
-  const percent = formatValue(100 * amount, 'percent');
+  const percent = formatValue(100 * amount, 'percent', CELL_DIGITS);
   return (
     <Tappable
       aria-label={t('amounts.note', { name, percent })}
@@ -76,7 +78,7 @@ function AmountRow({ pitchClass }: { pitchClass: number }) {
           field="noteAmountPct"
           label={t('amounts.every', { name })}
           read={(state) => 100 * noteAmount(activeScale(state), pitchClass)}
-          writeKeys={(keys, percent) => setNoteAmount(keys, pitchClass, percent / 100)}
+          writeKeys={(keys, percent) => setNoteAmount(keys, pitchClass, roundTo(percent / 100, 12))}
         />
       </View>
       <Pill

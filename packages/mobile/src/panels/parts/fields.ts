@@ -14,8 +14,6 @@ interface Control extends SliderRange {
   unit: Unit;
   /** For a value that is about the notes in or out of the key. */
   tone?: 'key' | 'off-key';
-  /** The state holds whole numbers only. */
-  whole?: boolean;
   choices?: readonly number[];
 }
 
@@ -25,7 +23,7 @@ const TIME = { unit: 'ms', log: true, step: 2 ** (1 / 4) } as const;
 
 /** How each number of the state is shown, dragged and typed. */
 export const CONTROLS: Record<Field, Control> = {
-  freqHz: { ...LIMITS.freqHz, unit: 'hz', log: true, step: 2 ** (1 / 12), decimals: 1 },
+  freqHz: { ...LIMITS.freqHz, unit: 'hz', log: true, step: 2 ** (1 / 12) },
   gainDb: { ...LIMITS.gainDb, ...GAIN },
   inKeyGainDb: { ...LIMITS.inKeyGainDb, ...GAIN, tone: 'key' },
   offChordGainDb: { ...LIMITS.offChordGainDb, ...GAIN, tone: 'key' },
@@ -35,7 +33,7 @@ export const CONTROLS: Record<Field, Control> = {
   slopeDbOct: { min: 6, max: 48, unit: 'slope', log: true, step: 2, choices: SLOPES },
   thresholdDb: { ...LIMITS.thresholdDb, ...LEVEL },
   ratio: { ...LIMITS.ratio, unit: 'ratio', log: true, step: 2 ** (1 / 4), decimals: 2, origin: 1 },
-  attackMs: { ...LIMITS.attackMs, ...TIME, decimals: 2 },
+  attackMs: { ...LIMITS.attackMs, ...TIME },
   releaseMs: { ...LIMITS.releaseMs, ...TIME, decimals: 0 },
   rangeDb: { ...LIMITS.rangeDb, ...LEVEL, unit: 'dbSpan' },
   tuningA4Hz: { ...LIMITS.tuningA4Hz, unit: 'hz', step: 1, decimals: 1, origin: 440 },
@@ -45,20 +43,19 @@ export const CONTROLS: Record<Field, Control> = {
     unit: 'percent',
     step: 5,
     origin: 100,
-    whole: true,
+    decimals: 0,
   },
   ringSec: { ...RING_SEC_RANGE, unit: 'sec', log: true, step: 2 ** (1 / 4) },
   inputGainDb: { ...LIMITS.inputGainDb, ...GAIN },
   outputGainDb: { ...LIMITS.outputGainDb, ...GAIN },
   ceilingDb: { ...LIMITS.ceilingDb, ...LEVEL, step: 0.1 },
-  widthPct: { ...LIMITS.widthPct, unit: 'percent', step: 5, origin: 100, whole: true },
-  bassMonoHz: { ...LIMITS.bassMonoHz, unit: 'hz', step: 5, whole: true },
+  widthPct: { ...LIMITS.widthPct, unit: 'percent', step: 5, origin: 100, decimals: 0 },
+  bassMonoHz: { ...LIMITS.bassMonoHz, unit: 'hz', step: 5, decimals: 0 },
 };
 
 /** The nearest value that the field can hold. */
 export function nearestLegal(value: number, field: Field): number {
-  const { whole, choices } = CONTROLS[field];
+  const { choices } = CONTROLS[field];
   const distance = (choice: number) => Math.abs(Math.log(choice / value));
-  if (choices) return choices.reduce((a, b) => (distance(b) < distance(a) ? b : a));
-  return whole ? Math.round(value) : value;
+  return choices?.reduce((a, b) => (distance(b) < distance(a) ? b : a)) ?? value;
 }

@@ -13,12 +13,15 @@ const BOX = { width: '100%', textAlign: 'right' } as const;
 const OWN_LAYOUT = 'web:h-[18px] web:whitespace-nowrap web:[contain:size_layout]';
 /** Larger text than this gets no box: it takes the room it needs, under the name if it must. */
 const BOXED_UP_TO_SCALE = 1.1;
+/** Nor does a typed value with more characters than its box holds. */
+const NARROW_BOX = { width: 'w-[76px]', characters: 10 };
+const WIDE_BOX = { width: 'w-[156px]', characters: 22 };
 
 /** One number of the state: a slider, and its value to tap and type. */
 export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNode }) {
   const { slider, buttonLabel, textIn, startTyping, dialog } = useField(binding);
-  const boxed = textScale() <= BOXED_UP_TO_SCALE;
-  const boxWidth = binding.remark ? 'w-[156px]' : 'w-[76px]';
+  const box = binding.remark ? WIDE_BOX : NARROW_BOX;
+  const boxed = textScale() <= BOXED_UP_TO_SCALE && slider.valueText.length <= box.characters;
   return (
     <>
       <Slider
@@ -37,7 +40,7 @@ export function ValueRow({ marks, ...binding }: FieldBinding & { marks?: ReactNo
             </Label>
             <Tappable
               aria-label={buttonLabel}
-              className={`ml-auto max-w-full items-end pb-[18px] pt-1.5 ${boxed ? boxWidth : ''}`}
+              className={`ml-auto max-w-full items-end pb-[18px] pt-1.5 ${boxed ? box.width : ''}`}
               onPress={unlessDragged(startTyping)}
             >
               <StateText
