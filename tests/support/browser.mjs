@@ -9,10 +9,14 @@ const INSTALLED = [
   `${process.env.PROGRAMFILES}\\Google\\Chrome\\Application\\chrome.exe`,
 ];
 
+export const findHeadlessShell = () => which.sync('chromium-headless-shell', { nothrow: true });
+
 export const findBrowser = () =>
   process.env.CHROME_PATH ??
   ON_PATH.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ??
-  [...INSTALLED, chromium.executablePath()].find((path) => existsSync(path));
+  [...INSTALLED, chromium.executablePath()].find((path) => existsSync(path)) ??
+  findHeadlessShell() ??
+  undefined;
 
 export const launchOptions = (...args) => ({
   executablePath: findBrowser(),
