@@ -4,14 +4,15 @@ import { join } from 'node:path';
 import { launchOptions } from '../support/browser.mjs';
 import { expect, stateWith, test as base } from '../support/fixtures';
 import { toneFile } from '../support/listen';
+import { openPanel } from '../support/panels';
 
 const BOOST = { state: stateWith([{ freqHz: 1000, gainDb: 6 }]) };
 
-/** A browser whose microphone hears a sine at −24 dB. It refuses unless a test grants it. */
+/** A browser whose microphone hears a sine at −24 dB. */
 const test = base.extend({
+  deniesMicrophone: [false, { scope: 'worker' }],
   launchOptions: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
+    async ({ deniesMicrophone }, use) => {
       const folder = mkdtempSync(join(tmpdir(), 'microphone-'));
       const path = join(folder, 'sine.wav');
       writeFileSync(path, toneFile('').buffer);
@@ -19,7 +20,7 @@ const test = base.extend({
         launchOptions(
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-audio-capture=${path}`,
-          '--deny-permission-prompts',
+          `--use-fake-ui-for-media-stream${deniesMicrophone ? '=deny' : ''}`,
         ),
       );
       rmSync(folder, { recursive: true });
@@ -28,23 +29,23 @@ const test = base.extend({
   ],
 });
 
-test('with the microphone denied, live input is disabled and a file still plays through the EQ', async ({
-  app,
-  page,
-  player,
-  ear,
-}) => {
-  await player.start(BOOST);
-  await player.showScreen();
-  await player.toggle('Live input').tap();
-  await expect(page.getByRole('alert')).toHaveText(/Live input is disabled: .* denied/);
-  await expect(page.getByText('Allow the microphone in this site’s settings')).toBeVisible();
-  await expect(player.toggle('Live input')).not.toBeChecked();
+const deniedTest = test.extend({ deniesMicrophone: [true, { scope: 'worker' }] });
 
-  await player.open(toneFile('tone.wav'));
-  await app.button('Play').tap();
-  await ear.expectLevel(-18);
-});
+deniedTest(
+  'with the microphone denied, live input is disabled and a file still plays through the EQ',
+  async ({ app, page, player, ear }) => {
+    await player.start(BOOST);
+    await player.showScreen();
+    await player.toggle('Live input').tap();
+    await expect(page.getByRole('alert')).toHaveText(/Live input is disabled: .* denied/);
+    await expect(page.getByText('Allow the microphone in this site’s settings')).toBeVisible();
+    await expect(player.toggle('Live input')).not.toBeChecked();
+
+    await player.open(toneFile('tone.wav'));
+    await app.button('Play').tap();
+    await ear.expectLevel(-18);
+  },
+);
 
 test('no microphone is a different message @tablet', async ({ app, page, player }) => {
   await page.addInitScript(() => {
@@ -58,12 +59,10 @@ test('no microphone is a different message @tablet', async ({ app, page, player 
 
 test('live input starts muted, and is heard through the EQ once monitored @tablet', async ({
   app,
-  context,
   page,
   player,
   ear,
 }) => {
-  await context.grantPermissions(['microphone']);
   await player.start(BOOST);
   await app.button('Live input').tap();
   await expect(player.toast('Put on headphones')).toBeVisible();
@@ -85,8 +84,7 @@ test('live input starts muted, and is heard through the EQ once monitored @table
   await expect(page.getByText('Monitoring muted')).toBeVisible();
 });
 
-test('export is off during live input, and says why', async ({ app, context, page, player }) => {
-  await context.grantPermissions(['microphone']);
+test('export is off during live input, and says why', async ({ app, page, player }) => {
   await player.start();
   await player.showScreen();
   await player.toggle('Live input').tap();
@@ -94,4 +92,21 @@ test('export is off during live input, and says why', async ({ app, context, pag
   await expect(page.getByText(/Export is off during live input/)).toBeVisible();
   await player.toggle('Live input').tap();
   await expect(app.button('Export WAV')).toBeEnabled();
+});
+
+test('shows progress while it listens to live input, and can be cancelled @tablet', async ({
+  app,
+  page,
+  player,
+}) => {
+  await player.start();
+  await page.getByLabel('Live input', { exact: true }).tap();
+  const key = await openPanel(app, 'Key');
+  await expect(key.button('Add at playhead')).toBeDisabled();
+  await key.button('Detect').tap();
+  await expect(key.root.getByText('Listening to the live input')).toBeVisible();
+  await expect(key.root.getByRole('progressbar')).toBeVisible();
+  await key.button('Cancel').tap();
+  await expect(key.root.getByTestId('detection')).toBeEmpty();
+  await expect(app.button('Undo')).toBeDisabled();
 });
