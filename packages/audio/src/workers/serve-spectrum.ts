@@ -1,4 +1,5 @@
 import { createSpectrumAnalyser, type SpectrumFrame } from '@musical-eq/core';
+import type { Block } from '../track/track';
 import type { Tap } from '../worklet/wire';
 
 /** Turns each of the worklet's taps into a spectrum frame. */
@@ -7,16 +8,19 @@ export function serveSpectrum(
   sampleRate: number,
   emit: (spectrum: SpectrumFrame) => void,
 ): void {
-  let before = createSpectrumAnalyser(sampleRate);
-  let after = createSpectrumAnalyser(sampleRate);
+  const analysers = new Map<keyof SpectrumFrame, ReturnType<typeof createSpectrumAnalyser>>();
+  function levelsDb(point: keyof SpectrumFrame, block?: Block): number[] {
+    const analyser = analysers.get(point) ?? createSpectrumAnalyser(sampleRate);
+    analysers.set(point, analyser);
+    if (block) analyser.push(block[0], block[1]);
+    return analyser.read();
+  }
   taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
-    if (tap) {
-      before.push(tap.before[0], tap.before[1]);
-      after.push(tap.after[0], tap.after[1]);
-    } else {
-      before = createSpectrumAnalyser(sampleRate);
-      after = createSpectrumAnalyser(sampleRate);
-    }
-    emit({ before: before.read(), after: after.read() });
+    if (!tap) analysers.clear();
+    emit({
+      before: levelsDb('before', tap?.before),
+      after: levelsDb('after', tap?.after),
+      ...(tap?.sidechain && { sidechain: levelsDb('sidechain', tap.sidechain) }),
+    });
   };
 }

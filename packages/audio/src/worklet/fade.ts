@@ -18,18 +18,21 @@ export class Fade {
     return this.progress === 0;
   }
 
+  get isOpen(): boolean {
+    return this.progress === 1;
+  }
+
   jump(open: boolean): void {
     this.progress = open ? 1 : 0;
   }
 
-  /** Scales a stereo block in place, while it moves toward open or shut. */
+  /** Scales channels in place, while it moves toward open or shut. */
   apply(block: Float32Array[], open: boolean): void {
-    if (open && this.progress === 1) return;
+    if (open && this.isOpen) return;
     for (let i = 0; i < block[0].length; i++) {
       this.progress = clamp(this.progress + (open ? this.step : -this.step), 0, 1);
       const gain = raisedCosine(this.progress);
-      block[0][i] *= gain;
-      block[1][i] *= gain;
+      for (let channel = 0; channel < block.length; channel++) block[channel][i] *= gain;
     }
   }
 }

@@ -8,6 +8,7 @@ import { silentBlock } from '../track/track';
 import { Fade } from './fade';
 import { OutputLoudness } from './output-loudness';
 import { PagedTrack } from './paged-track';
+import { SecondTrack } from './second-track';
 import { Taps } from './taps';
 import { Transport } from './transport';
 import { BLOCK_FRAMES, type WorkletCommand, type WorkletEvent } from './wire';
@@ -20,6 +21,7 @@ const INAUDIBLE_DB = -90;
 export class Player {
   private readonly engine: AudioEngine;
   private readonly transport: Transport;
+  private readonly second: SecondTrack;
   private readonly taps: Taps;
   private readonly loudness: OutputLoudness;
   private readonly outputFade: Fade;
@@ -40,6 +42,7 @@ export class Player {
   ) {
     this.engine = createAudioEngine(sampleRate);
     this.transport = new Transport(sampleRate, () => emit({ type: 'ended' }));
+    this.second = new SecondTrack(sampleRate, this.transport);
     this.taps = new Taps(sampleRate);
     this.loudness = new OutputLoudness(sampleRate);
     this.outputFade = new Fade(sampleRate);
@@ -69,13 +72,15 @@ export class Player {
         return transport.setLoop(command.enabled, command.region ?? null);
       case 'track': {
         const track = new PagedTrack(command.frames, command.pages);
-        if (command.role === 'sidechain') return transport.setSidechain(track);
+        if (command.role === 'sidechain') return this.second.load(track);
         transport.load(track);
         transport.seek(command.startSec);
         return this.announceJump();
       }
       case 'closeSidechain':
-        return transport.setSidechain(null);
+        return this.second.load(null);
+      case 'mix':
+        return this.second.setMix(command);
       case 'live':
         this.live = command.enabled;
         this.monitoring = false;
@@ -117,6 +122,7 @@ export class Player {
     engine.process(output, sidechain);
     taps.record('after', output);
     this.loudness.measure(output, this.runsLive);
+    this.second.process(output, sidechain);
     this.outputFade.apply(output, wantsLive === this.runsLive && (!wantsLive || this.monitoring));
 
     if (taps.endBlock()) this.sendFrame();
@@ -140,6 +146,7 @@ export class Player {
   /** Drops what still rings, and any glide toward edits that were made in silence. */
   private startAfresh(live: boolean): void {
     this.engine.reset();
+    this.second.reset();
     this.runsLive = live;
     this.outputFade.jump(!live);
   }

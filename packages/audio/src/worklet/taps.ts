@@ -26,6 +26,13 @@ export class Taps {
     this.tap[point][1].set(block[1], this.filled);
   }
 
+  /** Call it for each block, or never. A frame has a sidechain if its last block had one. */
+  recordSidechain(block: Float32Array[] | undefined): void {
+    const { tap } = this;
+    tap.sidechain = block && (tap.sidechain ?? silentBlock(2, tap.before[0].length));
+    block?.forEach((samples, channel) => tap.sidechain?.[channel].set(samples, this.filled));
+  }
+
   /** True if the block completed a frame. */
   endBlock(): boolean {
     this.filled = (this.filled + BLOCK_FRAMES) % this.tap.before[0].length;

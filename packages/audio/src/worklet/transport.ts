@@ -93,7 +93,7 @@ export class Transport {
     // If the worker falls behind, playback fades out and waits for it.
     const open = this.playing && !this.next && this.isLoaded(main, this.frame);
     const complete = this.copy(main, sound, sidechainBlock);
-    fade.apply(sound, open);
+    if (!open || !fade.isOpen) fade.apply([...sound, ...sidechainBlock], open);
     if (!complete) fade.jump(false);
   }
 

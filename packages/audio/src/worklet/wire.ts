@@ -1,4 +1,5 @@
 // What the worklet says to the host and to the workers. The app never sees these.
+import type { TrackMix } from '@musical-eq/core';
 import type { Command, HostEvent, TrackRole } from '../messages';
 import type { Block } from '../track/track';
 
@@ -23,6 +24,8 @@ export type WorkletCommand =
       startSec: number;
       pages: MessagePort;
     }
+  /** `aloneGainDb` makes the second track as loud as the song. */
+  | { type: 'mix'; mix: TrackMix; aloneGainDb: number }
   /** Stop with no fade: the device has already gone silent. */
   | { type: 'halt' }
   /** Each port is sent a `Tap` with each frame. Null ends that. */
@@ -44,4 +47,4 @@ export interface Page {
 }
 
 /** The stereo sound since the last frame, before and after the engine. Null when it goes quiet. */
-export type Tap = { before: Block; after: Block } | null;
+export type Tap = { before: Block; after: Block; sidechain?: Block } | null;

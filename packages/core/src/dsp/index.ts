@@ -13,6 +13,7 @@ export { createAudioEngine, type AudioEngine } from './engine/engine';
 export { LIMITER_HOLD_SEC, LIMITER_RELEASE_SEC } from './engine/limiter';
 export type { EngineListening } from './engine/listening';
 export type { Levels } from './engine/meter';
+export { TRACK_MIXES, TrackMixer, type TrackMix } from './engine/track-mixer';
 export { warmUpEngine, warmUpSteps } from './engine/warm-up';
 export { AUTO_GAIN_RANGE_DB, masterGainDb } from './live-gain/range';
 export { integratedLufs, powerToLufs } from './loudness/gating';

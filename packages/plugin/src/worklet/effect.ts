@@ -70,7 +70,9 @@ export class Effect {
     this.bounceGainDb = autoGainDb;
     if (this.state !== this.applied) engine.setState((this.applied = this.state));
     taps.record('before', output);
-    engine.process(output, this.holdSidechain(sidechain));
+    const heldSidechain = this.holdSidechain(sidechain);
+    taps.recordSidechain(heldSidechain);
+    engine.process(output, heldSidechain);
     taps.record('after', output);
     this.loudness.process(output);
     if (!taps.endBlock()) return;

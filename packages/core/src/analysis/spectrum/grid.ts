@@ -38,4 +38,6 @@ export const fromSpectrumDb = (db: number, bin: number): number => 10 ** ((db - 
 export interface SpectrumFrame {
   before: number[];
   after: number[];
+  /** The plugin's sidechain input, while one is connected. */
+  sidechain?: number[];
 }
