@@ -10,9 +10,9 @@ export const FONTS = {
   number: { fontSize: 12, fontWeight: '600' },
   caption: { fontSize: 12 },
   pill: { fontSize: 11, fontWeight: '600' },
-  section: { fontSize: 10, fontWeight: '600', textTransform: 'uppercase', letterSpacing: 2 },
-  tab: { fontSize: 10, fontWeight: '600' },
-  axis: { fontSize: 10 },
+  section: { fontSize: 11, fontWeight: '600', textTransform: 'uppercase', letterSpacing: 1.5 },
+  tab: { fontSize: 11, fontWeight: '500' },
+  axis: { fontSize: 11 },
 } as const;
 
 /** How far the system's text size may enlarge labels. Bars of fixed height lower it. */

@@ -4,6 +4,11 @@ import { createContext, useContext, type ComponentType } from 'react';
 export interface PlayerParts {
   /** The bar along the bottom of the main screen. It fills its box. */
   Transport?: ComponentType<{ wide: boolean }>;
+  /** Under the note strip while a band follows chords. It fills its box. */
+  ChordLane?: ComponentType;
+  /** Above the band's bar while `useHasSecondTrack` is true. It fills its box. */
+  SecondTrackRow?: ComponentType;
+  useHasSecondTrack?: () => boolean;
   /** The song's key changes, in Key & Scale. */
   Timeline?: ComponentType;
   /** What a band that is set to Sidechain listens to. */

@@ -8,7 +8,9 @@ import { PresetsScreen } from '../screens/presets/presets-screen';
 import { AppSettingsScreen } from '../screens/settings/app-settings-screen';
 import { usePalette, useScheme } from '../theme/theme';
 
-type Routes = Record<'MainEq' | 'Presets' | 'Player' | 'Settings', undefined>;
+type Routes = Record<'MainEq' | 'Presets' | 'Settings', undefined> & {
+  Player: { exportFirst: boolean } | undefined;
+};
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its routes here

@@ -17,8 +17,8 @@ import { SeekBar } from './seek-bar';
 
 /** From this height the track's name has a line of its own, above the waveform. */
 const TWO_LINES = 60;
-/** In a narrower bar the button would leave the waveform no room. The Player has it too. */
-const FITS_OPEN_FILE = 296;
+/** In a narrower bar the meter would leave the waveform no room. Master has one too. */
+const FITS_METER = 296;
 const FITS_LONGER_NAME = 440;
 
 interface MiddleProps {
@@ -65,7 +65,7 @@ function OneLine({ wide, width, openPlayer }: MiddleProps & { wide: boolean; wid
       </View>
       {wide && (live ? <MonitorButton /> : <LoopButton />)}
       {wide && <LiveButton />}
-      <OutputMeter wide={wide} />
+      {width >= FITS_METER && <OutputMeter wide={wide} />}
     </>
   );
 }
@@ -79,7 +79,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
   return (
     <TextGrowth value={wide ? 1.3 : 1.1}>
       <View
-        className={`h-16 max-h-full flex-row items-center border-t border-rule bg-card ${wide ? 'gap-2 px-3' : 'gap-1 pl-2'} ${width < FITS_OPEN_FILE ? 'pr-1' : ''}`}
+        className={`h-16 max-h-full flex-row items-center border-t border-rule bg-card ${wide ? 'gap-2 px-3' : 'gap-1 pl-2'}`}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
       >
         <PlayButton />
@@ -88,9 +88,7 @@ export function TransportBar({ wide }: { wide: boolean }) {
         ) : (
           <OneLine wide={wide} width={width} openPlayer={openPlayer} />
         )}
-        {width >= FITS_OPEN_FILE && (
-          <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
-        )}
+        <IconButton icon="folder" label={t('openFile')} onPress={chooseTrack} />
       </View>
     </TextGrowth>
   );

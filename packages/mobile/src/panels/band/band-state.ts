@@ -44,10 +44,14 @@ export function nearestNote(freqHz: number, scale: Scale): string {
   return cents === 0 ? name : `${name} ${formatSigned(cents)}`;
 }
 
-export type BandField = 'freqHz' | ShapeField;
+export type BandField = 'freqHz' | 'offChordGainDb' | ShapeField;
 
 export const bindBand = (index: number, field: BandField): FieldBinding => ({
   field,
-  read: (state) => findBand(state, index)?.[field],
+  read(state) {
+    const band = findBand(state, index);
+    // Only the gain for the rest of the key can be absent, which means 0.
+    return band && (band[field] ?? 0);
+  },
   write: (state, value) => updateBand(state, index, { [field]: value }),
 });

@@ -8,6 +8,8 @@ import { columnsForText } from '../../theme/text-scale';
 
 interface PickerProps<T> {
   title: string;
+  /** Along the bottom, so that the graph stays in view. */
+  sheet?: boolean;
   groups: { title?: string; options: readonly T[] }[];
   columns: number;
   value: T | null;
@@ -19,7 +21,7 @@ interface PickerProps<T> {
 
 /** A dialog of choices in a grid. One tap picks and closes. */
 export function Picker<T extends string | number>(props: PickerProps<T>) {
-  const { title, groups, columns, value, nameOf, glyphOf, onPick, onClose } = props;
+  const { title, sheet, groups, columns, value, nameOf, glyphOf, onPick, onClose } = props;
   const width: DimensionValue = `${Math.floor(1000 / columnsForText(columns)) / 10}%`;
 
   const cell = (option: T) => {
@@ -44,7 +46,7 @@ export function Picker<T extends string | number>(props: PickerProps<T>) {
   };
 
   return (
-    <DialogCard title={title} onClose={onClose}>
+    <DialogCard sheet={sheet} title={title} onClose={onClose}>
       {groups.map((group, position) => (
         <View key={position} className="pb-1">
           {group.title ? <SectionTitle>{group.title}</SectionTitle> : null}

@@ -12,9 +12,9 @@ import { useViewStore } from '../../stores/view/view-store';
 import type { Size } from '../../theme/device';
 import { ButtonBar } from './bars/button-bar';
 import { ToolsTray } from './bars/tools-tray';
+import type { Box } from './boxes';
 import { GraphMessages } from './graph-messages';
 import { EqGraph } from './graph/eq-graph';
-import type { Box } from './plan-layout';
 import { useLayout } from './use-layout';
 import { usePhoneZoom } from './use-phone-zoom';
 
@@ -48,9 +48,10 @@ export function MainEqScreen() {
 /** Every layout has the same tree, so rotation keeps each part's dialog and its text. */
 function Parts({ room }: { room: Size }) {
   const layout = useLayout(room);
-  const { Transport } = usePlayerParts();
+  const { Transport, ChordLane, SecondTrackRow } = usePlayerParts();
   const keyboardOpen = useViewStore((view) => view.openPanels.includes('keyboard'));
-  const { toolbar, tabs, graph, bandBar, panels, keyboard, transport } = layout;
+  const { toolbar, tabs, graph, chordLane, secondTrack, bandBar, panels, keyboard, transport } =
+    layout;
   return (
     <>
       <Place box={toolbar.box}>
@@ -60,6 +61,8 @@ function Parts({ room }: { room: Size }) {
         {GRAPH}
         <GraphMessages layout={layout} />
       </Place>
+      <Place box={chordLane}>{chordLane && ChordLane && <ChordLane />}</Place>
+      <Place box={secondTrack}>{secondTrack && SecondTrackRow && <SecondTrackRow />}</Place>
       <Place box={bandBar}>
         <BandBar width={bandBar?.width ?? room.width} />
       </Place>

@@ -1,17 +1,13 @@
 import type { Size } from '../../theme/device';
 import { TOUCH } from '../../theme/theme';
+import { cutter, type Box, type Cutter } from './boxes';
 
 /** What a bar can hold. A control with no place in a bar is under Tools or More. */
 // prettier-ignore
 export type BarItem =
   | 'preset' | 'undo' | 'redo' | 'compare' | 'copy' | 'autoGain' | 'delta' | 'bypass'
-  | 'key' | 'keyboard' | 'band' | 'master' | 'zoom' | 'settings' | 'more'
+  | 'key' | 'keyboard' | 'band' | 'master' | 'zoom' | 'export' | 'settings' | 'more'
   | 'fine' | 'select' | 'snap' | 'spectrum' | 'tools' | 'rule';
-
-export interface Box extends Size {
-  left: number;
-  top: number;
-}
 
 export interface Bar {
   box: Box;
@@ -22,15 +18,17 @@ export interface Bar {
 /** Where each part of the main screen goes. A part with no box is out of view. */
 export interface Layout {
   toolbar: Bar;
-  /** The second bar, which has Tools. */
+  /** The lower row of buttons. */
   tabs: Bar;
   graph: Box;
+  chordLane?: Box;
+  secondTrack?: Box;
   bandBar?: Box;
   panels?: Box;
   keyboard?: Box;
   transport?: Box;
-  /** The room for the Tools tray, which keeps to the corner next to its button. */
-  tray: Box & { from: 'top' | 'bottom' };
+  /** The room for the Tools tray, which keeps to its lower right corner. */
+  tray: Box;
 }
 
 export interface Situation {
@@ -38,6 +36,8 @@ export interface Situation {
   room: Size;
   hasTransport: boolean;
   hasResonator: boolean;
+  hasChordLane?: boolean;
+  hasSecondTrack?: boolean;
   panelsOpen: boolean;
   /** The graph is zoomed, in a room that `isCramped`. */
   crampedZoom?: boolean;
@@ -51,60 +51,52 @@ const LOW_TRANSPORT = 46;
 const TRANSPORT = 64;
 const KEYBOARD_HEIGHT = 320;
 /** The note strip, and a plot in which a node can still be dragged. */
-const LEAST_GRAPH_HEIGHT = 150;
+const LEAST_GRAPH_HEIGHT = 140;
 const TRAY_WIDTH = 400;
 const TRAY_HEIGHT = 4 * TOUCH + 16;
-/** The band's bar with its type, its main values and Delete, and with Solo too. */
-const BAND_BAR = { least: 320, withSolo: 372 };
+/** The least widths of the chord lane and of the second track's buttons, where they share a row. */
+const LEAST_LANE_WIDTH = 240;
+const SECOND_TRACK_WIDTH = 320;
 
 /** On the smallest phones a zoomed plot gets 60% of the height only if the band's bar gives way. */
 export const isCramped = ({ width, height }: Size): boolean => width < 375 && height < 667;
 
-/** Cuts boxes off the edges of a room. `rest` is what is left. */
-function cutter(room: Box) {
-  const rest = { ...room };
-  const cut =
-    (axis: 'top' | 'left', length: 'height' | 'width', fromStart: boolean) =>
-    (size: number): Box => {
-      const box = { ...rest, [length]: size };
-      rest[length] -= size;
-      if (fromStart) rest[axis] += size;
-      else box[axis] += rest[length];
-      return box;
-    };
-  return {
-    rest,
-    top: cut('top', 'height', true),
-    bottom: cut('top', 'height', false),
-    right: cut('left', 'width', false),
-  };
-}
-
-type Cutter = ReturnType<typeof cutter>;
-
 const when = (condition: boolean, ...items: BarItem[]): BarItem[] => (condition ? items : []);
 
-/** The preset's name and the buttons that edit and compare, for a width of 276 or more. */
-const editItems = (width: number): BarItem[] => [
-  'preset',
-  'undo',
-  ...when(width >= 316, 'redo'),
-  'compare',
-  ...when(width >= 520, 'copy'),
-  'autoGain',
-  ...when(width >= 376, 'delta'),
-  'bypass',
-];
+/** What is pressed most. On a phone these lie under the thumb. */
+const COMPARING: BarItem[] = ['undo', 'compare', 'autoGain', 'bypass'];
 
-const panelItems = (withKeyboard: boolean): BarItem[] => [
-  ...when(withKeyboard, 'keyboard'),
-  'band',
-  'master',
-];
+const LEAST_WIDTHS: Partial<Record<BarItem, number>> = { preset: 88, key: 94, rule: 17 };
+const BAR_PADDING = 4;
 
-const editBar = (box: Box, items: BarItem[]): Bar => ({ box, items, buttonWidth: 46 });
+export const leastWidth = (items: BarItem[]): number =>
+  items.reduce((sum, item) => sum + (LEAST_WIDTHS[item] ?? TOUCH), BAR_PADDING);
 
-const tabBar = (box: Box, items: BarItem[]): Bar => ({ box, items, buttonWidth: 58 });
+/** A bar of `items`. It leaves out as many of the `spare` ones as it must, the first first. */
+function bar(box: Box, buttonWidth: number, items: BarItem[], spare: BarItem[] = []): Bar {
+  if (spare.length === 0 || leastWidth(items) <= box.width) return { box, items, buttonWidth };
+  const fewer = items.filter((item) => item !== spare[0]);
+  return bar(box, buttonWidth, fewer, spare.slice(1));
+}
+
+/**
+ * Cuts the rows that come and go off the graph, after every other part has its box. They share a
+ * row where it is wide enough. A row that would leave too little of the graph is out of view.
+ */
+function underGraph({ hasChordLane, hasSecondTrack }: Situation, graph: Cutter, height: number) {
+  const rows = Math.floor((graph.rest.height - LEAST_GRAPH_HEIGHT) / height);
+  const { width } = graph.rest;
+  if (rows < 1) return {};
+  if (hasChordLane && hasSecondTrack && width >= LEAST_LANE_WIDTH + SECOND_TRACK_WIDTH) {
+    const row = cutter(graph.bottom(height));
+    return { secondTrack: row.right(SECOND_TRACK_WIDTH), chordLane: row.rest };
+  }
+  const secondFits = width >= SECOND_TRACK_WIDTH && rows > (hasChordLane ? 1 : 0);
+  return {
+    secondTrack: hasSecondTrack && secondFits ? graph.bottom(height) : undefined,
+    chordLane: hasChordLane ? graph.bottom(height) : undefined,
+  };
+}
 
 /** With room for only one of them, the newer of the keyboard and the panels shows. */
 function oneDock(
@@ -116,19 +108,16 @@ function oneDock(
   return panelsOpen ? { panels: forPanels() } : {};
 }
 
-function trayIn(
-  { left, top, width, height }: Box,
-  from: Layout['tray']['from'],
-  toolsEnd = left + width,
-) {
+function trayIn({ left, top, width, height }: Box): Box {
   const trayWidth = width < TRAY_WIDTH + TOUCH ? width : TRAY_WIDTH;
-  return { left: Math.max(left, toolsEnd - trayWidth), top, width: trayWidth, height, from };
+  return { left: left + width - trayWidth, top, width: trayWidth, height };
 }
 
-const keyboardBelow = (screen: Cutter) => () =>
-  screen.bottom(Math.min(KEYBOARD_HEIGHT, screen.rest.height - LEAST_GRAPH_HEIGHT));
+/** It leaves room for the chord lane, which the pads record into. */
+const keyboardBelow = (screen: Cutter, row: number) => () =>
+  screen.bottom(Math.min(KEYBOARD_HEIGHT, screen.rest.height - LEAST_GRAPH_HEIGHT - row));
 
-/** One fixed row of tabs, with the band's bar or the panels above it. */
+/** The most used buttons are in a row above the transport, with the band's bar or the panels above them. */
 function upright(situation: Situation, screen: Cutter): Layout {
   const { room, hasTransport, hasResonator, crampedZoom } = situation;
   const short = room.height < 740;
@@ -136,16 +125,27 @@ function upright(situation: Situation, screen: Cutter): Layout {
   const toolbar = screen.top(short ? TOUCH : 48);
   const transport = hasTransport ? screen.bottom(short ? LOW_TRANSPORT : TRANSPORT) : undefined;
   const tabs = screen.bottom(row);
-  const tray = trayIn(screen.rest, 'bottom');
+  const tray = trayIn(screen.rest);
   const dock = oneDock(
     situation,
     () => screen.bottom(Math.round(0.56 * screen.rest.height)),
-    keyboardBelow(screen),
+    keyboardBelow(screen, row),
   );
   return {
-    toolbar: editBar(toolbar, [...editItems(room.width - TOUCH), 'more']),
-    tabs: tabBar(tabs, ['key', ...panelItems(hasResonator), 'tools', 'zoom']),
+    toolbar: bar(
+      toolbar,
+      46,
+      ['preset', 'key', 'redo', 'master', ...when(hasTransport, 'export'), 'more'],
+      ['redo'],
+    ),
+    tabs: bar(
+      tabs,
+      room.width / 7,
+      [...COMPARING, ...when(hasResonator, 'keyboard'), 'band', 'tools', 'zoom'],
+      ['keyboard'],
+    ),
     bandBar: dock.panels || dock.keyboard || crampedZoom ? undefined : screen.bottom(row),
+    ...(!crampedZoom && underGraph(situation, screen, row)),
     graph: screen.rest,
     ...dock,
     transport,
@@ -153,38 +153,39 @@ function upright(situation: Situation, screen: Cutter): Layout {
   };
 }
 
-/** Two rows, each shared by two bars, and the panels at the side. */
+/** Two rows: the toolbar beside the transport, and the band's bar beside the most used buttons. */
 function low(situation: Situation, screen: Cutter): Layout {
   const { room, hasTransport, hasResonator } = situation;
-  const [top, bottom] = [cutter(screen.top(LOW_TRANSPORT)), cutter(screen.bottom(LOW_TRANSPORT))];
-  // The tabs go beside the toolbar if both fit, and else beside the band's bar.
-  const tabsOnTop = room.width >= 640;
-  const keyInTabs = tabsOnTop || hasTransport;
-  const tabsWidth = tabsOnTop ? Math.min(368, room.width - 320) : keyInTabs ? 280 : 188;
-  const tabs = (tabsOnTop ? top : bottom).right(tabsWidth);
-  const transportWidth = room.width - (room.width >= 780 ? BAND_BAR.withSolo : BAND_BAR.least);
-  const transport = hasTransport ? (tabsOnTop ? bottom : top).right(transportWidth) : undefined;
-  const tray = trayIn(screen.rest, tabsOnTop ? 'top' : 'bottom');
-  const dockWidth = room.width >= 700 ? 320 : 288;
+  const [top, bottom] = [cutter(screen.top(LOW_TRANSPORT)), cutter(screen.bottom(TOUCH))];
+  // Each of these is in the lower row if that leaves the band's bar enough, and else in the upper.
+  const lower = [
+    ...when(room.width >= 720, 'band'),
+    ...when(hasTransport || room.width >= 600, 'tools', 'zoom'),
+  ];
+  const upper = (item: BarItem) => when(!lower.includes(item), item);
+  const tabs = bottom.right(leastWidth([...COMPARING, ...lower]) + (room.width >= 640 ? 16 : 0));
+  const transportWidth = room.width >= 620 ? Math.max(300, room.width - 440) : 250;
+  const transport = hasTransport ? top.right(transportWidth) : undefined;
+  const tray = trayIn(screen.rest);
   const dock = oneDock(
     situation,
-    () => screen.right(dockWidth),
+    () => screen.right(room.width >= 700 ? 320 : 288),
     () => screen.right(Math.max(320, Math.round(room.width / 2))),
   );
-  const keyWidth = keyInTabs ? 0 : 112;
   return {
-    toolbar: editBar(top.rest, [
-      ...editItems(top.rest.width - TOUCH - keyWidth),
-      ...when(!keyInTabs, 'key'),
-      'more',
-    ]),
-    tabs: tabBar(tabs, [
-      ...when(keyInTabs, 'key'),
-      ...panelItems(hasResonator && tabsOnTop),
-      'tools',
-      'zoom',
-    ]),
+    toolbar: bar(
+      top.rest,
+      46,
+      // prettier-ignore
+      [
+        'preset', 'key', 'redo', ...when(hasResonator, 'keyboard'), ...upper('band'), 'master',
+        ...upper('tools'), ...upper('zoom'), ...when(hasTransport, 'export'), 'more',
+      ],
+      ['redo', 'export', 'keyboard'],
+    ),
+    tabs: bar(tabs, 48, [...COMPARING, ...lower]),
     bandBar: bottom.rest,
+    ...underGraph(situation, screen, TOUCH),
     graph: screen.rest,
     ...dock,
     transport,
@@ -202,45 +203,39 @@ function tablet(situation: Situation, screen: Cutter): Layout {
   const transport = hasTransport ? screen.bottom(TRANSPORT) : undefined;
   const bottom = cutter(screen.bottom(ROW));
   const tabs = bottom.right(176 + (roomy ? 268 : 0) + (withSnap ? 196 : 0));
-  const tray = trayIn(screen.rest, 'bottom');
+  const tray = trayIn(screen.rest);
   const dock =
     width > room.height
       ? {
           panels: panelsOpen ? screen.right(width >= 900 ? 344 : 320) : undefined,
-          keyboard: keyboard === 'closed' ? undefined : keyboardBelow(screen)(),
+          keyboard: keyboard === 'closed' ? undefined : keyboardBelow(screen, ROW)(),
         }
       : oneDock(
           situation,
           () => screen.bottom(Math.round(0.46 * screen.rest.height)),
-          keyboardBelow(screen),
+          keyboardBelow(screen, ROW),
         );
   return {
-    toolbar: {
-      box: toolbar,
-      buttonWidth: roomy ? 66 : 50,
-      items: [
-        ...editItems(width - 420),
-        'rule',
-        'key',
-        ...panelItems(hasResonator),
-        'zoom',
-        ...when(roomy, 'rule', 'settings'),
-        'more',
+    toolbar: bar(
+      toolbar,
+      roomy ? 62 : 50,
+      // prettier-ignore
+      [
+        'preset', 'undo', 'redo', 'compare', ...when(width >= 940, 'copy'), 'autoGain',
+        ...when(width >= 800, 'delta'), 'bypass', 'rule', 'key', ...when(hasResonator, 'keyboard'),
+        'band', 'master', 'zoom', ...when(hasTransport, 'export'), ...when(roomy, 'settings'), 'more',
       ],
-    },
-    tabs: {
-      box: tabs,
-      buttonWidth: 54,
-      items: [
-        'rule',
-        ...when(withSnap, 'snap'),
-        ...when(roomy, 'spectrum'),
-        'fine',
-        'select',
-        'tools',
-      ],
-    },
+    ),
+    tabs: bar(tabs, 54, [
+      'rule',
+      ...when(withSnap, 'snap'),
+      ...when(roomy, 'spectrum'),
+      'fine',
+      'select',
+      'tools',
+    ]),
     bandBar: bottom.rest,
+    ...underGraph(situation, screen, ROW),
     graph: screen.rest,
     ...dock,
     transport,
@@ -263,5 +258,4 @@ export const shows = ({ toolbar, tabs }: Layout, item: BarItem): boolean =>
   toolbar.items.includes(item) || tabs.items.includes(item);
 
 /** What the open Tools tray covers, at its fullest. */
-export const trayBox = ({ tray: { from, ...room } }: Layout): Box =>
-  cutter(room)[from](TRAY_HEIGHT);
+export const trayBox = ({ tray }: Layout): Box => cutter(tray).bottom(TRAY_HEIGHT);

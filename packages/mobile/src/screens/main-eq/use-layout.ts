@@ -1,4 +1,4 @@
-import { hasResonator } from '@musical-eq/core';
+import { followsChords, hasResonator } from '@musical-eq/core';
 import { useEffect, useMemo } from 'react';
 import { usePlayerParts } from '../../components/player-parts';
 import { useGraphStore } from '../../stores/view/graph-store';
@@ -7,8 +7,13 @@ import { closePanel, useViewStore } from '../../stores/view/view-store';
 import type { Size } from '../../theme/device';
 import { isCramped, planLayout } from './plan-layout';
 
+const never = () => false;
+
 export function useLayout(room: Size) {
-  const hasTransport = usePlayerParts().Transport !== undefined;
+  const { Transport, ChordLane, useHasSecondTrack = never } = usePlayerParts();
+  const hasTransport = Transport !== undefined;
+  const hasSecondTrack = useHasSecondTrack();
+  const hasChordLane = useHeard(({ bands }) => !!ChordLane && bands.some(followsChords));
   const resonates = useHeard(({ bands }) => hasResonator(bands));
   const panelsOpen = useViewStore(({ openPanels }) =>
     openPanels.some((name) => name !== 'keyboard'),
@@ -29,10 +34,21 @@ export function useLayout(room: Size) {
         room,
         hasTransport,
         hasResonator: resonates,
+        hasChordLane,
+        hasSecondTrack,
         panelsOpen,
         keyboard,
         crampedZoom,
       }),
-    [room, hasTransport, resonates, panelsOpen, keyboard, crampedZoom],
+    [
+      room,
+      hasTransport,
+      resonates,
+      hasChordLane,
+      hasSecondTrack,
+      panelsOpen,
+      keyboard,
+      crampedZoom,
+    ],
   );
 }

@@ -1,3 +1,4 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SubScreen } from '../../components/sub-screen';
@@ -9,15 +10,18 @@ import { TrackSection } from './track-section';
 
 export function PlayerScreen() {
   const { t } = useTranslation('player');
+  const exportFirst =
+    useRoute<RouteProp<{ Player: ReactNavigation.RootParamList['Player'] }>>().params?.exportFirst;
   return (
     <SubScreen title={t('title')}>
       <ScrollView>
         <View className="gap-2 px-4 pb-6">
+          {exportFirst && <ExportSection />}
           <TrackSection />
           <RecentSection />
           <LiveSection />
           <SidechainSection />
-          <ExportSection />
+          {!exportFirst && <ExportSection />}
         </View>
       </ScrollView>
     </SubScreen>

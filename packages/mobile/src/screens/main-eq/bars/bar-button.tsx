@@ -9,7 +9,7 @@ import { TOUCH } from '../../../theme/theme';
 export const ButtonWidth = createContext(TOUCH);
 
 interface BarButtonProps extends TappableProps {
-  icon: IconName;
+  icon?: IconName;
   label: string;
   /** A few characters in the icon's place, which say what is on. They aren't part of its name. */
   status?: ReactNode;
@@ -19,17 +19,17 @@ interface BarButtonProps extends TappableProps {
 export function BarButton({ icon, label, status, className = '', ...button }: BarButtonProps) {
   const filled = !status && (button.on ?? button['aria-expanded']);
   const tone = filled ? 'on-chosen' : 'ink';
-  const resting = status ? 'border-fine bg-card' : 'border-transparent bg-transparent';
+  const resting = icon && status ? 'border-fine bg-card' : 'border-transparent bg-transparent';
   return (
     <TextGrowth value={1.1}>
       <View className="h-touch min-w-touch shrink" style={{ width: useContext(ButtonWidth) }}>
-        <Tappable className={`justify-center px-px ${className}`} {...button}>
+        <Tappable aria-label={label} className={`justify-center ${className}`} {...button}>
           <View
             className={`absolute inset-x-px inset-y-0.5 rounded-xl border ${filled ? 'border-chosen bg-chosen' : resting}`}
           />
           <View className="items-center gap-0.5">
             <View className="h-[17px]">
-              {!status && <Icon name={icon} size={17} tone={tone} />}
+              {icon && !status && <Icon name={icon} size={17} tone={tone} />}
             </View>
             <Label size="tab" tone={tone} numberOfLines={1}>
               {label}
@@ -37,7 +37,10 @@ export function BarButton({ icon, label, status, className = '', ...button }: Ba
           </View>
         </Tappable>
         {status && (
-          <View pointerEvents="none" className="absolute inset-x-0 top-2 items-center">
+          <View
+            pointerEvents="none"
+            className="absolute inset-x-0 top-1 h-5 items-center justify-center"
+          >
             {status}
           </View>
         )}

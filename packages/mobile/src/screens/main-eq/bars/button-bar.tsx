@@ -11,19 +11,15 @@ import {
   DeltaButton,
 } from './compare-buttons';
 import { RedoButton, UndoButton } from './history-buttons';
-import { MoreButton, SettingsButton } from './more-menu';
+import { ExportButton, MoreButton, SettingsButton } from './more-menu';
 import { PresetButton } from './preset-button';
 import { FineButton, SelectButton, SnapChoice, SpectrumChoice } from './tools';
 import { ToolsButton } from './tools-tray';
 import { PanelButton, ZoomButton } from './view-buttons';
 
-/** In the toolbar the preset's name takes the spare width, and among the tabs the key does. */
-function KeyPlace({ layout }: { layout: Layout }) {
-  const inToolbar = layout.toolbar.items.includes('key');
+function KeyPlace() {
   return (
-    <View
-      className={`h-touch min-w-[94px] px-0.5 ${inToolbar ? 'w-[140px] shrink-[8]' : 'shrink grow basis-[112px]'}`}
-    >
+    <View className="h-touch w-[140px] min-w-[94px] shrink-[2] px-0.5">
       <KeyChip />
     </View>
   );
@@ -43,6 +39,7 @@ const CONTROLS: Record<BarItem, ComponentType<{ layout: Layout }>> = {
   band: () => <PanelButton name="band" />,
   master: () => <PanelButton name="master" />,
   zoom: ZoomButton,
+  export: ExportButton,
   settings: SettingsButton,
   more: MoreButton,
   fine: FineButton,
@@ -56,9 +53,7 @@ const CONTROLS: Record<BarItem, ComponentType<{ layout: Layout }>> = {
 export function ButtonBar({ bar, layout }: { bar: Bar; layout: Layout }) {
   return (
     <ButtonWidth value={bar.buttonWidth}>
-      <View
-        className={`flex-1 flex-row items-center justify-end ${bar.box.width > 340 ? 'px-1' : 'px-0.5'}`}
-      >
+      <View className="flex-1 flex-row items-center justify-end px-0.5">
         {bar.items.map((item, place) => {
           const Control = CONTROLS[item];
           return <Control key={item === 'rule' ? place : item} layout={layout} />;

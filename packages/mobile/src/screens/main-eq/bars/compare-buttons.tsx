@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Label } from '../../../components/label';
 import { useLive } from '../../../components/live/live';
 import { LiveText } from '../../../components/live/live-text';
-import { Tappable } from '../../../components/tappable';
 import { useMomentary } from '../../../components/use-momentary';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { yielding } from '../../../services/frame-throttle';
@@ -34,7 +33,7 @@ export function CompareButton() {
   const sides = useSides();
   const letter = (side: string) => (
     <View
-      className={`flex-1 items-center justify-center rounded-md ${side === sides.from ? 'bg-chosen' : 'bg-transparent'}`}
+      className={`flex-1 items-center justify-center rounded-full ${side === sides.from ? 'bg-chosen' : 'bg-transparent'}`}
     >
       <Label size="pill" tone={side === sides.from ? 'on-chosen' : 'muted'}>
         {side}
@@ -42,16 +41,17 @@ export function CompareButton() {
     </View>
   );
   return (
-    <Tappable
+    <BarButton
+      label={t('compareShort')}
       aria-label={t('compare', sides)}
-      className="items-center justify-center"
+      status={
+        <View aria-hidden className="h-[18px] w-[38px] flex-row rounded-full bg-raised">
+          {letter('A')}
+          {letter('B')}
+        </View>
+      }
       onPress={switchSide}
-    >
-      <View className="h-[26px] w-[42px] flex-row rounded-lg border border-edge bg-raised p-px">
-        {letter('A')}
-        {letter('B')}
-      </View>
-    </Tappable>
+    />
   );
 }
 

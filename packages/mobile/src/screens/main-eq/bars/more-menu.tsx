@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogCard } from '../../../components/dialog-card';
-import { IconButton } from '../../../components/icon-button';
 import { MenuItem } from '../../../components/menu-item';
 import type { IconName } from '../../../components/icon';
 import { createBand, duplicateBands } from '../../../stores/eq/band-actions';
@@ -12,14 +11,25 @@ import { openPanel } from '../../../stores/view/view-store';
 import { useSelectedIndices } from '../../../stores/view/selected-bands';
 import { hasResonator } from '@musical-eq/core';
 import { shows, type Layout } from '../plan-layout';
+import { BarButton } from './bar-button';
 import { copySide, useSides } from './compare-buttons';
 import { GestureGuide } from './gesture-guide';
+
+function useOpenExport() {
+  const navigation = useNavigation();
+  return () => navigation.navigate('Player', { exportFirst: true });
+}
+
+export function ExportButton() {
+  const { t } = useTranslation('bars');
+  return <BarButton icon="share" label={t('export')} onPress={useOpenExport()} />;
+}
 
 export function SettingsButton() {
   const { t } = useTranslation('bars');
   const navigation = useNavigation();
   return (
-    <IconButton
+    <BarButton
       icon="settings"
       label={t('settings')}
       onPress={() => navigation.navigate('Settings')}
@@ -34,7 +44,7 @@ export function MoreButton({ layout }: { layout: Layout }) {
   const close = () => setPage(null);
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('more')} onPress={() => setPage('menu')} />
+      <BarButton icon="more-horizontal" label={t('more')} onPress={() => setPage('menu')} />
       {page && (
         <DialogCard title={t(page === 'menu' ? 'more' : 'guide')} onClose={close}>
           {page === 'menu' ? (
@@ -58,6 +68,7 @@ interface MoreMenuProps {
 function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
   const { t } = useTranslation(['bars', 'panels']);
   const navigation = useNavigation();
+  const openExport = useOpenExport();
   const sides = useSides();
   const selected = useSelectedIndices();
   const canRedo = useHasStep('future');
@@ -86,6 +97,7 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
         !shows(layout, 'keyboard') &&
         entry('music', t('panels.keyboard'), () => openPanel('keyboard'))}
       {layout.transport && entry('disc', t('player'), () => navigation.navigate('Player'))}
+      {layout.transport && !shows(layout, 'export') && entry('share', t('export'), openExport)}
       <MenuItem icon="help-circle" label={t('guide')} onPress={onGuide} />
       {!shows(layout, 'settings') &&
         entry('settings', t('settings'), () => navigation.navigate('Settings'))}

@@ -20,7 +20,7 @@ export function PresetButton() {
   const fits = name.length * CHARACTER_WIDTH + MARKS_WIDTH <= width;
   return (
     <View
-      className="min-w-[92px] flex-1 flex-row"
+      className="min-w-[88px] flex-1 flex-row"
       onLayout={({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)}
     >
       <Tappable

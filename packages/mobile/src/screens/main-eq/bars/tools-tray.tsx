@@ -47,14 +47,9 @@ export function ToolsButton({ layout }: { layout: Layout }) {
 export function ToolsTray({ layout }: { layout: Layout }) {
   const { t } = useTranslation('bars');
   if (!useViewStore((view) => view.toolsOpen)) return null;
-  const { from, ...room } = layout.tray;
   const holds = (item: BarItem) => !shows(layout, item);
   return (
-    <View
-      pointerEvents="box-none"
-      className={`absolute p-1 ${from === 'top' ? 'justify-start' : 'justify-end'}`}
-      style={room}
-    >
+    <View pointerEvents="box-none" className="absolute justify-end p-1" style={layout.tray}>
       <View
         role="group"
         aria-label={t('tools')}
