@@ -1,10 +1,10 @@
 import { StepHistory, stepsIn } from './step-history';
 
 const WINDOW = stepsIn(2);
-/** 2.7 LU, which leaves room under 3 for the windows that start within a step. */
-export const MAX_RATIO = 1.86;
-/** The guard never takes the output more than 3 LU under the input. */
-const LEAST_RATIO = 0.5;
+/** 2.7 LU. */
+const MAX_RATIO = 1.86;
+/** The guard never takes the output more than 6 LU under the input. */
+const LEAST_RATIO = 0.25;
 /** What a window has left is spread over at least this share of the time that it has run. */
 const LEAST_OUTLOOK = 0.05;
 const GAP_MEMORY = stepsIn(8);
@@ -19,7 +19,7 @@ const RING_RATIO = 300;
 export class LoudnessGuard {
   private readonly dry = new StepHistory(WINDOW + GAP_MEMORY);
   private readonly wet = new StepHistory(WINDOW);
-  private readonly out = new StepHistory(WINDOW);
+  private readonly out = new StepHistory(WINDOW + 1);
   /** The input's mean energy in a step of the last window. */
   private usualDry = 0;
   /** How far under its mean the input has dipped before. */
@@ -58,9 +58,12 @@ export class LoudnessGuard {
       // An input that has fallen is expected back only if it has had such gaps before.
       const lately = drySum / past;
       const expected = Math.max(lately, Math.min(this.usualDry, lately * this.gapDepth || 0));
-      const spare = (MAX_RATIO - 1) * expected * Math.max(0, rest - past);
-      const budget = MAX_RATIO * drySum * (1 + outlook) + spare - outSum;
-      allowed = Math.min(allowed, Math.max(budget / outlook, LEAST_RATIO * drySum) / wetSum);
+      const later = expected * Math.max(0, rest - past);
+      // The same sound may have begun within the step before.
+      const early = Math.min(outs[age + 1], wetSum / past);
+      const budget = MAX_RATIO * (drySum * (1 + outlook) + later) - outSum - early;
+      const demand = wetSum * outlook + later;
+      allowed = Math.min(allowed, Math.max(budget / demand, (LEAST_RATIO * drySum) / wetSum));
     }
     return allowed;
   }

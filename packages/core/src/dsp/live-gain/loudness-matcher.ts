@@ -6,10 +6,12 @@ const MEMORY = stepsIn(16);
 /** The gain's time constant is this share of the time that it remembers. */
 const LAG_SHARE = 0.2;
 /** With a full memory, the gain stays still while it is this near to the match. */
-const SLACK_DB = 0.2;
-/** A sound is new if its match over `RECENT` lies this far outside all those remembered. */
+const SLACK_DB = 0.1;
 const RECENT = stepsIn(2);
-const NEW_SOUND_DB = 3;
+/** A sound is new if its match lies outside all those remembered by their spread, and this more. */
+const NEW_SOUND_DB = { early: 3, settled: 1.5 };
+/** Loud moments that recur are kept this far over the input, where the guard leaves them alone. */
+const RECURRING_LU = 2.4;
 /** What stays in memory after an edit, or when the sound is new. */
 const FRESH = stepsIn(0.5);
 /** Sound 15 dB under the music is a pause once it outlasts a gap. If it goes on, it is the music. */
@@ -49,10 +51,16 @@ export class LoudnessMatcher {
     this.limited.push(limited);
     this.remembered = Math.min(MEMORY, this.remembered + 1);
     this.trust = Math.min(MEMORY, this.trust + 1);
-    if (this.isNewSound()) this.forget();
+    const matches = this.shortMatchesDb();
+    if (this.isNewSound(matches)) return this.forget();
     if (this.trust === MEMORY && this.remembered < RECENT) return;
 
-    const offDb = this.matchDb(this.remembered) - this.gainDb;
+    const half = matches.length >> 1;
+    const recurringDb = Math.max(
+      Math.min(...matches.slice(0, half)),
+      Math.min(...matches.slice(half + RECENT / FRESH)),
+    );
+    const offDb = Math.min(this.matchDb(this.remembered), recurringDb + RECURRING_LU) - this.gainDb;
     const slackDb = (SLACK_DB * this.trust) / MEMORY;
     this.gainDb += (offDb - clamp(offDb, -slackDb, slackDb)) / (2 + LAG_SHARE * this.trust);
   }
@@ -64,15 +72,21 @@ export class LoudnessMatcher {
     return this.quietSteps > PAUSE.after;
   }
 
-  private isNewSound(): boolean {
-    if (this.remembered < RECENT) return false;
-    let [lowestDb, highestDb] = [this.gainDb, this.gainDb];
-    for (let age = RECENT; age + RECENT <= this.remembered; age += FRESH) {
-      const db = this.matchDb(RECENT, age);
-      [lowestDb, highestDb] = [Math.min(lowestDb, db), Math.max(highestDb, db)];
+  /** The match of every 2 s in memory, newest first. */
+  private shortMatchesDb(): number[] {
+    const matches = [];
+    for (let age = 0; age + RECENT <= this.remembered; age += FRESH) {
+      matches.push(this.matchDb(RECENT, age));
     }
-    const recentDb = this.matchDb(RECENT);
-    return recentDb < lowestDb - NEW_SOUND_DB || recentDb > highestDb + NEW_SOUND_DB;
+    return matches;
+  }
+
+  private isNewSound(matches: number[]): boolean {
+    const older = [this.gainDb, ...matches.slice(RECENT / FRESH)];
+    const [lowestDb, highestDb] = [Math.min(...older), Math.max(...older)];
+    const isSettled = 2 * this.remembered > MEMORY;
+    const marginDb = highestDb - lowestDb + NEW_SOUND_DB[isSettled ? 'settled' : 'early'];
+    return matches[0] < lowestDb - marginDb || matches[0] > highestDb + marginDb;
   }
 
   private matchDb(count: number, age = 0): number {
