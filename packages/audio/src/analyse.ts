@@ -1,11 +1,18 @@
+// A worker analyses one input, and then stays to work out what states do to it.
 import { createSongAnalyser, EqEffectMeter, summariseSong } from '@musical-eq/core';
-import type { PluginState, SongAnalysis, SongSummary, TimelineChange } from '@musical-eq/core';
+import type { Harmony, PluginState, SongAnalysis, SongSummary, Work } from '@musical-eq/core';
+import { exportLimiter } from './export/limit-passage';
 import { LiveListener } from './live-listener';
-import { readBlocks, type Track } from './track/track';
+import { readAtRate } from './track/resample';
+import { readBlocks, readFrames, waitUntilStored, type Track } from './track/track';
 import type { Tap } from './worklet/wire';
 
-/** A worker analyses one input, and then stays to measure states on it. */
-let meter: EqEffectMeter | undefined;
+/** A measurement lets messages in this often, so that it holds up no step of a drag. */
+const SLICE_MS = 15;
+
+let meter: EqEffectMeter;
+let mainTrack: Track;
+let requestCount = 0;
 
 function keep(analysis: SongAnalysis): SongSummary {
   meter = new EqEffectMeter(analysis.spectrogram);
@@ -15,6 +22,7 @@ function keep(analysis: SongAnalysis): SongSummary {
 export async function analyseTrack(track: Track): Promise<SongSummary> {
   const analyser = createSongAnalyser(track.info.sampleRate);
   for await (const { block } of readBlocks(track, () => undefined)) analyser.push(block);
+  mainTrack = track;
   return keep(analyser.result());
 }
 
@@ -31,5 +39,43 @@ export function analyseLiveInput(
   };
 }
 
-export const measureEffect = (state: PluginState, timeline: TimelineChange[], isQuick: boolean) =>
-  meter?.measure(state, timeline, isQuick) ?? null;
+/** Gives the work the sound that it asks for. The result is null once it is no longer wanted. */
+async function feed<Result>(
+  work: Work<Result>,
+  sidechain: Track | undefined,
+  isWanted = () => true,
+): Promise<Result | null> {
+  const read = async (start: number, count: number) => ({
+    channels: await readFrames(mainTrack, start, count),
+    sidechain: sidechain && (await readAtRate(sidechain, mainTrack.info.sampleRate, start, count)),
+  });
+  // Resampling its start reads its end.
+  if (sidechain) await waitUntilStored(sidechain);
+  let sliceStart = performance.now();
+  for (let step = work.next(); isWanted();) {
+    if (step.done) return step.value;
+    step = work.next(
+      step.value && (await read(step.value.start, step.value.end - step.value.start)),
+    );
+    if (performance.now() - sliceStart < SLICE_MS) continue;
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceStart = performance.now();
+  }
+  return null;
+}
+
+export function estimateEffect(state: PluginState, harmony: Harmony) {
+  requestCount++;
+  return meter.estimate(state, harmony);
+}
+
+/** A later estimate or measurement ends it, with null. */
+export function measureEffect(state: PluginState, harmony: Harmony, sidechain?: Track) {
+  const request = ++requestCount;
+  return feed(meter.measure(state, harmony), sidechain, () => request === requestCount);
+}
+
+export function measureExportGainDb(state: PluginState, harmony: Harmony, sidechain?: Track) {
+  const limit = exportLimiter(mainTrack.info.sampleRate);
+  return feed(meter.measureGainDb(state, harmony, limit), sidechain);
+}

@@ -1,10 +1,9 @@
 // What the plugin shares with the audio host. Each of its threads bundles the few that it uses.
-export { analyseLiveInput, measureEffect } from './analyse';
+export { analyseLiveInput, estimateEffect } from './analyse';
 export { detectInLiveInput } from './detect';
 export { Analysis } from './host/analysis';
 export { Job } from './host/job';
 export { scriptUrl } from './host/scripts';
-export { LiveListener } from './live-listener';
 export { silentBlock } from './track/track';
 export { serveSpectrum } from './workers/serve-spectrum';
 export { Taps } from './worklet/taps';

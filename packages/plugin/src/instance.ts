@@ -4,7 +4,7 @@ import type { EditorCommand, PluginEvent } from '@musical-eq/audio/plugin-messag
 import { defaultState, NO_HARMONY, type PluginState } from '@musical-eq/core';
 import { proxy, transfer } from 'comlink';
 import { AutomationLog, withParameters } from './automation';
-import type { ProcessorEvent } from './wire';
+import type { ProcessorCommand, ProcessorEvent } from './wire';
 
 /** An editor that opens later is told the last event of each of these types. */
 const LASTING_EVENTS: PluginEvent['type'][] = ['analysed', 'effect', 'sidechain'];
@@ -12,6 +12,8 @@ const LASTING_EVENTS: PluginEvent['type'][] = ['analysed', 'effect', 'sidechain'
 /** One instance, on the main thread. It owns the state, and an editor is only a view of it. */
 export class Instance {
   state = defaultState();
+  /** As of the processor's last answer. */
+  autoGainDb: number | null = null;
   readonly harmony = NO_HARMONY;
   private readonly automation = new AutomationLog();
   private automationSerial = 0;
@@ -25,14 +27,15 @@ export class Instance {
     private readonly sampleRate: number,
     isOffline: boolean,
   ) {
-    // Offline, the processor listens for itself.
-    const source = { tracks: {}, isLive: !isOffline, sampleRate, threads: this };
+    const source = { tracks: {}, isLive: true, sampleRate, threads: this };
     this.analysis = new Analysis(source, this, this.emit);
-    this.analysis.followInput();
+    // The analysis is only for the editor to draw.
+    if (!isOffline) this.analysis.followInput();
   }
 
-  load(state: PluginState): void {
+  load(state: PluginState, gainDb?: number): void {
     this.takeState(state, this.automationSerial);
+    if (gainDb !== undefined) this.tell({ type: 'resumeGain', gainDb });
     this.showState();
   }
 
@@ -53,6 +56,8 @@ export class Instance {
   }
 
   onProcessorEvent(event: ProcessorEvent): void {
+    if (event.type === 'gain') return void (this.autoGainDb = event.gainDb);
+    if (event.type === 'frame') this.analysis.followMeters(event.meters);
     if (event.type === 'automated') {
       this.automationSerial = event.serial;
       this.automation.record(event.values, event.serial);
@@ -62,7 +67,7 @@ export class Instance {
     this.emit(event);
   }
 
-  tell(command: WorkletCommand, ...ports: MessagePort[]): void {
+  tell(command: WorkletCommand | ProcessorCommand, ...ports: MessagePort[]): void {
     this.processor.postMessage(command, ports);
   }
 

@@ -3,6 +3,9 @@ import type { WebAudioModule } from '@webaudiomodules/api';
 import { WamNode } from '@webaudiomodules/sdk';
 import { Instance } from './instance';
 
+/** What a host saves. `autoGainDb` is there once auto gain has heard sound. */
+type SavedState = PluginState & { autoGainDb?: number };
+
 /** The first input is the sound, and the second the sidechain. */
 export class EqualizerNode extends WamNode {
   readonly instance: Instance;
@@ -15,14 +18,16 @@ export class EqualizerNode extends WamNode {
       outputChannelCount: [2],
       channelCount: 2,
       channelCountMode: 'explicit',
-      processorOptions: { isRunning: context.state === 'running', isOffline },
+      processorOptions: { isRunning: context.state === 'running' },
     });
     this.instance = new Instance(this.port, context.sampleRate, isOffline);
   }
 
-  override async getState(): Promise<PluginState> {
+  override async getState(): Promise<SavedState> {
     await this.hearFromProcessor();
-    return structuredClone(this.instance.state);
+    const { state, autoGainDb } = this.instance;
+    const hasGain = state.master.autoGain && autoGainDb !== null;
+    return { ...structuredClone(state), ...(hasGain && { autoGainDb }) };
   }
 
   /** Rejects with "Not a valid EQ state" and its reason, and then changes nothing. */
@@ -30,7 +35,8 @@ export class EqualizerNode extends WamNode {
     const { state, warnings } = readState(value);
     for (const warning of warnings) console.warn(`${DESCRIPTOR.name}: ${warning}`);
     await this.hearFromProcessor();
-    this.instance.load(state);
+    const { autoGainDb } = value as SavedState;
+    this.instance.load(state, Number.isFinite(autoGainDb) ? autoGainDb : undefined);
     await this.hearFromProcessor();
   }
 

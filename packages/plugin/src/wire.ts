@@ -2,9 +2,12 @@
 import type { WorkletCommand } from '@musical-eq/audio/parts';
 import type { PluginEvent } from '@musical-eq/audio/plugin-messages';
 
-export type ProcessorCommand = Extract<
-  WorkletCommand,
-  { type: 'state' | 'listening' | 'tap' | 'resetLoudness' }
->;
+export type ProcessorCommand =
+  | Extract<WorkletCommand, { type: 'state' | 'listening' | 'tap' | 'resetLoudness' }>
+  /** Auto gain goes on from here. It follows the state that it was saved with. */
+  | { type: 'resumeGain'; gainDb: number };
 
-export type ProcessorEvent = Extract<PluginEvent, { type: 'frame' | 'automated' | 'sidechain' }>;
+export type ProcessorEvent =
+  | Extract<PluginEvent, { type: 'frame' | 'automated' | 'sidechain' }>
+  /** Auto gain, before each answer to the host. Null while it is off or has heard nothing. */
+  | { type: 'gain'; gainDb: number | null };

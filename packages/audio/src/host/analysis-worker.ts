@@ -1,4 +1,3 @@
-import type { EqEffect, PluginState, TimelineChange } from '@musical-eq/core';
 import { wrap, type Remote } from 'comlink';
 import type { JobWorker } from '../workers/job';
 import { scriptUrl } from './scripts';
@@ -19,14 +18,6 @@ export class AnalysisWorker {
   /** Rejects if the worker fails or is closed first. */
   run<Result>(work: (remote: Remote<JobWorker>) => Promise<Result>): Promise<Result> {
     return Promise.race([work(this.remote), this.ended]);
-  }
-
-  measure(
-    state: PluginState,
-    timeline: TimelineChange[],
-    isQuick = false,
-  ): Promise<EqEffect | null> {
-    return this.run((remote) => remote.measureEffect(state, timeline, isQuick));
   }
 
   close(): void {

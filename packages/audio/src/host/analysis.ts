@@ -1,5 +1,5 @@
-import { guessAutoGainDb } from '@musical-eq/core';
-import type { EqEffect, Harmony, PluginState, SongSummary } from '@musical-eq/core';
+import { guessAutoGainDb, NO_HARMONY, roundTo } from '@musical-eq/core';
+import type { EqEffect, Harmony, MeterReading, PluginState, SongSummary } from '@musical-eq/core';
 import { proxy, transfer } from 'comlink';
 import type { Command, HostEvent } from '../messages';
 import { AnalysisWorker } from './analysis-worker';
@@ -8,10 +8,12 @@ import type { SharedTrack } from './shared-track';
 
 type StateCommand = Extract<Command, { type: 'state' }>;
 
-/** A drag is measured quickly, and in full once it has rested this long. */
+/** Each step of a drag is estimated. The state is measured once it has rested this long. */
 const REST_MS = 120;
-/** Without auto gain a measurement only moves the in-key share, which needs fewer. */
+/** Without auto gain an estimate only moves figures on screen, so estimates are this far apart. */
 const SHARE_GAP_MS = 80;
+/** Before a file is analysed, nothing would correct a wrong boost. */
+const MAX_FILE_GUESS_DB = 6;
 
 /** What there is to listen to, and the way to the engine. The plugin has one too. */
 type Source = Pick<Playback, 'tracks' | 'isLive' | 'sampleRate'> & {
@@ -38,12 +40,15 @@ export class Analysis {
   private waiting?: StateCommand;
   /** Counts the states that went to the engine at once, which outdate any that is waiting. */
   private passed = 0;
-  private isMeasuring = false;
+  private isEstimating = false;
   private isOutdated = false;
-  private wantsFull = false;
   private restTimer?: ReturnType<typeof setTimeout>;
-  private lastEffect = 'null';
-  private toldGainDb = 0;
+  private sidechain?: SharedTrack;
+  private effect: EqEffect | null = null;
+  /** As the engine reports it. */
+  private liveGainDb?: number;
+  private shownEffect = 'null';
+  private toldGain = { autoGainDb: 0, isLive: false };
 
   constructor(
     private readonly playback: Source,
@@ -51,47 +56,52 @@ export class Analysis {
     private readonly emit: (event: HostEvent) => void,
   ) {}
 
-  /** Call it when the main track, or whether the input is live, may have changed. */
+  /** Call it when a track, or whether the input is live, may have changed. */
   followInput(): void {
     const { tracks, isLive } = this.playback;
     const before = this.input;
     if (tracks.main && tracks.main !== this.file?.track) this.analyseFile(tracks.main);
     if (!isLive) this.closeLive();
     else if (!this.live) this.analyseLive();
-    if (this.input === before) return;
-    this.publish(null);
-    this.remeasure();
+    if (this.input !== before) this.publish(null);
+    if (this.input !== before && isLive) this.tellGain();
+    if (this.input !== before || tracks.sidechain !== this.sidechain) this.remeasure();
+    this.sidechain = tracks.sidechain;
+  }
+
+  followMeters({ liveGainDb }: MeterReading): void {
+    this.liveGainDb = liveGainDb && roundTo(liveGainDb, 1);
+    if (this.live) this.showEffect();
   }
 
   /** A state and its auto gain arrive together, so that a jump between two curves makes no burst. */
   passState(command: StateCommand): void {
-    const waits = command.state.master.autoGain && this.input?.isAnalysed;
+    const waits = command.state.master.autoGain && this.analysedFile;
     this.waiting = waits ? command : undefined;
     if (!waits) {
       this.passed++;
-      if (!this.input?.isAnalysed) this.publish(null);
+      this.tellGain();
       this.playback.threads.tell(command);
     }
     this.remeasure();
   }
 
-  /** One measurement runs at a time, and the next takes the latest state. */
-  remeasure(inFull = false): void {
+  /** Estimates the latest state as soon as the worker is free, and measures it at rest. */
+  remeasure(): void {
     clearTimeout(this.restTimer);
-    const { autoGain } = this.edits.state.master;
-    if (autoGain && !inFull) this.restTimer = setTimeout(() => this.remeasure(true), REST_MS);
-    this.wantsFull = inFull && autoGain === true;
     this.isOutdated = true;
-    if (!this.isMeasuring) void this.measureUntilCurrent();
+    if (!this.isEstimating) void this.estimateUntilCurrent();
   }
 
-  /** Waits for the main track's analysis, if the state has auto gain on. */
-  async exportEffect(state: PluginState, harmony: Harmony): Promise<EqEffect | null> {
-    const { file } = this;
-    if (!file || !state.master.autoGain) return null;
-    const effect = file.summary.then(() => file.worker.measure(state, harmony.timeline));
-    file.exports = Promise.allSettled([file.exports, effect]);
-    return effect;
+  /** Auto gain through the export's limiter. It waits for the main track's analysis. */
+  async exportGainDb(state: PluginState, harmony: Harmony): Promise<number> {
+    const { file, sidechain } = this;
+    if (!file || !state.master.autoGain || state.bypass) return 0;
+    const gainDb = file.summary.then(() =>
+      file.worker.run((remote) => remote.measureExportGainDb(state, harmony, sidechain?.share())),
+    );
+    file.exports = Promise.allSettled([file.exports, gainDb]);
+    return (await gainDb) ?? 0;
   }
 
   close(): void {
@@ -102,6 +112,10 @@ export class Analysis {
 
   private get input(): Input | undefined {
     return this.live ?? this.file;
+  }
+
+  private get analysedFile(): FileInput | undefined {
+    return !this.playback.isLive && this.file?.isAnalysed ? this.file : undefined;
   }
 
   private analyseFile(track: SharedTrack): void {
@@ -137,19 +151,20 @@ export class Analysis {
     if (input !== this.file && input !== this.live) return;
     input.isAnalysed = summary !== null;
     this.emit({ type: 'analysed', input: input === this.live ? 'live' : 'file', summary });
-    this.remeasure(true);
+    this.remeasure();
   }
 
-  private async measureUntilCurrent(): Promise<void> {
-    this.isMeasuring = true;
+  private async estimateUntilCurrent(): Promise<void> {
+    this.isEstimating = true;
     while (this.isOutdated) {
-      const { input, waiting, passed, wantsFull } = this;
-      const { state, harmony } = this.edits;
+      const { input, waiting, passed } = this;
+      const { state } = this.edits;
+      const harmony = this.live ? NO_HARMONY : this.edits.harmony;
       this.isOutdated = false;
       this.waiting = undefined;
       const effect = input?.isAnalysed
         ? await input.worker
-            .measure(state, input === this.live ? [] : harmony.timeline, !wantsFull)
+            .run((remote) => remote.estimateEffect(state, harmony))
             .catch(() => null)
         : null;
       if (input === this.input) this.publish(effect);
@@ -158,20 +173,51 @@ export class Analysis {
         await new Promise((resolve) => setTimeout(resolve, SHARE_GAP_MS));
       }
     }
-    this.isMeasuring = false;
+    this.isEstimating = false;
+    this.restTimer = setTimeout(() => void this.measure(), REST_MS);
   }
 
-  /** Until the input is known the engine gets a guess, which is not shown. */
+  /** Only auto gain and a second track, which is compared at equal loudness, need a measurement. */
+  private async measure(): Promise<void> {
+    const { analysedFile: file, sidechain } = this;
+    const { state, harmony } = this.edits;
+    if (!file || !(state.master.autoGain || sidechain)) return;
+    const effect = await file.worker
+      .run((remote) => remote.measureEffect(state, harmony, sidechain?.share()))
+      .catch(() => null);
+    if (effect && file === this.analysedFile && state === this.edits.state) this.publish(effect);
+  }
+
   private publish(effect: EqEffect | null): void {
-    const { threads, sampleRate } = this.playback;
+    this.effect = effect;
+    if (!this.playback.isLive) this.tellGain();
+    this.showEffect();
+  }
+
+  /**
+   * A file's gain is guessed until the file is analysed. Live input always gets the guess, which
+   * the engine corrects, and gets it only with an edit, so that a bounce repeats exactly.
+   */
+  private tellGain(): void {
+    const { threads, sampleRate, isLive } = this.playback;
     const { state } = this.edits;
-    const autoGainDb =
-      effect?.autoGainDb ?? (state.master.autoGain ? guessAutoGainDb(state, sampleRate) : 0);
-    if (autoGainDb !== this.toldGainDb)
-      threads.tell({ type: 'listening', listening: { autoGainDb } });
-    this.toldGainDb = autoGainDb;
+    const guess = () => (state.master.autoGain ? guessAutoGainDb(state, sampleRate) : 0);
+    const autoGainDb = isLive
+      ? guess()
+      : (this.effect?.autoGainDb ?? Math.min(MAX_FILE_GUESS_DB, guess()));
+    if (autoGainDb === this.toldGain.autoGainDb && isLive === this.toldGain.isLive) return;
+    this.toldGain = { autoGainDb, isLive };
+    threads.tell({ type: 'listening', listening: this.toldGain });
+  }
+
+  private showEffect(): void {
+    const autoGainDb = this.liveGainDb ?? this.toldGain.autoGainDb;
+    const effect = this.effect && {
+      ...this.effect,
+      ...(this.live && { autoGainDb, outputLufs: null }),
+    };
     const text = JSON.stringify(effect);
-    if (text !== this.lastEffect) this.emit({ type: 'effect', effect });
-    this.lastEffect = text;
+    if (text !== this.shownEffect) this.emit({ type: 'effect', effect });
+    this.shownEffect = text;
   }
 }

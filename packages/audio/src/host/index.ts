@@ -36,6 +36,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
   function emit(event: HostEvent): void {
     if (early) early.push(event);
     else deliver(event);
+    if (event.type === 'frame') analysis.followMeters(event.meters);
     if (event.type === 'opened' || event.type === 'status') analysis.followInput();
     if (event.type === 'status')
       jobs.cancel(event.status.input === 'live' ? 'detect' : 'detectLive');
@@ -70,7 +71,8 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
         return playback.monitor(command.enabled);
       case 'closeSidechain':
         jobs.cancel('sidechain');
-        return playback.closeSidechain();
+        playback.closeSidechain();
+        return analysis.remeasure();
       case 'open':
         return jobs.open(command);
       case 'detect':

@@ -76,8 +76,7 @@ export class Jobs {
     job.run(
       async () => {
         const { state, harmony } = edits;
-        const effect = await this.analysis.exportEffect(state, harmony);
-        const autoGainDb = effect?.autoGainDb ?? 0;
+        const autoGainDb = await this.analysis.exportGainDb(state, harmony);
         return exportTrack(job, command, { state, harmony, autoGainDb }, main, sidechain);
       },
       (exported) => exported,

@@ -1,6 +1,12 @@
 // The worker for one long job. Each job gets its own, so that cancelling is just ending it.
 import { expose } from 'comlink';
-import { analyseLiveInput, analyseTrack, measureEffect } from '../analyse';
+import {
+  analyseLiveInput,
+  analyseTrack,
+  estimateEffect,
+  measureEffect,
+  measureExportGainDb,
+} from '../analyse';
 import { decodeFile, type DecodeWhole } from '../decode/decode-file';
 import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
@@ -28,7 +34,9 @@ const jobs = {
   detectInLiveInput,
   analyseTrack,
   analyseLiveInput,
+  estimateEffect,
   measureEffect,
+  measureExportGainDb,
 };
 
 export type JobWorker = typeof jobs;

@@ -19,12 +19,6 @@ export { AUTO_GAIN_RANGE_DB, masterGainDb } from './live-gain/range';
 export { integratedLufs, powerToLufs } from './loudness/gating';
 export { kWeightingPower } from './loudness/k-weighting';
 export { LoudnessMeter, measureLoudness, type Loudness } from './loudness/loudness-meter';
-export {
-  EnvelopeRecorder,
-  holdPeaks,
-  limitEnvelope,
-  type PeakEnvelope,
-} from './loudness/peak-envelope';
 export { TRUE_PEAK_DELAY, TruePeakDetector } from './loudness/true-peak';
 export { WeightedEnergy } from './loudness/weighted-energy';
 export { bandCurveDb } from './response/curve';

@@ -3,7 +3,6 @@ import type { ParameterValues } from '@musical-eq/audio/plugin-messages';
 import { createAudioEngine, defaultState, LoudnessMeter } from '@musical-eq/core';
 import { AutomationLog, withParameters } from '../automation';
 import type { ProcessorCommand, ProcessorEvent } from '../wire';
-import { BounceGain } from './bounce-gain';
 
 /** An input has no channels between its sources' notes, just as when nothing is connected. */
 const SIDECHAIN_HOLD_SEC = 5;
@@ -21,15 +20,9 @@ export class Effect {
   private reportCount = 0;
   private sidechainFramesLeft = 0;
   private hasEditor = false;
-  private readonly bounce: BounceGain | null;
-  private bounceGainDb = 0;
+  private hasSounded = false;
 
-  constructor(
-    private readonly emit: (event: ProcessorEvent) => void,
-    isOffline: boolean,
-  ) {
-    this.bounce = isOffline ? new BounceGain() : null;
-  }
+  constructor(private readonly emit: (event: ProcessorEvent) => void) {}
 
   receive(command: ProcessorCommand): void {
     switch (command.type) {
@@ -37,10 +30,10 @@ export class Effect {
         this.state = this.automation.update(command.state, command.seenSerial);
         return;
       case 'listening':
-        return this.engine.setListening({
-          ...command.listening,
-          ...(this.bounce && { autoGainDb: this.bounceGainDb }),
-        });
+        return this.engine.setListening(command.listening);
+      case 'resumeGain':
+        this.applyState();
+        return this.engine.resumeLiveGain(command.gainDb);
       case 'resetLoudness':
         return this.loudness.resetTotals();
       case 'tap':
@@ -61,25 +54,34 @@ export class Effect {
     if (values) this.emit({ type: 'automated', values, serial: ++this.reportCount });
   }
 
+  reportGain(): void {
+    this.emit({ type: 'gain', gainDb: this.engine.readLiveGainDb() });
+  }
+
   /** Each input has two channels, or none. */
   process([input, sidechain]: Float32Array[][], output: Float32Array[]): void {
     const { engine, taps } = this;
     output.forEach((samples, side) => samples.set(input[side] ?? SILENCE[side]));
-    const autoGainDb = this.bounce?.follow(output, this.state) ?? 0;
-    if (autoGainDb !== this.bounceGainDb) engine.setListening({ autoGainDb });
-    this.bounceGainDb = autoGainDb;
-    if (this.state !== this.applied) engine.setState((this.applied = this.state));
+    this.applyState();
     taps.record('before', output);
     const heldSidechain = this.holdSidechain(sidechain);
     taps.recordSidechain(heldSidechain);
     engine.process(output, heldSidechain);
     taps.record('after', output);
+    this.hasSounded = true;
     this.loudness.process(output);
     if (!taps.endBlock()) return;
     this.reportAutomation();
     const meters = engine.readMeters();
     if (this.hasEditor)
       this.emit({ type: 'frame', positionSec: 0, meters, loudness: this.loudness.read() });
+  }
+
+  private applyState(): void {
+    if (this.state === this.applied) return;
+    this.engine.setState((this.applied = this.state));
+    // Before the first block there is nothing to glide from.
+    if (!this.hasSounded) this.engine.reset();
   }
 
   private holdSidechain(channels: Float32Array[]): Float32Array[] | undefined {

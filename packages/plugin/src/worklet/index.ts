@@ -27,10 +27,7 @@ class EqualizerProcessor extends scope.WamProcessor {
 
   constructor(options: AudioWorkletNodeOptions) {
     super(options);
-    this.effect = new Effect(
-      (event) => this.port.postMessage(event),
-      options.processorOptions.isOffline,
-    );
+    this.effect = new Effect((event) => this.port.postMessage(event));
     // All at once only where that can't hold up sound.
     if (!options.processorOptions.isRunning) Array.from(warmUp);
   }
@@ -49,6 +46,7 @@ class EqualizerProcessor extends scope.WamProcessor {
     if ('type' in message.data) return this.effect.receive(message.data);
     // Before an answer, for `getState`, and after a change, for a context that is suspended.
     this.effect.reportAutomation();
+    this.effect.reportGain();
     await super._onMessage(message);
     this.effect.reportAutomation();
   }

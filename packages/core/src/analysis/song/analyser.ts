@@ -6,6 +6,7 @@ import { strongestPeaks, type SpectrumPeak } from '../spectrum/peaks';
 import { averageSpectrum } from './average-spectrum';
 import { findResonances, type Resonance } from './resonances';
 import { SpectrogramRecorder, type Spectrogram } from './spectrogram';
+import { loudnessOf } from './step-powers';
 import { WaveformRecorder } from './waveform';
 
 /** Where a peak is heard as a note. */
@@ -15,6 +16,8 @@ const PEAK_COUNT = 48;
 /** What is known of a song, as about 20 kB of JSON. */
 export interface SongSummary extends SongKeys, SongChords {
   durationSec: number;
+  /** Integrated, with a single channel counted once. Null for silence. */
+  loudnessLufs: number | null;
   /** Narrow regions that stand out all through the song. Up to five, worst first. */
   resonances: Resonance[];
   /** The mean level at each bin, on the grid and scale of a `SpectrumFrame`. */
@@ -28,6 +31,8 @@ export interface SongSummary extends SongKeys, SongChords {
 export interface SongAnalysis extends SongSummary {
   /** What auto gain and the in-key share are computed from. It is large, and not JSON. */
   spectrogram: Spectrogram;
+  /** A copy, for auto gain to play. A stream is not kept, so its auto gain is only estimated. */
+  sound?: Float32Array[];
 }
 
 export interface SongAnalyser {
@@ -48,7 +53,7 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
       if (channels.length === 0) return;
       const [left, right = left] = channels;
       tracker.push(channels);
-      spectrogramRecorder.push(left, right);
+      spectrogramRecorder.push(channels);
       waveformRecorder.push(left, right);
       length += left.length;
     },
@@ -60,6 +65,7 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
         ...findSections(tracker.frames),
         ...findChords(tracker.frames),
         durationSec: length / sampleRate,
+        loudnessLufs: loudnessOf(spectrogram),
         resonances: findResonances(spectrogram),
         spectrum,
         peaks: peaks.map(({ freqHz, db }) => ({ freqHz: roundTo(freqHz, 1), db: roundTo(db, 1) })),
@@ -73,11 +79,12 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
 export function analyseSong(channels: Float32Array[], sampleRate: number): SongAnalysis {
   const analyser = createSongAnalyser(sampleRate);
   analyser.push(channels);
-  return analyser.result();
+  return { ...analyser.result(), sound: channels.map((samples) => samples.slice()) };
 }
 
 export function summariseSong(analysis: SongAnalysis): SongSummary {
   const summary: SongSummary & Partial<SongAnalysis> = { ...analysis };
   delete summary.spectrogram;
+  delete summary.sound;
   return summary;
 }

@@ -1,5 +1,5 @@
 import FFT from 'fft.js';
-import { ExcerptRecorder, type Excerpt } from './excerpts';
+import { kWeightingPower } from '../../dsp';
 import { measureTiming } from './timing';
 
 /** About 65,536 samples at 48 kHz: long enough to resolve a 15-cent peak in the bass. */
@@ -23,16 +23,19 @@ export interface SpectrogramFrame extends Spectrum {
   timing: Record<keyof Spectrum, Float32Array>;
 }
 
-/** A sound's power, finely resolved in frequency. It takes 1.8 MB a minute, and 17 MB of excerpts. */
+/** A sound's power, finely resolved in frequency. It takes 1.8 MB a minute. */
 export interface Spectrogram {
   sampleRate: number;
   freqsHz: Float64Array;
   /** The width that each point stands for. */
   widthsHz: Float64Array;
+  /** The K-weighting's power gain at each point. */
+  kWeights: Float64Array;
   /** Frame `n` is centred on `n * hopSec`. */
   hopSec: number;
   frames: SpectrogramFrame[];
-  excerpts: readonly Excerpt[];
+  channelCount: number;
+  durationSec: number;
 }
 
 /** The first FFT line of each point, and then the end of the last. */
@@ -48,14 +51,18 @@ const frameSize = (sampleRate: number): number =>
   1 << Math.round(Math.log2(sampleRate * WINDOW_SEC));
 
 /** All of a spectrogram that follows from the sample rate. */
-export function frameGrid(sampleRate: number): Omit<Spectrogram, 'frames' | 'excerpts'> {
+export function frameGrid(
+  sampleRate: number,
+): Omit<Spectrogram, 'frames' | 'channelCount' | 'durationSec'> {
   const size = frameSize(sampleRate);
   const edges = poolEdges(size / 2);
   const lineHz = sampleRate / size;
   const ends = Float64Array.from(edges.slice(1));
+  const freqsHz = ends.map((end, point) => ((edges[point] + end - 1) / 2) * lineHz);
   return {
     sampleRate,
-    freqsHz: ends.map((end, point) => ((edges[point] + end - 1) / 2) * lineHz),
+    freqsHz,
+    kWeights: kWeightingPower(freqsHz, sampleRate),
     widthsHz: ends.map((end, point) => (end - edges[point]) * lineHz),
     hopSec: size / 2 / sampleRate,
   };
@@ -74,7 +81,8 @@ export class SpectrogramRecorder {
   private readonly transform: Float64Array;
   private readonly edges: number[];
   private readonly frames: SpectrogramFrame[] = [];
-  private readonly excerptRecorder: ExcerptRecorder;
+  private channelCount = 1;
+  private length = 0;
   private filled: number;
 
   constructor(private readonly sampleRate: number) {
@@ -85,11 +93,13 @@ export class SpectrogramRecorder {
     this.windowed = new Float64Array(2 * size);
     this.transform = new Float64Array(2 * size);
     this.edges = poolEdges(size / 2);
-    this.excerptRecorder = new ExcerptRecorder(size);
     this.filled = size / 2;
   }
 
-  push(left: Float32Array, right: Float32Array): void {
+  push(channels: Float32Array[]): void {
+    const [left, right = left] = channels;
+    this.channelCount = Math.min(2, channels.length);
+    this.length += left.length;
     const { size, samples } = this;
     for (let from = 0; from < left.length;) {
       const to = Math.min(left.length, from + size - this.filled);
@@ -102,7 +112,6 @@ export class SpectrogramRecorder {
       this.filled += to - from;
       from = to;
       if (this.filled < size) return;
-      this.excerptRecorder.offer(this.frames.length, samples);
       this.frames.push(this.measure(samples));
       samples.copyWithin(0, size).fill(0, size);
       this.filled = size / 2;
@@ -116,7 +125,8 @@ export class SpectrogramRecorder {
     return {
       ...frameGrid(sampleRate),
       frames: [...this.frames, ...tails.map((tail) => this.measure(tail))],
-      excerpts: this.excerptRecorder.excerpts,
+      channelCount: this.channelCount,
+      durationSec: this.length / sampleRate,
     };
   }
 

@@ -141,7 +141,7 @@ export class SignalChain {
   }
 
   readLiveGainDb(): number | null {
-    return this.liveGain?.isKnown ? this.liveGain.gainDb : null;
+    return this.liveGain?.isKnown ? roundTo(this.liveGain.gainDb, 2) : null;
   }
 
   resumeLiveGain(gainDb: number): void {

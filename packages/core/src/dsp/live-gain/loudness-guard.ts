@@ -1,15 +1,19 @@
 import { StepHistory, stepsIn } from './step-history';
 
 const WINDOW = stepsIn(2);
-/** 2.7 LU. */
-const MAX_RATIO = 1.86;
+/** 2.8 LU. A young window keeps some in reserve, so that its end needs no sudden cut. */
+const MAX_RATIO = 1.92;
+const RESERVE = 0.15;
 /** The guard never takes the output more than 6 LU under the input. */
 const LEAST_RATIO = 0.25;
 /** What a window has left is spread over at least this share of the time that it has run. */
 const LEAST_OUTLOOK = 0.05;
+/** The input may fade, so only this share of what is expected is counted on, and less after an onset. */
+const CAUTION = 0.6;
+const ONSET_SHARE = 0.5;
 const GAP_MEMORY = stepsIn(8);
-/** An output 25 dB over the input, and no louder than the music has been, is a ring in a pause. */
-const RING_RATIO = 300;
+/** An output 30 dB over the input, and no louder than the music has been, is a ring in a pause. */
+const RING_RATIO = 1000;
 
 /**
  * Keeps every 2 s of output within 3 LU of the input, with no look-ahead. For each window that is
@@ -51,17 +55,21 @@ export class LoudnessGuard {
       drySum += drys[age];
       wetSum += wets[age];
       outSum += outs[age];
-      if (wetSum <= MAX_RATIO * drySum) continue;
+      if (wetSum <= (MAX_RATIO - RESERVE) * drySum) continue;
       const [past, rest] = [age + stepShare, WINDOW - age - stepShare];
       // The sound is taken to go on for as long as it has, and then to need no guarding.
       const outlook = Math.max(LEAST_OUTLOOK, Math.min(1, rest / past));
       // An input that has fallen is expected back only if it has had such gaps before.
       const lately = drySum / past;
-      const expected = Math.max(lately, Math.min(this.usualDry, lately * this.gapDepth || 0));
-      const later = expected * Math.max(0, rest - past);
+      const expected = Math.max(
+        ONSET_SHARE * lately,
+        Math.min(this.usualDry, lately * this.gapDepth || 0),
+      );
+      const later = expected * Math.max(0, rest - past) * CAUTION;
       // The same sound may have begun within the step before.
       const early = Math.min(outs[age + 1], wetSum / past);
-      const budget = MAX_RATIO * (drySum * (1 + outlook) + later) - outSum - early;
+      const limit = MAX_RATIO - RESERVE * outlook;
+      const budget = limit * (drySum * (1 + outlook) + later) - outSum - early;
       const demand = wetSum * outlook + later;
       allowed = Math.min(allowed, Math.max(budget / demand, (LEAST_RATIO * drySum) / wetSum));
     }

@@ -55,7 +55,7 @@ export class LoudnessMatcher {
     if (this.isNewSound(matches)) return this.forget();
     if (this.trust === MEMORY && this.remembered < RECENT) return;
 
-    const half = matches.length >> 1;
+    const half = (MEMORY / 2 - RECENT) / FRESH;
     const recurringDb = Math.max(
       Math.min(...matches.slice(0, half)),
       Math.min(...matches.slice(half + RECENT / FRESH)),

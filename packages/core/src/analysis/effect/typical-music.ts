@@ -1,17 +1,15 @@
-// What auto gain goes by until it has heard the sound: a made-up spectrum of music in the state's key.
+// A model spectrum of typical music in a key. Auto gain uses it where no sound has been analysed.
 import { hzToMidi, pitchClassOf } from '../../music';
-import type { PluginState, Scale } from '../../state';
+import { NO_HARMONY, type PluginState, type Scale } from '../../state';
 import { EqEffectMeter } from './eq-effect';
-import { frameGrid, type Spectrogram } from './spectrogram';
-import { OCTAVES, STEPS_PER_FRAME } from './timing';
+import { frameGrid, type Spectrogram } from '../song/spectrogram';
+import { OCTAVES, STEPS_PER_FRAME } from '../song/timing';
 
 /** Equal power in each octave between the corners. It falls 12 dB an octave under, and 3 over. */
 const CORNERS_HZ = { low: 60, high: 1000, top: 12_000 };
 /** Under `maxHz`, this share of the power lies about the scale's notes, with this spread. */
 const NOTES = { share: 0.7, spreadCents: 5, maxHz: 3000 };
 const SIDE_SHARE = 0.15;
-/** A guess may cut as far as it likes, but a wrong boost would be loud. */
-const MAX_GUESS_DB = 6;
 
 const octavePower = (freqHz: number): number =>
   1 /
@@ -41,7 +39,7 @@ function typicalMusic(scale: Scale, sampleRate: number): Spectrogram {
   const steady = new Float32Array(OCTAVES * STEPS_PER_FRAME).fill(1 / STEPS_PER_FRAME);
   const side = mid.map((power) => power * SIDE_SHARE);
   const frame = { mid, side, timing: { mid: steady, side: steady } };
-  return { ...grid, frames: [frame, frame], excerpts: [] };
+  return { ...grid, frames: [frame, frame], channelCount: 2, durationSec: grid.hopSec };
 }
 
 let last: { key: string; meter: EqEffectMeter } | undefined;
@@ -51,5 +49,5 @@ export function guessAutoGainDb(state: PluginState, sampleRate: number): number 
   const { scale } = state.scaleSlots[state.activeSlot];
   const key = JSON.stringify([sampleRate, scale.notes, scale.tuningA4Hz]);
   if (last?.key !== key) last = { key, meter: new EqEffectMeter(typicalMusic(scale, sampleRate)) };
-  return Math.min(MAX_GUESS_DB, last.meter.measure(state).autoGainDb);
+  return last.meter.estimate(state, NO_HARMONY).autoGainDb;
 }

@@ -1,0 +1,118 @@
+import { integratedLufs, masterGainDb } from '../../dsp';
+import { roundTo } from '../../math';
+import type { Band, Harmony, PluginState, TimelineChange } from '../../state';
+import type { SongAnalysis } from '../song/analyser';
+import type { Spectrogram } from '../song/spectrogram';
+import { loudnessOf, stepSecOf } from '../song/step-powers';
+import { Estimator, type Estimate } from './estimate';
+import { matchingGainDb, measure } from './measure';
+import { playbackLimiter, runOn, type Limit, type Work } from './passage-player';
+
+/** Enough for both sides of A/B, and a few steps of Undo. */
+const REMEMBERED_MEASUREMENTS = 8;
+
+/** What a state does to a song, with no band soloed. */
+export interface EqEffect extends Pick<Estimate, 'inKey' | 'inChord'> {
+  /** The gain that makes the song as loud with the bands and the limiters as without them. */
+  autoGainDb: number;
+  /** The output's integrated loudness. Null for silence, and on live input. */
+  outputLufs: number | null;
+}
+
+/** How far a measurement was from the estimate of the same state. */
+interface Correction {
+  stateKey: string;
+  bandKinds: string[];
+  gainDb: number;
+  outputLu: number;
+}
+
+const keyOf = ({ bands, master, scaleSlots }: PluginState): string =>
+  JSON.stringify([bands.map((band) => ({ ...band, solo: false })), master, scaleSlots]);
+
+const kindsOf = (bands: Band[]): string[] =>
+  bands.flatMap(({ enabled, id, type, dynamics }) =>
+    enabled ? `${id} ${type} ${dynamics?.enabled === true}` : [],
+  );
+
+/** Works out the effect of one state after another on a song. */
+export class EqEffectMeter {
+  private readonly estimator: Estimator;
+  private readonly inputLufs: number | null;
+  /** Newest first. */
+  private corrections: Correction[] = [];
+
+  constructor(private readonly spectrogram: Spectrogram) {
+    this.estimator = new Estimator(spectrogram);
+    this.inputLufs = loudnessOf(spectrogram);
+  }
+
+  /**
+   * Quick enough for each step of a drag. It adds what a measurement found for this state, or else
+   * for the last one whose bands are all still there, so that a drag starts with no jump.
+   */
+  estimate(state: PluginState, harmony: Harmony): EqEffect {
+    const [stateKey, kinds] = [keyOf(state), kindsOf(state.bands)];
+    const correction =
+      this.corrections.find((known) => known.stateKey === stateKey) ??
+      this.corrections.find(({ bandKinds }) => bandKinds.every((kind) => kinds.includes(kind)));
+    const estimate = this.estimator.estimate(state, harmony);
+    const { gainDb, lufs } = this.levelsOf(state, estimate);
+    const outputLufs = lufs === null ? null : roundTo(lufs + (correction?.outputLu ?? 0), 2);
+    return {
+      autoGainDb: roundTo(gainDb + (correction?.gainDb ?? 0), 2),
+      outputLufs: state.bypass ? this.inputLufs : outputLufs,
+      inKey: estimate.inKey,
+      inChord: estimate.inChord,
+    };
+  }
+
+  /** Runs the engine on as much of the song as it takes. */
+  *measure(state: PluginState, harmony: Harmony): Work<EqEffect> {
+    const { spectrogram } = this;
+    const estimate = this.estimator.estimate(state, harmony);
+    const limit = playbackLimiter(spectrogram.sampleRate);
+    const { autoGainDb, outputLufs } = yield* measure(spectrogram, estimate, state, harmony, limit);
+    const { gainDb, lufs } = this.levelsOf(state, estimate);
+    const correction = {
+      stateKey: keyOf(state),
+      bandKinds: kindsOf(state.bands),
+      gainDb: autoGainDb - gainDb,
+      outputLu: lufs === null || outputLufs === null ? 0 : outputLufs - lufs,
+    };
+    this.corrections = [correction, ...this.corrections].slice(0, REMEMBERED_MEASUREMENTS);
+    return this.estimate(state, harmony);
+  }
+
+  /** The auto gain for an output limiter other than the engine's, such as an export's. */
+  *measureGainDb(state: PluginState, harmony: Harmony, limit: Limit): Work<number> {
+    const estimate = this.estimator.estimate(state, harmony);
+    const { autoGainDb } = yield* measure(this.spectrogram, estimate, state, harmony, limit);
+    return roundTo(autoGainDb, 2);
+  }
+
+  private levelsOf({ master }: PluginState, estimate: Estimate) {
+    const stepSec = stepSecOf(this.spectrogram);
+    const lufsAt = (gainDb: number) => integratedLufs(estimate.wet, stepSec, gainDb);
+    const gainDb = matchingGainDb(integratedLufs(estimate.dry, stepSec), estimate, lufsAt);
+    return { gainDb, lufs: lufsAt(masterGainDb(master) + (master.autoGain ? gainDb : 0)) };
+  }
+}
+
+/** Measures a state on a song in memory. With a timeline alone, the chords are the analysis's. */
+export function measureEffect(
+  state: PluginState,
+  { spectrogram, sound, chords }: SongAnalysis,
+  harmony: Harmony | TimelineChange[] = [],
+  sidechain?: Float32Array[],
+): EqEffect {
+  const heard = Array.isArray(harmony) ? { timeline: harmony, chords } : harmony;
+  const meter = new EqEffectMeter(spectrogram);
+  return sound
+    ? runOn(meter.measure(state, heard), sound, sidechain)
+    : meter.estimate(state, heard);
+}
+
+/** See `EqEffect`. It is the same whether `master.autoGain` is on or off. */
+export const autoGainDb = (...input: Parameters<typeof measureEffect>): number =>
+  measureEffect(...input).autoGainDb;
