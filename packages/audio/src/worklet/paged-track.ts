@@ -1,4 +1,3 @@
-import type { Block } from '../track/track';
 import { PAGE_FRAMES, type Page, type PageRequest } from './wire';
 
 /** About four seconds: enough to ride out a worker that is starved or busy. */
@@ -10,11 +9,12 @@ const pageOf = (frame: number) => Math.floor(frame / PAGE_FRAMES);
 
 /** The few pages of a track that playback needs next, fetched from the stream worker. */
 export class PagedTrack {
-  private readonly pages = new Map<number, Block>();
+  private readonly pages = new Map<number, Page>();
   private readonly requested = new Set<number>();
   private wanted: number[] = [];
   private lastPage = 0;
   private restartPage = 0;
+  private filePeak = 0;
 
   constructor(
     readonly frames: number,
@@ -23,7 +23,7 @@ export class PagedTrack {
     port.onmessage = ({ data }: MessageEvent<Page>) => {
       this.requested.delete(data.index);
       // An empty page is not decoded yet, and is asked for again.
-      if (data.block.length > 0) this.pages.set(data.index, data.block);
+      if (data.block.length > 0) this.pages.set(data.index, data);
       this.request();
     };
   }
@@ -55,11 +55,19 @@ export class PagedTrack {
       const from = (frame + done) % PAGE_FRAMES;
       const length = Math.min(count - done, PAGE_FRAMES - from);
       for (let channel = 0; page && channel < 2; channel++) {
-        const samples = page[Math.min(channel, page.length - 1)];
+        const samples = page.block[Math.min(channel, page.block.length - 1)];
         for (let i = 0; i < length; i++) into[channel][at + done + i] = samples[from + i];
       }
+      this.filePeak = Math.max(this.filePeak, page?.filePeak ?? 0);
       done += length;
     }
+  }
+
+  /** The file's highest sample in the pages that were copied from since the last call. */
+  takeFilePeak(): number {
+    const { filePeak } = this;
+    this.filePeak = 0;
+    return filePeak;
   }
 
   close(): void {
@@ -79,6 +87,6 @@ export class PagedTrack {
   private takeSpent(): ArrayBuffer[] {
     const spent = [...this.pages].filter(([index]) => !this.wanted.includes(index));
     for (const [index] of spent) this.pages.delete(index);
-    return spent.flatMap(([, block]) => block.map((samples) => samples.buffer));
+    return spent.flatMap(([, { block }]) => block.map((samples) => samples.buffer));
   }
 }

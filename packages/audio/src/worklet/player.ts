@@ -1,7 +1,10 @@
 import {
   createAudioEngine,
+  dbToGain,
   defaultState,
+  gainToDb,
   type AudioEngine,
+  type Levels,
   type PluginState,
 } from '@musical-eq/core';
 import { silentBlock } from '../track/track';
@@ -17,6 +20,13 @@ import { BLOCK_FRAMES, type WorkletCommand, type WorkletEvent } from './wire';
 const LINGER_SEC = 2;
 const INAUDIBLE_DB = -90;
 
+/** Resampling raises peaks. One that passes full scale for that reason alone reads as the file's. */
+function withoutFalseClip(levels: Levels, filePeak: number): Levels {
+  if (!levels.clipped || Math.fround(filePeak) > 1) return levels;
+  const [left, right] = levels.peakDb.map((db) => Math.min(db, gainToDb(filePeak)));
+  return { ...levels, peakDb: [left, right], clipped: false };
+}
+
 /** All that the audio thread does: source, engine, monitoring and frames. */
 export class Player {
   private readonly engine: AudioEngine;
@@ -30,6 +40,7 @@ export class Player {
   private nextState: PluginState | null = defaultState();
   /** The engine's time. It stays at the track's end, so the last chord rings out in its own key. */
   private harmonySec = 0;
+  private inputGain = 1;
   private live = false;
   private monitoring = false;
   /** What the engine is fed now. It lags `live` by a fade. */
@@ -54,6 +65,7 @@ export class Player {
     switch (command.type) {
       case 'state':
         this.nextState = command.state;
+        this.inputGain = dbToGain(command.state.master.inputGainDb);
         return;
       case 'listening':
         return this.engine.setListening(command.listening);
@@ -162,6 +174,8 @@ export class Player {
 
   private sendFrame(): void {
     const meters = this.engine.readMeters();
+    const filePeak = this.transport.takeFilePeak() * this.inputGain;
+    if (filePeak > 0) meters.input = withoutFalseClip(meters.input, filePeak);
     if (this.lingerFrames > 0 && Math.max(...meters.output.peakDb) > INAUDIBLE_DB) this.linger();
     const { positionSec } = this.transport;
     this.emit({ type: 'frame', positionSec, meters, loudness: this.loudness.read() });

@@ -47,6 +47,10 @@ export class Transport {
     return this.sidechain !== null;
   }
 
+  takeFilePeak(): number {
+    return this.main?.takeFilePeak() ?? 0;
+  }
+
   load(track: PagedTrack): void {
     this.playing = false;
     if (this.next && this.next.track !== this.main) this.next.track.close();

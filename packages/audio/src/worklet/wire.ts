@@ -44,6 +44,8 @@ export type PageRequest = number;
 export interface Page {
   index: number;
   block: Block;
+  /** The file's highest sample in this stretch. Resampling finds higher ones between them. */
+  filePeak: number;
 }
 
 /** The stereo sound since the last frame, before and after the engine. Null when it goes quiet. */
