@@ -64,7 +64,7 @@ test('a result of low confidence waits to be applied', async ({ app, player }) =
 test('offers the tuning of a recording at 432 Hz @tablet', async ({ app, player }) => {
   const track = musicFile('take.wav', [2, 'major', 1, { tuningA4Hz: 432 }]);
   const { key } = await keyPanelWith(app, player, track);
-  await app.button('Keep A minor').tap(SLOW);
+  await key.type('Tuning (A4)', '450');
   await key.button('Detect').tap();
   await key.button(/^Apply A4 = /).tap(SLOW);
   await expectSaved(app, firstScale, {

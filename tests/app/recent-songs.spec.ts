@@ -14,7 +14,7 @@ test('a new song takes the EQ that plays, and a known one its own', async ({ app
   expect((await app.saved()).bands).toMatchObject([{ gainDb: 7 }]);
   await player.open(OLD);
   await expectGains(app, [2]);
-  await app.button('Keep the previous EQ').tap();
+  await app.button('Carry over the previous EQ').tap();
   await expectGains(app, [7]);
   expect((await app.saved()).scaleSlots).toEqual(TWO_KEYS.scaleSlots);
   await app.button('Undo').tap();

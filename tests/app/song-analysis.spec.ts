@@ -28,11 +28,11 @@ test('a song in B♭ is in B♭ major by the time that a harmonic bell is added'
 });
 
 test('the previous key can be kept, and the song then keeps it', async ({ app, page, player }) => {
-  await player.start();
+  await player.start({ state: stateWith([], buildScale(9, 'minor', 442)) });
   await player.open(B_FLAT);
-  await app.button('Keep A minor').tap(SLOW);
+  await app.button('Use A minor').tap(SLOW);
   await expect(chipOf(page)).toHaveText('A minor8A · chosen');
-  await expectSaved(app, firstScale, buildScale(9, 'minor'));
+  await expectSaved(app, firstScale, buildScale(9, 'minor', 442));
 
   await player.open(musicFile('tuned.wav', [2, 'major', 2, { tuningA4Hz: 432 }]));
   await expect(player.toast(/^The key is D major, with A4 at 43[12]/)).toBeVisible(SLOW);

@@ -56,7 +56,7 @@ test('an import asks before it replaces chosen keys', async ({ app, page, player
   const presets = drivePresets(page);
   await presets.open();
   await presets.importFile(JSON.stringify(IN_E), 'Warm mix.json');
-  await app.button('Keep my keys').tap();
+  await app.button('Leave them').tap();
   await expect.poll(app.saved).toMatchObject({ bands: IN_E.bands });
   await expectKeysAfterRestart({ app, page, player });
   await expect(presets.title).toHaveText('Warm mix');
@@ -72,7 +72,7 @@ test('an import asks before it replaces chosen keys', async ({ app, page, player
 
 test('A/B leaves the keys, and opening is no undo step @tablet', async ({ app, page, player }) => {
   const compare = page.getByRole('button', { name: /^A\/B/ });
-  await player.open(songFile('other.wav'));
+  await player.open(songFile('other.wav', 10));
   await compare.tap();
   await player.open(SONG);
   await expect(app.button('Undo')).toBeDisabled();

@@ -1,5 +1,9 @@
+import { setMaxListeners } from 'node:events';
 import { build } from 'esbuild';
 import { vi } from 'vitest';
+
+// Each stored key listens for the page to close.
+setMaxListeners(100);
 
 /** React Native and Expo do nothing here, but for the storage that the tab is given. */
 const standIns = {
@@ -24,16 +28,24 @@ const { outputFiles } = await build({
   define: { 'process.env.NODE_ENV': '"production"' },
   plugins: [standIns],
 });
-const globals = ['asyncStorage', 'window', 'document', 'caches', 'setTimeout'];
+const globals = ['asyncStorage', 'window', 'document', 'caches', 'setTimeout', 'Response', 'File'];
 const runTab = new Function(...globals, `${outputFiles[0].text}; return tab;`);
 
 /** Lets autosave run. It needs fake timers. */
 export const settle = () => vi.advanceTimersByTimeAsync(1000);
 
-export const audioFile = (name, sizeBytes = 10) => ({
+// A file's content is only its hash. Unlike the real classes, these need no real timers.
+function Response(body) {
+  return { blob: async () => body, text: async () => body };
+}
+function File([blob], name) {
+  return { ...blob, name };
+}
+
+export const audioFile = (name, sizeBytes = 10, audioHash = `#${name}`) => ({
   name,
   sizeBytes,
-  blob: new Blob([name]),
+  blob: { audioHash, size: sizeBytes },
   release: () => undefined,
 });
 
@@ -42,14 +54,14 @@ export function createBrowser(initial = {}) {
   const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
   const storage = new Map(Object.entries(initial).map(([key, value]) => [key, asText(value)]));
   const copies = new Map();
+  const analyses = new Map();
   const listening = new Set();
-  const cache = {
-    put: async (address) => void copies.set(address, { blob: async () => copySized(address) }),
-    match: async (address) => copies.get(address),
-    keys: async () => [...copies.keys()].map((address) => ({ address, url: `app:${address}` })),
-    delete: async ({ address }) => copies.delete(address),
-  };
-  const copySized = (address) => new Uint8Array(Number(address.match(/size=(\d+)/)[1]));
+  const cacheOf = (entries) => ({
+    put: async (address, response) => void entries.set(address, response),
+    match: async (address) => entries.get(address),
+    keys: async () => [...entries.keys()].map((address) => ({ address, url: `app:${address}` })),
+    delete: async ({ address }) => entries.delete(address),
+  });
 
   /** A `stale` tab is never told of the other tabs' writes. */
   async function openTab({ stale = false } = {}) {
@@ -70,12 +82,12 @@ export function createBrowser(initial = {}) {
       },
     };
     const timeout = (run, ms) => setTimeout(() => closed || run(), ms);
-    const caches = { open: async () => cache };
-    const tab = runTab(asyncStorage, window, new EventTarget(), caches, timeout);
+    const caches = { open: async (name) => cacheOf(name.endsWith('songs') ? copies : analyses) };
+    const tab = runTab(asyncStorage, window, new EventTarget(), caches, timeout, Response, File);
     if (!stale) listening.add(window);
     await tab.restoreAndAutosave();
     await tab.keepPresets().restored;
-    tab.connectHost();
+    await tab.connectHost();
     return {
       ...tab,
       messages: () => tab.useNoticeStore.getState().notices.map(({ text }) => text),
@@ -93,6 +105,7 @@ export function createBrowser(initial = {}) {
   const browser = {
     storage,
     copies,
+    analyses,
     openTab,
     writes: [],
     isFull: () => false,

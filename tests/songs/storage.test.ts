@@ -16,6 +16,8 @@ function samples(version) {
   );
 }
 
+const MY_SONG = audioFile('My song.wav', 1764044);
+
 const addBand = (tab, freqHz) => tab.editEq((eq) => core.addBand(eq, { freqHz }));
 const freqs = (tab) => tab.heardState().bands.map(({ freqHz }) => freqHz);
 const chooseRoot = (tab, slot, root) => tab.chooseKey(slot, (keys) => core.setRoot(keys, root));
@@ -23,12 +25,11 @@ const presetNames = (tab) => tab.usePresetStore.getState().presets.map(({ name }
 
 describe('what version 1 stored', () => {
   const v1 = samples('v1');
-  const MY_SONG = audioFile('My song.wav', 1764044);
 
   async function expectWhole(tab) {
     const { otherState, preset, otherPreset } = v1.comparison;
     expect(tab.heardState()).toEqual({ ...v1.state, version: 3, activeSlot: 0 });
-    expect(tab.currentSong()).toMatchObject({ timeline: v1.timeline, keySource: 'chosen' });
+    expect(tab.songHarmony()).toMatchObject({ timeline: v1.timeline });
     expect(tab.useEqStore.getState()).toEqual({
       side: 'B',
       A: { eq: core.splitState(otherState).eq, origin: { presetId: otherPreset.id } },
@@ -37,11 +38,10 @@ describe('what version 1 stored', () => {
     expect(tab.usePresetStore.getState().presets.slice(0, v1.presets.length)).toEqual(
       v1.presets.map((each) => ({ ...each, state: { ...each.state, version: 3 } })),
     );
-    await tab.openTrack('main', MY_SONG);
-    expect(tab.currentSong()).toMatchObject({
+    await tab.openTrack(MY_SONG);
+    expect(tab.songHarmony()).toMatchObject({
       scaleSlots: v1.songScales[0].scaleSlots,
       timeline: v1.timelines[0].changes,
-      keySource: 'chosen',
     });
     expect([tab.heardState().bands.length, tab.messages()]).toEqual([v1.state.bands.length, []]);
   }
@@ -73,7 +73,7 @@ describe('what version 1 stored', () => {
       timelines: [timelines[1]],
       songScales: [{ song: 'demo', scaleSlots }],
     }).openTab();
-    expect(tab.currentSong().scaleSlots).toEqual(scaleSlots);
+    expect(tab.songHarmony().scaleSlots).toEqual(scaleSlots);
     expect(presetNames(tab)).toEqual(['Side A with its scales']);
   });
 
@@ -91,12 +91,12 @@ describe('what version 1 stored', () => {
   it('loses only the bad entry of a list, and keeps a copy of it', async () => {
     const timelines = [{ song: '5 bad.wav', changes: 'none' }, ...v1.timelines];
     const browser = createBrowser({ ...v1, timelines });
-    expect((await browser.openTab()).currentSong().timeline).toEqual(v1.timeline);
+    expect((await browser.openTab()).songHarmony().timeline).toEqual(v1.timeline);
     expect(browser.stored('timelines.backup.1')).toEqual(timelines);
   });
 });
 
-it('opens what version 2 stored, unchanged', async () => {
+it('opens what version 2 stored, whole', async () => {
   const v2 = samples('v2');
   const browser = createBrowser(v2);
   const tab = await browser.openTab();
@@ -104,20 +104,78 @@ it('opens what version 2 stored, unchanged', async () => {
   expect(tab.usePresetStore.getState().presets).toEqual(
     v2.presets.map((each) => ({ ...each, state: { ...each.state, version: 3 } })),
   );
-  for (const file of [audioFile('My song.wav', 1764044), null]) {
-    await tab.openTrack('main', file);
-    const { song, sides } = v2[`song.${tab.songIdOf(file)}`];
-    expect([tab.currentSong(), tab.useEqStore.getState()]).toEqual([song, sides]);
+  for (const [file, id] of [
+    [MY_SONG, '1764044 My song.wav'],
+    [null, 'demo'],
+  ]) {
+    await tab.openTrack(file);
+    await tab.finishAnalysis([1, 3, 5, 6], { tuningA4Hz: 450 });
+    const { song, sides } = v2[`song.${id}`];
+    const { scaleSlots, activeSlot, timeline } = tab.songHarmony();
+    const { loopRegion } = tab.currentSong();
+    expect({ ...song, scaleSlots, activeSlot, timeline, loopRegion }).toEqual(song);
+    expect(tab.useEqStore.getState()).toEqual(sides);
   }
   await settle();
-  expect([...browser.storage.keys()]).toEqual(Object.keys(v2));
+  expect([...browser.storage.keys()].filter((key) => !(key in v2))).toEqual(['song.#My song.wav']);
+});
+
+describe('a song of version 2', () => {
+  const KEY = 'song.1764044 My song.wav';
+  const record = samples('v2')[KEY];
+  const withSource = (keySource) => ({ [KEY]: { ...record, song: { ...record.song, keySource } } });
+
+  it('keeps its detected keys, whatever is detected now', async () => {
+    const tab = await createBrowser(withSource('detected')).openTab();
+    await tab.openTrack(MY_SONG);
+    await tab.finishAnalysis([1]);
+    const { scaleSlots, timeline, sources } = tab.songHarmony();
+    expect([scaleSlots, timeline, sources[1]]).toEqual([
+      record.song.scaleSlots,
+      record.song.timeline,
+      'detected',
+    ]);
+  });
+
+  it('that had no key keeps its scale until one is found', async () => {
+    const tab = await createBrowser(withSource('default')).openTab();
+    await tab.openTrack(MY_SONG);
+    expect(tab.heardScale()).toEqual(record.song.scaleSlots[0].scale);
+    await tab.finishAnalysis([1]);
+    expect(tab.heardScale().root).toBe(1);
+  });
+
+  it('opens from its old copy at the start, and is adopted only once', async () => {
+    const browser = createBrowser({ [KEY]: record, lastSong: { id: record.song.id, editedAt: 1 } });
+    browser.copies.set('/song?name=My+song.wav&size=1764044', { blob: async () => MY_SONG.blob });
+    for (let starts = 0; starts < 2; starts++) {
+      const tab = await browser.openTab();
+      expect([tab.currentSong().id, tab.useEqStore.getState()]).toEqual([
+        '#My song.wav',
+        record.sides,
+      ]);
+      await settle();
+      await tab.close();
+    }
+    const tab = await browser.openTab();
+    await tab.openTrack(audioFile(MY_SONG.name, MY_SONG.sizeBytes, 'new bounce'));
+    expect([browser.stored(KEY), tab.songHarmony().timeline]).toEqual([null, []]);
+  });
+
+  it('stays under its old key while the new one can’t be written', async () => {
+    const browser = createBrowser({ [KEY]: record });
+    browser.isFull = () => true;
+    await (await browser.openTab()).openTrack(MY_SONG);
+    await settle();
+    expect(browser.stored(KEY)).toEqual(record);
+  });
 });
 
 describe('two tabs on one song', () => {
   async function twoTabs() {
     const browser = createBrowser();
     const busy = await browser.openTab();
-    await busy.openTrack('main', audioFile('song.wav'));
+    await busy.openTrack(audioFile('song.wav'));
     addBand(busy, 100);
     await settle();
     return { browser, busy, stale: await browser.openTab({ stale: true }) };
@@ -141,15 +199,13 @@ describe('two tabs on one song', () => {
   });
 
   it('lets a key that was chosen win over the other tab’s analysis', async () => {
-    const { busy, stale } = await twoTabs();
+    const { browser, busy, stale } = await twoTabs();
     chooseRoot(busy, 0, 2);
     await settle();
-    const keys = [{ root: 7, type: 'major' }];
-    const timeline = [{ atSec: 9, slot: 1 }];
-    stale.setDetectedKeys(stale.currentSong().id, { keys, tuningA4Hz: 440, timeline });
+    await stale.finishAnalysis([7, 9]);
     await settle();
-    for (const tab of [busy, stale]) {
-      expect([tab.heardScale().root, tab.currentSong().timeline]).toEqual([2, []]);
+    for (const tab of [busy, await browser.openTab()]) {
+      expect([tab.heardScale().root, tab.songHarmony().timeline]).toEqual([2, []]);
     }
   });
 
@@ -162,7 +218,7 @@ describe('two tabs on one song', () => {
     await settle();
     await idle.close();
     expect(freqs(idle)).toEqual([100, 200]);
-    expect(browser.writes.sort()).toEqual(['lastSong', 'song.10 song.wav', 'state']);
+    expect(browser.writes.sort()).toEqual(['lastSong', 'song.#song.wav', 'state']);
   });
 });
 
@@ -171,7 +227,7 @@ describe('records', () => {
     const browser = createBrowser();
     const tab = await browser.openTab();
     for (const [n, file] of files.entries()) {
-      await tab.openTrack('main', file);
+      await tab.openTrack(file);
       addBand(tab, 100 * (n + 1));
       chooseRoot(tab, 0, n + 1);
       await settle();
@@ -183,20 +239,20 @@ describe('records', () => {
     const files = ['a', 'b', 'c'].map((name) => audioFile(name));
     const { browser, tab } = await withSongs(...files);
     await tab.close();
-    browser.storage.set('song.10 a', '{"version":');
-    const record = browser.stored('song.10 b');
+    browser.storage.set('song.#a', '{"version":');
+    const record = browser.stored('song.#b');
     record.sides.A.eq.bands = 7;
-    browser.storage.set('song.10 b', JSON.stringify(record));
+    browser.storage.set('song.#b', JSON.stringify(record));
 
     const next = await browser.openTab();
     expect(freqs(next)).toEqual([100, 200, 300]);
-    await next.openTrack('main', files[1]);
+    await next.openTrack(files[1]);
     expect([freqs(next), next.heardScale().root]).toEqual([[], 2]);
-    await next.openTrack('main', files[0]);
+    await next.openTrack(files[0]);
     expect(next.messages()).toContainEqual(expect.stringMatching(/for “a” could not be read/));
     await settle();
-    expect(browser.storage.get('song.10 a.backup.1')).toBe('{"version":');
-    expect(browser.stored('song.10 b.backup.1')).toEqual(record);
+    expect(browser.storage.get('song.#a.backup.1')).toBe('{"version":');
+    expect(browser.stored('song.#b.backup.1')).toEqual(record);
   });
 
   it('keeps copies of the last 500 MB, and a song without one asks for its file', async () => {
@@ -206,37 +262,37 @@ describe('records', () => {
       'b',
       'c',
     ]);
-    await tab.openRecent(tab.songIdOf(files[0]));
+    await tab.openRecent(browser.stored('song.#a').song.file);
     expect(tab.offer().text).toMatch(/“a” needs its file/);
-    await tab.openTrack('main', files[0]);
+    await tab.openTrack(files[0]);
     expect(freqs(tab)).toEqual([100]);
   });
 
   it('says so when there is no room for a new song, drops no old one, and takes it once there is', async () => {
     const { browser, tab } = await withSongs(audioFile('old'));
-    const old = browser.storage.get('song.10 old');
-    browser.storage.set('song.10 old', old.padEnd(2_500_000));
-    await tab.openTrack('main', audioFile('new'));
+    const old = browser.storage.get('song.#old');
+    browser.storage.set('song.#old', old.padEnd(2_500_000));
+    await tab.openTrack(audioFile('new'));
     expect(tab.messages()).toContainEqual(expect.stringMatching(/no room to remember “new”/));
     await settle();
-    expect([browser.stored('song.10 old'), browser.stored('song.10 new')]).toEqual([
+    expect([browser.stored('song.#old'), browser.stored('song.#new')]).toEqual([
       JSON.parse(old),
       null,
     ]);
-    await tab.removeSong('10 old');
+    await tab.removeSong('#old');
     await settle();
-    expect([browser.stored('song.10 old'), browser.stored('song.10 new').song.id]).toEqual([
+    expect([browser.stored('song.#old'), browser.stored('song.#new').song.id]).toEqual([
       null,
-      '10 new',
+      '#new',
     ]);
   });
 
   it('forgets the open song for good when it is removed', async () => {
     const { browser, tab } = await withSongs(audioFile('a'));
-    await tab.removeSong('10 a');
+    await tab.removeSong('#a');
     await settle();
     await tab.close();
-    expect([tab.currentSong().id, browser.stored('song.10 a'), browser.copies.size]).toEqual([
+    expect([tab.currentSong().id, browser.stored('song.#a'), browser.copies.size]).toEqual([
       'demo',
       null,
       0,

@@ -28,7 +28,7 @@ const songRecord = (file, keys, state) => ({
   sides: { side: 'A', A: { eq: splitState(state).eq, origin: null }, B: null },
 });
 
-/** Entries for `app.open`: a song that was opened before, with these chosen keys and this EQ. */
+/** Entries for `app.open`: a song as release 0.2.0 stored it, with these chosen keys and this EQ. */
 export const knownSong = (file, keys, state = defaultState()) => ({
   [recordKey(file)]: songRecord(file, keys, state),
 });
@@ -44,7 +44,11 @@ export const savedTimeline = (app) => app.saved('timeline');
 
 /** A song's saved EQs as `{ A, B }`, or null if the app doesn't know the song. */
 export async function savedEqs(app, file) {
-  const record = await app.saved(recordKey(file));
+  await app.saved();
+  const entries = await app.graph.page().evaluate(() => Object.entries(localStorage));
+  const isItsRecord = ([key, text]) =>
+    key === recordKey(file) || (key.startsWith('song.') && JSON.parse(text).song.file?.name === file.name);
+  const record = await app.saved(entries.find(isItsRecord)?.[0] ?? recordKey(file));
   return record && { A: record.sides.A?.eq, B: record.sides.B?.eq };
 }
 

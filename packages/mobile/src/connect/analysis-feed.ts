@@ -1,24 +1,38 @@
+import type { SongSummary } from '@musical-eq/core';
 import { onHost } from '../services/audio/link';
 import { useAnalysisStore } from '../stores/analysis/analysis-store';
-import { announceDetectedKeys, applyDetectedKeys } from '../stores/analysis/detected-keys';
+import { announceDetectedKeys } from '../stores/analysis/detected-keys';
+import { rememberDetected, useDetectedStore } from '../stores/analysis/detected-store';
 import { forgetDetection } from '../stores/analysis/detection-store';
 import { useHostStore } from '../stores/player/host-store';
-import { usePlayerStore } from '../stores/player/player-store';
-import { useSongStore } from '../stores/song/song-store';
+import { trackOpened, usePlayerStore } from '../stores/player/player-store';
+import { currentSong, useSongStore } from '../stores/song/song-store';
 
-function awaitAnalysis() {
-  useAnalysisStore.setState({ status: 'listening', summary: null });
-  forgetDetection();
+const awaitAnalysis = () => useAnalysisStore.setState({ status: 'listening', summary: null });
+
+async function takeSummary(audioHash: string, summary: SongSummary | null) {
+  const isFirst = !useDetectedStore.getState()[audioHash];
+  if (summary) rememberDetected(audioHash, summary);
+  useAnalysisStore.setState({ status: summary ? 'done' : 'failed', summary });
+  // A short file can be analysed before its record has been read.
+  await trackOpened();
+  const section = summary?.sections.at(0);
+  if (isFirst && section && currentSong().id === audioHash)
+    announceDetectedKeys(section.confidence);
 }
 
-/** Keeps the analysis store at what the host has heard, and gives a new song its keys. */
+/** Keeps the analysis stores at what the host has heard. */
 export function feedAnalysis() {
+  /** The hash of the track that the host analyses. */
+  let audioHash = currentSong().id;
   awaitAnalysis();
   return [
-    // Undo and Reset can take a song back to having no keys of its own.
-    useSongStore.subscribe(({ id }, before) =>
-      id === before.id ? applyDetectedKeys() : awaitAnalysis(),
-    ),
+    onHost('opened', ({ role, track }) => {
+      if (role !== 'main' || track.audioHash === audioHash) return;
+      audioHash = track.audioHash;
+      awaitAnalysis();
+    }),
+    useSongStore.subscribe(({ id }, before) => id !== before.id && forgetDetection()),
     usePlayerStore.subscribe(({ live }, before) => {
       if (live !== before.live)
         useAnalysisStore.setState({ live: live ? { summary: null } : null });
@@ -31,9 +45,8 @@ export function feedAnalysis() {
     onHost('ready', () => useAnalysisStore.setState({ effect: null })),
     onHost('effect', ({ effect }) => useAnalysisStore.setState({ effect })),
     onHost('analysed', ({ input, summary }) => {
-      if (input === 'live') return useAnalysisStore.setState({ live: { summary } });
-      useAnalysisStore.setState({ status: summary ? 'done' : 'failed', summary });
-      announceDetectedKeys();
+      if (input === 'live') useAnalysisStore.setState({ live: { summary } });
+      else void takeSummary(audioHash, summary);
     }),
   ];
 }

@@ -10,7 +10,8 @@ import { useSongStore } from '../stores/song/song-store';
 /** Keeps the player's stores and the host in step. */
 export const feedPlayer = () => [
   useSongStore.subscribe(
-    ({ loopRegion }, before) => loopRegion !== before.loopRegion && sendLoop(),
+    ({ loop, loopRegion }, before) =>
+      (loop !== before.loop || loopRegion !== before.loopRegion) && sendLoop(),
   ),
   onHost('frame', ({ positionSec }) => {
     // A new host is at 0 until it has been given the old position.

@@ -2,7 +2,8 @@ import i18next from 'i18next';
 import { startNewHost, useHostStore } from '../stores/player/host-store';
 import { DEMO_TRACK, seekTo, sendLoop, usePlayerStore } from '../stores/player/player-store';
 import { notify } from '../stores/view/notice-store';
-import { adoptTrack, clearSidechain } from '../stores/player/track-actions';
+import { adoptTrack } from '../stores/player/track-actions';
+import { syncSecondTrack, unloadSecondTrack } from '../stores/song/second-track';
 import { playheadSec } from '../services/audio/frames';
 import { abandonJobs } from '../services/audio/jobs';
 import { disconnect, onHost } from '../services/audio/link';
@@ -28,14 +29,13 @@ async function restore(sampleRate: number) {
   const reopened = await openInHost('main', track.file, signal);
   const demo = !reopened && track.file ? await openInHost('main', null, signal) : null;
   if (signal.aborted) return;
-  if (reopened) usePlayerStore.setState({ track: reopened });
-  else if (demo) adoptTrack(demo);
-  else return replaceLostHost();
+  const opened = reopened ?? demo;
+  if (!opened) return replaceLostHost();
+  if (opened.audioHash === track.audioHash) usePlayerStore.setState({ track: opened });
+  else await adoptTrack(opened);
 
-  const { sidechain } = usePlayerStore.getState();
-  const sidechainLost = sidechain && !(await openInHost('sidechain', sidechain.file, signal));
+  await syncSecondTrack();
   if (signal.aborted) return;
-  if (sidechainLost) clearSidechain();
   if (playheadSec() > 0) seekTo(playheadSec());
   useHostStore.setState({ phase: 'ready' });
 }
@@ -45,6 +45,7 @@ function dropHost() {
   disconnect();
   restoring?.abort();
   abandonJobs();
+  unloadSecondTrack();
   usePlayerStore.setState({ playing: false, live: false, monitoring: false });
   if (playing || live) notify(i18next.t('player:host.restarted'));
 }
@@ -63,8 +64,7 @@ export function replaceLostHost() {
   dropHost();
   // The files may be what kills it.
   failedStarts = 0;
-  adoptTrack(DEMO_TRACK);
-  clearSidechain();
+  void adoptTrack(DEMO_TRACK);
   useHostStore.setState({ phase: 'failed' });
   notify(i18next.t('player:host.failed'), 'error');
 }

@@ -1,43 +1,47 @@
 import { splitState } from '@musical-eq/core';
+import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
-import { onlySide } from '../stores/eq/eq-store';
-import { onOwnerChange } from '../stores/listening/heard-state';
-import { changeListening } from '../stores/listening/listening-store';
-import { followRecord, rememberOpenSong, showRecord } from '../stores/song/open-song';
+import { onlySide, useEqStore } from '../stores/eq/eq-store';
+import { onHarmonyChange, onHeardChange } from '../stores/listening/heard-state';
+import { changeListening, useListeningStore } from '../stores/listening/listening-store';
+import { followRecord, prepareSong, rememberOpenSong, showRecord } from '../stores/song/open-song';
 import { DEMO_TRACK, usePlayerStore } from '../stores/player/player-store';
 import { askForFile } from '../stores/song/recent-songs';
 import { keepSettings } from '../stores/settings/settings-store';
 import { cachedFile } from '../stores/song/song-cache';
-import { DEMO_ID, newSong, songIdOf, songWithKeys } from '../stores/song/song-store';
+import { choicesFor, layKeys } from '../stores/song/key-choices';
+import { DEMO_ID, LIVE_ID, newSong, useSongStore, type Song } from '../stores/song/song-store';
 import { reportProblem } from '../stores/stored/keep';
 import { keepLastSession, type LastSession } from '../stores/stored/last-session';
 import { migrateV1 } from '../stores/stored/migrate-v1';
 import { loadedRecord, loadRecord, onRecordRead } from '../stores/stored/song-library';
 import { recordOf } from '../stores/stored/song-record';
 
-/**
- * For a song with no readable record, the last session is all that is known. Its EQ goes to any
- * song, and its keys only to the one whose they are.
- */
-function recordFromSession(id: string, { state, timeline, lastSong }: LastSession) {
-  if (!state) return null;
+/** Makes a record of `state` and `timeline`, for a song that has none. Keys go only to their own song. */
+function recordFromSession(song: Song, { state, timeline, lastSong }: LastSession) {
+  if (!state) return recordOf(song, null);
   const { eq, keys } = splitState(state);
-  const areItsKeys = id === (lastSong?.id ?? DEMO_ID);
-  const song = areItsKeys ? songWithKeys(id, { ...keys, timeline }) : newSong(id);
-  return recordOf(song, onlySide({ eq, origin: null }));
+  const choices = choicesFor(keys, timeline);
+  const areDefault = dequal(choices, choicesFor(layKeys(song), []));
+  const takesKeys = song.id === (lastSong?.id ?? DEMO_ID) && !areDefault;
+  return recordOf(takesKeys ? { ...song, ...choices } : song, onlySide({ eq, origin: null }));
 }
 
 /** Opens the last song, paused. If its copy is gone, it opens the demo loop and asks for the file. */
 async function reopenLastSong(session: LastSession) {
-  const lastId = session.lastSong?.id ?? DEMO_ID;
-  // The demo loop is what opens when a song can't, so its record is always at hand.
-  const [file] = await Promise.all([cachedFile(lastId), loadRecord(lastId), loadRecord(DEMO_ID)]);
-  const id = songIdOf(file);
-  const record = loadedRecord(id) ?? recordFromSession(id, session);
-  if (record) showRecord(record);
-  usePlayerStore.setState({ track: { ...DEMO_TRACK, file } });
-  if (id === lastId && session.state) changeListening(splitState(session.state).listening);
-  if (id !== lastId && loadedRecord(lastId)) askForFile(lastId);
+  const last = session.lastSong ?? newSong(DEMO_ID);
+  // The demo loop and live input can open at any moment, so their records are always at hand.
+  const [file] = await Promise.all([
+    cachedFile(last.file),
+    prepareSong(last),
+    loadRecord(DEMO_ID),
+    loadRecord(LIVE_ID),
+  ]);
+  const song = file ? newSong(last.id, { file: last.file }) : newSong(DEMO_ID);
+  showRecord(loadedRecord(song.id) ?? recordFromSession(song, session));
+  usePlayerStore.setState({ track: { ...DEMO_TRACK, file, audioHash: song.id } });
+  if (song.id === last.id && session.state) changeListening(splitState(session.state).listening);
+  if (!file && last.file && loadedRecord(last.id)) askForFile(last.file);
 }
 
 /** Fills the stores from storage, and autosaves them from then on. */
@@ -51,6 +55,10 @@ export async function restoreAndAutosave() {
   );
   await reopenLastSong(stored);
   void saveHeardNow();
-  onOwnerChange(() => rememberOpenSong());
+  const save = () => rememberOpenSong();
+  for (const store of [useEqStore, useSongStore, useListeningStore]) store.subscribe(save);
+  // The analysis and the playhead also change what `state` and `timeline` must hold.
+  onHeardChange(save);
+  onHarmonyChange(({ timeline }, before) => timeline !== before.timeline && save());
   onRecordRead(followRecord);
 }

@@ -14,7 +14,8 @@ import { useHostStore } from '../stores/player/host-store';
 import { changeListening } from '../stores/listening/listening-store';
 import { keepPresets } from '../stores/presets/preset-store';
 import { keepSettings } from '../stores/settings/settings-store';
-import { songWithKeys, useSongStore } from '../stores/song/song-store';
+import { choicesFor } from '../stores/song/key-choices';
+import { newSong, useSongStore } from '../stores/song/song-store';
 import { receiveSpectrum } from '../stores/listening/spectrum-store';
 import { waitForState } from '../stores/wait-for-state';
 
@@ -23,7 +24,7 @@ export const pluginLink = createStore(() => ({ isReady: false, hasSidechain: fal
 function showState(state: PluginState) {
   const { eq, keys, listening } = splitState(state);
   useEqStore.setState(onlySide({ eq, origin: null }));
-  useSongStore.setState(songWithKeys('plugin', keys));
+  useSongStore.setState(newSong('plugin', choicesFor(keys, [])));
   changeListening(listening);
   forgetHistory();
 }

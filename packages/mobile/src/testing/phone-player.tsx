@@ -12,6 +12,8 @@ import { AudioRoot } from '../connect/audio-root';
 import { showPlayhead } from '../services/audio/frames';
 import { disconnect } from '../services/audio/link';
 import { useAnalysisStore } from '../stores/analysis/analysis-store';
+import { useDetectedStore } from '../stores/analysis/detected-store';
+import { useSettingsStore } from '../stores/settings/settings-store';
 import { useDetectionStore } from '../stores/analysis/detection-store';
 import { useEqStore } from '../stores/eq/eq-store';
 import { useHostStore } from '../stores/player/host-store';
@@ -53,12 +55,14 @@ export const page = {
       status: { input: 'file', playing: false, monitoring: false, ...status },
     }),
   finishOpen(durationSec = 16) {
-    const { id, role } = page.last('open');
+    const { id, role, source } = page.last('open');
+    const { opening, track } = usePlayerStore.getState();
+    const audioHash = source.kind === 'demo' ? 'demo' : `of-${opening[role] ?? track.file.name}`;
     return page.say({
       type: 'opened',
       id,
       role,
-      track: { durationSec, sampleRate: 44100, channels: 2 },
+      track: { durationSec, sampleRate: 44100, channels: 2, audioHash },
     });
   },
   async start() {
@@ -96,7 +100,9 @@ export async function mountPlayer() {
   jest.useFakeTimers();
   for (const store of [
     useAnalysisStore,
+    useDetectedStore,
     useDetectionStore,
+    useSettingsStore,
     useEqStore,
     useHostStore,
     usePlayerStore,
@@ -104,10 +110,12 @@ export async function mountPlayer() {
     useListeningStore,
     useNoticeStore,
   ]) {
-    store.setState(store.getInitialState());
+    store.setState(store.getInitialState(), true);
   }
   forgetHistory();
   for (const { id } of await listSongs()) await removeRecord(id);
+  const analyses = new Directory(Paths.cache, 'texts');
+  if (analyses.exists) analyses.delete();
   disconnect();
   showPlayhead(0);
   WebView.mounted.length = 0;

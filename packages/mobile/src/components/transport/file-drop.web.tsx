@@ -19,7 +19,7 @@ export function FileDrop() {
       event.preventDefault();
       setHovering(event.type === 'dragover');
       const file = event.type === 'drop' ? event.dataTransfer.files[0] : undefined;
-      if (file) void openTrack('main', fromBrowserFile(file));
+      if (file) void openTrack(fromBrowserFile(file));
     };
     for (const type of ['dragover', 'dragleave', 'drop'] as const) {
       window.addEventListener(type, onDrag, { signal: listening.signal });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keyName } from '../../locales/key-name';
 import { useHeard } from '../../stores/listening/heard-state';
-import { useSongStore } from '../../stores/song/song-store';
+import { useSongHarmony } from '../../stores/song/song-harmony';
 import { Label, TextGrowth } from '../label';
 import { uncrowded, xOfSec, type TimeAxis } from './time-axis';
 
@@ -13,8 +13,10 @@ export const sectionName = ({ label, scale }: ScaleSlot): string => label || key
 
 /** The stretches of the track that each play one slot. None while its key is not known. */
 function useSections(axis: TimeAxis) {
-  const { timeline, activeSlot, keySource } = useSongStore();
-  if (timeline.length === 0 && keySource === 'default') return [];
+  const timeline = useSongHarmony((harmony) => harmony.timeline);
+  const activeSlot = useSongHarmony((harmony) => harmony.activeSlot);
+  const source = useSongHarmony(({ sources }) => sources[activeSlot]);
+  if (timeline.length === 0 && source === 'none') return [];
   const opening = { atSec: 0, slot: timeline.length > 0 ? 0 : activeSlot };
   const all = timeline[0]?.atSec === 0 ? timeline : [opening, ...timeline];
   const starts = uncrowded(axis, all);
@@ -28,7 +30,7 @@ function useSections(axis: TimeAxis) {
 /** Each section's name above the waveform, shortened to its root if need be, and a line below. */
 export function KeySections({ axis }: { axis: TimeAxis }) {
   const { t } = useTranslation('seek');
-  const slots = useSongStore((song) => song.scaleSlots);
+  const slots = useSongHarmony((harmony) => harmony.scaleSlots);
   const heardSlot = useHeard((state) => state.activeSlot);
   return (
     <TextGrowth value={1}>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { setLoop, usePlayerStore } from '../../stores/player/player-store';
+import { setLoop } from '../../stores/song/song-actions';
+import { useSongStore } from '../../stores/song/song-store';
 import { IconButton } from '../icon-button';
 
 export function LoopButton() {
   const { t } = useTranslation('player');
-  const loop = usePlayerStore((player) => player.loop);
+  const loop = useSongStore((song) => song.loop);
   return <IconButton icon="repeat" label={t('loop')} on={loop} onPress={() => setLoop(!loop)} />;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSongStore } from '../../stores/song/song-store';
+import { useSongHarmony } from '../../stores/song/song-harmony';
 import { moveChange } from '../../stores/song/timeline-actions';
 import { TOUCH } from '../../theme/theme';
 import { sectionName } from './key-sections';
@@ -18,7 +18,8 @@ interface SectionBordersProps {
 /** A knob above each key change that has room for one. The timeline's list has them all. */
 export function SectionBorders({ axis, onPreview }: SectionBordersProps) {
   const { t } = useTranslation('seek');
-  const { timeline, scaleSlots } = useSongStore();
+  const timeline = useSongHarmony((harmony) => harmony.timeline);
+  const scaleSlots = useSongHarmony((harmony) => harmony.scaleSlots);
   return uncrowded(axis, timeline).map((change) => {
     const { atSec, slot } = change;
     const at = timeline.indexOf(change);

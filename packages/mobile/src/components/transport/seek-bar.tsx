@@ -23,7 +23,7 @@ interface SeekBarProps {
 }
 
 function TrackView({ axis, editable = false }: SeekBarProps & { axis: TimeAxis }) {
-  const loops = usePlayerStore((player) => player.loop);
+  const loops = useSongStore((song) => song.loop);
   const region = useSongStore((song) => song.loopRegion);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const [draggedEdge, setDraggedEdge] = useState<LoopEdge | null>(null);

@@ -20,7 +20,7 @@ import {
   cancelDetection,
   useDetectionStore,
 } from '../../stores/analysis/detection-store';
-import { useSongStore } from '../../stores/song/song-store';
+import { useSongHarmony } from '../../stores/song/song-harmony';
 import { Warning } from '../parts/warning';
 
 interface OfferProps {
@@ -60,7 +60,7 @@ function Offer({ name, note, applied, onApply }: OfferProps) {
 export function DetectionResult({ detection }: { detection: KeyDetection }) {
   const { t } = useTranslation('panels');
   const slot = useDetectionStore((store) => store.slot);
-  const scale = useSongStore((song) => song.scaleSlots[slot].scale);
+  const scale = useSongHarmony((harmony) => harmony.scaleSlots[slot].scale);
   const { confidence, runnerUp, tuningA4Hz } = detection;
   const offer = (key: Key) => ({
     name: keyName(buildScale(key.root, key.mode)),

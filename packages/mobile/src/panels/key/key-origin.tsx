@@ -5,7 +5,7 @@ import { Label } from '../../components/label';
 import { keyName } from '../../locales/key-name';
 import { useAnalysisStore } from '../../stores/analysis/analysis-store';
 import { useHeard, useScale } from '../../stores/listening/heard-state';
-import { useSongStore } from '../../stores/song/song-store';
+import { useSongHarmony } from '../../stores/song/song-harmony';
 import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
 
 /** "Detected · 95% · 9B", and under it "Changes to A major at 1:58". */
@@ -14,7 +14,7 @@ export function KeyOrigin() {
   const status = useKeyStatus();
   const section = useHeardSection();
   const slots = useHeard((state) => state.scaleSlots);
-  const timeline = useSongStore((song) => song.timeline);
+  const timeline = useSongHarmony((harmony) => harmony.timeline);
   const isLive = useAnalysisStore(({ live }) => live !== null);
   const next = useAtPlayhead((positionSec) => timeline.find(({ atSec }) => atSec > positionSec));
   const isDetected = status === 'detected' || status === 'unsure';

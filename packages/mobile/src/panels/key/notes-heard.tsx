@@ -1,9 +1,7 @@
 import {
-  baseScaleType,
   betterScale,
   noteAmount,
   pitchClassName,
-  setKey,
   setNoteAmount,
   strayNote,
   type KeySection,
@@ -16,7 +14,7 @@ import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
 import { keyName } from '../../locales/key-name';
 import { useHeard, useScale } from '../../stores/listening/heard-state';
-import { chooseKey, editKeys } from '../../stores/song/song-actions';
+import { chooseKey, editKeys, toKey } from '../../stores/song/song-actions';
 import { NoteBars } from './note-bars';
 import { useHeardSection } from './use-heard-key';
 
@@ -47,9 +45,7 @@ function Offers({ scale, section }: { scale: Scale; section: KeySection }) {
         <Pill
           label={t('notes.use')}
           disabled={!better}
-          onPress={() =>
-            better && chooseKey(slot, (keys) => setKey(keys, better.root, baseScaleType(better)))
-          }
+          onPress={() => better && chooseKey(slot, toKey(better))}
         />
         {stray !== null && !isLeftAlone && (
           <Pill

@@ -2,7 +2,8 @@ import { LOW_CONFIDENCE, sectionAt, type KeySection } from '@musical-eq/core';
 import { useSyncExternalStore } from 'react';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { inputSummary, useAnalysisStore } from '../../stores/analysis/analysis-store';
-import { useSongStore } from '../../stores/song/song-store';
+import { useHeard } from '../../stores/listening/heard-state';
+import { useSongHarmony } from '../../stores/song/song-harmony';
 
 /** Renders again only when what is picked at the playhead changes. */
 export const useAtPlayhead = <T>(pick: (positionSec: number) => T): T =>
@@ -19,7 +20,8 @@ export type KeyStatus = 'listening' | 'detected' | 'unsure' | 'chosen' | 'noKey'
 
 /** Where the key that is heard comes from. */
 export function useKeyStatus(): KeyStatus {
-  const keySource = useSongStore((song) => song.keySource);
+  const slot = useHeard((state) => state.activeSlot);
+  const keySource = useSongHarmony(({ sources }) => sources[slot]);
   const status = useAnalysisStore((analysis) => (analysis.live ? 'none' : analysis.status));
   const confidence = useHeardSection()?.confidence ?? 1;
   if (keySource === 'chosen') return 'chosen';

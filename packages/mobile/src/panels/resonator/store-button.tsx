@@ -39,7 +39,7 @@ export function StoreButton() {
     fillSlot(stored);
     const message = t('play.stored', { number: stored.slot + 1, name: stored.label });
     if (song === currentSong()) notify(message);
-    else notifyWithUndo(message, () => fillSlot(song.scaleSlots[stored.slot]));
+    else notifyWithUndo(message, () => fillSlot(slots[stored.slot]));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { MAX_RING_SEC, type ExportBits, type ExportReport } from '@musical-eq/audio/messages';
+import { MAX_RING_SEC, type ExportReport } from '@musical-eq/audio/messages';
 import { isSoloed } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import { ProgressLine } from '../../components/progress-line';
 import { ToggleRow } from '../../components/toggle-row';
 import {
   cancelExport,
-  chooseBits,
   chooseLetRing,
   exportFigures,
   ringsByDefault,
@@ -18,23 +17,27 @@ import {
 } from '../../stores/player/export-store';
 import { useHeard } from '../../stores/listening/heard-state';
 import { usePlayerStore } from '../../stores/player/player-store';
+import {
+  changeSettings,
+  EXPORT_BITS,
+  useSettingsStore,
+} from '../../stores/settings/settings-store';
+import { useMissingSecondTrack } from '../../stores/song/second-track';
 import { Actions, Note, Section } from './parts';
-
-const BIT_DEPTHS: ExportBits[] = [24, 16];
 
 function Options() {
   const { t } = useTranslation('player');
-  const bits = useExportStore((store) => store.bits);
+  const bits = useSettingsStore((settings) => settings.exportBits);
   const byDefault = useHeard(ringsByDefault);
   const letRing = useExportStore((store) => store.letRing) ?? byDefault;
   return (
     <>
       <PillChoice
         label={t('export.bitDepth')}
-        options={BIT_DEPTHS}
+        options={EXPORT_BITS}
         value={bits}
         nameOf={(option) => t(`export.bits.${option}`)}
-        onChange={chooseBits}
+        onChange={(exportBits) => changeSettings({ exportBits })}
       />
       <ToggleRow label={t('export.letRing')} value={letRing} onChange={chooseLetRing} />
       <Note>{t(letRing ? 'export.rings' : 'export.keepsLength', { seconds: MAX_RING_SEC })}</Note>
@@ -75,7 +78,8 @@ export function ExportSection() {
     if (state.bypass) return 'bypassed';
     return state.bands.some(isSoloed) ? 'soloed' : null;
   });
-  const caption = live ? 'live' : warning;
+  const missing = useMissingSecondTrack();
+  const caption = live ? 'live' : (warning ?? (missing && 'noSecondTrack'));
   return (
     <Section title={t('export.title')}>
       <Note>{t('export.about', { kilohertz: track.sampleRate / 1000 })}</Note>

@@ -1,4 +1,3 @@
-import { harmonyAt } from '@musical-eq/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,37 +10,40 @@ import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
 import { openRecent, removeSong } from '../../stores/song/recent-songs';
 import { MAX_CACHE_BYTES } from '../../stores/song/song-cache';
-import { DEMO_ID, fileOfSong, useSongStore, type Song } from '../../stores/song/song-store';
+import { loadDetected, useDetectedStore } from '../../stores/analysis/detected-store';
+import { layKeys, playedSlots } from '../../stores/song/key-choices';
+import { detectedFor } from '../../stores/song/song-harmony';
+import { useSongStore, type Song } from '../../stores/song/song-store';
 import { listSongs, type ListedSong } from '../../stores/stored/song-library';
 import { Actions, Note, Section } from './parts';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
-const nameOf = (song: Song) => fileOfSong(song.id)?.name ?? '';
+const nameOf = (song: Song) => song.file?.name ?? '';
 
-/** The song's keys, in the order in which they first play. */
-function keysOf({ scaleSlots, activeSlot, timeline }: Song): string {
-  const slots = [
-    harmonyAt({ timeline, chords: [] }, 0).slot ?? activeSlot,
-    ...timeline.map(({ slot }) => slot),
-  ];
-  return [...new Set([...new Set(slots)].map((slot) => keyName(scaleSlots[slot].scale)))].join(
-    ' → ',
+/** The song's keys, in the order in which they first play. Empty if none is known. */
+function useKeyNames(song: Song): string {
+  useEffect(() => void loadDetected(song.id), [song.id]);
+  const keys = layKeys(
+    song,
+    useDetectedStore(() => detectedFor(song)),
   );
+  const known = playedSlots(keys).filter((slot) => keys.sources[slot] !== 'none');
+  return [...new Set(known.map((slot) => keyName(keys.scaleSlots[slot].scale)))].join(' → ');
 }
 
 function SongRow({ song, onRemove }: { song: Song; onRemove: () => void }) {
   const { t } = useTranslation('player', { keyPrefix: 'songs' });
   const isOpen = useSongStore(({ id }) => id === song.id);
   const name = nameOf(song);
-  const keys = song.keySource === 'default' ? t('keyUnknown') : keysOf(song);
+  const keys = useKeyNames(song) || t('keyUnknown');
   return (
     <View className="-mr-3 flex-row items-center">
       <Tappable
         on={isOpen}
         className="flex-1 justify-center gap-0.5 py-1"
-        onPress={() => isOpen || openRecent(song.id)}
+        onPress={() => !isOpen && song.file && openRecent(song.file)}
       >
         <Label size={isOpen ? 'value' : undefined} numberOfLines={2}>
           {name}
@@ -70,10 +72,10 @@ export function RecentSection() {
     void removeSong(song.id).then(reload);
   }
 
-  const songs = stored.filter(({ id }) => id !== DEMO_ID);
+  const songs = stored.filter(({ file }) => file);
   const shown = songs
     .slice(0, rowCount)
-    .map(({ id, read }) => (id === openSong.id ? openSong : read()));
+    .map(({ id, read }) => (id === openSong.id ? openSong : read().song));
   return (
     <Section title={t('title')}>
       {shown.map((song) => (

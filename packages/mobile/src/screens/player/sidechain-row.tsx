@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { Pill } from '../../components/pill';
 import { usePlayerStore } from '../../stores/player/player-store';
-import { chooseSidechain } from '../../stores/player/track-actions';
+import { chooseSecondTrack } from '../../stores/song/second-track';
 import { NoSidechain } from '../../panels/parts/no-sidechain';
 
 /** The file that a band set to Sidechain listens to, and a way to load one. */
 export function SidechainRow() {
   const { t } = useTranslation('panels');
   const name = usePlayerStore(
-    ({ opening, sidechain }) => opening.sidechain ?? sidechain?.file?.name,
+    ({ opening, secondTrack }) => opening.sidechain ?? secondTrack?.file?.name,
   );
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -24,7 +24,7 @@ export function SidechainRow() {
       <Pill
         icon="folder"
         label={t(name ? 'dynamics.replace' : 'dynamics.load')}
-        onPress={chooseSidechain}
+        onPress={chooseSecondTrack}
       />
     </View>
   );

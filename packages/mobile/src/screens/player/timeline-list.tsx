@@ -7,7 +7,7 @@ import { Pill } from '../../components/pill';
 import { SectionTitle } from '../../components/section-title';
 import { playheadSec } from '../../services/audio/frames';
 import { usePlayerStore } from '../../stores/player/player-store';
-import { currentSong, useSongStore } from '../../stores/song/song-store';
+import { songHarmony, useSongHarmony } from '../../stores/song/song-harmony';
 import { addChange } from '../../stores/song/timeline-actions';
 import { TimelineRow } from './timeline-row';
 
@@ -15,14 +15,14 @@ const PAGE_ROWS = 6;
 
 /** The page with the change that is in force at the playhead. */
 function pageAtPlayhead() {
-  const passed = currentSong().timeline.filter(({ atSec }) => atSec <= playheadSec());
+  const passed = songHarmony().timeline.filter(({ atSec }) => atSec <= playheadSec());
   return Math.floor(Math.max(0, passed.length - 1) / PAGE_ROWS);
 }
 
 /** The slot changes along the current track, a page at a time. */
 export function TimelineList() {
   const { t } = useTranslation(['panels', 'player']);
-  const changes = useSongStore((song) => song.timeline);
+  const changes = useSongHarmony((harmony) => harmony.timeline);
   const live = usePlayerStore((player) => player.live);
   const loaded = usePlayerStore(({ track }) => track.durationSec > 0);
   const [wantedPage, setPage] = useState(pageAtPlayhead);

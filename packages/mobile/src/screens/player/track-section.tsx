@@ -59,7 +59,7 @@ export function TrackSection() {
       {file && <Note>{t(`track.${layout}`, { kilohertz: sampleRate / 1000, channels })}</Note>}
       <Actions>
         <Pill icon="folder" label={t('openFile')} onPress={chooseTrack} />
-        {file && <Pill label={t('track.useDemo')} onPress={() => openTrack('main', null)} />}
+        {file && <Pill label={t('track.useDemo')} onPress={() => openTrack(null)} />}
       </Actions>
       <Note>
         {t(Platform.OS === 'web' ? 'track.formatsAndDrop' : 'track.formats', {

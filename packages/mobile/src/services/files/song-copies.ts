@@ -6,12 +6,12 @@ import type { FileIdentity, PickedFile } from './types';
 const folder = () => new Directory(Paths.cache, 'songs');
 
 /** A song's own name may be too long for a file name, or hold a slash. */
-function copyOf({ name, sizeBytes }: FileIdentity) {
+function copyOf({ name, sizeBytes, audioHash = '' }: FileIdentity) {
   const hash = [...name.normalize()].reduce(
     (sum, char) => (sum * 31 + char.charCodeAt(0)) >>> 0,
     0,
   );
-  return new File(folder(), `${sizeBytes}-${hash}`);
+  return new File(folder(), `${sizeBytes}-${hash}${audioHash}`);
 }
 
 export async function findCopy(identity: FileIdentity): Promise<PickedFile | null> {
@@ -28,8 +28,8 @@ export async function keepOnlyCopies(identities: FileIdentity[]) {
   }
 }
 
-export async function storeCopy(file: PickedFile) {
+export async function storeCopy(file: PickedFile, identity: FileIdentity = file) {
   if (!('uri' in file)) return;
   folder().create({ idempotent: true });
-  await new File(file.uri).copy(copyOf(file), { overwrite: true });
+  await new File(file.uri).copy(copyOf(identity), { overwrite: true });
 }

@@ -5,8 +5,8 @@ import type { FileIdentity, PickedFile } from './types';
 const openCache = async () => caches.open('musical-eq-songs');
 
 /** Only a name in the cache: nothing is ever requested from it. */
-const addressOf = ({ name, sizeBytes }: FileIdentity) =>
-  `/song?${new URLSearchParams({ name: name.normalize(), size: String(sizeBytes) })}`;
+const addressOf = ({ name, sizeBytes, audioHash }: FileIdentity) =>
+  `/song?${new URLSearchParams({ name: name.normalize(), size: String(sizeBytes), ...(audioHash && { audioHash }) })}`;
 
 export async function findCopy(identity: FileIdentity): Promise<PickedFile | null> {
   const response = await (await openCache()).match(addressOf(identity));
@@ -23,6 +23,6 @@ export async function keepOnlyCopies(identities: FileIdentity[]) {
   }
 }
 
-export async function storeCopy(file: PickedFile) {
-  if ('blob' in file) await (await openCache()).put(addressOf(file), new Response(file.blob));
+export async function storeCopy(file: PickedFile, identity: FileIdentity = file) {
+  if ('blob' in file) await (await openCache()).put(addressOf(identity), new Response(file.blob));
 }

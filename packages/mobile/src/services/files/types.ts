@@ -40,5 +40,5 @@ export const FILE_TYPES = {
   wav: { mimeType: 'audio/wav', UTI: 'com.microsoft.waveform-audio' },
 };
 
-/** What tells one song's file from another's. */
-export type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'>;
+/** Names the app's copy of an audio file. The copies made by release 0.2.0 have no hash. */
+export type FileIdentity = Pick<PickedFile, 'name' | 'sizeBytes'> & { audioHash?: string };

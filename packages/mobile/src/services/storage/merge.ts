@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 export interface Versions<T> {
-  /** What was stored when this tab last looked. */
+  /** The version that both of the others were made from. */
   base: T;
   ours: T;
   theirs: T;
@@ -21,8 +21,6 @@ export function mergeEntries<E>({ base, ours, theirs }: Versions<E[]>, idOf: (en
 export interface MergeRules {
   /** Fields whose parts make no sense apart. */
   whole: string[];
-  /** Fields of one object that make no sense apart: a change to one counts for all of them. */
-  together: string[];
   /** The lists that are merged entry by entry, and the number that names and orders the entries. */
   lists: Partial<Record<string, string>>;
 }
@@ -37,7 +35,7 @@ function mergeField(versions: Versions<unknown>, name: string, rules: MergeRules
   if (dequal(ours, base)) return theirs;
   if (dequal(theirs, base) || rules.whole.includes(name)) return ours;
   const idField = rules.lists[name];
-  if (idField) {
+  if (idField && [base, ours, theirs].every(Array.isArray)) {
     const [before, mine, others] = [base, ours, theirs].map(
       (list) => new Map((list as Fields[]).map((entry) => [Number(entry[idField]), entry])),
     );
@@ -47,16 +45,13 @@ function mergeField(versions: Versions<unknown>, name: string, rules: MergeRules
       .flatMap((entry) => mergeField(entry, '', rules) ?? []);
   }
   if (!isFields(base) || !isFields(ours) || !isFields(theirs)) return ours;
-  const changedTogether = rules.together.some((field) => !dequal(ours[field], base[field]));
   const merged = Object.keys({ ...theirs, ...ours }).map((field) => [
     field,
-    changedTogether && rules.together.includes(field)
-      ? ours[field]
-      : mergeField({ base: base[field], ours: ours[field], theirs: theirs[field] }, field, rules),
+    mergeField({ base: base[field], ours: ours[field], theirs: theirs[field] }, field, rules),
   ]);
   return Object.fromEntries(merged.filter(([, value]) => value !== undefined));
 }
 
-/** Takes another tab's value, and sets in it each field that this tab has changed, at any depth. */
+/** Three-way merge, field by field at any depth. Where both changed a field, `ours` wins. */
 export const mergeChanges = <T>(versions: Versions<T>, rules: MergeRules) =>
   mergeField(versions, '', rules) as T;

@@ -5,10 +5,9 @@ import { useAnalysisStore } from './analysis-store';
 import { beginDetection, cancelDetection, type DetectionSource } from './detection-store';
 import { heardHarmony } from '../listening/heard-state';
 import { hostReady } from '../player/host-store';
-import { usePlayerStore } from '../player/player-store';
+import { trackOpened, usePlayerStore } from '../player/player-store';
 import { runDetection } from './run-detection';
 import { currentSong } from '../song/song-store';
-import { waitForState } from '../wait-for-state';
 
 /** Whether a region is long enough to tell a key from, and lies under the playhead's slot. */
 function tellsPlayingKey({ startSec, endSec }: LoopRegion): boolean {
@@ -20,8 +19,9 @@ function tellsPlayingKey({ startSec, endSec }: LoopRegion): boolean {
 
 /** The region that loops, or else the playhead's section. */
 function chooseSource(): DetectionSource {
-  const { live, loop, track } = usePlayerStore.getState();
-  const { loopRegion, timeline } = currentSong();
+  const { live, track } = usePlayerStore.getState();
+  const { loop, loopRegion } = currentSong();
+  const { timeline } = heardHarmony();
   if (live) return { kind: 'live' };
   if (loop && loopRegion && tellsPlayingKey(loopRegion)) {
     return { kind: 'loop', fromSec: loopRegion.startSec, toSec: loopRegion.endSec };
@@ -37,7 +37,7 @@ function chooseSource(): DetectionSource {
 /** Waits for a file that is being opened. */
 export async function detectInPlayer() {
   const waiting = beginDetection(chooseSource());
-  await waitForState(usePlayerStore, ({ opening }) => opening.main === null);
+  await trackOpened();
   if (!(await hostReady())) return cancelDetection();
   if (waiting.aborted) return;
   await runDetection(chooseSource());

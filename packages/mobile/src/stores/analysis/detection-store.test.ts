@@ -10,8 +10,8 @@ import {
 } from './detection-store';
 import { heardState } from '../listening/heard-state';
 import { undo } from '../history/history';
-import { setLoop } from '../player/player-store';
-import { editSong } from '../song/song-actions';
+import { editSong, setLoop } from '../song/song-actions';
+import { songHarmony } from '../song/song-harmony';
 import { currentSong } from '../song/song-store';
 
 beforeEach(async () => {
@@ -43,7 +43,7 @@ it('leaves a song as detected when it finds the same key', async () => {
   const song = currentSong();
   await start();
   await answer(0.9, 9);
-  expect(song.keySource).toBe('detected');
+  expect(songHarmony().sources[0]).toBe('detected');
   expect(currentSong()).toBe(song);
 });
 
@@ -71,14 +71,14 @@ describe('on a song that changes slot at 8 s', () => {
   beforeEach(() => act(() => editSong({ timeline: [{ atSec: 8, slot: 1 }] })));
 
   it('applies its results to the slot that it was begun for', async () => {
-    const other = currentSong().scaleSlots[1];
+    const other = songHarmony().scaleSlots[1];
     await start();
     await answer(0.3);
     await page.frame(9);
     act(() => applyDetection({ root: 4, mode: 'minor' }));
     act(applyDetectedTuning);
-    expect(currentSong().scaleSlots[0].scale).toMatchObject({ root: 4, tuningA4Hz: 432 });
-    expect(currentSong().scaleSlots[1]).toEqual(other);
+    expect(songHarmony().scaleSlots[0].scale).toMatchObject({ root: 4, tuningA4Hz: 432 });
+    expect(songHarmony().scaleSlots[1].scale.notes).toEqual(other.scale.notes);
   });
 
   it.each([

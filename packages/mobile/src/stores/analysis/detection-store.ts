@@ -1,9 +1,10 @@
 // Detect, pressed by hand. The analysis of a song as it opens is in analysis-store.
-import { LOW_CONFIDENCE, roundTo, setKey, setTuning } from '@musical-eq/core';
+import { buildScale, LOW_CONFIDENCE, roundTo, setTuning } from '@musical-eq/core';
 import type { Key, KeyDetection } from '@musical-eq/core';
 import { create } from 'zustand';
 import { heardSlot } from '../listening/heard-state';
-import { chooseKey, editKeys } from '../song/song-actions';
+import { chooseKey, editKeys, toKey } from '../song/song-actions';
+import { songHarmony } from '../song/song-harmony';
 
 /** What Detect hears. */
 export type DetectionSource =
@@ -74,12 +75,14 @@ export function finishDetection(detection: KeyDetection) {
   useDetectionStore.setState({ state: 'done', detection });
   const { root, mode, confidence } = detection;
   if (confidence < LOW_CONFIDENCE) return;
-  editKeys(useDetectionStore.getState().slot, (keys) => setKey(keys, root, mode));
+  const { slot } = useDetectionStore.getState();
+  const apply = songHarmony().sources[slot] === 'none' ? chooseKey : editKeys;
+  apply(slot, toKey(buildScale(root, mode)));
 }
 
 /** Sets the slot to the detection, or to its runner-up, as one undo step. */
 export const applyDetection = ({ root, mode }: Key) =>
-  chooseKey(useDetectionStore.getState().slot, (keys) => setKey(keys, root, mode));
+  chooseKey(useDetectionStore.getState().slot, toKey(buildScale(root, mode)));
 
 export function applyDetectedTuning() {
   const { detection, slot } = useDetectionStore.getState();

@@ -29,6 +29,8 @@ export function loadEq(side: Side) {
 export const switchSide = () =>
   useEqStore.setState(({ side, A, B }) => ({ side: otherSideName(side), B: B ?? A }));
 
-/** The other side can undo it. */
-export const copyToOtherSide = () =>
-  asUndoStep(() => useEqStore.setState(({ side }) => ({ [otherSideName(side)]: heardSide() })));
+/** The step goes into the other side's history. */
+export function copyToOtherSide() {
+  const other = otherSideName(useEqStore.getState().side);
+  asUndoStep(() => useEqStore.setState({ [other]: heardSide() }), undefined, other);
+}

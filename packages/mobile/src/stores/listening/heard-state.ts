@@ -5,8 +5,11 @@ import {
   harmonyAt,
   tidyTimeline,
   withChord,
+  type Chords,
+  type Eq,
   type Harmony,
   type PluginState,
+  type ScaleSlot,
   type TimelineChange,
 } from '@musical-eq/core';
 import { useSyncExternalStore } from 'react';
@@ -15,48 +18,46 @@ import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { heardSide, useEqStore } from '../eq/eq-store';
 import { memoLast } from '../memo-last';
 import { useListeningStore } from './listening-store';
-import { currentSong, useSongStore } from '../song/song-store';
+import { useDetectedStore } from '../analysis/detected-store';
+import { songHarmony } from '../song/song-harmony';
+import { useSongStore } from '../song/song-store';
 
 const withAudition = memoLast(
-  (timeline: TimelineChange[], audition: TimelineChange | null): Harmony => ({
+  (timeline: TimelineChange[], chords: Chords, audition: TimelineChange | null): Harmony => ({
     timeline: audition && timeline.length > 0 ? tidyTimeline([...timeline, audition]) : timeline,
-    chords: [],
+    chords,
   }),
 );
 
 /** What the engine is given. It is the same object until it changes. */
 export const heardHarmony = () =>
-  withAudition(currentSong().timeline, useListeningStore.getState().audition);
+  withAudition(songHarmony().timeline, songHarmony().chords, useListeningStore.getState().audition);
 
 export const heardSlot = () =>
-  harmonyAt(heardHarmony(), playheadSec()).slot ?? currentSong().activeSlot;
+  harmonyAt(heardHarmony(), playheadSec()).slot ?? songHarmony().activeSlot;
 
 /** The pitch classes of the chord at the playhead, the root first. None means no chord. */
 export const heardChord = () => harmonyAt(heardHarmony(), playheadSec()).chord;
 
-let latest: { inputs: unknown[]; state: PluginState } | undefined;
+const compose = memoLast(
+  (
+    eq: Eq,
+    scaleSlots: ScaleSlot[],
+    activeSlot: number,
+    bypass: boolean,
+    soloed: readonly number[],
+  ) => composeState({ eq, keys: { scaleSlots, activeSlot }, listening: { bypass, soloed } }),
+);
 
 /** The same object until one of its parts changes. */
 export function heardState(): PluginState {
-  const { eq } = heardSide();
-  const keys = { scaleSlots: currentSong().scaleSlots, activeSlot: heardSlot() };
-  const listening = useListeningStore.getState();
-  const inputs = [eq, keys.scaleSlots, keys.activeSlot, listening.bypass, listening.soloed];
-  if (!latest || latest.inputs.some((input, i) => input !== inputs[i])) {
-    latest = { inputs, state: composeState({ eq, keys, listening }) };
-  }
-  return latest.state;
+  const { bypass, soloed } = useListeningStore.getState();
+  return compose(heardSide().eq, songHarmony().scaleSlots, heardSlot(), bypass, soloed);
 }
 
 export const heardScale = () => activeScale(heardState());
 
-/** Calls back when the EQ, the song or the listening changes, whether or not that is heard. */
-export function onOwnerChange(listener: () => void): () => void {
-  const stops = [useEqStore, useSongStore, useListeningStore].map((store) =>
-    store.subscribe(listener),
-  );
-  return () => stops.forEach((stop) => stop());
-}
+const OWNERS = [useEqStore, useSongStore, useDetectedStore, useListeningStore];
 
 /** Makes a function that calls a listener whenever `read` gives another value. */
 const watch =
@@ -68,7 +69,7 @@ const watch =
       seen = read();
       if (seen !== before) listener(seen, before);
     }
-    const stops = [onOwnerChange(check), onPlayhead(check)];
+    const stops = [...OWNERS.map((store) => store.subscribe(check)), onPlayhead(check)];
     return () => stops.forEach((stop) => stop());
   };
 

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 /** Ways of listening. None is an undo step, and presets and A/B leave them as they are. */
 interface ListeningStore extends Listening {
+  /** A finger is on Bypass, and has switched it. */
+  isBypassHeld: boolean;
   delta: boolean;
   /** A slot that is tried in one section of the timeline, until the playhead leaves that. */
   audition: TimelineChange | null;
@@ -14,6 +16,7 @@ interface ListeningStore extends Listening {
 
 export const useListeningStore = create<ListeningStore>(() => ({
   ...PLAIN_LISTENING,
+  isBypassHeld: false,
   delta: false,
   audition: null,
   heldNotes: null,

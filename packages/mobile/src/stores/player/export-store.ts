@@ -1,5 +1,5 @@
-import type { ExportBits, ExportReport } from '@musical-eq/audio/messages';
-import { formatSigned, hasResonator, type PluginState } from '@musical-eq/core';
+import type { ExportReport } from '@musical-eq/audio/messages';
+import { formatSigned, hasResonator, isHarmonic, type PluginState } from '@musical-eq/core';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
@@ -9,10 +9,13 @@ import { NoRoomError, shareFile } from '../../services/files';
 import { heardState } from '../listening/heard-state';
 import { hostReady } from './host-store';
 import { trackName, usePlayerStore } from './player-store';
+import { useAnalysisStore } from '../analysis/analysis-store';
+import { changeListening } from '../listening/listening-store';
+import { useSettingsStore } from '../settings/settings-store';
+import { waitForState } from '../wait-for-state';
 import { notify } from '../view/notice-store';
 
 interface ExportStore {
-  bits: ExportBits;
   /** Null until it is set by hand for this track. It is then on only with a resonator. */
   letRing: boolean | null;
   /** Null when no export is running. */
@@ -22,7 +25,6 @@ interface ExportStore {
 }
 
 export const useExportStore = create<ExportStore>(() => ({
-  bits: 24,
   letRing: null,
   percent: null,
   report: null,
@@ -30,8 +32,6 @@ export const useExportStore = create<ExportStore>(() => ({
 
 export const ringsByDefault = ({ bands }: PluginState) =>
   hasResonator(bands.filter((band) => band.enabled));
-
-export const chooseBits = (bits: ExportBits) => useExportStore.setState({ bits });
 
 export const chooseLetRing = (letRing: boolean) => useExportStore.setState({ letRing });
 
@@ -69,7 +69,8 @@ export async function startExport() {
   if (running) return;
   const { signal } = (running = new AbortController());
   const { file, durationSec, sampleRate, channels } = usePlayerStore.getState().track;
-  const { bits, letRing } = useExportStore.getState();
+  const { letRing } = useExportStore.getState();
+  const bits = useSettingsStore.getState().exportBits;
   const options = {
     delivery: DELIVERY,
     bits,
@@ -80,6 +81,11 @@ export async function startExport() {
   let failure = 'unwritable';
 
   async function render(writeChunk: (base64: string) => void) {
+    // Harmonic bands need the song's keys and chords.
+    if (heardState().bands.some(({ type, enabled }) => enabled && isHarmonic(type))) {
+      await waitForState(useAnalysisStore, ({ status }) => status !== 'listening');
+    }
+    changeListening({ audition: null });
     flushState();
     const result = await runJob('exported', (id) => ({ type: 'export', id, ...options }), {
       signal,

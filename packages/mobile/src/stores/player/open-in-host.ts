@@ -5,9 +5,9 @@ import {
   type TrackSource,
 } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
-import { trackName, type Track } from './player-store';
+import { showOpening, trackName, type Track } from './player-store';
 import { notify } from '../view/notice-store';
-import type { PickedFile } from '../../services/files';
+import { pickFile, type PickedFile } from '../../services/files';
 import { runJob, type FailedJob } from '../../services/audio/jobs';
 
 function sourceOf(file: PickedFile | null): TrackSource {
@@ -45,4 +45,19 @@ export async function openInHost(
   if (result.type === 'opened') return { ...result.track, file };
   reportOpenFailure(result, file);
   return null;
+}
+
+export function tellIfMixedDown({ file, channels }: Track) {
+  if (channels > 2)
+    notify(i18next.t('player:mixedDown', { name: trackName(file), count: channels }));
+}
+
+export function chooseAudioFile(role: TrackRole, open: (file: PickedFile) => Promise<void>) {
+  pickFile((name) => showOpening(role, name)).then(
+    (file) => file && open(file),
+    () => {
+      showOpening(role, null);
+      notify(i18next.t('player:pickFailed'), 'error');
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import type { LiveErrorCode, TrackInfo } from '@musical-eq/audio/messages';
+import type { LiveErrorCode, TrackInfo, TrackRole } from '@musical-eq/audio/messages';
 import { clamp } from '@musical-eq/core';
 import i18next from 'i18next';
 import { create } from 'zustand';
@@ -7,6 +7,7 @@ import { send } from '../../services/audio/link';
 import type { PickedFile } from '../../services/files';
 import { hostReady, USUAL_RATE, useHostStore } from './host-store';
 import { currentSong } from '../song/song-store';
+import { waitForState } from '../wait-for-state';
 
 export interface Track extends TrackInfo {
   /** Null for the demo loop. */
@@ -16,13 +17,13 @@ export interface Track extends TrackInfo {
 interface PlayerStore {
   /** Its length is 0 until the host has opened it. */
   track: Track;
-  sidechain: Track | null;
+  /** The song's second track, once the host has it open. */
+  secondTrack: Track | null;
   /** The name of the file that is being opened, for each role. */
   opening: { main: string | null; sidechain: string | null };
   playing: boolean;
   /** Play was pressed while the track was still on its way. */
   playOnceOpen: boolean;
-  loop: boolean;
   live: boolean;
   monitoring: boolean;
   /** Why live input did not start, the last time that it was asked for. */
@@ -39,17 +40,23 @@ export const DEMO_TRACK: Track = {
 
 export const usePlayerStore = create<PlayerStore>(() => ({
   track: DEMO_TRACK,
-  sidechain: null,
+  secondTrack: null,
   opening: { main: null, sidechain: null },
   playing: false,
   playOnceOpen: false,
-  loop: true,
   live: false,
   monitoring: false,
   liveError: null,
 }));
 
 export const trackName = (file: PickedFile | null) => file?.name ?? i18next.t('player:demo');
+
+export const showOpening = (role: TrackRole, name: string | null) =>
+  usePlayerStore.setState(({ opening }) => ({ opening: { ...opening, [role]: name } }));
+
+/** Resolves once no main track is being opened. */
+export const trackOpened = () =>
+  waitForState(usePlayerStore, ({ opening }) => opening.main === null);
 
 export function play() {
   const hostIsReady = useHostStore.getState().phase === 'ready';
@@ -78,9 +85,4 @@ export function seekTo(wantedSec: number) {
 }
 
 export const sendLoop = () =>
-  send({ type: 'loop', enabled: usePlayerStore.getState().loop, region: currentSong().loopRegion });
-
-export function setLoop(loop: boolean) {
-  usePlayerStore.setState({ loop });
-  sendLoop();
-}
+  send({ type: 'loop', enabled: currentSong().loop, region: currentSong().loopRegion });

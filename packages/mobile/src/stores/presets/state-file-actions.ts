@@ -15,7 +15,9 @@ import { beginGesture, endGesture } from '../history/history';
 import { changeListening } from '../listening/listening-store';
 import { notify } from '../view/notice-store';
 import { editSong } from '../song/song-actions';
-import { currentSong } from '../song/song-store';
+import { choicesFor } from '../song/key-choices';
+import { songHarmony } from '../song/song-harmony';
+import { currentSong, DEMO_ID, NO_CHOICES } from '../song/song-store';
 
 const SHOWN_WARNINGS = 2;
 
@@ -49,12 +51,13 @@ export async function pickStateFile(): Promise<StateFile | null> {
   }
 }
 
-/** Whether the file's slots would replace ones that the user set, or that a timeline plays. */
+/** Whether the file's keys differ from ones that the user set, or that were detected in their song. */
 export function replacesSongKeys({ state, lacksKeys }: StateFile): boolean {
-  const { scaleSlots, timeline, keySource } = currentSong();
-  const setByHand =
-    keySource === 'chosen' || scaleSlots.some(({ label, scale }) => label || scale.noteAmounts);
-  return (setByHand || timeline.length > 0) && !lacksKeys && !dequal(scaleSlots, state.scaleSlots);
+  const { id, slots } = currentSong();
+  const { scaleSlots, activeSlot, timeline, sources } = songHarmony();
+  const hasKeys = !dequal(slots, NO_CHOICES.slots) || (id !== DEMO_ID && sources[0] !== 'none');
+  const playsOtherSlot = timeline.length === 0 && activeSlot !== state.activeSlot;
+  return hasKeys && !lacksKeys && (playsOtherSlot || !dequal(scaleSlots, state.scaleSlots));
 }
 
 /** Loads a state file as one undo step, with its keys or without. The song's timeline stays. */
@@ -62,7 +65,7 @@ export function importState({ name, state, warnings, lacksKeys }: StateFile, wit
   const { eq, keys, listening } = splitState(state);
   beginGesture();
   loadEq({ eq, origin: { fileName: name.replace(/(.)\.json$/i, '$1'), eq } });
-  if (withKeys && !lacksKeys) editSong({ ...keys, keySource: 'chosen' });
+  if (withKeys && !lacksKeys) editSong(choicesFor(keys, songHarmony().timeline));
   endGesture();
   changeListening(listening);
   notify(i18next.t('library:file.imported', { name }));

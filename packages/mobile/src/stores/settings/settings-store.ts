@@ -1,3 +1,4 @@
+import type { ExportBits } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
 import * as v from 'valibot';
 import { create } from 'zustand';
@@ -6,12 +7,14 @@ import { keep } from '../stored/keep';
 export const THEMES = ['dark', 'light', 'system'] as const;
 export const GRAPH_RANGES_DB = [6, 12, 24] as const;
 export const METER_RELEASES = ['fast', 'medium', 'slow'] as const;
+export const EXPORT_BITS: ExportBits[] = [24, 16];
 
 export interface AppSettings {
   theme: (typeof THEMES)[number];
   graphRangeDb: (typeof GRAPH_RANGES_DB)[number];
   meterRelease: (typeof METER_RELEASES)[number];
   phoneZoomDefault: boolean;
+  exportBits: ExportBits;
 }
 
 export const DEFAULT_SETTINGS: AppSettings = {
@@ -19,6 +22,7 @@ export const DEFAULT_SETTINGS: AppSettings = {
   graphRangeDb: 24,
   meterRelease: 'medium',
   phoneZoomDefault: false,
+  exportBits: 24,
 };
 
 export const useSettingsStore = create<AppSettings>(() => DEFAULT_SETTINGS);
@@ -30,6 +34,7 @@ const CHOICES: Partial<Record<string, readonly unknown[]>> = {
   graphRangeDb: GRAPH_RANGES_DB,
   meterRelease: METER_RELEASES,
   phoneZoomDefault: [false, true],
+  exportBits: EXPORT_BITS,
 } satisfies Record<keyof AppSettings, unknown>;
 
 /** One bad setting doesn't cost the others. */

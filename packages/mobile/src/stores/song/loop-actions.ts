@@ -1,8 +1,8 @@
 import type { LoopRegion } from '@musical-eq/audio/messages';
 import { clamp } from '@musical-eq/core';
 import { playheadSec } from '../../services/audio/frames';
-import { seekTo, setLoop, usePlayerStore } from '../player/player-store';
-import { setLoopRegion } from './song-actions';
+import { seekTo, usePlayerStore } from '../player/player-store';
+import { editSong } from './song-actions';
 
 export const RECENT_LOOP_SEC = 4;
 export const SHORTEST_LOOP_SEC = 0.25;
@@ -10,8 +10,8 @@ export const SHORTEST_LOOP_SEC = 0.25;
 /** Loops a region, and brings the playhead into it. The whole track is kept as no region. */
 export function loopRegion(region: LoopRegion) {
   const { durationSec } = usePlayerStore.getState().track;
-  setLoopRegion(region.startSec <= 0 && region.endSec >= durationSec ? null : region);
-  setLoop(true);
+  const isWhole = region.startSec <= 0 && region.endSec >= durationSec;
+  editSong({ loop: true, loopRegion: isWhole ? null : region });
   if (playheadSec() < region.startSec || playheadSec() >= region.endSec) seekTo(region.startSec);
 }
 

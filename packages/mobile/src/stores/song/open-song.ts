@@ -1,26 +1,42 @@
-// Moves a song's EQ and keys between its record and the stores.
+// Moves a song's EQ and choices between its record and the stores.
 import { sameEq } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
+import { loadDetected } from '../analysis/detected-store';
 import { loadEq } from '../eq/eq-actions';
-import { heardSide, useEqStore } from '../eq/eq-store';
-import { heardScale } from '../listening/heard-state';
+import { heardSide, sideOf, useEqStore, type Side } from '../eq/eq-store';
 import { forgetHistory } from '../history/history';
+import { heardScale, heardSlot } from '../listening/heard-state';
 import { changeListening } from '../listening/listening-store';
-import { notify, withdrawActions } from '../view/notice-store';
-import { currentSong, DEMO_ID, fileOfSong, newSong, useSongStore } from './song-store';
 import { rememberSession } from '../stored/last-session';
-import { hasRoomForRecord, loadedRecord, loadRecord, setRecord } from '../stored/song-library';
+import { v2IdOf } from '../stored/migrate-v2';
+import {
+  hasRoomForRecord,
+  listSongs,
+  loadedRecord,
+  loadRecord,
+  removeRecord,
+  setRecord,
+} from '../stored/song-library';
 import { recordOf, type SongRecord } from '../stored/song-record';
+import { notify, withdrawActions } from '../view/notice-store';
+import { DEFAULT_SCALE, keyOf } from './key-choices';
+import { songHarmony } from './song-harmony';
+import { currentSong, LIVE_ID, newSong, useSongStore, type Song } from './song-store';
+
+type SongIdentity = Pick<Song, 'id' | 'file'>;
 
 /** True while a record is put into the stores, which is no edit and so saves nothing. */
 let showing = false;
-/** The new songs that there was no room to remember. */
-const unrecorded = new Set<string>();
+/** The new songs that storage had no room for. Their records last until the app closes. */
+const unrecorded = new Map<string, SongRecord | null>();
+
+export const isRecorded = (id: string) => !unrecorded.has(id);
 
 /** A record with no EQ of its own leaves the one that is playing. */
 export function showRecord({ song, sides }: SongRecord) {
   showing = true;
+  changeListening({ audition: null });
   useSongStore.setState(song, true);
   if (sides) useEqStore.setState(sides, true);
   showing = false;
@@ -37,38 +53,76 @@ export function followRecord(record: SongRecord) {
 /** Queues what is open for saving. */
 export function rememberOpenSong(openedAt = loadedRecord(currentSong().id)?.openedAt) {
   if (showing) return;
-  const song = currentSong();
-  if (!unrecorded.has(song.id)) setRecord(recordOf(song, useEqStore.getState(), openedAt));
+  const record = recordOf(currentSong(), useEqStore.getState(), openedAt);
+  if (isRecorded(record.song.id)) setRecord(record);
+  else unrecorded.set(record.song.id, record);
   rememberSession();
 }
 
-/** Reads all that `openSong` needs, so that the song can change in the same instant as its audio. */
-export async function prepareSong(id: string) {
-  const fits = (await loadRecord(id)) || id === DEMO_ID || (await hasRoomForRecord());
-  if (fits) unrecorded.delete(id);
-  else unrecorded.add(id);
+/** Reads all that `openSong` needs from storage and the cache. */
+export async function prepareSong({ id, file }: SongIdentity) {
+  const [own] = await Promise.all([loadRecord(id, file?.name), loadDetected(id)]);
+  const record = own ?? (file && (await loadRecord(v2IdOf(file), file.name)));
+  if (record?.song.secondTrack) await loadDetected(record.song.secondTrack.audioHash);
+  if (record || !file || (await hasRoomForRecord())) unrecorded.delete(id);
+  else if (isRecorded(id)) unrecorded.set(id, null);
 }
 
-export const isRecorded = (id: string) => !unrecorded.has(id);
+/** Moves a record of an earlier release to its song's hash. The old key goes once that is saved. */
+function adoptV2Record({ id, file }: SongIdentity): SongRecord | null {
+  const old = file && loadedRecord(v2IdOf(file));
+  if (!old) return null;
+  const record = { ...old, song: { ...old.song, id, file } };
+  setRecord(record)
+    .saveNow()
+    .then((saved) => (saved ? removeRecord(old.song.id) : undefined))
+    .catch((error) => console.warn('An old record was not removed:', error));
+  return record;
+}
 
-/** A known song comes back as it was left. A new one starts with the EQ and the scale that play. */
-export function openSong(id: string) {
+/** The key that is heard, unless it is only the app's default. */
+function keyToInherit() {
+  const scale = { ...keyOf(heardScale()), tuningA4Hz: heardScale().tuningA4Hz };
+  const source = songHarmony().sources[heardSlot()];
+  const isOwn = source === 'chosen' || (source === 'detected' && currentSong().file);
+  return isOwn || !dequal(scale, DEFAULT_SCALE) ? scale : null;
+}
+
+function offerEq(side: Side, text: string, label: string) {
+  if (sameEq(side.eq, heardSide().eq)) return;
+  notify(text, 'info', { label, run: () => loadEq(side), topic: 'eq' });
+}
+
+/** A new sound under a known name is most likely a new bounce, so it offers the last one's EQ. */
+async function offerNamesakeEq(id: string, name: string) {
+  const namesake = (await listSongs()).find(
+    (song) => song.id !== id && song.file?.name.normalize() === name.normalize(),
+  );
+  const sides = namesake?.read().sides;
+  if (!sides || currentSong().id !== id) return;
+  const { t } = i18next;
+  offerEq(sideOf(sides), t('player:songs.newBounce', { name }), t('player:songs.useEarlierEq'));
+}
+
+/** A known song comes back as it was left. A new one starts with the EQ, key and Loop of now. */
+export function openSong({ id, file }: SongIdentity) {
+  const { t } = i18next;
   if (id !== currentSong().id) {
     rememberOpenSong();
     const previous = heardSide();
-    showRecord(loadedRecord(id) ?? recordOf(newSong(id, heardScale()), null));
+    const known = loadedRecord(id) ?? unrecorded.get(id) ?? adoptV2Record({ id, file });
+    const { loop } = currentSong();
+    showRecord(known ?? recordOf(newSong(id, { file, loop, inherited: keyToInherit() }), null));
     withdrawActions();
-    if (!sameEq(previous.eq, heardSide().eq)) {
-      changeListening({ soloed: [] });
-      notify(i18next.t('player:songs.restored'), 'info', {
-        label: i18next.t('player:songs.keepPrevious'),
-        run: () => loadEq(previous),
-        topic: 'eq',
-      });
-    }
+    if (!sameEq(previous.eq, heardSide().eq)) changeListening({ soloed: [] });
+    offerEq(
+      previous,
+      t(id === LIVE_ID ? 'player:live.restored' : 'player:songs.restored'),
+      t('player:songs.carryOver'),
+    );
+    if (!known && file) void offerNamesakeEq(id, file.name);
   }
-  changeListening({ audition: null });
+  if (!dequal(file, currentSong().file)) useSongStore.setState({ file });
   rememberOpenSong(Date.now());
-  if (isRecorded(id)) return;
-  notify(i18next.t('player:songs.full', { name: fileOfSong(id)?.name }), 'error');
+  if (!isRecorded(id)) notify(t('player:songs.full', { name: file?.name }), 'error');
 }

@@ -1,66 +1,52 @@
 import type { LoopRegion } from '@musical-eq/audio/messages';
-import {
-  buildScale,
-  defaultState,
-  setScale,
-  type Keys,
-  type Scale,
-  type TimelineChange,
-} from '@musical-eq/core';
-import { dequal } from 'dequal/lite';
 import { create } from 'zustand';
+import type { FileIdentity } from '../../services/files/types';
+import type { ChordSpan } from './chord-choices';
+import { NO_KEY_CHOICES, type KeyChoices } from './key-choices';
 
-export const KEY_SOURCES = ['default', 'detected', 'chosen'] as const;
-
-/** What belongs to the music, whichever EQ is used on it. `activeSlot` acts without a timeline. */
-export interface Song extends Keys {
-  /** The file's size and name, or "demo". */
-  id: string;
-  /** In order of time, and one change a time. */
-  timeline: TimelineChange[];
+/**
+ * What the user has chosen for a song, apart from its EQ. To add a choice, give it a default in
+ * `NO_CHOICES` and a schema in song-record.ts. `editSong` then makes it undoable and stores it.
+ */
+export interface SongChoices extends KeyChoices {
+  /** In order of time. */
+  chords: ChordSpan[];
+  loop: boolean;
+  /** Null loops the whole track. */
   loopRegion: LoopRegion | null;
-  /** Only `default` keys may be replaced by the analysis. */
-  keySource: (typeof KEY_SOURCES)[number];
+  /** The file that plays in step with the song, as its sidechain. */
+  secondTrack: Required<FileIdentity> | null;
+  /** The keys and chords detected in the second track take the place of the song's own. */
+  usesSecondHarmony: boolean;
+}
+
+export interface Song extends SongChoices {
+  /** The hash of its audio, `DEMO_ID` or `LIVE_ID`. */
+  id: string;
+  /** The file that it was last opened from. Null for the demo loop and live input. */
+  file: FileIdentity | null;
 }
 
 export const DEMO_ID = 'demo';
+export const LIVE_ID = 'live';
 
-export const songIdOf = (file: { name: string; sizeBytes: number } | null) =>
-  file ? `${file.sizeBytes} ${file.name.normalize()}` : DEMO_ID;
+export const NO_CHOICES: SongChoices = {
+  ...NO_KEY_CHOICES,
+  chords: [],
+  loop: true,
+  loopRegion: null,
+  secondTrack: null,
+  usesSecondHarmony: false,
+};
 
-export function fileOfSong(id: string) {
-  const [, size, name] = /^(\d+) ([^]*)$/.exec(id) ?? [];
-  return size ? { name, sizeBytes: Number(size) } : null;
-}
+export const newSong = (id: string, fields?: Partial<Song>): Song => ({
+  id,
+  file: null,
+  ...NO_CHOICES,
+  ...fields,
+});
 
-const DEMO_SCALE = buildScale(9, 'minor');
-
-/**
- * A song that has not been opened before. It has `scale` until its key is known, but not that
- * scale's amounts, which were set for the notes of another song.
- */
-export function newSong(id: string, scale?: Scale): Song {
-  const { scaleSlots, activeSlot } = defaultState();
-  const song: Song = {
-    id,
-    scaleSlots,
-    activeSlot,
-    timeline: [],
-    loopRegion: null,
-    keySource: 'default',
-  };
-  if (id === DEMO_ID) return { ...setScale(song, 0, DEMO_SCALE), keySource: 'detected' };
-  return scale ? setScale(song, 0, { ...scale, noteAmounts: undefined }) : song;
-}
-
-/** A song of which only the keys are known. They count as chosen if they aren't a new song's. */
-export function songWithKeys(id: string, keys: Keys & Partial<Pick<Song, 'timeline'>>): Song {
-  const untouched = newSong(id);
-  const song = { ...untouched, ...keys };
-  return dequal(song, untouched) ? song : { ...song, keySource: 'chosen' };
-}
-
-/** The open song. Change it through song-actions and timeline-actions. */
+/** The open song. Change it with `editSong`, and read what it plays from song-harmony.ts. */
 export const useSongStore = create<Song>(() => newSong(DEMO_ID));
 
 export const currentSong = () => useSongStore.getState();

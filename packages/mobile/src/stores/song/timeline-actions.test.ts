@@ -6,12 +6,13 @@ import { undo } from '../history/history';
 import { useNoticeStore } from '../view/notice-store';
 import { DEMO_TRACK, usePlayerStore } from '../player/player-store';
 import { pickSlot } from './song-actions';
-import { currentSong, newSong, useSongStore } from './song-store';
+import { songHarmony } from './song-harmony';
+import { newSong, useSongStore } from './song-store';
 import { addChange, moveChange } from './timeline-actions';
 
 jest.useFakeTimers();
 
-const changes = () => currentSong().timeline;
+const changes = () => songHarmony().timeline;
 
 function begin() {
   usePlayerStore.setState({ track: { ...DEMO_TRACK, durationSec: 60 } });

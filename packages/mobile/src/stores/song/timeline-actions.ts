@@ -1,30 +1,26 @@
 // A change is named by its time, which no other change shares.
-import { clamp, formatValue, tidyTimeline, type TimelineChange } from '@musical-eq/core';
+import { clamp, formatValue, tidyTimeline } from '@musical-eq/core';
 import i18next from 'i18next';
 import { playheadSec } from '../../services/audio/frames';
 import { heardSlot } from '../listening/heard-state';
-import { changeListening } from '../listening/listening-store';
 import { notify } from '../view/notice-store';
 import { usePlayerStore } from '../player/player-store';
-import { editSong } from './song-actions';
-import { currentSong } from './song-store';
+import { setTimeline } from './song-actions';
+import { songHarmony } from './song-harmony';
 
-const changeAt = (atSec: number) => currentSong().timeline.find((each) => each.atSec === atSec);
+const changeAt = (atSec: number) => songHarmony().timeline.find((each) => each.atSec === atSec);
 
-const without = (atSec: number) => currentSong().timeline.filter((each) => each.atSec !== atSec);
-
-const setTimeline = (changes: TimelineChange[]) => editSong({ timeline: tidyTimeline(changes) });
+const without = (atSec: number) => songHarmony().timeline.filter((each) => each.atSec !== atSec);
 
 /** Rounded down to a hundredth, so that a change made at a paused playhead already acts there. */
 const onTrack = (atSec: number) =>
   Math.floor(clamp(atSec, 0, usePlayerStore.getState().track.durationSec) * 100 + 1e-6) / 100;
 
 export const setChangeSlot = (atSec: number, slot: number) =>
-  setTimeline([...without(atSec), { atSec, slot }]);
+  setTimeline(tidyTimeline([...without(atSec), { atSec, slot }]));
 
 /** Adds a change at the playhead, in place of one that is already there. */
 export function addChange(slot = heardSlot()) {
-  changeListening({ audition: null });
   setChangeSlot(onTrack(playheadSec()), slot);
 }
 
@@ -37,7 +33,7 @@ export function moveChange(fromSec: number, wantedSec: number): number {
     notify(i18next.t('player:timeTaken', { time: formatValue(atSec, 'clock') }), 'error');
     return fromSec;
   }
-  setTimeline([...without(fromSec), { ...change, atSec }]);
+  setTimeline(tidyTimeline([...without(fromSec), { ...change, atSec }]));
   return atSec;
 }
 

@@ -1,23 +1,40 @@
-// The keys that say what is heard now: `state`, `timeline`, and `lastSong`, whose they are.
+// Three storage keys: `state` and `timeline` hold what is heard, and `lastSong` names the song to
+// open at the next start.
 import type { PluginState, TimelineChange } from '@musical-eq/core';
 import i18next from 'i18next';
 import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { heardState } from '../listening/heard-state';
-import { currentSong } from '../song/song-store';
+import { useListeningStore } from '../listening/listening-store';
+import { songHarmony } from '../song/song-harmony';
+import { currentSong, LIVE_ID, type Song } from '../song/song-store';
 import { keep } from './keep';
-import { readStoredState, timelineSchema } from './song-record';
+import { fileOfV2Id } from './migrate-v2';
+import { timelineSchema } from './schemas';
+import { readStoredState, SONG_FIELDS } from './song-record';
 
 export interface LastSession {
   state: PluginState | null;
   timeline: TimelineChange[];
-  /** The time makes each save write the id again, also after another tab has written its own. */
-  lastSong: { id: string; editedAt: number } | null;
+  /** `editedAt` changes with each edit, so the key names the song of the tab that edited last. */
+  lastSong: (Pick<Song, 'id' | 'file'> & { editedAt: number }) | null;
 }
 
 const session = createStore<LastSession>(() => ({ state: null, timeline: [], lastSong: null }));
 
-const lastSongSchema = v.object({ id: v.string(), editedAt: v.number() });
+const lastSongSchema = v.pipe(
+  v.object({ id: v.string(), file: v.optional(SONG_FIELDS.file), editedAt: v.number() }),
+  v.transform((song) => ({ ...song, file: song.file ?? fileOfV2Id(song.id) })),
+);
+
+/** What is heard, except that Bypass counts as it was before a finger came down on it. */
+function heardNow() {
+  const [state, { isBypassHeld }] = [heardState(), useListeningStore.getState()];
+  return {
+    state: isBypassHeld ? { ...state, bypass: !state.bypass } : state,
+    timeline: songHarmony().timeline,
+  };
+}
 
 const keepField = <K extends keyof LastSession>(
   key: K,
@@ -39,15 +56,17 @@ export async function keepLastSession() {
   await Promise.all([state.restored, timeline.restored, lastSong.restored]);
   return {
     stored: session.getState(),
-    /** For the start, which is no edit: `lastSong` stays as it is. */
+    /** Writes `state` and `timeline` at once, and leaves `lastSong` as it is. */
     async saveHeardNow() {
-      session.setState({ state: heardState(), timeline: currentSong().timeline });
+      session.setState(heardNow());
       await Promise.all([state.saveNow(), timeline.saveNow()]);
     },
   };
 }
 
+/** Queues the keys for saving. The app never starts on live input, so that is no last song. */
 export function rememberSession() {
-  const { id, timeline } = currentSong();
-  session.setState({ state: heardState(), timeline, lastSong: { id, editedAt: Date.now() } });
+  const { id, file } = currentSong();
+  session.setState(heardNow());
+  if (id !== LIVE_ID) session.setState({ lastSong: { id, file, editedAt: Date.now() } });
 }

@@ -15,11 +15,14 @@ import * as v from 'valibot';
 import { retireKey } from '../../services/storage';
 import { otherSideName, type Side, type SideName, type Sides } from '../eq/eq-store';
 import { keepPresets, usePresetStore } from '../presets/preset-store';
+import { choicesFor } from '../song/key-choices';
 import { DEMO_ID, newSong } from '../song/song-store';
 import { reportProblem } from './keep';
 import type { LastSession } from './last-session';
+import { fileOfV2Id } from './migrate-v2';
+import { timelineSchema } from './schemas';
 import { loadRecord, setRecord } from './song-library';
-import { readParts, readStoredState, recordOf, timelineSchema } from './song-record';
+import { readParts, readStoredState, recordOf } from './song-record';
 
 type Read<T> = (json: unknown, lostPart: () => void) => T;
 
@@ -109,13 +112,11 @@ export async function migrateV1({ state: stored, timeline, lastSong }: LastSessi
   const sides = sidesFrom(state, comparison?.value);
   const ids = new Set([DEMO_ID, ...(timelines?.keys() ?? []), ...scales.keys()]);
   const saves = [...ids].map(async (id) => {
-    const song = {
-      ...newSong(id),
-      scaleSlots: scales.get(id) ?? state.scaleSlots,
-      activeSlot: state.activeSlot,
-      timeline: timelines?.get(id) ?? [],
-      keySource: 'chosen' as const,
-    };
+    const keys = { scaleSlots: scales.get(id) ?? state.scaleSlots, activeSlot: state.activeSlot };
+    const song = newSong(id, {
+      file: fileOfV2Id(id),
+      ...choicesFor(keys, timelines?.get(id) ?? []),
+    });
     const record = (await loadRecord(id)) ?? recordOf(song, id === DEMO_ID ? sides : null, 0);
     return setRecord(record).saveNow();
   });

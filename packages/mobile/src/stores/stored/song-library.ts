@@ -3,9 +3,16 @@ import i18next from 'i18next';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import { deviceStorage, type Keeper } from '../../services/storage';
-import { fileOfSong, type Song } from '../song/song-store';
+import type { Song } from '../song/song-store';
 import { keep } from './keep';
-import { mergeRecords, readSongRecord, type SongRecord } from './song-record';
+import { fileOfV2Id } from './migrate-v2';
+import {
+  mergeRecords,
+  readSongRecord,
+  recordSchema,
+  SONG_FIELDS,
+  type SongRecord,
+} from './song-record';
 
 const PREFIX = 'song.';
 /** With the presets' 1.9 MB, this fits a browser's 5 MB and Android's 6 MB. */
@@ -26,9 +33,8 @@ const lastRead = createStore<SongRecord | null>(() => null);
 export const onRecordRead = (listener: (record: SongRecord) => void) =>
   lastRead.subscribe((record) => record && listener(record));
 
-function startEntry(id: string): Entry {
+function startEntry(id: string, name?: string): Entry {
   const store = createStore(() => ({ record: null as SongRecord | null }));
-  const name = fileOfSong(id)?.name;
   const what = name
     ? i18next.t('library:stored.song', { name })
     : i18next.t('library:stored.state');
@@ -56,16 +62,16 @@ function startEntry(id: string): Entry {
 /** A song's record. Null for a new song, and until `loadRecord` has read it. */
 export const loadedRecord = (id: string) => entries.get(id)?.store.getState().record ?? null;
 
-/** Reads a song's record, and keeps it in step with storage from then on. */
-export async function loadRecord(id: string): Promise<SongRecord | null> {
+/** Reads a song's record, and keeps it in step with storage from then on. `name` is for messages. */
+export async function loadRecord(id: string, name?: string): Promise<SongRecord | null> {
   const known = entries.get(id);
-  await (known ? known.keeper.refresh() : startEntry(id).keeper.restored);
+  await (known ? known.keeper.refresh() : startEntry(id, name).keeper.restored);
   return loadedRecord(id);
 }
 
 /** Sets a record, which is then autosaved. */
 export function setRecord(record: SongRecord): Keeper {
-  const entry = entries.get(record.song.id) ?? startEntry(record.song.id);
+  const entry = entries.get(record.song.id) ?? startEntry(record.song.id, record.song.file?.name);
   entry.first ??= record;
   entry.store.setState({ record });
   return entry.keeper;
@@ -81,35 +87,33 @@ export async function removeRecord(id: string) {
 /** If storage fails, each song's own key reports that. */
 const storedTexts = () => deviceStorage.getAll(PREFIX).catch(() => []);
 
-export interface ListedSong {
-  id: string;
+export interface ListedSong extends Pick<Song, 'id' | 'file' | 'secondTrack'> {
   openedAt: number;
   /** Checking a whole record is slow, so it waits until the song is shown. */
-  read: () => Song;
+  read: () => SongRecord;
 }
 
-const listedSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.looseObject({
-    version: v.number(),
-    openedAt: v.fallback(v.number(), 0),
-    song: v.looseObject({ id: v.string(), scaleSlots: v.unknown() }),
-  }),
-);
+const listedSchema = v.pipe(v.string(), v.parseJson(), recordSchema);
+const filesSchema = v.object({
+  id: v.string(),
+  file: v.fallback(SONG_FIELDS.file, null),
+  secondTrack: v.fallback(SONG_FIELDS.secondTrack, null),
+});
 
 /** The last opened first. A record that can't be read is reported when its song is opened. */
 export async function listSongs(): Promise<ListedSong[]> {
   const songs = new Map<string, ListedSong>();
+  function list({ song, openedAt }: { song: object; openedAt: number }, read: () => SongRecord) {
+    const { id, file, secondTrack } = v.parse(filesSchema, song);
+    songs.set(id, { id, file: file ?? fileOfV2Id(id), secondTrack, openedAt, read });
+  }
   for (const text of await storedTexts()) {
     const { success, output } = v.safeParse(listedSchema, text);
-    if (!success) continue;
-    const read = () => readSongRecord(output, () => undefined).song;
-    songs.set(output.song.id, { id: output.song.id, openedAt: output.openedAt, read });
+    if (success) list(output, () => readSongRecord(output, () => undefined));
   }
   for (const id of entries.keys()) {
     const record = loadedRecord(id);
-    if (record) songs.set(id, { id, openedAt: record.openedAt, read: () => record.song });
+    if (record) list(record, () => record);
   }
   return [...songs.values()].sort((a, b) => b.openedAt - a.openedAt);
 }

@@ -1,19 +1,22 @@
 // The stored form of a song: how it is read, and how two tabs' versions are merged.
 import {
   defaultState,
+  NOTE_AMOUNT_RANGE,
   readState,
   SLOT_COUNT,
   splitState,
-  tidyTimeline,
   type PluginState,
 } from '@musical-eq/core';
 import * as v from 'valibot';
-import { mergeChanges, type MergeRules, type Versions } from '../../services/storage';
-import type { Sides } from '../eq/eq-store';
-import { KEY_SOURCES, type Song } from '../song/song-store';
+import type { Versions } from '../../services/storage';
+import { FLAT_SIDE, type Sides } from '../eq/eq-store';
+import { mergeEdits } from '../song/merge-edits';
+import { newSong, type Song } from '../song/song-store';
+import { choicesFromV2, fileOfV2Id } from './migrate-v2';
+import { pitchClass, seconds, slotNumber, timelineSchema, tuning, within } from './schemas';
 
 export interface SongRecord {
-  version: 2;
+  version: 3;
   /** Milliseconds since 1970. */
   openedAt: number;
   song: Song;
@@ -22,7 +25,7 @@ export interface SongRecord {
 }
 
 export const recordOf = (song: Song, sides: Sides | null, openedAt = Date.now()): SongRecord => ({
-  version: 2,
+  version: 3,
   openedAt,
   song,
   sides,
@@ -39,17 +42,47 @@ export function readStoredState(json: unknown, lostPart: () => void): PluginStat
 export const readParts = (fields: object, lostPart: () => void) =>
   splitState(readStoredState({ ...defaultState(), ...fields }, lostPart));
 
-const seconds = v.pipe(v.number(), v.finite(), v.minValue(0));
-const slot = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(SLOT_COUNT - 1));
+const file = { name: v.string(), sizeBytes: v.number() };
+const key = {
+  root: pitchClass,
+  name: v.string(),
+  notes: v.pipe(v.array(v.boolean()), v.length(12)),
+};
+const slotChoice = v.object({
+  slot: slotNumber,
+  key: v.optional(v.object({ ...key, wasDetected: v.optional(v.boolean()) })),
+  tuningA4Hz: v.optional(tuning),
+  label: v.optional(v.string()),
+  amounts: v.record(v.string(), within(NOTE_AMOUNT_RANGE)),
+});
 
-export const timelineSchema = v.pipe(
-  v.array(v.object({ atSec: seconds, slot })),
-  v.transform((changes) => tidyTimeline(changes)),
-);
+export const SONG_FIELDS = {
+  file: v.nullable(v.object({ ...file, audioHash: v.optional(v.string()) })),
+  slots: v.pipe(
+    v.array(slotChoice),
+    v.length(SLOT_COUNT),
+    v.everyItem(({ slot }, i) => slot === i),
+  ),
+  activeSlot: slotNumber,
+  timeline: v.nullable(timelineSchema),
+  inherited: v.nullable(v.object({ ...key, tuningA4Hz: tuning })),
+  chords: v.array(v.object({ fromSec: seconds, toSec: seconds, notes: v.array(pitchClass) })),
+  loop: v.boolean(),
+  loopRegion: v.nullable(v.object({ startSec: seconds, endSec: seconds })),
+  secondTrack: v.nullable(v.object({ ...file, audioHash: v.string() })),
+  usesSecondHarmony: v.boolean(),
+} satisfies { [Field in Exclude<keyof Song, 'id'>]: v.GenericSchema<Song[Field]> };
 
-/** A part that can't be read takes its default, and costs no other part. */
+export const recordSchema = v.object({
+  version: v.number(),
+  openedAt: v.fallback(v.number(), 0),
+  song: v.looseObject({ id: v.string() }),
+  sides: v.optional(v.unknown()),
+});
+
+/** Reads version 2 or 3. A part that can't be read takes its default, and costs no other part. */
 export function readSongRecord(json: unknown, lostPart: () => void): SongRecord {
-  function orElse<T>(read: () => T, fallback: T): T {
+  function orElse<T, F>(read: () => T, fallback: F): T | F {
     try {
       return read();
     } catch {
@@ -60,7 +93,7 @@ export function readSongRecord(json: unknown, lostPart: () => void): SongRecord 
   const part = <S extends v.GenericSchema, F>(schema: S, fallback: F) =>
     v.pipe(
       v.optional(v.unknown(), null),
-      v.transform((value) => orElse<v.InferOutput<S> | F>(() => v.parse(schema, value), fallback)),
+      v.transform((value) => orElse(() => v.parse(schema, value), fallback)),
     );
   const eq = v.pipe(
     v.object({ bands: v.unknown(), master: v.unknown() }),
@@ -71,61 +104,36 @@ export function readSongRecord(json: unknown, lostPart: () => void): SongRecord 
     v.object({ fileName: v.string(), eq }),
   ]);
   const side = v.object({ eq, origin: part(v.nullable(origin), null) });
-  const flat = { eq: readParts({}, lostPart).eq, origin: null };
-  const { version, openedAt, song, sides } = v.parse(
-    v.object({
-      version: v.number(),
-      openedAt: part(v.number(), 0),
-      song: v.object({
-        id: v.string(),
-        scaleSlots: v.unknown(),
-        activeSlot: part(slot, 0),
-        timeline: part(timelineSchema, []),
-        loopRegion: part(v.nullable(v.object({ startSec: seconds, endSec: seconds })), null),
-        keySource: part(v.picklist(KEY_SOURCES), 'chosen' as const),
-      }),
-      sides: part(
-        v.nullable(
-          v.object({
-            side: part(v.picklist(['A', 'B']), 'A' as const),
-            A: part(side, flat),
-            B: part(v.nullable(side), null),
-          }),
-        ),
-        null,
-      ),
-    }),
-    json,
-  );
-  if (version !== 2) lostPart();
-  const keys = orElse<Pick<Song, 'scaleSlots'> & Partial<Song>>(
-    () => ({ scaleSlots: readParts({ scaleSlots: song.scaleSlots }, lostPart).keys.scaleSlots }),
-    { scaleSlots: defaultState().scaleSlots, keySource: 'default' },
-  );
-  return recordOf({ ...song, ...keys }, sides, openedAt);
-}
+  const sides = v.object({
+    side: part(v.picklist(['A', 'B']), 'A' as const),
+    A: part(side, FLAT_SIDE),
+    B: part(v.nullable(side), null),
+  });
 
-const MERGE_RULES: MergeRules = {
-  whole: ['origin', 'loopRegion'],
-  together: ['root', 'name', 'notes'],
-  lists: { bands: 'index', scaleSlots: 'slot', timeline: 'atSec' },
-};
-
-/** Keys that this tab has just detected count as no change, where the other tab has chosen some. */
-function baseSong({ base, ours, theirs }: Versions<SongRecord>): Song {
-  const { scaleSlots, timeline, keySource } = ours.song;
-  const justDetected = base.song.keySource === 'default' && keySource === 'detected';
-  if (!justDetected || theirs.song.keySource !== 'chosen') return base.song;
-  return { ...base.song, scaleSlots, timeline, keySource };
-}
-
-/** Where both tabs have begun side B, each began it as a copy of A, and that is no change. */
-function baseSides({ base: { sides }, ours, theirs }: Versions<SongRecord>): Sides | null {
-  return sides && !sides.B && ours.sides?.B && theirs.sides?.B ? { ...sides, B: sides.A } : sides;
+  const record = v.parse(recordSchema, json);
+  const stored = record.song;
+  const song = newSong(stored.id, { file: fileOfV2Id(stored.id) });
+  const take = (read: () => Partial<Song>) => Object.assign(song, orElse(read, {}));
+  for (const [field, schema] of Object.entries(SONG_FIELDS)) {
+    if (field in stored) take(() => ({ [field]: v.parse(schema, stored[field]) }));
+  }
+  if (record.version === 2) {
+    const keys = { scaleSlots: stored.scaleSlots, activeSlot: song.activeSlot };
+    take(() =>
+      choicesFromV2(readParts(keys, lostPart).keys, song.timeline ?? [], stored.keySource),
+    );
+  } else if (record.version !== 3) lostPart();
+  return recordOf(song, v.parse(part(v.nullable(sides), null), record.sides), record.openedAt);
 }
 
 /** Another tab's record, with what this tab has changed. */
-export function mergeRecords(versions: Versions<SongRecord>): SongRecord {
-  const base = { ...versions.base, song: baseSong(versions), sides: baseSides(versions) };
-  return mergeChanges({ ...versions, base }, MERGE_RULES);
+export function mergeRecords({ base, ours, theirs }: Versions<SongRecord>): SongRecord {
+  // Where both tabs have begun side B, each began it as a copy of A, and that is no change.
+  const { sides } = base;
+  const bothBeganB = sides && !sides.B && ours.sides?.B && theirs.sides?.B;
+  return mergeEdits({
+    base: bothBeganB ? { ...base, sides: { ...sides, B: sides.A } } : base,
+    ours,
+    theirs,
+  });
 }

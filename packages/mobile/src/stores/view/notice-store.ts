@@ -6,7 +6,7 @@ export interface NoticeAction {
   label: string;
   run: () => void;
   /** `eq` is for an offer that comes with a loaded EQ, and ends when another is loaded. */
-  topic?: 'eq';
+  topic?: 'eq' | 'secondTrack';
 }
 
 export interface Notice {

@@ -1,0 +1,46 @@
+// The open song's harmony: its analysis with the user's choices laid over it. It is never stored.
+import { NO_HARMONY, type Chords } from '@musical-eq/core';
+import { dequal } from 'dequal/lite';
+import { useSyncExternalStore } from 'react';
+import { useDetectedStore } from '../analysis/detected-store';
+import { memoLast } from '../memo-last';
+import { layChords } from './chord-choices';
+import { layKeys, type PlayedKeys } from './key-choices';
+import { currentSong, useSongStore, type Song } from './song-store';
+
+export interface SongHarmony extends PlayedKeys {
+  chords: Chords;
+}
+
+/** The analysis that a song's choices are laid over. */
+export function detectedFor({ id, secondTrack, usesSecondHarmony }: Song) {
+  const byHash = useDetectedStore.getState();
+  return (usesSecondHarmony && secondTrack && byHash[secondTrack.audioHash]) || byHash[id];
+}
+
+const chordsOf = memoLast(layChords);
+let latest: SongHarmony | undefined;
+
+/** Curves, renders and messages to the host all go by identity, so equal parts keep theirs. */
+const unlessEqual = <T>(now: T, before = now) => (dequal(now, before) ? before : now);
+
+const harmonyOf = memoLast((song: Song, detected: ReturnType<typeof detectedFor>) => {
+  const keys = layKeys(song, detected);
+  return (latest = {
+    activeSlot: keys.activeSlot,
+    scaleSlots: unlessEqual(keys.scaleSlots, latest?.scaleSlots),
+    timeline: unlessEqual(keys.timeline, latest?.timeline),
+    sources: unlessEqual(keys.sources, latest?.sources),
+    chords: chordsOf(song.chords, detected?.chords ?? NO_HARMONY.chords),
+  });
+});
+
+export const songHarmony = (): SongHarmony => harmonyOf(currentSong(), detectedFor(currentSong()));
+
+function subscribe(listener: () => void) {
+  const stops = [useSongStore.subscribe(listener), useDetectedStore.subscribe(listener)];
+  return () => stops.forEach((stop) => stop());
+}
+
+export const useSongHarmony = <T>(select: (harmony: SongHarmony) => T): T =>
+  useSyncExternalStore(subscribe, () => select(songHarmony()));
