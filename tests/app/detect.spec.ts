@@ -21,15 +21,15 @@ test('finds A minor in a struck piece, and sets the active slot as one undo step
 }) => {
   const { key, status } = await keyPanelWith(app, player, musicFile('take.wav', [9, 'minor', 2]));
   await key.root.getByTestId('notes-heard').waitFor();
-  await key.button('Slot 3: C major').tap();
+  await key.button('Add a slot').tap();
   await app.button('Play').tap();
   await key.button('Detect').tap();
   await expect(status).toHaveText(/^A minor\d+% confidence.*Applied.*Runner-up/, SLOW);
-  await expect(key.button('Slot 3: A minor')).toHaveAttribute('aria-pressed', 'true');
-  await expectSaved(app, (state) => state.scaleSlots[2].scale, buildScale(9, 'minor'));
+  await expect(key.button('Slot 2: A minor')).toHaveAttribute('aria-pressed', 'true');
+  await expectSaved(app, (state) => state.scaleSlots[1].scale, buildScale(9, 'minor'));
 
   await app.button('Undo').tap();
-  await expect(key.button('Slot 3: C major')).toHaveAttribute('aria-pressed', 'true');
+  await expect(key.button('Slot 2: C major')).toHaveAttribute('aria-pressed', 'true');
   await expect(key.button('Apply A minor')).toBeVisible();
 });
 

@@ -41,11 +41,16 @@ test('warns when the scale has no notes', async ({ app }) => {
   await expect(key.root.getByRole('alert')).toBeHidden();
 });
 
-test('eight slots keep their own scale and label, one tap apart', async ({ app }) => {
+test('up to eight slots are added, and keep their own scale and label, one tap apart', async ({
+  app,
+}) => {
   await app.open({ state: stateWith([]) });
   const key = await openPanel(app, 'Key');
-  await expect(key.button(/^Slot \d:/)).toHaveCount(8);
-  await key.button('Slot 8: C major').tap();
+  for (let shown = 1; shown < 8; shown++) {
+    await expect(key.button(/^Slot \d:/)).toHaveCount(shown);
+    await key.button('Add a slot').tap();
+  }
+  await expect(key.button('Add a slot')).toBeDisabled();
   await key.pick('Root', 'E♭');
   await key.button('Rename slot 8').tap();
   await key.submit('<b>Chorus</b> {{name}}');

@@ -10,7 +10,13 @@ const DEFAULTS = {
   phoneZoomDefault: false,
   exportBits: 24,
 };
-const CHANGED = { ...DEFAULTS, theme: 'light', graphRangeDb: 6, meterRelease: 'slow', phoneZoomDefault: true };
+const CHANGED = {
+  ...DEFAULTS,
+  theme: 'light',
+  graphRangeDb: 6,
+  meterRelease: 'slow',
+  phoneZoomDefault: true,
+};
 const DARK = 'rgb(10, 10, 10)';
 const LIGHT = 'rgb(244, 244, 243)';
 

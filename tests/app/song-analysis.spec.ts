@@ -47,6 +47,10 @@ test('drums have no key, and leave the scale as it is', async ({ app, page, play
   await player.open(soundFile('drums.wav', sounds.drums(12)));
   await expect(chipOf(page)).toHaveText('A minorno key found', SLOW);
   await expect(app.button('Undo')).toBeDisabled();
+  const origin = (await openPanel(app, 'Key')).root.getByTestId('key-origin');
+  await expect(origin).toContainText('too few different notes');
+  await player.open(soundFile('silence.wav', new Float32Array(6 * RATE)));
+  await expect(origin).toContainText('No signal detected', SLOW);
 });
 
 test('a file that is replaced mid-analysis leaves no key behind @tablet', async ({

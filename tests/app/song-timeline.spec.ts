@@ -5,11 +5,11 @@ import { knownSong, savedTimeline, songFile, TWO_KEYS } from '../support/songs';
 const SONG = songFile('song.wav');
 const expectTimeline = (app, list) => expect.poll(() => savedTimeline(app)).toEqual(list);
 
-/** Adds a change in the middle of the song, and returns it. */
+/** Adds a change to a new slot in the middle of the song, and returns it. */
 async function addChange(key, player, slot) {
   await player.seek(0.505);
   await expect(player.clock).toHaveText(/^0:50/);
-  await key.button(new RegExp(`^Slot ${slot + 1}:`)).tap();
+  await key.button('Add a slot').tap();
   await key.button('Add at playhead').tap();
   return { atSec: expect.closeTo(50.5, 0), slot };
 }
@@ -41,13 +41,13 @@ test('each song keeps its own changes, and gets only those asked for @tablet', a
   await player.start();
   await player.open(SONG);
   const key = await openPanel(app, 'Key');
-  await key.button(/^Slot 4:/).tap();
-  const changes = [await addChange(key, player, 1)];
+  await key.button('Add a slot').tap();
+  const changes = [await addChange(key, player, 2)];
   await expectTimeline(app, changes);
 
   await page.reload();
   await player.loaded();
-  for (const other of [songFile('other.wav'), songFile('song.wav', 99)]) {
+  for (const other of [songFile('other.wav', 10), songFile('song.wav', 99)]) {
     await player.open(other);
     await expectTimeline(app, []);
     await player.open(SONG);
@@ -64,7 +64,7 @@ test('a long timeline is listed a page at a time, at the change that was added @
   await player.open(SONG);
   const key = await openPanel(app, 'Key');
   await expect(key.root.getByText('1 to 6 of 20')).toBeVisible();
-  await addChange(key, player, 3);
+  await addChange(key, player, 2);
   await expect(key.root.getByText('7 to 12 of 21')).toBeVisible();
   await key.button('Later changes').tap();
   await key.button('Delete the change at 1:01.0').tap();

@@ -13,7 +13,7 @@ test('adds a change at the playhead, moves it, changes its slot and deletes it',
   await player.start();
   await player.open(toneFile('song.wav', { seconds: 20, rate: 8000 }));
   const key = await openPanel(app, 'Key');
-  await key.button('Slot 2: C major').tap();
+  await key.button('Add a slot').tap();
   await key.button('Add at playhead').tap();
   await expectTimeline({ atSec: 0, slot: 1 });
 
@@ -22,9 +22,9 @@ test('adds a change at the playhead, moves it, changes its slot and deletes it',
   await expect(key.dialog.getByRole('alert')).toContainText('Use 0:00.0 to 0:20.0');
   await key.submit('0:12,5');
   await key.pick('Slot from 0:12.5', '4 · C major');
-  await key.button('Slot 3: C major').tap();
+  await key.button('Add a slot').tap();
   await key.button('Add at playhead').tap();
-  await expectTimeline({ atSec: 0, slot: 2 }, { atSec: 12.5, slot: 3 });
+  await expectTimeline({ atSec: 0, slot: 1 }, { atSec: 12.5, slot: 3 });
 
   await key.button('Detect').tap();
   await key.root.getByText('Runner-up').waitFor();

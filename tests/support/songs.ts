@@ -47,7 +47,8 @@ export async function savedEqs(app, file) {
   await app.saved();
   const entries = await app.graph.page().evaluate(() => Object.entries(localStorage));
   const isItsRecord = ([key, text]) =>
-    key === recordKey(file) || (key.startsWith('song.') && JSON.parse(text).song.file?.name === file.name);
+    key === recordKey(file) ||
+    (key.startsWith('song.') && JSON.parse(text).song.file?.name === file.name);
   const record = await app.saved(entries.find(isItsRecord)?.[0] ?? recordKey(file));
   return record && { A: record.sides.A?.eq, B: record.sides.B?.eq };
 }

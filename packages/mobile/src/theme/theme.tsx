@@ -1,7 +1,6 @@
 import { vars } from 'nativewind';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { useSettingsStore } from '../stores/settings/settings-store';
 import palettes from './palettes.json';
 
 export type Palette = typeof palettes.dark;
@@ -10,8 +9,10 @@ export type Tone = keyof Palette;
 /** The smallest size of anything that can be tapped, in points. */
 export const TOUCH = 44;
 
+export const ThemeChoice = createContext<keyof typeof palettes | 'system'>('dark');
+
 export function useScheme(): keyof typeof palettes {
-  const theme = useSettingsStore((settings) => settings.theme);
+  const theme = useContext(ThemeChoice);
   const system = useColorScheme();
   if (theme !== 'system') return theme;
   return system === 'light' ? 'light' : 'dark';

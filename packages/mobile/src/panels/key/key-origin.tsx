@@ -1,4 +1,4 @@
-import { formatClock, wheelCode } from '@musical-eq/core';
+import { formatClock, MIN_SIGNAL_SEC, wheelCode, type SongSummary } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
@@ -7,6 +7,11 @@ import { useAnalysisStore } from '../../stores/analysis/analysis-store';
 import { useHeard, useScale } from '../../stores/listening/heard-state';
 import { useSongHarmony } from '../../stores/song/song-harmony';
 import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
+
+function whyNoKey({ noteLevels, durationSec }: SongSummary) {
+  if (noteLevels.flat().every((level) => level === 0)) return 'silent';
+  return durationSec < MIN_SIGNAL_SEC ? 'short' : 'unpitched';
+}
 
 /** "Detected · 95% · 9B", and under it "Changes to A major at 1:58". */
 export function KeyOrigin() {
@@ -17,19 +22,27 @@ export function KeyOrigin() {
   const timeline = useSongHarmony((harmony) => harmony.timeline);
   const isLive = useAnalysisStore(({ live }) => live !== null);
   const next = useAtPlayhead((positionSec) => timeline.find(({ atSec }) => atSec > positionSec));
-  const isDetected = status === 'detected' || status === 'unsure';
+  const scale = useScale();
+  const summary = useAnalysisStore((analysis) => analysis.summary);
+  const isAsAnalysed =
+    status !== 'chosen' && section?.root === scale.root && section.mode === scale.name;
 
   const parts = [
     t(`origin.${status}`),
-    isDetected && section && `${Math.floor(100 * section.confidence)}%`,
-    wheelCode(useScale()),
+    isAsAnalysed && !isLive && `${Math.floor(100 * section.confidence)}%`,
+    wheelCode(scale),
   ];
   return (
     <View testID="key-origin" className="pb-1">
       <Label size="caption" tone="muted">
         {parts.filter(Boolean).join(' · ')}
       </Label>
-      {timeline.length > 0 && !isLive && (
+      {status === 'noKey' && summary && (
+        <Label size="caption" tone="muted">
+          {t(`whyNoKey.${whyNoKey(summary)}`, { seconds: MIN_SIGNAL_SEC })}
+        </Label>
+      )}
+      {timeline.length > 0 && (
         <Label size="caption" tone="muted">
           {next
             ? t('origin.changes', {

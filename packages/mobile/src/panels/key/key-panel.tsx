@@ -2,6 +2,7 @@ import { activeScale, setTuning } from '@musical-eq/core';
 import { View } from 'react-native';
 import { usePlayerParts } from '../../components/player-parts';
 import { ValueRow } from '../parts/value-row';
+import { BackToDetected } from './back-to-detected';
 import { DetectButton, DetectionStatus } from './detection';
 import { KeyMenus } from './key-menus';
 import { KeyOrigin } from './key-origin';
@@ -30,6 +31,7 @@ export function KeyPanel() {
       <NoteAmounts />
       <SlotGrid />
       {Timeline && <Timeline />}
+      <BackToDetected />
     </>
   );
 }

@@ -16,7 +16,7 @@ import { keyName } from '../../locales/key-name';
 import { useHeard, useScale } from '../../stores/listening/heard-state';
 import { chooseKey, editKeys, toKey } from '../../stores/song/song-actions';
 import { NoteBars } from './note-bars';
-import { useHeardSection } from './use-heard-key';
+import { useHeardNoteShares, useHeardSection } from './use-heard-key';
 
 /** What to do about notes that the scale lacks. Its height holds, so no control under it moves. */
 function Offers({ scale, section }: { scale: Scale; section: KeySection }) {
@@ -63,12 +63,13 @@ export function NotesHeard() {
   const { t } = useTranslation('analysis');
   const scale = useScale();
   const section = useHeardSection();
-  if (!section) return null;
+  const noteShares = useHeardNoteShares();
+  if (!section || !noteShares) return null;
   return (
     <View testID="notes-heard">
       <SectionTitle>{t('notes.title')}</SectionTitle>
-      <NoteBars scale={scale} noteShares={section.noteShares} />
-      <Offers scale={scale} section={section} />
+      <NoteBars scale={scale} noteShares={noteShares} />
+      <Offers scale={scale} section={{ ...section, noteShares }} />
     </View>
   );
 }

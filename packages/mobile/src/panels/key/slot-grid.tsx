@@ -9,14 +9,22 @@ import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
 import { keyName } from '../../locales/key-name';
 import { useHeard } from '../../stores/listening/heard-state';
+import { isSetByHand } from '../../stores/song/key-choices';
 import { editKeys, pickSlot } from '../../stores/song/song-actions';
+import { useSongHarmony } from '../../stores/song/song-harmony';
+import { useSongStore } from '../../stores/song/song-store';
 import { columnsForText } from '../../theme/text-scale';
 import { slotName } from './slot-name';
 
 export function SlotGrid() {
-  const { t } = useTranslation('panels');
+  const { t } = useTranslation(['panels', 'analysis']);
   const slots = useHeard((state) => state.scaleSlots);
   const active = useHeard((state) => state.activeSlot);
+  const choices = useSongStore((song) => song.slots);
+  const timeline = useSongHarmony((harmony) => harmony.timeline);
+  const played = [0, active, ...timeline.map(({ slot }) => slot)];
+  const isInUse = ({ slot }: ScaleSlot) => played.includes(slot) || isSetByHand(choices[slot]);
+  const free = slots.find((each) => !isInUse(each));
   // Held here, since the timeline may switch slots while a label is being typed.
   const [renaming, setRenaming] = useState<ScaleSlot | null>(null);
 
@@ -60,9 +68,16 @@ export function SlotGrid() {
           label={t('slots.rename', { number: active + 1 })}
           onPress={() => setRenaming(slots[active])}
         />
+        <IconButton
+          icon="plus"
+          tone="muted"
+          label={t('analysis:addSlot')}
+          disabled={!free}
+          onPress={() => free && pickSlot(free.slot)}
+        />
       </View>
       <View role="group" aria-label={t('slots.title')} className="-mx-0.5 flex-row flex-wrap">
-        {slots.map(cell)}
+        {slots.filter(isInUse).map(cell)}
       </View>
       {renaming && (
         <EntryDialog

@@ -1,5 +1,11 @@
-import { LOW_CONFIDENCE, sectionAt, type KeySection } from '@musical-eq/core';
-import { useSyncExternalStore } from 'react';
+import {
+  changesUpTo,
+  LOW_CONFIDENCE,
+  noteSharesIn,
+  sectionAt,
+  type KeySection,
+} from '@musical-eq/core';
+import { useMemo, useSyncExternalStore } from 'react';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { inputSummary, useAnalysisStore } from '../../stores/analysis/analysis-store';
 import { useHeard } from '../../stores/listening/heard-state';
@@ -16,6 +22,22 @@ export function useHeardSection(): KeySection | undefined {
   return useAtPlayhead((positionSec) => sectionAt(sections, isLive ? Infinity : positionSec));
 }
 
+/** How much each note is played in the timeline's section at the playhead, or in live input. */
+export function useHeardNoteShares(): number[] | undefined {
+  const section = useHeardSection();
+  const summary = useAnalysisStore(({ live, summary }) => (live ? null : summary));
+  const timeline = useSongHarmony((harmony) => harmony.timeline);
+  const passed = useAtPlayhead((positionSec) => changesUpTo(timeline, positionSec));
+  return useMemo(() => {
+    if (!section || !summary || timeline.length === 0) return section?.noteShares;
+    return noteSharesIn(
+      summary,
+      timeline[passed - 1]?.atSec ?? 0,
+      timeline[passed]?.atSec ?? Infinity,
+    );
+  }, [section, summary, timeline, passed]);
+}
+
 export type KeyStatus = 'listening' | 'detected' | 'unsure' | 'chosen' | 'noKey' | 'undetected';
 
 /** Where the key that is heard comes from. */
@@ -23,10 +45,11 @@ export function useKeyStatus(): KeyStatus {
   const slot = useHeard((state) => state.activeSlot);
   const keySource = useSongHarmony(({ sources }) => sources[slot]);
   const status = useAnalysisStore((analysis) => (analysis.live ? 'none' : analysis.status));
-  const confidence = useHeardSection()?.confidence ?? 1;
+  const section = useHeardSection();
+  const confidence = section?.confidence ?? 1;
   if (keySource === 'chosen') return 'chosen';
   if (status === 'none') return 'undetected';
   if (keySource === 'detected') return confidence < LOW_CONFIDENCE ? 'unsure' : 'detected';
   if (status === 'listening') return 'listening';
-  return status === 'done' ? 'noKey' : 'undetected';
+  return status === 'done' && !section ? 'noKey' : 'undetected';
 }

@@ -70,7 +70,7 @@ describe('opening', () => {
     await pick('Open file', 'first.wav');
     const first = page.last('open');
     await pick('Open file', 'second.txt');
-    const track = { durationSec: 5, sampleRate: 8000, channels: 1 };
+    const track = { durationSec: 5, sampleRate: 8000, channels: 1, audioHash: 'good' };
     await page.say({ type: 'opened', id: first.id, role: 'main', track });
     await page.say({ type: 'failed', id: page.last('open').id, code: 'notAudio' });
     expect(screen.getByTestId('track-name')).toHaveTextContent('first.wav');

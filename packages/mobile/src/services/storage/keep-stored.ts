@@ -9,6 +9,8 @@ const RETRY_MS = 5000;
 
 export interface KeptValue<S, T> extends StoredValue<T> {
   report: (problem: Problem) => void;
+  /** Told whether a failed write is waiting to be tried again. */
+  showUnsaved?: (unsaved: boolean) => void;
   store: Pick<StoreApi<S>, 'getState' | 'subscribe'>;
   /** The JSON value to store. It runs on each change of the store, and is compared shallowly. */
   select: (state: S) => T;
@@ -27,7 +29,7 @@ export interface Keeper {
 
 /** Restores a part of a store from its key, and from then on saves each change to it. */
 export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = deviceStorage): Keeper {
-  const { key, report, store, select, merge } = kept;
+  const { key, report, showUnsaved, store, select, merge } = kept;
   const link = linkToStorage(kept, storage, () => select(store.getState()), report);
 
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -41,12 +43,14 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
   function saveFailed() {
     if (!failing) report('writeFailed');
     failing = true;
+    showUnsaved?.(true);
     saveIn(RETRY_MS);
     return false;
   }
 
   function saveWorked() {
     failing = false;
+    showUnsaved?.(false);
     return true;
   }
 
@@ -72,7 +76,10 @@ export function keepStored<S, T>(kept: KeptValue<S, T>, storage: Storage = devic
   function stop() {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     clearTimeout(timer);
-    return queue.then(() => clearTimeout(timer));
+    return queue.then(() => {
+      clearTimeout(timer);
+      showUnsaved?.(false);
+    });
   }
 
   function saveOnRequest() {

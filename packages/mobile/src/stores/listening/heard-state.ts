@@ -36,8 +36,11 @@ export const heardHarmony = () =>
 export const heardSlot = () =>
   harmonyAt(heardHarmony(), playheadSec()).slot ?? songHarmony().activeSlot;
 
-/** The pitch classes of the chord at the playhead, the root first. None means no chord. */
-export const heardChord = () => harmonyAt(heardHarmony(), playheadSec()).chord;
+/** The notes that are held, or else the chord at the playhead. None means no chord. */
+export function heardChord(): readonly number[] {
+  const { heldNotes } = useListeningStore.getState();
+  return heldNotes?.length ? heldNotes : harmonyAt(heardHarmony(), playheadSec()).chord;
+}
 
 const compose = memoLast(
   (

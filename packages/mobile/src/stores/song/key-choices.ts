@@ -56,6 +56,9 @@ export const NO_KEY_CHOICES: KeyChoices = {
 
 export const keyOf = ({ root, name, notes }: ChosenKey): ChosenKey => ({ root, name, notes });
 
+export const isSetByHand = ({ key, label, amounts }: SlotChoice) =>
+  Boolean((key && !key.wasDetected) || label || Object.keys(amounts).length > 0);
+
 /** The slots that are heard, in the order in which they first play. */
 export function playedSlots({ timeline, activeSlot }: Pick<PlayedKeys, 'timeline' | 'activeSlot'>) {
   if (timeline.length === 0) return [activeSlot];

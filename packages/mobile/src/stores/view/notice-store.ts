@@ -22,6 +22,9 @@ const READING_MS_PER_CHARACTER = 60;
 
 export const useNoticeStore = create<{ notices: Notice[] }>(() => ({ notices: [] }));
 
+/** For each storage key, whether its last write failed. */
+export const useUnsavedStore = create<Record<string, boolean>>(() => ({}));
+
 const dismissWhere = (matches: (notice: Notice) => boolean) =>
   useNoticeStore.setState(({ notices }) => ({ notices: notices.filter((each) => !matches(each)) }));
 

@@ -113,7 +113,9 @@ export function AutoGainButton() {
 function ListeningButton({ way, icon }: { way: 'bypass' | 'delta'; icon: 'power' | 'triangle' }) {
   const { t } = useTranslation('bars');
   const on = useListeningStore((listening) => listening[way]);
-  const press = useMomentary(on, (next) => changeListening({ [way]: next }));
+  const press = useMomentary(on, (next, isHeld) =>
+    changeListening(way === 'bypass' ? { bypass: next, isBypassHeld: isHeld } : { delta: next }),
+  );
   // A browser would cancel a hold that wanders, in order to scroll.
   return <BarButton icon={icon} label={t(way)} className="web:![touch-action:none]" {...press} />;
 }
