@@ -1,4 +1,6 @@
+import type { Partials } from '../key/partials';
 import { BINS_PER_NOTE, LOWEST_NOTE, OCTAVES, PITCH_BINS, SPARE_BINS } from '../key/pitch-spectrum';
+import { estimateTuning } from '../key/tuning';
 
 const NOTE_COUNT = 12 * OCTAVES;
 /**
@@ -58,7 +60,7 @@ function smooth(padded: Float64Array, output: Float64Array): void {
  * The chord network's input, by frame, pitch class and feature. Each spectrum is tuned, whitened
  * and explained as a non-negative sum of notes with their harmonics, after Mauch and Dixon (2010).
  */
-export function chordFeatures(spectra: Float32Array[], offsetSemitones: number): Float32Array {
+export function chordFeatures(frames: readonly Partials[]): Float32Array {
   const dense = eachNote(harmonicSeries);
   const series = dense.map(sparse);
   const overlaps = series.map(({ places, values }) =>
@@ -68,7 +70,7 @@ export function chordFeatures(spectra: Float32Array[], offsetSemitones: number):
   const padded = new Float64Array(PITCH_BINS + 2 * REACH);
   const [tuned, mean, variance, white] = [0, 0, 0, 0].map(() => new Float64Array(PITCH_BINS));
   const [strengths, residuals] = [0, 0].map(() => new Float64Array(NOTE_COUNT));
-  const shift = SPARE_BINS + BINS_PER_NOTE * offsetSemitones;
+  const shift = SPARE_BINS + BINS_PER_NOTE * estimateTuning(frames).offsetSemitones;
   const [whole, fraction] = [Math.floor(shift), shift % 1];
 
   /** Returns the spectrum's peak. */
@@ -111,9 +113,9 @@ export function chordFeatures(spectra: Float32Array[], offsetSemitones: number):
     }
   }
 
-  const features = new Float32Array(spectra.length * 12 * FEATURE_COUNT);
-  spectra.forEach((spectrum, frame) => {
-    const peak = tuneAndWhiten(spectrum);
+  const features = new Float32Array(frames.length * 12 * FEATURE_COUNT);
+  frames.forEach(({ pitchSpectrum }, frame) => {
+    const peak = tuneAndWhiten(pitchSpectrum);
     findStrengths();
     for (let note = 0; note < NOTE_COUNT; note++) {
       const row = (12 * frame + ((LOWEST_NOTE + note) % 12)) * FEATURE_COUNT;

@@ -1,3 +1,4 @@
+import type { FrameScores } from '../chords/network';
 import { HARMONY_REACH, type Chromagram } from './chroma';
 import type { Key } from './detection';
 import { FRAMES_PER_SEC } from './partial-tracker';
@@ -36,6 +37,8 @@ export interface Evidence {
   opening: number;
   /** How often the dominant triad leads to it. */
   cadence: number;
+  /** The chord network's mean log-odds for the key. */
+  progression: number;
   /** How much each degree sounds, from the tonic up. */
   degrees: number[];
 }
@@ -50,7 +53,10 @@ const chordChances = (harmony: number[]): number[] =>
   );
 
 /** The evidence for each of `KEYS`. Square roots keep one long note or chord from deciding alone. */
-export function gatherEvidence({ harmonies, weights, shares }: Chromagram): Evidence[] {
+export function gatherEvidence(
+  { harmonies, weights, shares }: Chromagram,
+  frames: readonly FrameScores[],
+): Evidence[] {
   const chords = harmonies.map(chordChances);
   const totalWeight = sum(weights) || 1;
   const chordShares = weightedSum(chords, (frame) => weights[frame] / totalWeight);
@@ -63,6 +69,8 @@ export function gatherEvidence({ harmonies, weights, shares }: Chromagram): Evid
     return share;
   });
 
+  const keyScores = frames.map((frame) => frame.keyScores);
+  const progressions = weightedSum(keyScores, (frame) => weights[frame] / totalWeight);
   const shape = standardise(shares.map(Math.sqrt));
   return KEYS.map(({ root, mode }, tonic) => {
     const dominant = (root + FIFTH) % 12;
@@ -76,6 +84,7 @@ export function gatherEvidence({ harmonies, weights, shares }: Chromagram): Evid
       tonicChord: Math.sqrt(chordShares[tonic]),
       opening: openingShares[tonic],
       cadence: Math.sqrt(cadences / totalWeight),
+      progression: progressions[tonic],
       degrees,
     };
   });

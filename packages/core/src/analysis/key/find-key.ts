@@ -1,11 +1,11 @@
 import { roundTo } from '../../math';
 import { buildScale, CONCERT_A4_HZ } from '../../music';
+import type { ScoredFrame } from '../chords/score-frames';
 import { toChromagram } from './chroma';
 import type { KeyDetection } from './detection';
 import { gatherEvidence, KEYS } from './evidence';
 import { scoreKeys, type KeyModel } from './model';
 import { FRAMES_PER_SEC } from './partial-tracker';
-import type { Partials } from './partials';
 import { pitchedness, ramp, variety } from './tonality';
 import { estimateTuning } from './tuning';
 import { dot, softmax } from './vectors';
@@ -39,7 +39,7 @@ interface KeyScores {
 }
 
 /** Needs at least one frame. */
-export function scorePassage(frames: readonly Partials[], model: KeyModel): KeyScores {
+export function scorePassage(frames: readonly ScoredFrame[], model: KeyModel): KeyScores {
   const { offsetSemitones, agreements } = estimateTuning(frames);
   const chromagram = toChromagram(frames, offsetSemitones);
   const pitched = pitchedness(chromagram, agreements);
@@ -47,7 +47,7 @@ export function scorePassage(frames: readonly Partials[], model: KeyModel): KeyS
   const fitWeight = SCALE_FIT.weight * ramp(frames.length / FRAMES_PER_SEC, SCALE_FIT.seconds);
   const trustedOffset = pitched < PITCHED_ENOUGH_TO_TUNE ? 0 : offsetSemitones;
   return {
-    scores: scoreKeys(gatherEvidence(chromagram), model).map(
+    scores: scoreKeys(gatherEvidence(chromagram, frames), model).map(
       (score, key) => score + fitWeight * shareInKey(KEY_SCALES[key], chromagram.shares),
     ),
     tonality: pitched * variety(chromagram) * heardEnough,
@@ -66,5 +66,5 @@ export function pickKey({ scores, tonality, tuningA4Hz }: KeyScores): FoundKey {
   return { ...best.key, confidence, tuningA4Hz, runnerUp: { ...second.key } };
 }
 
-export const findKey = (frames: readonly Partials[], model: KeyModel): FoundKey =>
+export const findKey = (frames: readonly ScoredFrame[], model: KeyModel): FoundKey =>
   pickKey(scorePassage(frames, model));

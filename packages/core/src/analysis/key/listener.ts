@@ -1,3 +1,4 @@
+import { scoreFrames } from '../chords/score-frames';
 import { failedDetection, MIN_SIGNAL_SEC, MORE_SIGNAL_NEEDED, NO_SIGNAL } from './detection';
 import type { KeyDetection } from './detection';
 import { findKey } from './find-key';
@@ -24,7 +25,11 @@ export function createKeyListener(sampleRate: number): KeyListener {
       const { signalSec, frames } = tracker;
       if (signalSec === 0) return failedDetection(NO_SIGNAL, 0);
       if (signalSec < MIN_SIGNAL_SEC) return failedDetection(MORE_SIGNAL_NEEDED, signalSec);
-      return { state: 'done', secondsAnalysed: signalSec, ...findKey(frames, FITTED_MODEL) };
+      return {
+        state: 'done',
+        secondsAnalysed: signalSec,
+        ...findKey(scoreFrames(frames), FITTED_MODEL),
+      };
     },
   };
 }

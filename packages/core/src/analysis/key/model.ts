@@ -9,13 +9,14 @@ export interface KeyModel extends Omit<Evidence, 'degrees'> {
 
 /** The log-odds of each of `KEYS`, given that the sound has a key. */
 export const scoreKeys = (evidence: Evidence[], model: KeyModel): number[] =>
-  evidence.map(({ profile, tonicChord, opening, cadence, degrees }, key) => {
+  evidence.map(({ profile, tonicChord, opening, cadence, progression, degrees }, key) => {
     const { mode } = KEYS[key];
     return (
       model.profile * profile +
       model.tonicChord * tonicChord +
       model.opening * opening +
       model.cadence * cadence +
+      model.progression * progression +
       dot(model.degrees[mode], degrees) +
       (mode === 'minor' ? model.minorBias : 0)
     );
@@ -30,6 +31,7 @@ export const FITTED_MODEL: KeyModel = {
   tonicChord: 6.24,
   opening: 0.95,
   cadence: 3.78,
+  progression: 0,
   minorBias: 0.12,
   degrees: {
     major: [-0.86, -0.04, -0.08, 0.33, -0.33, -0.92, 1.12, 0.64, 0.85, -0.35, -1.3, 0.92],

@@ -16,6 +16,8 @@ const SAMPLE_RATES = { min: 3000, max: 768_000 };
 export interface TimedPartials extends Partials {
   /** The middle of the frame, counted from the first sample that was pushed. */
   atSec: number;
+  /** Its end. The last step before this holds signal. */
+  endSec: number;
 }
 
 interface PartialTracker {
@@ -102,7 +104,8 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
       channel.sum = channel.sumOfSquares = 0;
     }
     const atSec = endSec - FRAME_LENGTH / HOP / FRAMES_PER_SEC / 2;
-    if (sounding) frames.push({ ...findPartials(channels.map((channel) => channel.frame)), atSec });
+    if (sounding)
+      frames.push({ ...findPartials(channels.map((channel) => channel.frame)), atSec, endSec });
     filled = 0;
   }
 

@@ -1,12 +1,13 @@
 import { roundTo } from '../../math';
 import { CONCERT_A4_HZ } from '../../music';
+import type { ScoredFrame } from '../chords/score-frames';
 import { findChanges, type KeyChange } from './changes';
 import { toChromagram } from './chroma';
 import { MIN_SIGNAL_SEC, sameKey, type Key } from './detection';
 import { scorePassage, pickKey } from './find-key';
 import { FITTED_MODEL } from './model';
 import { toNoteLevels, type NoteLevels } from './note-levels';
-import { FRAMES_PER_SEC, type TimedPartials } from './partial-tracker';
+import { FRAMES_PER_SEC } from './partial-tracker';
 import { pitchedness, variety } from './tonality';
 import { estimateTuning } from './tuning';
 import { normalise, weightedSum, sum, transpose } from './vectors';
@@ -36,12 +37,12 @@ const LEAST_TONALITY = 0.2;
 const OWN_KEY_LEAD = 3;
 
 interface Part {
-  frames: readonly TimedPartials[];
+  frames: readonly ScoredFrame[];
   /** How far it lies above the first part, from 0 to 11 semitones. */
   shift: number;
 }
 
-function splitAt(frames: readonly TimedPartials[], changes: KeyChange[]): Part[] {
+function splitAt(frames: readonly ScoredFrame[], changes: KeyChange[]): Part[] {
   let shift = 0;
   return [{ frame: 0, semitones: 0 }, ...changes].map(({ frame, semitones }, i) => ({
     frames: frames.slice(frame, changes[i]?.frame),
@@ -86,7 +87,7 @@ function nameSections(allParts: Part[]): KeySection[] {
   return sections.filter((section, i) => i === 0 || !sameKey(section, sections[i - 1]));
 }
 
-export function findSections(frames: readonly TimedPartials[]): SongKeys {
+export function findSections(frames: readonly ScoredFrame[]): SongKeys {
   const keyless = { sections: [], noteLevels: [], tuningA4Hz: CONCERT_A4_HZ };
   if (frames.length === 0) return { ...keyless, noteShares: normalise(new Array(12).fill(0)) };
 

@@ -1,5 +1,6 @@
 import { roundTo } from '../../math';
 import { findChords, type SongChords } from '../chords/find-chords';
+import { scoreFrames } from '../chords/score-frames';
 import { createPartialTracker } from '../key/partial-tracker';
 import { findSections, type SongKeys } from '../key/sections';
 import { strongestPeaks, type SpectrumPeak } from '../spectrum/peaks';
@@ -58,12 +59,13 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
       length += left.length;
     },
     result() {
+      const frames = scoreFrames(tracker.frames);
       const spectrogram = spectrogramRecorder.result();
       const spectrum = averageSpectrum(spectrogram);
       const peaks = strongestPeaks(spectrum, PEAK_RANGE_HZ.min, PEAK_RANGE_HZ.max, PEAK_COUNT);
       return {
-        ...findSections(tracker.frames),
-        ...findChords(tracker.frames),
+        ...findSections(frames),
+        ...findChords(frames, length / sampleRate),
         durationSec: length / sampleRate,
         loudnessLufs: loudnessOf(spectrogram),
         resonances: findResonances(spectrogram),
