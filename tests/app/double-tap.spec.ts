@@ -70,6 +70,18 @@ test('a double tap on a cross closes one panel @both', async ({ app, page }) => 
   await expect(page.getByTestId(/^band-node-/)).toHaveCount(0);
 });
 
+test('a double tap on Add band or Delete reaches nothing that takes its place', async ({
+  app,
+  page,
+}) => {
+  await app.open({ state: stateWith([{ freqHz: 100 }]) });
+  await doubleTap(app, app.button('Add band'));
+  await expect(page.getByTestId(/^band-node-/)).toHaveCount(2);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await doubleTap(app, page.getByRole('button', { name: /^Delete/ }));
+  await expectSaved(app, (state) => state.bands, [{ freqHz: 100 }]);
+});
+
 test('a button that stays takes both taps', async ({ app, page }) => {
   await app.open({ state: stateWith([{}]) });
   await doubleTap(app, app.button('Bypass'));

@@ -61,6 +61,13 @@ test('a lasso from a rest on the curve selects bands, which move, scale and go t
 
   await page.keyboard.press('ArrowUp');
   await graph.expectBands().toMatchObject(withGains(4.5, -5.5, 5));
+
+  const amount = page.getByRole('button', { name: /^Amount/ });
+  await app.touch.drag(await centre(amount), offset(await centre(amount), 125));
+  await expect(amount).toHaveAccessibleName(/150/);
+  await graph.expectBands().toMatchObject(withGains(6.75, -8.25, 5));
+  await app.button('Undo').tap();
+  await expect(amount).toHaveAccessibleName(/100/);
   await page.keyboard.press('Delete');
   await graph.expectBands().toMatchObject([{ index: 2 }]);
 });

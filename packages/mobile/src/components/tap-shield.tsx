@@ -59,7 +59,9 @@ export function shieldLastTap(button?: Button) {
   if (!lastTap || Date.now() - lastTap.seenAtMs > RESPONSE_MS) return;
   if (button && button !== lastTap.button) return;
   useShield.setState({ at: lastTap.contact });
-  lowerAfter(DOUBLE_TAP.ms);
+  lowerAfter(RESPONSE_MS);
+  // The time counts from the frame that shows the change, however long that takes to draw.
+  requestAnimationFrame(() => requestAnimationFrame(() => lowerAfter(DOUBLE_TAP.ms)));
 }
 
 /** In a browser a tap would also take the focus from a dialog's field. */

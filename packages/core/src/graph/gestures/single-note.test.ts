@@ -23,6 +23,7 @@ function zoomed(bands = [COMB]) {
 describe('pulling a tooth', () => {
   it.each([
     ['alone', [COMB]],
+    ['with Keep tone', [{ ...COMB, keepTone: true }]],
     ['on a bell and a second comb', [COMB, { gainDb: -5 }, { ...COMB, freqHz: 150, q: 1 }]],
     ['of a side band', [{ ...COMB, channel: 'side' }, { gainDb: 9, channel: 'mid' }]], // prettier-ignore
   ])('%s keeps the tip under the finger, and edits only its note', (_, bands) => {
@@ -74,6 +75,19 @@ describe('pulling a tooth', () => {
     graph.state = setActiveSlot(graph.state, 1);
     graph.slide(0, 20);
     expect([graph.amount(G_SHARP4), graph.amount(G_SHARP4, 1)]).toEqual([1.5, 1]);
+  });
+
+  it.each([
+    ['in the chord', [0, 4, 7], 1.4],
+    ['in the rest of the key', [2, 5, 9], 1.8],
+  ])('%s goes by its own gain, also when the chord moves on', (_, chord, amount) => {
+    const graph = zoomed([{ ...COMB, follows: 'chords', q: 0.1, offChordGainDb: 5 }]);
+    graph.chord = chord;
+    graph.down(graph.tip(C5));
+    graph.slide(0, -20);
+    graph.chord = [7, 11, 2];
+    graph.slide(0, -20);
+    expect(graph.amount(C5)).toBe(amount);
   });
 
   it('leaves the node its drag, and sideways pans', () => {

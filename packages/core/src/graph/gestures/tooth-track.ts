@@ -1,11 +1,11 @@
-import { clamp, clampTo, roundTo } from '../../math';
+import { clamp, roundTo } from '../../math';
 import { pitchClassOf } from '../../music/pitch';
 import { noteAmount } from '../../music/scales';
 import { NOTE_AMOUNT_RANGE } from '../../state/limits';
 import { pointsPerDb, type Point } from '../plot';
 import type { Tooth } from '../teeth';
 import type { DragTrack } from './handle-track';
-import type { GraphDelegate } from './delegate';
+import type { GraphDelegate, GraphScene } from './delegate';
 import { tipDbAt } from './whole-teeth';
 
 /** However short the tooth, 100% takes a pull of this many points. */
@@ -14,34 +14,57 @@ const DETENTS = [0, 1];
 /** A detent catches the tip from this many points away, within limits on the amount. */
 const DETENT_REACH = { points: 4, min: 0.03, max: 0.12 };
 
+/** Keep tone lowers a tooth as it grows, so the tip's way is measured in steps of this amount. */
+const STEP = 0.5;
+
+/** The pull, in points, that each step of the amount takes, and whether it goes up (1) or down. */
+function measurePull(scene: GraphScene, tooth: Tooth) {
+  const heights = Array.from(
+    { length: NOTE_AMOUNT_RANGE.max / STEP + 1 },
+    (_, step) => tipDbAt(scene, tooth, step * STEP) * pointsPerDb(scene.plot),
+  );
+  // A tip stops at the gain's limit, where the amount still goes on.
+  const least = Math.max(MIN_PULL * STEP, Math.abs(heights[1] - heights[0]) / 2);
+  return {
+    direction: heights[1] < heights[0] ? -1 : 1,
+    steps: heights.slice(1).map((height, at) => Math.max(least, Math.abs(height - heights[at]))),
+  };
+}
+
+const pullFor = (steps: number[], amount: number): number =>
+  steps.reduce((pull, points, at) => pull + points * clamp(amount / STEP - at, 0, 1), 0);
+
+const amountFor = (steps: number[], pull: number): number =>
+  steps.reduce(
+    (amount, points, at) =>
+      amount + STEP * clamp((pull - pullFor(steps, at * STEP)) / points, 0, 1),
+    0,
+  );
+
 /** Pulls a tooth, which sets its note's amount in the slot that was heard at the grab. */
 export function trackTooth(delegate: GraphDelegate, tooth: Tooth, origin: Point): DragTrack {
   const scene = delegate.scene();
-  const { plot, scale, slot } = scene;
+  const { scale, slot } = scene;
   const pitchClass = pitchClassOf(tooth.midi);
   // Fixed at the grab, so a change of chord doesn't change what the finger does.
-  const fullDb = tipDbAt(scene, tooth, 1) - tipDbAt(scene, tooth, 0);
-  const pull = Math.max(MIN_PULL, Math.abs(fullDb) * pointsPerDb(plot));
-  const amountPerPoint = (fullDb < 0 ? -1 : 1) / pull;
-  const fullReach = clamp(DETENT_REACH.points / pull, DETENT_REACH.min, DETENT_REACH.max);
+  const { direction, steps } = measurePull(scene, tooth);
+  const { points, min, max } = DETENT_REACH;
+  const fullReach = clamp(points / pullFor(steps, 1), min, max);
 
-  let amount = noteAmount(scale, pitchClass);
+  let pull = pullFor(steps, noteAmount(scale, pitchClass));
   let lastY = origin.y;
   let reach = fullReach;
 
   return {
     follow({ y }, _plot, speed) {
-      amount += speed * (lastY - y) * amountPerPoint;
+      pull += speed * (lastY - y) * direction;
       lastY = y;
       reach = speed * fullReach;
     },
     apply() {
+      const amount = amountFor(steps, pull);
       const caught = DETENTS.find((detent) => Math.abs(amount - detent) <= reach);
-      delegate.setNoteAmount(
-        slot,
-        pitchClass,
-        roundTo(clampTo(caught ?? amount, NOTE_AMOUNT_RANGE), 2),
-      );
+      delegate.setNoteAmount(slot, pitchClass, roundTo(caught ?? amount, 2));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { activeScale, addBand, freeBandIndex, setActiveSlot, setNoteAmount } from '../../state';
-import { toggleNote, updateBands } from '../../state';
+import { toggleNote, updateBands, withChord } from '../../state';
 import { createGraphTouch, FULL_VIEW, handleOf, selectionOf, visibleTeeth } from '..';
 
 /** The app as the gestures see it, with a clock that the test turns. */
@@ -18,6 +18,7 @@ export function fakeGraph(state, scene = {}) {
     fine: false,
     tapAreas: [],
     paired: false,
+    chord: [],
     ...scene,
     openEdits: 0,
     undoSteps: 0,
@@ -50,7 +51,7 @@ export function fakeGraph(state, scene = {}) {
     scene: () => ({
       ...graph,
       bands: graph.state.bands,
-      scale: activeScale(graph.state),
+      scale: withChord(activeScale(graph.state), graph.chord),
       slot: graph.state.activeSlot,
     }),
     isPaired: () => graph.paired,

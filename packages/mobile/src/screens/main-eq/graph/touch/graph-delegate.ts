@@ -1,4 +1,4 @@
-import { activeScale, setNoteAmount, updateBands, type GraphDelegate } from '@musical-eq/core';
+import { setNoteAmount, updateBands, type GraphDelegate } from '@musical-eq/core';
 import i18next from 'i18next';
 import { isPaired } from '../../../../components/over-plot';
 import { eachFrame } from '../../../../services/frame-loop';
@@ -6,7 +6,7 @@ import { createBand } from '../../../../stores/eq/band-actions';
 import { editEq } from '../../../../stores/eq/eq-actions';
 import { useEqStore } from '../../../../stores/eq/eq-store';
 import { changeGraph, currentPlot, useGraphStore } from '../../../../stores/view/graph-store';
-import { heardState } from '../../../../stores/listening/heard-state';
+import { heardState, soundingScale } from '../../../../stores/listening/heard-state';
 import { beginGesture, endGesture, revertGesture } from '../../../../stores/history/history';
 import { toggleNoteAndTell } from '../../../../stores/song/note-actions';
 import { notify } from '../../../../stores/view/notice-store';
@@ -25,7 +25,7 @@ export const graphDelegate: GraphDelegate = {
       plot: currentPlot(),
       bands: state.bands,
       abSide: useEqStore.getState().side,
-      scale: activeScale(state),
+      scale: soundingScale(),
       slot: state.activeSlot,
       selection: { ...currentSelection(), primary: primaryIndex() },
       snap,
