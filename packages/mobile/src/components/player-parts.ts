@@ -6,6 +6,8 @@ export interface PlayerParts {
   Transport?: ComponentType<{ wide: boolean }>;
   /** Under the note strip while a band follows chords. It fills its box. */
   ChordLane?: ComponentType;
+  /** Writes what the chord pads play into the lane. */
+  RecordButton?: ComponentType;
   /** Above the band's bar while `useHasSecondTrack` is true. It fills its box. */
   SecondTrackRow?: ComponentType;
   useHasSecondTrack?: () => boolean;

@@ -1,5 +1,7 @@
 import type { PlayerParts } from '../components/player-parts';
 import { TransportBar } from '../components/transport/transport-bar';
+import { ChordLane } from '../screens/chords/chord-lane';
+import { RecordButton } from '../screens/chords/record-button';
 import { SidechainRow } from '../screens/player/sidechain-row';
 import { TimelineList } from '../screens/player/timeline-list';
 import { detectInPlayer } from '../stores/analysis/detect-in-player';
@@ -7,6 +9,8 @@ import { pause, play, usePlayerStore } from '../stores/player/player-store';
 
 export const PLAYER_PARTS: PlayerParts = {
   Transport: TransportBar,
+  ChordLane,
+  RecordButton,
   Timeline: TimelineList,
   SidechainSource: SidechainRow,
   detectKey: () => void detectInPlayer(),

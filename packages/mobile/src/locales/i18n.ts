@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import analysis from './en/analysis.json';
 import bars from './en/bars.json';
+import chords from './en/chords.json';
 import common from './en/common.json';
 import gestures from './en/gestures.json';
 import graph from './en/graph.json';
@@ -16,6 +17,7 @@ import seek from './en/seek.json';
 const en = {
   analysis,
   bars,
+  chords,
   common,
   gestures,
   graph,
