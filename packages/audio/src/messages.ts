@@ -17,6 +17,7 @@ import type {
   PluginState,
   SongSummary,
   SpectrumFrame,
+  TrackMix,
 } from '@musical-eq/core';
 
 /** The secure origin that the web view must give the page. Nothing is loaded from it. */
@@ -48,6 +49,10 @@ export interface TrackInfo {
   /** Identifies the sound: a hash of all the coded audio, without tags. `demo` for the demo loop. */
   audioHash: string;
 }
+
+/** A mono track plays on both sides, which is 3 LU more than its file measures. */
+export const playedLufs = (fileLufs: number | null, { channels }: TrackInfo): number | null =>
+  fileLufs === null ? null : fileLufs + (channels === 1 ? 10 * Math.log10(2) : 0);
 
 export interface TimeSpan {
   fromSec: number;
@@ -103,6 +108,8 @@ export type Command =
   /** The answer to `readChunk`. If the file can't be read, send `cancel`. */
   | { type: 'chunk'; id: JobId; base64: string }
   | { type: 'closeSidechain' }
+  /** Which tracks are heard. Alone, the second is as loud as the song. No export takes notice. */
+  | { type: 'mix'; mix: TrackMix }
   /** On: asks for the microphone and pauses the file. Answered by `status` or `liveFailed`. */
   | { type: 'live'; enabled: boolean }
   | { type: 'monitor'; enabled: boolean }
@@ -183,6 +190,8 @@ export type HostEvent =
    * host itself gives the auto gain to the engine and to exports.
    */
   | { type: 'effect'; effect: EqEffect | null }
+  /** Unasked, once after each second track has opened. `summary` is null if the analysis failed. */
+  | { type: 'secondAnalysed'; audioHash: string; summary: SongSummary | null }
   | { type: 'liveFailed'; code: LiveErrorCode }
   /** From 0 to 1, for any job. */
   | { type: 'progress'; id: JobId; fraction: number }

@@ -3,6 +3,7 @@ import type { AudioHost, Command, HostEvent } from '../messages';
 import { Analysis } from './analysis';
 import { Jobs } from './jobs';
 import { Playback } from './playback';
+import { SecondTrack } from './second-track';
 
 const ignore = (): void => undefined;
 
@@ -20,6 +21,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
   const edits = { state: defaultState(), harmony: NO_HARMONY };
   const playback = new Playback(emit);
   const analysis = new Analysis(playback, edits, emit);
+  const second = new SecondTrack(playback, emit);
   const jobs = new Jobs(playback, analysis, emit);
   const { threads, sampleRate } = playback;
   /** Holds back events until `ready`, which comes first. */
@@ -38,6 +40,8 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
     else deliver(event);
     if (event.type === 'frame') analysis.followMeters(event.meters);
     if (event.type === 'opened' || event.type === 'status') analysis.followInput();
+    if (event.type === 'opened') second.followTrack();
+    if (event.type === 'effect') second.followSong(event.effect?.outputLufs ?? null);
     if (event.type === 'status')
       jobs.cancel(event.status.input === 'live' ? 'detect' : 'detectLive');
   }
@@ -72,7 +76,10 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
       case 'closeSidechain':
         jobs.cancel('sidechain');
         playback.closeSidechain();
+        second.followTrack();
         return analysis.remeasure();
+      case 'mix':
+        return second.setMix(command.mix);
       case 'open':
         return jobs.open(command);
       case 'detect':
@@ -93,6 +100,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
       closed = true;
       jobs.cancelAll();
       analysis.close();
+      second.close();
       playback.close();
     },
   };
