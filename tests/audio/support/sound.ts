@@ -19,7 +19,13 @@ export const noise = (seconds, rate, seed = 1) =>
 /** A 32-bit float WAV file. */
 export function wav(rate, ...channels) {
   const file = new wavefile.WaveFile();
-  file.fromScratch(channels.length, rate, '32f', channels.length > 1 ? channels : channels[0]);
+  file.fromScratch(channels.length, rate, '32f', []);
+  // wavefile's own packing takes 2 µs a sample, which is seconds for a song.
+  const samples = new Float32Array(channels.length * channels[0].length);
+  channels.forEach((channel, side) => {
+    for (let i = 0; i < channel.length; i++) samples[i * channels.length + side] = channel[i];
+  });
+  file.data.samples = new Uint8Array(samples.buffer);
   return Buffer.from(file.toBuffer());
 }
 
