@@ -1,6 +1,15 @@
 import { defaultDynamics } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
-import { expectSaved, firstBand, firstScale, openBandEditor, openPanel } from '../support/panels';
+import {
+  controlsIn,
+  expectSaved,
+  firstBand,
+  firstScale,
+  openBandEditor,
+  openPanel,
+} from '../support/panels';
+import { demoTimeline, savedTimeline } from '../support/songs';
+import { centre } from '../support/touch';
 
 /** Types each `[label, text, shown]`, and expects the field to show `shown`, or else the text. */
 async function typeAll(panel, entries) {
@@ -44,4 +53,17 @@ test('a typed value is taken exactly, and shown as it is', async ({ app }) => {
 
   await typeAll(await openPanel(app, 'Key'), [['Every B', '33.3%']]);
   expect(firstScale(await app.saved()).noteAmounts[11]).toBe(0.333);
+});
+
+test('a typed Amount and a typed time are exact @tablet', async ({ app, page, player }) => {
+  await player.start({
+    state: stateWith([{ gainDb: 6 }]),
+    ...demoTimeline([{ atSec: 4, slot: 1 }]),
+  });
+  await app.touch.tap(await centre(app.node(0)));
+  const bar = controlsIn(app, page.getByRole('group', { name: 'Selected band' }));
+  await typeAll(bar, [['Amount', '33.3%']]);
+
+  await typeAll(await openPanel(app, 'Key'), [['Time', '0:05.125']]);
+  expect(await savedTimeline(app)).toEqual([{ atSec: 5.125, slot: 1 }]);
 });

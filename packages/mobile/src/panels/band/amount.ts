@@ -8,6 +8,6 @@ export const amountBinding = (indices: readonly number[]): FieldBinding => ({
   field: 'noteAmountPct',
   label: i18next.t('gestures:amount'),
   // Core knows an amount by the band's object, and the heard state copies a soloed band.
-  read: () => Math.round(100 * gainAmount(editedEq(), indices)),
+  read: () => 100 * gainAmount(editedEq(), indices),
   write: (eq, percent) => setGainAmount(eq, indices, percent / 100),
 });

@@ -8,7 +8,12 @@ import { ValueDialog } from '../../components/value-dialog';
 import { playheadSec } from '../../services/audio/frames';
 import { useHeard } from '../../stores/listening/heard-state';
 import { usePlayerStore } from '../../stores/player/player-store';
-import { moveChange, removeChange, setChangeSlot } from '../../stores/song/timeline-actions';
+import {
+  moveChange,
+  removeChange,
+  setChangeSlot,
+  setChangeTime,
+} from '../../stores/song/timeline-actions';
 import { MenuButton } from '../../panels/parts/menu-button';
 import { Picker } from '../../panels/parts/picker';
 import { slotName } from '../../panels/key/slot-name';
@@ -64,7 +69,7 @@ export const TimelineRow = memo(function TimelineRow({ change }: { change: Timel
           unit="clock"
           range={{ min: 0, max: durationSec }}
           value={change.atSec}
-          onChange={(atSec) => moveChange(change.atSec, atSec)}
+          onChange={(atSec) => setChangeTime(change.atSec, atSec)}
           onClose={() => setTyping(false)}
         />
       )}

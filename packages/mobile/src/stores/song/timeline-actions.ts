@@ -25,9 +25,8 @@ export function addChange(slot = heardSlot()) {
 }
 
 /** Returns the change's time afterwards. It stays where it is if another change has that time. */
-export function moveChange(fromSec: number, wantedSec: number): number {
+export function setChangeTime(fromSec: number, atSec: number): number {
   const change = changeAt(fromSec);
-  const atSec = onTrack(wantedSec);
   if (!change || atSec === fromSec) return fromSec;
   if (changeAt(atSec)) {
     notify(i18next.t('player:timeTaken', { time: formatValue(atSec, 'clock') }), 'error');
@@ -36,5 +35,9 @@ export function moveChange(fromSec: number, wantedSec: number): number {
   setTimeline(tidyTimeline([...without(fromSec), { ...change, atSec }]));
   return atSec;
 }
+
+/** For a time that comes from a finger or the playhead, and so needs rounding. */
+export const moveChange = (fromSec: number, nearSec: number) =>
+  setChangeTime(fromSec, onTrack(nearSec));
 
 export const removeChange = (atSec: number) => setTimeline(without(atSec));
