@@ -11,6 +11,8 @@ export interface PlayerParts {
   /** Above the band's bar while `useHasSecondTrack` is true. It fills its box. */
   SecondTrackRow?: ComponentType;
   useHasSecondTrack?: () => boolean;
+  /** In More: choosing and removing the second track. */
+  SecondTrackMenuItems?: ComponentType<{ onClose: () => void }>;
   /** The song's key changes, in Key & Scale. */
   Timeline?: ComponentType;
   /** What a band that is set to Sidechain listens to. */

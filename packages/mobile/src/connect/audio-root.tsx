@@ -6,6 +6,7 @@ import { HostView } from '../services/audio/host-view';
 import { feedMeters } from './meter-feed';
 import { feedPlayer } from './player-feed';
 import { recoverHosts, replaceLostHost } from './recovery';
+import { feedSecondTrack } from './second-track-feed';
 import { feedSpectrum } from './spectrum-feed';
 import { keepAwakeWhileBusy } from './keep-awake';
 import { feedLatency } from './latency-feed';
@@ -22,6 +23,7 @@ export function AudioRoot() {
       ...feedEq(),
       ...feedHarmony(),
       ...feedPlayer(),
+      ...feedSecondTrack(),
       ...followTracks(),
       ...feedLatency(),
       ...feedAnalysis(),

@@ -12,7 +12,9 @@ import meters from './en/meters.json';
 import panels from './en/panels.json';
 import player from './en/player.json';
 import plot from './en/plot.json';
+import second from './en/second.json';
 import seek from './en/seek.json';
+import starts from './en/starts.json';
 
 const en = {
   analysis,
@@ -27,7 +29,9 @@ const en = {
   panels,
   player,
   plot,
+  second,
   seek,
+  starts,
 };
 
 declare module 'i18next' {

@@ -1,3 +1,4 @@
 export * from './analyser';
 export * from './grid';
 export * from './peaks';
+export { smoothSpectrum } from './smooth';

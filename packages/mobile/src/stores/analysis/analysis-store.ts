@@ -8,6 +8,8 @@ interface AnalysisStore {
   summary: SongSummary | null;
   /** Null unless the input is live. Its summary comes after a second of signal. */
   live: { summary: SongSummary | null } | null;
+  /** Null until the second track is analysed. Its summary is null if that failed. */
+  second: { summary: SongSummary | null } | null;
   /** What the heard state does to the input. It changes with every step of a drag. */
   effect: EqEffect | null;
 }
@@ -16,6 +18,7 @@ export const useAnalysisStore = create<AnalysisStore>(() => ({
   status: 'none',
   summary: null,
   live: null,
+  second: null,
   effect: null,
 }));
 

@@ -2,14 +2,15 @@ import {
   activeScale,
   addBand,
   findBand,
-  freeBandIndex,
   freeSpotHz,
   MAX_BANDS,
   removeBands,
   snapHz,
+  updateMaster,
   viewRangeHz,
   type BandPatch,
   type BandType,
+  type MasterSettings,
 } from '@musical-eq/core';
 import i18next from 'i18next';
 import { endDrags } from '../../services/drags';
@@ -18,7 +19,7 @@ import { useGraphStore } from '../view/graph-store';
 import { heardState } from '../listening/heard-state';
 import { setSolo } from '../listening/listening-store';
 import { notify } from '../view/notice-store';
-import { selectBand, selectBands } from '../view/view-store';
+import { selectBands } from '../view/view-store';
 
 function freeSpot() {
   const { snap, viewport } = useGraphStore.getState();
@@ -26,34 +27,33 @@ function freeSpot() {
   return snapHz(freeSpotHz(viewport, state.bands), snap, activeScale(state), viewRangeHz(viewport));
 }
 
-const sayFull = () => notify(i18next.t('maxBands', { count: MAX_BANDS }), 'error');
+export const sayFull = () => notify(i18next.t('maxBands', { count: MAX_BANDS }), 'error');
 
-/** Adds and selects a band, and returns its index. With no room it says so, and returns null. */
-export function createBand(
-  patch: BandPatch & { type?: BandType } = { freqHz: freeSpot() },
-): number | null {
-  endDrags();
-  const index = freeBandIndex(editedEq());
-  if (index === null) {
-    sayFull();
-    return null;
-  }
-  editEq((state) => addBand(state, patch));
-  setSolo([index], false);
-  selectBand(index);
-  return index;
-}
+type NewBand = BandPatch & { type?: BandType };
 
-/** Adds and selects a copy of each band, as one undo step. With no room for all it adds none. */
-export function duplicateBands(indices: readonly number[]) {
+/**
+ * Adds and selects bands as one undo step, with any change to the master, and returns their indices.
+ * With no room for all it says so, and adds none.
+ */
+export function createBands(bands: NewBand[], master: Partial<MasterSettings> = {}): number[] {
   endDrags();
   const before = editedEq();
-  const originals = before.bands.filter(({ index }) => indices.includes(index));
-  if (before.bands.length + originals.length > MAX_BANDS) return sayFull();
-  editEq((eq) => originals.reduce(addBand, eq));
-  const copies = editedEq().bands.flatMap(({ index }) => (findBand(before, index) ? [] : [index]));
-  setSolo(copies, false);
-  selectBands(copies);
+  if (before.bands.length + bands.length > MAX_BANDS) {
+    sayFull();
+    return [];
+  }
+  editEq((eq) => bands.reduce(addBand, updateMaster(eq, master)));
+  const added = editedEq().bands.flatMap(({ index }) => (findBand(before, index) ? [] : [index]));
+  setSolo(added, false);
+  selectBands(added);
+  return added;
+}
+
+export const createBand = (band: NewBand = { freqHz: freeSpot() }): number | null =>
+  createBands([band]).at(0) ?? null;
+
+export function duplicateBands(indices: readonly number[]) {
+  createBands(editedEq().bands.filter(({ index }) => indices.includes(index)));
 }
 
 /** The selection stays on the indices, so that undo brings the bands back selected. */

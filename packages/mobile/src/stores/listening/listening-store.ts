@@ -1,4 +1,9 @@
-import { PLAIN_LISTENING, type Listening, type TimelineChange } from '@musical-eq/core';
+import {
+  PLAIN_LISTENING,
+  type Listening,
+  type TimelineChange,
+  type TrackMix,
+} from '@musical-eq/core';
 import { create } from 'zustand';
 
 /** Ways of listening. None is an undo step, and presets and A/B leave them as they are. */
@@ -6,6 +11,7 @@ interface ListeningStore extends Listening {
   /** A finger is on Bypass, and has switched it. */
   isBypassHeld: boolean;
   delta: boolean;
+  mix: TrackMix;
   /** A slot that is tried in one section of the timeline, until the playhead leaves that. */
   audition: TimelineChange | null;
   /** The pitch classes that are held on the resonator's keyboard. */
@@ -18,6 +24,7 @@ export const useListeningStore = create<ListeningStore>(() => ({
   ...PLAIN_LISTENING,
   isBypassHeld: false,
   delta: false,
+  mix: 'song',
   audition: null,
   heldNotes: null,
   meteredBand: null,

@@ -53,8 +53,8 @@ export function tellIfMixedDown({ file, channels }: Track) {
 }
 
 export function chooseAudioFile(role: TrackRole, open: (file: PickedFile) => Promise<void>) {
-  pickFile((name) => showOpening(role, name)).then(
-    (file) => file && open(file),
+  return pickFile((name) => showOpening(role, name)).then(
+    (file) => void (file && open(file)),
     () => {
       showOpening(role, null);
       notify(i18next.t('player:pickFailed'), 'error');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DialogCard } from '../../../components/dialog-card';
 import { MenuItem } from '../../../components/menu-item';
+import { usePlayerParts } from '../../../components/player-parts';
 import type { IconName } from '../../../components/icon';
 import { createBand, duplicateBands } from '../../../stores/eq/band-actions';
 import { useHeard } from '../../../stores/listening/heard-state';
@@ -69,6 +70,7 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
   const { t } = useTranslation(['bars', 'panels']);
   const navigation = useNavigation();
   const openExport = useOpenExport();
+  const { SecondTrackMenuItems } = usePlayerParts();
   const sides = useSides();
   const selected = useSelectedIndices();
   const canRedo = useHasStep('future');
@@ -96,6 +98,7 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
       {resonates &&
         !shows(layout, 'keyboard') &&
         entry('music', t('panels.keyboard'), () => openPanel('keyboard'))}
+      {SecondTrackMenuItems && <SecondTrackMenuItems onClose={onClose} />}
       {layout.transport && entry('disc', t('player'), () => navigation.navigate('Player'))}
       {layout.transport && !shows(layout, 'export') && entry('share', t('export'), openExport)}
       <MenuItem icon="help-circle" label={t('guide')} onPress={onGuide} />

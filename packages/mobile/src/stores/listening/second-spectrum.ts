@@ -1,0 +1,4 @@
+import { createStore } from 'zustand';
+
+/** The second track's whole spectrum, at the song's loudness. */
+export const secondSpectrum = createStore<number[] | null>(() => null);
