@@ -24,9 +24,17 @@ function probe(state) {
       const input = sine(freqHz, -40, 1);
       return changeDb(input, render(state, [input, scaled(input, -1)])[0]);
     },
-    underKick(freqHz) {
+    inChord(freqHz, notes) {
+      const [input, engine] = [sine(freqHz, -40, 2), sound.engineWith(state)];
+      engine.setHarmony({ timeline: [], chords: [{ atSec: 0, notes }] });
+      return changeDb(input, sound.run(engine, [input])[0]);
+    },
+    under(sidechainHz, freqHz) {
       const input = sine(freqHz, -40, 1);
-      return changeDb(input, sound.run(sound.engineWith(state), [input], [sine(55, -6, 1)])[0]);
+      return changeDb(
+        input,
+        sound.run(sound.engineWith(state), [input], [sine(sidechainHz, -6, 1)])[0],
+      );
     },
     /** What is left of a snare hit for 0.1 s from a time on, against the hit's first 0.1 s. */
     ring(fromSec) {
@@ -48,17 +56,18 @@ const [FLAT, SILENT] = [
 
 /** What each name promises in A minor: a measure, and the range in dB that it must fall in. */
 const CLAIMS = {
+  // Keep tone lowers or raises all notes together, so these claim the distance between two.
   'Key Lift': ({ mid }) => [
-    [mid(a(5)), 3, 5],
-    [mid(bFlat(5)), -5, -3],
+    [mid(a(5)) - mid(bFlat(5)), 7, 9],
+    [mid(a(5)), 1, 3],
   ],
   'Wrong Note Cleaner': ({ mid }) => [
-    [mid(a(4)), ...FLAT],
-    [mid(bFlat(4)), -13, -10],
+    [mid(a(4)) - mid(bFlat(4)), 10, 13],
+    [mid(a(4)), 0, 2.5],
   ],
   'Tuned Bass': ({ mid }) => [
-    [mid(a(1)), 3, 5],
-    [mid(bFlat(1)), -6, -4],
+    [mid(a(1)) - mid(bFlat(1)), 8, 10],
+    [mid(a(1)), 1, 3],
     [mid(bFlat(5)), ...FLAT],
   ],
   'Harmonic Shimmer': ({ mid }) => [
@@ -70,6 +79,19 @@ const CLAIMS = {
     [side(a(5)), 6, 8],
     [side(bFlat(5)), ...FLAT],
     [mid(a(5)), ...FLAT],
+  ],
+  'Chord Lift': ({ mid, inChord }) => [
+    [inChord(bFlat(4), [10, 2, 5]) - inChord(a(4), [10, 2, 5]), 5, 7],
+    [mid(a(4)) - mid(bFlat(4)), 8, 10],
+  ],
+  'Even Bass Line': ({ mid }) => [
+    [mid(a(2), -14), -8.5, -6.5],
+    [mid(a(2)), ...FLAT],
+    [mid(a(5), -14), ...FLAT],
+  ],
+  'Room for a Voice': ({ under }) => [
+    [under(a(4), a(4)), -9.5, -8],
+    [under(a(4), 1.5 * a(4)), ...FLAT],
   ],
   'Vocal Presence': ({ mid }) => [
     [mid(40), -15, -10],
@@ -95,9 +117,9 @@ const CLAIMS = {
     [mid(18), ...SILENT],
     [mid(70), ...FLAT],
   ],
-  'Sidechain Bass Duck': ({ mid, underKick }) => [
-    [underKick(60), -11, -8],
-    [underKick(1000), ...FLAT],
+  'Sidechain Bass Duck': ({ mid, under }) => [
+    [under(55, 60), -11, -8],
+    [under(55, 1000), ...FLAT],
     [mid(60), ...FLAT],
   ],
   'Magic Smile': ({ mid }) => [
@@ -185,7 +207,7 @@ describe.each(eq.FACTORY_PRESETS)('$name', (preset) => {
     expect(Math.abs(rmsDb(output[0]) - rmsDb(loudDemo[0]))).toBeLessThan(6);
   });
 
-  const comb = state.bands.find(({ type }) => eq.isHarmonic(type));
+  const comb = state.bands.find((band) => band.inKeyGainDb > band.outKeyGainDb);
   if (!comb) return;
   it('follows the key', () => {
     const octave = Math.round(4 + Math.log2(comb.freqHz / 440));
