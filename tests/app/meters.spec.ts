@@ -45,8 +45,9 @@ test('the gain-change meter shows reduction at 4:1 and expansion at 1:2', async 
   expect(await filled(page.getByTestId('reduction-bar'))).toBeCloseTo(0, 1);
 });
 
-test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
+test('a sidechain loaded from the Band editor ducks the band, also after a restart @tablet', async ({
   app,
+  page,
   player,
   ear,
 }) => {
@@ -59,6 +60,9 @@ test('a sidechain loaded from the Band editor ducks the band @tablet', async ({
   await ear.expectLevel(-30);
   await player.pick(toneFile('kick.wav', { db: -12 }), 'Load file');
   await expect(editor.root.getByText('kick.wav')).toBeVisible();
+  await ear.expectLevel(-36);
+  await page.reload();
+  await app.button('Play').tap();
   await ear.expectLevel(-36);
 });
 

@@ -101,6 +101,7 @@ test('a node is dragged while Bypass is held', async ({ app, graph }) => {
   await app.touch.hold(500);
   await app.touch.liftLast();
   await expectOn(app.button('Bypass'), true);
+  expect((await app.saved()).bypass).toBe(false);
   await app.touch.up();
   await expectSaved(app, (state) => state, {
     bypass: false,

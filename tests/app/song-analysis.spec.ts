@@ -131,4 +131,12 @@ test('shows the notes heard, and sets the scale that fits them in one tap', asyn
   await expect(key.button('Use the notes heard')).toBeDisabled();
   await expect(chipOf(page)).toContainText('9A · chosen');
   expect(await distanceToSlots()).toBeCloseTo(distance, 0);
+
+  // A section that the user adds has notes of its own: the first chord has no D♯.
+  await player.seek(0.12);
+  await key.button('Add at playhead').tap();
+  await player.seek(0.02);
+  await expect(notes.getByRole('img', { name: /^D♯: [0-2]%/ })).toBeVisible();
+  await key.button('Back to the detected keys').tap();
+  await expect(chipOf(page)).toHaveText('E minor9A · detected');
 });

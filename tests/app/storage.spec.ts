@@ -57,8 +57,11 @@ test('full storage is told, and the save follows when there is room @tablet', as
   await app.button('Add band').tap();
   await expect(page.getByText('Could not save your EQ.')).toBeVisible();
   expect(await bandCount(page)).toBe(1);
+  await expect(page.getByTestId('toast')).toHaveCount(0);
+  await expect(page.getByText('Not saved')).toBeVisible();
   await page.evaluate(() => localStorage.removeItem('filler0'));
   await expect.poll(() => bandCount(page)).toBe(2);
+  await expect(page.getByText('Not saved')).toBeHidden();
 });
 
 for (const version of readdirSync(SAMPLES)) {

@@ -162,6 +162,17 @@ describe('a song of version 2', () => {
     expect([browser.stored(KEY), tab.songHarmony().timeline]).toEqual([null, []]);
   });
 
+  it('with the sound of a song that is already known offers its EQ and keys', async () => {
+    const tab = await createBrowser({ [KEY]: record }).openTab();
+    await tab.openTrack(audioFile('copy.wav', 10, MY_SONG.blob.audioHash));
+    await tab.openTrack(MY_SONG);
+    tab.runAction(tab.offer());
+    expect(tab.heardState()).toMatchObject({
+      ...record.sides.B.eq,
+      scaleSlots: record.song.scaleSlots,
+    });
+  });
+
   it('stays under its old key while the new one can’t be written', async () => {
     const browser = createBrowser({ [KEY]: record });
     browser.isFull = () => true;
@@ -170,6 +181,31 @@ describe('a song of version 2', () => {
     expect(browser.stored(KEY)).toEqual(record);
   });
 });
+
+it('opens what version 3 stored, unchanged', async () => {
+  const v3 = samples('v3');
+  const browser = createBrowser(v3);
+  const tab = await browser.openTab();
+  expect([tab.heardState(), tab.useSettingsStore.getState()]).toEqual([v3.state, v3.settings]);
+  const expectRecord = ({ song, sides }) =>
+    expect([tab.currentSong(), tab.useEqStore.getState()]).toEqual([song, sides]);
+  tab.setLive(true);
+  expectRecord(v3['song.live']);
+  await tab.openTrack(audioFile(MY_SONG.name, MY_SONG.sizeBytes, '5f1c09a7d2e4b836'));
+  expectRecord(v3['song.5f1c09a7d2e4b836']);
+  await settle();
+  expect([...browser.storage.keys()]).toEqual(Object.keys(v3));
+});
+
+it.each(['v1', 'v2', 'v3'])(
+  'plays a `state` of %s that is stored alone, whatever is detected',
+  async (version) => {
+    const { state } = samples(version);
+    const tab = await createBrowser({ state }).openTab();
+    await tab.finishAnalysis([1, 3, 5, 6], { tuningA4Hz: 450 });
+    expect([tab.heardState(), tab.host.harmony.timeline]).toEqual([{ ...state, version: 3 }, []]);
+  },
+);
 
 describe('two tabs on one song', () => {
   async function twoTabs() {

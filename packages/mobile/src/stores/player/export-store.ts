@@ -12,6 +12,7 @@ import { trackName, usePlayerStore } from './player-store';
 import { useAnalysisStore } from '../analysis/analysis-store';
 import { changeListening } from '../listening/listening-store';
 import { useSettingsStore } from '../settings/settings-store';
+import { currentSong } from '../song/song-store';
 import { waitForState } from '../wait-for-state';
 import { notify } from '../view/notice-store';
 
@@ -69,6 +70,7 @@ export async function startExport() {
   if (running) return;
   const { signal } = (running = new AbortController());
   const { file, durationSec, sampleRate, channels } = usePlayerStore.getState().track;
+  const songId = currentSong().id;
   const { letRing } = useExportStore.getState();
   const bits = useSettingsStore.getState().exportBits;
   const options = {
@@ -85,6 +87,7 @@ export async function startExport() {
     if (heardState().bands.some(({ type, enabled }) => enabled && isHarmonic(type))) {
       await waitForState(useAnalysisStore, ({ status }) => status !== 'listening');
     }
+    if (currentSong().id !== songId) throw new Error((failure = 'songChanged'));
     changeListening({ audition: null });
     flushState();
     const result = await runJob('exported', (id) => ({ type: 'export', id, ...options }), {

@@ -2,6 +2,7 @@
 import { sameEq } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
+import type { FileIdentity } from '../../services/files/types';
 import { loadDetected } from '../analysis/detected-store';
 import { loadEq } from '../eq/eq-actions';
 import { heardSide, sideOf, useEqStore, type Side } from '../eq/eq-store';
@@ -21,6 +22,7 @@ import {
 import { recordOf, type SongRecord } from '../stored/song-record';
 import { notify, withdrawActions } from '../view/notice-store';
 import { DEFAULT_SCALE, keyOf } from './key-choices';
+import { editSong } from './song-actions';
 import { songHarmony } from './song-harmony';
 import { currentSong, LIVE_ID, newSong, useSongStore, type Song } from './song-store';
 
@@ -61,8 +63,12 @@ export function rememberOpenSong(openedAt = loadedRecord(currentSong().id)?.open
 
 /** Reads all that `openSong` needs from storage and the cache. */
 export async function prepareSong({ id, file }: SongIdentity) {
-  const [own] = await Promise.all([loadRecord(id, file?.name), loadDetected(id)]);
-  const record = own ?? (file && (await loadRecord(v2IdOf(file), file.name)));
+  const [own, old] = await Promise.all([
+    loadRecord(id, file?.name),
+    file && loadRecord(v2IdOf(file), file.name),
+    loadDetected(id),
+  ]);
+  const record = own ?? old;
   if (record?.song.secondTrack) await loadDetected(record.song.secondTrack.audioHash);
   if (record || !file || (await hasRoomForRecord())) unrecorded.delete(id);
   else if (isRecorded(id)) unrecorded.set(id, null);
@@ -104,9 +110,24 @@ async function offerNamesakeEq(id: string, name: string) {
   offerEq(sideOf(sides), t('player:songs.newBounce', { name }), t('player:songs.useEarlierEq'));
 }
 
+/** Earlier releases kept a record for each name of one sound. Those not adopted are offered. */
+function offerV2Record(file: FileIdentity) {
+  const { song, sides } = loadedRecord(v2IdOf(file)) ?? {};
+  if (!song) return;
+  function run({ slots, activeSlot, timeline, loopRegion }: Song) {
+    editSong({ slots, activeSlot, timeline, loopRegion });
+    if (sides) loadEq(sideOf(sides));
+  }
+  notify(i18next.t('analysis:sameSound.text', { name: file.name }), 'info', {
+    label: i18next.t('analysis:sameSound.use'),
+    run: () => run(song),
+  });
+}
+
 /** A known song comes back as it was left. A new one starts with the EQ, key and Loop of now. */
 export function openSong({ id, file }: SongIdentity) {
   const { t } = i18next;
+  const hadRecord = loadedRecord(id) !== null;
   if (id !== currentSong().id) {
     rememberOpenSong();
     const previous = heardSide();
@@ -122,6 +143,7 @@ export function openSong({ id, file }: SongIdentity) {
     );
     if (!known && file) void offerNamesakeEq(id, file.name);
   }
+  if (hadRecord && file) offerV2Record(file);
   if (!dequal(file, currentSong().file)) useSongStore.setState({ file });
   rememberOpenSong(Date.now());
   if (!isRecorded(id)) notify(t('player:songs.full', { name: file?.name }), 'error');

@@ -3,7 +3,7 @@
 import i18next from 'i18next';
 import { isConnected, send } from '../../services/audio/link';
 import type { PickedFile } from '../../services/files';
-import { hostReady } from '../player/host-store';
+import { hostReady, useHostStore } from '../player/host-store';
 import { chooseAudioFile, openInHost, tellIfMixedDown } from '../player/open-in-host';
 import { showOpening, trackOpened, usePlayerStore } from '../player/player-store';
 import { notify } from '../view/notice-store';
@@ -93,5 +93,6 @@ export function useMissingSecondTrack(): string | undefined {
   const isAtHand = usePlayerStore(({ secondTrack, opening }) =>
     Boolean(secondTrack ?? opening.sidechain),
   );
-  return isAtHand ? undefined : name;
+  const hasLooked = useHostStore(({ phase }) => phase === 'ready');
+  return hasLooked && !isAtHand ? name : undefined;
 }

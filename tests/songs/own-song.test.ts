@@ -1,0 +1,146 @@
+// A song is known by its sound, and keeps all that is its own.
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import * as core from '../../packages/core/src';
+import { audioFile, createBrowser, settle } from './browser';
+
+vi.useFakeTimers();
+afterEach(() => vi.clearAllTimers());
+
+const [SONG, KICK] = [audioFile('song.wav'), audioFile('kick.wav')];
+const [D, E, G] = [2, 4, 7];
+const CHORDS = [0, 4, 8, 12].map((atSec, root) => ({ atSec, notes: [root] }));
+
+const addBand = (tab, freqHz) => tab.editEq((eq) => core.addBand(eq, { freqHz }));
+const heard = (tab) => [tab.heardState().bands.map(({ freqHz }) => freqHz), tab.heardScale().root];
+const chords = (tab) =>
+  tab.host.harmony.chords.map(({ atSec, notes }) => `${atSec}:${notes}`).join(' ');
+
+/** A song with one band, found to be in D major. */
+async function openSong() {
+  const browser = createBrowser();
+  const tab = await browser.openTab();
+  await tab.openTrack(SONG);
+  await tab.finishAnalysis([D], { chords: CHORDS });
+  addBand(tab, 100);
+  await settle();
+  const restart = () =>
+    settle()
+      .then(tab.close)
+      .then(() => browser.openTab());
+  return { browser, tab, restart };
+}
+
+it('a renamed and retagged file is the same song, and is listed by its new name', async () => {
+  const { browser, tab, restart } = await openSong();
+  await tab.openTrack(null);
+  await tab.openTrack(audioFile('final.wav', 99, SONG.blob.audioHash));
+  const next = await restart();
+  expect([heard(next), next.currentSong().file.name, browser.copies.size]).toEqual([
+    [[100], D],
+    'final.wav',
+    1,
+  ]);
+});
+
+it('a new bounce of the same name and size is analysed afresh, and offers the old one’s EQ', async () => {
+  const { browser, tab } = await openSong();
+  tab.chooseKey(0, (keys) => core.setRoot(keys, E));
+  await tab.openTrack(null);
+  await tab.openTrack(audioFile(SONG.name, SONG.sizeBytes, 'new bounce'));
+  await tab.finishAnalysis([G]);
+  await settle();
+  expect(heard(tab)).toEqual([[], G]);
+  tab.runAction(tab.offer());
+  expect(heard(tab)).toEqual([[100], G]);
+  await tab.openRecent(browser.stored('song.#song.wav').song.file);
+  expect([tab.host.main, heard(tab)]).toEqual(['#song.wav', [[100], E]]);
+});
+
+it('the analysis is there at the next start, and takes no room in storage', async () => {
+  const { browser, tab, restart } = await openSong();
+  const record = browser.storage.get('song.#song.wav');
+  const keys = [...browser.storage.keys()];
+  await tab.finishAnalysis([G], { chords: CHORDS.slice(0, 2) });
+  const next = await restart();
+  expect([heard(next), chords(next)]).toEqual([[[100], G], '0:0 4:1']);
+  expect([browser.storage.get('song.#song.wav'), [...browser.storage.keys()]]).toEqual([
+    record,
+    keys,
+  ]);
+});
+
+it('live input keeps an EQ and a key of its own, and a restart opens the song', async () => {
+  const { browser, tab, restart } = await openSong();
+  tab.setLive(true);
+  addBand(tab, 200);
+  tab.chooseKey(0, (keys) => core.setRoot(keys, G));
+  await settle();
+  expect([browser.stored('state'), chords(tab)]).toEqual([tab.heardState(), '']);
+  const next = await restart();
+  expect(heard(next)).toEqual([[100], D]);
+  next.setLive(true);
+  expect(heard(next)).toEqual([[100, 200], G]);
+});
+
+it('Loop and the bit depth are remembered, and a held Bypass is not', async () => {
+  const { tab, restart } = await openSong();
+  tab.setLoop(false);
+  tab.changeSettings({ exportBits: 16 });
+  tab.changeListening({ bypass: true, isBypassHeld: true });
+  const next = await restart();
+  const { exportBits } = next.useSettingsStore.getState();
+  expect([next.host.loop[0], exportBits, next.heardState().bypass]).toEqual([false, 16, false]);
+});
+
+describe('the second track', () => {
+  it('goes and comes with its song, and is back after a restart', async () => {
+    const { tab, restart } = await openSong();
+    await tab.openSecondTrack(KICK);
+    await tab.openTrack(audioFile('other.wav'));
+    expect(tab.host.sidechain).toBeNull();
+    await tab.openTrack(SONG);
+    expect((await restart()).host.sidechain).toBe('#kick.wav');
+  });
+
+  it('asks for its file when its copy is gone, and stays the song’s', async () => {
+    const { browser, tab, restart } = await openSong();
+    await tab.openSecondTrack(KICK);
+    await settle();
+    browser.copies.delete([...browser.copies.keys()].find((address) => address.includes('kick')));
+    const next = await restart();
+    expect(next.offer().text).toMatch(/“kick.wav”, needs its file/);
+    expect(next.currentSong().secondTrack.name).toBe(KICK.name);
+  });
+});
+
+describe('chosen chords', () => {
+  it('hide the detected ones in their span, outlast a new analysis, and can be dropped', async () => {
+    const { tab } = await openSong();
+    tab.chooseChords([{ fromSec: 2, toSec: 9, notes: [9] }]);
+    tab.chooseChords([{ fromSec: 5, toSec: 6, notes: [] }]);
+    expect(chords(tab)).toBe('0:0 2:9 5: 6:9 9:2 12:3');
+    await tab.finishAnalysis([D], { chords: [{ atSec: 3, notes: [7] }] });
+    expect(chords(tab)).toBe('2:9 5: 6:9 9:7');
+    tab.dropChordChoices({ fromSec: 0, toSec: 7 });
+    expect(chords(tab)).toBe('3:7 7:9 9:7');
+  });
+
+  it('reach the graph as they pass, with no new state and no save', async () => {
+    const { browser, tab } = await openSong();
+    const state = tab.heardState();
+    browser.writes.length = 0;
+    tab.seekTo(9);
+    await settle();
+    expect([tab.soundingScale().chord, browser.writes]).toEqual([[2], []]);
+    expect(tab.heardState()).toBe(state);
+  });
+
+  it('are not sent again for an edit of a band or a note', async () => {
+    const { tab } = await openSong();
+    tab.chooseChords([{ fromSec: 2, toSec: 9, notes: [9] }]);
+    const { harmony } = tab.host;
+    addBand(tab, 200);
+    tab.editKeys(0, (keys) => core.setNoteAmount(keys, 1, 0));
+    expect(tab.host.harmony).toBe(harmony);
+  });
+});
