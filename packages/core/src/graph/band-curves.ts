@@ -1,5 +1,5 @@
-import { bandCurveDb, writeWeights, noteGainDb } from '../dsp';
-import { isHarmonic } from '../state/band-traits';
+import { bandCurveDb, noteGainDb, toneFloorDb, writeWeights, type ChangeDb } from '../dsp';
+import { isHarmonic, movesEachNote } from '../state/band-traits';
 import type { Band, Scale } from '../state/types';
 import type { Samples } from './sampling';
 
@@ -9,6 +9,8 @@ export interface CurveContext {
   samples: Samples;
   /** How far its dynamics have moved each band, by index. A band with no entry is at rest. */
   gainChangeDb?: ArrayLike<number>;
+  /** The same for each note, of the bands with Each note. */
+  noteChangesDb?: Partial<Record<number, number[]>>;
   /** The pitch classes that resonators follow in place of the scale, while the keyboard is played. */
   heldNotes?: readonly number[] | null;
 }
@@ -16,10 +18,12 @@ export interface CurveContext {
 /** A smaller move would not show, and would cost a new curve. */
 const CHANGE_STEP_DB = 0.05;
 
-const changeDbOf = (band: Band, { gainChangeDb }: CurveContext): number =>
-  gainChangeDb?.[band.index] && band.dynamics?.enabled
-    ? Math.round(gainChangeDb[band.index] / CHANGE_STEP_DB) * CHANGE_STEP_DB
-    : 0;
+function changeDbOf(band: Band, { gainChangeDb, noteChangesDb }: CurveContext): ChangeDb {
+  if (!band.dynamics?.enabled) return 0;
+  const ofNotes = noteChangesDb?.[band.index];
+  if (ofNotes && movesEachNote(band)) return ofNotes;
+  return Math.round((gainChangeDb?.[band.index] ?? 0) / CHANGE_STEP_DB) * CHANGE_STEP_DB;
+}
 
 const heldNotesOf = (band: Band, { heldNotes }: CurveContext) =>
   (band.type === 'harmonicResonator' && heldNotes) || null;
@@ -29,15 +33,21 @@ function asPlayed(band: Band, context: CurveContext): [Band, Scale] {
   const held = heldNotesOf(band, context);
   if (!held) return [band, context.scale];
   const notes = context.scale.notes.map((_, note) => held.length === 0 || held.includes(note));
+  const inKeyGainDb = held.length === 0 ? band.outKeyGainDb : band.inKeyGainDb;
   return [
-    held.length === 0 ? { ...band, inKeyGainDb: band.outKeyGainDb } : band,
-    { ...context.scale, notes, noteAmounts: undefined },
+    { ...band, inKeyGainDb, keepTone: false },
+    { ...context.scale, notes, noteAmounts: undefined, chord: undefined },
   ];
 }
 
 /** Keeps each band's last result, at rest and as its dynamics move it. Bands never change in place. */
-function cached<T>(compute: (band: Band, context: CurveContext, changeDb: number) => T) {
-  type Entry = { scale: Scale | null; held: CurveContext['heldNotes']; changeDb: number; value: T };
+function cached<T>(compute: (band: Band, context: CurveContext, changeDb: ChangeDb) => T) {
+  type Entry = {
+    scale: Scale | null;
+    held: CurveContext['heldNotes'];
+    changeDb: ChangeDb;
+    value: T;
+  };
   const bySamples = new WeakMap<Samples, WeakMap<Band, Entry[]>>();
   return (band: Band, context: CurveContext): T => {
     let byBand = bySamples.get(context.samples);
@@ -80,11 +90,23 @@ export const tipsOf = cached((band, context, changeDb) => {
   return { tipsHz, changeDb };
 });
 
-/** The lines that a harmonic band's notes reach at an amount of 100%, at the samples. */
+const restingFloorOf = cached((band, context) =>
+  toneFloorDb(...asPlayed(band, context), context.samples.grid),
+);
+
+/** Keep tone's smooth gain under a harmonic band's teeth, at the samples. Dynamics don't move it. */
+export const floorOf = (band: Band, { scale, samples, heldNotes }: CurveContext): Float64Array =>
+  restingFloorOf(band, { scale, samples, heldNotes });
+
+/**
+ * How far from its floor a harmonic band's notes reach at an amount of 100%, at the samples. With
+ * Each note the lines stay, and show where the teeth have moved from.
+ */
 export const envelopesOf = cached((band, { samples }, changeDb) => {
   const inKey = new Float64Array(samples.octaves.length);
   const outOfKey = new Float64Array(inKey.length);
-  const [inKeyDb, outOfKeyDb] = [band.inKeyGainDb + changeDb, band.outKeyGainDb];
+  const sharedDb = typeof changeDb === 'number' ? changeDb : 0;
+  const [inKeyDb, outOfKeyDb] = [band.inKeyGainDb + sharedDb, band.outKeyGainDb];
   writeWeights(inKey, band, samples.grid.freqsHz);
   for (let i = 0; i < inKey.length; i++) {
     outOfKey[i] = inKey[i] * outOfKeyDb;
@@ -93,7 +115,7 @@ export const envelopesOf = cached((band, { samples }, changeDb) => {
   return { inKey, outOfKey };
 });
 
-/** A harmonic band's gain at each of the samples' notes. */
+/** A harmonic band's gain at each of the samples' notes, with its floor. */
 export const noteGainsOf = cached((band, context, changeDb) => {
   const [played, scale] = asPlayed(band, context);
   return Float64Array.from(context.samples.notes, ({ midi }) =>

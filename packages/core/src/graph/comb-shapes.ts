@@ -12,17 +12,25 @@ export interface ByKey {
 export const keySide = (midi: number, scale: Scale): keyof ByKey =>
   scale.notes[pitchClassOf(midi)] ? 'inKey' : 'outOfKey';
 
-/** What the harmonic bands add at a note, on top of the plain ones. */
+/** The teeth of a curve. Where a band follows a chord, `inKey` has the chord's notes. */
+export interface TeethPaths extends ByKey {
+  /** The key's other notes, under a chord that is followed. */
+  offChord: string;
+}
+
+export const NO_TEETH: TeethPaths = { inKey: '', offChord: '', outOfKey: '' };
+
+/** What the harmonic bands add at a note, on top of the plain bands and their own floors. */
 export interface Stem {
-  midi: number;
+  kind: keyof TeethPaths;
   octave: number;
   baseDb: number;
   gainDb: number;
 }
 
 /** A stem's share of its key's width. In-key stems are wider, so colour is not the only sign. */
-const STEM_SHARE = { inKey: 0.5, outOfKey: 0.34 };
-const WIDEST_STEM = { inKey: 4, outOfKey: 2.5 };
+const STEM_SHARE = { inKey: 0.5, offChord: 0.42, outOfKey: 0.34 };
+const WIDEST_STEM = { inKey: 4, offChord: 3, outOfKey: 2.5 };
 
 /** A stem that is shorter than this many decibels is left out. */
 export const shortestStemDb = (plot: Plot): number => 1.2 / pointsPerDb(plot);
@@ -30,23 +38,21 @@ export const shortestStemDb = (plot: Plot): number => 1.2 / pointsPerDb(plot);
 /** A bar for each note. Where mid and side both have one, `half` sets them left (−1) and right (1). */
 export function stemPaths(
   stems: Stem[],
-  scale: Scale,
   plot: Plot,
   half: (note: number) => -1 | 0 | 1,
-): ByKey {
-  const paths = { inKey: '', outOfKey: '' };
+): TeethPaths {
+  const paths = { ...NO_TEETH };
   const [perOctave, key] = [pointsPerOctave(plot), keyWidth(plot)];
   const [perDb, shortestDb] = [pointsPerDb(plot), shortestStemDb(plot)];
   for (let note = 0; note < stems.length; note++) {
-    const { midi, octave, baseDb, gainDb } = stems[note];
+    const { kind, octave, baseDb, gainDb } = stems[note];
     const x = (octave - plot.viewport.start) * perOctave;
     if (Math.abs(gainDb) < shortestDb || x < -key || x > plot.width + key) continue;
-    const side = keySide(midi, scale);
     const shift = half(note);
-    const width = Math.min(key * STEM_SHARE[side], WIDEST_STEM[side]) * (shift ? 0.7 : 1);
+    const width = Math.min(key * STEM_SHARE[kind], WIDEST_STEM[kind]) * (shift ? 0.7 : 1);
     const from = (plot.height / 2 - baseDb * perDb) * PATH_UNITS;
     const left = (x + (width * (1.3 * shift - 1)) / 2) * PATH_UNITS;
-    paths[side] += barPath(left, width * PATH_UNITS, from, from - gainDb * perDb * PATH_UNITS);
+    paths[kind] += barPath(left, width * PATH_UNITS, from, from - gainDb * perDb * PATH_UNITS);
   }
   return paths;
 }
@@ -62,19 +68,18 @@ export function toothPaths(
   curve: Polyline,
   base: Polyline,
   stems: Stem[],
-  scale: Scale,
   plot: Plot,
-): ByKey & { line: string } {
-  const paths = { inKey: '', outOfKey: '', line: 'M' + pointAt(curve, 0) };
+): TeethPaths & { line: string } {
+  const paths = { ...NO_TEETH, line: 'M' + pointAt(curve, 0) };
   const key = keyWidth(plot) * PATH_UNITS;
   const firstX = (stems[0].octave - plot.viewport.start) * 12 * key;
-  const sides = stems.map(({ midi }) => keySide(midi, scale));
+  const kinds = stems.map(({ kind }) => kind);
   const gainsDb = stems.map(({ gainDb }) => gainDb);
   const last = stems.length - 1;
   const { xs, ys } = curve;
   const baseYs = base.ys;
   let from = 0;
-  let side: keyof ByKey | null = null;
+  let kind: keyof TeethPaths | null = null;
   for (let i = 0, end = xs.length - 1; i <= end; i++) {
     const position = (xs[i] - firstX) / key;
     let note = position < 0 ? 0 : position > last ? last : (position + 0.5) | 0;
@@ -83,16 +88,16 @@ export function toothPaths(
       const neighbour = position < note ? note - 1 : note + 1;
       if (rise * gainsDb[neighbour] > 0) note = neighbour;
     }
-    if (sides[note] === side && i < end) continue;
-    if (side) {
+    if (kinds[note] === kind && i < end) continue;
+    if (kind) {
       const edge = lineThrough(curve, from, i);
       let foot = '';
       for (let at = i; at > from; at -= BASE_STRIDE) foot += 'L' + pointAt(base, at);
       paths.line += edge;
-      paths[side] += `M${pointAt(curve, from)}${edge}${foot}L${pointAt(base, from)}Z`;
+      paths[kind] += `M${pointAt(curve, from)}${edge}${foot}L${pointAt(base, from)}Z`;
     }
     from = i;
-    side = sides[note];
+    kind = kinds[note];
   }
   return paths;
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { responseDb } from '../dsp';
+import { LOWEST_MIDI, responseDb } from '../dsp';
 import { buildScale, midiToHz } from '../music';
-import { defaultDynamics } from '../state';
+import { defaultDynamics, withChord } from '../state';
 import { anyScale, anyShape, stateWith } from '../testing/states';
 import { barsOf, levelsAt, pointsOf } from './testing/read-paths';
 import * as graph from '.';
@@ -26,7 +26,9 @@ function draw(state, options = {}, drawer = graph.createCurveDrawer()) {
   };
 }
 
-const stemsOf = ({ inKey, outOfKey }, plot) => barsOf(inKey + outOfKey, plot);
+const stemsOf = ({ inKey, offChord, outOfKey }, plot) => barsOf(inKey + offChord + outOfKey, plot);
+const stemAt = (path, midi, plot) =>
+  barsOf(path, plot).find(({ x }) => Math.abs(x - graph.xOfHz(plot, midiToHz(midi, 440))) < 0.3);
 const peakOf = (path, plot) => Math.max(...pointsOf(path, plot).map(({ db }) => db));
 
 const anyView = fc
@@ -34,16 +36,26 @@ const anyView = fc
   .map(([octave, span, more]) => graph.viewAround(octave / 10, 0.5, span / 10 + (more % 2) * more));
 
 it('draws the true level at every note, as a stem or as the curve, for any bands and view', () => {
-  const shapes = fc.array(anyShape, { minLength: 1, maxLength: 3 });
+  const switches = fc.record({
+    follows: fc.constantFrom('key', 'chords'),
+    offChordGainDb: fc.integer({ min: -12, max: 12 }),
+    keepTone: fc.boolean(),
+  });
+  const anyChord = fc.uniqueArray(fc.nat(11), { maxLength: 4 });
+  const anyBand = fc.tuple(anyShape, switches).map(([shape, more]) => ({ ...shape, ...more }));
+  const shapes = fc.array(anyBand, { minLength: 1, maxLength: 3 });
   fc.assert(
-    fc.property(shapes, anyScale, anyView, (bands, scale, viewport) => {
+    fc.property(shapes, anyScale, anyChord, anyView, (bands, scale, chord, viewport) => {
       const state = stateWith(bands, scale);
-      const { mid, plot } = draw(state, { viewport });
+      const { mid, plot } = draw(state, {
+        viewport,
+        scale: withChord(state.scaleSlots[0].scale, chord),
+      });
       const points = pointsOf(mid.line, plot);
       const stems = graph.drawsStems(plot) ? stemsOf(mid, plot) : [];
       const marks = graph.noteMarks(plot, scale).filter(({ x }) => x >= 0 && x <= plot.width);
       const freqsHz = marks.map(({ midi }) => midiToHz(midi, scale.tuningA4Hz));
-      responseDb(state, RATE, freqsHz, 'mid').forEach((db, i) => {
+      responseDb(state, RATE, freqsHz, 'mid', chord).forEach((db, i) => {
         const stem = stems.find(({ x }) => Math.abs(x - marks[i].x) < 0.3);
         const { lowest, highest } = levelsAt(points, marks[i].x);
         const gapDb = stem ? Math.abs(stem.tipDb - db) : Math.max(lowest - db, db - highest);
@@ -64,6 +76,46 @@ it('stands stems on the line of the other bands, wide in key and narrow outside 
   expect(e.width).toBeGreaterThan(1.3 * eFlat.width);
   expect(peakOf(mid.inKeyEnvelope, plot)).toBeCloseTo(14, 1);
   expect(levelsAt(pointsOf(mid.line, plot), e.x).highest).toBeCloseTo(5, 1);
+});
+
+it('draws a chord’s notes tallest, also one outside the key, and leaves a band that follows the key alone', () => {
+  const chords = { ...COMB, q: 2, follows: 'chords', offChordGainDb: 3 };
+  const state = stateWith([chords, { ...COMB, q: 2, freqHz: 65 }]);
+  const drawer = graph.createCurveDrawer();
+  const under = (chord) =>
+    draw(state, { scale: withChord(state.scaleSlots[0].scale, chord) }, drawer);
+  const kindsOf = ({ mid, plot }, ...midis) =>
+    midis.map((midi) =>
+      ['inKey', 'offChord', 'outOfKey'].find((kind) => stemAt(mid[kind], midi, plot)),
+    );
+  const [D2, D5, E_FLAT5, E5] = [38, 74, 75, 76];
+  const cMinor = under([0, 3, 7]);
+  expect(kindsOf(cMinor, D2, D5, E_FLAT5, E5)).toEqual(['inKey', 'offChord', 'inKey', 'offChord']);
+  expect(stemAt(cMinor.mid.inKey, E_FLAT5, cMinor.plot).tipDb).toBeCloseTo(9, 0);
+  expect(kindsOf(under([0, 4, 7]), E_FLAT5, E5)).toEqual(['outOfKey', 'inKey']);
+});
+
+it('stands the teeth on Keep tone’s floor, at their own length', () => {
+  const { mid, plot } = draw(stateWith([{ ...COMB, keepTone: true }]));
+  const { x, footDb, tipDb } = stemAt(mid.inKey, 76, plot);
+  expect(footDb).toBeLessThan(-3);
+  expect(tipDb - footDb).toBeCloseTo(9, 1);
+  expect(levelsAt(pointsOf(mid.line, plot), x).highest).toBeCloseTo(footDb, 1);
+  expect(levelsAt(pointsOf(mid.inKeyEnvelope, plot), x).highest).toBeCloseTo(tipDb, 1);
+});
+
+it('moves one tooth alone with Each note, zoomed too, and reports how far the drawing reaches', () => {
+  const state = stateWith([{ ...COMB, dynamics: { ...defaultDynamics(), eachNote: true } }]);
+  const changes = Array.from({ length: 120 }, (_, note) => (note + LOWEST_MIDI === 76 ? -20 : 0));
+  for (const viewport of [graph.FULL_VIEW, ZOOMED]) {
+    const moved = { viewport, gainChangeDb: [-20], noteChangesDb: { 0: changes } };
+    const { mid, plot, heights } = draw(state, moved);
+    const tipDb = (midi) =>
+      stemAt(mid.inKey, midi, plot)?.tipDb ??
+      levelsAt(pointsOf(mid.line, plot), graph.xOfHz(plot, midiToHz(midi, 440))).lowest;
+    expect([74, 76, 77].map(tipDb).map(Math.round)).toEqual([9, -11, 9]);
+    expect(Math.max(...heights())).toBeCloseTo(graph.yOfDb(plot, -11), -1.5);
+  }
 });
 
 it('fills each tooth of a zoomed comb in the colour of its note', () => {

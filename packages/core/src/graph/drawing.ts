@@ -1,10 +1,18 @@
-import { isHarmonic } from '../state/band-traits';
+import { pitchClassOf } from '../music/pitch';
+import { followsChords, isHarmonic, noteGainField } from '../state/band-traits';
 import type { Band } from '../state/types';
-import { curveOf, envelopesOf, noteGainsOf, type CurveContext } from './band-curves';
-import { shortestStemDb, stemPaths, toothPaths, type ByKey, type Stem } from './comb-shapes';
+import { curveOf, envelopesOf, floorOf, noteGainsOf, type CurveContext } from './band-curves';
+import {
+  NO_TEETH,
+  shortestStemDb,
+  stemPaths,
+  toothPaths,
+  type Stem,
+  type TeethPaths,
+} from './comb-shapes';
 import { createCurveSum, createRunningSum } from './curve-sum';
-import { areaBetween, linePath, project, stretchApart, type Polyline } from './paths';
-import { keyWidth, type Plot } from './plot';
+import { areaBetween, linePath, PATH_UNITS, project, stretchApart, type Polyline } from './paths';
+import { keyWidth, yOfDb, type Plot } from './plot';
 import { combSamples, smoothSamples, type SamplingNeeds } from './sampling';
 import { MIN_KEY_WIDTH, type Viewport } from './viewport';
 
@@ -17,8 +25,8 @@ export interface CurveScene extends Omit<CurveContext, 'samples'> {
 }
 
 /** A path is empty when there is nothing to show. */
-export interface ChannelDrawing extends ByKey {
-  /** The true response. Where harmonic bands are drawn as stems, that of the other bands. */
+export interface ChannelDrawing extends TeethPaths {
+  /** The true response. Where harmonic bands are drawn as stems, the line that those stand on. */
   line: string;
   inKeyEnvelope: string;
   outOfKeyEnvelope: string;
@@ -28,9 +36,10 @@ export interface CurveDrawing {
   /** The mid channel, which is the whole response unless `side` has paths too. */
   mid: ChannelDrawing;
   side: ChannelDrawing;
+  /** Heights on the plot, in points, among which are the highest and the lowest of the paths. */
+  heights(): number[];
 }
 
-const NO_TEETH = { inKey: '', outOfKey: '' };
 const NOTHING = { ...NO_TEETH, line: '', inKeyEnvelope: '', outOfKeyEnvelope: '' };
 /** Side stems that end this near the mid's are left to those. */
 const SAME_DB = 0.3;
@@ -57,22 +66,63 @@ function apart(line: Polyline, base: Polyline): string {
   return stretch ? linePath(line, ...stretch) : '';
 }
 
-/** Gives a function that draws a channel's bands. It leaves the stems as numbers. */
+const KINDS = {
+  inKeyGainDb: 'inKey',
+  offChordGainDb: 'offChord',
+  outKeyGainDb: 'outOfKey',
+} as const;
+
+/** What each note's tooth is drawn as. Where bands disagree, the one that reaches furthest decides. */
+function toothKinds(combs: Band[], scene: SampledScene): Stem['kind'][] {
+  const { scale, samples } = scene;
+  const agree = combs.every((band) => followsChords(band) === followsChords(combs[0]));
+  const envelopes = agree ? [] : combs.map((band) => envelopesOf(band, { scale, samples }));
+  return samples.notes.map(({ midi, sample }) => {
+    let [leader, mostDb] = [0, 0];
+    for (let i = 0; i < envelopes.length; i++) {
+      const reachDb = Math.abs(envelopes[i].inKey[sample] - envelopes[i].outOfKey[sample]);
+      if (reachDb > mostDb) [leader, mostDb] = [i, reachDb];
+    }
+    return KINDS[noteGainField(combs[leader], scale, pitchClassOf(midi))];
+  });
+}
+
+interface ChannelShapes {
+  paths: ChannelDrawing;
+  /** Left as numbers, since mid and side share the room for them. */
+  stems: Stem[];
+  lines: Polyline[];
+}
+
+const NO_SHAPES: ChannelShapes = { paths: NOTHING, stems: [], lines: [] };
+
+/** Gives a function that sums what teeth stand on: the plain bands, and Keep tone's floors. */
+function createBaseSum() {
+  const [sumPlain, sumFloors] = [createCurveSum(), createRunningSum()];
+  return (plainBands: Band[], combs: Band[], scene: SampledScene) => {
+    const plain = sumPlain(plainBands, scene, scene.plot);
+    const floors = combs.filter((band) => band.keepTone).map((band) => floorOf(band, scene));
+    const floorDb = floors.length > 0 ? sumFloors(floors, plain.db.length) : null;
+    return { plain, floors, floorDb, line: floorDb ? plain.raised(floorDb) : plain.line };
+  };
+}
+
+/** Gives a function that draws a channel's bands. */
 function createChannelDrawer() {
-  const [sumPlain, sumPlainFinely] = [createCurveSum(), createCurveSum()];
+  const [sumBase, sumBaseFinely] = [createBaseSum(), createBaseSum()];
   const [sumCombs, sumNotes, sumInKey, sumOutOfKey] = Array.from({ length: 4 }, createRunningSum);
 
-  return (bands: Band[], scene: SampledScene): { paths: ChannelDrawing; stems: Stem[] } => {
+  return (bands: Band[], scene: SampledScene): ChannelShapes => {
     const { plot, scale, samples } = scene;
     const plainBands = bands.filter(({ type }) => !isHarmonic(type));
-    const plain = sumPlain(plainBands, scene, plot);
-    const base = plain.line;
-    const combs = scale.notes.includes(true) ? bands.filter(({ type }) => isHarmonic(type)) : [];
-    if (combs.length === 0 || samples.notes.length === 0)
-      return { paths: { ...NOTHING, line: plain.path() }, stems: [] };
+    const hasNotes = scale.notes.includes(true) && samples.notes.length > 0;
+    const combs = hasNotes ? bands.filter(({ type }) => isHarmonic(type)) : [];
+    const { plain, floors, floorDb, line: base } = sumBase(plainBands, combs, scene);
+    if (combs.length === 0)
+      return { paths: { ...NOTHING, line: plain.path() }, stems: [], lines: [base] };
 
     const onBase = (sum: typeof sumCombs, of: (band: Band) => Float64Array) =>
-      plain.raised(sum(combs.map(of), plain.db.length));
+      plain.raised(sum([...floors, ...combs.map(of)], plain.db.length));
     const inKey = onBase(sumInKey, (band) => envelopesOf(band, scene).inKey);
     const outOfKey = onBase(sumOutOfKey, (band) => envelopesOf(band, scene).outOfKey);
     const envelopes = {
@@ -81,23 +131,33 @@ function createChannelDrawer() {
     };
     const noteGains = combs.map((band) => noteGainsOf(band, scene));
     const gainsDb = sumNotes(noteGains, samples.notes.length);
-    const stems = samples.notes.map(({ midi, sample }, note) => ({
-      midi,
+    const kinds = toothKinds(combs, scene);
+    const stems = samples.notes.map(({ sample }, note) => ({
+      kind: kinds[note],
       octave: samples.octaves[sample],
-      baseDb: plain.db[sample],
-      gainDb: gainsDb[note],
+      baseDb: plain.db[sample] + (floorDb?.[sample] ?? 0),
+      gainDb: gainsDb[note] - (floorDb?.[sample] ?? 0),
     }));
-    if (drawsStems(plot))
-      return { paths: { ...NO_TEETH, ...envelopes, line: plain.path() }, stems };
+    const lines = [base, inKey, outOfKey];
+    if (drawsStems(plot)) {
+      const line = floorDb ? linePath(base) : plain.path();
+      return { paths: { ...NO_TEETH, ...envelopes, line }, stems, lines };
+    }
 
     const fine = { ...scene, samples: combSamples(needsOf(scene), combs) };
-    const under = sumPlainFinely(plainBands, fine, plot);
+    const under = sumBaseFinely(plainBands, combs, fine);
     const combCurves = combs.map((band) => curveOf(band, fine));
-    const curve = under.raised(sumCombs(combCurves, under.db.length));
-    const teeth = toothPaths(curve, under.line, stems, scale, plot);
-    return { paths: { ...teeth, ...envelopes }, stems: [] };
+    const curve = under.plain.raised(sumCombs(combCurves, under.plain.db.length));
+    const teeth = toothPaths(curve, under.line, stems, plot);
+    return { paths: { ...teeth, ...envelopes }, stems: [], lines: [...lines, curve] };
   };
 }
+
+const heightsOf = (channels: ChannelShapes[], plot: Plot): number[] =>
+  channels.flatMap(({ lines, stems }) => [
+    ...lines.flatMap(({ ys }) => [Math.min(...ys) / PATH_UNITS, Math.max(...ys) / PATH_UNITS]),
+    ...stems.map(({ baseDb, gainDb }) => yOfDb(plot, baseDb + gainDb)),
+  ]);
 
 /** A plain band's curve closed against 0 dB, or the area between a harmonic band's envelopes. */
 function ownArea(band: Band, { plot, scale, samples }: SampledScene): string {
@@ -110,10 +170,10 @@ function ownArea(band: Band, { plot, scale, samples }: SampledScene): string {
   return stretch ? areaBetween(a, b, ...stretch) : '';
 }
 
-/** The area that each selected band covers by itself, at rest. A lone comb has its envelopes. */
+/** The area that each selected band covers by itself, at rest. A lone comb on no floor has its envelopes. */
 export function selectionPath(scene: CurveScene, selected: readonly number[]): string {
   const combs = scene.bands.filter(({ type, enabled }) => enabled && isHarmonic(type));
-  const isOnlyComb = (band: Band) => combs.length === 1 && combs[0] === band;
+  const isOnlyComb = (band: Band) => combs.length === 1 && combs[0] === band && !band.keepTone;
   return scene.bands
     .filter((band) => selected.includes(band.index) && !isOnlyComb(band))
     .map((band) => ownArea(band, withSamples(scene)))
@@ -126,7 +186,7 @@ export function createCurveDrawer() {
 
   return (unsampled: CurveScene): CurveDrawing => {
     const scene = withSamples(unsampled);
-    const { bands, scale, plot } = scene;
+    const { bands, plot } = scene;
     const heard = bands.filter((band) => band.enabled);
     const mid = drawMid(
       heard.filter(({ channel }) => channel !== 'side'),
@@ -137,7 +197,7 @@ export function createCurveDrawer() {
           heard.filter(({ channel }) => channel !== 'mid'),
           scene,
         )
-      : { paths: NOTHING, stems: [] };
+      : NO_SHAPES;
 
     const sideStems = side.stems.map((stem, note) => {
       const { baseDb = NaN, gainDb = NaN } = mid.stems[note] ?? {};
@@ -151,7 +211,7 @@ export function createCurveDrawer() {
     const withStems = (paths: ChannelDrawing, stems: Stem[], half: -1 | 1): ChannelDrawing =>
       stems.length === 0
         ? paths
-        : { ...paths, ...stemPaths(stems, scale, plot, (note) => (shares(note) ? half : 0)) };
+        : { ...paths, ...stemPaths(stems, plot, (note) => (shares(note) ? half : 0)) };
     const differs = (Object.keys(NOTHING) as (keyof ChannelDrawing)[]).some(
       (name) => side.paths[name] !== mid.paths[name],
     );
@@ -159,6 +219,7 @@ export function createCurveDrawer() {
     return {
       mid: withStems(mid.paths, mid.stems, -1),
       side: differs ? withStems(side.paths, sideStems, 1) : NOTHING,
+      heights: () => heightsOf([mid, side], plot),
     };
   };
 }

@@ -19,6 +19,7 @@ export * from './plot';
 export * from './readout';
 export * from './selection';
 export * from './snap';
+export * from './spectrum-scale';
 export * from './spectrum-shape';
 export * from './teeth';
 export * from './stretch';

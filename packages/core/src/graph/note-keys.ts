@@ -1,12 +1,13 @@
 import { SPECTRUM_BINS_PER_OCTAVE, spectrumBinAt } from '../analysis/spectrum';
-import { midiToHz } from '../music/pitch';
+import { midiToHz, pitchClassOf } from '../music/pitch';
 import { noteRole, type NoteRole } from '../music/scales';
 import type { Scale } from '../state/types';
 import { keySide, type ByKey } from './comb-shapes';
 import { toUnits } from './paths';
 import { keyWidth, xOfHz, type Plot } from './plot';
-import { pitchClarity, SPECTRUM_SHOWN_FROM_DB } from './spectrum-shape';
-import type { NoteMark } from './ticks';
+import { lowestLevelDb } from './spectrum-scale';
+import { pitchClarity } from './spectrum-shape';
+import { noteMarks, type NoteMark } from './ticks';
 
 /** The root is tallest and the notes outside the key are lowest, so colour is not the only sign. */
 const KEY_TOPS: Record<NoteRole, number> = { root: 4, inKey: 12, outOfKey: 20 };
@@ -30,6 +31,14 @@ export function keysPath(marks: NoteMark[], plot: Plot, bottom = KEY_BOTTOM): st
   return path;
 }
 
+/** The keys of the chord that sounds, in every octave. They stand as tall as the root's. */
+export function chordKeysPath(plot: Plot, scale: Scale, bottom = KEY_BOTTOM): string {
+  const marks = noteMarks(plot, scale)
+    .filter(({ midi }) => scale.chord?.includes(pitchClassOf(midi)))
+    .map((mark) => ({ ...mark, role: 'root' as const }));
+  return keysPath(marks, plot, bottom);
+}
+
 const SEMITONE_BINS = SPECTRUM_BINS_PER_OCTAVE / 12;
 /** A note must stand this far above the dips on both sides of it. */
 const PROMINENCE_DB = 6;
@@ -40,7 +49,11 @@ const UNTILT_DB_PER_OCTAVE = 2.5;
 const [LOWEST_MIDI, HIGHEST_MIDI] = [24, 111];
 
 /** How strongly each note sounds in a spectrum, from 0 to 1, by MIDI number. */
-function noteGlows(levelsDb: ArrayLike<number>, { tuningA4Hz }: Scale): Map<number, number> {
+function noteGlows(
+  levelsDb: ArrayLike<number>,
+  { tuningA4Hz }: Scale,
+  lowestDb: number,
+): Map<number, number> {
   const peaks: [midi: number, db: number][] = [];
   const lowestBin = spectrumBinAt(midiToHz(LOWEST_MIDI, tuningA4Hz));
   let loudestDb = -Infinity;
@@ -51,8 +64,7 @@ function noteGlows(levelsDb: ArrayLike<number>, { tuningA4Hz }: Scale): Map<numb
       if (levelsDb[bin] > levelsDb[top]) top = bin;
     }
     const db = levelsDb[top];
-    if (!(db > SPECTRUM_SHOWN_FROM_DB) || levelsDb[top - 1] >= db || levelsDb[top + 1] > db)
-      continue;
+    if (!(db > lowestDb) || levelsDb[top - 1] >= db || levelsDb[top + 1] > db) continue;
     let [left, right] = [db, db];
     for (let away = 1; away <= 2 * SEMITONE_BINS; away++) {
       if (levelsDb[top - away] < left) left = levelsDb[top - away];
@@ -78,7 +90,7 @@ export function litKeyPaths(
   bottom = KEY_BOTTOM,
 ): ByKey[] {
   const groups = Array.from({ length: steps }, () => ({ inKey: '', outOfKey: '' }));
-  for (const [midi, glow] of noteGlows(levelsDb, scale)) {
+  for (const [midi, glow] of noteGlows(levelsDb, scale, lowestLevelDb(plot))) {
     const x = xOfHz(plot, midiToHz(midi, scale.tuningA4Hz));
     if (glow === 0 || x < -keyWidth(plot) || x > plot.width + keyWidth(plot)) continue;
     const key = keysPath([{ midi, x, role: noteRole(midi, scale) }], plot, bottom);

@@ -7,7 +7,7 @@ import type { Band, Scale } from '../state/types';
 import { keySide } from './comb-shapes';
 import { REACH } from './handles';
 import { xOfHz, type Plot, type Point } from './plot';
-import { spectrumHeight, spectrumLevel } from './spectrum-shape';
+import { yOfLevel } from './spectrum-scale';
 import { viewRangeHz } from './viewport';
 
 /** A label's touch target is this high, and at least this wide. */
@@ -42,7 +42,7 @@ export function placePeakLabels<P extends Peak>(
     const levelDb = levelsDb[Math.round(spectrumBinAt(peak.freqHz))];
     const tip = {
       x: xOfHz(plot, peak.freqHz),
-      y: plot.height - spectrumHeight(plot) * spectrumLevel(levelDb),
+      y: yOfLevel(plot, levelDb),
     };
     if (!(tip.x >= 0 && tip.x <= plot.width && tip.y < plot.height)) return [];
     const halfWidth = peak.width / 2;

@@ -11,6 +11,8 @@ export interface Plot {
   height: number;
   viewport: Viewport;
   rangeDb: number;
+  /** The level at the top of the spectrum's own axis. Absent means the usual one. */
+  spectrumTopDb?: number;
 }
 
 /** Room above and below the gain range, so that a node at its end shows whole. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createSpectrumAnalyser, SPECTRUM_BINS, spectrumBinAt } from '../analysis/spectrum';
 import { buildScale, hzToMidi } from '../music';
+import { withChord } from '../state';
 import { stateWith } from '../testing/states';
 import { barsOf } from './testing/read-paths';
 import * as graph from '.';
@@ -44,9 +45,41 @@ it('tints each note by the key, and leaves the ends of the axis grey', () => {
 });
 
 it('keeps any level inside the spectrum’s box, in order', () => {
-  const levels = [-84, -40, -18, -10, 0, 24].map(graph.spectrumLevel);
+  const levels = [-80, -40, -18, -10, 0, 24].map((db) => graph.spectrumLevel(PLOT, db));
   expect(levels).toEqual(levels.toSorted((a, b) => a - b));
   expect([levels[0], levels.at(-1) < 1]).toEqual([0, true]);
+});
+
+it('fits the axis so that a quiet and a loud sound stand equally high', () => {
+  const heights = [1, 0.1, 0.003, 0.0005].map((gain) => {
+    const levelsDb = spectrumOf([1000, gain]);
+    const plot = { ...PLOT, spectrumTopDb: graph.fitSpectrumTopDb([...levelsDb]) };
+    return graph.spectrumLevel(plot, Math.max(...levelsDb));
+  });
+  for (const height of heights) expect(height).toBeCloseTo(0.69, 1);
+  expect(graph.fitSpectrumTopDb([...spectrumOf()])).toBeNull();
+});
+
+it('labels round levels, a line of text apart and inside the plot', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 96, max: 1400 }), fc.nat(20), (height, step) => {
+      const plot = { ...PLOT, height, spectrumTopDb: 5 * step - 60 };
+      const ticks = graph.levelTicks(plot);
+      const ys = [...ticks.map((db) => graph.yOfLevel(plot, db)), height];
+      expect(ticks.length).toBeGreaterThan(0);
+      ticks.forEach((db, i) => {
+        expect(Math.abs(db % 10)).toBe(0);
+        expect(ys[i + 1] - ys[i]).toBeGreaterThan(16);
+      });
+    }),
+  );
+});
+
+it('marks the keys of the chord in every octave', () => {
+  const path = graph.chordKeysPath(PLOT, withChord(C_MAJOR, [4, 8, 11]));
+  const notes = [...path.matchAll(/M(-?\d+)/g)].map(([, x]) => midiAt(x / 10 + 2) % 12);
+  expect([new Set(notes), notes.length]).toEqual([new Set([4, 8, 11]), 30]);
+  expect(graph.chordKeysPath(PLOT, C_MAJOR)).toBe('');
 });
 
 it('passes a song’s spectrum through the bands that the mid channel has', () => {

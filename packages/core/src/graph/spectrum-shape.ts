@@ -7,14 +7,9 @@ import { createRunningSum } from './curve-sum';
 import { barPath, PATH_UNITS, toUnits } from './paths';
 import { keyWidth, pointsPerOctave, type Plot } from './plot';
 import { samplesAt } from './sampling';
+import { lowestLevelDb, spectrumHeight, spectrumLevel } from './spectrum-scale';
 import { noteMarks } from './ticks';
 
-/** The spectrum's own axis runs from this level at the plot's floor. */
-export const SPECTRUM_SHOWN_FROM_DB = -84;
-/** Levels are to scale up to here, which is `KNEE_HEIGHT` of the way up, and squeezed above. */
-const KNEE_DB = -18;
-const KNEE_HEIGHT = 0.86;
-const HEIGHT_PER_DB = KNEE_HEIGHT / (KNEE_DB - SPECTRUM_SHOWN_FROM_DB);
 /** The least distance between two points of the outline. */
 const MIN_STEP = 2.5;
 const ROUGH_POINTS = 144;
@@ -23,24 +18,14 @@ const CURVED_STEP = 4;
 /** The outline's ends lie this far outside its box, in path units. */
 const OUTSIDE = 2 * PATH_UNITS;
 
-/** The spectrum keeps to the foot of the plot, which leaves music mostly under the 0 dB line. */
-export const spectrumHeight = (plot: Plot): number => Math.round(0.55 * plot.height);
-
-/** The share of the spectrum's height that a level reaches. */
-export function spectrumLevel(db: number): number {
-  if (db <= KNEE_DB) return (db - SPECTRUM_SHOWN_FROM_DB) * HEIGHT_PER_DB;
-  const room = 0.98 - KNEE_HEIGHT;
-  return KNEE_HEIGHT + room * Math.tanh(((db - KNEE_DB) * HEIGHT_PER_DB) / room);
-}
-
 /**
- * The area above or below a spectrum, in a box of the spectrum's height. Where bins crowd, the
- * highest of each group stands for it. A `rough` outline is quicker to paint.
+ * A spectrum's line, or the area above or below it, in a box of the spectrum's height. Where bins
+ * crowd, the highest of each group stands for it. A `rough` outline is quicker to paint.
  */
 export function spectrumPath(
   levelsDb: ArrayLike<number>,
   plot: Plot,
-  area: 'above' | 'below',
+  shape: 'above' | 'below' | 'line',
   rough = false,
 ): string {
   const { start, span } = plot.viewport;
@@ -49,6 +34,7 @@ export function spectrumPath(
   const origin = start * SPECTRUM_BINS_PER_OCTAVE;
   const last = Math.min(levelsDb.length - 1, (start + span) * SPECTRUM_BINS_PER_OCTAVE + group);
   const floor = toUnits(spectrumHeight(plot));
+  const lowestDb = lowestLevelDb(plot);
   const xScale = step * PATH_UNITS;
 
   let path = '';
@@ -59,7 +45,7 @@ export function spectrumPath(
       if (levelsDb[i] > levelsDb[top]) top = i;
     }
     const db = levelsDb[top];
-    const y = db > SPECTRUM_SHOWN_FROM_DB ? (floor * (1 - spectrumLevel(db))) | 0 : floor + OUTSIDE;
+    const y = db > lowestDb ? (floor * (1 - spectrumLevel(plot, db))) | 0 : floor + OUTSIDE;
     const x = ((top - origin) * xScale) | 0;
     if (!path) path = `M${-OUTSIDE} ${y}`;
     else if (rough || step < CURVED_STEP) path += 'L' + x + ' ' + y;
@@ -67,7 +53,8 @@ export function spectrumPath(
     lastX = x;
     lastY = y;
   }
-  const edge = area === 'above' ? -OUTSIDE : floor + OUTSIDE;
+  if (shape === 'line') return `${path}H${toUnits(plot.width) + OUTSIDE}`;
+  const edge = shape === 'above' ? -OUTSIDE : floor + OUTSIDE;
   return `${path}H${toUnits(plot.width) + OUTSIDE}V${edge}H${-OUTSIDE}Z`;
 }
 

@@ -25,9 +25,9 @@ export interface Curve {
 /** A tooth that is shorter than this at 100%, in points, can't be seen, so it is not offered. */
 const MIN_HEIGHT = 2;
 
-/** A harmonic band's gain at a note whose amount is 1. */
+/** The length of a harmonic band's tooth, from its floor, at a note whose amount is 1. */
 export const fullNoteGainDb = (band: Band, scale: Scale, midi: number): number =>
-  noteGainDb(band, { ...scale, noteAmounts: undefined }, midi);
+  noteGainDb({ ...band, keepTone: false }, { ...scale, noteAmounts: undefined }, midi);
 
 /** The tips at these ascending notes, on the summed curve that the band is part of. */
 export function teethAt({ plot, bands, scale }: Curve, band: Band, midis: number[]): Tooth[] {

@@ -29,7 +29,7 @@ interface LayoutProps {
 function trayObstacle(layout: Layout, plot: Plot): Obstacle {
   const [{ graph }, tray] = [layout, trayBox(layout)];
   const left = tray.left - graph.left - PLOT_GUTTER;
-  const top = tray.top - (graph.top + graph.height - TOUCH - plot.height);
+  const top = tray.top - (graph.top + graph.height - layout.stripHeight - plot.height);
   const cost = HIDING_COST.message;
   return { left, right: left + tray.width, top, bottom: top + tray.height, cost };
 }
@@ -65,8 +65,8 @@ export function GraphMessages({ layout }: LayoutProps) {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 bottom-touch"
-      style={{ height: plot.height, opacity }}
+      className="absolute inset-x-0"
+      style={{ bottom: layout.stripHeight, height: plot.height, opacity }}
     >
       {hinting && (
         <View

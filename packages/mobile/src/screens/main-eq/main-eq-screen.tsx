@@ -58,7 +58,7 @@ function Parts({ room }: { room: Size }) {
         <ButtonBar bar={toolbar} layout={layout} />
       </Place>
       <Place box={graph}>
-        {GRAPH}
+        <EqGraph stripHeight={layout.stripHeight} />
         <GraphMessages layout={layout} />
       </Place>
       <Place box={chordLane}>{chordLane && ChordLane && <ChordLane />}</Place>
@@ -82,9 +82,6 @@ function Parts({ room }: { room: Size }) {
     </>
   );
 }
-
-/** One element, so that a new layout doesn't render the graph before it has its new size. */
-const GRAPH = <EqGraph />;
 
 /** In a layer of its own, a part that holds still costs a browser less in each frame of a drag. */
 function Place({ box, children }: { box?: Box; children: ReactNode }) {

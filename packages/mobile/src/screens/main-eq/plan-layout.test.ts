@@ -67,7 +67,11 @@ it('takes the room for the chord lane and the second track from the graph alone'
       hasSecondTrack: false,
     });
     expect([chordLane, secondTrack]).toEqual([undefined, undefined]);
-    expect(layout).toMatchObject({ ...others, graph: { top: graph.top, width: graph.width } });
+    expect(layout).toMatchObject({
+      ...others,
+      stripHeight: expect.any(Number),
+      graph: { top: graph.top, width: graph.width },
+    });
   });
 });
 

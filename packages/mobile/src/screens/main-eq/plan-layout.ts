@@ -21,6 +21,8 @@ export interface Layout {
   /** The lower row of buttons. */
   tabs: Bar;
   graph: Box;
+  /** The part of the graph's height that its note strip has. */
+  stripHeight: number;
   chordLane?: Box;
   secondTrack?: Box;
   bandBar?: Box;
@@ -31,6 +33,8 @@ export interface Layout {
   tray: Box;
 }
 
+type Boxes = Omit<Layout, 'stripHeight'>;
+
 export interface Situation {
   /** The screen less its safe areas. */
   room: Size;
@@ -39,8 +43,7 @@ export interface Situation {
   hasChordLane?: boolean;
   hasSecondTrack?: boolean;
   panelsOpen: boolean;
-  /** The graph is zoomed, in a room that `isCramped`. */
-  crampedZoom?: boolean;
+  zoomed?: boolean;
   /** The resonator's keyboard, and whether it was opened after the other panels. */
   keyboard: 'closed' | 'behind' | 'front';
 }
@@ -52,6 +55,8 @@ const TRANSPORT = 64;
 const KEYBOARD_HEIGHT = 320;
 /** The note strip, and a plot in which a node can still be dragged. */
 const LEAST_GRAPH_HEIGHT = 140;
+/** In a low graph the note strip gives way to the plot, until a zoom makes its keys wide enough to tap. */
+const SLIM_STRIP = { under: 420, height: 26 };
 const TRAY_WIDTH = 400;
 const TRAY_HEIGHT = 4 * TOUCH + 16;
 /** The least widths of the chord lane and of the second track's buttons, where they share a row. */
@@ -59,7 +64,7 @@ const LEAST_LANE_WIDTH = 240;
 const SECOND_TRACK_WIDTH = 320;
 
 /** On the smallest phones a zoomed plot gets 60% of the height only if the band's bar gives way. */
-export const isCramped = ({ width, height }: Size): boolean => width < 375 && height < 667;
+const isCramped = ({ width, height }: Size): boolean => width < 375 && height < 667;
 
 const when = (condition: boolean, ...items: BarItem[]): BarItem[] => (condition ? items : []);
 
@@ -118,8 +123,9 @@ const keyboardBelow = (screen: Cutter, row: number) => () =>
   screen.bottom(Math.min(KEYBOARD_HEIGHT, screen.rest.height - LEAST_GRAPH_HEIGHT - row));
 
 /** The most used buttons are in a row above the transport, with the band's bar or the panels above them. */
-function upright(situation: Situation, screen: Cutter): Layout {
-  const { room, hasTransport, hasResonator, crampedZoom } = situation;
+function upright(situation: Situation, screen: Cutter): Boxes {
+  const { room, hasTransport, hasResonator, zoomed } = situation;
+  const crampedZoom = zoomed && isCramped(room);
   const short = room.height < 740;
   const row = short ? TOUCH : ROW;
   const toolbar = screen.top(short ? TOUCH : 48);
@@ -154,7 +160,7 @@ function upright(situation: Situation, screen: Cutter): Layout {
 }
 
 /** Two rows: the toolbar beside the transport, and the band's bar beside the most used buttons. */
-function low(situation: Situation, screen: Cutter): Layout {
+function low(situation: Situation, screen: Cutter): Boxes {
   const { room, hasTransport, hasResonator } = situation;
   const [top, bottom] = [cutter(screen.top(LOW_TRANSPORT)), cutter(screen.bottom(TOUCH))];
   // Each of these is in the lower row if that leaves the band's bar enough, and else in the upper.
@@ -194,7 +200,7 @@ function low(situation: Situation, screen: Cutter): Layout {
 }
 
 /** The panels' buttons are in the toolbar, and the tools beside the band's bar. */
-function tablet(situation: Situation, screen: Cutter): Layout {
+function tablet(situation: Situation, screen: Cutter): Boxes {
   const { room, hasTransport, hasResonator, panelsOpen, keyboard } = situation;
   const { width } = room;
   const roomy = width >= 1080;
@@ -250,8 +256,10 @@ function tablet(situation: Situation, screen: Cutter): Layout {
 export function planLayout(situation: Situation): Layout {
   const { width, height } = situation.room;
   const screen = cutter({ left: 0, top: 0, width, height });
-  if (height < 500 && width > height) return low(situation, screen);
-  return width < 720 ? upright(situation, screen) : tablet(situation, screen);
+  const arrange = height < 500 && width > height ? low : width < 720 ? upright : tablet;
+  const boxes = arrange(situation, screen);
+  const isSlim = !situation.zoomed && boxes.graph.height < SLIM_STRIP.under;
+  return { ...boxes, stripHeight: isSlim ? SLIM_STRIP.height : TOUCH };
 }
 
 export const shows = ({ toolbar, tabs }: Layout, item: BarItem): boolean =>

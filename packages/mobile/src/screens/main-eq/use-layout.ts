@@ -5,7 +5,7 @@ import { useGraphStore } from '../../stores/view/graph-store';
 import { useHeard } from '../../stores/listening/heard-state';
 import { closePanel, useViewStore } from '../../stores/view/view-store';
 import type { Size } from '../../theme/device';
-import { isCramped, planLayout } from './plan-layout';
+import { planLayout } from './plan-layout';
 
 const never = () => false;
 
@@ -18,7 +18,7 @@ export function useLayout(room: Size) {
   const panelsOpen = useViewStore(({ openPanels }) =>
     openPanels.some((name) => name !== 'keyboard'),
   );
-  const crampedZoom = useGraphStore(({ zoomLayout }) => zoomLayout && isCramped(room));
+  const zoomed = useGraphStore((graph) => graph.zoomLayout);
   const keyboard = useViewStore(({ openPanels }) => {
     if (!openPanels.includes('keyboard')) return 'closed';
     return openPanels.at(-1) === 'keyboard' ? 'front' : 'behind';
@@ -38,17 +38,8 @@ export function useLayout(room: Size) {
         hasSecondTrack,
         panelsOpen,
         keyboard,
-        crampedZoom,
+        zoomed,
       }),
-    [
-      room,
-      hasTransport,
-      resonates,
-      hasChordLane,
-      hasSecondTrack,
-      panelsOpen,
-      keyboard,
-      crampedZoom,
-    ],
+    [room, hasTransport, resonates, hasChordLane, hasSecondTrack, panelsOpen, keyboard, zoomed],
   );
 }

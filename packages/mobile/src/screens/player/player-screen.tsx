@@ -1,4 +1,3 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SubScreen } from '../../components/sub-screen';
@@ -8,10 +7,13 @@ import { RecentSection } from './recent-section';
 import { SidechainSection } from './sidechain-section';
 import { TrackSection } from './track-section';
 
-export function PlayerScreen() {
+interface PlayerScreenProps {
+  route?: { params?: ReactNavigation.RootParamList['Player'] };
+}
+
+export function PlayerScreen({ route }: PlayerScreenProps) {
   const { t } = useTranslation('player');
-  const exportFirst =
-    useRoute<RouteProp<{ Player: ReactNavigation.RootParamList['Player'] }>>().params?.exportFirst;
+  const exportFirst = route?.params?.exportFirst;
   return (
     <SubScreen title={t('title')}>
       <ScrollView>

@@ -1,6 +1,7 @@
-import { SPECTRUM_SHOWN_FROM_DB, type SpectrumFrame } from '@musical-eq/core';
+import { lowestLevelDb, type SpectrumFrame } from '@musical-eq/core';
 import i18next from 'i18next';
 import { create, createStore } from 'zustand';
+import { currentPlot } from '../view/graph-store';
 import { notify } from '../view/notice-store';
 
 export const SPECTRUM_MODES = ['live', 'frozen', 'song'] as const;
@@ -29,7 +30,8 @@ const peakDbOf = (frame: SpectrumFrame): number => Math.max(...frame.before);
 export function receiveSpectrum(frame: SpectrumFrame) {
   const peakDb = peakDbOf(frame);
   const leastDb = sounding ? sounding.peakDb - FADE_DB * ++sounding.age : -Infinity;
-  if (peakDb > Math.max(leastDb, SPECTRUM_SHOWN_FROM_DB)) sounding = { frame, peakDb, age: 0 };
+  if (peakDb > Math.max(leastDb, lowestLevelDb(currentPlot())))
+    sounding = { frame, peakDb, age: 0 };
   liveSpectrum.setState(frame, true);
 }
 

@@ -1,5 +1,6 @@
 import {
   FULL_VIEW,
+  USUAL_SPECTRUM_TOP_DB,
   type Grip,
   type Plot,
   type Point,
@@ -18,6 +19,7 @@ interface GraphStore {
   restingViewport: Viewport;
   /** Whether the screen is laid out for a zoomed graph. It waits for the fingers to lift. */
   zoomLayout: boolean;
+  spectrumTopDb: number;
   snap: SnapMode;
   fine: boolean;
   /** The Select tool is on. */
@@ -36,6 +38,7 @@ export const useGraphStore = create<GraphStore>(() => ({
   viewport: FULL_VIEW,
   restingViewport: FULL_VIEW,
   zoomLayout: false,
+  spectrumTopDb: USUAL_SPECTRUM_TOP_DB,
   snap: 'off',
   fine: false,
   selecting: false,
@@ -48,6 +51,12 @@ export const useGraphStore = create<GraphStore>(() => ({
 export const changeGraph = (patch: Partial<GraphStore>) => useGraphStore.setState(patch);
 
 export function currentPlot(): Plot {
-  const { width, height, viewport } = useGraphStore.getState();
-  return { width, height, viewport, rangeDb: useSettingsStore.getState().graphRangeDb };
+  const { width, height, viewport, spectrumTopDb } = useGraphStore.getState();
+  return {
+    width,
+    height,
+    viewport,
+    spectrumTopDb,
+    rangeDb: useSettingsStore.getState().graphRangeDb,
+  };
 }

@@ -1,6 +1,7 @@
 // A pinch or a pan moves the layers by a transform. They are drawn again, with no render, only when
 // that would show, and the labels are rendered when the view comes to rest.
 import {
+  followsChords,
   FULL_VIEW,
   needsRedraw,
   stretchBetween,
@@ -16,7 +17,7 @@ import { useRedraw } from '../../../hooks/use-redraw';
 import { anyOf, type ChangeSource } from '../../../services/frame-loop';
 import { yieldToFinger } from '../../../services/frame-throttle';
 import { currentPlot, useGraphStore } from '../../../stores/view/graph-store';
-import { heardScale, heardState } from '../../../stores/listening/heard-state';
+import { heardScale, heardState, soundingScale } from '../../../stores/listening/heard-state';
 import { useHostStore } from '../../../stores/player/host-store';
 import { useListeningStore } from '../../../stores/listening/listening-store';
 import { restView } from '../../../stores/view/zoom-actions';
@@ -35,6 +36,10 @@ export const onViewport: ChangeSource = (changed) =>
 /** The plot that layers draw for. */
 export const drawnPlot = (): Plot => ({ ...currentPlot(), viewport: drawn.getState().viewport });
 
+/** It has the chord only while a band follows chords, so that other curves aren't computed again at each chord. */
+export const drawnScale = () =>
+  heardState().bands.some(followsChords) ? soundingScale() : heardScale();
+
 /** A moving view reuses the curves of the whole axis, and gets finer ones when it comes to rest. */
 export function curveScene(plot = drawnPlot()): CurveScene {
   return {
@@ -42,7 +47,7 @@ export function curveScene(plot = drawnPlot()): CurveScene {
     sampled: drawn.getState().resting ? plot.viewport : FULL_VIEW,
     sampleRate: useHostStore.getState().sampleRate,
     bands: heardState().bands,
-    scale: heardScale(),
+    scale: drawnScale(),
     heldNotes: useListeningStore.getState().heldNotes,
   };
 }

@@ -6,9 +6,9 @@ import { OverPlot } from '../../../components/over-plot';
 import { useUiFrameWatch } from '../../../hooks/use-ui-frame-watch';
 import { changeGraph, useGraphStore } from '../../../stores/view/graph-store';
 import { useSpectrumStore } from '../../../stores/listening/spectrum-store';
-import { FrequencyLabels, GainLabels } from './axes/axis-labels';
+import { DecibelLabels, FrequencyLabels } from './axes/axis-labels';
 import { BandNodes } from './bands/band-nodes';
-import { CurveLayer } from './bands/curve-layer';
+import { CurveLayer, SelectionShape } from './bands/curve-layer';
 import { Stretched, useDrawnView } from './drawn-view';
 import { GestureOverlays } from './touch/gesture-overlays';
 import { GainLines, NoteLines } from './axes/grid-layer';
@@ -19,6 +19,8 @@ import { PlotLegend } from './captions/plot-legend';
 import { PlotNotes } from './captions/plot-notes';
 import { Readout } from './touch/readout';
 import { SpectrumLayer } from './spectrum/spectrum-layer';
+import { useSpectrumFit } from './spectrum/use-spectrum-fit';
+import { useMotionWatch } from './motion';
 import { StrayBand } from './bands/stray-band';
 import { plotTop, TouchSurface } from './touch/touch-surface';
 import { useDesktopInput } from './touch/use-desktop-input';
@@ -46,12 +48,13 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
         <GainLines plot={plot} />
         <Stretched>
           <NoteLines plot={plot} />
+          <SelectionShape plot={plot} />
           <CurveLayer plot={plot} />
         </Stretched>
         <FrequencyLabels plot={plot} />
         {peaksNamed && <PeakNames plot={plot} />}
       </View>
-      <GainLabels plot={plot} />
+      <DecibelLabels plot={plot} />
       <PlotLegend plot={plot} />
       <PlotNotes />
       <GestureOverlays plot={plot} />
@@ -61,7 +64,7 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
 });
 
 /** The plot, with the overview above it when zoomed and the note strip below. */
-export function EqGraph() {
+export const EqGraph = memo(function EqGraph({ stripHeight }: { stripHeight: number }) {
   const { t } = useTranslation('graph');
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
@@ -70,6 +73,8 @@ export function EqGraph() {
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);
   useDrawnView();
+  useMotionWatch();
+  useSpectrumFit();
   useUiFrameWatch();
   const measured = plot.width > 0;
 
@@ -89,15 +94,15 @@ export function EqGraph() {
           >
             {measured && <PlotContent plot={plot} />}
           </View>
-          <View className="h-touch" style={IN_GUTTERS}>
-            {measured && <NoteStrip plot={plot} />}
+          <View style={[IN_GUTTERS, { height: stripHeight }]}>
+            {measured && <NoteStrip plot={plot} height={stripHeight} />}
           </View>
         </View>
       </TouchSurface>
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-0 bottom-touch"
-        style={[IN_GUTTERS, { top: plotTop(zoomed) }]}
+        className="absolute inset-x-0"
+        style={[IN_GUTTERS, { top: plotTop(zoomed), bottom: stripHeight }]}
       >
         <OverPlot value>
           {peaksNamed && !gripped && <PeakButtons plot={plot} />}
@@ -107,4 +112,4 @@ export function EqGraph() {
       </View>
     </View>
   );
-}
+});

@@ -10,6 +10,10 @@ interface LayerProps {
   top?: number;
   /** For a layer that changes on most frames: the most pixels to paint. */
   pixels?: number;
+  /** How many times sharper to keep it across than down, for a picture of upright edges. */
+  aspect?: number;
+  /** Only these rows of the picture have anything to paint. */
+  rows?: { top: number; bottom: number };
   /** A picture that is the same all the way down, or across, needs only a few rows or columns. */
   uniform?: 'down' | 'across';
   testID?: string;
@@ -22,12 +26,15 @@ const FEW = 16;
  * A drawing surface of its own, so that redrawing one layer leaves the others alone. Phones paint
  * it on the CPU, so it may be painted small, and enlarged by a transform.
  */
-export function Layer({ width, height, top = 0, pixels, uniform, testID, children }: LayerProps) {
-  const density = Math.sqrt((pixels ?? Infinity) / (width * height));
-  const shrink = Math.min(1, density / PixelRatio.get());
+export function Layer(props: LayerProps) {
+  const { width, pixels, aspect = 1, uniform, testID, children } = props;
+  const rows = props.rows ?? { top: 0, bottom: props.height };
+  const [top, height] = [(props.top ?? 0) + rows.top, rows.bottom - rows.top];
+  const share = Math.min(1, (pixels ?? Infinity) / (width * height * PixelRatio.get() ** 2));
+  const shrinkAcross = Math.min(1, Math.sqrt(share * aspect));
   // Android gives an SVG whole points, so each side has its own factor.
-  const across = uniform === 'across' ? FEW : Math.ceil(width * shrink) || 1;
-  const down = uniform === 'down' ? FEW : Math.ceil(height * shrink) || 1;
+  const across = uniform === 'across' ? FEW : Math.ceil(width * shrinkAcross) || 1;
+  const down = uniform === 'down' ? FEW : Math.ceil((height * share) / shrinkAcross) || 1;
   const transform = [{ scaleX: width / across }, { scaleY: height / down }];
   const box = { top, width: across, height: down, transformOrigin: 'left top', transform };
   return (
@@ -41,7 +48,7 @@ export function Layer({ width, height, top = 0, pixels, uniform, testID, childre
         testID={testID}
         width={across}
         height={down}
-        viewBox={`0 0 ${toUnits(width)} ${toUnits(height)}`}
+        viewBox={`0 ${toUnits(rows.top)} ${toUnits(width)} ${toUnits(height)}`}
         preserveAspectRatio="none"
       >
         {children}

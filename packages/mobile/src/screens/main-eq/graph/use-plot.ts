@@ -14,8 +14,12 @@ export function usePlot(): Plot {
   const width = useGraphStore((graph) => graph.width);
   const height = useGraphStore((graph) => graph.height);
   const viewport = useGraphStore((graph) => graph.restingViewport);
+  const spectrumTopDb = useGraphStore((graph) => graph.spectrumTopDb);
   const rangeDb = useSettingsStore((settings) => settings.graphRangeDb);
-  return useMemo(() => ({ width, height, viewport, rangeDb }), [width, height, viewport, rangeDb]);
+  return useMemo(
+    () => ({ width, height, viewport, rangeDb, spectrumTopDb }),
+    [width, height, viewport, rangeDb, spectrumTopDb],
+  );
 }
 
 /** Whether a finger is moving a handle. */

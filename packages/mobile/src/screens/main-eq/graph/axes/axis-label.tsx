@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Label } from '../../../../components/label';
+import { Label, TextGrowth } from '../../../../components/label';
 import type { Tone } from '../../../../theme/theme';
 
 interface AxisLabelProps {
@@ -14,21 +14,24 @@ interface AxisLabelProps {
 const WIDTH = 48;
 const SHIFT = { left: 0, center: WIDTH / 2, right: WIDTH };
 
+/** It keeps its size in large text, since the axes space their labels for that size. */
 export const AxisLabel = memo(function AxisLabel(props: AxisLabelProps) {
   const { x, y, align = 'center', tone = 'muted', children } = props;
   return (
-    <Label
-      size="axis"
-      tone={tone}
-      className="absolute"
-      style={{
-        width: WIDTH,
-        textAlign: align,
-        left: x - SHIFT[align],
-        top: y,
-      }}
-    >
-      {children}
-    </Label>
+    <TextGrowth value={1}>
+      <Label
+        size="axis"
+        tone={tone}
+        className="absolute"
+        style={{
+          width: WIDTH,
+          textAlign: align,
+          left: x - SHIFT[align],
+          top: y,
+        }}
+      >
+        {children}
+      </Label>
+    </TextGrowth>
   );
 });

@@ -3,12 +3,15 @@ import {
   frequencyTicks,
   FULL_VIEW,
   gainTicks,
+  levelTicks,
   midiToHz,
   noteMarks,
   noteName,
   PLOT_GUTTER,
+  pointsPerOctave,
   xOfHz,
   yOfDb,
+  yOfLevel,
   type Scale,
 } from '@musical-eq/core';
 import { memo } from 'react';
@@ -23,7 +26,9 @@ import { onViewport, Sliding } from '../drawn-view';
 import type { PlotProps } from '../use-plot';
 
 const LINE = 14;
-const ROOT_LABEL_WIDTH = 20;
+const ROOT_LABEL_WIDTH = 28;
+/** In a lower plot the roots' names would hide most of the spectrum. */
+const ROOM_FOR_ROOTS = 220;
 export const AXIS_LABELS_HEIGHT = 36;
 
 /** It keeps to its line through a pinch, which hides the other labels. */
@@ -32,7 +37,8 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
   useRedraw(onViewport, () => {
     const plot = currentPlot();
     const x = xOfHz(plot, midiToHz(midi, scale.tuningA4Hz));
-    const fits = x >= 0 && x < plot.width - ROOT_LABEL_WIDTH;
+    const isThinnedOut = pointsPerOctave(plot) < ROOT_LABEL_WIDTH && midi % 24 < 12;
+    const fits = !isThinnedOut && x >= 0 && x < plot.width - ROOT_LABEL_WIDTH;
     place.current?.(
       fits ? { x, y: yOfDb(plot, -plot.rangeDb) - LINE } : { x: 0, y: 0, opacity: 0 },
     );
@@ -49,7 +55,8 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
 /** The root's octaves, and hertz under them, along the plot's floor. */
 export const FrequencyLabels = memo(function FrequencyLabels({ plot }: PlotProps) {
   const scale = useScale();
-  const marks = noteMarks({ ...plot, viewport: FULL_VIEW }, scale);
+  const marks =
+    plot.height < ROOM_FOR_ROOTS ? [] : noteMarks({ ...plot, viewport: FULL_VIEW }, scale);
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
       {marks.map(
@@ -66,15 +73,22 @@ export const FrequencyLabels = memo(function FrequencyLabels({ plot }: PlotProps
   );
 });
 
-/** Decibels, in the gutter at the plot's right. */
-export const GainLabels = memo(function GainLabels({ plot }: PlotProps) {
+/** Decibels: the curve's in the gutter at the plot's right, and the spectrum's at its left. */
+export const DecibelLabels = memo(function DecibelLabels({ plot }: PlotProps) {
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
       {gainTicks(plot).map((db) => (
-        <AxisLabel key={db} x={plot.width + PLOT_GUTTER - 3} y={yOfDb(plot, db) - 7} align="right">
+        <AxisLabel key={db} x={plot.width + PLOT_GUTTER - 2} y={yOfDb(plot, db) - 7} align="right">
           {formatSigned(db)}
         </AxisLabel>
       ))}
+      <View testID="spectrum-scale">
+        {levelTicks(plot).map((db) => (
+          <AxisLabel key={db} x={2 - PLOT_GUTTER} y={yOfLevel(plot, db) - 7} align="left">
+            {formatSigned(db)}
+          </AxisLabel>
+        ))}
+      </View>
     </View>
   );
 });

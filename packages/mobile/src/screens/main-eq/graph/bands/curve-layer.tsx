@@ -1,6 +1,7 @@
 import {
   createCurveDrawer,
   drawsStems,
+  dynamicsHeights,
   findBand,
   gainChangePath,
   isSoloed,
@@ -9,28 +10,35 @@ import {
   selectionPath,
   type ByKey,
   type ChannelDrawing,
+  type MeterReading,
 } from '@musical-eq/core';
-import { memo, useImperativeHandle, useState } from 'react';
+import { memo, useImperativeHandle, useMemo, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useLive, type LiveProps } from '../../../../components/live/live';
 import { LivePath } from '../../../../components/live/live-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { yielding } from '../../../../services/frame-throttle';
-import { heardState, onHeardChange, useHeard } from '../../../../stores/listening/heard-state';
+import {
+  heardState,
+  onHeardChange,
+  onSoundingScale,
+  useHeard,
+} from '../../../../stores/listening/heard-state';
 import { useHostStore } from '../../../../stores/player/host-store';
 import { useListeningStore } from '../../../../stores/listening/listening-store';
 import { useMeterStore } from '../../../../stores/listening/meter-store';
+import { useGraphStore } from '../../../../stores/view/graph-store';
 import { primaryIndex } from '../../../../stores/view/selected-bands';
 import { currentSelection, useViewStore } from '../../../../stores/view/view-store';
 import { usePalette } from '../../../../theme/theme';
 import { curveScene, onDrawnView } from '../drawn-view';
 import { KeyPaths } from '../keyboard/key-paths';
 import { Layer } from '../layer';
-import { useDragging, type PlotProps } from '../use-plot';
-
-/** The pixels that the curve gets while a finger moves it. */
-const MOVING_PIXELS = 550_000;
+import { useMotion, usePixels } from '../motion';
+import type { PlotProps } from '../use-plot';
+import { ToothTips } from './tooth-tips';
+import { useCrop } from './use-crop';
 
 interface ChannelProps extends LiveProps<ChannelDrawing> {
   channel: 'mid' | 'side';
@@ -41,19 +49,21 @@ interface ChannelProps extends LiveProps<ChannelDrawing> {
 function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
   const palette = usePalette();
   const [line, inKey, outOfKey] = [useLive<string>(), useLive<string>(), useLive<string>()];
-  const teeth = useLive<ByKey>();
+  const [teeth, offChord] = [useLive<ByKey>(), useLive<string>()];
   useImperativeHandle(
     ref,
     () => (paths: ChannelDrawing) => {
       teeth.current?.(paths);
+      offChord.current?.(paths.offChord);
       inKey.current?.(paths.inKeyEnvelope);
       outOfKey.current?.(paths.outOfKeyEnvelope);
       line.current?.(paths.line);
     },
-    [teeth, inKey, outOfKey, line],
+    [teeth, offChord, inKey, outOfKey, line],
   );
   const isSide = channel === 'side';
   const prefix = isSide ? 'side-' : '';
+  const teethOpacity = opacity * (stems ? 1 : 0.62) * (isSide ? 0.65 : 1);
   const stroke = (color: string, width: number, strength = 1) =>
     ({
       fill: 'none',
@@ -64,10 +74,12 @@ function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
     }) as const;
   return (
     <>
-      <KeyPaths
-        ref={teeth}
-        name={`${prefix}teeth`}
-        opacity={opacity * (stems ? 1 : 0.62) * (isSide ? 0.65 : 1)}
+      <KeyPaths ref={teeth} name={`${prefix}teeth`} opacity={teethOpacity} />
+      <LivePath
+        ref={offChord}
+        testID={`${prefix}teeth-offChord`}
+        fill={palette['key-fill']}
+        fillOpacity={0.5 * teethOpacity}
       />
       <LivePath
         ref={inKey}
@@ -87,10 +99,17 @@ function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
   );
 }
 
+type GainChanges = Pick<MeterReading, 'gainChangeDb' | 'noteChangesDb'>;
+
+const AT_REST: GainChanges = { gainChangeDb: [] };
+
+/** A band with Each note reports its largest change, which can stay while its other notes move. */
+const hasMoved = (now: GainChanges, before: GainChanges) =>
+  !shallow(now.gainChangeDb, before.gainChangeDb) ||
+  (now.noteChangesDb !== undefined && now.gainChangeDb.some((db) => db !== 0));
+
 const onGainChanges = yielding((changed) =>
-  useMeterStore.subscribe(
-    (meters, before) => shallow(meters.gainChangeDb, before.gainChangeDb) || changed(),
-  ),
+  useMeterStore.subscribe((now, before) => hasMoved(now, before) && changed()),
 );
 
 /** All that the paths depend on, beside the state. */
@@ -100,44 +119,62 @@ const onSceneChange = anyOf(
   useViewStore.subscribe,
   useHostStore.subscribe,
 );
-const onChange = anyOf(onHeardChange, onGainChanges, onSceneChange);
+const onChange = anyOf(onHeardChange, onSoundingScale, onGainChanges, onSceneChange);
 const onShapeChange = anyOf(yielding(onHeardChange), onSceneChange);
 
-/** It is faint, so on a slow device it gives way to the curve. */
-function SelectionShape() {
+const SHAPE_PIXELS = 50_000;
+
+/** It is faint, so it gets few pixels, and on a slow device it gives way to the curve. */
+export const SelectionShape = memo(function SelectionShape({ plot }: PlotProps) {
   const shape = useLive<string>();
   useRedraw(onShapeChange, () =>
     shape.current?.(selectionPath(curveScene(), currentSelection().indices)),
   );
-  return <LivePath ref={shape} testID="band-shape" fill={usePalette().ink} fillOpacity={0.06} />;
-}
+  return (
+    <Layer {...plot} pixels={SHAPE_PIXELS}>
+      <LivePath ref={shape} testID="band-shape" fill={usePalette().ink} fillOpacity={0.06} />
+    </Layer>
+  );
+});
 
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const palette = usePalette();
   const dimmed = useHeard((state) => state.bypass || state.bands.some(isSoloed));
-  const moving = useDragging();
+  const motion = useMotion();
+  const pixels = usePixels('curve');
+  const pullable = useGraphStore((graph) => graph.zoomLayout && !graph.selecting);
   const [draw] = useState(createCurveDrawer);
   const [mid, side] = [useLive<ChannelDrawing>(), useLive<ChannelDrawing>()];
   const [range, gainChanges] = [useLive<string>(), useLive<string>()];
+  // The music moves the curve within bounds, so its pixels go to the rows that it uses.
+  const crop = useCrop(
+    plot,
+    useMemo(() => [motion, plot], [motion, plot]),
+  );
 
   useRedraw(onChange, () => {
     const scene = curveScene();
-    const gainChangeDb = heardState().bypass ? [] : useMeterStore.getState().gainChangeDb;
-    const paths = draw({ ...scene, gainChangeDb });
+    const { gainChangeDb, noteChangesDb }: GainChanges = heardState().bypass
+      ? AT_REST
+      : useMeterStore.getState();
+    const paths = draw({ ...scene, gainChangeDb, noteChangesDb });
+    const selected = findBand(heardState(), primaryIndex());
     side.current?.(paths.side);
     mid.current?.(paths.mid);
-    range.current?.(rangePath(scene.plot, findBand(heardState(), primaryIndex())));
+    range.current?.(rangePath(scene.plot, selected));
     gainChanges.current?.(gainChangePath(scene.plot, scene.bands, gainChangeDb));
+    if (motion === 'music')
+      crop.include([...paths.heights(), ...dynamicsHeights(scene.plot, scene.bands)]);
   });
 
   const paint = { stems: drawsStems(plot), opacity: dimmed ? 0.3 : 1 };
   return (
-    <Layer {...plot} testID="curve-layer" pixels={moving ? MOVING_PIXELS : Infinity}>
-      <SelectionShape />
+    <Layer {...plot} testID="curve-layer" pixels={pixels} rows={crop.rows}>
       <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={toUnits(1)} />
       <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />
       <ChannelCurve ref={mid} channel="mid" {...paint} />
+      {pullable && motion !== 'edit' && <ToothTips />}
     </Layer>
   );
 });

@@ -1,58 +1,54 @@
 import {
   noteAmount,
+  noteGainField,
   noteRole,
   pitchClassOf,
   toUnits,
   visibleTeeth,
-  type Band,
   type Point,
 } from '@musical-eq/core';
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
 import { OWN_LAYER, useLive } from '../../../../components/live/live';
+import { LivePath } from '../../../../components/live/live-path';
 import { LivePlace } from '../../../../components/live/live-place';
 import { useRedraw } from '../../../../hooks/use-redraw';
+import { anyOf } from '../../../../services/frame-loop';
 import { useGraphStore } from '../../../../stores/view/graph-store';
-import { useHeard, useScale } from '../../../../stores/listening/heard-state';
+import { onHeardChange, onSoundingScale, useScale } from '../../../../stores/listening/heard-state';
 import { usePrimaryIndex } from '../../../../stores/view/selected-bands';
 import { usePalette } from '../../../../theme/theme';
-import { Layer } from '../layer';
-import { useDragging, useRestingBands, type PlotProps } from '../use-plot';
+import { curveScene, onDrawnView } from '../drawn-view';
 
-function Dots({ plot, bands }: PlotProps & { bands: Band[] }) {
+const onTeethChange = anyOf(onHeardChange, onSoundingScale, onDrawnView);
+
+/** A dot on each tooth of the selected band, and a larger one where the amount is not 100%. */
+export function ToothTips() {
   const palette = usePalette();
-  const scale = useScale();
   const selectedIndex = usePrimaryIndex();
-  const teeth = visibleTeeth({ plot, bands, scale }, selectedIndex);
-  if (teeth.length === 0) return null;
-  const dots = (inKey: boolean) =>
-    teeth
-      .filter(({ midi }) => scale.notes[pitchClassOf(midi)] === inKey)
-      .map(({ x, y, midi }) => {
-        const r = toUnits(noteAmount(scale, pitchClassOf(midi)) === 1 ? 3 : 5);
-        const half = (sign: number) => `a${r} ${r} 0 1 0 ${2 * sign * r} 0`;
-        return `M${toUnits(x) - r} ${toUnits(y)}${half(1)}${half(-1)}`;
-      })
-      .join('');
+  const [inKey, outOfKey] = [useLive<string>(), useLive<string>()];
+
+  useRedraw(onTeethChange, () => {
+    const scene = curveScene();
+    const dots = { inKey: '', outOfKey: '' };
+    for (const { x, y, midi, band } of visibleTeeth(scene, selectedIndex)) {
+      const pitchClass = pitchClassOf(midi);
+      const r = toUnits(noteAmount(scene.scale, pitchClass) === 1 ? 3 : 5);
+      const half = (sign: number) => `a${r} ${r} 0 1 0 ${2 * sign * r} 0`;
+      const outside = noteGainField(band, scene.scale, pitchClass) === 'outKeyGainDb';
+      dots[outside ? 'outOfKey' : 'inKey'] +=
+        `M${toUnits(x) - r} ${toUnits(y)}${half(1)}${half(-1)}`;
+    }
+    inKey.current?.(dots.inKey);
+    outOfKey.current?.(dots.outOfKey);
+  });
+
   const ring = { stroke: palette.chosen, strokeWidth: toUnits(1) };
   return (
-    <Layer {...plot}>
-      <Path testID="tooth-tips" d={dots(true)} fill={palette['key-fill']} {...ring} />
-      <Path d={dots(false)} fill={palette['off-key-fill']} {...ring} />
-    </Layer>
+    <>
+      <LivePath ref={inKey} testID="tooth-tips" fill={palette['key-fill']} {...ring} />
+      <LivePath ref={outOfKey} fill={palette['off-key-fill']} {...ring} />
+    </>
   );
-}
-
-/**
- * A dot on each tooth that can be pulled, and a larger one where the amount is not 100%.
- * They are hidden while anything moves, so they add nothing to the cost of those frames.
- */
-export function ToothTips({ plot }: PlotProps) {
-  const bands = useRestingBands();
-  const bandsRest = useHeard((state) => state.bands === bands);
-  const viewRests = useGraphStore(({ viewport }) => viewport === plot.viewport);
-  const dragging = useDragging();
-  return !dragging && bandsRest && viewRests ? <Dots plot={plot} bands={bands} /> : null;
 }
 
 /** The tip that a finger holds. */

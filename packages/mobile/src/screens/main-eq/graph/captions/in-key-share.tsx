@@ -1,3 +1,4 @@
+import type { EqEffect } from '@musical-eq/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,14 +12,20 @@ import { useAnalysisStore } from '../../../../stores/analysis/analysis-store';
 const onShare = yielding(useAnalysisStore.subscribe);
 const percent = (share: number) => `${Math.round(100 * share)}%`;
 
-/** The part of the song's pitched energy that is on the scale's notes, before and after the EQ. */
+const shareOf = (effect: EqEffect | null) => effect?.inChord ?? effect?.inKey;
+
+/**
+ * The part of the song's pitched energy that is on the scale's notes, before and after the EQ.
+ * While a band follows chords, it is the part on the chords' notes.
+ */
 export const InKeyShare = memo(function InKeyShare() {
   const { t } = useTranslation('plot');
-  const shareBefore = useAnalysisStore(({ effect }) => effect?.inKey?.before);
+  const shareBefore = useAnalysisStore(({ effect }) => shareOf(effect)?.before);
+  const name = useAnalysisStore(({ effect }) => (effect?.inChord ? 'inChord' : 'inKey'));
   const after = useLive<string>();
 
   useRedraw(onShare, () => {
-    const share = useAnalysisStore.getState().effect?.inKey;
+    const share = shareOf(useAnalysisStore.getState().effect);
     if (share) after.current?.(percent(share.after));
   });
 
@@ -26,7 +33,7 @@ export const InKeyShare = memo(function InKeyShare() {
   return (
     <View testID="in-key-share" className="flex-row items-center rounded-md bg-well">
       <Label size="value" tone="muted">
-        {`${t('inKey')} `}
+        {`${t(name)} `}
         <Label size="value">{percent(shareBefore)}</Label>
         {' → '}
       </Label>

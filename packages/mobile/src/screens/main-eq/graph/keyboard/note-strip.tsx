@@ -1,4 +1,6 @@
 import {
+  chordKeysPath,
+  followsChords,
   KEY_BOTTOM,
   keysPath,
   keyWidth,
@@ -10,24 +12,30 @@ import {
   withMargins,
   type ByKey,
   type NoteRole,
+  type Plot,
 } from '@musical-eq/core';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TextGrowth } from '../../../../components/label';
 import { useLive, type Live } from '../../../../components/live/live';
 import { LivePath } from '../../../../components/live/live-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { keyName } from '../../../../locales/key-name';
 import { anyOf } from '../../../../services/frame-loop';
 import { yielding } from '../../../../services/frame-throttle';
-import { useScale } from '../../../../stores/listening/heard-state';
+import {
+  onSoundingScale,
+  soundingScale,
+  useHeard,
+  useScale,
+} from '../../../../stores/listening/heard-state';
 import { liveSpectrum, useSpectrumStore } from '../../../../stores/listening/spectrum-store';
 import { TOUCH, usePalette } from '../../../../theme/theme';
 import { AxisLabel } from '../axes/axis-label';
 import { drawnPlot, onDrawnView, Sliding, Stretched } from '../drawn-view';
 import { KeyPaths } from './key-paths';
 import { Layer } from '../layer';
+import { usePixels } from '../motion';
 import { SelectedKey } from './selected-key';
 import type { PlotProps } from '../use-plot';
 
@@ -37,6 +45,9 @@ const UNLIT: Record<NoteRole, number> = { root: 0.9, inKey: 0.6, outOfKey: 0.5 }
 const GLOWS = [0.35, 0.7, 1];
 /** A key with a name lights only above it, so that the name keeps its contrast. */
 const NAME_TOP = KEY_BOTTOM - 15;
+const KEYS_ASPECT = 3;
+
+const litBottom = (plot: Plot) => (keyWidth(plot) >= MIN_KEY_WIDTH ? NAME_TOP : KEY_BOTTOM);
 
 function Keys({ width }: { width: number }) {
   const palette = usePalette();
@@ -54,7 +65,7 @@ function Keys({ width }: { width: number }) {
   });
 
   return (
-    <Layer width={width} height={TOUCH}>
+    <Layer width={width} height={TOUCH} pixels={usePixels('keys')} aspect={KEYS_ASPECT}>
       {roles.map((role) => (
         <LivePath
           key={role}
@@ -68,23 +79,43 @@ function Keys({ width }: { width: number }) {
   );
 }
 
+const onChord = anyOf(onSoundingScale, onDrawnView);
+
+function ChordKeys() {
+  const keys = useLive<string>();
+  useRedraw(onChord, () => {
+    const plot = drawnPlot();
+    keys.current?.(chordKeysPath(plot, soundingScale(), litBottom(plot)));
+  });
+  return (
+    <LivePath ref={keys} testID="keys-chord" fill={usePalette()['key-fill']} fillOpacity={0.7} />
+  );
+}
+
 const onNotes = anyOf(yielding(liveSpectrum.subscribe), useSpectrumStore.subscribe, onDrawnView);
 
 function LitKeys({ width }: { width: number }) {
   const scale = useScale();
+  const marksChord = useHeard(({ bands }) => bands.some(followsChords));
   const glows = useRef<(Live<ByKey> | null)[]>([]);
 
   useRedraw(onNotes, () => {
     const frame = useSpectrumStore.getState().frozen ?? liveSpectrum.getState();
     const plot = drawnPlot();
-    const bottom = keyWidth(plot) >= MIN_KEY_WIDTH ? NAME_TOP : KEY_BOTTOM;
-    litKeyPaths(frame?.after ?? [], GLOWS.length, plot, scale, bottom).forEach((paths, step) =>
-      glows.current[step]?.(paths),
+    litKeyPaths(frame?.after ?? [], GLOWS.length, plot, scale, litBottom(plot)).forEach(
+      (paths, step) => glows.current[step]?.(paths),
     );
   });
 
   return (
-    <Layer width={width} height={TOUCH} testID="lit-keys" pixels={140_000}>
+    <Layer
+      width={width}
+      height={TOUCH}
+      testID="lit-keys"
+      pixels={usePixels('litKeys')}
+      aspect={KEYS_ASPECT}
+    >
+      {marksChord && <ChordKeys />}
       {GLOWS.map((opacity, step) => (
         <KeyPaths
           key={step}
@@ -98,7 +129,7 @@ function LitKeys({ width }: { width: number }) {
 }
 
 /** A key for each note, under its place on the frequency axis. It lights while its note sounds. */
-export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {
+export const NoteStrip = memo(function NoteStrip({ plot, height }: PlotProps & { height: number }) {
   const { t } = useTranslation('graph');
   const scale = useScale();
   const pitch = keyWidth(plot);
@@ -114,25 +145,24 @@ export const NoteStrip = memo(function NoteStrip({ plot }: PlotProps) {
       role="img"
       aria-label={t('noteStrip', { key: keyName(scale) })}
       className="h-touch overflow-hidden web:cursor-pointer web:!overflow-clip"
+      style={{ transformOrigin: 'top', transform: [{ scaleY: height / TOUCH }] }}
     >
       <Stretched>
         <Keys width={plot.width} />
         <LitKeys width={plot.width} />
       </Stretched>
-      {pitch >= MIN_KEY_WIDTH && (
+      {pitch >= MIN_KEY_WIDTH && height === TOUCH && (
         <Sliding plot={plot}>
-          <TextGrowth value={1}>
-            {noteMarks(withMargins(plot), scale).map(({ midi, x, role }) => (
-              <AxisLabel
-                key={midi}
-                x={x - plot.width}
-                y={NAME_TOP}
-                tone={role === 'outOfKey' ? 'off-key' : 'ink'}
-              >
-                {nameOf(midi)}
-              </AxisLabel>
-            ))}
-          </TextGrowth>
+          {noteMarks(withMargins(plot), scale).map(({ midi, x, role }) => (
+            <AxisLabel
+              key={midi}
+              x={x - plot.width}
+              y={NAME_TOP}
+              tone={role === 'outOfKey' ? 'off-key' : 'ink'}
+            >
+              {nameOf(midi)}
+            </AxisLabel>
+          ))}
         </Sliding>
       )}
       <SelectedKey />

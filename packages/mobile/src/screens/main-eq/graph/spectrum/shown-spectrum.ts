@@ -44,7 +44,7 @@ const inMode =
   (changed) =>
     source(() => useSpectrumStore.getState().mode === mode && changed());
 
-const onSummary: ChangeSource = (changed) =>
+export const onSummary: ChangeSource = (changed) =>
   useAnalysisStore.subscribe(
     (now, before) => inputSummary(now) !== inputSummary(before) && changed(),
   );

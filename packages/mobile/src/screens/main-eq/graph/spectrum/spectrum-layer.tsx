@@ -17,9 +17,9 @@ import { drawnPlot, onDrawnView } from '../drawn-view';
 import { KeyPaths } from '../keyboard/key-paths';
 import { Layer } from '../layer';
 import { onShownSpectrum, shownSpectrum, SILENCE } from './shown-spectrum';
-import { useDragging, type PlotProps } from '../use-plot';
+import { useMotion, usePixels } from '../motion';
+import type { PlotProps } from '../use-plot';
 
-const PIXELS = { atRest: 900_000, underFinger: 180_000 };
 /** The stripes begin a little under the cover's top, so that none shows round its edge. */
 const COVER_OVERLAP = 4;
 const STEPS = Array.from({ length: TINT_STEPS }, (_, step) => (step + 1) / TINT_STEPS);
@@ -60,7 +60,8 @@ const onChange = anyOf(onShownSpectrum, onDrawnView);
  */
 export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
   const palette = usePalette();
-  const dragging = useDragging();
+  const rough = useMotion((motion) => motion === 'edit');
+  const pixels = usePixels('spectrum');
   const [before, after] = [useLive<string>(), useLive<string>()];
   const { width } = plot;
   const height = spectrumHeight(plot);
@@ -68,18 +69,14 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
 
   useRedraw(onChange, () => {
     const frame = shownSpectrum() ?? SILENCE;
-    after.current?.(spectrumPath(frame.after, drawnPlot(), 'above', dragging));
-    before.current?.(spectrumPath(frame.before, drawnPlot(), 'below', dragging));
+    after.current?.(spectrumPath(frame.after, drawnPlot(), 'above', rough));
+    before.current?.(spectrumPath(frame.before, drawnPlot(), 'below', rough));
   });
 
   return (
     <>
       <Tint width={width} height={Math.max(0, height - COVER_OVERLAP)} top={top + COVER_OVERLAP} />
-      <Layer
-        {...{ width, height, top }}
-        testID="spectrum-layer"
-        pixels={dragging ? PIXELS.underFinger : PIXELS.atRest}
-      >
+      <Layer {...{ width, height, top }} testID="spectrum-layer" pixels={pixels} aspect={2.5}>
         <LivePath ref={after} testID="spectrum-after" fill={palette.well} />
         <LivePath
           ref={before}

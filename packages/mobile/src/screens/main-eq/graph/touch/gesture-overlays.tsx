@@ -4,12 +4,11 @@ import { useGraphStore } from '../../../../stores/view/graph-store';
 import { HeldKey } from '../keyboard/held-key';
 import { LassoOutline } from './lasso-outline';
 import { RangeHandle } from '../bands/range-handle';
-import { PulledTooth, ToothTips } from '../bands/tooth-tips';
+import { PulledTooth } from '../bands/tooth-tips';
 import type { PlotProps } from '../use-plot';
 
 /** What the gestures add to the plot. Each part is mounted only while it has something to show. */
 export const GestureOverlays = memo(function GestureOverlays({ plot }: PlotProps) {
-  const zoomed = useGraphStore((graph) => graph.zoomLayout && !graph.selecting);
   const lassoing = useGraphStore((graph) => graph.lasso !== null);
   const pulled = useGraphStore(
     useShallow(({ grips }) => grips.flatMap(({ tooth }) => tooth?.midi ?? [])),
@@ -17,7 +16,6 @@ export const GestureOverlays = memo(function GestureOverlays({ plot }: PlotProps
   const heldKey = useGraphStore((graph) => graph.heldKey);
   return (
     <>
-      {zoomed && <ToothTips plot={plot} />}
       {pulled.map((midi) => (
         <PulledTooth key={midi} midi={midi} />
       ))}

@@ -7,6 +7,9 @@ import { usePalette } from '../../../../theme/theme';
 import { Layer } from '../layer';
 import type { PlotProps } from '../use-plot';
 
+/** What the spectrum and the lit keys leave of a million. */
+const PIXELS = 300_000;
+
 export function LassoOutline({ plot }: PlotProps) {
   const { chosen } = usePalette();
   const outline = useLive<string>();
@@ -15,7 +18,7 @@ export function LassoOutline({ plot }: PlotProps) {
     if (points) outline.current?.(`M${points.join('L')}Z`);
   });
   return (
-    <Layer {...plot}>
+    <Layer {...plot} pixels={PIXELS}>
       <LivePath
         ref={outline}
         testID="lasso"
