@@ -124,7 +124,15 @@ export type Command =
    * Ends in `exported`. Renders the main track with the state, harmony and sidechain of now, in
    * 24 bits unless told otherwise. It keeps the track's length, unless `letRing` adds the tail.
    */
-  | { type: 'export'; id: JobId; delivery: 'blob' | 'chunks'; bits?: ExportBits; letRing?: boolean }
+  | {
+      type: 'export';
+      id: JobId;
+      delivery: 'blob' | 'chunks';
+      bits?: ExportBits;
+      letRing?: boolean;
+      /** A latched chord, which is held all through the track. */
+      heldNotes?: number[];
+    }
   /** The answer to `writeChunk`. If the chunk can't be written, send `cancel`. */
   | { type: 'chunkWritten'; id: JobId }
   /** The job ends in `failed`, with the code `cancelled`. */

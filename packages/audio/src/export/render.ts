@@ -20,6 +20,7 @@ export interface ExportInput {
   /** Applied if the state has auto gain on. */
   autoGainDb: number;
   letRing: boolean;
+  heldNotes?: number[];
 }
 
 /** The tail is rendered in steps this long, until a whole step is too quiet for 24 bits to hold. */
@@ -50,7 +51,7 @@ function* renderTail(engine: AudioEngine, input: ExportInput, ringSec: number): 
 }
 
 async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerator<DecodedBlock> {
-  const { main, sidechain, harmony, autoGainDb } = input;
+  const { main, sidechain, harmony, autoGainDb, heldNotes = null } = input;
   const { sampleRate } = main.info;
   const { master } = input.state;
   const state: PluginState = {
@@ -58,7 +59,7 @@ async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerat
     master: { ...master, outLimiter: { ...master.outLimiter, enabled: false } },
   };
   const engine = createAudioEngine(sampleRate);
-  engine.setListening({ autoGainDb });
+  engine.setListening({ autoGainDb, heldNotes });
   engine.setState(state);
   engine.setHarmony(harmony);
   engine.seek((segment.start - segment.preRoll) / sampleRate);

@@ -22,13 +22,19 @@ async function sendInChunks(job: Job, file: Blob): Promise<void> {
 /** Workers render segments of the track, and another follows them, limiting, measuring and writing. */
 export async function exportTrack(
   job: Job,
-  { delivery, bits = 24, letRing = false }: Extract<Command, { type: 'export' }>,
+  { delivery, bits = 24, letRing = false, heldNotes }: Extract<Command, { type: 'export' }>,
   sound: Pick<ExportInput, 'state' | 'harmony' | 'autoGainDb'>,
   main: SharedTrack,
   sidechain: SharedTrack | undefined,
 ): Promise<HostEvent> {
   function renderSegment(worker: Job['worker'], segment: Segment): Promise<SharedTrack> {
-    const input = { ...sound, letRing, main: main.share(), sidechain: sidechain?.share() };
+    const input = {
+      ...sound,
+      letRing,
+      heldNotes,
+      main: main.share(),
+      sidechain: sidechain?.share(),
+    };
     transfer(input, portsOf(input.main, input.sidechain));
     return SharedTrack.from((onStored) => worker.render(input, segment, onStored));
   }

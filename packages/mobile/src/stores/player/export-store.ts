@@ -7,6 +7,7 @@ import { flushState } from '../../services/audio/state-sender';
 import { runJob } from '../../services/audio/jobs';
 import { NoRoomError, shareFile } from '../../services/files';
 import { heardState } from '../listening/heard-state';
+import { useListeningStore } from '../listening/listening-store';
 import { hostReady } from './host-store';
 import { trackName, usePlayerStore } from './player-store';
 import { useAnalysisStore } from '../analysis/analysis-store';
@@ -73,10 +74,12 @@ export async function startExport() {
   const songId = currentSong().id;
   const { letRing } = useExportStore.getState();
   const bits = useSettingsStore.getState().exportBits;
+  const { heldNotes } = useListeningStore.getState();
   const options = {
     delivery: DELIVERY,
     bits,
     letRing: letRing ?? ringsByDefault(heardState()),
+    heldNotes: heldNotes?.length ? heldNotes : undefined,
   } as const;
   const expectedBytes = (durationSec * sampleRate * Math.min(channels, 2) * bits) / 8;
   useExportStore.setState({ percent: 0, report: null });
