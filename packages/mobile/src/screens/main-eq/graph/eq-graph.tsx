@@ -57,6 +57,7 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
       <DecibelLabels plot={plot} />
       <PlotLegend plot={plot} />
       <PlotNotes />
+      {peaksNamed && <PeakButtons plot={plot} />}
       <GestureOverlays plot={plot} />
       <BandNodes plot={plot} />
     </>
@@ -69,7 +70,6 @@ export const EqGraph = memo(function EqGraph({ stripHeight }: { stripHeight: num
   const plot = usePlot();
   const zoomed = useGraphStore((graph) => graph.zoomLayout);
   const gripped = useGraphStore((graph) => graph.grips.length > 0);
-  const peaksNamed = usePeaksNamed();
   const plotRef = useRef<View>(null);
   useDesktopInput(plotRef);
   useDrawnView();
@@ -104,10 +104,7 @@ export const EqGraph = memo(function EqGraph({ stripHeight }: { stripHeight: num
         className="absolute inset-x-0"
         style={[IN_GUTTERS, { top: plotTop(zoomed), bottom: stripHeight }]}
       >
-        <OverPlot value>
-          {peaksNamed && !gripped && <PeakButtons plot={plot} />}
-          {zoomed && <StrayBand plot={plot} />}
-        </OverPlot>
+        <OverPlot value>{zoomed && <StrayBand plot={plot} />}</OverPlot>
         {gripped && <Readout />}
       </View>
     </View>

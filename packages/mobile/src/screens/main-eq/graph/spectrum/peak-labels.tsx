@@ -15,7 +15,6 @@ import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, TextGrowth } from '../../../../components/label';
-import { Tappable } from '../../../../components/tappable';
 import { inputSummary, useAnalysisStore } from '../../../../stores/analysis/analysis-store';
 import { createBand } from '../../../../stores/eq/band-actions';
 import { heardState, useScale } from '../../../../stores/listening/heard-state';
@@ -24,6 +23,7 @@ import { selectBand } from '../../../../stores/view/view-store';
 import { usePrimaryIndex } from '../../../../stores/view/selected-bands';
 import { pitchText, roleText } from '../bands/band-text';
 import { Sliding } from '../drawn-view';
+import { NameButtons } from '../touch/tap-areas';
 import { useRestingBands, type PlotProps } from '../use-plot';
 
 const widthOf = (text: string) => Math.max(PEAK_LABEL_SIZE, 18 + 6.5 * text.length);
@@ -103,15 +103,10 @@ export function PeakNames({ plot }: PlotProps) {
 
 /** A tap on a name adds a narrow band there, or selects the one that is there. */
 export function PeakButtons({ plot }: PlotProps) {
-  const peaks = usePeaks({ plot });
-  return peaks.map(({ freqHz, ring, x, y, width, label }) => (
-    <Tappable
-      key={freqHz}
-      aria-label={label}
-      // On Android the graph gets the touches on a view with no background. A radius makes one.
-      className="absolute rounded-full active:bg-chosen active:!opacity-20"
-      style={{ left: x - width / 2, top: y - PEAK_LABEL_SIZE / 2, width }}
-      onPress={() => goToPeak({ freqHz, ring })}
-    />
-  ));
+  const areas = usePeaks({ plot }).map((peak) => ({
+    ...peak,
+    height: PEAK_LABEL_SIZE,
+    onTap: () => goToPeak(peak),
+  }));
+  return <NameButtons areas={areas} />;
 }
