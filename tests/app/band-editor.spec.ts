@@ -37,7 +37,14 @@ test('every field of a band reaches the state', async ({ app }) => {
   await editor.type('In-key gain', '+9');
   await editor.type('Out-of-key gain', '−6');
   await editor.type('Harmonic width', '25 cents');
+  await expect(editor.toggle('Keep attacks')).toBeChecked();
+  await editor.toggle('Keep tone').tap();
+  await editor.button('Chords').tap();
+  await expect(editor.value('Chord notes')).toHaveText('+9.0 dB');
+  await expect(editor.value('Rest of the key')).toHaveText('0.0 dB');
+  await editor.type('Rest of the key', '2');
   await editor.toggle('Dynamics').tap();
+  await editor.toggle('Each note').tap();
   await editor.type('Threshold', '-20');
   await editor.type('Ratio', '1:2');
   await editor.type('Attack', '0.5 ms');
@@ -47,9 +54,10 @@ test('every field of a band reaches the state', async ({ app }) => {
   await expect(editor.root.getByText('No sidechain')).toBeVisible();
   await expectSaved(app, firstBand, {
     ...{ inKeyGainDb: 9, outKeyGainDb: -6, harmonicWidthCents: 25 },
+    ...{ follows: 'chords', offChordGainDb: 2, keepAttacks: true, keepTone: true },
     dynamics: {
       ...{ enabled: true, thresholdDb: -20, ratio: 0.5, attackMs: 0.5, releaseMs: 1500 },
-      ...{ rangeDb: 18, source: 'sidechain' },
+      ...{ rangeDb: 18, source: 'sidechain', eachNote: true },
     },
   });
 });

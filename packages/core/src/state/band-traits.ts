@@ -1,7 +1,7 @@
 import type { Band, BandType, Scale } from './types';
 
-export type ShapeField =
-  'gainDb' | 'inKeyGainDb' | 'outKeyGainDb' | 'harmonicWidthCents' | 'q' | 'slopeDbOct';
+export type NoteGainField = 'inKeyGainDb' | 'offChordGainDb' | 'outKeyGainDb';
+export type ShapeField = 'gainDb' | NoteGainField | 'harmonicWidthCents' | 'q' | 'slopeDbOct';
 
 interface Traits {
   /** The fields that act on the type, besides its frequency. */
@@ -14,7 +14,7 @@ interface Traits {
   q: 'bandwidth' | 'shelfCorner' | 'cutCorner' | null;
 }
 
-const COMB: ShapeField[] = ['inKeyGainDb', 'outKeyGainDb', 'harmonicWidthCents'];
+const COMB: ShapeField[] = ['inKeyGainDb', 'offChordGainDb', 'outKeyGainDb', 'harmonicWidthCents'];
 
 // prettier-ignore
 const TRAITS: Record<BandType, Traits> = {
@@ -46,10 +46,13 @@ export const meaningOfQ = (type: BandType): Traits['q'] => TRAITS[type].q;
 export const isSoloed = (band: Band): boolean => band.solo && band.enabled;
 
 /** The fields that act on this band, besides its frequency. A 6 dB slope has no resonance. */
-export function shapeFields({ type, slopeDbOct }: Band): ShapeField[] {
+export function shapeFields({ type, slopeDbOct, follows }: Band): ShapeField[] {
   const { fields } = TRAITS[type];
   const firstOrder = slopeDbOct === 6 && fields.includes('slopeDbOct');
-  return firstOrder ? fields.filter((field) => field !== 'q') : fields;
+  return fields.filter(
+    (field) =>
+      (field !== 'q' || !firstOrder) && (field !== 'offChordGainDb' || follows === 'chords'),
+  );
 }
 
 /** The field that a pinch or the wheel changes. */
@@ -66,8 +69,6 @@ export const followsChords = (band: Band): boolean =>
 /** Whether the band's dynamics are on, and move each note by itself. */
 export const movesEachNote = ({ type, dynamics }: Band): boolean =>
   dynamics?.eachNote === true && dynamics.enabled && isHarmonic(type);
-
-export type NoteGainField = 'inKeyGainDb' | 'offChordGainDb' | 'outKeyGainDb';
 
 /** Which of a harmonic band's gains a pitch class gets. With no chord, the band follows the key. */
 export function noteGainField(

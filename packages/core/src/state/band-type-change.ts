@@ -55,6 +55,7 @@ export function withType(band: Band, type: BandType): Band {
   if (type === band.type) return band;
   const earlier = new Map(earlierTypes.get(band)).set(band.type, valuesOf(band, GROUPS));
   const next = { ...band, type, ...startingValues(band, type), ...earlier.get(type) };
+  if (isHarmonic(type) && ![...earlier.keys()].some(isHarmonic)) next.keepAttacks ??= true;
   earlierTypes.set(next, [...earlier]);
   return next;
 }

@@ -38,15 +38,21 @@ export function changesUpTo(changes: readonly { atSec: number }[], atSec: number
   return low;
 }
 
-/** The latest key and chord at a time. Before any change, they are the first slot and no chord. */
-export function harmonyAt({ timeline, chords }: Harmony, atSec: number): HarmonyNow {
+/**
+ * The latest key and chord at a time. Before any change, they are the first slot and no chord.
+ * The audio thread passes a `now` to overwrite.
+ */
+export function harmonyAt(
+  { timeline, chords }: Harmony,
+  atSec: number,
+  now: HarmonyNow = { slot: null, chord: NO_CHORD, untilSec: Infinity },
+): HarmonyNow {
   const key = changesUpTo(timeline, atSec);
   const chord = changesUpTo(chords, atSec);
-  return {
-    slot: key > 0 ? timeline[key - 1].slot : timeline.length > 0 ? 0 : null,
-    chord: chord > 0 ? chords[chord - 1].notes : NO_CHORD,
-    untilSec: Math.min(timeline.at(key)?.atSec ?? Infinity, chords.at(chord)?.atSec ?? Infinity),
-  };
+  now.slot = key > 0 ? timeline[key - 1].slot : timeline.length > 0 ? 0 : null;
+  now.chord = chord > 0 ? chords[chord - 1].notes : NO_CHORD;
+  now.untilSec = Math.min(timeline.at(key)?.atSec ?? Infinity, chords.at(chord)?.atSec ?? Infinity);
+  return now;
 }
 
 /** The state with the slot that the harmony plays at a time. */

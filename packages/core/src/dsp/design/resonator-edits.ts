@@ -14,13 +14,16 @@ const LEAST_SINGING_DEPTH_DB = 18;
 const SINGING_RING_SEC = 1.5;
 
 /**
- * Sets a resonator's gains and width for a ring time. It also turns auto gain on, because such
- * peaks make music in the same key up to 17 LU louder.
+ * Sets a resonator's gains and width for a ring time, and lets attacks strike it. It also turns auto
+ * gain on, because such peaks make music in the same key up to 17 LU louder.
  */
 export function setRingTime<S extends Eq>(eq: S, index: number, ringSec: number): S {
   const band = findBand(eq, index);
   if (!band) return eq;
-  const tuned = updateBand(eq, index, tuneResonator(band.freqHz, ringSec));
+  const tuned = updateBand(eq, index, {
+    ...tuneResonator(band.freqHz, ringSec),
+    ...(band.keepAttacks && { keepAttacks: false }),
+  });
   return updateMaster(tuned, { autoGain: true });
 }
 

@@ -120,7 +120,7 @@ class Engine implements AudioEngine {
   private followHarmony(): boolean {
     const { now } = this;
     const { slot, chord } = now;
-    Object.assign(now, harmonyAt(this.harmony, this.positionFrames / this.sampleRate));
+    harmonyAt(this.harmony, this.positionFrames / this.sampleRate, now);
     const hasChanged = now.slot !== slot || now.chord !== chord;
     if (hasChanged) this.chain.followHarmony();
     return hasChanged;

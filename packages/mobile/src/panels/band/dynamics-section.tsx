@@ -1,9 +1,18 @@
-import { DYNAMICS_SOURCES, findBand, updateDynamics, type Dynamics } from '@musical-eq/core';
+import {
+  DYNAMICS_SOURCES,
+  findBand,
+  isHarmonic,
+  movesEachNote,
+  updateDynamics,
+} from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { usePlayerParts } from '../../components/player-parts';
 import { ToggleRow } from '../../components/toggle-row';
-import { setDynamicsEnabled } from '../../stores/eq/dynamics-actions';
-import { editEq } from '../../stores/eq/eq-actions';
+import {
+  setDynamicsEnabled,
+  setDynamicsSource,
+  setEachNote,
+} from '../../stores/eq/dynamics-actions';
 import { ChoiceRow } from '../parts/choice-row';
 import { ValueRow } from '../parts/value-row';
 import { BandLevelBar, IdleSidechainWarning, useMeteredBand } from './band-level';
@@ -16,9 +25,10 @@ export function DynamicsSection({ index }: BandProps) {
   const { t } = useTranslation('panels');
   const enabled = useBand(index, (band) => band.dynamics?.enabled) ?? false;
   const source = useBand(index, (band) => band.dynamics?.source) ?? 'self';
+  const harmonic = useBand(index, (band) => isHarmonic(band.type));
+  const eachNote = useBand(index, movesEachNote) ?? false;
   const { SidechainSource } = usePlayerParts();
   useMeteredBand(index);
-  const edit = (patch: Partial<Dynamics>) => editEq((state) => updateDynamics(state, index, patch));
 
   return (
     <>
@@ -29,6 +39,14 @@ export function DynamicsSection({ index }: BandProps) {
       />
       {enabled && (
         <>
+          {harmonic && (
+            <ToggleRow
+              label={t('dynamics.eachNote')}
+              hint={t(`dynamics.eachNoteHints.${source}`)}
+              value={eachNote}
+              onChange={(on) => setEachNote(index, on)}
+            />
+          )}
           <GainChangeMeter index={index} />
           {FIELDS.map((field) => (
             <ValueRow
@@ -44,7 +62,7 @@ export function DynamicsSection({ index }: BandProps) {
             options={DYNAMICS_SOURCES}
             value={source}
             nameOf={(each) => t(`dynamics.sources.${each}`)}
-            onChange={(next) => edit({ source: next })}
+            onChange={(next) => setDynamicsSource(index, next)}
           />
           {source === 'sidechain' && SidechainSource && <SidechainSource />}
           <IdleSidechainWarning index={index} />

@@ -30,8 +30,10 @@ export interface BandMeter {
   index: number;
   isSidechain: boolean;
   peak: Peak;
+  /** The loudest note, which Each note compares with the threshold. */
+  notePeak: Peak;
   /** The readings of the last 3 s, but for those taken while the input was silent. */
-  recent: { atMs: number; peakDb: number }[];
+  recent: { atMs: number; peakDb: number; notePeakDb: number }[];
 }
 
 export interface Meters {
@@ -100,12 +102,18 @@ export function advanceMeters(
 
   function band(): BandMeter | null {
     if (!reading.bandLevel) return null;
-    const { index, isSidechain, peakDb } = reading.bandLevel;
+    const { index, isSidechain, peakDb, notePeakDb = peakDb } = reading.bandLevel;
     const isSame = meters.band?.index === index && meters.band.isSidechain === isSidechain;
     const last = isSame ? meters.band : null;
     const recent = (last?.recent ?? []).filter((each) => atMs - each.atMs < BAND_HISTORY_MS);
-    if (!isSilent(reading.input)) recent.push({ atMs, peakDb });
-    return { index, isSidechain, recent, peak: follow(last?.peak ?? NO_PEAK, peakDb) };
+    if (!isSilent(reading.input)) recent.push({ atMs, peakDb, notePeakDb });
+    return {
+      index,
+      isSidechain,
+      recent,
+      peak: follow(last?.peak ?? NO_PEAK, peakDb),
+      notePeak: follow(last?.notePeak ?? NO_PEAK, notePeakDb),
+    };
   }
 
   const { gainChangeDb } = reading;
@@ -114,7 +122,7 @@ export function advanceMeters(
 
 /** Whether more silence would change nothing. */
 export function isAtRest({ input, output, band }: Meters): boolean {
-  const peaks = [...input.peaks, ...output.peaks, band?.peak ?? NO_PEAK];
+  const peaks = [...input.peaks, ...output.peaks, ...(band ? [band.peak, band.notePeak] : [])];
   return (
     peaks.every(({ heldDb }) => heldDb === METER_FLOOR_DB) &&
     input.limiting.heldDb + output.limiting.heldDb === 0 &&
@@ -122,14 +130,21 @@ export function isAtRest({ input, output, band }: Meters): boolean {
   );
 }
 
+const recentLevelsDb = ({ recent }: BandMeter, eachNote: boolean): number[] =>
+  recent.map(({ peakDb, notePeakDb }) => (eachNote ? notePeakDb : peakDb));
+
 /** The level of a band's loud moments: a tenth of its recent readings reach it. Null in silence. */
-export function loudLevelDb({ recent }: BandMeter): number | null {
-  const levels = recent.map(({ peakDb }) => peakDb).sort((a, b) => b - a);
+export function loudLevelDb(meter: BandMeter, eachNote: boolean): number | null {
+  const levels = recentLevelsDb(meter, eachNote).sort((a, b) => b - a);
   return levels[Math.floor(levels.length / 10)] ?? null;
 }
 
 /** Whether the input has sounded for most of the last 3 s, and the band stayed under this level. */
-export const hasStayedUnder = ({ recent }: BandMeter, levelDb: number): boolean =>
-  recent.length > 0 &&
-  recent[recent.length - 1].atMs - recent[0].atMs > 0.8 * BAND_HISTORY_MS &&
-  recent.every(({ peakDb }) => peakDb < levelDb);
+export function hasStayedUnder(meter: BandMeter, levelDb: number, eachNote = false): boolean {
+  const { recent } = meter;
+  return (
+    recent.length > 0 &&
+    recent[recent.length - 1].atMs - recent[0].atMs > 0.8 * BAND_HISTORY_MS &&
+    recentLevelsDb(meter, eachNote).every((db) => db < levelDb)
+  );
+}

@@ -1,28 +1,52 @@
-import { estimateBandLevelDb, findBand, updateDynamics, type Band } from '@musical-eq/core';
-import { loudLevelDb, METER_FLOOR_DB } from '../../services/audio/meter-model';
+import {
+  estimateBandLevelDb,
+  estimateNoteLevelDb,
+  findBand,
+  LIMITS,
+  movesEachNote,
+  thresholdUnder,
+  updateDynamics,
+  type Band,
+  type Dynamics,
+  type Eq,
+} from '@musical-eq/core';
+import { loudLevelDb } from '../../services/audio/meter-model';
 import { inputSummary, useAnalysisStore } from '../analysis/analysis-store';
 import { editEq } from './eq-actions';
 import { heardState } from '../listening/heard-state';
 import { useMeterStore } from '../listening/meter-store';
 
-/** At the default ratio of 2:1, the band's loud moments are then turned down by 3 dB. */
-const THRESHOLD_UNDER_LEVEL_DB = 6;
-
 /** Measured while there is sound, and otherwise estimated from the song. */
 function levelDbOf(band: Band): number | null {
+  const eachNote = movesEachNote(band);
   const meter = useMeterStore.getState().band;
-  const measuredDb = meter?.index === band.index && band.enabled ? loudLevelDb(meter) : null;
+  const measuredDb =
+    meter?.index === band.index && band.enabled ? loudLevelDb(meter, eachNote) : null;
   const summary = inputSummary(useAnalysisStore.getState());
-  return measuredDb ?? (summary && estimateBandLevelDb(heardState(), band, summary.spectrum));
+  const estimate = eachNote ? estimateNoteLevelDb : estimateBandLevelDb;
+  return measuredDb ?? (summary && estimate(heardState(), band, summary.spectrum));
 }
+
+/** Moves a band's threshold to where its dynamics act at once, if its level is known. */
+function withFittedThreshold(eq: Eq, index: number): Eq {
+  const band = findBand(eq, index);
+  const levelDb = band ? levelDbOf(band) : null;
+  if (!band || levelDb === null || levelDb <= LIMITS.thresholdDb.min) return eq;
+  return updateDynamics(eq, index, { thresholdDb: thresholdUnder(levelDb, movesEachNote(band)) });
+}
+
+export const fitThreshold = (index: number) => editEq((eq) => withFittedThreshold(eq, index));
 
 /** New dynamics get a threshold that makes them act at once. A band's own settings are kept. */
 export const setDynamicsEnabled = (index: number, enabled: boolean) =>
   editEq((eq) => {
-    const band = findBand(eq, index);
-    const levelDb = enabled && band && !band.dynamics ? levelDbOf(band) : null;
-    if (levelDb === null || levelDb <= METER_FLOOR_DB)
-      return updateDynamics(eq, index, { enabled });
-    const thresholdDb = Math.round(levelDb - THRESHOLD_UNDER_LEVEL_DB);
-    return updateDynamics(eq, index, { enabled, thresholdDb });
+    const edited = updateDynamics(eq, index, { enabled });
+    return enabled && !findBand(eq, index)?.dynamics ? withFittedThreshold(edited, index) : edited;
   });
+
+/** One note is far quieter than the band's whole region, so the threshold is fitted again. */
+export const setEachNote = (index: number, eachNote: boolean) =>
+  editEq((eq) => withFittedThreshold(updateDynamics(eq, index, { eachNote }), index));
+
+export const setDynamicsSource = (index: number, source: Dynamics['source']) =>
+  editEq((eq) => updateDynamics(eq, index, { source }));
