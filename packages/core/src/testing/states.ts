@@ -3,6 +3,7 @@ import {
   BAND_TYPES,
   CHANNELS,
   DYNAMICS_SOURCES,
+  FOLLOWS,
   LIMITS,
   NOTE_AMOUNT_RANGE,
   SLOPES,
@@ -51,6 +52,7 @@ const anyDynamics = record({
   releaseMs: logarithmic(LIMITS.releaseMs),
   source: fc.constantFrom(...DYNAMICS_SOURCES),
   rangeDb: linear(LIMITS.rangeDb),
+  eachNote: fc.boolean(),
 });
 
 /** The fields that shape a band's curve. */
@@ -72,6 +74,16 @@ const anyRouting = record({
   dynamics: fc.option(anyDynamics),
 });
 
+const anySwitches = fc.record(
+  {
+    follows: fc.constantFrom(...FOLLOWS),
+    offChordGainDb: linear(LIMITS.offChordGainDb),
+    keepAttacks: fc.boolean(),
+    keepTone: fc.boolean(),
+  },
+  { requiredKeys: [], noNullPrototype: true },
+);
+
 const anyLimiter = record({ enabled: fc.boolean(), ceilingDb: linear(LIMITS.ceilingDb) });
 
 const anyMaster = record({
@@ -84,7 +96,9 @@ const anyMaster = record({
   bassMonoHz: fc.integer(LIMITS.bassMonoHz),
 });
 
-const anyBand = fc.tuple(anyShape, anyRouting).map(([shape, rest]) => ({ ...shape, ...rest }));
+const anyBand = fc
+  .tuple(anyShape, anyRouting, anySwitches)
+  .map((parts) => Object.assign({}, ...parts));
 
 export const anyState = fc
   .tuple(fc.array(anyBand, { maxLength: 16, size: 'max' }), anyScale, anyMaster, fc.boolean())

@@ -151,13 +151,10 @@ export class AttackGate {
     return onset;
   }
 
-  /** Ends an attack that is over, sets the limits for the next tick, and starts that tick. */
+  /** Sets the share and the limits for the next tick, and starts that tick. */
   private tick(): void {
     const { peaks, treblePeaks, energies, lows } = this;
-    if (this.attackTicks >= 0) {
-      this.attackTicks++;
-      if (this.hasDiedAway() || this.isSustained()) this.open();
-    }
+    if (this.attackTicks >= 0) this.followAttack();
     let peak = SILENT_POWER;
     let treblePeak = 0;
     for (let tick = this.delayTicks; tick < peaks.length; tick++) {
@@ -172,11 +169,13 @@ export class AttackGate {
     for (let i = 0; i < lows.length; i++) if (!(lows[i] * lows[i] > SILENT_POWER)) lows[i] = 0;
   }
 
-  private hasDiedAway(): boolean {
-    for (let tick = 0; tick < this.quietTicks; tick++) {
-      if (this.peaks[tick] > this.earlierLimit) return false;
-    }
-    return true;
+  /** During an attack, the sustained share is the earlier sound's part of the power. */
+  private followAttack(): void {
+    this.attackTicks++;
+    let peak = 0;
+    for (let tick = 0; tick < this.quietTicks; tick++) peak = Math.max(peak, this.peaks[tick]);
+    if (peak <= this.earlierLimit || this.isSustained()) this.open();
+    else this.share.set(this.earlierLimit / POWER_JUMP / peak);
   }
 
   private isSustained(): boolean {

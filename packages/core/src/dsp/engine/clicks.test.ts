@@ -19,12 +19,13 @@ const CLICK_DB = -90;
 const LEAD_IN = 0.25 * RATE;
 
 /** Plays a −20 dBFS sine that is louder on the left, and sets the states one after another. */
-function playThrough([first, ...others], { framesEach = 7001, freqHz = 100 } = {}) {
+function playThrough([first, ...others], { framesEach = 7001, freqHz = 100, chords = [] } = {}) {
   const left = sine(freqHz, -20, (LEAD_IN + framesEach * others.length) / RATE + 0.2);
   // The tone fades in, so that its own start does not ring on in a narrow filter.
   for (let i = 0; i < 4800; i++) left[i] *= Math.sin((Math.PI * i) / 9600) ** 4;
   const channels = [left, scaled(left, 0.3)];
   const engine = engineWith(first);
+  engine.setHarmony({ timeline: [], chords });
   const play = (from, to) => engine.process(channels.map((side) => side.subarray(from, to)));
   play(0, LEAD_IN);
   others.forEach((state, i) => {
@@ -153,6 +154,35 @@ describe('nothing above 4 kHz passes −90 dBFS', () => {
       scales.map((scale) => stateWith(bands, scale)),
       { freqHz: 98 },
     );
+  });
+
+  describe.each(['harmonicBell', 'harmonicShelfLow', 'harmonicResonator'])('on %s', (type) => {
+    const dynamics = { ...defaultDynamics(), thresholdDb: -40, ratio: 4, attackMs: 1 };
+    const SWITCHES = [
+      { keepAttacks: true },
+      { keepTone: true },
+      { follows: 'chords' },
+      { dynamics: { ...dynamics, eachNote: true } },
+    ];
+    const ALL = Object.assign({}, ...SWITCHES);
+    const chords = Array.from({ length: 30 }, (_, i) => ({
+      atSec: 0.11 * i,
+      notes: [[7, 11, 2], [5, 9, 0], []][i % 3],
+    }));
+
+    it.each([98, 784])('at each switch and each chord, under %i Hz', (freqHz) => {
+      const steps = [...SWITCHES.flatMap((on) => [{}, on]), { dynamics }, ALL, ALL, ALL, {}];
+      const states = steps.map((step) => withBand({ type, freqHz: 1.4 * freqHz, ...step }));
+      expectNoClick(states, { freqHz, chords });
+    });
+
+    it('when the sound before Keep attacks is turned up', () => {
+      const quiet = withBand({ type, keepAttacks: true });
+      quiet.master.inputGainDb = -24;
+      for (const freqHz of [49, 98, 392, 1568]) {
+        expectNoClick([quiet, withBand({ type, freqHz: 140, keepAttacks: true })], { freqHz });
+      }
+    });
   });
 
   it('at a change in the master section', () => {

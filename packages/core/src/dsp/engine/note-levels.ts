@@ -22,9 +22,10 @@ const HALF_BAND = Float64Array.from(
  * band-pass that reads a tone 25 cents off 1 dB low, and the next semitone 18 dB low.
  */
 const POLE_OFFSET = SEMITONE / 4;
-/** The share of its power that a note is taken to leak into those one, two, and more notes away. */
-const [NEXT_LEAK, SECOND_LEAK, FAR_LEAK] = [0.04, 0.002, 0.00025];
-const PADDING = 2;
+/** The share of its power that a note is taken to leak into those 1 to 4 notes away, and the rest. */
+const NEAR_LEAKS = [0.04, 0.002, 0.0005, 0.00015];
+const FAR_LEAK = 0.00005;
+const PADDING = NEAR_LEAKS.length;
 
 // Each note's place in `coefs`.
 const [LOWER, UPPER, DECAY, TURN, NORMALIZER] = [0, 1, 2, 3, 4];
@@ -110,10 +111,10 @@ export class NoteLevels {
       if (power > loudest) loudest = power;
     }
     for (let note = 0, at = PADDING; note < NOTE_COUNT; note++, at++) {
-      const leak =
-        NEXT_LEAK * (rawPowers[at - 1] + rawPowers[at + 1]) +
-        SECOND_LEAK * (rawPowers[at - 2] + rawPowers[at + 2]) +
-        FAR_LEAK * loudest;
+      let leak = FAR_LEAK * loudest;
+      for (let step = 1; step <= PADDING; step++) {
+        leak += NEAR_LEAKS[step - 1] * (rawPowers[at - step] + rawPowers[at + step]);
+      }
       powers[note] = Math.max(0, rawPowers[at] - leak);
     }
   }
