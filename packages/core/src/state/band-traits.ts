@@ -66,6 +66,10 @@ export const hasResonator = (bands: readonly Band[]): boolean => bands.some(isRe
 export const followsChords = (band: Band): boolean =>
   band.follows === 'chords' && isHarmonic(band.type);
 
+/** Whether held notes change any of these bands. */
+export const arePlayable = (bands: readonly Band[]): boolean =>
+  hasResonator(bands) || bands.some(followsChords);
+
 /** Whether the band's dynamics are on, and move each note by itself. */
 export const movesEachNote = ({ type, dynamics }: Band): boolean =>
   dynamics?.eachNote === true && dynamics.enabled && isHarmonic(type);

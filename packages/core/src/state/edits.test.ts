@@ -42,6 +42,13 @@ describe('bands', () => {
     }
   });
 
+  it('turns Keep attacks on, and not Keep tone, when a band first becomes harmonic', () => {
+    const harmonic = eq.setBandType(stateWith([{}]), 0, 'harmonicBell');
+    expect([harmonic.bands[0].keepAttacks, harmonic.bands[0].keepTone]).toEqual([true, undefined]);
+    const plain = eq.setBandType(eq.updateBand(harmonic, 0, { keepAttacks: false }), 0, 'bell');
+    expect(eq.setBandType(plain, 0, 'harmonicShelfLow').bands[0].keepAttacks).toBe(false);
+  });
+
   it('gives a band its old values when its type is changed and changed back', () => {
     const type = fc.constantFrom(...eq.BAND_TYPES);
     const withBands = anyState.filter(({ bands }) => bands.length > 0);
@@ -49,7 +56,10 @@ describe('bands', () => {
       fc.property(withBands, fc.array(type, { maxLength: 4 }), (state, detour) => {
         const [band] = state.bands;
         const retype = (next, each) => eq.setBandType(next, band.index, each);
-        expect([...detour, band.type].reduce(retype, state).bands[0]).toEqual(band);
+        const back = [...detour, band.type].reduce(retype, state).bands[0];
+        // Keep attacks does nothing to a plain band, which remembers it for its next harmonic type.
+        const { keepAttacks } = eq.isHarmonic(band.type) ? band : back;
+        expect(back).toEqual({ ...band, keepAttacks });
       }),
     );
   });

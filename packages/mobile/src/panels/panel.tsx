@@ -12,6 +12,8 @@ import { useSwipeToClose } from './use-swipe-to-close';
 
 interface PanelProps {
   name: PanelName;
+  /** In place of the panel's own. */
+  title?: string;
   /** A swipe down on the body closes the panel. False while it would scroll. */
   bodySwipes?: boolean;
   /** The body fills the panel's box, with no card, and keeps every touch for itself. */
@@ -23,10 +25,11 @@ interface PanelProps {
 
 const FILL = { flex: 1 };
 
-export function Panel({ name, bodySwipes = false, bare, tools, children }: PanelProps) {
+export function Panel(props: PanelProps) {
+  const { name, bodySwipes = false, bare, tools, children } = props;
   const { t } = useTranslation('bars');
   const { header, body, style } = useSwipeToClose(name, bodySwipes);
-  const title = t(`titles.${name}`);
+  const title = props.title ?? t(`titles.${name}`);
   return (
     <Animated.View role="region" aria-label={title} style={[bare && FILL, style]}>
       <GestureDetector gesture={header}>

@@ -2,4 +2,4 @@ export * from './analyser';
 export type { Resonance } from './resonances';
 export { WAVEFORM_POINTS } from './waveform';
 export * from '../effect';
-export { estimateBandLevelDb } from './region-level';
+export * from './region-level';

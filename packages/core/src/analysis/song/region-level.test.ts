@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 import { createAudioEngine } from '../../dsp';
-import { RATE, run, stereoNoise } from '../../dsp/testing/sound';
+import { hz, tones } from '../../dsp/testing/instruments';
+import { engineWith, RATE, run, stereoNoise } from '../../dsp/testing/sound';
+import { updateDynamics } from '../../state';
 import { stateWith } from '../../testing/states';
-import { analyseSong, estimateBandLevelDb } from '.';
+import { analyseSong, eachNoteThresholdDb, estimateBandLevelDb } from '.';
 
 // Music has higher crests than steady noise, so the estimate runs high in the treble.
 const NOISE = stereoNoise(4 * RATE, 0.3);
@@ -32,4 +34,20 @@ it.each([
   );
   const measuredDb = engine.readMeters().bandLevel.peakDb;
   expect(Math.abs(estimateBandLevelDb(state, band, spectrum) - measuredDb)).toBeLessThan(7);
+});
+
+it.each([-12, -40])('Each note acts at once on a melody at %i dB', (levelDb) => {
+  const melody = new Float32Array(4 * RATE);
+  [60, 64, 67, 72, 69, 65, 62, 60].forEach((midi, i) =>
+    melody.set(tones([[hz(midi), levelDb]], 0.5), (i * RATE) / 2),
+  );
+  const state = stateWith([{ type: 'harmonicBell', freqHz: 400, q: 0.3 }]);
+  const thresholdDb = eachNoteThresholdDb(
+    state,
+    state.bands[0],
+    analyseSong([melody], RATE).spectrum,
+  );
+  const engine = engineWith(updateDynamics(state, 0, { eachNote: true, thresholdDb }));
+  run(engine, [melody]);
+  expect(Math.abs(engine.readMeters().gainChangeDb[0] + 4.5)).toBeLessThan(2);
 });

@@ -24,11 +24,16 @@ function editedResonator(bands: Band[], selected: number | null): number | undef
   return (chosen ?? resonators.find(({ enabled }) => enabled) ?? resonators[0])?.index;
 }
 
-function Instrument({ index }: { index: number }) {
+function ResonatorControls({ index }: { index: number }) {
+  usePlayAdvice(index);
+  return <RingRow key={index} index={index} />;
+}
+
+/** `index` is the resonator's, if there is one. */
+function Instrument({ index }: { index?: number }) {
   const { t } = useTranslation('notes');
   const isLatched = useHeldNotesStore(({ latched }) => latched !== null);
   const [isWide, setWide] = useState(false);
-  usePlayAdvice(index);
 
   return (
     <View
@@ -37,7 +42,7 @@ function Instrument({ index }: { index: number }) {
     >
       <View className="flex-row items-center justify-between gap-2 px-0.5">
         <View className="max-w-[360px] flex-1 pr-2">
-          <RingRow key={index} index={index} />
+          {index !== undefined && <ResonatorControls index={index} />}
         </View>
         <View className="flex-row gap-2">
           <StoreButton />
@@ -61,10 +66,10 @@ function stopIfClosed() {
   if (!useViewStore.getState().shelvedPanels.includes('keyboard')) stopPlaying();
 }
 
-/** Chord pads and a keyboard that play the resonator. Closing it gives that back to the scale. */
+/** Chord pads and a keyboard for resonators and bands that follow chords, until it is closed. */
 export function ResonatorPanel() {
   const selected = usePrimaryIndex();
   const index = useHeard(({ bands }) => editedResonator(bands, selected));
   useEffect(() => stopIfClosed, []);
-  return index === undefined ? null : <Instrument index={index} />;
+  return <Instrument index={index} />;
 }

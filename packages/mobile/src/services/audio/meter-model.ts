@@ -42,6 +42,7 @@ export interface Meters {
   output: StageMeters;
   /** By band index; a band with no entry has no change. */
   gainChangeDb: number[];
+  noteChangesDb?: MeterReading['noteChangesDb'];
   band: BandMeter | null;
 }
 
@@ -58,6 +59,7 @@ export const RESTING_METERS: Meters = {
   input: RESTING_STAGE,
   output: RESTING_STAGE,
   gainChangeDb: [],
+  noteChangesDb: undefined,
   band: null,
 };
 
@@ -116,8 +118,15 @@ export function advanceMeters(
     };
   }
 
-  const { gainChangeDb } = reading;
-  return { atMs, input: stage('input'), output: stage('output'), gainChangeDb, band: band() };
+  const { gainChangeDb, noteChangesDb } = reading;
+  return {
+    atMs,
+    input: stage('input'),
+    output: stage('output'),
+    gainChangeDb,
+    noteChangesDb,
+    band: band(),
+  };
 }
 
 /** Whether more silence would change nothing. */

@@ -1,4 +1,5 @@
 import {
+  defaultState,
   estimateBandLevelDb,
   estimateNoteLevelDb,
   findBand,
@@ -16,15 +17,23 @@ import { editEq } from './eq-actions';
 import { heardState } from '../listening/heard-state';
 import { useMeterStore } from '../listening/meter-store';
 
-/** Measured while there is sound, and otherwise estimated from the song. */
+/** Measured while there is sound, and otherwise estimated from the song or the second track. */
 function levelDbOf(band: Band): number | null {
   const eachNote = movesEachNote(band);
+  const analysis = useAnalysisStore.getState();
   const meter = useMeterStore.getState().band;
-  const measuredDb =
-    meter?.index === band.index && band.enabled ? loudLevelDb(meter, eachNote) : null;
-  const summary = inputSummary(useAnalysisStore.getState());
+  const hasSidechain = analysis.second !== null || meter?.isSidechain === true;
+  const isSidechain = hasSidechain && band.dynamics?.source === 'sidechain';
+  const isMetered =
+    meter?.index === band.index && meter.isSidechain === isSidechain && band.enabled;
+  const measuredDb = isMetered ? loudLevelDb(meter, eachNote) : null;
+  const summary = isSidechain ? analysis.second?.summary : inputSummary(analysis);
+  if (measuredDb !== null || !summary) return measuredDb;
   const estimate = eachNote ? estimateNoteLevelDb : estimateBandLevelDb;
-  return measuredDb ?? (summary && estimate(heardState(), band, summary.spectrum));
+  // A sidechain is heard whole, and passes no gain or band first.
+  return isSidechain
+    ? estimate(defaultState(), { ...band, channel: 'stereo' }, summary.spectrum)
+    : estimate(heardState(), band, summary.spectrum);
 }
 
 /** Moves a band's threshold to where its dynamics act at once, if its level is known. */
@@ -49,4 +58,10 @@ export const setEachNote = (index: number, eachNote: boolean) =>
   editEq((eq) => withFittedThreshold(updateDynamics(eq, index, { eachNote }), index));
 
 export const setDynamicsSource = (index: number, source: Dynamics['source']) =>
-  editEq((eq) => updateDynamics(eq, index, { source }));
+  editEq((eq) => {
+    const edited = updateDynamics(eq, index, { source });
+    const band = findBand(eq, index);
+    return edited !== eq && band && movesEachNote(band)
+      ? withFittedThreshold(edited, index)
+      : edited;
+  });
