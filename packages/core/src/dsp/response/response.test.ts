@@ -95,7 +95,14 @@ describe('responseDb', () => {
     const freqs = [150, 700, 3000, 11000];
     fc.assert(
       fc.property(anyState, fc.constantFrom('mid', 'side'), (state, channel) => {
-        const tame = { dynamics: null, harmonicWidthCents: 60, inKeyGainDb: 2, outKeyGainDb: -2 };
+        // The response is measured with an impulse, which Keep attacks would pass as it came.
+        const tame = {
+          dynamics: null,
+          keepAttacks: false,
+          harmonicWidthCents: 60,
+          inKeyGainDb: 2,
+          outKeyGainDb: -2,
+        };
         const bands = state.bands.slice(0, 4).map((band) => ({
           ...band,
           ...tame,
