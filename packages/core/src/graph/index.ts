@@ -22,6 +22,7 @@ export * from './snap';
 export * from './spectrum-scale';
 export * from './spectrum-shape';
 export * from './teeth';
+export * from './start-places';
 export * from './stretch';
 export * from './ticks';
 export * from './viewport';

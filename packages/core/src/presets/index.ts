@@ -2,3 +2,4 @@ export * from './factory';
 export * from './names';
 export * from './preset';
 export * from './read-presets';
+export * from './starts';

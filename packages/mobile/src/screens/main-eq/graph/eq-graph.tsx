@@ -17,7 +17,9 @@ import { OverviewStrip } from './axes/overview-strip';
 import { PeakButtons, PeakNames } from './spectrum/peak-labels';
 import { PlotLegend } from './captions/plot-legend';
 import { PlotNotes } from './captions/plot-notes';
+import { StartButtons } from './captions/start-buttons';
 import { Readout } from './touch/readout';
+import { SecondLine } from './spectrum/second-line';
 import { SpectrumLayer } from './spectrum/spectrum-layer';
 import { useSpectrumFit } from './spectrum/use-spectrum-fit';
 import { useMotionWatch } from './motion';
@@ -48,6 +50,7 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
         <GainLines plot={plot} />
         <Stretched>
           <NoteLines plot={plot} />
+          <SecondLine plot={plot} />
           <SelectionShape plot={plot} />
           <CurveLayer plot={plot} />
         </Stretched>
@@ -104,7 +107,10 @@ export const EqGraph = memo(function EqGraph({ stripHeight }: { stripHeight: num
         className="absolute inset-x-0"
         style={[IN_GUTTERS, { top: plotTop(zoomed), bottom: stripHeight }]}
       >
-        <OverPlot value>{zoomed && <StrayBand plot={plot} />}</OverPlot>
+        <OverPlot value>
+          <StartButtons plot={plot} />
+          {zoomed && <StrayBand plot={plot} />}
+        </OverPlot>
         {gripped && <Readout />}
       </View>
     </View>

@@ -12,6 +12,7 @@ import { AXIS_LABELS_HEIGHT } from '../axes/axis-labels';
 import { usePeaks } from '../spectrum/peak-labels';
 import { LEGEND_HEIGHT } from './plot-legend';
 import { NOTE_HEIGHT, usePlotNotes } from './plot-notes';
+import { useStartPlaces } from './start-buttons';
 import { STRAY_BUTTON, useStrayBand } from '../bands/stray-band';
 
 /** Gives a function that lists what messages should leave in view. */
@@ -19,10 +20,12 @@ export function useObstacles(plot: Plot): () => Obstacle[] {
   const peaks = usePeaks({ plot });
   const noteCount = usePlotNotes().length;
   const stray = useStrayBand(plot);
+  const starts = useStartPlaces(plot);
   const { text } = HIDING_COST;
   return () => [
     ...curveObstacles({ plot, bands: heardState().bands, scale: heardScale() }, primaryIndex()),
     ...peaks.map((peak) => controlAt(peak, peak.width)),
+    ...starts.map((start) => controlAt(start, start.width)),
     ...(stray ? [controlAt(stray, STRAY_BUTTON)] : []),
     acrossPlot(0, LEGEND_HEIGHT, text),
     acrossPlot(LEGEND_HEIGHT, LEGEND_HEIGHT + noteCount * NOTE_HEIGHT, noteCount * text),
