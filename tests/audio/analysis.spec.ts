@@ -42,7 +42,7 @@ test('an export that starts before the analysis ends has the auto gain', async (
   expect(Math.abs(lufs(exported) - lufs(song))).toBeLessThan(0.1);
 });
 
-test('auto gain holds the level through a jump between curves @realtime', async ({ host }) => {
+test('auto gain holds the level through a jump between curves', async ({ host }) => {
   const bell = (gainDb) => withAutoGain(withBands({ freqHz: 1000, gainDb, q: 0.5 }));
   await host.open(wav(48_000, tone(1000, -30, 30, 48_000)));
   host.setState(bell(-18));

@@ -80,7 +80,7 @@ for (const [cause, script] of Object.entries(INTERRUPTIONS)) {
   }
 }
 
-test('headphones that are plugged in, and a quick pause and play, stop nothing @realtime', async ({
+test('headphones that are plugged in, and a quick pause and play, stop nothing', async ({
   page,
 }) => {
   const host = await start(page);
@@ -127,7 +127,7 @@ test('keys get low latency, and the song goes on from its place with its EQ and 
   await expectOutput(host, -20 + OUT_OF_KEY_DB);
 });
 
-test('live input has low latency until it drops out, and then goes on without @realtime', async ({
+test('live input has low latency until it drops out, and then goes on without', async ({
   page,
 }) => {
   const host = await start(page);

@@ -23,7 +23,7 @@ test("a flat export is the same sound, as 24-bit WAV at the file's own rate", as
   sides.forEach((side, i) => expect(differenceDb(side, channels[i])).toBeLessThan(-143));
 });
 
-test('export matches playback, with the timeline and the sidechain @realtime', async ({ host }) => {
+test('export matches playback, with the timeline and the sidechain', async ({ host }) => {
   const rate = host.sampleRate;
   const sound = noise(2, rate, 1);
   await host.open(wav(rate, sound, noise(2, rate, 2)));

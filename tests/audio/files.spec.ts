@@ -83,7 +83,7 @@ test.describe('recordings', () => {
   });
 });
 
-test('a bad file names its cause, and what was loaded plays on @realtime', async ({ host }) => {
+test('a bad file names its cause, and what was loaded plays on', async ({ host }) => {
   const good = wav(48_000, tone(1000, -20, 1, 48_000));
   await host.open(good);
   host.send({ type: 'loop', enabled: true }, { type: 'play' });

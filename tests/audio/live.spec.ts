@@ -32,7 +32,7 @@ async function withMicrophone(file, answer = '') {
 const expectOutput = (host, db) =>
   expect.poll(async () => sineDb((await host.listen(0.2))[0])).toBeCloseTo(db, 0);
 
-test('live input starts muted with its spectrum, and is processed when monitored @realtime', async () => {
+test('live input starts muted with its spectrum, and is processed when monitored', async () => {
   const { host, page } = await withMicrophone(SINE);
   host.setState(withBands({ freqHz: 1000, gainDb: 6 }));
   expect((await host.next('status', LIVE)).status).toEqual({
@@ -55,7 +55,7 @@ test('live input starts muted with its spectrum, and is processed when monitored
   expect(peakDb((await host.listen(0.5))[0])).toBe(-Infinity);
 });
 
-test('live input pauses the file, and play ends live input with none of it heard @realtime', async () => {
+test('live input pauses the file, and play ends live input with none of it heard', async () => {
   const { host } = await withMicrophone(SINE);
   await host.open(wav(8000, tone(300, -50, 60, 8000)));
   await host.next('status', { type: 'play' });
@@ -95,7 +95,7 @@ test('a microphone that goes away stops live input and its Detect', async () => 
   await expectOutput(host, -20);
 });
 
-test('a refusal is told from no microphone, and a file still plays @realtime', async () => {
+test('a refusal is told from no microphone, and a file still plays', async () => {
   const { host, page } = await withMicrophone(SINE, '=deny');
   expect((await host.next('liveFailed', LIVE)).code).toBe('denied');
   await page.evaluate(() => {
@@ -109,7 +109,7 @@ test('a refusal is told from no microphone, and a file still plays @realtime', a
   await expectOutput(host, -20);
 });
 
-test('auto gain settles on live input, and the file keeps its own @realtime', async () => {
+test('auto gain settles on live input, and the file keeps its own', async () => {
   const { host } = await withMicrophone(SINE);
   const state = withBands({ freqHz: 1000, gainDb: 6, q: 4 });
   const gainDb = () => host.last('effect')?.effect?.autoGainDb;
@@ -125,7 +125,7 @@ test('auto gain settles on live input, and the file keeps its own @realtime', as
   await expect.poll(gainDb).toBeCloseTo(0, 1);
 });
 
-test('a resonator with auto gain is not loud before the input is known @realtime', async () => {
+test('a resonator with auto gain is not loud before the input is known', async () => {
   const { host } = await withMicrophone(wav(48_000, tone(440, -30, 10, 48_000)));
   const state = withBands({ type: 'harmonicResonator', freqHz: 440, q: 0.3, inKeyGainDb: 18 });
   host.setState({ ...state, master: { ...state.master, autoGain: true } });

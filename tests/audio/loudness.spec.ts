@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { differenceDb, noise, readWav, sineDb, tone, wav, withBands } from './support/sound';
 
 for (const channelCount of [1, 2]) {
-  test(`a ${channelCount}-channel track, played through, reads as FFmpeg reads it @realtime`, async ({
+  test(`a ${channelCount}-channel track, played through, reads as FFmpeg reads it`, async ({
     host,
   }) => {
     const rate = host.sampleRate;
@@ -24,7 +24,7 @@ for (const channelCount of [1, 2]) {
   });
 }
 
-test('delta is heard, and is not exported @realtime', async ({ host }) => {
+test('delta is heard, and is not exported', async ({ host }) => {
   const rate = host.sampleRate;
   await host.open(wav(rate, tone(1000, -20, 1, rate)));
   host.setState(withBands({ freqHz: 1000, gainDb: -1 }));

@@ -23,9 +23,9 @@ test('an MP3 that is exported as soon as it opens is whole, also if another file
   expect(host.all('trackLost')).toEqual([]);
 });
 
-test('a seek to a place that is not decoded yet plays from there @realtime', async ({ host }) => {
+test('a seek to a place that is not decoded yet plays from there', async ({ host }) => {
   await host.open(longMp3());
   host.send({ type: 'seek', positionSec: 80 }, { type: 'play' });
-  await host.until(() => host.last('frame')?.positionSec > 80.1);
+  await host.until(() => host.last('frame')?.positionSec > 80.3);
   expect(Math.abs(sineDb((await host.listen(0.2))[0]) + 6)).toBeLessThan(0.6);
 });

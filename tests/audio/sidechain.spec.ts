@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { DUCKING_BAND } from './support/sessions';
 import { sineDb, tone, wav, withBands } from './support/sound';
 
-test('the sidechain follows the transport, at any rate, until it ends or is closed @realtime', async ({
+test('the sidechain follows the transport, at any rate, until it ends or is closed', async ({
   host,
 }) => {
   const expectLevelAt = async (positionSec, db) => {

@@ -17,7 +17,7 @@ async function load(host, seconds) {
   host.setState(twoKeys());
 }
 
-test('a change starts its glide within one block of its time @realtime', async ({ host, page }) => {
+test('a change starts its glide within one block of its time', async ({ host, page }) => {
   await load(host, 1.5);
   const [steady] = await host.playThrough();
   await expect.poll(() => page.evaluate('hostContext.state')).toBe('suspended');
@@ -30,7 +30,7 @@ test('a change starts its glide within one block of its time @realtime', async (
   expect(lateFrames).toBeLessThanOrEqual(128);
 });
 
-test('a seek and a loop’s turn play the key of where they land, whatever slot the state names @realtime', async ({
+test('a seek and a loop’s turn play the key of where they land, whatever slot the state names', async ({
   host,
 }) => {
   await load(host, 60);

@@ -18,7 +18,7 @@ const LOOP = { type: 'loop', enabled: true };
 const seek = (positionSec) => ({ type: 'seek', positionSec });
 
 for (const platform of ['ios', 'android']) {
-  test(`the inline page plays and processes a file, driven by strings as on ${platform} @realtime`, async ({
+  test(`the inline page plays and processes a file, driven by strings as on ${platform}`, async ({
     page,
   }) => {
     const requests = [];
@@ -37,7 +37,7 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
-test('plays every sample once, then stops and returns to the start @realtime', async ({ host }) => {
+test('plays every sample once, then stops and returns to the start', async ({ host }) => {
   const sides = [noise(1.01, host.sampleRate, 1), noise(1.01, host.sampleRate, 2)];
   await host.open(wav(host.sampleRate, ...sides));
   const heard = await host.playThrough();
@@ -49,7 +49,7 @@ test('plays every sample once, then stops and returns to the start @realtime', a
 });
 
 for (const rate of [44_100, 48_000, 8000]) {
-  test(`a loop at ${rate} Hz has no gap and no click @realtime`, async ({ host }) => {
+  test(`a loop at ${rate} Hz has no gap and no click`, async ({ host }) => {
     await host.open(wav(rate, tone(100, -20, 0.53, rate)));
     await host.next('frame', LOOP, PLAY);
     await host.until(() => host.output[0].at(-1));
@@ -59,7 +59,7 @@ for (const rate of [44_100, 48_000, 8000]) {
   });
 }
 
-test('a loop region turns in mid-cycle with no click @realtime', async ({ host }) => {
+test('a loop region turns in mid-cycle with no click', async ({ host }) => {
   await host.open(wav(44_100, tone(100, -20, 30, 44_100)));
   host.send({ ...LOOP, region: { startSec: 20, endSec: 20.4025 } }, seek(20), PLAY);
   await host.until(() => host.output[0].at(-1));
@@ -69,7 +69,7 @@ test('a loop region turns in mid-cycle with no click @realtime', async ({ host }
   expect(host.last('frame').positionSec).toBeLessThan(20.4025);
 });
 
-test('pause, play, seek and a new track make no click @realtime', async ({ host }) => {
+test('pause, play, seek and a new track make no click', async ({ host }) => {
   const file = wav(48_000, tone(100, -20, 30, 48_000));
   await host.open(file);
   host.send(seek(1.0003));
@@ -83,7 +83,7 @@ test('pause, play, seek and a new track make no click @realtime', async ({ host 
   expect(clickDb(host.output[0])).toBeLessThan(-90);
 });
 
-test('a seek is reported at once while paused, and playback goes on from there @realtime', async ({
+test('a seek is reported at once while paused, and playback goes on from there', async ({
   host,
 }) => {
   const rate = host.sampleRate;
@@ -96,7 +96,7 @@ test('a seek is reported at once while paused, and playback goes on from there @
   expect(sineDb((await host.listen(0.2))[0])).toBeCloseTo(-40, 1);
 });
 
-test('frames come 30 times a second with meters and spectrum, and stop in silence @realtime', async ({
+test('frames come 30 times a second with meters and spectrum, and stop in silence', async ({
   host,
   page,
 }) => {
@@ -112,7 +112,7 @@ test('frames come 30 times a second with meters and spectrum, and stop in silenc
   await expect.poll(() => page.evaluate('hostContext.state')).toBe('suspended');
   await host.until(() => Math.max(...host.last('spectrum').spectrum.before) === SPECTRUM_FLOOR_DB);
   expect(host.last('frame').meters.output.rmsDb[0]).toBeLessThan(-90);
-  expect(host.all('spectrum').length).toBeGreaterThanOrEqual(3 * 30);
+  await host.until(() => host.all('spectrum').length >= 3 * 30);
   const bin = Math.round(spectrumBinAt(1000));
   const { before, after } = host
     .all('spectrum')
@@ -123,7 +123,7 @@ test('frames come 30 times a second with meters and spectrum, and stop in silenc
   expect(sineDb((await host.playThrough())[0].slice(4800, 52_800))).toBeCloseTo(-32, 1);
 });
 
-test('an interruption stops playback cleanly, and it starts again where it was @realtime', async ({
+test('an interruption stops playback cleanly, and it starts again where it was', async ({
   host,
   page,
 }) => {

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { tone, wav } from './support/sound';
 
-test('in a page under a sub-path, the host starts in a tap, passes files as Blobs and closes @realtime', async ({
+test('in a page under a sub-path, the host starts in a tap, passes files as Blobs and closes', async ({
   page,
 }) => {
   const requests = [];

@@ -19,7 +19,7 @@ function installBridge(record) {
         this.batch[this.filled + 1] = right ? right[i] : 0;
       }
       this.filled %= this.batch.length;
-      if (this.filled === 0) this.port.postMessage(this.batch);
+      if (this.filled === 0) this.port.postMessage({ batch: this.batch, endedAtMs: Date.now() });
       return true;
     }
   })`;
@@ -36,9 +36,9 @@ function installBridge(record) {
   AudioWorkletNode.prototype.connect = function (target) {
     window.hostContext = this.context;
     const tap = new AudioWorkletNode(this.context, 'recorder');
-    tap.port.onmessage = ({ data }) => {
-      const base64 = btoa(String.fromCharCode(...new Uint8Array(data.buffer)));
-      window.toApp(JSON.stringify({ type: 'recorded', base64 }));
+    tap.port.onmessage = ({ data: { batch, endedAtMs } }) => {
+      const base64 = btoa(String.fromCharCode(...new Uint8Array(batch.buffer)));
+      window.toApp(JSON.stringify({ type: 'recorded', base64, endedAtMs }));
     };
     connect.call(this, tap);
     connect.call(tap, target);

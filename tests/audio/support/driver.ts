@@ -13,6 +13,8 @@ export class Driver {
   #files = new Map();
   #waiting = new Map();
   #lastId = 0;
+  /** Where each recorded batch starts in `output`, and when the worklet finished it. */
+  #batches = [];
 
   constructor(post) {
     this.#post = post;
@@ -26,6 +28,7 @@ export class Driver {
     const event = JSON.parse(text);
     const { type, id } = event;
     if (type === 'recorded') {
+      this.#batches.push({ start: this.output[0].length, endedAtMs: event.endedAtMs });
       const samples = new Float32Array(new Uint8Array(Buffer.from(event.base64, 'base64')).buffer);
       return samples.forEach((sample, i) => this.output[i % 2].push(sample));
     }
@@ -99,7 +102,11 @@ export class Driver {
 
   /** The next stretch of the worklet's output, timed by the audio clock. */
   async listen(seconds) {
-    const start = this.output[0].length;
+    // On a busy machine, older sound may still be on its way here.
+    const nowMs = Date.now();
+    const firstBatch = () => this.#batches.find(({ endedAtMs }) => endedAtMs >= nowMs);
+    await this.until(firstBatch);
+    const { start } = firstBatch();
     const end = start + Math.round(seconds * this.sampleRate);
     await this.until(() => this.output[0].length >= end);
     return this.output.map((samples) => samples.slice(start, end));

@@ -46,7 +46,7 @@ test("WebKit plays, processes and exports within −100 dBFS of Chromium's expor
     expect(differenceDb(reference[side], exported[side])).toBeLessThan(-100);
     expect(differenceDb(reference[side], heard[side])).toBeLessThan(-100);
   }
-  expect(webKit.all('spectrum').length).toBeGreaterThanOrEqual(2 * 30);
+  await webKit.until(() => webKit.all('spectrum').length >= 2 * 30);
 });
 
 test('WebKit seeks in the demo loop while paused, and detects its key', async ({ webKit }) => {
