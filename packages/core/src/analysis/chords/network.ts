@@ -2,7 +2,7 @@ import { DETECTED_CHORD_TYPES, DETECTED_CHORDS } from '../../music';
 import { softmax } from '../key/vectors';
 import { createDenseLayer } from './dense-layer';
 import { FEATURE_COUNT } from './features';
-import weights from './weights.json';
+import weights from './weights.json' with { type: 'json' };
 
 /** Channels of each pitch class, and how many it sends to the other classes and to other frames. */
 const WIDTH = weights.first.length;
