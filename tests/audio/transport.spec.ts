@@ -17,6 +17,12 @@ const PAUSE = { type: 'pause' };
 const LOOP = { type: 'loop', enabled: true };
 const seek = (positionSec) => ({ type: 'seek', positionSec });
 
+/** After one turn the worklet holds the whole loop, and no longer waits for a slow worker. */
+const firstTurn = (host) =>
+  host.until(() =>
+    host.all('frame').some(({ positionSec }, i, all) => positionSec < all[i - 1]?.positionSec),
+  );
+
 for (const platform of ['ios', 'android']) {
   test(`the inline page plays and processes a file, driven by strings as on ${platform}`, async ({
     page,
@@ -52,7 +58,7 @@ for (const rate of [44_100, 48_000, 8000]) {
   test(`a loop at ${rate} Hz has no gap and no click`, async ({ host }) => {
     await host.open(wav(rate, tone(100, -20, 0.53, rate)));
     await host.next('frame', LOOP, PLAY);
-    await host.until(() => host.output[0].at(-1));
+    await firstTurn(host);
     const [heard] = await host.listen(2);
     expect(sineDb(heard)).toBeCloseTo(-20, 1);
     expect(clickDb(heard)).toBeLessThan(-100);
@@ -62,7 +68,7 @@ for (const rate of [44_100, 48_000, 8000]) {
 test('a loop region turns in mid-cycle with no click', async ({ host }) => {
   await host.open(wav(44_100, tone(100, -20, 30, 44_100)));
   host.send({ ...LOOP, region: { startSec: 20, endSec: 20.4025 } }, seek(20), PLAY);
-  await host.until(() => host.output[0].at(-1));
+  await firstTurn(host);
   const [heard] = await host.listen(2);
   expect(sineDb(heard)).toBeCloseTo(-20, 0);
   expect(clickDb(heard)).toBeLessThan(-100);
