@@ -64,6 +64,6 @@ test('a typed Amount and a typed time are exact @tablet', async ({ app, page, pl
   const bar = controlsIn(app, page.getByRole('group', { name: 'Selected band' }));
   await typeAll(bar, [['Amount', '33.3%']]);
 
-  await typeAll(await openPanel(app, 'Key'), [['Time', '0:05.125']]);
+  await typeAll(await openPanel(app, 'Key'), [['Time of change', '0:05.125']]);
   expect(await savedTimeline(app)).toEqual([{ atSec: 5.125, slot: 1 }]);
 });
