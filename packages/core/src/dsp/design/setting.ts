@@ -1,13 +1,12 @@
 import { CONCERT_A4_HZ, noteAmount } from '../../music';
 import {
   defaultBand,
-  defaultDynamics,
   followsChords,
   isHarmonic,
   MAX_BANDS,
   NO_CHORD,
 } from '../../state';
-import type { Band, PluginState, Scale } from '../../state';
+import type { Band, Dynamics, PluginState, Scale } from '../../state';
 
 /** All that decides one filter. The scale matters only to harmonic bands. */
 export interface Setting {
@@ -62,17 +61,37 @@ export interface Plan {
   activeSlot: number;
 }
 
-/** Every copy has every field, in one order, which keeps compiled code valid. */
+// Every copy has every field, in one order, which keeps compiled code valid. A spread is far slower.
+const copyDynamics = (dynamics: Dynamics): Required<Dynamics> => ({
+  enabled: dynamics.enabled,
+  thresholdDb: dynamics.thresholdDb,
+  ratio: dynamics.ratio,
+  attackMs: dynamics.attackMs,
+  releaseMs: dynamics.releaseMs,
+  source: dynamics.source,
+  rangeDb: dynamics.rangeDb,
+  eachNote: dynamics.eachNote ?? false,
+});
+
 const copyBand = (band: Band): Required<Band> => ({
-  ...defaultBand(0),
-  follows: 'key',
-  offChordGainDb: 0,
-  keepAttacks: false,
-  keepTone: false,
-  ...band,
-  dynamics: band.dynamics?.enabled
-    ? { ...defaultDynamics(), eachNote: false, ...band.dynamics }
-    : null,
+  id: band.id,
+  index: band.index,
+  type: band.type,
+  freqHz: band.freqHz,
+  gainDb: band.gainDb,
+  q: band.q,
+  slopeDbOct: band.slopeDbOct,
+  channel: band.channel,
+  enabled: band.enabled,
+  solo: band.solo,
+  inKeyGainDb: band.inKeyGainDb,
+  outKeyGainDb: band.outKeyGainDb,
+  harmonicWidthCents: band.harmonicWidthCents,
+  dynamics: band.dynamics?.enabled ? copyDynamics(band.dynamics) : null,
+  follows: band.follows ?? 'key',
+  offChordGainDb: band.offChordGainDb ?? 0,
+  keepAttacks: band.keepAttacks ?? false,
+  keepTone: band.keepTone ?? false,
 });
 
 export function planOf(state: PluginState): Plan {

@@ -105,12 +105,12 @@ export class BandProcessor {
 
   process(audio: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     const { cascade, detector, gate } = this;
-    detector.listen(audio, sidechain, from, to);
+    if (detector.isListening) detector.listen(audio, sidechain, from, to);
     const hasAttacks = gate?.remove(audio, from, to);
     if (cascade && (detector.dynamics || cascade.isMoving)) {
       this.playInTicks(cascade, audio, from, to);
     } else {
-      if (cascade) detector.scan(from, to);
+      if (detector.isListening) detector.scan(from, to);
       this.play(audio, from, to);
     }
     if (hasAttacks) gate?.restore(audio, from, to);

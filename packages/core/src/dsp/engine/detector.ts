@@ -42,6 +42,8 @@ export class Detector implements GainChange {
   dynamics: Dynamics | null = null;
   /** The longest tick that still follows the attack and the release. */
   longestTickFrames = 0;
+  /** Whether dynamics or the meter need any level. */
+  isListening = false;
   private band: Band | null = null;
   private isMetered = false;
   private isSidechain = false;
@@ -56,6 +58,9 @@ export class Detector implements GainChange {
   private notes: NoteDynamics | null = null;
   /** `notes`, while Each note is on. */
   private eachNote: NoteDynamics | null = null;
+  /** `notes`, while Each note or the meter needs their levels. */
+  private heardNotes: NoteDynamics | null = null;
+  private hearsRegion = false;
 
   constructor(
     private readonly sampleRate: number,
@@ -77,15 +82,6 @@ export class Detector implements GainChange {
     return this.eachNote?.largestChangeDb() ?? this.changeDb;
   }
 
-  private get hearsRegion(): boolean {
-    return this.isMetered || (this.dynamics !== null && !this.eachNote);
-  }
-
-  /** `notes`, while Each note or the meter needs their levels. */
-  private get heardNotes(): NoteDynamics | null {
-    return this.isMetered && this.band && isHarmonic(this.band.type) ? this.notes : this.eachNote;
-  }
-
   /** Allocates what a harmonic band needs. Call it before `set` gets one. */
   prepareNotes(): void {
     this.notes ??= new NoteDynamics(this.sampleRate);
@@ -97,13 +93,13 @@ export class Detector implements GainChange {
     const { dynamics } = band;
     this.notes?.set(setting);
     if (band === this.band) return;
-    this.clearUnheard();
     this.band = band;
     this.dynamics = dynamics;
     this.region.set(band, isNewShape);
     const eachNote = movesEachNote(band) ? this.notes : null;
     if (!dynamics || eachNote !== this.eachNote) this.rest();
     this.eachNote = eachNote;
+    this.chooseLevels();
     this.tickFrames = this.longestTickFrames = 0;
     if (!dynamics) return;
     (eachNote?.gains ?? this.gain).setLaw(dynamics);
@@ -119,9 +115,9 @@ export class Detector implements GainChange {
   /** A metered band measures its levels even while it has no dynamics. */
   setMetered(isMetered: boolean): void {
     if (isMetered === this.isMetered) return;
-    this.clearUnheard();
-    this.readLevel();
     this.isMetered = isMetered;
+    this.chooseLevels();
+    this.readLevel();
   }
 
   readLevel(): BandLevel {
@@ -142,10 +138,9 @@ export class Detector implements GainChange {
 
   clear(): void {
     this.rest();
-    this.region.clear();
-    this.notes?.clear();
     this.band = this.dynamics = this.eachNote = null;
     this.isSidechain = false;
+    this.chooseLevels();
   }
 
   flushDenormals(): void {
@@ -156,7 +151,7 @@ export class Detector implements GainChange {
   /** Takes the band's input. `scan` these frames before another detector listens. */
   listen(input: Float64Array, sidechain: Float64Array | null, from: number, to: number): void {
     const { band, hearsRegion, heardNotes } = this;
-    if (!band || !(hearsRegion || heardNotes)) return;
+    if (!band) return;
     // A sidechain is heard whole: a mono one has no side, and could never drive a side band.
     this.isSidechain = sidechain !== null && this.dynamics?.source === 'sidechain';
     if (sidechain && this.isSidechain) regionAudio.set(sidechain);
@@ -196,8 +191,12 @@ export class Detector implements GainChange {
     this.notes?.gains.clear();
   }
 
-  /** Filters that have not been running hold old sound, which must not be measured later. */
-  private clearUnheard(): void {
+  /** Decides which levels are measured. The filters of the others are emptied, for their next use. */
+  private chooseLevels(): void {
+    const { band, dynamics, eachNote, isMetered } = this;
+    this.hearsRegion = band !== null && (isMetered || (dynamics !== null && !eachNote));
+    this.heardNotes = band && isMetered && isHarmonic(band.type) ? this.notes : eachNote;
+    this.isListening = this.hearsRegion || this.heardNotes !== null;
     if (!this.hearsRegion) this.region.clear();
     if (!this.heardNotes) this.notes?.clear();
   }
