@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { launchOptions } from '../support/browser.mjs';
 import { expect, stateWith, test as base } from '../support/fixtures';
 import { toneFile } from '../support/listen';
-import { openPanel } from '../support/panels';
+import { openBandEditor, openPanel } from '../support/panels';
 
 const BOOST = { state: stateWith([{ freqHz: 1000, gainDb: 6 }]) };
 
@@ -82,6 +82,20 @@ test('live input starts muted, and is heard through the EQ once monitored @table
 
   await app.button('Live input').tap();
   await expect(page.getByText('Monitoring muted')).toBeVisible();
+});
+
+test('a band that follows chords says that live input has no chords @tablet', async ({
+  app,
+  player,
+}) => {
+  await player.start({ state: stateWith([{ type: 'harmonicBell', follows: 'chords' }]) });
+  await app.button('Live input').tap();
+  await expect(player.name).toHaveText('Live input');
+  const editor = await openBandEditor(app);
+  const line = editor.root.getByText('Live input has no chords of its own');
+  await expect(line).toBeVisible();
+  await editor.button('Key').tap();
+  await expect(line).toHaveCount(0);
 });
 
 test('export is off during live input, and says why', async ({ app, page, player }) => {

@@ -1,7 +1,12 @@
-import { defaultBand, defaultState, findBand, updateDynamics } from '@musical-eq/core';
+import { defaultBand, defaultState, findBand, setBandType, updateDynamics } from '@musical-eq/core';
 import { receive } from '../services/audio/link';
 import { hasStayedUnder } from '../services/audio/meter-model';
-import { setDynamicsEnabled } from '../stores/eq/dynamics-actions';
+import {
+  fitThreshold,
+  setDynamicsEnabled,
+  setDynamicsSource,
+  setEachNote,
+} from '../stores/eq/dynamics-actions';
 import { editEq } from '../stores/eq/eq-actions';
 import { heardState } from '../stores/listening/heard-state';
 import { undo } from '../stores/history/history';
@@ -94,6 +99,21 @@ describe('turning dynamics on', () => {
     expect(dynamics()).toMatchObject({ enabled: true, thresholdDb: -47 });
     undo();
     expect(dynamics()).toBeNull();
+  });
+
+  it('fits it to the loudest note for Each note, then to the sidechain’s, and back', () => {
+    const hear = (levels) => frames(20, -6, { bandLevel: { index: 0, ...levels } });
+    editEq((eq) => setBandType(eq, 0, 'harmonicBell'));
+    hear({ peakDb: -8, notePeakDb: -20, isSidechain: false });
+    setDynamicsEnabled(0, true);
+    setEachNote(0, true);
+    expect(dynamics()).toMatchObject({ eachNote: true, thresholdDb: -29 });
+    setDynamicsSource(0, 'sidechain');
+    hear({ peakDb: -30, notePeakDb: -35, isSidechain: true });
+    fitThreshold(0);
+    expect(dynamics().thresholdDb).toBe(-44);
+    setEachNote(0, false);
+    expect(dynamics().thresholdDb).toBe(-36);
   });
 
   it('keeps a threshold that the band already has', () => {

@@ -1,11 +1,5 @@
 import { CONCERT_A4_HZ, noteAmount } from '../../music';
-import {
-  defaultBand,
-  followsChords,
-  isHarmonic,
-  MAX_BANDS,
-  NO_CHORD,
-} from '../../state';
+import { defaultBand, followsChords, isHarmonic, MAX_BANDS, NO_CHORD } from '../../state';
 import type { Band, Dynamics, PluginState, Scale } from '../../state';
 
 /** All that decides one filter. The scale matters only to harmonic bands. */

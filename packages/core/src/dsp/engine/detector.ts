@@ -92,6 +92,7 @@ export class Detector implements GainChange {
     const { band } = setting;
     const { dynamics } = band;
     this.notes?.set(setting);
+    this.tickFrames = 0;
     if (band === this.band) return;
     this.band = band;
     this.dynamics = dynamics;
@@ -100,7 +101,7 @@ export class Detector implements GainChange {
     if (!dynamics || eachNote !== this.eachNote) this.rest();
     this.eachNote = eachNote;
     this.chooseLevels();
-    this.tickFrames = this.longestTickFrames = 0;
+    this.longestTickFrames = 0;
     if (!dynamics) return;
     (eachNote?.gains ?? this.gain).setLaw(dynamics);
     this.changeDb = this.gain.changesDb[0];
@@ -133,6 +134,7 @@ export class Detector implements GainChange {
     const gain = this.eachNote?.gains ?? this.gain;
     gain.attack = lagStep(tickSec, this.attackSec);
     gain.release = lagStep(tickSec, this.releaseSec);
+    this.eachNote?.setTickFrames(frames);
     this.hold.setWindow(this.holdSec / tickSec);
   }
 

@@ -5,7 +5,17 @@ import { activeScale, defaultDynamics, setNoteAmount, withChord } from '../../st
 import { linear, stateWith } from '../../testing/states';
 import { bandCurveDb, createCurveGrid, LOWEST_MIDI, noteGainDb } from '..';
 import { hz, toneDb, tones } from '../testing/instruments';
-import { engineWith, largestGap, lastHalf, RATE, render, run, scaled } from '../testing/sound';
+import {
+  engineWith,
+  largestGap,
+  lastHalf,
+  noise,
+  peakOf,
+  RATE,
+  render,
+  run,
+  scaled,
+} from '../testing/sound';
 
 const DYNAMICS = { ...defaultDynamics(), thresholdDb: -30, ratio: 4, rangeDb: 24, eachNote: true };
 const WHOLE_RANGE = { type: 'harmonicShelfHigh', freqHz: 20, slopeDbOct: 48 };
@@ -111,6 +121,19 @@ it('meters the loudest note before it is switched on, and then the largest chang
   expect(before.noteChangesDb).toBeUndefined();
   expect(after.bandLevel.peakDb).toBeCloseTo(before.bandLevel.peakDb, 1);
   expect(after.gainChangeDb[0]).toBeCloseTo(-9, 0);
+});
+
+it('never gives more than its gain, with the tallest peaks and the fastest expansion', () => {
+  const tallest = {
+    type: 'harmonicResonator',
+    freqHz: 466,
+    q: 0.1,
+    inKeyGainDb: 24,
+    outKeyGainDb: -24,
+  };
+  const state = withBand(tallest, { thresholdDb: -50, ratio: 0.1, attackMs: 0.1, releaseMs: 5 });
+  state.master.outLimiter.enabled = false;
+  expect(peakOf(render(state, [noise(0.1, RATE)])[0])).toBeLessThan(0.1 * 10 ** (48 / 20));
 });
 
 it('does nothing to a plain band', () => {

@@ -12,7 +12,7 @@ export interface AudioEngine {
   setHarmony(harmony: Harmony): void;
   /**
    * Sets the time in the harmony, as for a loop's turn: the filters keep ringing. In a new or reset
-   * engine it starts a render, which converges to one that began at 0.
+   * engine it starts a render, which converges to one that began at 0, up to the output limiter.
    */
   seek(positionSec: number): void;
   /** Changes the fields that are given. They glide, unless the first `setState` is still to come. */

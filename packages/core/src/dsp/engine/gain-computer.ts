@@ -13,6 +13,8 @@ export class GainComputer {
   /** The share of the way to its goal that a change covers in one step. */
   attack = 0;
   release = 0;
+  /** For each change, a limit on both. */
+  readonly longestSteps: Float64Array;
   /** Where the attack or the release is taking each change. */
   private readonly goalsDb: Float64Array;
   private readonly earlierGoalsDb: Float64Array;
@@ -24,6 +26,7 @@ export class GainComputer {
   constructor(count: number) {
     this.powers = new Float64Array(count);
     this.changesDb = new Float64Array(count);
+    this.longestSteps = new Float64Array(count).fill(1);
     this.goalsDb = new Float64Array(count);
     this.earlierGoalsDb = new Float64Array(count);
   }
@@ -58,8 +61,9 @@ export class GainComputer {
       if (distanceDb === 0) continue;
       hasMoved = true;
       const isAttack = Math.abs(goalsDb[i]) > Math.abs(changesDb[i]);
+      const step = Math.min(isAttack ? this.attack : this.release, this.longestSteps[i]);
       if (Math.abs(distanceDb) < SETTLED_DB) changesDb[i] = goalsDb[i];
-      else changesDb[i] += distanceDb * (isAttack ? this.attack : this.release);
+      else changesDb[i] += distanceDb * step;
     }
     return hasMoved;
   }

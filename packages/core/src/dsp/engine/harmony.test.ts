@@ -25,6 +25,8 @@ const FOLLOWER = {
 function engineIn(harmony, bands, rate = RATE) {
   const state = stateWith(bands);
   state.scaleSlots[1].scale = buildScale(4, 'major', 445);
+  state.master.inLimiter.enabled = true;
+  state.master.outLimiter.enabled = false;
   const engine = engineWith(state, rate);
   engine.setHarmony({ timeline: [], chords: [], ...harmony });
   return engine;

@@ -21,9 +21,10 @@ export class PeakLimiter {
   private readonly release: number;
   private readonly hold = new PeakHold();
 
+  /** With a clock, the hold's length doesn't depend on where a render started. */
   constructor(
     sampleRate: number,
-    private readonly clock: Clock,
+    private readonly clock?: Clock,
   ) {
     this.release = lagStep(1 / sampleRate, LIMITER_RELEASE_SEC);
     this.hold.setWindow(LIMITER_HOLD_SEC * sampleRate);
@@ -60,7 +61,7 @@ export class PeakLimiter {
       const right = Math.abs(audio[i + 1]);
       if (gain === 1) {
         if (left <= ceiling && right <= ceiling) continue;
-        hold.align(this.clock, i >> 1, 1);
+        if (this.clock) hold.align(this.clock, i >> 1, 1);
       }
       hold.filling = Math.max(hold.filling, left, right);
       hold.step();

@@ -1,3 +1,6 @@
+import { clampTo, dbToGain } from '../../math';
+import { noteAmount } from '../../music';
+import { LIMITS } from '../../state';
 import { writeWeights } from '../design/envelope';
 import { NOTE_COUNT } from '../design/note-table';
 import { MAX_STEPS } from '../design/peak-solver';
@@ -5,6 +8,20 @@ import type { Setting } from '../design/setting';
 import { GainComputer } from './gain-computer';
 import { meterDb } from './meter';
 import { NoteLevels } from './note-levels';
+
+/**
+ * No note's attack or release is shorter than this many of its cycles: about an eighth of the time
+ * that the band's tallest peak rings. Faster, each peak would amplify its neighbour's sidebands.
+ */
+function shortestCycles({ band, scale }: Setting): number {
+  const { inKeyGainDb, offChordGainDb = 0, outKeyGainDb, dynamics } = band;
+  let amount = 1;
+  for (let note = 0; note < 12; note++) amount = Math.max(amount, noteAmount(scale, note));
+  const highestDb = amount * Math.max(0, inKeyGainDb, offChordGainDb, outKeyGainDb);
+  const lowestDb = amount * Math.min(0, inKeyGainDb, offChordGainDb, outKeyGainDb);
+  const spanDb = clampTo(highestDb, LIMITS.gainDb) - clampTo(lowestDb, LIMITS.gainDb);
+  return 2 * dbToGain((spanDb + (dynamics && dynamics.ratio < 1 ? dynamics.rangeDb : 0)) / 2);
+}
 
 /** Each note: a level and a change of gain for every note of a harmonic band. */
 export class NoteDynamics {
@@ -15,6 +32,7 @@ export class NoteDynamics {
   private ticksToSettle = 0;
   /** The highest squared level of a note, times w(f)², since the last reading. */
   private highest = 0;
+  private shortestCycles = 0;
 
   constructor(sampleRate: number) {
     this.levels = new NoteLevels(sampleRate);
@@ -24,10 +42,18 @@ export class NoteDynamics {
     return this.ticksToSettle > 0;
   }
 
-  set({ band, scale }: Setting): void {
-    this.levels.tune(scale);
-    writeWeights(this.weights, band, this.levels.notes.freqsHz);
+  set(setting: Setting): void {
+    this.shortestCycles = shortestCycles(setting);
+    this.levels.tune(setting.scale);
+    writeWeights(this.weights, setting.band, this.levels.notes.freqsHz);
     this.ticksToSettle = MAX_STEPS;
+  }
+
+  setTickFrames(frames: number): void {
+    const { freqsHz, sampleRate } = this.levels.notes;
+    for (let note = 0; note < NOTE_COUNT; note++) {
+      this.gains.longestSteps[note] = (freqsHz[note] * frames) / (this.shortestCycles * sampleRate);
+    }
   }
 
   measure(): void {

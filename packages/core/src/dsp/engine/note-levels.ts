@@ -28,8 +28,8 @@ const FAR_LEAK = 0.00005;
 const PADDING = NEAR_LEAKS.length;
 
 // Each note's place in `coefs`.
-const [LOWER, UPPER, DECAY, TURN, NORMALIZER] = [0, 1, 2, 3, 4];
-const COEFS_SIZE = 5;
+const [LOWER, UPPER, DECAY, COSINE, SINE, POLE_SUM] = [0, 1, 2, 3, 4, 5];
+const COEFS_SIZE = 6;
 /** The last two outputs of both resonators, on the left and the right. */
 const MEMORY_SIZE = 8;
 
@@ -70,12 +70,9 @@ export class NoteLevels {
       coefs[at + LOWER] = 2 * radius * Math.cos(angle * (1 - POLE_OFFSET));
       coefs[at + UPPER] = 2 * radius * Math.cos(angle * (1 + POLE_OFFSET));
       coefs[at + DECAY] = radius * radius;
-      coefs[at + TURN] = 2 * Math.cos(angle);
-      const real = (1 + radius * radius) * Math.cos(angle);
-      const imaginary = (1 - radius * radius) * Math.sin(angle);
-      const lower = (real - coefs[at + LOWER]) ** 2 + imaginary ** 2;
-      const upper = (real - coefs[at + UPPER]) ** 2 + imaginary ** 2;
-      coefs[at + NORMALIZER] = (lower * upper) / Math.sin(angle) ** 2;
+      coefs[at + COSINE] = Math.cos(angle);
+      coefs[at + SINE] = Math.sin(angle);
+      coefs[at + POLE_SUM] = 2 * radius * Math.cos(angle * POLE_OFFSET);
     }
   }
 
@@ -96,17 +93,25 @@ export class NoteLevels {
 
   /**
    * Writes each note's squared peak level on the louder side, less what other notes leak into it.
-   * Two samples of a sine give its height: A² sin²ω = y₁² + y₂² − 2 cos ω y₁y₂.
+   * Two complex zeros on the last three outputs cancel the filter's poles of negative frequency.
+   * That leaves the analytic signal, whose size has no ripple.
    */
   measure(powers: Float64Array): void {
     const { coefs, memory } = this;
     let loudest = 0;
     for (let note = 0; note < NOTE_COUNT; note++) {
-      const turn = coefs[note * COEFS_SIZE + TURN];
-      const at = note * MEMORY_SIZE + 4;
-      const left = memory[at] * (memory[at] - turn * memory[at + 1]) + memory[at + 1] ** 2;
-      const right = memory[at + 2] * (memory[at + 2] - turn * memory[at + 3]) + memory[at + 3] ** 2;
-      const power = Math.max(left, right) * coefs[note * COEFS_SIZE + NORMALIZER];
+      const at = note * COEFS_SIZE;
+      const gain = 2 * (1 - coefs[at + POLE_SUM] + coefs[at + DECAY]);
+      let power = 0;
+      for (let tap = note * MEMORY_SIZE, side = 0; side < 2; side++, tap += 2) {
+        const last = memory[tap + 4];
+        const middle = memory[tap + 5];
+        // The oldest of the three, times the decay, follows from the resonator's own equation.
+        const oldest = memory[tap] + coefs[at + UPPER] * middle - last;
+        const real = gain * (coefs[at + COSINE] * (last + oldest) - coefs[at + POLE_SUM] * middle);
+        const imaginary = gain * coefs[at + SINE] * (last - oldest);
+        power = Math.max(power, real * real + imaginary * imaginary);
+      }
       rawPowers[PADDING + note] = power;
       if (power > loudest) loudest = power;
     }

@@ -102,7 +102,8 @@ export class SignalChain {
     this.delta = new GlidingValue(0, sampleRate);
     this.bypass = new GlidingValue(0, sampleRate);
     this.inLimiter = new PeakLimiter(sampleRate, clock);
-    this.outLimiter = new PeakLimiter(sampleRate, clock);
+    // It needs no clock: an export limits its segments after it has joined them.
+    this.outLimiter = new PeakLimiter(sampleRate);
     this.bands = new BandChain('bands', MAX_BANDS, sampleRate, clock);
     this.resonators = new PlayedResonators(sampleRate);
     this.solos = new BandChain('regions', MAX_BANDS, sampleRate, clock);
