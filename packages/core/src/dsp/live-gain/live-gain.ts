@@ -1,4 +1,4 @@
-import { clamp, clampTo } from '../../math';
+import { clamp } from '../../math';
 import type { PluginState } from '../../state';
 import type { MeteredIo } from '../engine/metered-io';
 import { lagStep } from '../engine/timing';
@@ -29,7 +29,7 @@ export class LiveGain {
   isKnown = false;
   private estimateDb = 0;
   private readonly matcher = new LoudnessMatcher();
-  private readonly guard = new LoudnessGuard();
+  private guard = new LoudnessGuard();
   private readonly inputEnergy: WeightedEnergy;
   private readonly outputEnergy: WeightedEnergy;
   private readonly stepFrames: number;
@@ -58,6 +58,9 @@ export class LiveGain {
   }
 
   set({ bands, master }: PluginState, estimateDb: number): void {
+    const { min, max } = AUTO_GAIN_RANGE_DB;
+    const highestDb = clamp(estimateDb + MAX_OVER_ESTIMATE_DB, 0, max);
+    this.matcher.rangeDb = { min: min - estimateDb, max: highestDb - estimateDb };
     this.estimateDb = estimateDb;
     const bandsKey = JSON.stringify(bands.map((band) => ({ ...band, solo: false })));
     if (bandsKey !== this.bandsKey) this.matcher.forget();
@@ -67,8 +70,7 @@ export class LiveGain {
   }
 
   resume(gainDb: number): void {
-    this.matcher.start(clampTo(gainDb, AUTO_GAIN_RANGE_DB) - this.estimateDb, true);
-    this.holdInRange();
+    this.matcher.start(gainDb - this.estimateDb, true);
     this.isKnown = true;
   }
 
@@ -80,7 +82,7 @@ export class LiveGain {
   clear(): void {
     this.inputEnergy.reset();
     this.outputEnergy.reset();
-    this.guard.clear();
+    this.guard = new LoudnessGuard();
     this.guardGain = 1;
   }
 
@@ -110,8 +112,12 @@ export class LiveGain {
     step.dry += pieceDry;
     step.wet += energy / inGain ** 2;
     step.limited += limited;
-    const stepShare = Math.min(1, step.frames / stepFrames);
-    const allowed = this.guard.allow(pieceDry, limited, this.guardGain ** 2, stepShare);
+    const allowed = this.guard.allow(
+      (to - from) / stepFrames,
+      pieceDry,
+      limited,
+      this.guardGain ** 2,
+    );
     this.turnDown(audio, Math.sqrt(allowed), from, to);
     if (step.frames < stepFrames) return false;
     this.endStep();
@@ -137,16 +143,10 @@ export class LiveGain {
     else if (gatedLufs(loudest / step.frames) !== null) {
       const power = 10 ** (matcher.gainDb / 10);
       matcher.hear(step.dry, step.wet / power, step.limited / power);
-      this.holdInRange();
       this.isKnown = true;
     }
     this.guard.startStep();
     step.frames -= this.stepFrames;
     step.dry = step.wet = step.limited = 0;
-  }
-
-  private holdInRange(): void {
-    const highestDb = clamp(this.estimateDb + MAX_OVER_ESTIMATE_DB, 0, AUTO_GAIN_RANGE_DB.max);
-    this.matcher.gainDb += clamp(this.gainDb, AUTO_GAIN_RANGE_DB.min, highestDb) - this.gainDb;
   }
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../../math';
+import { clamp, clampTo } from '../../math';
 import { powerToDb } from '../sections';
 import { StepHistory, stepsIn } from './step-history';
 
@@ -12,7 +12,7 @@ const RECENT = stepsIn(2);
 const NEW_SOUND_DB = { early: 3, settled: 1.5 };
 /** Loud moments that recur are kept this far over the input, where the guard leaves them alone. */
 const RECURRING_LU = 2.4;
-/** What stays in memory after an edit, or when the sound is new. */
+/** What stays in memory after an edit. */
 const FRESH = stepsIn(0.5);
 /** Sound 15 dB under the music is a pause once it outlasts a gap. If it goes on, it is the music. */
 const PAUSE = { ratio: 0.03, after: stepsIn(0.5), until: stepsIn(6) };
@@ -22,6 +22,7 @@ const MAX_MAKE_UP_DB = 6;
 /** Finds the gain that makes the last 16 s of output as loud as the input, and moves slowly to it. */
 export class LoudnessMatcher {
   gainDb = 0;
+  rangeDb = { min: 0, max: 0 };
   /** The limiters' loss is made up only past this. */
   boostDb = 0;
   private readonly dry = new StepHistory(MEMORY);
@@ -31,10 +32,13 @@ export class LoudnessMatcher {
   /** How many steps the gain rests on. A saved gain counts as a full memory. */
   private trust = 0;
   private quietSteps = 0;
+  /** The memory began with a new sound. Parts that alternate must not each count as new. */
+  private hasChanged = false;
 
   start(gainDb: number, isTrusted: boolean): void {
-    this.gainDb = gainDb;
+    this.gainDb = clampTo(gainDb, this.rangeDb);
     this.remembered = this.quietSteps = 0;
+    this.hasChanged = false;
     this.trust = isTrusted ? MEMORY : 0;
   }
 
@@ -52,7 +56,11 @@ export class LoudnessMatcher {
     this.remembered = Math.min(MEMORY, this.remembered + 1);
     this.trust = Math.min(MEMORY, this.trust + 1);
     const matches = this.shortMatchesDb();
-    if (this.isNewSound(matches)) return this.forget();
+    if (this.isNewSound(matches)) {
+      this.hasChanged = true;
+      this.remembered = 0;
+      return this.forget();
+    }
     if (this.trust === MEMORY && this.remembered < RECENT) return;
 
     const half = (MEMORY / 2 - RECENT) / FRESH;
@@ -86,13 +94,14 @@ export class LoudnessMatcher {
     const [lowestDb, highestDb] = [Math.min(...older), Math.max(...older)];
     const isSettled = 2 * this.remembered > MEMORY;
     const marginDb = highestDb - lowestDb + NEW_SOUND_DB[isSettled ? 'settled' : 'early'];
-    return matches[0] < lowestDb - marginDb || matches[0] > highestDb + marginDb;
+    const mayRise = isSettled || !this.hasChanged;
+    return matches[0] < lowestDb - marginDb || (mayRise && matches[0] > highestDb + marginDb);
   }
 
   private matchDb(count: number, age = 0): number {
     const wetDb = powerToDb(this.wet.sum(count, age));
     const lossDb = wetDb - powerToDb(this.limited.sum(count, age));
     const makeUpDb = clamp(lossDb - this.boostDb, 0, MAX_MAKE_UP_DB);
-    return powerToDb(this.dry.sum(count, age)) - wetDb + makeUpDb;
+    return clampTo(powerToDb(this.dry.sum(count, age)) - wetDb + makeUpDb, this.rangeDb);
   }
 }

@@ -72,7 +72,8 @@ export function measureShare(kind, state, harmony, channels, rate) {
   const frame = new Float64Array(size);
   const lines = new Float64Array(2 * size);
   let [onNotes, pitched] = [0, 0];
-  for (const { scale, chord, part } of stretches(state, harmony, channels, rate)) {
+  const heard = kind === 'inKey' ? { ...harmony, chords: [] } : harmony;
+  for (const { scale, chord, part } of stretches(state, heard, channels, rate)) {
     if (kind === 'inChord' && chord.length === 0) continue;
     const { tuningA4Hz } = scale;
     const notes = kind === 'inKey' ? scale.notes : scale.notes.map((_, i) => chord.includes(i));
