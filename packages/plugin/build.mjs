@@ -1,6 +1,6 @@
 // Writes dist/index.js, the module with its threads inside, and dist/editor.js, which it loads when
 // the editor is first shown. Run `corepack pnpm build:plugin`, which exports the editor first.
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { bundler, inlineScript } from '@musical-eq/audio/bundle';
 
 const ROOT = import.meta.dirname;
@@ -13,6 +13,9 @@ const descriptor = {
   vendor: 'Musical Equalizer',
   description,
   version,
+  apiVersion: '2.0.0',
+  thumbnail: 'thumbnail.png',
+  website: '',
   keywords: ['effect', 'equalizer'],
   isInstrument: false,
   hasAudioInput: true,
@@ -25,6 +28,7 @@ const descriptor = {
       [`has${kind}Output`, false],
     ]),
   ),
+  hasMidiInput: true,
 };
 
 /** The exported site as one page, which needs no address of its own and so works on any origin. */
@@ -61,3 +65,4 @@ mkdirSync(`${ROOT}/dist`);
 writeFileSync(`${ROOT}/dist/index.js`, index);
 writeFileSync(`${ROOT}/dist/editor.js`, `export default ${JSON.stringify(editorPage())};\n`);
 writeFileSync(`${ROOT}/dist/descriptor.json`, DESCRIPTOR);
+copyFileSync(`${ROOT}/${descriptor.thumbnail}`, `${ROOT}/dist/${descriptor.thumbnail}`);

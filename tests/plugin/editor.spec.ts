@@ -105,7 +105,7 @@ test('the host gets the keys that the editor doesn’t use, and all while it has
   await expect.poll(async () => (await daw.state()).bands).toHaveLength(1);
 });
 
-test('the editor follows automation and a new state, and a drag undoes neither', async ({
+test('the editor follows automation and a new state, and neither a drag nor Undo takes it back', async ({
   daw,
 }) => {
   await daw.add(twoKeys());
@@ -123,6 +123,9 @@ test('the editor follows automation and a new state, and a drag undoes neither',
   await expect(editor.getByTestId('key-chip')).toContainText(/C min/);
   await expect.poll(async () => (await daw.state()).bands[0].freqHz).toBeGreaterThan(600);
   await daw.touch.drag(await centre(editor.getByTestId('band-node-0')), from);
+  expect(await daw.state()).toMatchObject({ activeSlot: 1, master: { outputGainDb: -10 } });
+  for (let step = 0; step < 2; step++) await button(editor, 'Undo').tap();
+  await expect.poll(async () => (await daw.state()).bands).toEqual(twoKeys().bands);
   expect(await daw.state()).toMatchObject({ activeSlot: 1, master: { outputGainDb: -10 } });
 
   const other = withBands({ freqHz: 100 }, { freqHz: 4000 });
@@ -159,4 +162,61 @@ test('Detect listens to the input @realtime', async ({ daw }) => {
   await expect
     .poll(async () => (await daw.state()).scaleSlots[0].scale.root, { timeout: 60_000 })
     .toBe(9);
+});
+
+test('the other side and the preset’s name outlast the editor and the project', async ({ daw }) => {
+  const state = withBands({ freqHz: 300, gainDb: 4 });
+  await daw.add({ ...state, sides: { side: 'C', A: 7 } });
+  let editor = await daw.show();
+  await button(editor, /^A\/B/).tap();
+  await button(editor, /^Presets/).tap();
+  await button(editor, /^Glass Chimes/).tap();
+  await expect.poll(async () => (await daw.state()).bands[0].type).toBe('lowCut');
+  await daw.hide();
+
+  await daw.add(JSON.parse(JSON.stringify(await daw.state())));
+  editor = await daw.show(1);
+  await expect(button(editor, /^Presets/)).toContainText('Glass Chimes');
+  await button(editor, /^A\/B/).tap();
+  await expect.poll(async () => (await daw.state(1)).bands).toEqual(state.bands);
+
+  await button(editor, 'Settings').tap();
+  await button(editor, /^Reset$/).tap();
+  await expect(editor.getByText(/go back to their defaults/)).not.toContainText('song');
+});
+
+test('the editor draws the host’s chord, and can add a slot for the host to pick', async ({
+  daw,
+}) => {
+  const band = { type: 'harmonicBell', freqHz: 440, inKeyGainDb: 6, follows: 'chords' };
+  await daw.add(withBands(band));
+  const editor = await daw.show();
+  await editor.getByTestId('key-chip').tap();
+  const slots = editor.getByRole('group', { name: 'Scale slots' }).getByRole('button');
+  await expect(slots).toHaveCount(1);
+  await button(editor, 'Add a slot').tap();
+  await expect(slots).toHaveCount(2);
+  await expect.poll(daw.state).toMatchObject({ activeSlot: 1 });
+
+  const drawn = () =>
+    editor
+      .getByTestId('eq-graph')
+      .locator('path')
+      .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')).join());
+  const send = (...bytes) => daw.node('scheduleEvents', { type: 'wam-midi', data: { bytes } });
+  const [inKey, state] = [await drawn(), await daw.state()];
+  for (const note of [62, 66, 69]) await send(0x90, note, 90);
+  await expect.poll(drawn).not.toBe(inKey);
+  expect(await daw.state()).toEqual(state);
+  await send(0xb0, 123, 0);
+  await expect.poll(drawn).toBe(inKey);
+});
+
+test('the editor fits the room that the host’s window has', async ({ daw, page }) => {
+  await daw.add();
+  await page.evaluate('host.showInWindow()');
+  const size = () => page.locator('iframe').boundingBox();
+  await expect.poll(size).toMatchObject({ width: 800, height: 0.8 * 820 - 220 });
+  await page.setViewportSize({ width: 1180, height: 1200 });
+  await expect.poll(size).toMatchObject({ width: 800, height: 600 });
 });

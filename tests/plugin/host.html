@@ -59,6 +59,16 @@
       document.body.append(gui);
     },
 
+    /** As a pedalboard does: in a scrolling window of limited height, under the host's own bars. */
+    async showInWindow() {
+      const box = document.body.appendChild(document.createElement('div'));
+      box.style.cssText = 'position:absolute;top:20px;width:800px;max-height:80vh;overflow:auto';
+      box.id = 'window';
+      box.attachShadow({ mode: 'open' }).innerHTML =
+        '<header style="height:220px"></header><main style="width:fit-content"></main>';
+      box.shadowRoot.lastChild.append(await host.instances[0].createGui());
+    },
+
     hide: (index) => host.instances[index].destroyGui(host.guis[index]),
 
     listen(index) {

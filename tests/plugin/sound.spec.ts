@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { createAudioEngine, defaultState } from '../../packages/core/src';
+import { createAudioEngine, defaultDynamics, defaultState } from '../../packages/core/src';
+import { add, atLevel, drums, piece } from '../../packages/core/src/analysis/key/testing/sounds';
+import { overLu } from '../../packages/core/src/dsp/live-gain/testing/over';
 import {
   DUCKING_BAND,
   IN_KEY_DB,
@@ -14,17 +16,58 @@ const RATE = 48_000;
 const sine = (freqHz, db, seconds) => [...Float32Array.from(tone(freqHz, db, seconds, RATE))];
 const between = (samples, fromSec, toSec) => samples.slice(fromSec * RATE, toSec * RATE);
 const automation = (time, id, value) => ({ type: 'wam-automation', time, data: { id, value } });
+const midi = (time, ...bytes) => ({ type: 'wam-midi', time, data: { bytes } });
+const music = () =>
+  atLevel(
+    add(
+      piece(0, 'major', 1, { rate: RATE }),
+      drums(8, { rate: RATE }).map((x) => x / 8),
+    ),
+    -26,
+  );
+const HARMONIC = { type: 'harmonicBell', freqHz: 440, inKeyGainDb: 6, outKeyGainDb: -6 };
 
-test('it sounds as the app’s engine does, sample for sample', async ({ daw }) => {
-  const state = twoKeys({ type: 'lowShelf', freqHz: 300, gainDb: -5 });
-  const samples = sine(NOTE_HZ, -20, 0.5);
-  const expected = [Float32Array.from(samples), Float32Array.from(samples)];
-  const engine = createAudioEngine(RATE);
-  engine.setState(state);
-  engine.process(expected);
-  const output = await daw.bounce({ state, samples });
-  expect(Math.max(...output.map((sample, i) => Math.abs(sample - expected[0][i])))).toBeLessThan(
-    1e-7,
+test('it sounds as the app’s engine does, sample for sample, with each switch', async ({ daw }) => {
+  const samples = between(music(), 0, 0.6);
+  const dynamics = { ...defaultDynamics(), enabled: true, thresholdDb: -50 };
+  function render(fields) {
+    const channels = [samples.slice(), samples.slice()];
+    const engine = createAudioEngine(RATE);
+    engine.setState(withBands({ ...HARMONIC, dynamics, ...fields }));
+    engine.process(channels);
+    return channels[0];
+  }
+  for (const fields of [
+    { keepAttacks: true },
+    { keepTone: true },
+    { dynamics: { ...dynamics, eachNote: true } },
+  ]) {
+    const state = withBands({ ...HARMONIC, dynamics, ...fields });
+    const output = await daw.bounce({ state, samples: [...samples] });
+    expect(differenceDb(output, render(fields))).toBeLessThan(-130);
+    expect(differenceDb(output, render({}))).toBeGreaterThan(-60);
+  }
+});
+
+test('MIDI notes set the chord at their own time, and with none the key holds', async ({ daw }) => {
+  const state = withBands({ ...HARMONIC, follows: 'chords', offChordGainDb: -3 });
+  const project = { state, samples: sine(440, -20, 2.4) };
+  const frame = 225 * 128 + 100;
+  const events = [
+    ...[60, 64, 67].flatMap((note) => [
+      midi(frame / RATE, 0x90, note, 90),
+      midi(1.8, 0x80, note, 0),
+    ]),
+    midi(1.2, 0x91, 45, 90),
+    midi(1.8, 0x91, 45, 0),
+  ];
+  const [plain, output] = [await daw.bounce(project), await daw.bounce({ ...project, events })];
+  const firstChange = output.findIndex((sample, i) => sample !== plain[i]);
+  expect(firstChange).toBeGreaterThanOrEqual(frame);
+  expect(firstChange).toBeLessThan(frame + 128);
+  // A is in the key, then outside C major's chord, then in A minor 7, then in the key again.
+  [6, -3, 6, 6].forEach((db, part) =>
+    expect(sineDb(between(output, 0.6 * part + 0.4, 0.6 * part + 0.6))).toBeCloseTo(db - 20, 1),
   );
 });
 
@@ -89,13 +132,23 @@ test('the second input is the sidechain, also once it has gone quiet', async ({ 
   expect(sineDb(between(await daw.bounce(project), 1.6, 1.9))).toBeCloseTo(-22, 0);
 });
 
-test('auto gain settles with no editor open @realtime', async ({ daw, page }) => {
+test('auto gain settles with no editor open, and a bounce starts from there @realtime', async ({
+  daw,
+  page,
+}) => {
   const state = withBands({ freqHz: 1000, gainDb: 6 });
   state.master.autoGain = true;
   await daw.add(state);
   await page.evaluate('context.resume()');
   await daw.loop(sine(1000, -20, 1));
   await daw.expectOutput(-20);
+  await expect.poll(async () => (await daw.state()).autoGainDb).toBeLessThan(-5.8);
+
+  const saved = await daw.state();
+  const output = await daw.bounce({ state: saved, samples: sine(1000, -20, 0.2) });
+  expect(sineDb(between(output, 0.01, 0.06))).toBeCloseTo(-14 + saved.autoGainDb, 1);
+  await daw.add(saved);
+  expect(await daw.state(1)).toEqual(saved);
 });
 
 test('a bounce with auto gain starts safely, settles, and is the same each time', async ({
@@ -108,4 +161,19 @@ test('a bounce with auto gain starts safely, settles, and is the same each time'
   expect(peakDb(output)).toBeLessThan(-30 + 7);
   expect(sineDb(between(output, 4.5, 5))).toBeCloseTo(-30, 0);
   expect(differenceDb(output, await daw.bounce(project))).toBe(-Infinity);
+});
+
+test('in a bounce, music after hum is never 3 LU over bypass', async ({ daw }) => {
+  const state = withBands({ type: 'lowCut', freqHz: 200, slopeDbOct: 48 });
+  state.master.autoGain = true;
+  const samples = [...sine(50, -40, 3), ...between(music(), 0, 3)];
+  const output = await daw.bounce({ state, samples });
+  expect(Math.max(...overLu(output, samples, RATE))).toBeLessThan(3);
+});
+
+test('the descriptor has what hosts list modules by', async ({ request, sites }) => {
+  const descriptor = await (await request.get(`${sites.plugin}descriptor.json`)).json();
+  expect(descriptor).toMatchObject({ apiVersion: '2.0.0', hasMidiInput: true });
+  const thumbnail = await request.get(sites.plugin + descriptor.thumbnail);
+  expect(thumbnail.headers()['content-type']).toBe('image/png');
 });

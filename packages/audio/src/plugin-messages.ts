@@ -13,8 +13,14 @@ export type ParameterValues = Record<
 export type PluginEvent =
   | HostEvent
   /** Comes before `ready`, and whenever the host sets a state. Answer with `loaded`. */
-  | { type: 'load'; state: PluginState; serial: number }
+  | { type: 'load'; state: PluginState; sides: unknown; serial: number }
   | { type: 'automated'; values: Partial<ParameterValues>; serial: number }
+  /** The pitch classes that the host's MIDI notes hold. */
+  | { type: 'chord'; notes: number[] }
   | { type: 'sidechain'; connected: boolean };
 
-export type EditorCommand = Command | { type: 'loaded' };
+export type EditorCommand =
+  | Command
+  | { type: 'loaded' }
+  /** The other side of A/B and the presets' names. The plugin saves them unread, for each `load`. */
+  | { type: 'sides'; sides: unknown };

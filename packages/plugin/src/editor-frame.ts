@@ -1,7 +1,7 @@
+import { keepFitted, PREFERRED_PX, SMALLEST_PX } from './fit-frame';
 import type { Instance } from './instance';
 
-const STYLE =
-  'display:block;border:0;width:960px;height:600px;max-width:100%;min-width:480px;min-height:320px';
+const STYLE = `display:block;border:0;width:${PREFERRED_PX.width}px;height:${PREFERRED_PX.height}px;min-width:${SMALLEST_PX.width}px;min-height:${SMALLEST_PX.height}px`;
 
 /** Gives the host the keys that the editor has no use for, such as Space for its transport. */
 function passKeysOn(frame: HTMLIFrameElement, page: Window) {
@@ -25,6 +25,7 @@ export function createEditorFrame(html: string, title: string, instance: Instanc
     const page = frame.contentWindow as Window;
     const { port1, port2 } = new MessageChannel();
     page.addEventListener('pagehide', instance.openEditor(port1));
+    page.addEventListener('pagehide', keepFitted(frame));
     page.postMessage('connect', '*', [port2]);
     passKeysOn(frame, page);
   };

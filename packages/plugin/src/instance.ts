@@ -7,11 +7,13 @@ import { AutomationLog, withParameters } from './automation';
 import type { ProcessorCommand, ProcessorEvent } from './wire';
 
 /** An editor that opens later is told the last event of each of these types. */
-const LASTING_EVENTS: PluginEvent['type'][] = ['analysed', 'effect', 'sidechain'];
+const LASTING_EVENTS: PluginEvent['type'][] = ['analysed', 'effect', 'sidechain', 'chord'];
 
 /** One instance, on the main thread. It owns the state, and an editor is only a view of it. */
 export class Instance {
   state = defaultState();
+  /** What the editor has asked to keep. See `EditorCommand`. */
+  sides: unknown;
   /** As of the processor's last answer. */
   autoGainDb: number | null = null;
   readonly harmony = NO_HARMONY;
@@ -33,7 +35,8 @@ export class Instance {
     if (!isOffline) this.analysis.followInput();
   }
 
-  load(state: PluginState, gainDb?: number): void {
+  load(state: PluginState, sides: unknown, gainDb?: number): void {
+    this.sides = sides;
     this.takeState(state, this.automationSerial);
     if (gainDb !== undefined) this.tell({ type: 'resumeGain', gainDb });
     this.showState();
@@ -98,6 +101,9 @@ export class Instance {
         // An edit of the state that the host has since replaced is dropped.
         if (editor.loadsOnTheWay === 0) this.takeState(command.state, command.seenSerial);
         return;
+      case 'sides':
+        if (editor.loadsOnTheWay === 0) this.sides = command.sides;
+        return;
       case 'listening':
       case 'resetLoudness':
         return this.tell(command);
@@ -115,7 +121,12 @@ export class Instance {
 
   private showState(): void {
     if (this.editor) this.editor.loadsOnTheWay++;
-    this.emit({ type: 'load', state: this.state, serial: this.automationSerial });
+    this.emit({
+      type: 'load',
+      state: this.state,
+      sides: this.sides,
+      serial: this.automationSerial,
+    });
   }
 
   private detect(id: number): void {

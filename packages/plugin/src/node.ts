@@ -3,8 +3,8 @@ import type { WebAudioModule } from '@webaudiomodules/api';
 import { WamNode } from '@webaudiomodules/sdk';
 import { Instance } from './instance';
 
-/** What a host saves. `autoGainDb` is there once auto gain has heard sound. */
-type SavedState = PluginState & { autoGainDb?: number };
+/** What a host saves. Each further field is there only once there is something to keep. */
+type SavedState = PluginState & { autoGainDb?: number; sides?: unknown };
 
 /** The first input is the sound, and the second the sidechain. */
 export class EqualizerNode extends WamNode {
@@ -25,9 +25,13 @@ export class EqualizerNode extends WamNode {
 
   override async getState(): Promise<SavedState> {
     await this.hearFromProcessor();
-    const { state, autoGainDb } = this.instance;
+    const { state, sides, autoGainDb } = this.instance;
     const hasGain = state.master.autoGain && autoGainDb !== null;
-    return { ...structuredClone(state), ...(hasGain && { autoGainDb }) };
+    return structuredClone({
+      ...state,
+      ...(hasGain && { autoGainDb }),
+      ...(sides ? { sides } : {}),
+    });
   }
 
   /** Rejects with "Not a valid EQ state" and its reason, and then changes nothing. */
@@ -35,8 +39,12 @@ export class EqualizerNode extends WamNode {
     const { state, warnings } = readState(value);
     for (const warning of warnings) console.warn(`${DESCRIPTOR.name}: ${warning}`);
     await this.hearFromProcessor();
-    const { autoGainDb } = value as SavedState;
-    this.instance.load(state, Number.isFinite(autoGainDb) ? autoGainDb : undefined);
+    const { sides, autoGainDb } = value as SavedState;
+    this.instance.load(
+      state,
+      structuredClone(sides),
+      Number.isFinite(autoGainDb) ? autoGainDb : undefined,
+    );
     await this.hearFromProcessor();
   }
 

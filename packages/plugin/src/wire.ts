@@ -8,6 +8,6 @@ export type ProcessorCommand =
   | { type: 'resumeGain'; gainDb: number };
 
 export type ProcessorEvent =
-  | Extract<PluginEvent, { type: 'frame' | 'automated' | 'sidechain' }>
+  | Extract<PluginEvent, { type: 'frame' | 'automated' | 'sidechain' | 'chord' }>
   /** Auto gain, before each answer to the host. Null while it is off or has heard nothing. */
   | { type: 'gain'; gainDb: number | null };

@@ -3,6 +3,7 @@ import type { ParameterValues } from '@musical-eq/audio/plugin-messages';
 import { createAudioEngine, defaultState, LoudnessMeter } from '@musical-eq/core';
 import { AutomationLog, withParameters } from '../automation';
 import type { ProcessorCommand, ProcessorEvent } from '../wire';
+import { HeldChord } from './held-chord';
 
 /** An input has no channels between its sources' notes, just as when nothing is connected. */
 const SIDECHAIN_HOLD_SEC = 5;
@@ -21,6 +22,10 @@ export class Effect {
   private sidechainFramesLeft = 0;
   private hasEditor = false;
   private hasSounded = false;
+  private readonly held = new HeldChord();
+  private chord: number[] = [];
+  private hasNewMidi = false;
+  private sidechain?: Float32Array[];
 
   constructor(private readonly emit: (event: ProcessorEvent) => void) {}
 
@@ -58,17 +63,34 @@ export class Effect {
     this.emit({ type: 'gain', gainDb: this.engine.readLiveGainDb() });
   }
 
+  /** Null ends every note. */
+  receiveMidi(bytes: readonly number[] | null): void {
+    if (bytes) this.held.receive(bytes);
+    else this.held.clear();
+    this.hasNewMidi = true;
+  }
+
   /** Each input has two channels, or none. */
-  process([input, sidechain]: Float32Array[][], output: Float32Array[]): void {
-    const { engine, taps } = this;
+  startBlock([input, sidechain]: Float32Array[][], output: Float32Array[]): void {
     output.forEach((samples, side) => samples.set(input[side] ?? SILENCE[side]));
+    this.sidechain = this.holdSidechain(sidechain);
+    this.taps.record('before', output);
+    this.taps.recordSidechain(this.sidechain);
+  }
+
+  /** Processes the frames of the block that lie between two of the host's events. */
+  process(output: Float32Array[], from: number, to: number): void {
+    const cut = (samples: Float32Array) => samples.subarray(from, to);
     this.applyState();
-    taps.record('before', output);
-    const heldSidechain = this.holdSidechain(sidechain);
-    taps.recordSidechain(heldSidechain);
-    engine.process(output, heldSidechain);
-    taps.record('after', output);
+    if (this.hasNewMidi) this.applyChord();
+    if (to - from === BLOCK_FRAMES) this.engine.process(output, this.sidechain);
+    else this.engine.process(output.map(cut), this.sidechain?.map(cut));
     this.hasSounded = true;
+  }
+
+  endBlock(output: Float32Array[]): void {
+    const { engine, taps } = this;
+    taps.record('after', output);
     this.loudness.process(output);
     if (!taps.endBlock()) return;
     this.reportAutomation();
@@ -82,6 +104,15 @@ export class Effect {
     this.engine.setState((this.applied = this.state));
     // Before the first block there is nothing to glide from.
     if (!this.hasSounded) this.engine.reset();
+  }
+
+  private applyChord(): void {
+    const notes = this.held.chord;
+    this.hasNewMidi = false;
+    if (notes.join() === this.chord.join()) return;
+    this.chord = notes;
+    this.engine.setHarmony({ timeline: [], chords: [{ atSec: 0, notes }] });
+    this.emit({ type: 'chord', notes });
   }
 
   private holdSidechain(channels: Float32Array[]): Float32Array[] | undefined {

@@ -33,9 +33,10 @@ class EqualizerProcessor extends scope.WamProcessor {
   }
 
   override process(inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
-    // This applies the events that fall within the block.
+    this.effect.startBlock(inputs, outputs[0]);
+    // This calls `_process` up to each event in the block, and then `_processEvent`.
     if (!super.process(inputs, outputs, {})) return false;
-    this.effect.process(inputs, outputs[0]);
+    this.effect.endBlock(outputs[0]);
     if (currentFrame >= nextWarmUpFrame) {
       nextWarmUpFrame = warmUp.next().done ? Infinity : currentFrame + FRAMES_PER_WARM_UP_STEP;
     }
@@ -73,10 +74,17 @@ class EqualizerProcessor extends scope.WamProcessor {
 
   override _processEvent(event: WamEvent): void {
     if (event.type === 'wam-automation') this._setParameterValue(event.data);
+    if (event.type === 'wam-midi') this.effect.receiveMidi(event.data.bytes);
   }
 
-  override _process(): void {
-    // The engine takes whole blocks, in `process`.
+  /** A host that stops drops the note-offs that it had scheduled. */
+  override clearEvents(): void {
+    super.clearEvents();
+    this.effect.receiveMidi(null);
+  }
+
+  override _process(from: number, to: number, _: unknown, outputs: Float32Array[][]): void {
+    this.effect.process(outputs[0], from, to);
   }
 }
 

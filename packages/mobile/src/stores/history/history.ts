@@ -57,6 +57,8 @@ function recordStep(side: SideName, start: Snapshot, run?: string) {
   lastRun = run ? { name: run, step, atMs: Date.now() } : null;
 }
 
+export const isInGesture = () => gesture !== null;
+
 /** The side that edits go to: the one heard, or the one that the gesture under way began on. */
 export const editedSideName = () => gesture?.side ?? useEqStore.getState().side;
 
@@ -73,6 +75,14 @@ export function asUndoStep(change: () => void, run?: string, side = editedSideNa
   const before = snapshot(side);
   change();
   if (gesture?.side !== side) recordStep(side, before, run);
+}
+
+/** Runs a change that is not the user's, and keeps it out of the step of a gesture under way. */
+export function outsideHistory(change: () => void) {
+  if (!gesture) return change();
+  const base = snapshot(gesture.side);
+  change();
+  gesture.start = mergeEdits({ base, ours: snapshot(gesture.side), theirs: gesture.start });
 }
 
 /** Makes every edit until the matching `endGesture` one undo step. Gestures may overlap. */
