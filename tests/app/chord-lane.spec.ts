@@ -56,7 +56,7 @@ test('the lane shows the chords, and each correction is one undo step', async ({
 
   await correct(1, 'Split');
   await expectOneStep('G D D Em');
-  await correct(1, 'Join the Em');
+  await correct(1, 'Join Em');
   await expectOneStep('G Em C');
   await correct(0, 'Every G', 'Change to');
   await expectOneStep('(?!G )(\\S+) D Em C \\1');

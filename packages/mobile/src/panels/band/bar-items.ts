@@ -40,9 +40,9 @@ export const BAR_FIELDS = [
 
 const SPARE: BandBarItem[] = [
   'solo',
+  'amount',
   'add',
   'number',
-  'amount',
   'typeName',
   'units',
   'power',

@@ -60,7 +60,7 @@ export function ChordSheet({ spans, index, onClose }: TappedChord & { onClose: (
     at in spans && (
       <Pill
         icon={`arrow-${side}`}
-        label={t('join')}
+        label={t('join', { name: nameAt(at) })}
         aria-label={t(`joins.${side}`, { name: nameAt(at) })}
         onPress={andClose(() => chooseChords(join(span, spans[at])))}
       />

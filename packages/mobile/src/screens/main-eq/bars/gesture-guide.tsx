@@ -4,7 +4,7 @@ import { Label } from '../../../components/label';
 import { SectionTitle } from '../../../components/section-title';
 import { columnsForText } from '../../../theme/text-scale';
 
-const TOUCH_SECTIONS = ['bands', 'keys', 'several', 'view'] as const;
+const TOUCH_SECTIONS = ['bands', 'keys', 'chords', 'several', 'view'] as const;
 const SECTIONS = Platform.OS === 'web' ? ([...TOUCH_SECTIONS, 'desktop'] as const) : TOUCH_SECTIONS;
 
 export function GestureGuide() {
