@@ -51,6 +51,7 @@ export class Detector implements GainChange {
   private attackSec = 0;
   private releaseSec = 0;
   private holdSec = 0;
+  private isHoldAligned = false;
   private readonly region: RegionPeak;
   private readonly hold = new PeakHold();
   private readonly gain = new GainComputer(1);
@@ -92,7 +93,6 @@ export class Detector implements GainChange {
     const { band } = setting;
     const { dynamics } = band;
     this.notes?.set(setting);
-    this.tickFrames = 0;
     if (band === this.band) return;
     this.band = band;
     this.dynamics = dynamics;
@@ -101,7 +101,7 @@ export class Detector implements GainChange {
     if (!dynamics || eachNote !== this.eachNote) this.rest();
     this.eachNote = eachNote;
     this.chooseLevels();
-    this.longestTickFrames = 0;
+    this.tickFrames = this.longestTickFrames = 0;
     if (!dynamics) return;
     (eachNote?.gains ?? this.gain).setLaw(dynamics);
     this.changeDb = this.gain.changesDb[0];
@@ -134,7 +134,7 @@ export class Detector implements GainChange {
     const gain = this.eachNote?.gains ?? this.gain;
     gain.attack = lagStep(tickSec, this.attackSec);
     gain.release = lagStep(tickSec, this.releaseSec);
-    this.eachNote?.setTickFrames(frames);
+    this.isHoldAligned = false;
     this.hold.setWindow(this.holdSec / tickSec);
   }
 
@@ -179,7 +179,8 @@ export class Detector implements GainChange {
     if (this.eachNote) return this.eachNote.tick();
     this.heardNotes?.measure();
     if (region.power > hold.filling) hold.filling = region.power;
-    hold.align(this.clock, frame, this.tickFrames);
+    if (!this.isHoldAligned) hold.align(this.clock, frame, this.tickFrames);
+    this.isHoldAligned = true;
     hold.step();
     gain.powers[0] = hold.peak;
     gain.step();

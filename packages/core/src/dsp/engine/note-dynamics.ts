@@ -8,6 +8,7 @@ import type { Setting } from '../design/setting';
 import { GainComputer } from './gain-computer';
 import { meterDb } from './meter';
 import { NoteLevels } from './note-levels';
+import { NOTE_TICK_SEC, tickFrames } from './timing';
 
 /**
  * No note's attack or release is shorter than this many of its cycles: about an eighth of the time
@@ -32,10 +33,11 @@ export class NoteDynamics {
   private ticksToSettle = 0;
   /** The highest squared level of a note, times w(f)², since the last reading. */
   private highest = 0;
-  private shortestCycles = 0;
+  private readonly tickSec: number;
 
   constructor(sampleRate: number) {
     this.levels = new NoteLevels(sampleRate);
+    this.tickSec = tickFrames(NOTE_TICK_SEC, sampleRate) / sampleRate;
   }
 
   get isMoving(): boolean {
@@ -43,17 +45,12 @@ export class NoteDynamics {
   }
 
   set(setting: Setting): void {
-    this.shortestCycles = shortestCycles(setting);
+    const { freqsHz } = this.levels.notes;
     this.levels.tune(setting.scale);
-    writeWeights(this.weights, setting.band, this.levels.notes.freqsHz);
+    writeWeights(this.weights, setting.band, freqsHz);
+    const stepPerHz = this.tickSec / shortestCycles(setting);
+    for (let i = 0; i < NOTE_COUNT; i++) this.gains.longestSteps[i] = freqsHz[i] * stepPerHz;
     this.ticksToSettle = MAX_STEPS;
-  }
-
-  setTickFrames(frames: number): void {
-    const { freqsHz, sampleRate } = this.levels.notes;
-    for (let note = 0; note < NOTE_COUNT; note++) {
-      this.gains.longestSteps[note] = (freqsHz[note] * frames) / (this.shortestCycles * sampleRate);
-    }
   }
 
   measure(): void {

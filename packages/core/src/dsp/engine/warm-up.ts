@@ -75,7 +75,10 @@ function stateAt({ types, q = 0.7, hasSwitches = false }: Scene, change: number)
 
 /** A whole comb takes many blocks' time to design cold, so these start with few notes, and grow. */
 function* combDesignSteps(sampleRate: number): Generator<void> {
-  const { bands, scaleSlots } = stateAt({ types: NARROW_TYPES, blockCount: 0 }, 0);
+  const { bands, scaleSlots } = stateAt(
+    { types: NARROW_TYPES, blockCount: 0, hasSwitches: true },
+    0,
+  );
   for (let rate = LOWEST_DESIGN_RATE; rate < sampleRate; rate *= DESIGN_RATE_RATIO) {
     const solver = new PeakSolver(rate);
     const design = new CombDesign(solver);

@@ -15,7 +15,7 @@ export function GainChangeMeter({ index }: BandProps) {
     changeDb(meters) / (findBand(heardState(), index)?.dynamics?.rangeDb || Infinity);
 
   return (
-    <View role="group" aria-label={t('dynamics.change')} className="gap-1.5 pb-1">
+    <View role="group" aria-label={t('dynamics.change')} className="gap-1.5 py-1">
       <View className="flex-row items-center justify-between">
         <Label tone="muted">{t('dynamics.change')}</Label>
         <MeterNumber

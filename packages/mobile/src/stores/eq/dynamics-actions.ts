@@ -57,11 +57,13 @@ export const setDynamicsEnabled = (index: number, enabled: boolean) =>
 export const setEachNote = (index: number, eachNote: boolean) =>
   editEq((eq) => withFittedThreshold(updateDynamics(eq, index, { eachNote }), index));
 
+/** With Each note, the threshold is fitted again if the band now hears another track. */
 export const setDynamicsSource = (index: number, source: Dynamics['source']) =>
   editEq((eq) => {
     const edited = updateDynamics(eq, index, { source });
     const band = findBand(eq, index);
-    return edited !== eq && band && movesEachNote(band)
+    const hearsAnother = edited !== eq && useAnalysisStore.getState().second !== null;
+    return hearsAnother && band && movesEachNote(band)
       ? withFittedThreshold(edited, index)
       : edited;
   });
