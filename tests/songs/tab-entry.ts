@@ -1,7 +1,6 @@
 // The app's state layer with no screen, as one browser tab runs it.
 import '../../packages/mobile/src/locales/i18n';
 import { feedAnalysis } from '../../packages/mobile/src/connect/analysis-feed';
-import { feedHarmony } from '../../packages/mobile/src/connect/harmony-feed';
 import { feedPlayer } from '../../packages/mobile/src/connect/player-feed';
 import { recoverHosts } from '../../packages/mobile/src/connect/recovery';
 import { followTracks } from '../../packages/mobile/src/connect/track-feed';
@@ -50,8 +49,7 @@ function reply(command) {
 
 /** Connects an audio host that opens every file. */
 export function connectHost() {
-  for (const connect of [feedAnalysis, feedHarmony, feedPlayer, followTracks, recoverHosts])
-    connect();
+  for (const connect of [feedAnalysis, feedPlayer, followTracks, recoverHosts]) connect();
   receive({ type: 'ready', sampleRate: 48_000 }, reply);
   return hostReady();
 }

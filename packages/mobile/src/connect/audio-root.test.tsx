@@ -36,9 +36,11 @@ describe('the web view', () => {
     expect(page.sent()).toEqual([]);
     await page.start();
     expect(page.sent()).toMatchObject([
+      { type: 'listening' },
       { type: 'state', state: heardState(), seenSerial: 0 },
       { type: 'harmony', harmony: { timeline: [] } },
       { type: 'loop', enabled: true },
+      { type: 'lowLatency', enabled: false },
       { type: 'open', role: 'main', source: { kind: 'demo' } },
       { type: 'play' },
     ]);
@@ -97,9 +99,11 @@ describe('recovery', () => {
       await press('Play');
 
       expect(page.sent()).toMatchObject([
+        { type: 'listening' },
         { type: 'state', state: { bands: [{ gainDb: 5 }], activeSlot: 2 }, seenSerial: 0 },
         { type: 'harmony', harmony: { timeline: [{ atSec: 41, slot: 2 }] } },
         { type: 'loop' },
+        { type: 'lowLatency', enabled: false },
         { type: 'open', role: 'main', source: { sizeBytes: 30 } },
         { type: 'open', role: 'sidechain', source: { sizeBytes: 12 } },
         { type: 'seek', positionSec: 41 },

@@ -9,9 +9,7 @@ import { recoverHosts, replaceLostHost } from './recovery';
 import { feedSecondTrack } from './second-track-feed';
 import { feedSpectrum } from './spectrum-feed';
 import { keepAwakeWhileBusy } from './keep-awake';
-import { feedLatency } from './latency-feed';
 import { renewAfterBackground } from './renew-after-background';
-import { feedHarmony } from './harmony-feed';
 import { followTracks } from './track-feed';
 import { watchHost } from './watchdog';
 
@@ -21,11 +19,9 @@ export function AudioRoot() {
   useEffect(() => {
     const subscriptions = [
       ...feedEq(),
-      ...feedHarmony(),
       ...feedPlayer(),
       ...feedSecondTrack(),
       ...followTracks(),
-      ...feedLatency(),
       ...feedAnalysis(),
       ...recoverHosts(),
       ...watchHost(),

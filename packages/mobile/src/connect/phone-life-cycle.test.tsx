@@ -51,7 +51,7 @@ it.each([
 
 it('each host has low latency while the resonator’s keys are on screen', async () => {
   act(() => openPanel('keyboard'));
-  expect(page.sent('lowLatency')).toMatchObject([{ enabled: true }]);
+  expect(page.sent('lowLatency')).toMatchObject([{ enabled: false }, { enabled: true }]);
   await page.kill();
   await page.start();
   act(() => closePanel('keyboard'));

@@ -1,18 +1,29 @@
 import i18next from 'i18next';
 import { useHostStore } from '../stores/player/host-store';
 import { showLiveError } from '../stores/player/live-actions';
-import { sendLoop, usePlayerStore } from '../stores/player/player-store';
+import { usePlayerStore } from '../stores/player/player-store';
 import { notify } from '../stores/view/notice-store';
-import { showPlayhead } from '../services/audio/frames';
+import { onPlayhead, showPlayhead } from '../services/audio/frames';
 import { onHost } from '../services/audio/link';
 import { useSongStore } from '../stores/song/song-store';
+import { heardHarmony, onHarmonyChange } from '../stores/listening/heard-state';
+import { endAuditionIfLeft } from '../stores/song/song-actions';
+import { useViewStore } from '../stores/view/view-store';
+import { keepHostAt } from './keep-host-at';
 
 /** Keeps the player's stores and the host in step. */
 export const feedPlayer = () => [
-  useSongStore.subscribe(
-    ({ loop, loopRegion }, before) =>
-      (loop !== before.loop || loopRegion !== before.loopRegion) && sendLoop(),
-  ),
+  ...keepHostAt(onHarmonyChange, () => ({ type: 'harmony', harmony: heardHarmony() })),
+  ...keepHostAt(useSongStore.subscribe, () => {
+    const { loop, loopRegion } = useSongStore.getState();
+    return { type: 'loop', enabled: loop, region: loopRegion };
+  }),
+  // As soon as the keys are on screen, so before the first is pressed.
+  ...keepHostAt(useViewStore.subscribe, () => ({
+    type: 'lowLatency',
+    enabled: useViewStore.getState().openPanels.includes('keyboard'),
+  })),
+  onPlayhead(endAuditionIfLeft),
   onHost('frame', ({ positionSec }) => {
     // A new host is at 0 until it has been given the old position.
     if (useHostStore.getState().phase === 'ready') showPlayhead(positionSec);

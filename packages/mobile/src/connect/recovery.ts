@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import { startNewHost, useHostStore } from '../stores/player/host-store';
-import { DEMO_TRACK, seekTo, sendLoop, usePlayerStore } from '../stores/player/player-store';
+import { DEMO_TRACK, seekTo, usePlayerStore } from '../stores/player/player-store';
 import { notify } from '../stores/view/notice-store';
 import { adoptTrack } from '../stores/player/track-actions';
 import { syncSecondTrack, unloadSecondTrack } from '../stores/song/second-track';
@@ -24,7 +24,6 @@ async function restore(sampleRate: number) {
   const { signal } = (restoring = new AbortController());
   const { track } = usePlayerStore.getState();
   useHostStore.setState({ sampleRate });
-  sendLoop();
 
   const reopened = await openInHost('main', track.file, signal);
   const demo = !reopened && track.file ? await openInHost('main', null, signal) : null;

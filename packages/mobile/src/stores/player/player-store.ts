@@ -6,7 +6,6 @@ import { showPlayhead } from '../../services/audio/frames';
 import { send } from '../../services/audio/link';
 import type { PickedFile } from '../../services/files';
 import { hostReady, USUAL_RATE, useHostStore } from './host-store';
-import { currentSong } from '../song/song-store';
 import { waitForState } from '../wait-for-state';
 
 export interface Track extends TrackInfo {
@@ -83,6 +82,3 @@ export function seekTo(wantedSec: number) {
   showPlayhead(positionSec);
   send({ type: 'seek', positionSec });
 }
-
-export const sendLoop = () =>
-  send({ type: 'loop', enabled: currentSong().loop, region: currentSong().loopRegion });
