@@ -25,7 +25,7 @@ const CODECS = {
   mov: ['pcm_s24be', 'pcm_f32le'],
   aac: ['aac'],
   ogg: ['libvorbis', 'libopus'],
-  mka: ['pcm_s16le', 'flac -sample_fmt s16'],
+  mka: ['pcm_s16le', 'flac -sample_fmt s16', 'aac', 'libmp3lame', 'libvorbis'],
   webm: ['libopus', 'libvorbis'],
 };
 const SURROUND = {
@@ -36,18 +36,17 @@ const SURROUND = {
   'm4a alac': '3.0 4.0 5.1 6.1',
   'm4a aac': '2.1 3.0 4.0 quad 5.0 5.1 6.1 7.1',
   'mov pcm_s24le': '2.1 3.1 4.0 quad 5.1 7.1',
+  'webm libvorbis': '5.1',
   'mka flac': '2.1 4.0 5.1',
   'ogg libvorbis': '3.0 quad 5.0 5.1 6.1 7.1',
   'ogg libopus': '3.0 quad 5.1 7.1',
 };
 
-/** Lossy decoders agree only so far, and trim the padding of a last packet differently. */
-function toleranceOf(kind) {
-  // WebM counts whole milliseconds, so Chromium skips a little more of the start.
-  if (kind === 'webm libopus') return { errorDb: -60, slackFrames: 48, alignEnds: true };
-  if (/aac|webm/.test(kind)) return { errorDb: -60, slackFrames: 1024 };
-  return /mp2|opus/.test(kind) ? { errorDb: -60 } : {};
-}
+/** Lossy decoders agree only so far. FFmpeg keeps the padding of an MP4 file's last packet. */
+const toleranceOf = (kind) => ({
+  errorDb: /aac|mp2|opus/.test(kind) ? -60 : -110,
+  slackFrames: /^(m4a aac|mp4)/.test(kind) ? 1152 : 0,
+});
 
 for (const [extension, codecs] of Object.entries(CODECS)) {
   test(`every kind of ${extension} file opens as FFmpeg decodes it`, async ({ host }) => {

@@ -49,20 +49,13 @@ export async function decodedBy(host) {
 }
 
 /** `slackFrames` allows for padding at the end, which decoders trim differently. */
-export async function expectAsFfmpeg(
-  host,
-  name,
-  file,
-  { errorDb = -110, slackFrames = 0, alignEnds = false } = {},
-) {
+export async function expectAsFfmpeg(host, name, file, { errorDb = -110, slackFrames = 0 } = {}) {
   const end = await host.open(file);
   expect.soft(end, name).toMatchObject({ type: 'opened' });
   if (!end.track) return;
   const [ours, theirs] = [await decodedBy(host), decode(file)];
   const extraFrames = (ours.length - theirs.length) / Math.min(2, end.track.channels);
   expect.soft(Math.abs(extraFrames), `${name}: frames`).toBeLessThanOrEqual(slackFrames);
-  const difference = (alignEnds ? theirs.slice(-ours.length) : theirs.slice(0, ours.length)).map(
-    (sample, i) => sample - ours[i],
-  );
+  const difference = theirs.slice(0, ours.length).map((sample, i) => sample - ours[i]);
   expect.soft(rmsDb(difference), `${name}: error`).toBeLessThan(errorDb);
 }

@@ -2,17 +2,10 @@ import decodeWholeAiff from '@audio/decode-aiff';
 import { readAiffTags } from '../tags/chunk-tags';
 import type { Block } from '../track/track';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type ChunkFormat } from './chunks';
-import {
-  readAll,
-  readDescribed,
-  readText,
-  readView,
-  sliceFile,
-  type FileBytes,
-} from './file-bytes';
+import { readAll, readText, readView, sliceFile, type FileBytes } from './file-bytes';
 import { readCoreAudioLayout } from './layouts';
 import { containerBits, probePcm, type PcmEncoding } from './pcm';
-import type { Probe } from './probe';
+import { scanOf, type Probe } from './probe';
 
 const CHUNKS: ChunkFormat = {
   firstOffset: 12,
@@ -65,18 +58,18 @@ export async function probeAiff(file: FileBytes): Promise<Probe> {
     );
     return { facts: { ...facts, layout: await readCoreAudioLayout(CHAN) }, ...pcm, readTags };
   }
-  const readCoded = () => readDescribed(`${compression} ${sampleRate} ${channels}`, data);
+  const scan = scanOf(data);
   if (compression.toLowerCase() === 'gsm ') {
     const durationSec = (data.sizeBytes * GSM_SAMPLES_PER_BYTE) / sampleRate;
     async function* stream() {
       yield { block: decodeWholeAiff(await readAll(file)).channelData as Block, sampleRate };
     }
-    return { facts: { sampleRate, channels, durationSec }, readCoded, stream, readTags };
+    return { facts: { sampleRate, channels, durationSec }, scan, stream, readTags };
   }
   const durationSec = common.getUint32(2) / sampleRate;
   return {
     facts: { sampleRate, channels, durationSec, rareFormat: `${compression} in AIFF` },
-    readCoded,
+    scan,
     readTags,
   };
 }

@@ -1,9 +1,9 @@
 import { readCafTags } from '../tags/chunk-tags';
 import { findChunks, readChunks, type ChunkFormat } from './chunks';
-import { readDescribed, readText, readView, sliceFile, type FileBytes } from './file-bytes';
+import { readText, readView, sliceFile, type FileBytes } from './file-bytes';
 import { readCoreAudioLayout } from './layouts';
 import { probePcm } from './pcm';
-import type { Probe } from './probe';
+import { scanOf, type Probe } from './probe';
 
 const CHUNKS: ChunkFormat = {
   firstOffset: 8,
@@ -19,6 +19,8 @@ export async function probeCaf(file: FileBytes): Promise<Probe> {
   const [flags, packetBytes, channels] = [12, 16, 24].map((offset) => view.getUint32(offset));
   // The audio follows a count of edits.
   const audio = sliceFile(data, 4);
+  // Without the last packet's padding.
+  const frames = pakt ? Number((await readView(pakt, 8, 16)).getBigInt64(0)) : 0;
   const readTags = () => readCafTags(readChunks(file, CHUNKS));
 
   if (codec === 'lpcm' || codec === 'alaw' || codec === 'ulaw' || codec === 'ima4') {
@@ -29,14 +31,14 @@ export async function probeCaf(file: FileBytes): Promise<Probe> {
       isFloat: (flags & 1) > 0,
       isLittleEndian: (flags & 2) > 0,
     } as const;
-    const { facts, ...pcm } = probePcm({ ...encoding, sampleRate, channels }, audio);
-    return { facts: { ...facts, layout: await readCoreAudioLayout(chan) }, ...pcm, readTags };
+    const { facts, stream } = probePcm({ ...encoding, sampleRate, channels }, audio);
+    const scan = scanOf(audio, Math.min(facts.durationSec, frames / sampleRate || Infinity));
+    return { facts: { ...facts, layout: await readCoreAudioLayout(chan) }, scan, stream, readTags };
   }
-  const frames = pakt ? Number((await readView(pakt, 8, 16)).getBigInt64(0)) : 0;
   const rareFormat = `${codec.trim().toUpperCase()} in CAF`;
   return {
     facts: { sampleRate, channels, durationSec: frames / sampleRate, rareFormat },
-    readCoded: () => readDescribed(`${codec} ${sampleRate} ${channels}`, audio),
+    scan: scanOf(audio),
     readTags,
   };
 }

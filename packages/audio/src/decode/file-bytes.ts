@@ -1,6 +1,7 @@
+import { JobError } from '../job-error';
 import { CHUNK_BYTES } from '../messages';
 
-/** Fetches the chunk of a file that starts at a multiple of `CHUNK_BYTES`. */
+/** Fetches the chunk of a file that starts at a multiple of the chunks' size. */
 export type ReadChunk = (offsetBytes: number) => Promise<Uint8Array<ArrayBuffer>>;
 
 export interface FileBytes {
@@ -10,9 +11,15 @@ export interface FileBytes {
 }
 
 const CACHED_CHUNKS = 4;
+/** Each read of a Blob is a round trip to the browser's process, so they are few and large. */
+const BLOB_CHUNK_BYTES = 2 ** 22;
 
 /** Random access to a file that arrives in chunks, so that only what is needed is ever fetched. */
-export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileBytes {
+export function openFileBytes(
+  sizeBytes: number,
+  readChunk: ReadChunk,
+  chunkBytes = CHUNK_BYTES,
+): FileBytes {
   const cache = new Map<number, ReturnType<ReadChunk>>();
 
   function chunkAt(offsetBytes: number) {
@@ -26,8 +33,8 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
 
   /** Once reading goes in order, the next chunk travels while this one is decoded. */
   function readAhead(offsetBytes: number): void {
-    const next = offsetBytes + CHUNK_BYTES;
-    if (next >= sizeBytes || cache.has(next) || !cache.has(offsetBytes - CHUNK_BYTES)) return;
+    const next = offsetBytes + chunkBytes;
+    if (next >= sizeBytes || cache.has(next) || !cache.has(offsetBytes - chunkBytes)) return;
     chunkAt(next).catch(() => cache.delete(next));
   }
 
@@ -36,8 +43,8 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
     async read(start, end) {
       const bytes = new Uint8Array(Math.max(0, Math.min(end, sizeBytes) - start));
       for (let done = 0; done < bytes.length;) {
-        const within = (start + done) % CHUNK_BYTES;
-        const count = Math.min(bytes.length - done, CHUNK_BYTES - within);
+        const within = (start + done) % chunkBytes;
+        const count = Math.min(bytes.length - done, chunkBytes - within);
         const offsetBytes = start + done - within;
         const reading = chunkAt(offsetBytes);
         readAhead(offsetBytes);
@@ -48,6 +55,18 @@ export function openFileBytes(sizeBytes: number, readChunk: ReadChunk): FileByte
       return bytes;
     },
   };
+}
+
+export function openBlob(blob: Blob): FileBytes {
+  const readChunk: ReadChunk = (offsetBytes) =>
+    blob
+      .slice(offsetBytes, offsetBytes + BLOB_CHUNK_BYTES)
+      .arrayBuffer()
+      .then(
+        (buffer) => new Uint8Array(buffer),
+        () => Promise.reject(new JobError('unreadable')),
+      );
+  return openFileBytes(blob.size, readChunk, BLOB_CHUNK_BYTES);
 }
 
 export const sliceFile = (file: FileBytes, offset: number, sizeBytes = Infinity): FileBytes => {
@@ -70,8 +89,6 @@ export const readText = async (file: FileBytes, start: number, end: number): Pro
 
 export const readAll = (file: FileBytes) => file.read(0, file.sizeBytes);
 
-/** The bytes in pieces, after a description of their format. */
-export async function* readDescribed(format: Uint8Array | string, data: FileBytes) {
-  yield format;
-  for (let at = 0; at < data.sizeBytes; at += CHUNK_BYTES) yield data.read(at, at + CHUNK_BYTES);
+export async function* readPieces(file: FileBytes, pieceBytes = CHUNK_BYTES) {
+  for (let at = 0; at < file.sizeBytes; at += pieceBytes) yield file.read(at, at + pieceBytes);
 }

@@ -64,7 +64,7 @@ export async function readCoreAudioLayout(chunk?: FileBytes): Promise<ChannelLay
 export const alacLayout = (channels: number): ChannelLayout | undefined =>
   TAGGED_LAYOUTS[[114, 116, 120, 124, 142, 127][channels - 3]];
 
-/** Vorbis has one layout for each channel count. */
+/** Vorbis and Opus have one layout for each channel count. */
 export const vorbisLayout = (channels: number): ChannelLayout | undefined =>
   [
     'L C R',
@@ -79,8 +79,8 @@ export const vorbisLayout = (channels: number): ChannelLayout | undefined =>
  * Decoders put AAC's channels in the usual order, but three or four can be several sets of speakers.
  * An `AudioSpecificConfig` either numbers a standard set, or lists its own, with a count of LFEs.
  */
-export function aacLayout(channels: number, config?: Uint8Array): ChannelLayout | undefined {
-  const isListed = config !== undefined && (config[1] & 0x78) === 0;
+export function aacLayout(channels: number, config: Uint8Array): ChannelLayout | undefined {
+  const isListed = config.length > 0 && (config[1] & 0x78) === 0;
   if (!isListed) return channels === 4 ? 'L R C Cs' : undefined;
   return config[4] & 3 ? ['L R LFE', 'L R C LFE', 'L R C LFE Cs'][channels - 3] : undefined;
 }

@@ -4,10 +4,10 @@ import { JobError } from '../job-error';
 import { MAX_TRACK_MINUTES } from '../messages';
 import { concatBytes } from '../riff';
 import type { DecodedBlock } from '../track/store-track';
-import { silentBlock, type Block } from '../track/track';
 import { byteText, type FileBytes } from './file-bytes';
-import { endOf, findFrame, listFrames, readXingHeader } from './mp3-frames';
+import { endOf, findFrame, listFrames, readXingHeader, type Mp3Frame } from './mp3-frames';
 import { refuseTooLong, type Probe } from './probe';
+import { blocksIn } from './stream-through';
 
 /** How far into the file the first frames are looked for. */
 const HEAD_BYTES = 2 ** 17;
@@ -15,35 +15,27 @@ const HEAD_BYTES = 2 ** 17;
 const MAX_BYTES = ((MAX_TRACK_MINUTES + 1) * 60 * 448_000) / 8;
 const FRAMES_AT_ONCE = 64;
 
-/** Gives exactly `length` samples a channel, from `skip` on. */
-async function* decodePackets(
-  packets: Uint8Array[],
-  {
-    sampleRate,
-    channels,
-    skip,
-    length,
-  }: Record<'sampleRate' | 'channels' | 'skip' | 'length', number>,
+/** The frames' bytes, without what lies between them. */
+function* joinFrames(bytes: Uint8Array, frames: Mp3Frame[]): Generator<Uint8Array> {
+  for (let i = 0; i < frames.length; i += FRAMES_AT_ONCE) {
+    const some = frames.slice(i, i + FRAMES_AT_ONCE);
+    yield concatBytes(some.map((frame) => bytes.subarray(frame.offset, endOf(frame))));
+  }
+}
+
+async function* decode(
+  pieces: Iterable<Uint8Array>,
+  channels: number,
 ): AsyncGenerator<DecodedBlock> {
   const decoder = new MPEGDecoder({ enableGapless: false });
   await decoder.ready;
-  let position = -skip;
-  for (let i = 0; i < packets.length && position < length; i += FRAMES_AT_ONCE) {
-    const { channelData, samplesDecoded } = decoder.decode(
-      concatBytes(packets.slice(i, i + FRAMES_AT_ONCE)),
-    );
-    const kept = (samples: Float32Array) =>
-      samples.subarray(Math.max(0, -position), length - position);
-    if (samplesDecoded > 0)
-      yield { block: channelData.slice(0, channels).map(kept) as Block, sampleRate };
-    position += samplesDecoded;
+  for (const piece of pieces) {
+    const { channelData, sampleRate } = decoder.decode(piece);
+    yield* blocksIn({ channelData: channelData.slice(0, channels), sampleRate });
   }
-  // The decoder drops a frame that is damaged.
-  if (position < length)
-    yield { block: silentBlock(channels, length - Math.max(0, position)), sampleRate };
 }
 
-/** Null unless the bytes are MPEG audio. They are all read here, so decoding needs the file no more. */
+/** Null unless the bytes are MPEG audio. */
 export async function probeMp3(file: FileBytes): Promise<Probe | null> {
   const head = await file.read(0, HEAD_BYTES);
   const first = findFrame(head, 0);
@@ -67,14 +59,13 @@ export async function probeMp3(file: FileBytes): Promise<Probe | null> {
   const skipAtEnd = xing?.frameCount === frames.length ? xing.skipAtEnd : 0;
   const length = frames.reduce((sum, frame) => sum + frame.length, -skip - skipAtEnd);
   const channels = frames.some((frame) => frame.channels === 2) ? 2 : 1;
-  const packets = frames.map((frame) => bytes.subarray(frame.offset, endOf(frame)));
+  const durationSec = length / sampleRate;
   return {
-    facts: { sampleRate, channels, durationSec: length / sampleRate },
-    exactFrames: length,
-    async *readCoded() {
-      for (let i = 0; i < packets.length; i += FRAMES_AT_ONCE)
-        yield concatBytes(packets.slice(i, i + FRAMES_AT_ONCE));
+    facts: { sampleRate, channels, durationSec },
+    async scan(onCoded) {
+      for (const piece of joinFrames(bytes, frames)) onCoded(piece);
+      return { delaySec: skip / sampleRate, durationSec };
     },
-    stream: () => decodePackets(packets, { sampleRate, channels, skip, length }),
+    stream: () => decode(joinFrames(bytes, frames), channels),
   };
 }

@@ -1,8 +1,8 @@
 // Uncompressed samples, and the simple codecs that WAV, AIFF and CAF share.
 import { decoder as createCafDecoder } from '@audio/decode-caf';
 import { JobError } from '../job-error';
-import { readDescribed, type FileBytes } from './file-bytes';
-import type { Probe } from './probe';
+import type { FileBytes } from './file-bytes';
+import { scanOf, type Probe } from './probe';
 import { streamThrough } from './stream-through';
 
 export interface PcmEncoding {
@@ -18,9 +18,6 @@ export interface PcmFormat extends PcmEncoding {
   sampleRate: number;
   channels: number;
 }
-
-/** IMA 4:1 packs 64 samples into 34 bytes. */
-const IMA4_BITS = (34 * 8) / 64;
 
 /** CAF can describe every one of these encodings, so its decoder serves all three containers. */
 function cafHeader({ sampleRate, channels, codec, bits, isFloat, isLittleEndian }: PcmFormat) {
@@ -50,15 +47,19 @@ export function probePcm(format: PcmFormat, data: FileBytes): Probe {
   if (codec === 'lpcm' && !(isFloat ? [32, 64] : [8, 16, 24, 32]).includes(bits)) {
     throw new JobError('unsupportedFormat', `${bits}-bit ${isFloat ? 'float' : 'PCM'}`);
   }
-  const sampleBits = { lpcm: bits, alaw: 8, ulaw: 8, ima4: IMA4_BITS }[codec];
+  // IMA 4:1 packs 64 samples into 34 bytes.
+  const [packetBytes, packetFrames] =
+    codec === 'ima4' ? [34, 64] : [codec === 'lpcm' ? bits / 8 : 1, 1];
+  const frames = Math.floor(data.sizeBytes / (packetBytes * channels)) * packetFrames;
+  const durationSec = frames / sampleRate;
   const samples = format.isUnsigned ? toSigned(data) : data;
   return {
     facts: {
       sampleRate,
       channels,
-      durationSec: (8 * data.sizeBytes) / (sampleBits * channels * sampleRate),
+      durationSec,
     },
-    readCoded: () => readDescribed(`${codec} ${bits} ${sampleRate} ${channels}`, data),
+    scan: scanOf(data, durationSec),
     stream: () => streamThrough(createCafDecoder(), samples, cafHeader(format)),
   };
 }

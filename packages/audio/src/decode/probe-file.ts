@@ -3,7 +3,7 @@ import { splitLeadingTags, splitTrailingTags } from '../tags/outer-tags';
 import { probeAiff } from './aiff';
 import { probeCaf } from './caf';
 import { readText, type FileBytes } from './file-bytes';
-import { measureFlac } from './flac';
+import { measureFlac, scanFlac } from './flac';
 import { openInput, probeMedia } from './media';
 import { probeMp3 } from './mp3';
 import { checkOgg } from './ogg';
@@ -12,7 +12,17 @@ import { probeWav } from './wav';
 
 async function probeFlac(tagged: FileBytes): Promise<Probe> {
   const { rest: file } = await splitTrailingTags(tagged);
-  return probeMedia(file, await measureFlac(file));
+  const { audio, frames } = await measureFlac(file);
+  const { facts, ...probe } = await probeMedia(file);
+  const durationSec = frames ? frames / facts.sampleRate : facts.durationSec;
+  return {
+    ...probe,
+    facts: { ...facts, durationSec, shortestSec: durationSec - 0.001 },
+    async scan(onCoded) {
+      const isIntact = await scanFlac(audio, onCoded);
+      return frames && isIntact ? { delaySec: 0, durationSec } : null;
+    },
+  };
 }
 
 const CONTAINERS: [signature: RegExp, probe: (file: FileBytes) => Promise<Probe>][] = [

@@ -1,6 +1,6 @@
 import type { DecodedBlock } from '../track/store-track';
 import type { Block } from '../track/track';
-import type { FileBytes } from './file-bytes';
+import { readPieces, type FileBytes } from './file-bytes';
 
 export interface Decoded {
   channelData: Float32Array[];
@@ -28,8 +28,7 @@ export async function* streamThrough(
 ): AsyncGenerator<DecodedBlock> {
   await decoder.ready;
   if (header) await decoder.decode(header);
-  for (let offset = 0; offset < data.sizeBytes; offset += PIECE_BYTES) {
-    yield* blocksIn(await decoder.decode(await data.read(offset, offset + PIECE_BYTES)));
-  }
+  for await (const piece of readPieces(data, PIECE_BYTES))
+    yield* blocksIn(await decoder.decode(piece));
   yield* blocksIn(await decoder.flush());
 }

@@ -3,11 +3,11 @@ import { JobError } from '../job-error';
 import { riffChunk } from '../riff';
 import { readRifxTags, readWavTags } from '../tags/chunk-tags';
 import { findChunks, PLACEHOLDER_BYTES, readChunks, type Chunk, type ChunkFormat } from './chunks';
-import { readAll, readDescribed, readText, readView, type FileBytes } from './file-bytes';
+import { readAll, readText, readView, type FileBytes } from './file-bytes';
 import { layoutOfMask } from './layouts';
 import { probeMp3 } from './mp3';
 import { containerBits, probePcm, type PcmEncoding } from './pcm';
-import type { Probe } from './probe';
+import { scanOf, type Probe } from './probe';
 import { streamThrough } from './stream-through';
 
 const FLOAT = 3;
@@ -49,7 +49,11 @@ async function chunkFormat(file: FileBytes, isLittleEndian: boolean): Promise<Ch
   return { firstOffset: 12, headerBytes: 8, isPadded: true, sizeOf };
 }
 
-async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean) {
+async function probeSamples(
+  chunks: Record<string, Chunk>,
+  isLittleEndian: boolean,
+): Promise<Probe> {
+  const { 'fmt ': format, fact, data } = chunks;
   const view = await readView(format, 0, 40);
   const short = (offset: number) => view.getUint16(offset, isLittleEndian);
   const long = (offset: number) => view.getUint32(offset, isLittleEndian);
@@ -72,7 +76,6 @@ async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean)
   const mp3 = MPEG.includes(tag) && (await probeMp3(data));
   if (mp3) return mp3;
 
-  const readCoded = () => readDescribed(`${tag} ${sampleRate} ${channels}`, data);
   if ((tag === MS_ADPCM && channels <= 2) || (tag === IMA_ADPCM && short(14) === 4)) {
     const header = riffChunk(
       'RIFF',
@@ -81,15 +84,20 @@ async function probeSamples(format: Chunk, data: Chunk, isLittleEndian: boolean)
       riffChunk('data'),
     );
     const [blockBytes, blockFrames] = [short(12), short(18)];
-    const durationSec = ((data.sizeBytes / blockBytes) * blockFrames) / sampleRate;
+    const codedFrames = (data.sizeBytes / blockBytes) * blockFrames;
+    // The stated length leaves out the last block's padding. Some writers state a wrong one.
+    const statedFrames = fact ? (await readView(fact, 0, 4)).getUint32(0, isLittleEndian) : 0;
+    const isStated = statedFrames <= codedFrames && statedFrames > codedFrames - blockFrames;
+    const durationSec = (isStated ? statedFrames : codedFrames) / sampleRate;
+    const scan = scanOf(data, isStated ? durationSec : undefined);
     const stream = () => streamThrough(createWavDecoder(), data, header);
-    return { facts: { sampleRate, channels, durationSec, layout }, readCoded, stream };
+    return { facts: { sampleRate, channels, durationSec, layout }, scan, stream };
   }
   const rareFormat = `${CODEC_NAMES[tag] ?? `codec 0x${tag.toString(16)}`} in WAV`;
   const bytesPerSec = long(8) || Infinity;
   return {
     facts: { sampleRate, channels, durationSec: data.sizeBytes / bytesPerSec, layout, rareFormat },
-    readCoded,
+    scan: scanOf(data),
   };
 }
 
@@ -99,7 +107,7 @@ export async function probeWav(file: FileBytes): Promise<Probe> {
   const format = await chunkFormat(file, isLittleEndian);
   const chunks = await findChunks(readChunks(file, format), 'fmt ', 'data');
   return {
-    ...(await probeSamples(chunks['fmt '], chunks.data, isLittleEndian)),
+    ...(await probeSamples(chunks, isLittleEndian)),
     readTags: () => (isLittleEndian ? readWavTags : readRifxTags)(readChunks(file, format), format),
   };
 }

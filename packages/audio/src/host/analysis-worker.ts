@@ -1,26 +1,28 @@
-import { wrap, type Remote } from 'comlink';
+import type { Remote } from 'comlink';
 import type { JobWorker } from '../workers/job';
-import { scriptUrl } from './scripts';
+import { startJobThread } from './job-thread';
 
 /** The worker that analyses one input and keeps the result, off the UI and audio threads. */
 export class AnalysisWorker {
-  private readonly thread = new Worker(scriptUrl('job'));
-  private readonly remote = wrap<JobWorker>(this.thread);
-  private readonly ended: Promise<never>;
-  private end: (reason: unknown) => void = () => undefined;
-
-  constructor() {
-    this.ended = new Promise((_, reject) => (this.end = reject));
-    this.ended.catch(() => this.thread.terminate());
-    this.thread.onerror = ({ message }) => this.end(new Error(message));
-  }
+  private readonly thread = startJobThread((error) => this.close(error));
+  private readonly pending = new Set<(error: Error) => void>();
+  private closedBy: Error | undefined;
 
   /** Rejects if the worker fails or is closed first. */
   run<Result>(work: (remote: Remote<JobWorker>) => Promise<Result>): Promise<Result> {
-    return Promise.race([work(this.remote), this.ended]);
+    return new Promise((resolve, reject) => {
+      if (this.closedBy) return reject(this.closedBy);
+      this.pending.add(reject);
+      void work(this.thread.remote)
+        .then(resolve, reject)
+        .finally(() => this.pending.delete(reject));
+    });
   }
 
-  close(): void {
-    this.end(new Error('The analysis was closed'));
+  close(cause = new Error('The analysis was closed')): void {
+    this.closedBy ??= cause;
+    this.thread.end();
+    for (const reject of this.pending) reject(cause);
+    this.pending.clear();
   }
 }

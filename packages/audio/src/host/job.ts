@@ -1,9 +1,9 @@
 import { clamp } from '@musical-eq/core';
-import { wrap, type Remote } from 'comlink';
+import type { Remote } from 'comlink';
 import { failureOf, JobError } from '../job-error';
 import type { Command, HostEvent, JobId } from '../messages';
 import type { JobWorker } from '../workers/job';
-import { scriptUrl } from './scripts';
+import { startJobThread, type JobThread } from './job-thread';
 
 type Answer = Extract<Command, { type: 'chunk' | 'chunkWritten' }>;
 type Question = Extract<HostEvent, { type: 'readChunk' | 'writeChunk' }>;
@@ -11,7 +11,7 @@ type Question = Extract<HostEvent, { type: 'readChunk' | 'writeChunk' }>;
 /** One long task, with workers of its own. It ends once: in a result, a failure or a cancel. */
 export class Job {
   readonly worker: Remote<JobWorker>;
-  private readonly threads: Worker[] = [];
+  private readonly threads: JobThread[] = [];
   private ended = false;
   private percent = -1;
   private lastAnswer: Promise<unknown> = Promise.resolve();
@@ -27,16 +27,15 @@ export class Job {
 
   addWorker(): Remote<JobWorker> {
     if (this.ended) throw new JobError('cancelled');
-    const thread = new Worker(scriptUrl('job'));
-    thread.onerror = ({ message }) => this.fail(new Error(message));
+    const thread = startJobThread((error) => this.fail(error));
     this.threads.push(thread);
-    return wrap(thread);
+    return thread.remote;
   }
 
   /** Lets the workers outlive the job, until `work` is done. */
   keepWorkersUntil(work: Promise<unknown>): void {
     const threads = this.threads.splice(0);
-    void work.then(() => threads.forEach((thread) => thread.terminate()));
+    void work.then(() => threads.forEach((thread) => thread.end()));
   }
 
   /** `finish` turns the result into the last event. It is not called if the job has ended. */
@@ -83,7 +82,7 @@ export class Job {
     this.ended = true;
     this.onEnd();
     const event = lastEvent();
-    for (const thread of this.threads) thread.terminate();
+    for (const thread of this.threads) thread.end();
     this.emit(event);
   }
 }

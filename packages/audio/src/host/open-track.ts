@@ -1,59 +1,62 @@
 import { toByteArray } from 'base64-js';
 import { proxy, transfer } from 'comlink';
 import { decodeWhole } from '../decode/decode-whole';
-import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
+import { openBlob, openFileBytes, type FileBytes } from '../decode/file-bytes';
 import type { FileFacts } from '../decode/probe';
 import { JobError } from '../job-error';
 import { CHUNK_BYTES, MAX_FILE_BYTES, type TrackSource } from '../messages';
-import type { OnStored } from '../track/store-track';
-import type { Track } from '../track/track';
 import type { Job } from './job';
 import { SharedTrack } from './shared-track';
 
-type FileSource = Exclude<TrackSource, { kind: 'demo' }>;
+const wholeDecoder = (file: FileBytes) => proxy((facts: FileFacts) => decodeWhole(file, facts));
 
-async function readBytes(job: Job, source: FileSource, offsetBytes: number, lengthBytes: number) {
-  if (source.kind === 'blob') {
-    const slice = source.blob.slice(offsetBytes, offsetBytes + lengthBytes);
-    return new Uint8Array(await slice.arrayBuffer());
-  }
-  const answer = await job.ask({ type: 'readChunk', id: job.id, offsetBytes, lengthBytes });
-  return toByteArray(answer.type === 'chunk' ? answer.base64 : '') as Uint8Array<ArrayBuffer>;
+async function askForChunk(job: Job, offsetBytes: number, lengthBytes: number): Promise<Blob> {
+  const bytes = await job
+    .ask({ type: 'readChunk', id: job.id, offsetBytes, lengthBytes })
+    .then((answer) => toByteArray(answer.type === 'chunk' ? answer.base64 : ''))
+    .catch(() => null);
+  if (bytes?.length !== lengthBytes) throw new JobError('unreadable');
+  return new Blob([bytes as Uint8Array<ArrayBuffer>]);
 }
 
-function chunkReader(job: Job, source: FileSource, sizeBytes: number): ReadChunk {
-  return async (offsetBytes) => {
+/** Each chunk comes from the app once, and is kept for the decoder, which outlives the job. */
+async function openChunks(job: Job, sizeBytes: number): Promise<SharedTrack> {
+  const chunks = new Map<number, Promise<Blob>>();
+  function chunkAt(offsetBytes: number): Promise<Blob> {
     const lengthBytes = Math.min(CHUNK_BYTES, sizeBytes - offsetBytes);
-    const bytes = await readBytes(job, source, offsetBytes, lengthBytes).catch(() => null);
-    if (bytes?.length !== lengthBytes) throw new JobError('unreadable');
-    return transfer(bytes, [bytes.buffer]);
-  };
+    const chunk = chunks.get(offsetBytes) ?? askForChunk(job, offsetBytes, lengthBytes);
+    chunks.set(offsetBytes, chunk);
+    job.report((chunks.size * CHUNK_BYTES) / sizeBytes);
+    return chunk;
+  }
+  async function readChunk(offsetBytes: number) {
+    const chunk = await chunkAt(offsetBytes);
+    const buffer = await chunk
+      .arrayBuffer()
+      .catch(() => Promise.reject(new JobError('outOfMemory')));
+    return transfer(new Uint8Array(buffer), [buffer]);
+  }
+
+  const whole = wholeDecoder(openFileBytes(sizeBytes, readChunk));
+  const track = await SharedTrack.from((onPlayable) =>
+    job.worker.openChunks(sizeBytes, proxy(readChunk), whole, onPlayable),
+  );
+  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) await chunkAt(offset);
+  return track;
 }
 
-async function decodeSource(
+/** Resolves as soon as the track can play. */
+export async function openTrack(
   job: Job,
   source: TrackSource,
   sampleRate: number,
-  onPlayable: OnStored,
-): Promise<Track> {
-  if (source.kind === 'demo') return job.worker.openDemo(sampleRate);
+): Promise<SharedTrack> {
+  if (source.kind === 'demo') return SharedTrack.from(() => job.worker.openDemo(sampleRate));
 
   const sizeBytes = source.kind === 'blob' ? source.blob.size : source.sizeBytes;
   if (sizeBytes === 0) throw new JobError('empty');
   if (sizeBytes > MAX_FILE_BYTES) throw new JobError('tooLarge');
-  const readChunk = chunkReader(job, source, sizeBytes);
-  return job.worker.openFile(
-    sizeBytes,
-    proxy(readChunk),
-    proxy((facts: FileFacts) => decodeWhole(openFileBytes(sizeBytes, readChunk), facts)),
-    proxy((fraction: number) => job.report(fraction)),
-    onPlayable,
-  );
+  if (source.kind === 'chunks') return openChunks(job, sizeBytes);
+  const whole = wholeDecoder(openBlob(source.blob));
+  return SharedTrack.from((onPlayable) => job.worker.openBlob(source.blob, whole, onPlayable));
 }
-
-export const openTrack = (
-  job: Job,
-  source: TrackSource,
-  sampleRate: number,
-): Promise<SharedTrack> =>
-  SharedTrack.from((onStored) => decodeSource(job, source, sampleRate, onStored));

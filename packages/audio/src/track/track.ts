@@ -34,6 +34,14 @@ export const silentBlock = (channels: number, frames: number): Block =>
 
 const frameBytes = (track: Track): number => track.channels * Float32Array.BYTES_PER_ELEMENT;
 
+/** The track with another length. Samples past it are dropped, and missing ones are still to come. */
+export function withDuration(track: Track, durationSec: number): Track {
+  const { sampleRate } = track.info;
+  const frames = Math.round(durationSec * sampleRate);
+  const samples = track.samples.slice(0, frames * frameBytes(track));
+  return { ...track, samples, frames, info: { ...track.info, durationSec: frames / sampleRate } };
+}
+
 /** Whether the frames before `end` can be read without waiting. */
 export const isStored = (track: Track, end = track.frames): boolean =>
   track.samples.size >= Math.min(end, track.frames) * frameBytes(track);

@@ -8,25 +8,21 @@ import {
   measureExportGainDb,
 } from '../analyse';
 import { decodeFile, type DecodeWhole } from '../decode/decode-file';
-import { openFileBytes, type ReadChunk } from '../decode/file-bytes';
+import { openBlob, openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
 import { detectInLiveInput, detectInTrack } from '../detect';
 import { render } from '../export/render';
 import { planSegments } from '../export/segments';
 import { writeWav } from '../export/write-wav';
 import { storeTrack, type OnStored } from '../track/store-track';
-import type { ReportProgress } from '../track/track';
 
 const jobs = {
   openDemo: (sampleRate: number) =>
     storeTrack([{ block: renderDemoLoop(sampleRate), sampleRate }], { audioHash: 'demo' }),
-  openFile: (
-    sizeBytes: number,
-    read: ReadChunk,
-    whole: DecodeWhole,
-    report: ReportProgress,
-    onPlayable: OnStored,
-  ) => decodeFile(openFileBytes(sizeBytes, read), whole, report, onPlayable),
+  openBlob: (blob: Blob, whole: DecodeWhole, onPlayable: OnStored) =>
+    decodeFile(openBlob(blob), whole, onPlayable),
+  openChunks: (sizeBytes: number, read: ReadChunk, whole: DecodeWhole, onPlayable: OnStored) =>
+    decodeFile(openFileBytes(sizeBytes, read), whole, onPlayable),
   planSegments,
   render,
   writeWav,
