@@ -2,10 +2,14 @@
 const assert = require('node:assert');
 const { execSync } = require('node:child_process');
 const { readFileSync } = require('node:fs');
+const os = require('node:os');
 
 const FOLDER = 'dist-phones';
 const EXPORT = `corepack pnpm expo export --platform ios --platform android --output-dir ${FOLDER}`;
 const BYTECODE_MAGIC = 'c61fbc03c103191f';
+
+// It runs beside the browser tests, in the time that they spend listening.
+os.setPriority(os.constants.priority.PRIORITY_LOW);
 
 if (process.platform === 'linux' && process.arch !== 'x64') {
   console.warn(`Hermes has no compiler for Linux on ${process.arch}: the bundles stay JavaScript.`);
