@@ -1,7 +1,7 @@
 import { measureLoudness } from '../../packages/core/src';
 import { atLevel, join, piece, RATE } from '../../packages/core/src/analysis/key/testing/sounds';
 import { expect, test } from './support/fixtures';
-import { twoKeys } from './support/sessions';
+import { DUCKING_BAND, twoKeys } from './support/sessions';
 import { peakDb, readWav, sineDb, tone, wav, withBands } from './support/sound';
 
 const withAutoGain = (state) => ({ ...state, master: { ...state.master, autoGain: true } });
@@ -54,4 +54,17 @@ test('auto gain holds the level through a jump between curves', async ({ host })
   const [across] = await host.listen(1);
   expect(peakDb(across)).toBeLessThan(-24);
   expect(sineDb((await host.listen(0.2))[0])).toBeCloseTo(-30, 0);
+});
+
+test('auto gain hears the sidechain, in playback and in the export', async ({ host }) => {
+  const song = tone(1000, -40, 6, RATE);
+  await host.open(wav(RATE, song));
+  host.setState(withAutoGain(withBands(DUCKING_BAND)));
+  await host.open(wav(11_025, tone(1000, -12, 6, 11_025)), 'sidechain');
+  const gainDb = () => host.last('effect')?.effect?.autoGainDb;
+  await expect.poll(gainDb).toBeCloseTo(9, 0);
+  const [exported] = readWav(await host.export()).channels;
+  expect(Math.abs(lufs(exported) - lufs(song))).toBeLessThan(0.1);
+  host.send({ type: 'closeSidechain' });
+  await expect.poll(gainDb).toBe(0);
 });

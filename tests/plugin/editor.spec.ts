@@ -192,7 +192,7 @@ test('the editor draws the host’s chord, and can add a slot for the host to pi
   await daw.add(withBands(band));
   const editor = await daw.show();
   await editor.getByTestId('key-chip').tap();
-  const slots = editor.getByRole('group', { name: 'Scale slots' }).getByRole('button');
+  const slots = editor.getByRole('group', { name: 'Slots' }).getByRole('button');
   await expect(slots).toHaveCount(1);
   await button(editor, 'Add a slot').tap();
   await expect(slots).toHaveCount(2);

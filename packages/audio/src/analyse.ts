@@ -1,5 +1,5 @@
 // A worker analyses one input, and then stays to work out what states do to it.
-import { createSongAnalyser, EqEffectMeter, summariseSong } from '@musical-eq/core';
+import { createSongAnalyser, EqEffectMeter, summariseSong, type EqEffect } from '@musical-eq/core';
 import type { Harmony, PluginState, SongAnalysis, SongSummary, Work } from '@musical-eq/core';
 import { exportLimiter } from './export/limit-passage';
 import { LiveListener } from './live-listener';
@@ -70,9 +70,14 @@ export function estimateEffect(state: PluginState, harmony: Harmony) {
 }
 
 /** A later estimate or measurement ends it, with null. */
-export function measureEffect(state: PluginState, harmony: Harmony, sidechain?: Track) {
+export function measureEffect(
+  state: PluginState,
+  harmony: Harmony,
+  sidechain: Track | undefined,
+  onRough: (effect: EqEffect) => void,
+) {
   const request = ++requestCount;
-  return feed(meter.measure(state, harmony), sidechain, () => request === requestCount);
+  return feed(meter.measure(state, harmony, onRough), sidechain, () => request === requestCount);
 }
 
 export function measureExportGainDb(state: PluginState, harmony: Harmony, sidechain?: Track) {

@@ -182,10 +182,12 @@ export class Analysis {
     const { analysedFile: file, sidechain } = this;
     const { state, harmony } = this.edits;
     if (!file || !(state.master.autoGain || sidechain)) return;
-    const effect = await file.worker
-      .run((remote) => remote.measureEffect(state, harmony, sidechain?.share()))
-      .catch(() => null);
-    if (effect && file === this.analysedFile && state === this.edits.state) this.publish(effect);
+    const take = (effect: EqEffect | null) => {
+      if (effect && file === this.analysedFile && state === this.edits.state) this.publish(effect);
+    };
+    await file.worker
+      .run((remote) => remote.measureEffect(state, harmony, sidechain?.share(), proxy(take)))
+      .then(take, () => null);
   }
 
   private publish(effect: EqEffect | null): void {

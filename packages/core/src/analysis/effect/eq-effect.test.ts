@@ -78,6 +78,11 @@ describe('auto gain', () => {
     it('hears a sidechain that comes and goes', () => {
       const state = twoKeys([{ ...COMPRESSOR, dynamics: { ...dynamics, source: 'sidechain' } }]);
       expect(Math.abs(errorLu(state, [], song, analysis, voice))).toBeLessThan(0.3);
+      const rough = [];
+      const work = new EqEffectMeter(analysis.spectrogram).measure(state, NO_HARMONY, (effect) =>
+        rough.push(effect),
+      );
+      expect(Math.abs(runOn(work, song, voice).autoGainDb - rough[0].autoGainDb)).toBeLessThan(1);
     });
 
     it('is exactly 0 for an EQ that changes nothing', () => {
@@ -132,6 +137,13 @@ describe('auto gain', () => {
         inChord: null,
       });
     }
+  });
+
+  it.each([NaN, 1e5])('is not moved by a sample of %d', (bad) => {
+    const damaged = analyseSong([SONG[0].with(50_000, bad), SONG[1]], RATE);
+    const state = twoKeys([{ type: 'lowCut', freqHz: 400 }]);
+    expect(autoGainDb(state, damaged)).toBeCloseTo(autoGainDb(state, ANALYSIS), 1);
+    expect(damaged.loudnessLufs).toBeCloseTo(ANALYSIS.loudnessLufs, 1);
   });
 
   it('is estimated for a stream, whose sound is not kept', () => {

@@ -1,11 +1,11 @@
 import { integratedLufs, masterGainDb } from '../../dsp';
 import { roundTo } from '../../math';
-import type { Band, Harmony, PluginState, TimelineChange } from '../../state';
+import type { Harmony, PluginState, TimelineChange } from '../../state';
 import type { SongAnalysis } from '../song/analyser';
 import type { Spectrogram } from '../song/spectrogram';
 import { loudnessOf, stepSecOf } from '../song/step-powers';
 import { Estimator, type Estimate } from './estimate';
-import { matchingGainDb, measure } from './measure';
+import { matchingGainDb, measure, type Measurement } from './measure';
 import { playbackLimiter, runOn, type Limit, type Work } from './passage-player';
 
 /** Enough for both sides of A/B, and a few steps of Undo. */
@@ -22,7 +22,7 @@ export interface EqEffect extends Pick<Estimate, 'inKey' | 'inChord'> {
 /** How far a measurement was from the estimate of the same state. */
 interface Correction {
   stateKey: string;
-  bandKinds: string[];
+  causes: string[];
   gainDb: number;
   outputLu: number;
 }
@@ -30,10 +30,13 @@ interface Correction {
 const keyOf = ({ bands, master, scaleSlots }: PluginState): string =>
   JSON.stringify([bands.map((band) => ({ ...band, solo: false })), master, scaleSlots]);
 
-const kindsOf = (bands: Band[]): string[] =>
-  bands.flatMap(({ enabled, id, type, dynamics }) =>
+/** The parts of a state that a correction may be due to. */
+const causesOf = ({ bands, master }: PluginState): string[] => [
+  ...bands.flatMap(({ enabled, id, type, dynamics }) =>
     enabled ? `${id} ${type} ${dynamics?.enabled === true}` : [],
-  );
+  ),
+  ...(['inLimiter', 'outLimiter'] as const).filter((name) => master[name].enabled),
+];
 
 /** Works out the effect of one state after another on a song. */
 export class EqEffectMeter {
@@ -49,13 +52,13 @@ export class EqEffectMeter {
 
   /**
    * Quick enough for each step of a drag. It adds what a measurement found for this state, or else
-   * for the last one whose bands are all still there, so that a drag starts with no jump.
+   * for the last one whose causes are all still there, so that a drag starts with no jump.
    */
   estimate(state: PluginState, harmony: Harmony): EqEffect {
-    const [stateKey, kinds] = [keyOf(state), kindsOf(state.bands)];
+    const [stateKey, causes] = [keyOf(state), causesOf(state)];
     const correction =
       this.corrections.find((known) => known.stateKey === stateKey) ??
-      this.corrections.find(({ bandKinds }) => bandKinds.every((kind) => kinds.includes(kind)));
+      this.corrections.find((known) => known.causes.every((cause) => causes.includes(cause)));
     const estimate = this.estimator.estimate(state, harmony);
     const { gainDb, lufs } = this.levelsOf(state, estimate);
     const outputLufs = lufs === null ? null : roundTo(lufs + (correction?.outputLu ?? 0), 2);
@@ -67,21 +70,29 @@ export class EqEffectMeter {
     };
   }
 
-  /** Runs the engine on as much of the song as it takes. */
-  *measure(state: PluginState, harmony: Harmony): Work<EqEffect> {
+  /** Runs the engine on as much of the song as it takes. `onRough` gets the results on the way. */
+  *measure(
+    state: PluginState,
+    harmony: Harmony,
+    onRough?: (effect: EqEffect) => void,
+  ): Work<EqEffect> {
     const { spectrogram } = this;
     const estimate = this.estimator.estimate(state, harmony);
-    const limit = playbackLimiter(spectrogram.sampleRate);
-    const { autoGainDb, outputLufs } = yield* measure(spectrogram, estimate, state, harmony, limit);
     const { gainDb, lufs } = this.levelsOf(state, estimate);
-    const correction = {
-      stateKey: keyOf(state),
-      bandKinds: kindsOf(state.bands),
-      gainDb: autoGainDb - gainDb,
-      outputLu: lufs === null || outputLufs === null ? 0 : outputLufs - lufs,
+    const corrected = ({ autoGainDb, outputLufs }: Measurement) => {
+      const stateKey = keyOf(state);
+      const outputLu = lufs === null || outputLufs === null ? 0 : outputLufs - lufs;
+      this.corrections = [
+        { stateKey, causes: causesOf(state), gainDb: autoGainDb - gainDb, outputLu },
+        ...this.corrections.filter((known) => known.stateKey !== stateKey),
+      ].slice(0, REMEMBERED_MEASUREMENTS);
+      return this.estimate(state, harmony);
     };
-    this.corrections = [correction, ...this.corrections].slice(0, REMEMBERED_MEASUREMENTS);
-    return this.estimate(state, harmony);
+    // A state that was measured before must not go back to a rough result.
+    const isNew = this.corrections.every((known) => known.stateKey !== keyOf(state));
+    const report = (rough: Measurement) => isNew && onRough?.(corrected(rough));
+    const limit = playbackLimiter(spectrogram.sampleRate);
+    return corrected(yield* measure(spectrogram, estimate, state, harmony, limit, report));
   }
 
   /** The auto gain for an output limiter other than the engine's, such as an export's. */

@@ -68,6 +68,7 @@ export function* measure(
   state: PluginState,
   harmony: Harmony,
   limit: Limit,
+  onRough?: (rough: Measurement) => void,
 ): Work<Measurement> {
   const { master, bands } = state;
   const { sampleRate } = spectrogram;
@@ -89,6 +90,12 @@ export function* measure(
 
   // A boost from the master gains is meant to drive the limiters, so its loss is not made up.
   const boostDb = Math.max(0, masterDb);
+  function* resultOf(player: PassagePlayer, matched: Trial): Work<Measurement> {
+    const heardDb = master.autoGain ? matched.gainDb : 0;
+    const { lufs } = master.autoGain && boostDb === 0 ? matched : yield* hear(player, heardDb, 0);
+    return { autoGainDb: matched.gainDb, outputLufs: lufs === null ? null : lufs + masterDb };
+  }
+
   let player = playerWith(boostDb);
   const hasDynamics = bands.some(({ enabled, dynamics }) => enabled && dynamics?.enabled);
   let count = hasDynamics ? PASSAGE_COUNT.firstWithDynamics : PASSAGE_COUNT.first;
@@ -101,13 +108,12 @@ export function* measure(
     matched = yield* makeUp(targetLufs, startDb, (db) => hear(player, db, boostDb));
     if (count >= PASSAGE_COUNT.most) break;
     if (passages.errorLu(matched.sample, matched.gainDb) < MAX_ERROR_LU) break;
+    onRough?.(yield* resultOf(player, matched));
   }
 
   if (boostDb > 0 && master.inLimiter.enabled) {
     player = playerWith(0);
     yield* player.play(passages.choose(count));
   }
-  const heardDb = master.autoGain ? matched.gainDb : 0;
-  const { lufs } = master.autoGain && boostDb === 0 ? matched : yield* hear(player, heardDb, 0);
-  return { autoGainDb: matched.gainDb, outputLufs: lufs === null ? null : lufs + masterDb };
+  return yield* resultOf(player, matched);
 }

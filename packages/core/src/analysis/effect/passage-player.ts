@@ -1,6 +1,7 @@
 import { createAudioEngine, ringTimeSec, WeightedEnergy, type AudioEngine } from '../../dsp';
 import { clampTo, dbToGain } from '../../math';
 import { defaultState, type Harmony, type PluginState } from '../../state';
+import { mended } from '../song/spectrogram';
 import type { Passage, Sample } from './passages';
 
 /** Frames of the song, from `start` up to `end`. */
@@ -141,6 +142,9 @@ export class PassagePlayer {
     this.reached = firstStep + estimated.length;
     const { channels, sidechain } = (yield { start, end: stepFrames * this.reached }) as SpanSound;
 
+    for (const samples of channels) {
+      for (let i = 0; i < samples.length; i++) samples[i] = mended(samples[i]);
+    }
     const dryChannels = channels.map((samples) => samples.slice());
     this.dryEngine.process(dryChannels);
     // The engine is not reset: another passage is nearer than silence to what came before this one.

@@ -1,5 +1,6 @@
 import FFT from 'fft.js';
 import { kWeightingPower } from '../../dsp';
+import { LOUDEST_INPUT } from '../../dsp/engine/sample-limits';
 import { measureTiming } from './timing';
 
 /** About 65,536 samples at 48 kHz: long enough to resolve a 15-cent peak in the bass. */
@@ -9,8 +10,6 @@ const WINDOW_SEC = 1.37;
  * points don't all hit, or all miss, the tips of a narrow comb.
  */
 const POINT_CENTS = 3.7;
-/** A sample beyond this is damage, like NaN, and is read as zero. */
-const MAX_SAMPLE = 1e6;
 
 /** The mean square at each point of the grid. Together they make the mean square of the frame. */
 export interface Spectrum {
@@ -68,7 +67,8 @@ export function frameGrid(
   };
 }
 
-const mended = (sample: number): number => (Math.abs(sample) < MAX_SAMPLE ? sample : 0);
+/** A sample that is too loud to be sound is damage, like NaN, and is read as zero. */
+export const mended = (sample: number): number => (Math.abs(sample) < LOUDEST_INPUT ? sample : 0);
 
 /** Half-overlapping sine windows, whose squares add up to one: every sample counts the same. */
 export class SpectrogramRecorder {
