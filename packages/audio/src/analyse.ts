@@ -73,8 +73,8 @@ export function estimateEffect(state: PluginState, harmony: Harmony) {
 export function measureEffect(
   state: PluginState,
   harmony: Harmony,
-  sidechain: Track | undefined,
-  onRough: (effect: EqEffect) => void,
+  sidechain?: Track,
+  onRough?: (effect: EqEffect) => void,
 ) {
   const request = ++requestCount;
   return feed(meter.measure(state, harmony, onRough), sidechain, () => request === requestCount);

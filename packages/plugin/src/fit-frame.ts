@@ -24,10 +24,9 @@ function boundingBoxes(frame: Element): Element[] {
   return boxes;
 }
 
-function fit(frame: HTMLElement): void {
+function shrink(frame: HTMLElement): void {
   const page = frame.ownerDocument.documentElement;
   for (const { size, start, Size, Start, End } of AXES) {
-    frame.style[`max${Size}`] = '';
     // A size that the host has set is left to it.
     if (frame.style[size] !== `${PREFERRED_PX[size]}px`) continue;
     const place = frame.getBoundingClientRect();
@@ -42,6 +41,12 @@ function fit(frame: HTMLElement): void {
     });
     frame.style[`max${Size}`] = `${Math.floor(Math.min(...rooms))}px`;
   }
+}
+
+function fit(frame: HTMLElement): void {
+  frame.style.maxWidth = frame.style.maxHeight = '';
+  // The host's own bars may grow into the room that the frame gives up, and so move it.
+  for (let pass = 0; pass < 3; pass++) shrink(frame);
 }
 
 /** Keeps the frame within the room that the host's page gives it. Returns the way to end that. */

@@ -77,7 +77,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
         jobs.cancel('sidechain');
         playback.closeSidechain();
         second.followTrack();
-        return analysis.remeasure();
+        return analysis.followInput();
       case 'mix':
         return second.setMix(command.mix);
       case 'open':
