@@ -132,7 +132,7 @@ test('the second input is the sidechain, also once it has gone quiet', async ({ 
   expect(sineDb(between(await daw.bounce(project), 1.6, 1.9))).toBeCloseTo(-22, 0);
 });
 
-test('auto gain settles with no editor open, and a bounce starts from there @realtime', async ({
+test('auto gain settles with no editor open, and a bounce starts from there', async ({
   daw,
   page,
 }) => {
