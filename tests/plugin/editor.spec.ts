@@ -143,13 +143,24 @@ test('an editor that opens later can change what the host has automated', async 
   await expect.poll(daw.state).toMatchObject({ bypass: false });
 });
 
-test('a band says when it has no sidechain', async ({ daw }) => {
+test('a band says when it has no sidechain, and the graph draws one that is there', async ({
+  daw,
+}) => {
   await daw.add(withBands(DUCKING_BAND));
   const editor = await daw.show();
   await daw.touch.tap(await centre(editor.getByTestId('band-node-0')));
   await editor.getByRole('button', { name: 'Band', exact: true }).tap();
   await expect(editor.getByText('No sidechain').first()).toBeAttached();
+  await expect(editor.getByTestId('second-line')).toHaveCount(0);
   await daw.loop(tone(1000, -12, 1, RATE), 1);
+  const highestHz = async () => {
+    const path = (await editor.getByTestId('second-line').getAttribute('d')) ?? '';
+    const [top] = [...path.matchAll(/L(\d+) (\d+)/g)].sort((a, b) => a[2] - b[2]);
+    return (
+      20 * 1000 ** (top?.[1] / 10 / (await editor.getByTestId('eq-graph').boundingBox()).width)
+    );
+  };
+  await expect.poll(async () => Math.abs(Math.log2((await highestHz()) / 1000))).toBeLessThan(0.25);
   await expect(editor.getByText('No sidechain')).toHaveCount(0);
 });
 

@@ -49,6 +49,8 @@ export function startBand(start: Start, state: PluginState, spectrum?: number[])
   const thresholdDb = heard ? eachNoteThresholdDb(state, band, heard) : USUAL_THRESHOLD_DB;
   return {
     ...band,
+    // Wide peaks also catch a note that is sung a little off pitch.
+    harmonicWidthCents: 75,
     dynamics: { ...defaultDynamics(), eachNote: true, thresholdDb, ratio: 3, rangeDb: 9 },
   };
 }

@@ -23,6 +23,17 @@ const EMPTY_POWER = 10 ** -4.8;
 const MINOR_WEIGHT = 0.3;
 const OVERSHOOT_WEIGHT = 3;
 const LEVEL_WEIGHT = 0.1;
+/** In the bass an octave holds only a few notes, so a sharp bend there is likely one of them. */
+const bendWeight = (freqHz: number) => 0.04 + 0.16 / (1 + (freqHz / 300) ** 2);
+
+/** How far each point lies from the line between those half an octave to each side, weighted. */
+const bendsDb = (curveDb: number[], reach = POINTS_PER_OCTAVE / 2) =>
+  curveDb
+    .slice(reach, -reach)
+    .map(
+      (db, i) =>
+        bendWeight(BALANCE_FREQS_HZ[i + reach]) * (db - (curveDb[i] + curveDb[i + 2 * reach]) / 2),
+    );
 
 /** The power at each point, and 0 where the sound has nothing, as above a codec's cut-off. */
 function pointPowers(spectrum: number[]): number[] {
@@ -49,8 +60,8 @@ const isFilled = (powers: number[], point: number) =>
 
 /**
  * Returns a function from a curve to its weighted errors in dB: each octave's distance from the
- * reference at equal level, each point's boost beyond what is allowed there, and the change in the
- * song's level.
+ * reference at equal level, each point's boost beyond what is allowed there, its bend, and the change
+ * in the song's level.
  */
 export function balanceErrors(songSpectrum: number[], referenceSpectrum: number[]) {
   const [song, reference] = [songSpectrum, referenceSpectrum].map(pointPowers);
@@ -85,6 +96,6 @@ export function balanceErrors(songSpectrum: number[], referenceSpectrum: number[
     const changeDb = songPower && 10 * Math.log10(sum(powers) / songPower);
     return gapsDb
       .map((gapDb, i) => octaves[i].weight * (gapDb - levelDb))
-      .concat(overshootsDb, LEVEL_WEIGHT * changeDb);
+      .concat(overshootsDb, bendsDb(curveDb), LEVEL_WEIGHT * changeDb);
   };
 }
