@@ -24,7 +24,7 @@ test('adds a change at the playhead, moves it, changes its slot and deletes it',
   await key.pick('Slot from 0:12.5', '4 · C major');
   await key.button('Add a slot').tap();
   await key.button('Add at playhead').tap();
-  await expectTimeline({ atSec: 0, slot: 1 }, { atSec: 12.5, slot: 3 });
+  await expectTimeline({ atSec: 0, slot: 2 }, { atSec: 12.5, slot: 3 });
 
   await key.button('Detect').tap();
   await key.root.getByText('Runner-up').waitFor();

@@ -8,8 +8,11 @@ import { useHeard, useScale } from '../../stores/listening/heard-state';
 import { useSongHarmony } from '../../stores/song/song-harmony';
 import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
 
-function whyNoKey({ noteLevels, durationSec }: SongSummary) {
-  if (noteLevels.flat().every((level) => level === 0)) return 'silent';
+/** Key detection takes sound under about this level for silence. */
+const SILENCE_LUFS = -50;
+
+function whyNoKey({ loudnessLufs, durationSec }: SongSummary) {
+  if ((loudnessLufs ?? -Infinity) < SILENCE_LUFS) return 'silent';
   return durationSec < MIN_SIGNAL_SEC ? 'short' : 'unpitched';
 }
 
