@@ -9,10 +9,10 @@ const RATE = 48_000;
 const SECONDS = 4;
 const [A4, B_FLAT4, E5] = [440, 466.16, 659.26];
 
-function chordFile(freqsHz, name = 'chord.wav') {
-  const parts = freqsHz.map((freqHz) => tone(freqHz, -24, SECONDS, RATE));
+function chordFile(freqsHz, name = 'chord.wav', levelDb = -24) {
+  const parts = freqsHz.map((freqHz) => tone(freqHz, levelDb, SECONDS, RATE));
   const sum = noise(SECONDS, RATE).map((hiss, i) =>
-    parts.reduce((total, part) => total + part[i], hiss / 100),
+    parts.reduce((total, part) => total + part[i], hiss * 10 ** ((levelDb - 16) / 20)),
   );
   return { name, mimeType: '', buffer: wav(RATE, sum) };
 }
@@ -141,4 +141,60 @@ test('the curve moves with a dynamic band, and comes back when the sound stops',
   await expect.poll(() => graph.drawnDb(1000)).toBeCloseTo(-9, 0);
   await app.button('Pause').tap();
   await expect.poll(() => graph.drawnDb(1000)).toBeCloseTo(0, 1);
+});
+
+test('with Each note, only the tooth of the loud note falls', async ({ app, graph, player }) => {
+  const dynamics = { ...defaultDynamics(), thresholdDb: -36, ratio: 4, eachNote: true };
+  const band = { type: 'harmonicBell', freqHz: A4, q: 0.2, inKeyGainDb: 3, dynamics };
+  await play({ app, player }, [band], [A4]);
+  await expect.poll(() => graph.drawnDb(A4)).toBeCloseTo(-6, -0.3);
+  expect(await graph.drawnDb(E5)).toBeCloseTo(3, 0);
+});
+
+test('the teeth, the keys and the share follow the chords', async ({ graph, page, player }) => {
+  const band = { type: 'harmonicBell', freqHz: 620, inKeyGainDb: 9, offChordGainDb: 3, q: 0.2 };
+  await player.start({ state: stateWith([{ ...band, follows: 'chords' }]) });
+  await expect(page.getByTestId('in-key-share')).toHaveText(/^In chord/);
+  const D5 = 587.33;
+  async function look(freqHz) {
+    const x = (await graph.xOf(freqHz)) - (await graph.box()).x;
+    const keyWidth = (await graph.box()).width / (12 * (await graph.view()).span);
+    const isMarked = (await graph.path('keys-chord')).some(
+      (key) => Math.abs(key.x - x) < keyWidth / 2,
+    );
+    return [Math.round(await graph.drawnDb(freqHz)), isMarked];
+  }
+  const both = async () => [await look(D5), await look(E5)];
+  const [inChord, inKey] = [
+    [9, true],
+    [3, false],
+  ];
+  for (const zoomed of [false, true]) {
+    if (zoomed) await graph.zoom();
+    // The demo loop's fifth bar of eight is A minor, and its sixth D minor.
+    await player.seek(4.5 / 8);
+    await expect.poll(both).toEqual([inKey, inChord]);
+    await player.seek(5.5 / 8);
+    await expect.poll(both).toEqual([inChord, inKey]);
+  }
+});
+
+test('the spectrum fits a loud and a quiet song, and its scale reads their levels', async ({
+  app,
+  graph,
+  page,
+  player,
+}) => {
+  await player.start();
+  await setTool(app, 'Spectrum: Whole song');
+  for (const levelDb of [-10, -60]) {
+    await player.open(chordFile([1000], `tone${levelDb}.wav`, levelDb));
+    const label = page.getByTestId('spectrum-scale').getByText(`−${-levelDb}`, { exact: true });
+    await expect(async () => {
+      const { y, height } = await graph.box();
+      const tip = Math.min(...(await graph.path('spectrum-before')).map((point) => point.y));
+      expect(tip / (0.55 * height)).toBeCloseTo(0.3, 0.9);
+      expect(y + 0.45 * height + tip).toBeCloseTo((await centre(label)).y, -1.5);
+    }).toPass();
+  }
 });

@@ -90,6 +90,13 @@ for (const size of SIZES) {
   });
 }
 
+test('Export is one tap from the main screen', async ({ app, page }) => {
+  await app.open();
+  await app.button('Export').tap();
+  await page.getByRole('heading', { name: 'Player', level: 1 }).waitFor();
+  await expect(page.getByRole('button', { name: /^Export/ })).toBeInViewport();
+});
+
 test('Tools says which tools are on', async ({ app, page }) => {
   await app.open();
   await setTool(app, 'Snap: Key');

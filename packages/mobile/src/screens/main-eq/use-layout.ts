@@ -1,4 +1,4 @@
-import { followsChords, hasResonator } from '@musical-eq/core';
+import { arePlayable, followsChords, hasResonator } from '@musical-eq/core';
 import { useEffect, useMemo } from 'react';
 import { usePlayerParts } from '../../components/player-parts';
 import { useGraphStore } from '../../stores/view/graph-store';
@@ -15,6 +15,7 @@ export function useLayout(room: Size) {
   const hasSecondTrack = useHasSecondTrack();
   const hasChordLane = useHeard(({ bands }) => !!ChordLane && bands.some(followsChords));
   const resonates = useHeard(({ bands }) => hasResonator(bands));
+  const playable = useHeard(({ bands }) => arePlayable(bands));
   const panelsOpen = useViewStore(({ openPanels }) =>
     openPanels.some((name) => name !== 'keyboard'),
   );
@@ -25,8 +26,8 @@ export function useLayout(room: Size) {
   });
 
   useEffect(() => {
-    if (!resonates && keyboard !== 'closed') closePanel('keyboard');
-  }, [resonates, keyboard]);
+    if (!playable && keyboard !== 'closed') closePanel('keyboard');
+  }, [playable, keyboard]);
 
   return useMemo(
     () =>

@@ -10,7 +10,7 @@ import { useHeard } from '../../../stores/listening/heard-state';
 import { redo, useHasStep } from '../../../stores/history/history';
 import { openPanel } from '../../../stores/view/view-store';
 import { useSelectedIndices } from '../../../stores/view/selected-bands';
-import { hasResonator } from '@musical-eq/core';
+import { arePlayable } from '@musical-eq/core';
 import { shows, type Layout } from '../plan-layout';
 import { BarButton } from './bar-button';
 import { copySide, useSides } from './compare-buttons';
@@ -74,7 +74,7 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
   const sides = useSides();
   const selected = useSelectedIndices();
   const canRedo = useHasStep('future');
-  const resonates = useHeard(({ bands }) => hasResonator(bands));
+  const playable = useHeard(({ bands }) => arePlayable(bands));
 
   const entry = (icon: IconName, label: string, action: () => void, disabled = false) => (
     <MenuItem
@@ -95,7 +95,7 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
       {selected.length > 0 &&
         entry('layers', t('duplicate', { count: selected.length }), () => duplicateBands(selected))}
       {!shows(layout, 'copy') && entry('copy', t('copy', sides), () => copySide(sides))}
-      {resonates &&
+      {playable &&
         !shows(layout, 'keyboard') &&
         entry('music', t('panels.keyboard'), () => openPanel('keyboard'))}
       {SecondTrackMenuItems && <SecondTrackMenuItems onClose={onClose} />}
