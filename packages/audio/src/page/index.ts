@@ -1,5 +1,6 @@
 // The host inside a phone's web view: the same messages, as JSON text.
 import { startHost } from '../host/index';
+import type { HostEvent } from '../messages';
 import { createAudioFocus } from './audio-focus';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
@@ -8,9 +9,16 @@ const interrupt = () => host.send({ type: 'interrupt' });
 /** iOS interrupts the audio context by itself. */
 const wantFocus = /Android/.test(navigator.userAgent) ? createAudioFocus(interrupt) : null;
 
+/** JSON would write the spectrum's typed arrays as objects. */
+function toJson(event: HostEvent): string {
+  if (event.type !== 'spectrum') return JSON.stringify(event);
+  const sides = Object.entries(event.spectrum).map(([side, levels]) => [side, [...levels]]);
+  return JSON.stringify({ ...event, spectrum: Object.fromEntries(sides) });
+}
+
 const host = startHost((event) => {
   if (event.type === 'status') wantFocus?.(event.status.playing || event.status.input === 'live');
-  ReactNativeWebView.postMessage(JSON.stringify(event));
+  ReactNativeWebView.postMessage(toJson(event));
 });
 
 // iOS fires messages on the window and Android on the document. Capturing hears each one once.

@@ -9,11 +9,11 @@ export function serveSpectrum(
   emit: (spectrum: SpectrumFrame) => void,
 ): void {
   const analysers = new Map<keyof SpectrumFrame, ReturnType<typeof createSpectrumAnalyser>>();
-  function levelsDb(point: keyof SpectrumFrame, block?: Block): number[] {
+  function levelsDb(point: keyof SpectrumFrame, block?: Block): Float64Array {
     const analyser = analysers.get(point) ?? createSpectrumAnalyser(sampleRate);
     analysers.set(point, analyser);
     if (block) analyser.push(block[0], block[1]);
-    return analyser.read();
+    return new Float64Array(analyser.read());
   }
   taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
     if (!tap) analysers.clear();

@@ -16,10 +16,6 @@ interface SideDragHandlers {
 const SIDEWAYS_SLOP = 5;
 const SCROLL_SLOP = 10;
 
-let dragsUnderWay = 0;
-
-export const isSideDragging = () => dragsUnderWay > 0;
-
 /** A sideways drag that leaves vertical ones to the scroll view. Give its detector `pan-y`. */
 export function useSideDrag(handlers: SideDragHandlers) {
   const latest = useRef(handlers);
@@ -32,7 +28,6 @@ export function useSideDrag(handlers: SideDragHandlers) {
     const finish = () => {
       if (!touch.active) return;
       touch.active = false;
-      dragsUnderWay--;
       latest.current.onEnd();
     };
     const gesture = Gesture.Pan()
@@ -48,7 +43,6 @@ export function useSideDrag(handlers: SideDragHandlers) {
       .onStart(({ absoluteX }) => {
         touch.lastX += Math.sign(absoluteX - touch.lastX) * SIDEWAYS_SLOP;
         touch.active = touch.dragged = true;
-        dragsUnderWay++;
         claimTouch();
         latest.current.onBegin();
       })

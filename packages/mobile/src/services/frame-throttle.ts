@@ -47,9 +47,11 @@ export function throttleSlowFrames(): () => void {
   };
 }
 
+export const isShortOfTime = () => slowFrames >= SLOW_FRAMES_TO_THROTTLE;
+
 /** Updates at once, or on one frame in several while a gesture is short of time. */
 export function yieldToFinger(update: () => void) {
-  if (slowFrames >= SLOW_FRAMES_TO_THROTTLE) waiting.add(update);
+  if (isShortOfTime()) waiting.add(update);
   else update();
 }
 

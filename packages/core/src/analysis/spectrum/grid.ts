@@ -31,13 +31,16 @@ export function toSpectrumDb(power: number, bin: number): number {
 
 export const fromSpectrumDb = (db: number, bin: number): number => 10 ** ((db - tiltDb(bin)) / 10);
 
+/** A typed array crosses between threads many times faster. JSON gives a plain one. */
+type SpectrumLevels = Float64Array | number[];
+
 /**
  * The sound before and after the equalizer, one level in dB for each bin. Levels are smoothed in
  * time and tilted by 4.5 dB an octave about 1 kHz, where a full-scale sine reads 0.
  */
 export interface SpectrumFrame {
-  before: number[];
-  after: number[];
+  before: SpectrumLevels;
+  after: SpectrumLevels;
   /** The plugin's sidechain input, while one is connected. */
-  sidechain?: number[];
+  sidechain?: SpectrumLevels;
 }

@@ -1,4 +1,5 @@
 import { clamp } from '../../math';
+import type { BandPatches } from '../../state/band-edits';
 import { followersOf } from '../group-move';
 import { distance, pointsPerOctave, type Point } from '../plot';
 import { withPrimary } from '../selection';
@@ -32,6 +33,13 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
   const holds = new Map<number, Hold>();
   let fingerCount = fingers.length;
 
+  /** The fingers' edits of one step go out as one, since each edit wakes all that shows the state. */
+  let patches: BandPatches | null = null;
+  const gathering: GraphDelegate = {
+    ...delegate,
+    edit: (more) => (patches = { ...patches, ...more }),
+  };
+
   const speed = () => (fingerCount > holds.size || delegate.scene().fine ? FINE_SPEED : 1);
   /** While the other hand plays the other half of A/B, the drag waits. */
   const isPaused = () => delegate.scene().abSide !== abSide;
@@ -47,7 +55,7 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
     const track =
       target.kind === 'tooth'
         ? trackTooth(delegate, target, origin)
-        : trackHandle(delegate, target, origin, followers);
+        : trackHandle(gathering, target, origin, followers);
     const slop = isAlone ? DRAG_SLOP : TAP_SLOP;
     holds.set(origin.id, { origin, target, track, finger: origin, slop, farthest: 0 });
   }
@@ -66,6 +74,8 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
   }
 
   function show() {
+    if (patches) delegate.edit(patches);
+    patches = null;
     const scene = delegate.scene();
     const phase = speed() < 1 ? 'fine' : 'moving';
     const grips = [...holds.values()].map((hold) => gripOn(scene, hold.target, hold.finger, phase));

@@ -1,8 +1,9 @@
 import type { PluginState } from '@musical-eq/core';
+import { isShortOfTime } from '../frame-throttle';
 import { send } from './link';
 
 /** A drag edits on every touch event; the engine glides, so it needs only the latest state. */
-const GATHER_MS = 16;
+const GATHER_MS = { usual: 16, shortOfTime: 33 };
 
 let waiting: PluginState | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -23,5 +24,5 @@ export function flushState() {
 
 export function queueState(state: PluginState) {
   waiting = state;
-  timer ??= setTimeout(flushState, GATHER_MS);
+  timer ??= setTimeout(flushState, isShortOfTime() ? GATHER_MS.shortOfTime : GATHER_MS.usual);
 }

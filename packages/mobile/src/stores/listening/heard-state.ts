@@ -62,19 +62,38 @@ export const heardScale = () => activeScale(heardState());
 
 const OWNERS = [useEqStore, useSongStore, useDetectedStore, useListeningStore];
 
-/** Makes a function that calls a listener whenever `read` gives another value. */
-const watch =
-  <T>(read: () => T) =>
-  (listener: (now: T, before: T) => void) => {
-    let seen = read();
-    function check() {
-      const before = seen;
-      seen = read();
-      if (seen !== before) listener(seen, before);
+/**
+ * Makes a function that calls a listener whenever `read` gives another value. Its listeners share
+ * one subscription, since there are about a hundred and the playhead moves on most frames.
+ */
+function watch<T>(read: () => T) {
+  const watchers = new Set<{ seen: T; listener: (now: T, before: T) => void }>();
+  let latest: T | undefined;
+  let stops: (() => void)[] = [];
+
+  function check() {
+    if (latest === read()) return;
+    latest = read();
+    for (const watcher of watchers) {
+      const before = watcher.seen;
+      // A listener's own edit runs `check` again, so `latest` is up to date for the next one.
+      watcher.seen = latest;
+      if (latest !== before) watcher.listener(latest, before);
     }
-    const stops = [...OWNERS.map((store) => store.subscribe(check)), onPlayhead(check)];
-    return () => stops.forEach((stop) => stop());
+  }
+
+  return (listener: (now: T, before: T) => void) => {
+    if (watchers.size === 0) {
+      latest = read();
+      stops = [...OWNERS.map((store) => store.subscribe(check)), onPlayhead(check)];
+    }
+    const watcher = { seen: read(), listener };
+    watchers.add(watcher);
+    return () => {
+      if (watchers.delete(watcher) && watchers.size === 0) stops.forEach((stop) => stop());
+    };
   };
+}
 
 export const onHeardChange = watch(heardState);
 

@@ -25,7 +25,11 @@ const FADED_DB = 12;
 
 let sounding: { frame: SpectrumFrame; peakDb: number; age: number } | null = null;
 
-const peakDbOf = (frame: SpectrumFrame): number => Math.max(...frame.before);
+function peakDbOf({ before }: SpectrumFrame): number {
+  let peakDb = -Infinity;
+  for (let bin = 0; bin < before.length; bin++) if (before[bin] > peakDb) peakDb = before[bin];
+  return peakDb;
+}
 
 export function receiveSpectrum(frame: SpectrumFrame) {
   const peakDb = peakDbOf(frame);

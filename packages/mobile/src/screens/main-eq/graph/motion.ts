@@ -2,13 +2,12 @@
 import { followsChords } from '@musical-eq/core';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { isSideDragging } from '../../../components/use-side-drag';
 import { METER_FLOOR_DB } from '../../../services/audio/meter-model';
 import { createQuietTimer } from '../../../services/quiet-timer';
+import { isInGesture } from '../../../stores/history/history';
 import { heardState, onHeardChange } from '../../../stores/listening/heard-state';
 import { useListeningStore } from '../../../stores/listening/listening-store';
 import { useMeterStore } from '../../../stores/listening/meter-store';
-import { useGraphStore } from '../../../stores/view/graph-store';
 import { onViewport } from './drawn-view';
 
 /** What keeps changing the curve: nothing, the music (dynamics, chords or pads), or edits and zooming. */
@@ -25,8 +24,6 @@ export const useMotion = create<Motion>(() => 'still');
 
 export const usePixels = (layer: keyof typeof PIXELS.still): number =>
   useMotion((motion) => PIXELS[motion][layer]);
-
-const isDragging = () => isSideDragging() || useGraphStore.getState().grips.length > 0;
 
 function followsMusic(): boolean {
   const sounds = useMeterStore.getState().input.peaks.some(({ heldDb }) => heldDb > METER_FLOOR_DB);
@@ -48,9 +45,9 @@ export function useMotionWatch() {
     const timer = createQuietTimer(() => {
       editing = false;
       update();
-    }, isDragging);
+    }, isInGesture);
     function noteEdit() {
-      editing = timer.isWaiting() || isDragging();
+      editing = timer.isWaiting() || isInGesture();
       timer.poke();
       update();
     }

@@ -11,6 +11,7 @@ import {
   pitchClassName,
   withMargins,
   type ByKey,
+  type NoteMark,
   type NoteRole,
   type Plot,
 } from '@musical-eq/core';
@@ -40,6 +41,8 @@ import { SelectedKey } from './selected-key';
 import type { PlotProps } from '../use-plot';
 
 const ROOM_FOR_OCTAVES = 30;
+/** Narrower keys have room for only some of the names that have two characters. */
+const ROOM_FOR_ALL_NAMES = 19;
 const UNLIT: Record<NoteRole, number> = { root: 0.9, inKey: 0.6, outOfKey: 0.5 };
 /** A lit key's brightness, from a quiet note to the loudest. */
 const GLOWS = [0.35, 0.7, 1];
@@ -137,6 +140,11 @@ export const NoteStrip = memo(function NoteStrip({ plot, height }: PlotProps & {
     pitch >= ROOM_FOR_OCTAVES || /^C\d$/.test(noteName(midi, scale))
       ? noteName(midi, scale)
       : pitchClassName(midi, scale);
+  const isNamed = ({ midi, x, role }: NoteMark) =>
+    [plot.width, 2 * plot.width].every(
+      (edge) => Math.abs(x - edge) >= Math.min(pitch, ROOM_FOR_OCTAVES) / 2,
+    ) &&
+    (pitch >= ROOM_FOR_ALL_NAMES || role !== 'outOfKey' || nameOf(midi).length === 1);
 
   return (
     <View
@@ -153,16 +161,18 @@ export const NoteStrip = memo(function NoteStrip({ plot, height }: PlotProps & {
       </Stretched>
       {pitch >= MIN_KEY_WIDTH && height === TOUCH && (
         <Sliding plot={plot}>
-          {noteMarks(withMargins(plot), scale).map(({ midi, x, role }) => (
-            <AxisLabel
-              key={midi}
-              x={x - plot.width}
-              y={NAME_TOP}
-              tone={role === 'outOfKey' ? 'off-key' : 'ink'}
-            >
-              {nameOf(midi)}
-            </AxisLabel>
-          ))}
+          {noteMarks(withMargins(plot), scale)
+            .filter(isNamed)
+            .map(({ midi, x, role }) => (
+              <AxisLabel
+                key={midi}
+                x={x - plot.width}
+                y={NAME_TOP}
+                tone={role === 'outOfKey' ? 'off-key' : 'ink'}
+              >
+                {nameOf(midi)}
+              </AxisLabel>
+            ))}
         </Sliding>
       )}
       <SelectedKey />
