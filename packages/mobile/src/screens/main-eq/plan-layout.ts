@@ -170,7 +170,7 @@ function low(situation: Situation, screen: Cutter): Boxes {
   ];
   const upper = (item: BarItem) => when(!lower.includes(item), item);
   const tabs = bottom.right(leastWidth([...COMPARING, ...lower]) + (room.width >= 640 ? 16 : 0));
-  const transportWidth = room.width >= 620 ? Math.max(300, room.width - 440) : 250;
+  const transportWidth = room.width >= 620 ? Math.max(300, room.width - 412) : 250;
   const transport = hasTransport ? top.right(transportWidth) : undefined;
   const tray = trayIn(screen.rest);
   const dock = oneDock(

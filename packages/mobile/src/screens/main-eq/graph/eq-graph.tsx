@@ -59,7 +59,7 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
       </View>
       <DecibelLabels plot={plot} />
       <PlotLegend plot={plot} />
-      <PlotNotes />
+      <PlotNotes plot={plot} />
       {peaksNamed && <PeakButtons plot={plot} />}
       <GestureOverlays plot={plot} />
       <BandNodes plot={plot} />

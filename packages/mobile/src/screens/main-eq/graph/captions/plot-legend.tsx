@@ -33,9 +33,12 @@ export const PlotLegend = memo(function PlotLegend({ plot }: PlotProps) {
   const split = useHeard(({ bands }) => bands.some((it) => it.enabled && it.channel !== 'stereo'));
   return (
     <TextGrowth value={1.2}>
-      <View pointerEvents="none" className="absolute inset-x-0 top-0.5 flex-row items-start">
+      <View
+        pointerEvents="none"
+        className="absolute inset-x-0 top-0.5 flex-row flex-wrap items-start"
+      >
         <InKeyShare />
-        <View aria-hidden className="flex-1 items-end gap-1.5 pt-0.5">
+        <View aria-hidden className="grow items-end gap-1.5 pt-0.5">
           {anyBand && plot.width >= ROOM_FOR_BOTH && (
             <View className="flex-row gap-2 rounded-md bg-well pl-1">
               <Entry swatches={['h-2 w-2 bg-spectrum-before']}>{t('before')}</Entry>

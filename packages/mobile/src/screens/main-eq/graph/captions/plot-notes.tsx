@@ -8,10 +8,12 @@ import { useHeard, useScale } from '../../../../stores/listening/heard-state';
 import { useListeningStore } from '../../../../stores/listening/listening-store';
 import { useSpectrumStore } from '../../../../stores/listening/spectrum-store';
 import { useViewStore } from '../../../../stores/view/view-store';
+import type { PlotProps } from '../use-plot';
 import { LEGEND_HEIGHT } from './plot-legend';
 
 /** The room for a line of notes. */
 export const NOTE_HEIGHT = 30;
+const HINT_HEIGHT = 34;
 
 /** What makes the sound differ from the curve, and what the whole song's spectrum lacks. */
 export function usePlotNotes(): string[] {
@@ -37,10 +39,13 @@ export function usePlotNotes(): string[] {
 }
 
 /** Those notes, and the empty graph's hint. */
-export const PlotNotes = memo(function PlotNotes() {
+export const PlotNotes = memo(function PlotNotes({ plot }: PlotProps) {
   const { t } = useTranslation('graph');
   const empty = useHeard((state) => state.bands.length === 0);
   const notes = usePlotNotes();
+  const hintFits =
+    notes.length === 0 ||
+    LEGEND_HEIGHT + notes.length * NOTE_HEIGHT + HINT_HEIGHT <= plot.height / 2;
   return (
     <View pointerEvents="none" className="absolute inset-0 items-center">
       <View
@@ -53,8 +58,8 @@ export const PlotNotes = memo(function PlotNotes() {
           </View>
         ))}
       </View>
-      {empty && (
-        <View className="h-1/2 justify-end pb-5">
+      {empty && hintFits && (
+        <View className="h-1/2 justify-end pb-3">
           <Label size="title" tone="muted">
             {t('hint')}
           </Label>
