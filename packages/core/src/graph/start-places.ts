@@ -4,8 +4,8 @@ export const START_HEIGHT = 44;
 const WIDTH = 168;
 const GAP = 6;
 /** The room that they leave under the 0 dB line, where a tap adds a band. */
-const CLEARANCE = { wanted: 56, least: 24 };
-const AXIS_LABELS = 22;
+const CLEARANCE = { wanted: 42, least: 24 };
+const AXIS_LABELS = 36;
 
 /** The centres of buttons under the 0 dB line: a column on a narrow plot that is tall enough, else a row. */
 export function placeStarts(plot: Plot, count: number): (Point & { width: number })[] {

@@ -1,16 +1,17 @@
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import type { LivePlaceProps, Placement } from './live-place';
+import { setTransform } from './set-transform.web';
 
 export function LivePlace({ ref, ...view }: LivePlaceProps) {
   const element = useRef<View>(null);
   useImperativeHandle(ref, () => {
-    const { style } = element.current as unknown as HTMLElement;
+    const view = element.current as unknown as HTMLElement;
     const shown = { transform: '', opacity: 1 };
     return ({ x, y, scaleX = 1, opacity = 1 }: Placement) => {
       const transform = `translate(${x}px, ${y}px) scaleX(${scaleX})`;
-      if (transform !== shown.transform) style.transform = shown.transform = transform;
-      if (opacity !== shown.opacity) style.opacity = `${(shown.opacity = opacity)}`;
+      if (transform !== shown.transform) setTransform(view, (shown.transform = transform));
+      if (opacity !== shown.opacity) view.style.opacity = `${(shown.opacity = opacity)}`;
     };
   }, []);
   return <View ref={element} {...view} />;

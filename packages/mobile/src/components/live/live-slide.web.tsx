@@ -2,15 +2,16 @@ import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OWN_LAYER } from './live';
 import type { LiveSlideProps } from './live-slide';
+import { setTransform } from './set-transform.web';
 import { slidePlace } from './slide-place';
 
 export function LiveSlide({ ref, from, style, ...view }: LiveSlideProps) {
   const element = useRef<View>(null);
   useImperativeHandle(ref, () => {
-    const css = (element.current as unknown as HTMLElement).style;
+    const view = element.current as unknown as HTMLElement;
     function slideTo(fraction: number) {
       const { translateX, scaleX } = slidePlace(fraction, from);
-      css.transform = `translateX(${translateX}) scaleX(${scaleX})`;
+      setTransform(view, `translateX(${translateX}) scaleX(${scaleX})`);
     }
     slideTo(0);
     return slideTo;

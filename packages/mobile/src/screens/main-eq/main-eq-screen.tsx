@@ -88,7 +88,7 @@ function Place({ box, children }: { box?: Box; children: ReactNode }) {
   return (
     <View
       aria-hidden={!box}
-      className={`absolute ${box ? '' : 'web:hidden'}`}
+      className={`absolute web:[contain:size_layout] ${box ? '' : 'web:hidden'}`}
       style={[box ?? NOWHERE, OWN_LAYER]}
     >
       {children}

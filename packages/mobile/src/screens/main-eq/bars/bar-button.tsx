@@ -39,7 +39,7 @@ export function BarButton({ icon, label, status, className = '', ...button }: Ba
         {status && (
           <View
             pointerEvents="none"
-            className="absolute inset-x-0 top-1 h-5 items-center justify-center"
+            className="absolute inset-x-0 top-1 h-5 items-center justify-center web:[contain:size_layout]"
           >
             {status}
           </View>

@@ -16,8 +16,8 @@ type Motion = 'still' | 'music' | 'edit';
 /** The most pixels of each layer. Those that change in one frame add up to what paints in 8 ms. */
 const PIXELS = {
   still: { curve: Infinity, spectrum: 560_000, litKeys: 90_000, keys: Infinity },
-  music: { curve: 480_000, spectrum: 150_000, litKeys: 45_000, keys: Infinity },
-  edit: { curve: 450_000, spectrum: 120_000, litKeys: 45_000, keys: 45_000 },
+  music: { curve: 440_000, spectrum: 130_000, litKeys: 45_000, keys: Infinity },
+  edit: { curve: 440_000, spectrum: 120_000, litKeys: 45_000, keys: 45_000 },
 } satisfies Record<Motion, object>;
 
 export const useMotion = create<Motion>(() => 'still');

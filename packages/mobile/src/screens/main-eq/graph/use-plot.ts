@@ -2,6 +2,7 @@ import type { Band, Plot } from '@musical-eq/core';
 import { useEffect, useMemo, useState } from 'react';
 import { createQuietTimer } from '../../../services/quiet-timer';
 import { useGraphStore } from '../../../stores/view/graph-store';
+import { isInGesture } from '../../../stores/history/history';
 import { heardState, onHeardChange } from '../../../stores/listening/heard-state';
 import { useSettingsStore } from '../../../stores/settings/settings-store';
 
@@ -30,10 +31,7 @@ export const useDragging = (): boolean =>
 export function useRestingBands(): Band[] {
   const [bands, setBands] = useState(() => heardState().bands);
   useEffect(() => {
-    const timer = createQuietTimer(
-      () => setBands(heardState().bands),
-      () => useGraphStore.getState().grips.length > 0,
-    );
+    const timer = createQuietTimer(() => setBands(heardState().bands), isInGesture);
     const stop = onHeardChange(timer.poke);
     return () => {
       timer.cancel();

@@ -37,7 +37,11 @@ export const InKeyShare = memo(function InKeyShare() {
         <Label size="value">{percent(shareBefore)}</Label>
         {' → '}
       </Label>
-      <LiveText ref={after} size="value" tone="key" box={{ width: 44, textAlign: 'left' }} />
+      <View className="w-touch self-stretch">
+        <View className="absolute inset-0 justify-center web:[contain:strict]">
+          <LiveText ref={after} size="value" tone="key" box={{ width: 44, textAlign: 'left' }} />
+        </View>
+      </View>
     </View>
   );
 });

@@ -76,7 +76,7 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
   return (
     <>
       <Tint width={width} height={Math.max(0, height - COVER_OVERLAP)} top={top + COVER_OVERLAP} />
-      <Layer {...{ width, height, top }} testID="spectrum-layer" pixels={pixels} aspect={2.5}>
+      <Layer {...{ width, height, top }} testID="spectrum-layer" pixels={pixels} aspect={3}>
         <LivePath ref={after} testID="spectrum-after" fill={palette.well} />
         <LivePath
           ref={before}
