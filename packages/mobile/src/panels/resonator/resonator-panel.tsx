@@ -37,7 +37,7 @@ function Instrument({ index }: { index?: number }) {
 
   return (
     <View
-      className="min-h-[200px] flex-1"
+      className="flex-1"
       onLayout={({ nativeEvent }) => setWide(nativeEvent.layout.width >= SIDE_BY_SIDE_WIDTH)}
     >
       <View className="flex-row items-center justify-between gap-2 px-0.5">
@@ -51,7 +51,7 @@ function Instrument({ index }: { index?: number }) {
       </View>
       <TextGrowth value={1.2}>
         <View className={`flex-1 pt-1 ${isWide ? 'flex-row gap-4' : 'flex-col gap-1'}`}>
-          <View className={isWide ? 'h-auto w-[40%]' : 'h-[28%] max-h-20 min-h-12 w-auto'}>
+          <View className={isWide ? 'h-auto w-[40%]' : 'h-[28%] max-h-20 min-h-touch w-auto'}>
             <ChordPads rowCount={isWide ? 2 : 1} />
           </View>
           <PianoKeys />

@@ -85,6 +85,41 @@ export function ChordSheet({ spans, index, onClose }: TappedChord & { onClose: (
   }
   return (
     <DialogCard sheet title={title} onClose={onClose}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
+        <View className="shrink flex-row flex-wrap gap-x-1.5">
+          {joinPill(index - 1, 'left')}
+          <Pill
+            icon="scissors"
+            label={t('split')}
+            aria-label={t('split')}
+            disabled={split(span, 0).length === 0}
+            onPress={andClose(() => chooseChords(split(span, playheadSec())))}
+          />
+          {joinPill(index + 1, 'right')}
+          {isChosen && (
+            <Pill
+              label={t('reset')}
+              aria-label={t('resetLabel')}
+              onPress={andClose(() => dropChordChoices(span))}
+            />
+          )}
+        </View>
+        {all.length > 1 && (
+          <PillChoice
+            label={t('where')}
+            className="grow"
+            options={scopes}
+            value={scope}
+            nameOf={(each) =>
+              t(`scopes.${each}`, {
+                places: places[each].length,
+                name: nameAt(each === 'after' ? index - 1 : index),
+              })
+            }
+            onChange={setScope}
+          />
+        )}
+      </View>
       <TextGrowth value={BOXED_TEXT_GROWTH}>
         <View role="group" aria-label={t('likely')} className="h-[52px] flex-row gap-1">
           {likelyChords(span, key).map((notes) => (
@@ -105,41 +140,6 @@ export function ChordSheet({ spans, index, onClose }: TappedChord & { onClose: (
           </Tappable>
         </View>
       </TextGrowth>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1">
-        {all.length > 1 && (
-          <PillChoice
-            label={t('where')}
-            className="grow"
-            options={scopes}
-            value={scope}
-            nameOf={(each) =>
-              t(`scopes.${each}`, {
-                places: places[each].length,
-                name: nameAt(each === 'after' ? index - 1 : index),
-              })
-            }
-            onChange={setScope}
-          />
-        )}
-        <View className="shrink flex-row flex-wrap gap-x-1.5">
-          {joinPill(index - 1, 'left')}
-          <Pill
-            icon="scissors"
-            label={t('split')}
-            aria-label={t('split')}
-            disabled={split(span, 0).length === 0}
-            onPress={andClose(() => chooseChords(split(span, playheadSec())))}
-          />
-          {joinPill(index + 1, 'right')}
-          {isChosen && (
-            <Pill
-              label={t('reset')}
-              aria-label={t('resetLabel')}
-              onPress={andClose(() => dropChordChoices(span))}
-            />
-          )}
-        </View>
-      </View>
     </DialogCard>
   );
 }
