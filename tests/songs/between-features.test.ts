@@ -178,6 +178,18 @@ describe('keys', () => {
 });
 
 describe('Undo', () => {
+  it('keeps the name that the EQ was saved under, until it changes the EQ', async () => {
+    const { tab } = await openSong();
+    addBand(tab, 100);
+    chooseRoot(tab, 0, E);
+    tab.savePresetAs('Mine');
+    const { origin } = tab.heardSide();
+    tab.undo();
+    expect(tab.heardSide().origin).toEqual(origin);
+    tab.undo();
+    expect(tab.heardSide().origin).toBeNull();
+  });
+
   it('on one side leaves what was done on the other', async () => {
     const { tab } = await openSong();
     leaveAlone(tab, F_SHARP);

@@ -14,7 +14,7 @@ const standIns = {
     bundler.onLoad({ filter: /./, namespace: 'stand-in' }, ({ path }) => ({
       contents: path.includes('async-storage')
         ? 'export default asyncStorage'
-        : 'const any = new Proxy(() => {}, { get: () => any }); module.exports = Object.create(any)',
+        : 'const any = new Proxy(() => ({ remove() {} }), { get: () => any }); module.exports = Object.create(any)',
     }));
   },
 };

@@ -140,7 +140,7 @@ async function startSession() {
     async chooseSecondTrack() {
       const file = audioFile(`kick ${++count}.wav`);
       await tab.openSecondTrack(file);
-      chose({ second: idOf(file) });
+      if (id !== 'live') chose({ second: idOf(file) });
     },
     loadPreset() {
       const state = harmonicState(++count);

@@ -111,9 +111,127 @@ describe('the second track', () => {
     expect(next.offer().text).toMatch(/“kick.wav”, needs its file/);
     expect(next.currentSong().secondTrack.name).toBe(KICK.name);
   });
+
+  it('is refused on live input, which can’t play it', async () => {
+    const { tab } = await openSong();
+    tab.setLive(true);
+    await tab.openSecondTrack(KICK);
+    expect([tab.currentSong().secondTrack, tab.host.sidechain]).toEqual([null, null]);
+    expect(tab.messages().join()).toMatch(/Live input has no second track/);
+  });
+
+  it('leaves no analysis behind, if that arrives after it was removed', async () => {
+    const { tab } = await openSong();
+    await tab.openSecondTrack(KICK);
+    tab.undo();
+    tab.finishSecondAnalysis('#kick.wav', [G]);
+    expect(tab.useAnalysisStore.getState().second).toBeNull();
+  });
+
+  it('gives an export its chords, also when the cache has lost them', async () => {
+    const { browser, tab, restart } = await openSong();
+    const ofSecond = { chords: [{ atSec: 0, notes: [G] }] };
+    await tab.openSecondTrack(KICK);
+    tab.finishSecondAnalysis('#kick.wav', [G], ofSecond);
+    tab.setUsesSecondHarmony(true);
+    tab.editEq((eq) => core.addBand(eq, { type: 'harmonicBell', follows: 'chords' }));
+    await settle();
+    browser.analyses.clear();
+
+    const next = await restart();
+    await next.finishAnalysis([D], { chords: CHORDS });
+    void next.startExport();
+    await settle();
+    next.finishSecondAnalysis('#kick.wav', [G], ofSecond);
+    await settle();
+    expect(next.host.exported.chords).toEqual(ofSecond.chords);
+  });
+
+  it.each([
+    [false, 'demo'],
+    [true, '#song.wav'],
+  ])('analysed before each of three crashes: %s, leaves %s open', async (isAnalysed, id) => {
+    vi.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const { tab } = await openSong();
+    await tab.openSecondTrack(KICK);
+    for (let crashes = 0; crashes < 3; crashes++) {
+      if (crashes > 0) await tab.startHost();
+      await tab.finishAnalysis([D]);
+      if (isAnalysed) tab.finishSecondAnalysis('#kick.wav', [G]);
+      tab.crashHost();
+    }
+    await settle();
+    expect(tab.currentSong().id).toBe(id);
+  });
+});
+
+describe('going live', () => {
+  it('leaves the chords that were being recorded with their song', async () => {
+    const { tab } = await openSong();
+    tab.startRecording();
+    tab.changeListening({ heldNotes: [G] });
+    tab.seekTo(0.4);
+    tab.setLive(true);
+    expect(tab.currentSong().chords).toEqual([]);
+    tab.setLive(false);
+    expect(tab.currentSong().chords).toEqual([{ fromSec: 0, toSec: 0.4, notes: [G] }]);
+  });
+
+  it('and soloing a band solos none of the song’s after a restart', async () => {
+    const { tab, restart } = await openSong();
+    tab.setLive(true);
+    tab.editEq((eq) => core.updateBands(eq, { 0: { freqHz: 5000 } }));
+    tab.setSolo([0], true);
+    const { bands } = (await restart()).heardState();
+    expect(bands).toMatchObject([{ freqHz: 100, solo: false }]);
+  });
 });
 
 describe('chosen chords', () => {
+  it.each([
+    ['inside it', [[2, 9, 9]], [5, 6, 7], '0:0 4:1 5:7 6:1 8:2 12:3'],
+    [
+      'beside it',
+      [
+        [2, 9, 9],
+        [5, 6, 5],
+      ],
+      [7, 8, 7],
+      '0:0 2:9 7:7 8:9 9:2 12:3',
+    ],
+    [
+      'across it',
+      [
+        [2, 9, 9],
+        [5, 6, 5],
+      ],
+      [4, 5.5, 7],
+      '0:0 2:9 4:7 5.5:9 9:2 12:3',
+    ],
+    [
+      'as a split',
+      [
+        [2, 9, 9],
+        [10, 11, 5],
+      ],
+      [5, 9, 9],
+      '0:0 2:9 5:9 9:2 12:3',
+    ],
+  ])('are undone on A, and one chosen on B %s stays', async (_, onA, onB, expected) => {
+    const { tab } = await openSong();
+    const choose = ([fromSec, toSec, root]) =>
+      tab.chooseChords([{ fromSec, toSec, notes: [root] }]);
+    onA.forEach(choose);
+    tab.switchSide();
+    choose(onB);
+    tab.switchSide();
+    const before = tab.currentSong().chords;
+    tab.undo();
+    expect(chords(tab)).toBe(expected);
+    tab.redo();
+    expect(tab.currentSong().chords).toEqual(before);
+  });
+
   it('hide the detected ones in their span, outlast a new analysis, and can be dropped', async () => {
     const { tab } = await openSong();
     tab.chooseChords([{ fromSec: 2, toSec: 9, notes: [9] }]);

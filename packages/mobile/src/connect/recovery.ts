@@ -1,4 +1,6 @@
 import i18next from 'i18next';
+import { useAnalysisStore } from '../stores/analysis/analysis-store';
+import { isSecondPending } from '../stores/analysis/second-analysis';
 import { startNewHost, useHostStore } from '../stores/player/host-store';
 import { DEMO_TRACK, seekTo, usePlayerStore } from '../stores/player/player-store';
 import { notify } from '../stores/view/notice-store';
@@ -10,12 +12,14 @@ import { disconnect, onHost } from '../services/audio/link';
 import { openInHost } from '../stores/player/open-in-host';
 
 /**
- * After this many hosts in a row have died before the track was decoded and analysed, wait for the
- * user to try again.
+ * After this many hosts in a row have died before their tracks were decoded and analysed, wait for
+ * the user to try again.
  */
 const MAX_FAILED_STARTS = 3;
 
 let failedStarts = 0;
+/** Whether the present host has analysed the song. */
+let isSongAnalysed = false;
 let restoring: AbortController | undefined;
 
 /** Gives a host that has just started all that the last one had. It stays paused. */
@@ -41,6 +45,7 @@ async function restore(sampleRate: number) {
 
 function dropHost() {
   const { playing, live } = usePlayerStore.getState();
+  isSongAnalysed = false;
   disconnect();
   restoring?.abort();
   abandonJobs();
@@ -68,7 +73,12 @@ export function replaceLostHost() {
   notify(i18next.t('player:host.failed'), 'error');
 }
 
+function resetCountOnceAnalysed() {
+  if (isSongAnalysed && !isSecondPending()) failedStarts = 0;
+}
+
 export function recoverHosts() {
+  isSongAnalysed = false;
   failedStarts = 0;
   return [
     onHost('ready', ({ sampleRate }) => void restore(sampleRate)),
@@ -76,7 +86,11 @@ export function recoverHosts() {
       console.warn('The audio host crashed:', detail);
       replaceLostHost();
     }),
-    onHost('analysed', () => (failedStarts = 0)),
+    onHost('analysed', () => {
+      isSongAnalysed = true;
+      resetCountOnceAnalysed();
+    }),
+    useAnalysisStore.subscribe(resetCountOnceAnalysed),
     onHost('unavailable', () => {
       useHostStore.setState({ phase: 'unavailable' });
       notify(i18next.t('player:host.unavailable'), 'error');

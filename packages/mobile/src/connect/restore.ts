@@ -1,7 +1,7 @@
-import { splitState } from '@musical-eq/core';
+import { sameEq, splitState } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
-import { onlySide, useEqStore } from '../stores/eq/eq-store';
+import { heardSide, onlySide, useEqStore } from '../stores/eq/eq-store';
 import { onHarmonyChange, onHeardChange } from '../stores/listening/heard-state';
 import { changeListening, useListeningStore } from '../stores/listening/listening-store';
 import { followRecord, prepareSong, rememberOpenSong, showRecord } from '../stores/song/open-song';
@@ -40,7 +40,11 @@ async function reopenLastSong(session: LastSession) {
   const song = file ? newSong(last.id, { file: last.file }) : newSong(DEMO_ID);
   showRecord(loadedRecord(song.id) ?? recordFromSession(song, session));
   usePlayerStore.setState({ track: { ...DEMO_TRACK, file, audioHash: song.id } });
-  if (song.id === last.id && session.state) changeListening(splitState(session.state).listening);
+  if (song.id === last.id && session.state) {
+    // If the app closed on live input, `state` is that EQ, and its solos name other bands.
+    const { eq, listening } = splitState(session.state);
+    changeListening(sameEq(eq, heardSide().eq) ? listening : { ...listening, soloed: [] });
+  }
   if (!file && last.file && loadedRecord(last.id)) askForFile(last.file);
 }
 

@@ -35,6 +35,7 @@ export const feedSecondTrack = () => [
   }),
   onHost('secondAnalysed', ({ audioHash, summary }) => {
     if (summary) rememberDetected(audioHash, summary);
+    if (audioHash !== usePlayerStore.getState().secondTrack?.audioHash) return;
     useAnalysisStore.setState({ second: { summary } });
     requireComparable(secondTrackName(), summary);
   }),

@@ -23,6 +23,8 @@ export interface MergeRules {
   whole: string[];
   /** The lists that are merged entry by entry, and the number that names and orders the entries. */
   lists: Partial<Record<string, string>>;
+  /** Fields that have a merge of their own. */
+  custom: Partial<Record<string, (versions: Versions<never>) => unknown>>;
 }
 
 type Fields = Record<string, unknown>;
@@ -34,6 +36,8 @@ function mergeField(versions: Versions<unknown>, name: string, rules: MergeRules
   const { base, ours, theirs } = versions;
   if (dequal(ours, base)) return theirs;
   if (dequal(theirs, base) || rules.whole.includes(name)) return ours;
+  const custom = rules.custom[name];
+  if (custom) return custom(versions as Versions<never>);
   const idField = rules.lists[name];
   if (idField && [base, ours, theirs].every(Array.isArray)) {
     const [before, mine, others] = [base, ours, theirs].map(

@@ -9,6 +9,14 @@ const LEAST_SEC = 1;
 
 export const secondTrackName = () => currentSong().secondTrack?.name ?? '';
 
+/** Whether a second track is being opened or analysed. */
+export function isSecondPending(): boolean {
+  const { secondTrack, opening } = usePlayerStore.getState();
+  return (
+    opening.sidechain !== null || (secondTrack !== null && !useAnalysisStore.getState().second)
+  );
+}
+
 function problemOf(summary: SongSummary | null | undefined) {
   if (!summary) return summary === null ? 'failed' : 'analysing';
   if (summary.durationSec < LEAST_SEC) return 'tooShort';

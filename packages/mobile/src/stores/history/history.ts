@@ -1,5 +1,6 @@
 // Undo and Redo. Each side of A/B has a history of the edits made on it, to its EQ or to the song.
 // Undo restores only the fields that a step changed, so edits made on the other side stay.
+import { sameEq } from '@musical-eq/core';
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import { sideOf, useEqStore, type Side, type SideName } from '../eq/eq-store';
@@ -117,8 +118,8 @@ function reverseLastStep(from: keyof History, to: keyof History) {
   if (gesture || !step) return;
   const before = snapshot(side);
   const merged = mergeEdits({ base: step.after, ours: before, theirs: step.before });
-  // Saving a preset names the EQ without a step, and that name doesn't fit an earlier EQ.
-  const after = { ...merged, origin: step.before.origin };
+  // Saving a preset sets `origin` with no undo step. An earlier EQ gets its own origin back.
+  const after = sameEq(merged.eq, before.eq) ? merged : { ...merged, origin: step.before.origin };
   lastRun = null;
   useHistoryStore.setState({
     [side]: { [from]: history[from].slice(0, -1), [to]: [...history[to], { before, after }] },

@@ -7,11 +7,11 @@ import { flushState } from '../../services/audio/state-sender';
 import { runJob } from '../../services/audio/jobs';
 import { NoRoomError, shareFile } from '../../services/files';
 import { heardState } from '../listening/heard-state';
-import { useListeningStore } from '../listening/listening-store';
+import { changeListening, useListeningStore } from '../listening/listening-store';
 import { hostReady } from './host-store';
 import { trackName, usePlayerStore } from './player-store';
 import { useAnalysisStore } from '../analysis/analysis-store';
-import { changeListening } from '../listening/listening-store';
+import { isSecondPending } from '../analysis/second-analysis';
 import { useSettingsStore } from '../settings/settings-store';
 import { currentSong } from '../song/song-store';
 import { waitForState } from '../wait-for-state';
@@ -86,9 +86,14 @@ export async function startExport() {
   let failure = 'unwritable';
 
   async function render(writeChunk: (base64: string) => void) {
+    await waitForState(usePlayerStore, ({ opening }) => opening.sidechain === null);
     // Harmonic bands need the song's keys and chords.
     if (heardState().bands.some(({ type, enabled }) => enabled && isHarmonic(type))) {
-      await waitForState(useAnalysisStore, ({ status }) => status !== 'listening');
+      await waitForState(
+        useAnalysisStore,
+        ({ status }) =>
+          status !== 'listening' && !(currentSong().usesSecondHarmony && isSecondPending()),
+      );
     }
     if (currentSong().id !== songId) throw new Error((failure = 'songChanged'));
     changeListening({ audition: null });

@@ -2,6 +2,7 @@
 import { sameEq } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
+import { endDrags } from '../../services/drags';
 import type { FileIdentity } from '../../services/files/types';
 import { loadDetected } from '../analysis/detected-store';
 import { loadEq } from '../eq/eq-actions';
@@ -129,6 +130,8 @@ export function openSong({ id, file }: SongIdentity) {
   const { t } = i18next;
   const hadRecord = loadedRecord(id) !== null;
   if (id !== currentSong().id) {
+    // A drag or a recording that is under way belongs to the song that is left.
+    endDrags();
     rememberOpenSong();
     const previous = heardSide();
     const known = loadedRecord(id) ?? unrecorded.get(id) ?? adoptV2Record({ id, file });

@@ -51,10 +51,18 @@ export async function syncSecondTrack() {
   });
 }
 
+/** Live input has no position for a second track to keep in step with. This tells the user so. */
+function canTakeSecondTrack(): boolean {
+  const { live } = usePlayerStore.getState();
+  if (live) notify(i18next.t('second:problems.live'));
+  return !live;
+}
+
 /** Makes a file the song's second track, as one undo step. If it can't be opened, nothing changes. */
 export async function openSecondTrack(file: PickedFile) {
   await trackOpened();
-  const track = (await hostReady()) ? await load(file.name, async () => file) : 'failed';
+  const canLoad = (await hostReady()) && canTakeSecondTrack();
+  const track = canLoad ? await load(file.name, async () => file) : 'failed';
   // The request may have cancelled the loading of the song's own second track.
   if (track === 'failed') void syncSecondTrack();
   if (typeof track === 'string') return file.release();
@@ -70,7 +78,9 @@ export async function openSecondTrack(file: PickedFile) {
   cacheFile(file, audioHash).catch(warnNotCopied);
 }
 
-export const chooseSecondTrack = () => chooseAudioFile('sidechain', openSecondTrack);
+export async function chooseSecondTrack() {
+  if (canTakeSecondTrack()) await chooseAudioFile('sidechain', openSecondTrack);
+}
 
 export const removeSecondTrack = () => editSong({ secondTrack: null, usesSecondHarmony: false });
 
