@@ -21,7 +21,8 @@ function showSecondSpectrum() {
 }
 
 function forgetSecondTrack() {
-  changeListening({ mix: 'song' });
+  // Any change of listening is saved as this tab's edit, and an idle tab must save nothing.
+  if (useListeningStore.getState().mix !== 'song') changeListening({ mix: 'song' });
   useAnalysisStore.setState({ second: null });
 }
 
