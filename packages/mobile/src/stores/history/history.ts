@@ -3,6 +3,7 @@
 import { sameEq } from '@musical-eq/core';
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
+import { endDrags } from '../../services/drags';
 import { sideOf, useEqStore, type Side, type SideName } from '../eq/eq-store';
 import { heardSlot } from '../listening/heard-state';
 import { mergeEdits } from '../song/merge-edits';
@@ -35,6 +36,9 @@ let gesture: {
   songId: string;
   holders: number;
 } | null = null;
+
+/** Whether the gesture under way has made an edit, which Undo would take back. */
+const useGestureEdited = create(() => false);
 
 const snapshot = (side: SideName): Snapshot => ({
   ...sideOf(useEqStore.getState(), side),
@@ -76,6 +80,7 @@ export function asUndoStep(change: () => void, run?: string, side = editedSideNa
   const before = snapshot(side);
   change();
   if (gesture?.side !== side) recordStep(side, before, run);
+  else useGestureEdited.setState(true);
 }
 
 /** Runs a change that is not the user's, and keeps it out of the step of a gesture under way. */
@@ -109,9 +114,11 @@ export function endGesture() {
   const { side, start } = gesture;
   gesture = null;
   recordStep(side, start);
+  useGestureEdited.setState(false);
 }
 
 function reverseLastStep(from: keyof History, to: keyof History) {
+  endDrags();
   const { side } = useEqStore.getState();
   const history = useHistoryStore.getState()[side];
   const step = history[from].at(-1);
@@ -134,7 +141,8 @@ export const redo = () => reverseLastStep('future', 'past');
 /** Whether the side that is heard has a step to undo (`past`) or to redo (`future`). */
 export function useHasStep(direction: keyof History): boolean {
   const side = useEqStore((sides) => sides.side);
-  return useHistoryStore((histories) => histories[side][direction].length > 0);
+  const hasStep = useHistoryStore((histories) => histories[side][direction].length > 0);
+  return useGestureEdited((edited) => hasStep || (edited && direction === 'past'));
 }
 
 /** Empties both histories. Call it when the song or the EQ is replaced by anything but an edit. */
