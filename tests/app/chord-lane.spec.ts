@@ -145,4 +145,12 @@ test('a recorded progression and a latched chord are exported', async ({ app, pa
   await app.touch.tap(await pad('D minor'));
   const latched = await exported();
   for (const atSec of [heardAtSec[0], 28]) expect(cOverDmDb(latched, atSec)).toBeLessThan(-10);
+
+  await test.step('a take outlasts the page closing in it', async () => {
+    const startSec = await positionSec();
+    await app.button('Record chords').tap();
+    await expect.poll(positionSec).toBeGreaterThan(startSec);
+    await page.reload();
+    await lane.expect('N.C. Dm');
+  });
 });

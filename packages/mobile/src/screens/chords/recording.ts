@@ -3,6 +3,7 @@ import { isResonator, updateBands } from '@musical-eq/core';
 import { create } from 'zustand';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { onDragsEnd } from '../../services/drags';
+import { onLeaving } from '../../services/storage/app-events';
 import { editEq } from '../../stores/eq/eq-actions';
 import { useListeningStore } from '../../stores/listening/listening-store';
 import { useExportStore } from '../../stores/player/export-store';
@@ -10,6 +11,7 @@ import { play, usePlayerStore } from '../../stores/player/player-store';
 import { chooseChords } from '../../stores/song/chord-actions';
 import type { ChordSpan } from '../../stores/song/chord-choices';
 import { currentSong } from '../../stores/song/song-store';
+import { loadedRecord, setRecord } from '../../stores/stored/song-library';
 
 /** Notes that begin this close together are one chord. */
 const TOGETHER_SEC = 0.1;
@@ -55,6 +57,13 @@ function endTakeAtJump(nowSec: number, beforeSec: number) {
   endTake(ends.find(isStepTo) ?? beforeSec);
 }
 
+/** The app may be ended once it is left, and autosave may already have run. */
+function saveTakeNow() {
+  endTake();
+  const record = loadedRecord(currentSong().id);
+  if (record) void setRecord(record).saveNow();
+}
+
 export function stopRecording() {
   endTake();
   for (const stop of stops.splice(0)) stop();
@@ -80,6 +89,7 @@ export function startRecording() {
     useListeningStore.subscribe((now, before) => hear(now.heldNotes, before.heldNotes)),
     onPlayhead(endTakeAtJump),
     onDragsEnd(() => endTake()),
+    onLeaving(saveTakeNow),
     usePlayerStore.subscribe(({ playing, playOnceOpen, live, opening }) => {
       if (!(playing || playOnceOpen) || live || opening.main !== null) stopRecording();
     }),
