@@ -1,4 +1,4 @@
-import { wrap, type Remote } from 'comlink';
+import { wrap, type Endpoint, type Remote } from 'comlink';
 import type { JobWorker } from '../workers/job';
 import { scriptUrl } from './scripts';
 
@@ -7,24 +7,27 @@ export interface JobThread {
   end(): void;
 }
 
+/**
+ * Comlink holds an endpoint for as long as its remote lives. So once the worker has ended, nothing
+ * may lead from the endpoint to the remote's owner, or both stay for ever, with their Blobs. That
+ * rules out listeners, and closures that share a scope with the owner's.
+ */
+const endpointOf = (worker: Worker, signal: AbortSignal): Endpoint => ({
+  postMessage: worker.postMessage.bind(worker),
+  addEventListener: (type, listener) => worker.addEventListener(type, listener, { signal }),
+  removeEventListener: worker.removeEventListener.bind(worker),
+});
+
 export function startJobThread(onError: (error: Error) => void): JobThread {
   const worker = new Worker(scriptUrl('job'));
-  worker.onerror = ({ message }) => onError(new Error(message));
-  // Comlink holds its endpoint for as long as `remote` lives. A listener that leads back to the
-  // thread's owner would then keep both for ever, with every Blob that the owner holds.
   const listening = new AbortController();
-  const remote = wrap<JobWorker>({
-    postMessage: worker.postMessage.bind(worker),
-    addEventListener: (type, listener) =>
-      worker.addEventListener(type, listener, { signal: listening.signal }),
-    removeEventListener: worker.removeEventListener.bind(worker),
-  });
+  const { signal } = listening;
+  worker.addEventListener('error', ({ message }) => onError(new Error(message)), { signal });
   return {
-    remote,
+    remote: wrap(endpointOf(worker, signal)),
     end() {
       worker.terminate();
-      worker.onerror = null;
-      // The default reason is an error, whose stack trace would also lead back to the owner.
+      // The default reason is an error, whose stack trace would lead to the owner.
       listening.abort('ended');
     },
   };
