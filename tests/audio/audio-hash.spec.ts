@@ -1,6 +1,6 @@
 import { convert } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
-import { makeFile } from './support/formats';
+import { expectAsFfmpeg, makeFile } from './support/formats';
 import { noise, wav } from './support/sound';
 import { apeTag, id3v1Tag, withCover } from './support/tags';
 
@@ -43,4 +43,12 @@ test('one changed sample, or another rate, changes the hash', async ({ host }) =
   for (const file of [...files, ...files.map((file) => convert(file, 'flac'))])
     hashes.add(await hashOf(host, file));
   expect(hashes.size).toBe(2 * files.length);
+});
+
+test('the gain in an Opus header changes the sound, and so the hash', async ({ host }) => {
+  const file = makeFile('webm libopus', { seconds: 0.5 });
+  const plain = await hashOf(host, file);
+  file.writeInt16LE(-6 * 256, file.indexOf('OpusHead') + 16);
+  await expectAsFfmpeg(host, 'quieter', file, { errorDb: -60 });
+  expect(host.last('opened').track.audioHash).not.toBe(plain);
 });

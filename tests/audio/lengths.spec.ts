@@ -48,6 +48,12 @@ test("an encoder's delay and padding are left out, to the frame", async ({ host 
   }
 });
 
+test('an Ogg file whose pages state drifting positions keeps its length', async ({ host }) => {
+  const sound = sweep(200_003);
+  const drift = ['-bsf:a', "setts=ts='PTS+488*between(N,40,60)'"];
+  await expectExact(host, 'Opus', convert(wav(48_000, sound), 'opus', ...drift), sound);
+});
+
 test("an MP4 file's length may be in its edit list, or in iTunes' tag", async ({ host }) => {
   const sound = sweep(30_000);
   const source = wav(48_000, sound);

@@ -6,6 +6,7 @@ const HEADER_BYTES = 27;
 const MAX_PAGE_BYTES = 2 ** 16;
 const SCAN_BYTES = 2 ** 20;
 const BEGINS_STREAM = 2;
+const ENDS_STREAM = 4;
 const SERIAL_OFFSET = 14;
 const CODECS = {
   opus: { signature: 'OpusHead', headerCount: 2 },
@@ -51,35 +52,48 @@ async function* readPages(file: FileBytes): AsyncGenerator<Uint8Array> {
 }
 
 /**
- * Reads the codec's first stream by pages, which is many times quicker than by packets. Gives the last
- * granule position: the frame at which the track ends.
+ * Reads the codec's first stream by pages, which is many times quicker than by packets. Gives the
+ * frames that it decodes to, less the padding. They are counted, since granule positions can drift.
  */
 export async function scanOgg(
   file: FileBytes,
   codec: keyof typeof CODECS,
+  framesOf: (packetStart: Uint8Array) => number,
   onCoded: (bytes: Uint8Array) => void,
 ): Promise<number> {
-  let endFrame = 0;
-  let serial: number | undefined;
   const { signature, headerCount } = CODECS[codec];
   let headersLeft = headerCount;
+  let serial: number | undefined;
+  /** Of a packet that has begun and not ended. */
+  let packetFrames: number | undefined;
+  let [frames, granule, paddingFrames] = [0, 0, 0];
+
   for await (const page of readPages(file)) {
     const view = new DataView(page.buffer, page.byteOffset);
-    const partCount = page[HEADER_BYTES - 1];
-    let audioOffset = HEADER_BYTES + partCount;
-    if (
-      serial === undefined &&
-      byteText(page.subarray(audioOffset, audioOffset + signature.length)) === signature
-    )
+    let at = HEADER_BYTES + page[HEADER_BYTES - 1];
+    if (serial === undefined && byteText(page.subarray(at, at + signature.length)) === signature)
       serial = view.getUint32(SERIAL_OFFSET);
     if (view.getUint32(SERIAL_OFFSET) !== serial) continue;
-    for (let part = 0; part < partCount && headersLeft > 0; part++) {
-      const partBytes = page[HEADER_BYTES + part];
-      audioOffset += partBytes;
-      if (partBytes < 255) headersLeft--;
+
+    let audioOffset = at;
+    let pageFrames = 0;
+    for (const partBytes of page.subarray(HEADER_BYTES, at)) {
+      const part = page.subarray(at, (at += partBytes));
+      if (headersLeft > 0) audioOffset = at;
+      else if (partBytes > 0) packetFrames ??= framesOf(part);
+      // A part of 255 bytes is continued by the next.
+      if (partBytes === 255) continue;
+      headersLeft--;
+      pageFrames += packetFrames ?? 0;
+      packetFrames = undefined;
     }
     onCoded(page.subarray(audioOffset));
-    endFrame = Math.max(endFrame, Number(view.getBigInt64(6, true)));
+    if (pageFrames === 0) continue;
+
+    const statedFrames = Number(view.getBigInt64(6, true)) - granule;
+    frames += pageFrames;
+    granule += statedFrames;
+    if (page[5] & ENDS_STREAM) paddingFrames = Math.max(0, pageFrames - statedFrames);
   }
-  return endFrame;
+  return frames - paddingFrames;
 }

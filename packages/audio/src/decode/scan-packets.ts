@@ -51,16 +51,20 @@ export async function scanPackets(
   if (!first) return null;
   // When the decoder's output starts. Vorbis gives none for its first packet.
   const outputSec = first.timestamp + (codec === 'vorbis' ? first.duration : 0);
-  const opusDelaySec = codec === 'opus' ? readOpusHeader(header).delaySec : 0;
-  const delaySec = Math.max(opusDelaySec, -outputSec);
+  const opus = codec === 'opus' ? readOpusHeader(header) : null;
+  const delaySec = Math.max(opus?.delaySec ?? 0, -outputSec);
   const startSec = outputSec + delaySec;
-
-  if (format === OGG && (codec === 'opus' || codec === 'vorbis')) {
-    const endFrame = await scanOgg(file, codec, onCoded);
-    return { delaySec, durationSec: endFrame / sampleRate - opusDelaySec - startSec };
-  }
+  // The header's gain is part of every sample.
+  if (opus?.gainDb) onCoded(header);
 
   const timePacket = packetTimer(coded);
+  if (format === OGG && (codec === 'opus' || codec === 'vorbis')) {
+    const framesOf = (packet: Uint8Array) => Math.round(timePacket(packet) * sampleRate);
+    const frames = await scanOgg(file, codec, framesOf, onCoded);
+    const oggDelaySec = opus?.delaySec ?? delaySec;
+    return { delaySec: oggDelaySec, durationSec: frames / sampleRate - oggDelaySec };
+  }
+
   let last = first;
   let decodedSec = 0;
   for await (last of sink.packets()) {
