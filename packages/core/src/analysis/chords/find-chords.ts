@@ -1,7 +1,10 @@
 import { roundTo } from '../../math';
-import { DETECTED_CHORDS, sameChord } from '../../music';
+import { DETECTED_CHORDS, pitchClassOf } from '../../music';
 import type { Chords } from '../../state';
 import { FRAMES_PER_SEC } from '../key/partial-tracker';
+import { weightedSum } from '../key/vectors';
+import { changeSec, snapToOnset, type HeldChord } from './change-time';
+import { chanceOfAny, FAMILIES } from './families';
 import { bestPath, type Segment } from './path';
 import type { ScoredFrame } from './score-frames';
 
@@ -14,15 +17,16 @@ export interface SongChords {
 const FRAME_SEC = 1 / FRAMES_PER_SEC;
 const NONE = DETECTED_CHORDS.length - 1;
 /** The log-odds that a change must gain, summed over the frames. */
-const CHANGE_COST = { triad: 4, seventh: 5 };
+const CHANGE_COST = { triad: 10, seventh: 8 };
+/** A melody's passing notes look like suspensions, so those cost this much in each frame. */
+const SUSPENSION_COST = 2;
 /** A chord holds through a silence shorter than this. */
 const LONGEST_REST_SEC = 0.6;
 const SHORTEST_CHORD_SEC = 0.08;
 const OTHERS_OFFERED = 4;
 
-/** Each triad with the sevenths that are built on it, and no chord by itself. */
-const FAMILIES = DETECTED_CHORDS.filter((notes) => notes.length <= 3).map((triad) =>
-  DETECTED_CHORDS.flatMap((notes, chord) => (sameChord(notes.slice(0, 3), triad) ? [chord] : [])),
+const FRAME_COSTS = DETECTED_CHORDS.map(([root, second]) =>
+  [2, 5].includes(pitchClassOf(second - root)) ? SUSPENSION_COST : 0,
 );
 
 /** The best path through groups of chords. A group's chance is the sum of its members'. */
@@ -31,15 +35,10 @@ function pathThrough(
   frames: readonly ScoredFrame[],
   changeCost: number,
 ): Segment[] {
-  const scores = frames.map(({ chordChances }) =>
-    groups.map((group) => Math.log(group.reduce((sum, chord) => sum + chordChances[chord], 1e-6))),
+  const scores = frames.map((frame) =>
+    groups.map((group) => Math.log(chanceOfAny(group, frame) + 1e-6) - FRAME_COSTS[group[0]]),
   );
   return bestPath(scores, changeCost);
-}
-
-interface HeldChord {
-  chord: number;
-  frames: readonly ScoredFrame[];
 }
 
 /** Triads are settled first, so that doubt about a seventh does not count against its triad. */
@@ -53,25 +52,21 @@ const decode = (all: readonly ScoredFrame[]): HeldChord[] =>
     }));
   });
 
-/** The old chord's chance in the frame on each side of a change is the part of it that it fills. */
-function changeSec(before: HeldChord, after: HeldChord): number {
-  const sides = [...before.frames.slice(-1), after.frames[0]];
-  return sides.reduce(
-    (atSec, { chordChances }) => {
-      const [old, next] = [chordChances[before.chord], chordChances[after.chord]];
-      return atSec + (FRAME_SEC * old) / (old + next || 1);
-    },
-    sides[1].atSec - 1.5 * FRAME_SEC,
-  );
-}
-
+/** Where the network is sure, the chances of the others say little, and shared notes decide. */
 function likeliestOthers({ chord, frames }: HeldChord): number[] {
-  const totals = DETECTED_CHORDS.map((_, other) =>
-    frames.reduce((sum, { chordChances }) => sum + chordChances[other], 0),
+  const heard = DETECTED_CHORDS[chord];
+  const chances = weightedSum(
+    frames.map((frame) => frame.chordChances),
+    () => 1 / frames.length,
   );
-  return [...totals.keys()]
+  const ranks = DETECTED_CHORDS.map((notes, other) => {
+    const shared =
+      notes.filter((note) => heard.includes(note)).length + Number(notes[0] === heard[0]);
+    return chances[other] + (0.02 * shared) / (notes.length + heard.length);
+  });
+  return [...ranks.keys()]
     .filter((other) => other !== chord && other !== NONE)
-    .sort((a, b) => totals[b] - totals[a])
+    .sort((a, b) => ranks[b] - ranks[a])
     .slice(0, OTHERS_OFFERED);
 }
 
@@ -94,8 +89,11 @@ export function findChords(frames: readonly ScoredFrame[], durationSec: number):
   }
 
   for (const sound of splitAtSilences(frames)) {
-    decode(sound).forEach((held, i, all) => {
-      const atSec = i > 0 ? changeSec(all[i - 1], held) : sound[0].endSec - FRAME_SEC;
+    if (sound.length < 2) continue;
+    const startSec = snapToOnset(sound[0].endSec - FRAME_SEC / 2, sound.slice(0, 2));
+    // The first frame holds the sound only at the very edge of its window.
+    decode(sound.slice(1)).forEach((held, i, all) => {
+      const atSec = i > 0 ? changeSec(all[i - 1], held) : startSec;
       change(atSec, held.chord, likeliestOthers(held));
     });
     const { endSec } = sound[sound.length - 1];

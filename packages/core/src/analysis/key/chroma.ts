@@ -6,7 +6,7 @@ const NOTE_COUNT = NOTE_RANGE.max - NOTE_RANGE.min + 1;
 /** Notes this far under the music's loud notes are hum, leakage or the room. */
 const NOTE_FLOOR = 0.01;
 /** Frames on each side that are heard as one harmony, so that an arpeggio is a chord. */
-export const HARMONY_REACH = 2;
+const HARMONY_REACH = 2;
 
 export interface Chromagram {
   /** The twelve pitch classes around each frame, as a vector of length one. */

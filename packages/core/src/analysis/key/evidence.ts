@@ -1,8 +1,9 @@
+import { chanceOfAny, FAMILIES } from '../chords/families';
 import type { FrameScores } from '../chords/network';
-import { HARMONY_REACH, type Chromagram } from './chroma';
+import type { Chromagram } from './chroma';
 import type { Key } from './detection';
 import { FRAMES_PER_SEC } from './partial-tracker';
-import { dot, weightedSum, softmax, standardise, sum } from './vectors';
+import { dot, weightedSum, standardise, sum } from './vectors';
 
 /** The 24 keys, major first. A key's tonic triad has the same index. */
 export const KEYS: readonly Key[] = (['major', 'minor'] as const).flatMap((mode) =>
@@ -18,13 +19,21 @@ const PROFILES = {
     0.712, 0.084, 0.474, 0.618, 0.049, 0.46, 0.105, 0.747, 0.404, 0.067, 0.133, 0.33,
   ]),
 };
-const THIRDS = { major: 4, minor: 3 };
 const FIFTH = 7;
+/** The degrees that bear a key's major triads, and its minor ones. A minor key has both V and v. */
+const TRIAD_ROOTS = {
+  major: { major: [0, 5, 7], minor: [2, 4, 9] },
+  minor: { major: [3, 7, 8, 10], minor: [0, 5, 7] },
+};
+/** For each key, 1 at each of its triads and 0 at the others. */
+const DIATONIC_TRIADS = KEYS.map((key) =>
+  KEYS.map(({ root, mode }) =>
+    Number(TRIAD_ROOTS[key.mode][mode].includes((root - key.root + 12) % 12)),
+  ),
+);
 
-/** How strongly the best-fitting triad is preferred to those that share two of its notes. */
-const CHORD_SHARPNESS = 7;
-/** The first frame whose harmony does not overlap this one's. */
-const NEXT_CHORD = 2 * HARMONY_REACH + 1;
+/** A cadence's two chords are looked for this many frames apart. */
+const CADENCE_FRAMES = 5;
 const OPENING_SEC = 1;
 
 /** The features of one key, which the model weighs. */
@@ -37,27 +46,24 @@ export interface Evidence {
   opening: number;
   /** How often the dominant triad leads to it. */
   cadence: number;
+  /** How much of the time one of the key's own triads sounds. */
+  diatonic: number;
   /** The chord network's mean log-odds for the key. */
   progression: number;
   /** How much each degree sounds, from the tonic up. */
   degrees: number[];
 }
 
-const chordChances = (harmony: number[]): number[] =>
-  softmax(
-    KEYS.map(
-      ({ root, mode }) =>
-        CHORD_SHARPNESS *
-        (harmony[root] + harmony[(root + THIRDS[mode]) % 12] + harmony[(root + FIFTH) % 12]),
-    ),
-  );
+/** The chance of each key's tonic triad, with or without a seventh. */
+const triadChances = (frame: FrameScores): number[] =>
+  KEYS.map((_, triad) => chanceOfAny(FAMILIES[triad], frame));
 
 /** The evidence for each of `KEYS`. Square roots keep one long note or chord from deciding alone. */
 export function gatherEvidence(
-  { harmonies, weights, shares }: Chromagram,
+  { weights, shares }: Chromagram,
   frames: readonly FrameScores[],
 ): Evidence[] {
-  const chords = harmonies.map(chordChances);
+  const chords = frames.map(triadChances);
   const totalWeight = sum(weights) || 1;
   const chordShares = weightedSum(chords, (frame) => weights[frame] / totalWeight);
 
@@ -75,8 +81,8 @@ export function gatherEvidence(
   return KEYS.map(({ root, mode }, tonic) => {
     const dominant = (root + FIFTH) % 12;
     let cadences = 0;
-    for (let frame = NEXT_CHORD; frame < chords.length; frame++) {
-      cadences += weights[frame] * chords[frame - NEXT_CHORD][dominant] * chords[frame][tonic];
+    for (let frame = CADENCE_FRAMES; frame < chords.length; frame++) {
+      cadences += weights[frame] * chords[frame - CADENCE_FRAMES][dominant] * chords[frame][tonic];
     }
     const degrees = [...shape.slice(root), ...shape.slice(0, root)];
     return {
@@ -84,6 +90,7 @@ export function gatherEvidence(
       tonicChord: Math.sqrt(chordShares[tonic]),
       opening: openingShares[tonic],
       cadence: Math.sqrt(cadences / totalWeight),
+      diatonic: dot(DIATONIC_TRIADS[tonic], chordShares),
       progression: progressions[tonic],
       degrees,
     };

@@ -9,13 +9,14 @@ export interface KeyModel extends Omit<Evidence, 'degrees'> {
 
 /** The log-odds of each of `KEYS`, given that the sound has a key. */
 export const scoreKeys = (evidence: Evidence[], model: KeyModel): number[] =>
-  evidence.map(({ profile, tonicChord, opening, cadence, progression, degrees }, key) => {
+  evidence.map(({ profile, tonicChord, opening, cadence, diatonic, progression, degrees }, key) => {
     const { mode } = KEYS[key];
     return (
       model.profile * profile +
       model.tonicChord * tonicChord +
       model.opening * opening +
       model.cadence * cadence +
+      model.diatonic * diatonic +
       model.progression * progression +
       dot(model.degrees[mode], degrees) +
       (mode === 'minor' ? model.minorBias : 0)
@@ -27,14 +28,15 @@ export const scoreKeys = (evidence: Evidence[], model: KeyModel): number[] =>
  * The method is in docs/key-detection.md.
  */
 export const FITTED_MODEL: KeyModel = {
-  profile: 10.43,
-  tonicChord: 6.24,
-  opening: 0.95,
-  cadence: 3.78,
-  progression: 0,
-  minorBias: 0.12,
+  profile: 3.67,
+  tonicChord: 1.04,
+  opening: 0.46,
+  cadence: 0.35,
+  diatonic: 3.79,
+  progression: 0.53,
+  minorBias: -0.01,
   degrees: {
-    major: [-0.86, -0.04, -0.08, 0.33, -0.33, -0.92, 1.12, 0.64, 0.85, -0.35, -1.3, 0.92],
-    minor: [0.87, -1.24, 1.19, 0, -0.09, -0.39, -0.09, 0.96, -1.82, 0.33, 0.18, 0.11],
+    major: [0.18, 0.18, -0.23, 0.21, 0.35, 0.04, 0.17, 0.25, 0.17, -0.82, -0.58, 0.1],
+    minor: [0.1, -0.13, 0.28, -0.05, 0.01, -0.13, 0.14, -0.01, -0.44, 0.17, -0.03, 0.09],
   },
 };

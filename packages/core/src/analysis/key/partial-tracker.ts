@@ -1,4 +1,5 @@
 import { dbToGain, roundTo } from '../../math';
+import { strongestOnset } from './onsets';
 import { createPartialFinder, FRAME_LENGTH, type Partials } from './partials';
 import { createResampler } from './resampler';
 
@@ -18,6 +19,8 @@ export interface TimedPartials extends Partials {
   atSec: number;
   /** Its end. The last step before this holds signal. */
   endSec: number;
+  /** The sharpest attack near the end, and the log of its rise in power. */
+  onset: { atSec: number; strength: number };
 }
 
 interface PartialTracker {
@@ -80,7 +83,8 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
   }
   const blockLength = Math.round(sampleRate / FRAMES_PER_SEC);
   const { history, resample } = createResampler(blockLength, HOP);
-  const findPartials = createPartialFinder((sampleRate * HOP) / blockLength);
+  const analysisRate = (sampleRate * HOP) / blockLength;
+  const findPartials = createPartialFinder(analysisRate);
   const channels: ChannelBuffer[] = [];
   const frames: TimedPartials[] = [];
   let pushedLength = 0;
@@ -94,6 +98,17 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
         2 * (sumOfSquares / filled - (sum / filled) ** 2) > SIGNAL_LEVEL ** 2,
     );
 
+  function analyseFrame(endSec: number): TimedPartials {
+    const samples = channels.map((channel) => channel.frame);
+    const { age, strength } = strongestOnset(samples, HOP);
+    return {
+      ...findPartials(samples),
+      atSec: endSec - FRAME_LENGTH / 2 / analysisRate,
+      endSec,
+      onset: { atSec: endSec - age / analysisRate, strength },
+    };
+  }
+
   function finishBlock(endSec: number): void {
     const sounding = blockHasSignal();
     for (const channel of channels) {
@@ -103,9 +118,7 @@ export function createPartialTracker(sampleRate: number): PartialTracker {
       channel.input.copyWithin(0, blockLength).fill(0, history);
       channel.sum = channel.sumOfSquares = 0;
     }
-    const atSec = endSec - FRAME_LENGTH / HOP / FRAMES_PER_SEC / 2;
-    if (sounding)
-      frames.push({ ...findPartials(channels.map((channel) => channel.frame)), atSec, endSec });
+    if (sounding) frames.push(analyseFrame(endSec));
     filled = 0;
   }
 

@@ -20,19 +20,39 @@ function lowPassKernel(taps: number, width: number, fraction: number): Float64Ar
   return kernel.map((value) => value / gain);
 }
 
-/** The detector's hottest loop. Four separate sums let the processor overlap the additions. */
-function convolve(kernel: Float64Array, input: Float64Array, start: number): number {
-  let a = 0;
-  let b = 0;
-  let c = 0;
-  let d = 0;
-  for (let tap = 0, at = start | 0; tap < kernel.length; tap += 4, at += 4) {
-    a += kernel[tap] * input[at];
-    b += kernel[tap + 1] * input[at + 1];
-    c += kernel[tap + 2] * input[at + 2];
-    d += kernel[tap + 3] * input[at + 3];
+/**
+ * The detector's hottest loop. Computes the outputs at `places`, which all use one kernel, four at
+ * a time, so that each tap is read once for the four.
+ */
+function convolve(
+  kernel: Float64Array,
+  places: Int32Array,
+  step: number,
+  input: Float64Array,
+  output: Float32Array,
+): void {
+  for (let i = 0; i < places.length; i += 4) {
+    const startA = (places[i] * step) | 0;
+    const startB = (places[i + 1] * step) | 0;
+    const startC = (places[i + 2] * step) | 0;
+    const startD = (places[i + 3] * step) | 0;
+    let a = 0;
+    let b = 0;
+    let c = 0;
+    let d = 0;
+    for (let tap = 0; tap < kernel.length; tap += 2) {
+      const even = kernel[tap];
+      const odd = kernel[tap + 1];
+      a += even * input[(startA + tap) | 0] + odd * input[(startA + tap + 1) | 0];
+      b += even * input[(startB + tap) | 0] + odd * input[(startB + tap + 1) | 0];
+      c += even * input[(startC + tap) | 0] + odd * input[(startC + tap + 1) | 0];
+      d += even * input[(startD + tap) | 0] + odd * input[(startD + tap + 1) | 0];
+    }
+    output[places[i]] = a;
+    output[places[i + 1]] = b;
+    output[places[i + 2]] = c;
+    output[places[i + 3]] = d;
   }
-  return a + b + c + d;
 }
 
 /** Turns blocks of one fixed length into blocks of another. Good enough to analyse, not to hear. */
@@ -40,16 +60,18 @@ export function createResampler(inputLength: number, outputLength: number): Resa
   const step = inputLength / outputLength;
   const width = Math.max(1, step);
   const taps = 4 * Math.ceil((SPAN * width) / 4);
-  const kernels = Array.from({ length: PHASES }, (_, i) => lowPassKernel(taps, width, i / PHASES));
+  const placesByPhase = Array.from({ length: PHASES }, (): number[] => []);
+  for (let i = 0; i < outputLength; i++)
+    placesByPhase[Math.floor(((i * step) % 1) * PHASES)].push(i);
+  const phases = placesByPhase.map((places, phase) => {
+    while (places.length % 4 !== 0) places.push(places[0]);
+    return { kernel: lowPassKernel(taps, width, phase / PHASES), places: Int32Array.from(places) };
+  });
 
   return {
     history: taps,
     resample(input, output) {
-      for (let i = 0; i < outputLength; i++) {
-        const start = Math.floor(i * step);
-        const kernel = kernels[Math.floor((i * step - start) * PHASES)];
-        output[i] = convolve(kernel, input, start);
-      }
+      for (const { kernel, places } of phases) convolve(kernel, places, step, input, output);
     },
   };
 }
