@@ -4,7 +4,7 @@ import { defaultState } from '../../../packages/core/src';
 import { decode, make } from './ffmpeg';
 import { rmsDb } from './sound';
 
-const CHANNELS = {
+const CHANNEL_COUNTS = {
   mono: 1,
   stereo: 2,
   2.1: 3,
@@ -32,7 +32,7 @@ export function makeFile(
   { layout = 'stereo', rate = 48_000, content = null, seconds = 1.23 } = {},
 ) {
   const [extension, codec, ...more] = kind.split(' ');
-  const channels = Array.from({ length: CHANNELS[layout] }, (_, channel) => {
+  const channels = Array.from({ length: CHANNEL_COUNTS[layout] }, (_, channel) => {
     const tone = `sin(2*PI*${[220, 330, 415, 70, 587, 740, 880, 1175][channel]}*t)`;
     const [quiet, fading, loud] = Object.values(CONTENTS).map((of) => of(tone));
     const all = `if(lt(t,0.3),${quiet},if(lt(t,0.6),${loud},${fading.replace('*t)', '*(t-0.6))')}))`;

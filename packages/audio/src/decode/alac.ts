@@ -116,37 +116,37 @@ function predict(samples: Int32Array, bits: number, coefs: Int16Array, shift: nu
 
 function readCompressed(
   reader: BitReader,
-  sides: Int32Array[],
+  channels: Int32Array[],
   lowBits: number,
   config: AlacConfig,
 ) {
-  const bits = config.bits - lowBits + sides.length - 1;
+  const bits = config.bits - lowBits + channels.length - 1;
   const [mixShift, mixWeight] = [reader.read(8), reader.readSigned(8)];
-  const predictors = sides.map(() => ({
+  const predictors = channels.map(() => ({
     mode: reader.read(4),
     shift: reader.read(4),
     rate: (reader.read(3) * config.historyRate) >> 2,
     coefs: new Int16Array(reader.read(5)).map(() => reader.readSigned(16)).reverse(),
   }));
   // The lowest bits of deep samples are stored as they are.
-  const lows = new Int32Array(lowBits && sides.length * sides[0].length).map(() =>
+  const lows = new Int32Array(lowBits && channels.length * channels[0].length).map(() =>
     reader.read(lowBits),
   );
-  predictors.forEach(({ mode, shift, rate, coefs }, side) => {
-    readResiduals(reader, sides[side], bits, rate, config);
-    if (mode !== 0) predict(sides[side], bits, new Int16Array(DIFFERENCES), 0);
-    predict(sides[side], bits, coefs, shift);
+  predictors.forEach(({ mode, shift, rate, coefs }, channel) => {
+    readResiduals(reader, channels[channel], bits, rate, config);
+    if (mode !== 0) predict(channels[channel], bits, new Int16Array(DIFFERENCES), 0);
+    predict(channels[channel], bits, coefs, shift);
   });
 
-  const [left, right] = sides;
+  const [left, right] = channels;
   for (let i = 0; right && mixWeight !== 0 && i < left.length; i++) {
     const difference = right[i];
     right[i] = left[i] - (Math.imul(difference, mixWeight) >> mixShift);
     left[i] = right[i] + difference;
   }
   for (let i = 0; i < lows.length; i++) {
-    const [side, frame] = [sides[i % sides.length], (i / sides.length) | 0];
-    side[frame] = (side[frame] << lowBits) | lows[i];
+    const [samples, frame] = [channels[i % channels.length], (i / channels.length) | 0];
+    samples[frame] = (samples[frame] << lowBits) | lows[i];
   }
 }
 
@@ -157,12 +157,12 @@ function readElement(reader: BitReader, config: AlacConfig): Int32Array[] {
   const [statesLength, lowBytes, isRaw] = [reader.read(1), reader.read(2), reader.read(1)];
   const frames = statesLength ? reader.read(32) : config.packetFrames;
   if (frames > config.packetFrames) throw new RangeError('The packet is too long');
-  const sides = Array.from({ length: count }, () => new Int32Array(frames));
-  if (!isRaw) readCompressed(reader, sides, 8 * lowBytes, config);
+  const channels = Array.from({ length: count }, () => new Int32Array(frames));
+  if (!isRaw) readCompressed(reader, channels, 8 * lowBytes, config);
   for (let i = 0; isRaw && i < frames; i++) {
-    for (const side of sides) side[i] = reader.readSigned(config.bits);
+    for (const samples of channels) samples[i] = reader.readSigned(config.bits);
   }
-  return sides;
+  return channels;
 }
 
 export function decodeAlacPacket(packet: Uint8Array, config: AlacConfig): Block {

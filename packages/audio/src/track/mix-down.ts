@@ -31,16 +31,16 @@ function gainsOf(channels: number, stated?: ChannelLayout): number[][] {
   return Array.from({ length: channels }, (_, i) => GAINS[speakers?.[i] ?? (i % 2 ? 'R' : 'L')]);
 }
 
-/** Mixes more than two channels to stereo. Neither side's gains add up to over 1, so it can't clip. */
+/** Mixes more than two channels to stereo. Neither output's gains add up to over 1, so it can't clip. */
 export function mixDown(block: Block, layout?: ChannelLayout): Block {
   if (block.length <= 2) return block;
   const gains = gainsOf(block.length, layout);
-  const sumOf = (side: number) => gains.reduce((sum, pair) => sum + pair[side], 0);
+  const sumOf = (output: number) => gains.reduce((sum, pair) => sum + pair[output], 0);
   const total = Math.max(1, sumOf(0), sumOf(1));
   const stereo = silentBlock(2, block[0].length);
-  stereo.forEach((mix, side) => {
+  stereo.forEach((mix, output) => {
     block.forEach((samples, channel) => {
-      const gain = gains[channel][side] / total;
+      const gain = gains[channel][output] / total;
       if (gain > 0) for (let i = 0; i < mix.length; i++) mix[i] += gain * samples[i];
     });
   });

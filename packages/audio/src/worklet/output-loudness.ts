@@ -28,7 +28,7 @@ export class OutputLoudness {
     }
   }
 
-  /** A mono track plays on both sides, but counts once, as its export would. */
+  /** A mono track plays on both channels, but counts once, as its export would. */
   measure(output: Float32Array[], isLive: boolean): void {
     this.meter.process(this.isTrackMono && !isLive ? [output[0]] : output);
   }

@@ -11,7 +11,7 @@ import { silentBlock } from '../track/track';
 import { Fade } from './fade';
 import { OutputLoudness } from './output-loudness';
 import { PagedTrack } from './paged-track';
-import { SecondTrack } from './second-track';
+import { SecondTrackPlayer } from './second-track-player';
 import { Taps } from './taps';
 import { Transport } from './transport';
 import { BLOCK_FRAMES, type WorkletCommand, type WorkletEvent } from './wire';
@@ -31,7 +31,7 @@ function withoutFalseClip(levels: Levels, filePeak: number): Levels {
 export class Player {
   private readonly engine: AudioEngine;
   private readonly transport: Transport;
-  private readonly second: SecondTrack;
+  private readonly second: SecondTrackPlayer;
   private readonly taps: Taps;
   private readonly loudness: OutputLoudness;
   private readonly outputFade: Fade;
@@ -53,7 +53,7 @@ export class Player {
   ) {
     this.engine = createAudioEngine(sampleRate);
     this.transport = new Transport(sampleRate, () => emit({ type: 'ended' }));
-    this.second = new SecondTrack(sampleRate, this.transport);
+    this.second = new SecondTrackPlayer(sampleRate, this.transport);
     this.taps = new Taps(sampleRate);
     this.loudness = new OutputLoudness(sampleRate);
     this.outputFade = new Fade(sampleRate);
@@ -146,7 +146,8 @@ export class Player {
   private readSource(microphone: Float32Array[], sound: Float32Array[]) {
     const { transport, sidechainBlock } = this;
     if (this.runsLive) {
-      for (let side = 0; side < microphone.length; side++) sound[side].set(microphone[side]);
+      for (let channel = 0; channel < microphone.length; channel++)
+        sound[channel].set(microphone[channel]);
       return undefined;
     }
     sidechainBlock[0].fill(0);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_BANDS, SLOT_COUNT } from './limits';
-import { BAND_TYPES, CHANNELS, DYNAMICS_SOURCES, FOLLOWS, SLOPES } from './types';
+import { BAND_TYPES, BAND_CHANNELS, DYNAMICS_SOURCES, FOLLOWS, SLOPES } from './types';
 
 // Each message ends the sentence "<field> should be …".
 const number = v.number('a number');
@@ -40,7 +40,7 @@ export const bandSchema = group({
   gainDb: number,
   q: number,
   slopeDbOct: oneOf(SLOPES),
-  channel: oneOf(CHANNELS),
+  channel: oneOf(BAND_CHANNELS),
   enabled: flag,
   solo: flag,
   inKeyGainDb: number,

@@ -15,13 +15,13 @@ export const BAND_TYPES = [
   'harmonicResonator',
 ] as const;
 export const SLOPES = [6, 12, 24, 48] as const;
-export const CHANNELS = ['stereo', 'mid', 'side'] as const;
+export const BAND_CHANNELS = ['stereo', 'mid', 'side'] as const;
 export const FOLLOWS = ['key', 'chords'] as const;
 export const DYNAMICS_SOURCES = ['self', 'sidechain'] as const;
 
 export type BandType = (typeof BAND_TYPES)[number];
 export type Slope = (typeof SLOPES)[number];
-export type Channel = (typeof CHANNELS)[number];
+export type Channel = (typeof BAND_CHANNELS)[number];
 
 export interface Dynamics {
   enabled: boolean;

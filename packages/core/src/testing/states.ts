@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   BAND_TYPES,
-  CHANNELS,
+  BAND_CHANNELS,
   DYNAMICS_SOURCES,
   FOLLOWS,
   LIMITS,
@@ -68,7 +68,7 @@ export const anyShape = record({
 });
 
 const anyRouting = record({
-  channel: fc.constantFrom(...CHANNELS),
+  channel: fc.constantFrom(...BAND_CHANNELS),
   enabled: fc.boolean(),
   solo: fc.boolean(),
   dynamics: fc.option(anyDynamics),

@@ -72,7 +72,7 @@ export class Effect {
 
   /** Each input has two channels, or none. */
   startBlock([input, sidechain]: Float32Array[][], output: Float32Array[]): void {
-    output.forEach((samples, side) => samples.set(input[side] ?? SILENCE[side]));
+    output.forEach((samples, channel) => samples.set(input[channel] ?? SILENCE[channel]));
     this.sidechain = this.holdSidechain(sidechain);
     this.taps.record('before', output);
     this.taps.recordSidechain(this.sidechain);

@@ -156,10 +156,10 @@ export class PassagePlayer {
     }
 
     const [wet, dry] = [channels, dryChannels].map((sound, which) =>
-      sound.map((samples, side) => {
+      sound.map((samples, channel) => {
         const kept = new Float32Array((estimated.length + 1) * stepFrames);
         const tail = samples.subarray(-kept.length);
-        if (goesOn) kept.set(this.lastStep[which][side]);
+        if (goesOn) kept.set(this.lastStep[which][channel]);
         kept.set(tail, kept.length - tail.length);
         return kept;
       }),

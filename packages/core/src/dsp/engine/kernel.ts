@@ -32,7 +32,7 @@ export function tidyMemory(
 /**
  * Filters the frames from `from` up to `to` in place. Nearly all the engine's time goes here.
  *
- * Both sides share a loop, so that one computes while the other waits for its last output, which
+ * Both channels share a loop, so that one computes while the other waits for its last output, which
  * each sum takes last. From frame to frame the newer and the older memory trade roles, so that no
  * value is moved. That leaves just enough registers: two sections in one loop are slower.
  */

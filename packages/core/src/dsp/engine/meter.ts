@@ -59,10 +59,10 @@ export class Meter {
     this.energies.fill(0);
   }
 
-  private rmsDb(side: number): number {
+  private rmsDb(channel: number): number {
     const { energies } = this;
     let energy = 0;
-    for (let at = side; at < energies.length; at += 2) energy += energies[at];
+    for (let at = channel; at < energies.length; at += 2) energy += energies[at];
     return meterDb(energy / ((energies.length / 2 - 1) * PERIOD_FRAMES + this.framesInPeriod || 1));
   }
 }

@@ -7,13 +7,13 @@ import { INDEX_MASK } from './timing';
 export class MeteredIo {
   /** The squares that each search for a peak starts from, so that its branch is seldom taken. */
   readonly heldPeaks = new Float64Array(2);
-  // Of the last move: each side's largest square, and its sum of squares.
+  // Of the last move: each channel's largest square, and its sum of squares.
   leftPeak = 0;
   rightPeak = 0;
   leftEnergy = 0;
   rightEnergy = 0;
 
-  /** Reads from frame `start` on. Mono goes to both sides, and past the end is silence. */
+  /** Reads from frame `start` on. Mono goes to both channels, and past the end is silence. */
   read(
     channels: Float32Array[],
     start: number,

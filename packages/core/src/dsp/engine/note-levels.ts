@@ -92,7 +92,7 @@ export class NoteLevels {
   }
 
   /**
-   * Writes each note's squared peak level on the louder side, less what other notes leak into it.
+   * Writes each note's squared peak level on the louder channel, less what other notes leak into it.
    * Two complex zeros on the last three outputs cancel the filter's poles of negative frequency.
    * That leaves the analytic signal, whose size has no ripple.
    */

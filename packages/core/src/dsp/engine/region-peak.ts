@@ -21,14 +21,14 @@ const INDEX_BITS = 2 * PERIOD_FRAMES - 1;
 const rankOf = (i: number): number => (regionWords[2 * i + 1] & 0x7fffff00) | i;
 const larger = (a: number, b: number): number => (a - ((a - b) & ((a - b) >> 31))) | 0;
 
-// Each side's place in `scans`: its last two samples, and its largest one with both neighbours.
+// Each channel's place in `scans`: its last two samples, and its largest one with both neighbours.
 const [LAST, BEFORE_LAST, LAST_RANK] = [0, 1, 2];
 const [LARGEST, BEFORE_LARGEST, AFTER_LARGEST, LARGEST_RANK] = [3, 4, 5, 6];
 const SCAN_SIZE = 7;
 
 /** Measures the peak level of a band's region. */
 export class RegionPeak {
-  /** The squared peak of the louder side, over the frames that were scanned before `measure`. */
+  /** The squared peak of the louder channel, over the frames that were scanned before `measure`. */
   power = 0;
   /** The highest `power` since the last reading. */
   private highest = 0;
@@ -66,7 +66,7 @@ export class RegionPeak {
     runStill(this.coefs, this.memory, this.sectionCount, regionAudio, from, to);
   }
 
-  /** Finds each side's largest sample. The last frame waits until the one after it is known. */
+  /** Finds each channel's largest sample. The last frame waits until the one after it is known. */
   scan(from: number, to: number): void {
     const first = (2 * from) & INDEX_MASK;
     const last = (2 * to - 2) & INDEX_MASK;

@@ -1,6 +1,6 @@
 import {
   BAND_TYPES,
-  CHANNELS,
+  BAND_CHANNELS,
   defaultBand,
   defaultDynamics,
   defaultState,
@@ -57,7 +57,7 @@ function stateAt({ types, q = 0.7, hasSwitches = false }: Scene, change: number)
     inKeyGainDb: 4.5,
     outKeyGainDb: -2.5,
     harmonicWidthCents: 40.5,
-    channel: CHANNELS[index % CHANNELS.length],
+    channel: BAND_CHANNELS[index % BAND_CHANNELS.length],
     solo: change === 2 && index === 0,
     dynamics:
       index === 0

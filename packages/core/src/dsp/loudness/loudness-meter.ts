@@ -91,8 +91,8 @@ export class LoudnessMeter {
   }
 
   private findPeaks(channels: Float32Array[]): void {
-    for (let side = 0; side < channels.length; side++) {
-      this.truePeak = this.detectors[side].process(channels[side], this.truePeak);
+    for (let channel = 0; channel < channels.length; channel++) {
+      this.truePeak = this.detectors[channel].process(channels[channel], this.truePeak);
     }
   }
 

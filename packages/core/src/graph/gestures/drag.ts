@@ -4,12 +4,12 @@ import { followersOf } from '../group-move';
 import { distance, pointsPerOctave, type Point } from '../plot';
 import { withPrimary } from '../selection';
 import { panView } from '../viewport';
-import { trackHandle, type DragTrack } from './handle-track';
+import { dragHandle, type FingerDrag } from './handle-drag';
 import { joinsDrag, targetAt } from './intent';
 import { RESTING, START_OVER, type Stage } from './stages';
 import { FINE_SPEED, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
 import { gripOn, subjectOf, type Grab } from './target';
-import { trackTooth } from './tooth-track';
+import { dragTooth } from './tooth-drag';
 
 /** A finger that has come to rest on a handle carries it once it moves this far. */
 export const DRAG_SLOP = 4;
@@ -17,7 +17,7 @@ const EDGE_ZONE = 36;
 const EDGE_POINTS_PER_MS = 0.45;
 
 interface Hold extends Grab {
-  track: DragTrack;
+  drag: FingerDrag;
   finger: Point;
   /** It edits nothing until the finger has gone this far from `origin`. */
   slop: number;
@@ -49,28 +49,28 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
   function grab({ origin, target }: Grab, isAlone: boolean) {
     const { index } = target.band;
     if (heldTargets().map(subjectOf).includes(subjectOf(target))) return;
-    for (const { track } of holds.values()) track.dropFollower?.(index);
+    for (const { drag } of holds.values()) drag.dropFollower?.(index);
     const { bands, selection } = delegate.scene();
     const followers = isAlone && target.kind === 'node' ? followersOf(index, bands, selection) : [];
-    const track =
+    const drag =
       target.kind === 'tooth'
-        ? trackTooth(delegate, target, origin)
-        : trackHandle(gathering, target, origin, followers);
+        ? dragTooth(delegate, target, origin)
+        : dragHandle(gathering, target, origin, followers);
     const slop = isAlone ? DRAG_SLOP : TAP_SLOP;
-    holds.set(origin.id, { origin, target, track, finger: origin, slop, farthest: 0 });
+    holds.set(origin.id, { origin, target, drag, finger: origin, slop, farthest: 0 });
   }
 
   function follow(hold: Hold, finger: Point) {
     if (finger.x === hold.finger.x && finger.y === hold.finger.y) return;
     const { plot, selection } = delegate.scene();
     hold.finger = finger;
-    if (isPaused()) return hold.track.follow(finger, plot, 0);
+    if (isPaused()) return hold.drag.follow(finger, plot, 0);
     const wasStill = hold.farthest < hold.slop;
     hold.farthest = Math.max(hold.farthest, distance(finger, hold.origin));
     if (hold.farthest < hold.slop) return;
-    hold.track.follow(finger, plot, speed());
+    hold.drag.follow(finger, plot, speed());
     if (wasStill) delegate.select(withPrimary(selection, hold.target.band.index));
-    hold.track.apply();
+    hold.drag.apply();
   }
 
   function show() {
@@ -96,8 +96,8 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
   /** Only for one hold: scrolling would pull other nodes from under their fingers. */
   function scrollAtEdge(elapsedMs: number) {
     const hold = onlyHold();
-    if (!hold?.track.movesSideways?.() || isPaused()) return;
-    const { finger, origin, track } = hold;
+    if (!hold?.drag.movesSideways?.() || isPaused()) return;
+    const { finger, origin, drag } = hold;
     const { plot } = delegate.scene();
     const depth = finger.x - clamp(finger.x, EDGE_ZONE, plot.width - EDGE_ZONE);
     if (hold.farthest < hold.slop || depth * (finger.x - origin.x) <= 0) return;
@@ -105,8 +105,8 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
     const next = panView(plot.viewport, points / pointsPerOctave(plot));
     if (next.start === plot.viewport.start) return;
     delegate.setViewport(next);
-    track.scroll?.(next.start - plot.viewport.start);
-    track.apply();
+    drag.scroll?.(next.start - plot.viewport.start);
+    drag.apply();
     show();
   }
 

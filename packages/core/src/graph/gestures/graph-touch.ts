@@ -2,7 +2,7 @@ import type { GraphDelegate, TouchInput } from './delegate';
 import { onPlot } from './plot-touch';
 import { runStages } from './stages';
 import { onKey, onOverview } from './strip-touch';
-import { createTaps } from './taps';
+import { createTapHandler } from './tap-handler';
 import { twoFingers } from './two-fingers';
 
 /**
@@ -10,7 +10,7 @@ import { twoFingers } from './two-fingers';
  * note strip below it are the same surface, so two fingers that straddle an edge are one gesture.
  */
 export function createGraphTouch(delegate: GraphDelegate): TouchInput {
-  const taps = createTaps(delegate);
+  const taps = createTapHandler(delegate);
   return runStages((fingers, enter) => {
     if (fingers.length > 1) return twoFingers(delegate, fingers);
     const [origin] = fingers;

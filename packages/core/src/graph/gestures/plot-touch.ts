@@ -4,7 +4,7 @@ import { HOLD_MS, TAP_SLOP, type Finger, type GraphDelegate } from './delegate';
 import { DRAG_SLOP } from './drag';
 import { ENDED, START_OVER, type Stage } from './stages';
 import { beginStroke } from './stroke';
-import type { Taps } from './taps';
+import type { TapHandler } from './tap-handler';
 import { gripOn } from './target';
 
 /** A fingertip rolls as it lands. After this long, a small move is meant. */
@@ -13,7 +13,7 @@ const LANDING_MS = 220;
 const REST_MS = 700;
 
 /** One finger is down on the plot: a tap, a long press, a rest or the start of a stroke. */
-export function onPlot(delegate: GraphDelegate, taps: Taps, origin: Finger): Stage {
+export function onPlot(delegate: GraphDelegate, taps: TapHandler, origin: Finger): Stage {
   const { target, tap } = taps.land(origin);
   const grip = target && gripOn(delegate.scene(), target, origin, 'pressed');
   let latest = origin;

@@ -1,4 +1,4 @@
-import { CHANNELS } from '@musical-eq/core';
+import { BAND_CHANNELS } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
@@ -71,7 +71,7 @@ export function ChannelChoice({ indices }: BandsProps) {
   return (
     <PillChoice
       label={t('band.channel')}
-      options={CHANNELS}
+      options={BAND_CHANNELS}
       value={useShared(indices, (band) => band.channel)}
       nameOf={(channel) => t(`band.channels.${channel}`)}
       onChange={(channel) => editBands(indices, { channel })}

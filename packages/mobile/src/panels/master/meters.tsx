@@ -8,7 +8,7 @@ import { Tappable } from '../../components/tappable';
 import type { MeterStage } from '../../services/audio/meter-model';
 import { resetClip, useMeterStore } from '../../stores/listening/meter-store';
 
-const CHANNELS = [0, 1] as const;
+const LEFT_AND_RIGHT = [0, 1] as const;
 const SCALE_DB = [-60, -40, -20, 0];
 const NOTCHES_DB = [-50, -40, -30, -20, -10];
 const NUMBER_BOX = { width: 42, textAlign: 'right' } as const;
@@ -54,7 +54,7 @@ function Stage({ stage }: { stage: MeterStage }) {
         {t(`${stage}.short`)}
       </Label>
       <View className="flex-1">
-        {CHANNELS.map((channel) => (
+        {LEFT_AND_RIGHT.map((channel) => (
           <ChannelRow key={channel} stage={stage} channel={channel} />
         ))}
       </View>

@@ -1,5 +1,5 @@
 export { keepStored, type Keeper, type KeptValue } from './keep-stored';
-export { mergeChanges, mergeEntries, type MergeRules, type Versions } from './merge';
+export { mergeEntries, type Versions } from './merge';
 export { retireKey } from './retire-key';
 export { deviceStorage, setKeyPrefix } from './storage';
 export type { Problem } from './stored-value';

@@ -12,7 +12,6 @@ import {
   type ScaleSlot,
   type TimelineChange,
 } from '@musical-eq/core';
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { heardSide, useEqStore } from '../eq/eq-store';
@@ -37,7 +36,7 @@ export const heardSlot = () =>
   harmonyAt(heardHarmony(), playheadSec()).slot ?? songHarmony().activeSlot;
 
 /** The notes that are held, or else the chord at the playhead. None means no chord. */
-export function heardChord(): readonly number[] {
+function heardChord(): readonly number[] {
   const { heldNotes } = useListeningStore.getState();
   return heldNotes?.length ? heldNotes : harmonyAt(heardHarmony(), playheadSec()).chord;
 }
@@ -109,5 +108,3 @@ export const useScale = () => useHeard(activeScale);
 export const soundingScale = () => withChord(heardScale(), heardChord());
 
 export const onSoundingScale = watch(soundingScale);
-
-export const useSoundingScale = () => useSyncExternalStore(onSoundingScale, soundingScale);

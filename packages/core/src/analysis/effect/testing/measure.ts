@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 import fc from 'fast-check';
 import { createAudioEngine } from '../../../dsp';
-import { CHANNELS, FOLLOWS, harmonyAt, LIMITS } from '../../../state';
+import { BAND_CHANNELS, FOLLOWS, harmonyAt, LIMITS } from '../../../state';
 import { anyShape, linear, logarithmic } from '../../../testing/states';
 
 /** Up to six static bands of any type and channel, of a size that people use. */
@@ -9,7 +9,7 @@ export const anyCurve = fc.array(
   fc
     .record({
       shape: anyShape,
-      channel: fc.constantFrom(...CHANNELS),
+      channel: fc.constantFrom(...BAND_CHANNELS),
       freqHz: logarithmic({ min: 40, max: 7000 }),
       q: logarithmic({ min: 0.3, max: 10 }),
       gainDb: linear({ min: -15, max: 15 }),

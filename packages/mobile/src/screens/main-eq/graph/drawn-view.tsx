@@ -37,8 +37,7 @@ export const onViewport: ChangeSource = (changed) =>
 export const drawnPlot = (): Plot => ({ ...currentPlot(), viewport: drawn.getState().viewport });
 
 /** It has the chord only while a band follows chords, so that other curves aren't computed again at each chord. */
-export const drawnScale = () =>
-  heardState().bands.some(followsChords) ? soundingScale() : heardScale();
+const drawnScale = () => (heardState().bands.some(followsChords) ? soundingScale() : heardScale());
 
 /** A moving view reuses the curves of the whole axis, and gets finer ones when it comes to rest. */
 export function curveScene(plot = drawnPlot()): CurveScene {

@@ -13,13 +13,13 @@ const DOUBLE_TAP_MS = 350;
 /** Two taps at one place may land this far apart. */
 const SAME_SPOT = 24;
 
-export type Taps = ReturnType<typeof createTaps>;
+export type TapHandler = ReturnType<typeof createTapHandler>;
 
 const idOf = (target: Target) =>
   `${target.band.index} ${target.kind === 'tooth' ? target.midi : target.kind}`;
 
 /** Carries out taps, and remembers what the next touch needs to know of them. */
-export function createTaps(delegate: GraphDelegate) {
+export function createTapHandler(delegate: GraphDelegate) {
   /** Where taps are cycling through a pile of nodes. Its members are looked up at each tap. */
   let pileSpot: Point | null = null;
   let justTappedId: string | null = null;

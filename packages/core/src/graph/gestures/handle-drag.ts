@@ -10,7 +10,7 @@ import { hzToOctave, octaveToHz, viewRangeHz } from '../viewport';
 import { TAP_SLOP, type GraphDelegate } from './delegate';
 
 /** Turns one finger's path into edits of what it holds. */
-export interface DragTrack {
+export interface FingerDrag {
   follow(finger: Point, plot: Plot, speed: number): void;
   /** Makes the edit for the path so far. */
   apply(): void;
@@ -31,12 +31,12 @@ const TENTHS_POINTS_PER_DB = 30;
  * Drags a handle, and the `group` of bands that follow it. It adds up movements instead of reading
  * positions, so the handle never jumps: not at the grab, and not when the speed changes.
  */
-export function trackHandle(
+export function dragHandle(
   delegate: GraphDelegate,
   { band, kind }: Handle,
   origin: Point,
   group: Band[],
-): DragTrack {
+): FingerDrag {
   const { rangeDb } = delegate.scene().plot;
   const startDb = heightDb(band, kind);
   // A node beyond the range shown waits at the edge. That part of the drag runs at the speed of ±24 dB.

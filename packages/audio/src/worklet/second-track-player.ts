@@ -3,7 +3,7 @@ import type { PagedTrack } from './paged-track';
 import type { Transport } from './transport';
 
 /** Lets the second track be heard. One that is heard fades out before it is replaced or removed. */
-export class SecondTrack {
+export class SecondTrackPlayer {
   private readonly mixer: TrackMixer;
   private wanted = { mix: 'song' as TrackMix, aloneGainDb: 0 };
   /** What takes the track's place once it has faded out. */

@@ -4,7 +4,7 @@ import { noteAmount } from '../../music/scales';
 import { NOTE_AMOUNT_RANGE } from '../../state/limits';
 import { pointsPerDb, type Point } from '../plot';
 import type { Tooth } from '../teeth';
-import type { DragTrack } from './handle-track';
+import type { FingerDrag } from './handle-drag';
 import type { GraphDelegate, GraphScene } from './delegate';
 import { tipDbAt } from './whole-teeth';
 
@@ -42,7 +42,7 @@ const amountFor = (steps: number[], pull: number): number =>
   );
 
 /** Pulls a tooth, which sets its note's amount in the slot that was heard at the grab. */
-export function trackTooth(delegate: GraphDelegate, tooth: Tooth, origin: Point): DragTrack {
+export function dragTooth(delegate: GraphDelegate, tooth: Tooth, origin: Point): FingerDrag {
   const scene = delegate.scene();
   const { scale, slot } = scene;
   const pitchClass = pitchClassOf(tooth.midi);
