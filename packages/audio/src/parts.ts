@@ -6,5 +6,5 @@ export { Job } from './host/job';
 export { scriptUrl } from './host/scripts';
 export { silentBlock } from './track/track';
 export { serveSpectrum } from './workers/serve-spectrum';
-export { Taps } from './worklet/taps';
+export { AudioTaps } from './worklet/audio-taps';
 export { BLOCK_FRAMES, type TapListener, type WorkletCommand } from './worklet/wire';

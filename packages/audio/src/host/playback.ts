@@ -164,7 +164,7 @@ export class Playback {
     if (fields.every((field) => status[field] === this.status[field])) return;
     this.status = status;
     this.stopWatchingDevices?.();
-    // Or the speaker would take over from the headphones, and howl into the microphone.
+    // Stop when headphones are unplugged: the speaker would take over, and could howl.
     if (status.playing || status.monitoring)
       this.stopWatchingDevices = onUnplugged(() => this.interrupt());
     this.emit({ type: 'status', status });

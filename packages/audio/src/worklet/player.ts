@@ -12,7 +12,7 @@ import { Fade } from './fade';
 import { OutputLoudness } from './output-loudness';
 import { PagedTrack } from './paged-track';
 import { SecondTrackPlayer } from './second-track-player';
-import { Taps } from './taps';
+import { AudioTaps } from './audio-taps';
 import { Transport } from './transport';
 import { BLOCK_FRAMES, type WorkletCommand, type WorkletEvent } from './wire';
 
@@ -32,7 +32,7 @@ export class Player {
   private readonly engine: AudioEngine;
   private readonly transport: Transport;
   private readonly second: SecondTrackPlayer;
-  private readonly taps: Taps;
+  private readonly taps: AudioTaps;
   private readonly loudness: OutputLoudness;
   private readonly outputFade: Fade;
   private readonly sidechainBlock = silentBlock(2, BLOCK_FRAMES);
@@ -54,7 +54,7 @@ export class Player {
     this.engine = createAudioEngine(sampleRate);
     this.transport = new Transport(sampleRate, () => emit({ type: 'ended' }));
     this.second = new SecondTrackPlayer(sampleRate, this.transport);
-    this.taps = new Taps(sampleRate);
+    this.taps = new AudioTaps(sampleRate);
     this.loudness = new OutputLoudness(sampleRate);
     this.outputFade = new Fade(sampleRate);
   }

@@ -1,7 +1,8 @@
 import { clamp } from '@musical-eq/core';
 import type { LoopRegion } from '../messages';
+import { Crossfade } from './crossfade';
 import { Fade, FADE_SEC } from './fade';
-import { Crossfade, planTurn, type LoopTurn } from './loop-turn';
+import { planTurn, type LoopTurn } from './loop-turn';
 import type { PagedTrack } from './paged-track';
 import { PAGE_FRAMES } from './wire';
 
@@ -34,7 +35,8 @@ export class Transport {
   }
 
   get positionSec(): number {
-    // A turn comes in early, and must not seem to visit the section before the region.
+    // A loop restarts one crossfade before its region. Reporting that time would flash the key
+    // and the chord from before the region.
     const earliest = this.turn && this.mainCrossfade.isRunning ? this.turn.start : 0;
     return (this.next?.frame ?? Math.max(earliest, this.frame)) / this.sampleRate;
   }

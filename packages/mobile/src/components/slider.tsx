@@ -5,7 +5,7 @@ import { TOUCH, type Tone } from '../theme/theme';
 import { adjustableProps, type Adjustable } from './adjustable';
 import { SliderTrack, THUMB, type LiveNumber } from './slider-track';
 import { positionOf, valueAt } from './slider-range';
-import { useSideDrag } from './use-side-drag';
+import { useSidewaysDrag } from './use-sideways-drag';
 
 interface SliderProps extends Adjustable {
   /** A drag begins. `onEnd` always follows, also on cancel and unmount. */
@@ -34,7 +34,7 @@ export function Slider({
   const { range, onChange } = adjustable;
   const [held, setHeld] = useState(false);
   const grab = useRef({ length: 1, position: 0 }).current;
-  const { gesture, unlessDragged } = useSideDrag({
+  const { gesture, unlessDragged } = useSidewaysDrag({
     onBegin: () => {
       grab.position = positionOf(liveValue.get(), range);
       setHeld(true);

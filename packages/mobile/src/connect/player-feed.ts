@@ -18,7 +18,7 @@ export const feedPlayer = () => [
     const { loop, loopRegion } = useSongStore.getState();
     return { type: 'loop', enabled: loop, region: loopRegion };
   }),
-  // As soon as the keys are on screen, so before the first is pressed.
+  // Changing latency leaves a gap in the sound, so it is done before the first key is pressed.
   ...keepHostAt(useViewStore.subscribe, () => ({
     type: 'lowLatency',
     enabled: useViewStore.getState().openPanels.includes('keyboard'),

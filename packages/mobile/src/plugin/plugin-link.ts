@@ -12,7 +12,7 @@ import { acknowledge } from '../services/audio/state-sender';
 import { setKeyPrefix } from '../services/storage';
 import { useAnalysisStore } from '../stores/analysis/analysis-store';
 import { useDetectedStore } from '../stores/analysis/detected-store';
-import { heardSide, useEqStore, type Side } from '../stores/eq/eq-store';
+import { heardSide, useEqStore, type AbSide } from '../stores/eq/eq-store';
 import { forgetHistory, outsideHistory } from '../stores/history/history';
 import { useHostStore } from '../stores/player/host-store';
 import { changeListening } from '../stores/listening/listening-store';
@@ -40,7 +40,7 @@ function showState(state: PluginState, sides: unknown) {
 function showAutomation({ activeSlot, bypass, ...gains }: Partial<ParameterValues>) {
   if (activeSlot !== undefined) useSongStore.setState({ activeSlot });
   if (bypass !== undefined) changeListening({ bypass: bypass === 1 });
-  const withGains = (side: Side) => ({ ...side, eq: updateMaster(side.eq, gains) });
+  const withGains = (side: AbSide) => ({ ...side, eq: updateMaster(side.eq, gains) });
   if (withGains(heardSide()).eq === heardSide().eq) return;
   useEqStore.setState(({ A, B }) => ({ A: withGains(A), B: B && withGains(B) }));
 }

@@ -3,11 +3,11 @@
 import type { Eq } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import * as v from 'valibot';
-import { onlySide, sideOf, useEqStore, type Sides } from '../stores/eq/eq-store';
+import { onlySide, sideOf, useEqStore, type AbSides } from '../stores/eq/eq-store';
 import { readSongRecord } from '../stores/stored/song-record';
 
 /** Null if there is nothing to keep. */
-function withoutHeardEq(sides: Sides) {
+function withoutHeardEq(sides: AbSides) {
   const { origin } = sideOf(sides);
   return origin || sides.B ? { ...sides, [sides.side]: { origin } } : null;
 }
@@ -24,7 +24,7 @@ const savedSchema = v.object({
 });
 
 /** A host's project may be damaged, so the sides are checked as a stored song's are. */
-export function readSides(saved: unknown, eq: Eq): Sides {
+export function readSides(saved: unknown, eq: Eq): AbSides {
   const plain = onlySide({ eq, origin: null });
   if (!v.is(savedSchema, saved)) return plain;
   const sides = { ...saved, [saved.side]: { ...saved[saved.side], eq } };

@@ -1,4 +1,4 @@
-import { BLOCK_FRAMES, silentBlock, Taps } from '@musical-eq/audio/parts';
+import { BLOCK_FRAMES, silentBlock, AudioTaps } from '@musical-eq/audio/parts';
 import type { ParameterValues } from '@musical-eq/audio/plugin-messages';
 import { createAudioEngine, defaultState, LoudnessMeter } from '@musical-eq/core';
 import { AutomationLog, withParameters } from '../automation';
@@ -15,7 +15,7 @@ export class Effect {
   private applied: unknown = null;
   private readonly engine = createAudioEngine(sampleRate);
   private readonly loudness = new LoudnessMeter(sampleRate);
-  private readonly taps = new Taps(sampleRate);
+  private readonly taps = new AudioTaps(sampleRate);
   private readonly automation = new AutomationLog();
   private unreported: Partial<ParameterValues> | null = null;
   private reportCount = 0;

@@ -21,13 +21,13 @@ export interface EqEffect extends Pick<Estimate, 'inKey' | 'inChord'> {
 
 /** How far a measurement was from the estimate of the same state. */
 interface Correction {
-  stateKey: string;
+  stateId: string;
   causes: string[];
   gainDb: number;
   outputLu: number;
 }
 
-const keyOf = ({ bands, master, scaleSlots }: PluginState): string =>
+const idOf = ({ bands, master, scaleSlots }: PluginState): string =>
   JSON.stringify([bands.map((band) => ({ ...band, solo: false })), master, scaleSlots]);
 
 /** The parts of a state that a correction may be due to. */
@@ -51,13 +51,14 @@ export class EqEffectMeter {
   }
 
   /**
-   * Quick enough for each step of a drag. It adds what a measurement found for this state, or else
-   * for the last one whose causes are all still there, so that a drag starts with no jump.
+   * The estimate plus a correction, quick enough for each step of a drag. A state that was never
+   * measured borrows the newest correction whose bands and limiters it still has, so that auto gain
+   * doesn't jump when a drag starts.
    */
   estimate(state: PluginState, harmony: Harmony): EqEffect {
-    const [stateKey, causes] = [keyOf(state), causesOf(state)];
+    const [stateId, causes] = [idOf(state), causesOf(state)];
     const correction =
-      this.corrections.find((known) => known.stateKey === stateKey) ??
+      this.corrections.find((known) => known.stateId === stateId) ??
       this.corrections.find((known) => known.causes.every((cause) => causes.includes(cause)));
     const estimate = this.estimator.estimate(state, harmony);
     const { gainDb, lufs } = this.levelsOf(state, estimate);
@@ -80,16 +81,16 @@ export class EqEffectMeter {
     const estimate = this.estimator.estimate(state, harmony);
     const { gainDb, lufs } = this.levelsOf(state, estimate);
     const corrected = ({ autoGainDb, outputLufs }: Measurement) => {
-      const stateKey = keyOf(state);
+      const stateId = idOf(state);
       const outputLu = lufs === null || outputLufs === null ? 0 : outputLufs - lufs;
       this.corrections = [
-        { stateKey, causes: causesOf(state), gainDb: autoGainDb - gainDb, outputLu },
-        ...this.corrections.filter((known) => known.stateKey !== stateKey),
+        { stateId, causes: causesOf(state), gainDb: autoGainDb - gainDb, outputLu },
+        ...this.corrections.filter((known) => known.stateId !== stateId),
       ].slice(0, REMEMBERED_MEASUREMENTS);
       return this.estimate(state, harmony);
     };
     // A state that was measured before must not go back to a rough result.
-    const isNew = this.corrections.every((known) => known.stateKey !== keyOf(state));
+    const isNew = this.corrections.every((known) => known.stateId !== idOf(state));
     const report = (rough: Measurement) => isNew && onRough?.(corrected(rough));
     const limit = playbackLimiter(spectrogram.sampleRate);
     return corrected(yield* measure(spectrogram, estimate, state, harmony, limit, report));

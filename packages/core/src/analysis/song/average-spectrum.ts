@@ -2,10 +2,10 @@ import { clampTo } from '../../math';
 import { fromSpectrumDb, SPECTRUM_BINS, spectrumBinHz, toSpectrumDb } from '../spectrum/grid';
 import { sumFrames, type Spectrogram } from './spectrogram';
 
-/** The live analyser's narrowest and widest bandwidths. Keeping to them gives noise its level. */
+/** The spectrum analyser's narrowest and widest bandwidths. Keeping to them gives noise its level. */
 const BANDWIDTH_HZ = { min: 3, max: 24 };
 
-/** The song's mean power on the graph's grid, on the same scale as the live spectrum. */
+/** The song's mean power on the graph's grid, on the same scale as a `SpectrumFrame`. */
 export function averageSpectrum({ freqsHz, frames }: Spectrogram): number[] {
   const { mid, side } = sumFrames(frames, freqsHz.length);
   let first = 0;

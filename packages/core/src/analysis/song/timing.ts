@@ -1,4 +1,4 @@
-// A frame says finely what sounds, but not when. Loudness gates act on far shorter times, so each
+// A frame resolves frequency finely, but not time. Loudness gates act on far shorter times, so each
 // frame also keeps how the power of each of its octaves is shared among short steps.
 
 /** Half of them overlap the next frame's. A step is 85 ms at 48 kHz. */

@@ -16,7 +16,7 @@ import {
 } from './timing';
 import { BiquadCascade } from './biquad-cascade';
 
-/** At a change under many combs they take turns, so that no block runs late. All start in this time. */
+/** When many combs change at once, their designs are spread over this time, so no block runs late. */
 const ALL_TURNS_SEC = 0.012;
 const PERIODS_PER_FLUSH = 8;
 

@@ -11,13 +11,13 @@ export interface AudioEngine {
   /** The engine switches key and chord by itself. Time starts at 0, and `process` moves it on. */
   setHarmony(harmony: Harmony): void;
   /**
-   * Sets the time in the harmony, as for a loop's turn: the filters keep ringing. In a new or reset
-   * engine it starts a render, which converges to one that began at 0, up to the output limiter.
+   * Sets the time in the harmony. The filters keep ringing. A new or reset engine also aligns its
+   * clock, so that its sound before the output limiter converges to that of a render from 0.
    */
   seek(positionSec: number): void;
   /** Changes the fields that are given. They glide, unless the first `setState` is still to come. */
   setListening(listening: Partial<EngineListening>): void;
-  /** Auto gain on live input, to save it. Null until it rests on sound or on a saved gain. */
+  /** Auto gain on live input, to save it. Null until it has measured sound or was resumed. */
   readLiveGainDb(): number | null;
   /** Goes on from a saved gain. Call it after `setListening` and `setState`. */
   resumeLiveGain(gainDb: number): void;

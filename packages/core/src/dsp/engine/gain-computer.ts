@@ -2,7 +2,7 @@ import { clamp } from '../../math';
 import type { Dynamics } from '../../state';
 import { DB_PER_NEPER } from '../sections';
 
-/** Nearer than this to its goal, a change arrives, and a still band costs no more designs. */
+/** A change this near to its goal snaps to it, so that a steady band is not designed again. */
 const SETTLED_DB = 0.002;
 
 /** The dynamics law with its attack and release, for one level or for every note's. */

@@ -5,7 +5,7 @@ export const LONGEST_HALF_CYCLE_SEC = 0.025;
 
 const BUCKETS = 4;
 
-/** The largest value of a sliding window, which it overstays by a quarter at most. */
+/** The largest value of a sliding window. A value is held for 1 to 1.25 times the window's length. */
 export class PeakHold {
   private readonly buckets = new Float64Array(BUCKETS);
   private bucketSteps = 1;

@@ -29,7 +29,7 @@ export interface MeterReading {
   limitingDb: { input: number; output: number };
   /** The level that the metered band's threshold is compared with. */
   bandLevel?: BandLevel & { index: number };
-  /** Auto gain on live input, once it rests on sound. */
+  /** Auto gain on live input, once it has measured sound or was resumed. */
   liveGainDb?: number;
 }
 
@@ -62,7 +62,7 @@ function amplify(gain: GlidingValue, from: number, to: number): void {
 export class SignalChain {
   private readonly inputGain: GlidingValue;
   private readonly outputGain: GlidingValue;
-  /** 1 / auto gain. It glides as the bands' gain does, so their quotient has no burst on the way. */
+  /** 1 / auto gain. The divisor glides, not the gain, so that it cancels a gliding boost throughout. */
   private readonly autoDivisor: GlidingValue;
   private readonly width: GlidingValue;
   /** 0 while any band is soloed. */
@@ -237,7 +237,7 @@ export class SignalChain {
     this.followHarmony();
   }
 
-  /** Audio that gain or limiting changes is written back, so that the meter measures the result. */
+  /** The meter measures what `io` last moved, so audio is written back after any gain or limiting. */
   private processInput(buffer: Float32Array[], start: number, from: number, to: number): void {
     const { inputGain, inLimiter, bypass } = this;
     const { io } = this.inputMeter;

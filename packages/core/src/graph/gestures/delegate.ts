@@ -16,7 +16,7 @@ export interface TapArea extends Point {
 export interface GraphScene {
   plot: Plot;
   bands: Band[];
-  /** The half of A/B that `bands` belong to. */
+  /** The side of A/B that `bands` belong to. */
   abSide: 'A' | 'B';
   scale: Scale;
   /** The slot that holds `scale`. */

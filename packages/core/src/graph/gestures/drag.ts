@@ -25,15 +25,15 @@ interface Hold extends Grab {
 }
 
 /**
- * Each finger drags what it grabbed, all as one undo step. A finger that holds nothing makes the
- * others slow.
+ * Each finger drags what it grabbed, all as one undo step. While an extra finger is down on
+ * nothing, the drags run at `FINE_SPEED`.
  */
 export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger[]): Stage {
   const { abSide, selection: formerSelection } = delegate.scene();
   const holds = new Map<number, Hold>();
   let fingerCount = fingers.length;
 
-  /** The fingers' edits of one step go out as one, since each edit wakes all that shows the state. */
+  /** Collects all fingers' edits of one move, so that the store's listeners run only once. */
   let patches: BandPatches | null = null;
   const gathering: GraphDelegate = {
     ...delegate,
@@ -41,7 +41,7 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
   };
 
   const speed = () => (fingerCount > holds.size || delegate.scene().fine ? FINE_SPEED : 1);
-  /** While the other hand plays the other half of A/B, the drag waits. */
+  /** The drag edits nothing while A/B is switched to the other side. */
   const isPaused = () => delegate.scene().abSide !== abSide;
 
   const heldTargets = () => [...holds.values()].map(({ target }) => target);
@@ -73,6 +73,7 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
     hold.drag.apply();
   }
 
+  /** Sends the collected edits, and updates the halos and the readout. */
   function show() {
     if (patches) delegate.edit(patches);
     patches = null;
@@ -86,6 +87,7 @@ export function dragging(delegate: GraphDelegate, grabs: Grab[], fingers: Finger
 
   const onlyHold = () => (holds.size === 1 ? [...holds.values()][0] : undefined);
   let canTakeBack = fingers.length === 1;
+  /** Reverts a one-finger drag that is still within `TAP_SLOP`, as when it begins a pinch. */
   function takeBackIfUnmoved() {
     if (!canTakeBack || (onlyHold()?.farthest ?? 0) >= TAP_SLOP) return false;
     delegate.revertEdit();

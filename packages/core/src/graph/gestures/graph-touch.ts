@@ -8,6 +8,10 @@ import { twoFingers } from './two-fingers';
 /**
  * Every touch gesture of the graph, in the plot's coordinates. The overview above the plot and the
  * note strip below it are the same surface, so two fingers that straddle an edge are one gesture.
+ *
+ * The words of this folder: a handle is a band's node or a point for its other gains, a tooth is one
+ * note's peak, and a target is either. A grab is a target with the place where a finger landed on
+ * it, and a grip describes it for the readout. A stroke is one finger's move.
  */
 export function createGraphTouch(delegate: GraphDelegate): TouchInput {
   const taps = createTapHandler(delegate);

@@ -24,7 +24,7 @@ export interface FingerDrag {
 /** How far a vertical drag may stray before it counts as moving sideways: points, plus a share. */
 const STRAY = 20;
 const STRAY_PER_RISE = 0.08;
-/** Up to this scale a finger can't aim between tenths of a decibel, so gains come out round. */
+/** Gains are rounded to 0.1 dB while a decibel is at most this many points high. */
 const TENTHS_POINTS_PER_DB = 30;
 
 /**
@@ -39,7 +39,8 @@ export function dragHandle(
 ): FingerDrag {
   const { rangeDb } = delegate.scene().plot;
   const startDb = heightDb(band, kind);
-  // A node beyond the range shown waits at the edge. That part of the drag runs at the speed of ±24 dB.
+  // A gain outside the range shown is drawn at the edge. Out there it changes as fast as it would
+  // on a ±24 dB graph, so that a short drag brings it back.
   const beyondSpeed = LIMITS.gainDb.max / rangeDb;
   const scaleExcess = (db: number, factor: number) => {
     const shown = clamp(db, -rangeDb, rangeDb);

@@ -125,8 +125,8 @@ function isPull(start: Point[], now: Point[]): boolean | null {
 export type PairIntent = { kind: 'drag'; grabs: Grab[] } | { kind: 'pinch'; handle: Handle | null };
 
 /**
- * Reads the moves of two fingers that landed at `start`. The same meaning is the same object, and
- * null is a doubt.
+ * Reads the moves of two fingers that landed at `start`. Results can be compared by identity.
+ * Null means that the moves are still ambiguous.
  * - From two bands' handles, or up and down from two notes' teeth: each drags its own.
  * - One drags or pulls while the other rests: a fine drag.
  * - Anything else: a pinch.

@@ -14,7 +14,7 @@ const DETENTS = [0, 1];
 /** A detent catches the tip from this many points away, within limits on the amount. */
 const DETENT_REACH = { points: 4, min: 0.03, max: 0.12 };
 
-/** Keep tone lowers a tooth as it grows, so the tip's way is measured in steps of this amount. */
+/** With Keep tone a tip's height is not linear in the amount, so it is sampled at these steps. */
 const STEP = 0.5;
 
 /** The pull, in points, that each step of the amount takes, and whether it goes up (1) or down. */

@@ -36,7 +36,7 @@ export function twoFingers(delegate: GraphDelegate, start: Finger[]): Stage {
   let intent: PairIntent | null = null;
   let gesture: Stage | undefined;
   let isSettled = false;
-  /** The fingers' joint travel at the last reading. A way back tells nothing new. */
+  /** The fingers' joint travel at the last reading. Only a longer travel is read again. */
   let travelRead = 0;
   let farthest = 0;
   /** How far the fingers may have moved if lifting them is to count as a tap. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { currentSong } from '../../stores/song/song-store';
 import { adjustableProps } from '../adjustable';
-import { useSideDrag } from '../use-side-drag';
+import { useSidewaysDrag } from '../use-sideways-drag';
 import type { TimeAxis } from './time-axis';
 
 interface TimeMarkerProps {
@@ -27,7 +27,7 @@ export function TimeMarker(props: TimeMarkerProps) {
   const { label, axis, atSec, range, left, className, onPreview, onChange, children } = props;
   const draggedSec = useRef(atSec);
   const draggedSong = useRef<string>(undefined);
-  const { gesture } = useSideDrag({
+  const { gesture } = useSidewaysDrag({
     onBegin() {
       draggedSong.current = currentSong().id;
       onPreview((draggedSec.current = atSec));

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { positionOf, valueAt } from '../../components/slider-range';
-import { useSideDrag } from '../../components/use-side-drag';
+import { useSidewaysDrag } from '../../components/use-sideways-drag';
 import { beginGesture, endGesture } from '../../stores/history/history';
 import { TOUCH } from '../../theme/theme';
 import { StateText } from '../parts/state-text';
@@ -30,7 +30,7 @@ export function BarValue({ binding, caption, withUnit, leastWidth = TOUCH }: Bar
   const dragLength = DRAG_LENGTH[range.choices ? 'choices' : 'range'];
   const digitsThatFit = range.unit === 'hz' ? 5 : 4;
   const grabbedAt = useRef(0);
-  const { gesture, unlessDragged } = useSideDrag({
+  const { gesture, unlessDragged } = useSidewaysDrag({
     onBegin: () => {
       grabbedAt.current = positionOf(liveValue.get(), range);
       beginGesture();

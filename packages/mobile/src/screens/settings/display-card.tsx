@@ -8,28 +8,28 @@ import {
   THEMES,
   useSettingsStore,
 } from '../../stores/settings/settings-store';
-import { ChoiceRow } from './setting-row';
+import { SettingChoice } from './setting-row';
 
 export function DisplayCard() {
   const { t } = useTranslation('library', { keyPrefix: 'settings' });
   const settings = useSettingsStore();
   return (
     <Card className="gap-1">
-      <ChoiceRow
+      <SettingChoice
         label={t('theme')}
         options={THEMES}
         value={settings.theme}
         nameOf={(theme) => t(`themes.${theme}`)}
         onChange={(theme) => changeSettings({ theme })}
       />
-      <ChoiceRow
+      <SettingChoice
         label={t('graphRange')}
         options={GRAPH_RANGES_DB}
         value={settings.graphRangeDb}
         nameOf={(db) => t('rangeDb', { db })}
         onChange={(graphRangeDb) => changeSettings({ graphRangeDb })}
       />
-      <ChoiceRow
+      <SettingChoice
         label={t('meterRelease')}
         options={METER_RELEASES}
         value={settings.meterRelease}

@@ -13,7 +13,9 @@ export function SettingRow({ label, children }: { label: string; children: React
   );
 }
 
-export function ChoiceRow<T extends string | number>(choice: ComponentProps<typeof PillChoice<T>>) {
+export function SettingChoice<T extends string | number>(
+  choice: ComponentProps<typeof PillChoice<T>>,
+) {
   return (
     <SettingRow label={choice.label}>
       <PillChoice {...choice} />

@@ -1,5 +1,5 @@
 import type { Eq } from '@musical-eq/core';
-import { heardSide, otherSideName, sideOf, useEqStore, type Side } from './eq-store';
+import { heardSide, otherSideName, sideOf, useEqStore, type AbSide } from './eq-store';
 import { asUndoStep, editedSideName } from '../history/history';
 import { changeListening } from '../listening/listening-store';
 import { withdrawTopic } from '../view/notice-store';
@@ -9,7 +9,7 @@ const editedSide = () => sideOf(useEqStore.getState(), editedSideName());
 /** The EQ that `editEq` changes. It is the one heard, unless A/B was pressed during a gesture. */
 export const editedEq = () => editedSide().eq;
 
-const setSide = (side: Side, run?: string) =>
+const setSide = (side: AbSide, run?: string) =>
   asUndoStep(() => useEqStore.setState({ [editedSideName()]: side }), run);
 
 /** Applies an edit from core to the bands or the master. For `run`, see `asUndoStep`. */
@@ -20,7 +20,7 @@ export function editEq(edit: (eq: Eq) => Eq, run?: string) {
 }
 
 /** Replaces the bands and the master as one undo step. A solo ends with the bands that it was on. */
-export function loadEq(side: Side) {
+export function loadEq(side: AbSide) {
   setSide(side);
   changeListening({ soloed: [] });
   withdrawTopic('eq');

@@ -4,12 +4,12 @@ import { sameEq } from '@musical-eq/core';
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import { endDrags } from '../../services/drags';
-import { sideOf, useEqStore, type Side, type SideName } from '../eq/eq-store';
+import { sideOf, useEqStore, type AbSide, type AbSideName } from '../eq/eq-store';
 import { heardSlot } from '../listening/heard-state';
 import { mergeEdits } from '../song/merge-edits';
 import { currentSong, useSongStore, type Song } from '../song/song-store';
 
-interface Snapshot extends Side {
+interface Snapshot extends AbSide {
   song: Song;
 }
 
@@ -25,13 +25,13 @@ const MAX_STEPS = 500;
 const RUN_GAP_MS = 600;
 const EMPTY: History = { past: [], future: [] };
 
-const useHistoryStore = create<Record<SideName, History>>(() => ({ A: EMPTY, B: EMPTY }));
+const useHistoryStore = create<Record<AbSideName, History>>(() => ({ A: EMPTY, B: EMPTY }));
 
 let lastRun: { name: string; step: Step; atMs: number } | null = null;
 /** The gesture under way. `holders` counts the controls that are held. */
 let gesture: {
   start: Snapshot;
-  side: SideName;
+  side: AbSideName;
   slot: number;
   songId: string;
   holders: number;
@@ -40,17 +40,17 @@ let gesture: {
 /** Whether the gesture under way has made an edit, which Undo would take back. */
 const useGestureEdited = create(() => false);
 
-const snapshot = (side: SideName): Snapshot => ({
+const snapshot = (side: AbSideName): Snapshot => ({
   ...sideOf(useEqStore.getState(), side),
   song: currentSong(),
 });
 
-function restore(side: SideName, { song, eq, origin }: Snapshot) {
+function restore(side: AbSideName, { song, eq, origin }: Snapshot) {
   useSongStore.setState(song, true);
   useEqStore.setState({ [side]: { eq, origin } });
 }
 
-function recordStep(side: SideName, start: Snapshot, run?: string) {
+function recordStep(side: AbSideName, start: Snapshot, run?: string) {
   const after = snapshot(side);
   if (shallow(start, after)) return;
   const { past } = useHistoryStore.getState()[side];

@@ -60,7 +60,7 @@ export const trackOpened = () =>
 export function play() {
   const hostIsReady = useHostStore.getState().phase === 'ready';
   const playOnceOpen = !hostIsReady || usePlayerStore.getState().opening.main !== null;
-  // Shown at once, which also sets the watchdog on a host that no longer answers.
+  // `playing` is set before the host answers, so that the watchdog notices a dead host.
   usePlayerStore.setState({ playing: hostIsReady, playOnceOpen });
   if (hostIsReady) send({ type: 'play' });
   else void hostReady().then((ready) => (ready ? playIfAsked() : pause()));

@@ -3,10 +3,8 @@ import { sameEq } from '@musical-eq/core';
 import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
 import { endDrags } from '../../services/drags';
-import type { FileIdentity } from '../../services/files/types';
 import { loadDetected } from '../analysis/detected-store';
-import { loadEq } from '../eq/eq-actions';
-import { heardSide, sideOf, useEqStore, type Side } from '../eq/eq-store';
+import { heardSide, useEqStore } from '../eq/eq-store';
 import { forgetHistory } from '../history/history';
 import { heardScale, heardSlot } from '../listening/heard-state';
 import { changeListening } from '../listening/listening-store';
@@ -14,7 +12,6 @@ import { rememberSession } from '../stored/last-session';
 import { v2IdOf } from '../stored/migrate-v2';
 import {
   hasRoomForRecord,
-  listSongs,
   loadedRecord,
   loadRecord,
   removeRecord,
@@ -22,8 +19,8 @@ import {
 } from '../stored/song-library';
 import { recordOf, type SongRecord } from '../stored/song-record';
 import { notify, withdrawActions } from '../view/notice-store';
+import { offerEq, offerNamesakeEq, offerV2Record } from './eq-offers';
 import { DEFAULT_SCALE, keyOf } from './key-choices';
-import { editSong } from './song-actions';
 import { songHarmony } from './song-harmony';
 import { currentSong, LIVE_ID, newSong, useSongStore, type Song } from './song-store';
 
@@ -93,36 +90,6 @@ function keyToInherit() {
   const source = songHarmony().sources[heardSlot()];
   const isOwn = source === 'chosen' || (source === 'detected' && currentSong().file);
   return isOwn || !dequal(scale, DEFAULT_SCALE) ? scale : null;
-}
-
-function offerEq(side: Side, text: string, label: string) {
-  if (sameEq(side.eq, heardSide().eq)) return;
-  notify(text, 'info', { label, run: () => loadEq(side), topic: 'eq' });
-}
-
-/** A new sound under a known name is most likely a new bounce, so it offers the last one's EQ. */
-async function offerNamesakeEq(id: string, name: string) {
-  const namesake = (await listSongs()).find(
-    (song) => song.id !== id && song.file?.name.normalize() === name.normalize(),
-  );
-  const sides = namesake?.read().sides;
-  if (!sides || currentSong().id !== id) return;
-  const { t } = i18next;
-  offerEq(sideOf(sides), t('player:songs.newBounce', { name }), t('player:songs.useEarlierEq'));
-}
-
-/** Earlier releases kept a record for each name of one sound. Those not adopted are offered. */
-function offerV2Record(file: FileIdentity) {
-  const { song, sides } = loadedRecord(v2IdOf(file)) ?? {};
-  if (!song) return;
-  function run({ slots, activeSlot, timeline, loopRegion }: Song) {
-    editSong({ slots, activeSlot, timeline, loopRegion });
-    if (sides) loadEq(sideOf(sides));
-  }
-  notify(i18next.t('analysis:sameSound.text', { name: file.name }), 'info', {
-    label: i18next.t('analysis:sameSound.use'),
-    run: () => run(song),
-  });
 }
 
 /** A known song comes back as it was left. A new one starts with the EQ, key and Loop of now. */

@@ -26,6 +26,7 @@ export const setLoop = (loop: boolean) => editSong({ loop });
 
 export const setLoopRegion = (loopRegion: LoopRegion | null) => editSong({ loopRegion });
 
+/** The song's choices after a scale edit to one slot. With `choosesKey`, its key becomes a choice. */
 function choicesAfter(activeSlot: number, edit: KeysEdit, choosesKey: boolean) {
   const { scaleSlots, timeline } = songHarmony();
   const before = currentSong().slots;
@@ -34,7 +35,7 @@ function choicesAfter(activeSlot: number, edit: KeysEdit, choosesKey: boolean) {
     withEdit(choice, scaleSlots[slot], edited.scaleSlots[slot]),
   );
   if (choosesKey) slots[activeSlot] = { ...slots[activeSlot], key: keyOf(activeScale(edited)) };
-  // A key chosen for a song with no key changes is for all of it, so no analysis may add changes.
+  // Storing the empty timeline as a choice keeps a later analysis from adding key changes.
   const isForWholeSong = timeline.length === 0 && slots[activeSlot].key !== before[activeSlot].key;
   return isForWholeSong ? { slots, timeline } : { slots };
 }

@@ -6,6 +6,7 @@ import { listSongs } from '../stored/song-library';
 
 export const MAX_CACHE_BYTES = 500_000_000;
 
+/** The files that were read from the cache, with the identity that each is kept under. */
 const copies = new WeakMap<PickedFile, FileIdentity>();
 
 /** The name under which a file's copy is kept, or will be. */

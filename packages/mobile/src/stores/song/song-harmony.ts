@@ -21,7 +21,7 @@ export function detectedFor({ id, secondTrack, usesSecondHarmony }: Song) {
 const chordsOf = memoLast(layChords);
 let latest: SongHarmony | undefined;
 
-/** Curves, renders and messages to the host all go by identity, so equal parts keep theirs. */
+/** Returns the earlier object if it is equal, since curves and renders are cached by identity. */
 const unlessEqual = <T>(now: T, before = now) => (dequal(now, before) ? before : now);
 
 const harmonyOf = memoLast((song: Song, detected: ReturnType<typeof detectedFor>) => {

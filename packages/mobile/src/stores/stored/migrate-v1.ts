@@ -13,7 +13,7 @@ import { dequal } from 'dequal/lite';
 import i18next from 'i18next';
 import * as v from 'valibot';
 import { retireKey } from '../../services/storage';
-import { otherSideName, type Side, type SideName, type Sides } from '../eq/eq-store';
+import { otherSideName, type AbSide, type AbSideName, type AbSides } from '../eq/eq-store';
 import { keepPresets, usePresetStore } from '../presets/preset-store';
 import { choicesFor } from '../song/key-choices';
 import { DEMO_ID, newSong } from '../song/song-store';
@@ -63,12 +63,12 @@ const readSongScales = bySong<ScaleSlot[]>(
     readParts(v.parse(v.object({ scaleSlots: v.unknown() }), entry), lostPart).keys.scaleSlots,
 );
 
-const sideFrom = (state: PluginState, preset?: { id: string } | null): Side => ({
+const sideFrom = (state: PluginState, preset?: { id: string } | null): AbSide => ({
   eq: splitState(state).eq,
   origin: preset ? { presetId: preset.id } : null,
 });
 
-function sidesFrom(state: PluginState, comparison?: ReturnType<typeof readComparison>): Sides {
+function sidesFrom(state: PluginState, comparison?: ReturnType<typeof readComparison>): AbSides {
   const heard = sideFrom(state, comparison?.preset);
   if (!comparison?.otherState) return { side: 'A', A: heard, B: null };
   const { side, otherState, otherPreset } = comparison;
@@ -77,7 +77,7 @@ function sidesFrom(state: PluginState, comparison?: ReturnType<typeof readCompar
 }
 
 /** The ids are fixed, so a migration that is cut short and run again adds no second copy. */
-async function keepAsPresets(sides: [SideName, PluginState][]): Promise<boolean> {
+async function keepAsPresets(sides: [AbSideName, PluginState][]): Promise<boolean> {
   if (sides.length === 0) return true;
   const { restored, saveNow } = keepPresets();
   await restored;
@@ -126,7 +126,7 @@ export async function migrateV1({ state: stored, timeline, lastSong }: LastSessi
   const heardIsKept = [...ids].some((id) =>
     dequal(scales.get(id) ?? state.scaleSlots, state.scaleSlots),
   );
-  const orphans: [SideName, PluginState][] = heardIsKept ? [] : [[sides.side, state]];
+  const orphans: [AbSideName, PluginState][] = heardIsKept ? [] : [[sides.side, state]];
   if (other && !dequal(other.scaleSlots, state.scaleSlots)) {
     orphans.push([otherSideName(sides.side), other]);
   }

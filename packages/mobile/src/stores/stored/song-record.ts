@@ -9,7 +9,7 @@ import {
 } from '@musical-eq/core';
 import * as v from 'valibot';
 import type { Versions } from '../../services/storage';
-import { FLAT_SIDE, type Sides } from '../eq/eq-store';
+import { FLAT_SIDE, type AbSides } from '../eq/eq-store';
 import { mergeEdits } from '../song/merge-edits';
 import { newSong, type Song } from '../song/song-store';
 import { choicesFromV2, fileOfV2Id } from './migrate-v2';
@@ -21,10 +21,10 @@ export interface SongRecord {
   openedAt: number;
   song: Song;
   /** Null for a song that has no EQ of its own yet. */
-  sides: Sides | null;
+  sides: AbSides | null;
 }
 
-export const recordOf = (song: Song, sides: Sides | null, openedAt = Date.now()): SongRecord => ({
+export const recordOf = (song: Song, sides: AbSides | null, openedAt = Date.now()): SongRecord => ({
   version: 3,
   openedAt,
   song,

@@ -5,7 +5,7 @@ import { onDragsEnd } from '../services/drags';
 import { useGraphStore } from '../stores/view/graph-store';
 import { claimTouch } from './claim-touch';
 
-interface SideDragHandlers {
+interface SidewaysDragHandlers {
   onBegin: () => void;
   /** How far the drag has gone to the right, in points. What Fine slowed counts a tenth. */
   onMove: (distance: number, fine: boolean) => void;
@@ -17,7 +17,7 @@ const SIDEWAYS_SLOP = 5;
 const SCROLL_SLOP = 10;
 
 /** A sideways drag that leaves vertical ones to the scroll view. Give its detector `pan-y`. */
-export function useSideDrag(handlers: SideDragHandlers) {
+export function useSidewaysDrag(handlers: SidewaysDragHandlers) {
   const latest = useRef(handlers);
   useEffect(() => {
     latest.current = handlers;

@@ -5,7 +5,7 @@ import { BLOCK_FRAMES, type Tap, type TapListener } from './wire';
 const FRAMES_PER_SEC = 35;
 
 /** Gathers the sound before and after the engine, and sends it to the workers once a frame. */
-export class Taps {
+export class AudioTaps {
   private readonly ports = new Map<TapListener, MessagePort>();
   private readonly tap: NonNullable<Tap>;
   private filled = 0;
