@@ -9,6 +9,7 @@ import {
   noteName,
   PLOT_GUTTER,
   pointsPerOctave,
+  START_HEIGHT,
   xOfHz,
   yOfDb,
   yOfLevel,
@@ -22,6 +23,7 @@ import { useRedraw } from '../../../../hooks/use-redraw';
 import { currentPlot } from '../../../../stores/view/graph-store';
 import { useScale } from '../../../../stores/listening/heard-state';
 import { AxisLabel } from './axis-label';
+import { useStartPlaces } from '../captions/start-buttons';
 import { onViewport, Sliding } from '../drawn-view';
 import type { PlotProps } from '../use-plot';
 
@@ -55,6 +57,8 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
 /** The root's octaves, and hertz under them, along the plot's floor. */
 export const FrequencyLabels = memo(function FrequencyLabels({ plot }: PlotProps) {
   const scale = useScale();
+  const underStarts = useStartPlaces(plot).some(({ y }) => y + START_HEIGHT / 2 > plot.height - LINE - 2);
+  const ticks = underStarts ? [] : frequencyTicks(plot);
   const marks =
     plot.height < ROOM_FOR_ROOTS ? [] : noteMarks({ ...plot, viewport: FULL_VIEW }, scale);
   return (
@@ -63,7 +67,7 @@ export const FrequencyLabels = memo(function FrequencyLabels({ plot }: PlotProps
         ({ midi, role }) => role === 'root' && <RootLabel key={midi} midi={midi} scale={scale} />,
       )}
       <Sliding plot={plot}>
-        {frequencyTicks(plot).map(({ freqHz, x }) => (
+        {ticks.map(({ freqHz, x }) => (
           <AxisLabel key={freqHz} x={x} y={plot.height - LINE - 2}>
             {freqHz < 1000 ? `${freqHz}` : `${freqHz / 1000}k`}
           </AxisLabel>

@@ -79,7 +79,7 @@ function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
         ref={offChord}
         testID={`${prefix}teeth-offChord`}
         fill={palette['key-fill']}
-        fillOpacity={0.5 * teethOpacity}
+        fillOpacity={0.6 * teethOpacity}
       />
       <LivePath
         ref={inKey}
