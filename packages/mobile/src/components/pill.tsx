@@ -27,7 +27,7 @@ export function Pill({ label, icon, tone, primary, className = '', ...button }: 
         }}
       >
         {icon && <Icon name={icon} size={13} tone={textTone} />}
-        <Label size="pill" tone={textTone} numberOfLines={1} className="shrink">
+        <Label size="pill" tone={textTone} numberOfLines={2} className="shrink text-center">
           {label}
         </Label>
       </View>
