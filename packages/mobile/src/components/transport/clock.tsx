@@ -1,12 +1,13 @@
 import { formatClock } from '@musical-eq/core';
 import { useSyncExternalStore } from 'react';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
+import type { ChangeSource } from '../../services/frame-loop';
 import { usePlayerStore } from '../../stores/player/player-store';
 import { Label } from '../label';
 
-/** Renders again once a second. */
-export const useWholeSeconds = () =>
-  useSyncExternalStore(onPlayhead, () => Math.floor(playheadSec()));
+/** Renders again once a second, when `source` reports it. */
+export const useWholeSeconds = (source: ChangeSource = onPlayhead) =>
+  useSyncExternalStore(source, () => Math.floor(playheadSec()));
 
 /** "0:02 / 0:16". */
 export function Clock() {

@@ -3,10 +3,17 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { onPlayhead } from '../../services/audio/frames';
+import type { ChangeSource } from '../../services/frame-loop';
+import { watchingFrames } from '../../services/frame-throttle';
 import { seekTo } from '../../stores/player/player-store';
 import { adjustableProps } from '../adjustable';
 import { useWholeSeconds } from './clock';
 import { secAt, type TimeAxis } from './time-axis';
+
+/** Only a screen reader needs the position, and a render would make a frame of a drag late. */
+const onPlayheadAtRest: ChangeSource = (changed) =>
+  onPlayhead(() => watchingFrames.getState() || changed());
 
 const TAP_SLOP = 5;
 const SCROLL_SLOP = 10;
@@ -22,7 +29,7 @@ interface SeekSurfaceProps {
 /** Seeks to where a finger taps, or to where it lifts after a drag. */
 export function SeekSurface({ axis, onPreview, children }: SeekSurfaceProps) {
   const { t } = useTranslation('seek');
-  const seconds = useWholeSeconds();
+  const seconds = useWholeSeconds(onPlayheadAtRest);
   const { tap, drag } = useMemo(() => {
     const seek = ({ x }: { x: number }, completed: boolean) => {
       if (completed) seekTo(secAt(axis, x));

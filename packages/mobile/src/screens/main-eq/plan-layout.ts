@@ -94,7 +94,10 @@ function underGraph({ hasChordLane, hasSecondTrack }: Situation, graph: Cutter, 
   if (rows < 1) return {};
   if (hasChordLane && hasSecondTrack && width >= LEAST_LANE_WIDTH + SECOND_TRACK_WIDTH) {
     const row = cutter(graph.bottom(height));
-    return { secondTrack: row.right(Math.max(SECOND_TRACK_WIDTH, Math.round(0.4 * width))), chordLane: row.rest };
+    return {
+      secondTrack: row.right(Math.max(SECOND_TRACK_WIDTH, Math.round(0.4 * width))),
+      chordLane: row.rest,
+    };
   }
   const secondFits = width >= SECOND_TRACK_WIDTH && rows > (hasChordLane ? 1 : 0);
   return {

@@ -1,7 +1,7 @@
 import { toUnits } from '@musical-eq/core';
 import type { ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
-import Svg from 'react-native-svg';
+import { PixelRatio, Platform, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import { OWN_LAYER } from '../../../components/live/live';
 
 interface LayerProps {
@@ -21,6 +21,11 @@ interface LayerProps {
 }
 
 const FEW = 16;
+
+/** Keeps a picture's bounds constant. When they change, Chromium sorts the page into layers again. */
+const FIXED_BOUNDS = Platform.OS === 'web' && (
+  <Rect x={-1e5} y={-1e5} width={3e5} height={3e5} fillOpacity={0} />
+);
 
 /**
  * A drawing surface of its own, so that redrawing one layer leaves the others alone. Phones paint
@@ -51,6 +56,7 @@ export function Layer(props: LayerProps) {
         viewBox={`0 ${toUnits(rows.top)} ${toUnits(width)} ${toUnits(height)}`}
         preserveAspectRatio="none"
       >
+        {pixels !== undefined && FIXED_BOUNDS}
         {children}
       </Svg>
     </View>

@@ -57,7 +57,9 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
 /** The root's octaves, and hertz under them, along the plot's floor. */
 export const FrequencyLabels = memo(function FrequencyLabels({ plot }: PlotProps) {
   const scale = useScale();
-  const underStarts = useStartPlaces(plot).some(({ y }) => y + START_HEIGHT / 2 > plot.height - LINE - 2);
+  const underStarts = useStartPlaces(plot).some(
+    ({ y }) => y + START_HEIGHT / 2 > plot.height - LINE - 2,
+  );
   const ticks = underStarts ? [] : frequencyTicks(plot);
   const marks =
     plot.height < ROOM_FOR_ROOTS ? [] : noteMarks({ ...plot, viewport: FULL_VIEW }, scale);

@@ -137,6 +137,9 @@ export const SelectionShape = memo(function SelectionShape({ plot }: PlotProps) 
   );
 });
 
+/** A zoomed comb is mostly steep edges, which cost by the row. */
+const COMB_ASPECT = 1.8;
+
 export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const palette = usePalette();
   const dimmed = useHeard((state) => state.bypass || state.bands.some(isSoloed));
@@ -169,7 +172,13 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
 
   const paint = { stems: drawsStems(plot), opacity: dimmed ? 0.3 : 1 };
   return (
-    <Layer {...plot} testID="curve-layer" pixels={pixels} rows={crop.rows}>
+    <Layer
+      {...plot}
+      testID="curve-layer"
+      pixels={pixels}
+      rows={crop.rows}
+      aspect={paint.stems ? 1 : COMB_ASPECT}
+    >
       <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={toUnits(1)} />
       <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />
