@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { tapInToolbar } from '../support/tools';
 
 test('each start adds one band and auto gain as one undo step, and the 0 dB line stays free', async ({
   app,
@@ -23,4 +24,13 @@ test('each start adds one band and auto gain as one undo step, and the 0 dB line
   }
   await app.touch.tap(await graph.at(0.5, 0.5));
   await graph.expectBands().toMatchObject([{ type: 'bell', gainDb: 0 }]);
+
+  await test.step('Delete all bands brings the starts back, as one undo step', async () => {
+    await app.touch.tap(await graph.at(0.8, 0.5));
+    await graph.expectBands().toHaveLength(2);
+    await tapInToolbar(app, 'Delete all bands');
+    await expect(app.button('Bring out the key')).toBeVisible();
+    await app.button('Undo').tap();
+    await graph.expectBands().toHaveLength(2);
+  });
 });

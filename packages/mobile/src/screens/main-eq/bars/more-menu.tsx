@@ -5,7 +5,7 @@ import { DialogCard } from '../../../components/dialog-card';
 import { MenuItem } from '../../../components/menu-item';
 import { usePlayerParts } from '../../../components/player-parts';
 import type { IconName } from '../../../components/icon';
-import { createBand, duplicateBands } from '../../../stores/eq/band-actions';
+import { createBand, deleteBands, duplicateBands } from '../../../stores/eq/band-actions';
 import { useHeard } from '../../../stores/listening/heard-state';
 import { redo, useHasStep } from '../../../stores/history/history';
 import { openPanel } from '../../../stores/view/view-store';
@@ -74,7 +74,7 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
   const sides = useSides();
   const selected = useSelectedIndices();
   const canRedo = useHasStep('future');
-  const playable = useHeard(({ bands }) => arePlayable(bands));
+  const bands = useHeard((state) => state.bands);
 
   const entry = (icon: IconName, label: string, action: () => void, disabled = false) => (
     <MenuItem
@@ -94,8 +94,10 @@ function MoreMenu({ layout, onGuide, onClose }: MoreMenuProps) {
       {entry('plus', t('panels:band.add'), () => createBand())}
       {selected.length > 0 &&
         entry('layers', t('duplicate', { count: selected.length }), () => duplicateBands(selected))}
+      {bands.length > 0 &&
+        entry('trash-2', t('deleteAll'), () => deleteBands(bands.map(({ index }) => index)))}
       {!shows(layout, 'copy') && entry('copy', t('copy', sides), () => copySide(sides))}
-      {playable &&
+      {arePlayable(bands) &&
         !shows(layout, 'keyboard') &&
         entry('music', t('panels.keyboard'), () => openPanel('keyboard'))}
       {SecondTrackMenuItems && <SecondTrackMenuItems onClose={onClose} />}
