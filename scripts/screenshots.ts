@@ -1,9 +1,11 @@
-// Pictures of the built web app for the docs, in both themes: `corepack pnpm screenshots`.
-// They show the demo loop, or the audio file that SONG names. SCENE picks scenes by a pattern.
+// Pictures of the built web app for the docs: `corepack pnpm screenshots`.
+// SONG names the audio file that they show, and SCENE picks scenes by a pattern.
 // FFmpeg takes each down to 256 colours.
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { chromium } from '@playwright/test';
-import { buildScale, defaultDynamics, isHarmonic, tuneResonator } from '../packages/core/src';
+import { defaultDynamics } from '../packages/core/src';
 import { stateWith } from '../packages/core/src/testing/states';
 import { driveApp } from '../tests/support/app';
 import { launchOptions } from '../tests/support/browser.mjs';
@@ -11,74 +13,64 @@ import { readGraph } from '../tests/support/graph';
 import { openPanel } from '../tests/support/panels';
 import { drivePlayer } from '../tests/support/player';
 import { serve } from '../tests/support/serve';
-import { setTool } from '../tests/support/tools';
+import { testData } from '../tests/support/test-data';
 import { centre, offset } from '../tests/support/touch';
+import * as recipes from './recipes';
 
-const { SONG, SCENE = '' } = process.env;
+const { SONG = testData('songs', 'on-the-run.opus'), SCENE = '' } = process.env;
+const song = { name: basename(SONG), mimeType: '', buffer: readFileSync(SONG) };
 const TABLET = { width: 1180, height: 820 };
 const PHONE = { width: 390, height: 844 };
 
-const dynamics = { ...defaultDynamics(), thresholdDb: -42, ratio: 2, rangeDb: 3 };
-const state = stateWith(
-  [
+function mixWith(harmonic) {
+  const dynamics = { ...defaultDynamics(), thresholdDb: -42, ratio: 2, rangeDb: 3 };
+  const state = stateWith([
+    { type: 'harmonicBell', freqHz: 587.33, inKeyGainDb: 7, outKeyGainDb: -4, q: 0.5, ...harmonic },
     { type: 'lowCut', freqHz: 32, q: 0.71 },
     { freqHz: 98, gainDb: 3, q: 1.2 },
-    { type: 'harmonicBell', freqHz: 587.33, inKeyGainDb: 7, outKeyGainDb: -4, q: 0.7 },
     { freqHz: 3400, gainDb: -1.5, q: 2, dynamics },
     { type: 'magicHighShelf', freqHz: 9000, gainDb: 3.5, q: 0.71 },
-  ],
-  buildScale(9, 'minor'),
-);
-const resonator = stateWith(
-  [{ type: 'harmonicResonator', freqHz: 600, q: 0.25, ...tuneResonator(600, 1.2) }],
-  buildScale(9, 'minor'),
-);
-for (const { master } of [state, resonator])
-  Object.assign(master, { autoGain: true, outputGainDb: -1.2 });
-
-/** Leaves a finger on a point after pulling it up, so that the read-out shows. */
-async function pull({ app }, point, points) {
-  await app.touch.down(point);
-  await app.touch.move(offset(point, 0, -points));
+  ]);
+  Object.assign(state.master, { autoGain: true, outputGainDb: -1.2 });
+  return state;
 }
 
-/** The tip of an in-key tooth, a few notes under the harmonic band. */
-async function toothTip({ page, graph }) {
+async function showKeyPanel({ app, open, picture }) {
+  await open(song);
+  await app.touch.tap(await centre(app.node(0)));
+  await openPanel(app, 'Key');
+  await picture({ atSec: 40 });
+}
+
+/** Leaves the finger on the tooth, so that the read-out shows. */
+async function pullTooth({ app, page, open, picture }) {
+  const graph = readGraph(page, app);
+  await open(song);
+  await app.touch.tap(await centre(app.node(0)));
+  await graph.zoom();
   await page.getByTestId('tooth-tips').waitFor({ state: 'attached' });
   const [box, tips] = [await graph.box(), await graph.path('tooth-tips')];
-  return offset(box, tips[3].x + 3, tips[3].y);
+  const tip = offset(box, tips[3].x + 3, tips[3].y);
+  async function pose() {
+    await app.touch.down(tip);
+    await app.touch.move(offset(tip, 0, -50));
+  }
+  await picture({ atSec: 40, pose });
 }
 
-async function pullTooth(scene) {
-  await scene.graph.zoom();
-  await pull(scene, await toothTip(scene), 50);
-}
-
-async function holdChord({ app, page }) {
-  await openPanel(app, 'Keys');
-  await app.touch.down(await centre(page.getByRole('button', { name: /minor chord/ }).last()));
-}
-
-/** `arrange` runs once the harmonic band is selected and the song plays. */
 const SCENES = {
-  tablet: { viewport: TABLET, theme: 'dark', arrange: ({ app }) => openPanel(app, 'Key') },
-  'tablet-zoomed': { viewport: TABLET, theme: 'light', arrange: pullTooth },
-  phone: { viewport: PHONE, theme: 'dark' },
-  'phone-zoomed': { viewport: PHONE, theme: 'dark', arrange: pullTooth },
-  'phone-song': {
-    viewport: PHONE,
-    theme: 'light',
-    arrange: ({ app }) => setTool(app, 'Spectrum: Whole song'),
+  tablet: {
+    viewport: TABLET,
+    state: mixWith({ follows: 'chords', offChordGainDb: 2.5 }),
+    perform: showKeyPanel,
   },
-  'phone-band': { viewport: PHONE, theme: 'light', arrange: ({ app }) => openPanel(app, 'Band') },
-  'phone-keys': {
-    viewport: PHONE,
-    theme: 'dark',
-    eq: resonator,
-    graphRangeDb: 24,
-    arrange: holdChord,
-  },
-  'phone-landscape': { viewport: { width: 844, height: 390 }, theme: 'dark' },
+  'tablet-zoomed': { viewport: TABLET, theme: 'light', state: mixWith({}), perform: pullTooth },
+  'phone-zoomed': { state: mixWith({}), perform: pullTooth },
+  'recipe-harmony': { perform: recipes.harmony },
+  'recipe-bass': { theme: 'light', perform: recipes.bass },
+  'recipe-voice': { perform: recipes.voice },
+  'recipe-match': { theme: 'light', perform: recipes.match },
+  'recipe-drums': { graphRangeDb: 24, perform: recipes.drums },
 };
 
 function save(png, path) {
@@ -87,30 +79,41 @@ function save(png, path) {
   execFileSync('ffmpeg', ['-v', 'error', '-y', '-i', '-', '-vf', palette, path], { input: png });
 }
 
-const server = await serve();
-const browser = await chromium.launch(launchOptions());
-for (const [name, scene] of Object.entries(SCENES)) {
-  if (!name.match(SCENE)) continue;
-  const { viewport, theme, eq = state, graphRangeDb = 12, arrange } = scene;
+async function shoot(name, { viewport = PHONE, theme = 'dark', graphRangeDb = 12, ...scene }) {
   const page = await browser.newPage({ viewport, hasTouch: true, deviceScaleFactor: 2 });
+  page.setDefaultTimeout(90_000);
   const app = await driveApp(page, server.url);
   const player = drivePlayer(page, app);
-  const settings = { theme, graphRangeDb, meterRelease: 'medium', phoneZoomDefault: false };
-  await player.start({ state: eq, settings });
-  if (SONG) {
-    await player.open(SONG);
-    await player.toast(/key/i).waitFor();
+  const play = async () => (await app.button('Play').isVisible()) && app.button('Play').tap();
+
+  /** Opens a file, waits for its analysis, and plays it. */
+  async function open(file) {
+    await player.pick(file);
+    await player.name.getByText(file.name).waitFor();
+    await app.button(/^Key: .*(· detected|unsure|no key found)$/).waitFor();
+    await play();
   }
-  await player.toast(/./).first().waitFor({ state: 'hidden' });
-  await player.seek(0.3);
-  if (await app.button('Play').isVisible()) await app.button('Play').tap();
-  const harmonic = eq.bands.find(({ type }) => isHarmonic(type));
-  await app.touch.tap(await centre(app.node(harmonic.index)));
-  await page.getByTestId('in-key-share').waitFor();
-  await arrange?.({ page, app, graph: readGraph(page, app) });
-  await page.waitForTimeout(1500);
-  save(await page.screenshot(), `docs/images/${name}.png`);
+
+  /** Takes the picture as playback reaches a whole second, once the messages have gone. */
+  async function picture({ atSec, pose }) {
+    await player.toast(/./).first().waitFor({ state: 'hidden' });
+    const seconds = async (name) => +(await player.seekBar.getAttribute(`aria-value${name}`));
+    await player.seek((atSec - 3) / (await seconds('max')));
+    await play();
+    await pose?.();
+    do await page.waitForTimeout(50);
+    while ((await seconds('now')) < atSec);
+    save(await page.screenshot(), `docs/images/${name}.png`);
+  }
+
+  const settings = { theme, graphRangeDb, meterRelease: 'medium', phoneZoomDefault: false };
+  await player.start({ settings, ...(scene.state && { state: scene.state }) });
+  await scene.perform({ page, app, song, open, picture });
   await page.close();
 }
+
+const server = await serve();
+const browser = await chromium.launch(launchOptions());
+for (const [name, scene] of Object.entries(SCENES)) if (name.match(SCENE)) await shoot(name, scene);
 await browser.close();
 server.close();
