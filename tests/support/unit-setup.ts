@@ -1,0 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+import fc from 'fast-check';
+import { beforeEach } from 'vitest';
+
+fc.configureGlobal({ seed: Number(process.env.SEED ?? 440) });
+
+// Vitest fails a run if a worker reads no message for a minute, as in a file of long synchronous tests.
+beforeEach(() => setTimeout(2));
