@@ -37,8 +37,11 @@ export type TrackRole = 'main' | 'sidechain';
 export type TrackSource =
   | { kind: 'demo' }
   | { kind: 'blob'; blob: Blob }
-  /** The host asks for the bytes with `readChunk`, one chunk at a time. */
-  | { kind: 'chunks'; sizeBytes: number };
+  /**
+   * The host asks for the bytes with `readChunk`. With `keepAs`, a key that stands for exactly these
+   * bytes, it stores them, and a later page that is given the same key asks for none.
+   */
+  | { kind: 'chunks'; sizeBytes: number; keepAs?: string };
 
 export interface TrackInfo {
   durationSec: number;
@@ -105,7 +108,7 @@ export type Command =
    * input. On failure what was loaded stays. A later `open` for the same role cancels this one.
    */
   | { type: 'open'; id: JobId; role: TrackRole; source: TrackSource }
-  /** The answer to `readChunk`. If the file can't be read, send `cancel`. */
+  /** The answer to the oldest unanswered `readChunk`. If the file can't be read, send `cancel`. */
   | { type: 'chunk'; id: JobId; base64: string }
   | { type: 'closeSidechain' }
   /** Which tracks are heard. Alone, the second is as loud as the song. No export takes notice. */

@@ -1,6 +1,5 @@
 import type { ExportReport } from '../messages';
 import { chunkHeader, concatBytes, formatChunk, riffChunk, uint32s } from '../riff';
-import { storeBytes } from '../track/store-track';
 import type { Block, TagChunk } from '../track/track';
 
 type Bits = ExportReport['bits'];
@@ -31,7 +30,7 @@ export function quantize(block: Block, bits: Bits): void {
   for (const samples of block) roundToSteps(samples, bits, withDither);
 }
 
-function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
+export function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
   const frameBytes = (block.length * bits) / 8;
   const view = new DataView(new ArrayBuffer(block[0].length * frameBytes));
   for (let channel = 0; channel < block.length; channel++) {
@@ -49,24 +48,18 @@ function packSamples(block: Block, bits: Bits): DataView<ArrayBuffer> {
   return view;
 }
 
-/** Writes quantized blocks as a WAV file, one block at a time. */
-export async function encodeWav(
-  blocks: AsyncIterable<Block>,
+/** All of a WAV file that comes before its samples. An odd `dataBytes` needs a zero after them. */
+export function wavHeader(
   { sampleRate, channels, bits, tags }: WavFormat,
-): Promise<Blob> {
-  const parts: Blob[] = [];
-  for await (const block of blocks) parts.push(await storeBytes(packSamples(block, bits)));
-
-  const data = new Blob(parts);
-  const frames = data.size / ((channels * bits) / 8);
+  dataBytes: number,
+): Blob {
+  const frames = dataBytes / ((channels * bits) / 8);
   // Any format but integer PCM must state its length in frames.
   const fact = bits === 32 ? riffChunk('fact', uint32s(frames)) : [];
-  const body = new Blob([
+  const chunks = new Blob([
     concatBytes(['WAVE', formatChunk(sampleRate, channels, bits), fact]),
     ...tags.map(({ bytes }) => bytes),
-    chunkHeader('data', data.size),
-    data,
-    new Uint8Array(data.size % 2),
+    chunkHeader('data', dataBytes),
   ]);
-  return new Blob([chunkHeader('RIFF', body.size), body], { type: 'audio/wav' });
+  return new Blob([chunkHeader('RIFF', chunks.size + dataBytes + (dataBytes % 2)), chunks]);
 }

@@ -8,9 +8,7 @@ import {
 } from '@musical-eq/core';
 import { MAX_RING_SEC } from '../messages';
 import { readAtRate } from '../track/resample';
-import { storeTrack, type DecodedBlock, type OnStored } from '../track/store-track';
 import { readBlocks, silentBlock, waitUntilStored, type Block, type Track } from '../track/track';
-import type { Segment } from './segments';
 
 export interface ExportInput {
   main: Track;
@@ -32,8 +30,8 @@ const TAIL_FADE_SEC = 2;
 const isAudible = (block: Block): boolean =>
   block.some((samples) => samples.some((sample) => Math.abs(sample) >= SMALLEST_SAMPLE));
 
-const hasTail = ({ letRing, main }: ExportInput, segment: Segment): boolean =>
-  letRing && segment.end === main.frames;
+const usesSidechain = ({ bands }: PluginState): boolean =>
+  bands.some(({ dynamics }) => dynamics?.enabled && dynamics.source === 'sidechain');
 
 function* renderTail(engine: AudioEngine, input: ExportInput, ringSec: number): Generator<Block> {
   const { main, sidechain } = input;
@@ -50,8 +48,17 @@ function* renderTail(engine: AudioEngine, input: ExportInput, ringSec: number): 
   }
 }
 
-async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerator<DecodedBlock> {
-  const { main, sidechain, harmony, autoGainDb, heldNotes = null } = input;
+/**
+ * Frames `from` up to `to` of the track through all but the output limiter, which an export
+ * replaces. Each block comes with its first frame's number, and with the track's own samples.
+ */
+export async function* render(
+  input: ExportInput,
+  from: number,
+  to: number,
+): AsyncGenerator<{ at: number; source: Block; block: Block }> {
+  const { main, harmony, autoGainDb, letRing, heldNotes = null } = input;
+  const sidechain = usesSidechain(input.state) ? input.sidechain : undefined;
   const { sampleRate } = main.info;
   const { master } = input.state;
   const state: PluginState = {
@@ -62,32 +69,22 @@ async function* renderBlocks(input: ExportInput, segment: Segment): AsyncGenerat
   engine.setListening({ autoGainDb, heldNotes });
   engine.setState(state);
   engine.setHarmony(harmony);
-  engine.seek((segment.start - segment.preRoll) / sampleRate);
+  engine.seek(from / sampleRate);
   // Resampling its start reads its end.
   if (sidechain) await waitUntilStored(sidechain);
 
-  for await (const { start, block } of readBlocks(
-    main,
-    undefined,
-    segment.start - segment.preRoll,
-    segment.end,
-  )) {
+  for await (const { start: at, block: source } of readBlocks(main, undefined, from, to)) {
+    const block = source.map((samples) => samples.slice());
     const frames = block[0].length;
-    const sidechainBlock = sidechain && (await readAtRate(sidechain, sampleRate, start, frames));
-    engine.process(block, sidechainBlock);
-    const kept = block.map((samples) => samples.subarray(Math.max(0, segment.start - start)));
-    yield { block: kept, sampleRate };
+    engine.process(block, sidechain && (await readAtRate(sidechain, sampleRate, at, frames)));
+    yield { at, source, block };
   }
+  if (!letRing || to < Infinity) return;
 
-  const lastState = stateAt(state, harmony, segment.end / sampleRate);
-  const ringSec = hasTail(input, segment) ? ringTimeSec(lastState, sampleRate) : 0;
-  for (const block of renderTail(engine, input, ringSec)) yield { block, sampleRate };
-}
-
-/** A segment of the track through all but the output limiter, which `writeWav` replaces. */
-export function render(input: ExportInput, segment: Segment, onStored: OnStored): Promise<Track> {
-  const { info } = input.main;
-  const tailFrames = hasTail(input, segment) ? MAX_RING_SEC * info.sampleRate : 0;
-  const expectedFrames = segment.end - segment.start + tailFrames;
-  return storeTrack(renderBlocks(input, segment), { expectedFrames, onStored });
+  let at = main.frames;
+  const ringSec = ringTimeSec(stateAt(state, harmony, at / sampleRate), sampleRate);
+  for (const block of renderTail(engine, input, ringSec)) {
+    yield { at, source: silentBlock(main.channels, block[0].length), block };
+    at += block[0].length;
+  }
 }

@@ -10,6 +10,19 @@ import { silentBlock, type Block } from '../track/track';
 const TICK_FRAMES = 32;
 const LOOK_AHEAD_SEC = 0.005;
 
+const ticksIn = (seconds: number, sampleRate: number): number =>
+  Math.ceil((seconds * sampleRate) / TICK_FRAMES);
+
+/** The look-ahead, one tick to find a peak in, and one for the samples before it that shape it. */
+const delayFramesAt = (sampleRate: number): number =>
+  TRUE_PEAK_DELAY + (ticksIn(LOOK_AHEAD_SEC, sampleRate) + 2) * TICK_FRAMES;
+
+/** The frames that a limiter needs to treat `start` to `end` as one that runs through the track. */
+export const limiterSpan = (start: number, end: number, sampleRate: number) => ({
+  from: start - (start % TICK_FRAMES),
+  to: end + delayFramesAt(sampleRate),
+});
+
 /**
  * A stereo-linked limiter of true peaks. Its gain is the lowest that a sliding window allows, then
  * a moving average as long as the look-ahead, so it has fallen all the way when the peak arrives.
@@ -34,14 +47,13 @@ export class TruePeakLimiter {
     channels: number,
     sampleRate: number,
   ) {
-    const ticksIn = (seconds: number) => Math.ceil((seconds * sampleRate) / TICK_FRAMES);
-    const lookAheadTicks = ticksIn(LOOK_AHEAD_SEC);
-    // One tick to find a peak in, and one for the samples before it that shape it.
-    this.delayFrames = TRUE_PEAK_DELAY + (lookAheadTicks + 2) * TICK_FRAMES;
+    const lookAheadTicks = ticksIn(LOOK_AHEAD_SEC, sampleRate);
+    const holdTicks = ticksIn(LIMITER_HOLD_SEC, sampleRate);
+    this.delayFrames = delayFramesAt(sampleRate);
     this.delayed = silentBlock(channels, this.delayFrames);
     this.detectors = this.delayed.map(() => new TruePeakDetector(sampleRate));
     this.releaseStep = 1 - Math.exp(-TICK_FRAMES / (LIMITER_RELEASE_SEC * sampleRate));
-    this.allowedGains = new Float64Array(lookAheadTicks + 2 + ticksIn(LIMITER_HOLD_SEC)).fill(1);
+    this.allowedGains = new Float64Array(lookAheadTicks + 2 + holdTicks).fill(1);
     this.heldGains = new Float64Array(lookAheadTicks).fill(1);
   }
 

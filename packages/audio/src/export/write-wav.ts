@@ -1,14 +1,9 @@
-import { dbToGain, LoudnessMeter } from '@musical-eq/core';
 import type { ExportBits, ExportReport } from '../messages';
-import {
-  readBlocks,
-  readFrames,
-  type Block,
-  type ReportProgress,
-  type Track,
-} from '../track/track';
-import { encodeWav, quantize, type WavFormat } from './encode-wav';
-import { limitTruePeaks } from './true-peak-limiter';
+import { waitUntilStored, type ReportProgress, type Track } from '../track/track';
+import { wavHeader } from './encode-wav';
+import { Pass, type SegmentWriter } from './pass';
+import { joinLevels } from './segment-meter';
+import type { Encoding } from './write-segment';
 
 export interface WavOptions {
   bits: ExportBits;
@@ -17,87 +12,64 @@ export interface WavOptions {
   letRing: boolean;
 }
 
-export interface WavFile {
-  blob: Blob;
-  report: ExportReport;
-}
-
-/** A quarter of a 24-bit step. */
-const ROUNDING_ERROR = 2 ** -25;
-
-/** Ends an attempt to write the render as it is. */
-class NotWritableAsIs extends Error {}
-
-function passesFullScale(samples: Float32Array): boolean {
-  for (let i = 0; i < samples.length; i++) if (Math.abs(samples[i]) > 1) return true;
-  return false;
-}
-
-function differs(a: Float32Array, b: Float32Array): boolean {
-  for (let i = 0; i < a.length; i++) if (Math.abs(a[i] - b[i]) > ROUNDING_ERROR) return true;
-  return false;
-}
-
-async function* requireWithinFullScale(blocks: AsyncIterable<Block>): AsyncGenerator<Block> {
-  for await (const block of blocks) {
-    if (block.some(passesFullScale)) throw new NotWritableAsIs();
-    yield block;
-  }
-}
-
-async function* requireSameAs(source: Track, blocks: AsyncIterable<Block>): AsyncGenerator<Block> {
-  let start = 0;
-  for await (const block of blocks) {
-    const original = await readFrames(source, start, block[0].length);
-    if (block.some((samples, i) => differs(samples, original[i]))) throw new NotWritableAsIs();
-    start += block[0].length;
-    yield block;
-  }
-}
-
-async function write(blocks: AsyncIterable<Block>, format: WavFormat): Promise<WavFile> {
-  const meter = new LoudnessMeter(format.sampleRate);
-  async function* measured() {
-    for await (const block of blocks) {
-      quantize(block, format.bits);
-      meter.process(block);
-      yield block;
-    }
-  }
-  const blob = await encodeWav(measured(), format);
-  const { integratedLufs, truePeakDb } = meter.finish();
-  return { blob, report: { bits: format.bits, integratedLufs, truePeakDb } };
+export interface WavStream {
+  sizeBytes: number;
+  /** The file in order. Each part comes as soon as it is written. */
+  parts: AsyncIterable<Blob>;
+  report(): Promise<ExportReport>;
 }
 
 /**
- * Writes the rendered segments of `source`, with their true peak limited to the ceiling. Two cases
- * are written as they are, provided that no sample passes full scale: with no ceiling (otherwise
- * as floats), and with a ceiling of 0 dB if the EQ has changed nothing.
+ * Two cases need another encoding than was asked for. With no limiter, sound past full scale is
+ * written as floats. And a ceiling of 0 dB leaves a track alone if the EQ has changed nothing.
+ */
+async function correctedEncoding(pass: Pass): Promise<Encoding | null> {
+  const { bits, ceilingDb } = pass.encoding;
+  if (ceilingDb === null && (await pass.finds(({ isOver }) => isOver))) {
+    return { bits: 32, ceilingDb };
+  }
+  if (ceilingDb === 0 && !(await pass.finds(({ isChanged, isOver }) => isChanged || isOver))) {
+    return { bits, ceilingDb: null };
+  }
+  return null;
+}
+
+/**
+ * Joins the segments of `source` into a WAV file. It resolves once the file's format and length are
+ * certain: with a limiter and no tail, that is usually when the first piece has been written.
  */
 export async function writeWav(
-  segments: Track[],
+  writers: SegmentWriter[],
   source: Track,
-  { bits, ceilingDb, letRing }: WavOptions,
-  report: ReportProgress,
-): Promise<WavFile> {
-  async function* rendered() {
-    for (const [index, segment] of segments.entries()) {
-      const onProgress = (done: number) => report((index + done) / segments.length);
-      for await (const { block } of readBlocks(segment, onProgress)) yield block;
-    }
-  }
+  { letRing, ...asked }: WavOptions,
+  onProgress: ReportProgress,
+): Promise<WavStream> {
   const { channels, info } = source;
+  const trackBytes = ({ bits }: Encoding) => (source.frames * channels * bits) / 8;
+  const startPass = (encoding: Encoding) =>
+    new Pass(writers, encoding, (bytes) => onProgress(Math.min(1, bytes / trackBytes(encoding))));
+
+  const first = startPass(asked);
+  const corrected = await correctedEncoding(first);
+  if (corrected) first.abandon();
+  const pass = corrected ? startPass(corrected) : first;
+  const { bits } = pass.encoding;
+
+  // A track that is still being decoded may turn out shorter.
+  await waitUntilStored(source);
+  const dataBytes = letRing ? await pass.sizeBytes() : trackBytes(pass.encoding);
   // An `acid` chunk says how many beats long the file is.
   const tags = (source.tags ?? []).filter(({ id }) => !(letRing && id === 'acid'));
-  const format = { sampleRate: info.sampleRate, channels, bits, tags };
-
-  try {
-    const withinFullScale = requireWithinFullScale(rendered());
-    if (ceilingDb === null) return await write(withinFullScale, format);
-    if (ceilingDb === 0) return await write(requireSameAs(source, withinFullScale), format);
-  } catch (error) {
-    if (!(error instanceof NotWritableAsIs)) throw error;
+  const header = wavHeader({ sampleRate: info.sampleRate, channels, bits, tags }, dataBytes);
+  const padding = new Blob([new Uint8Array(dataBytes % 2)]);
+  async function* parts() {
+    yield header;
+    yield* pass.take();
+    yield padding;
   }
-  if (ceilingDb === null) return write(rendered(), { ...format, bits: 32 });
-  return write(limitTruePeaks(rendered(), dbToGain(ceilingDb), channels, info.sampleRate), format);
+  return {
+    sizeBytes: header.size + dataBytes + padding.size,
+    parts: parts(),
+    report: async () => ({ bits, ...joinLevels(await pass.levels) }),
+  };
 }

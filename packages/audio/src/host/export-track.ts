@@ -1,74 +1,62 @@
-import { fromByteArray } from 'base64-js';
+import { clamp } from '@musical-eq/core';
 import { proxy, transfer } from 'comlink';
+import type { SegmentWriter } from '../export/pass';
 import type { ExportInput } from '../export/render';
-import type { Segment } from '../export/segments';
-import { CHUNK_BYTES, type Command, type HostEvent } from '../messages';
+import { MIN_SEGMENT_SEC } from '../export/segments';
+import { writeWav } from '../export/write-wav';
+import type { Command, HostEvent } from '../messages';
 import type { Job } from './job';
-import { portsOf, SharedTrack } from './shared-track';
+import { sendInChunks } from './send-in-chunks';
+import { portsOf, type SharedTrack } from './shared-track';
 
-/** When the file leaves in chunks, making it is this share of the progress. */
-const WRITE_SHARE = 0.6;
-/** One core is left for playback and the writer. */
-const MAX_SEGMENTS = Math.min(3, navigator.hardwareConcurrency - 1);
+/** Each worker costs memory and a pre-roll, so more than six gain little. */
+const MAX_WORKERS = Math.min(6, navigator.hardwareConcurrency);
 
-async function sendInChunks(job: Job, file: Blob): Promise<void> {
-  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
-    const bytes = new Uint8Array(await file.slice(offset, offset + CHUNK_BYTES).arrayBuffer());
-    await job.ask({ type: 'writeChunk', id: job.id, base64: fromByteArray(bytes) });
-    job.report(WRITE_SHARE + ((1 - WRITE_SHARE) * offset) / file.size);
-  }
+async function joinParts(parts: AsyncIterable<Blob>): Promise<Blob> {
+  const all: Blob[] = [];
+  for await (const part of parts) all.push(part);
+  return new Blob(all, { type: 'audio/wav' });
 }
 
-/** Workers render segments of the track, and another follows them, limiting, measuring and writing. */
+/** Each worker writes a segment of the file, and this page passes them on in order. */
 export async function exportTrack(
   job: Job,
   { delivery, bits = 24, letRing = false, heldNotes }: Extract<Command, { type: 'export' }>,
-  sound: Pick<ExportInput, 'state' | 'harmony' | 'autoGainDb'>,
+  edits: Pick<ExportInput, 'state' | 'harmony'>,
+  measuringGainDb: Promise<number>,
   main: SharedTrack,
   sidechain: SharedTrack | undefined,
 ): Promise<HostEvent> {
-  function renderSegment(worker: Job['worker'], segment: Segment): Promise<SharedTrack> {
-    const input = {
-      ...sound,
-      letRing,
-      heldNotes,
-      main: main.share(),
-      sidechain: sidechain?.share(),
-    };
+  const sound = { ...edits, heldNotes, letRing };
+  const { durationSec, sampleRate } = main.info;
+  const length = clamp(Math.floor(durationSec / MIN_SEGMENT_SEC), 1, MAX_WORKERS);
+  const workers = Array.from({ length }, (_, i) => (i === 0 ? job.worker : job.addWorker()));
+  const [segments, autoGainDb] = await Promise.all([
+    job.worker.planSegments(sound, main.frames, sampleRate, workers.length),
+    measuringGainDb,
+  ]);
+  const writers = segments.map((segment, i): SegmentWriter => (encoding, takePiece) => {
+    const input = { ...sound, autoGainDb, main: main.share(), sidechain: sidechain?.share() };
     transfer(input, portsOf(input.main, input.sidechain));
-    return SharedTrack.from((onStored) => worker.render(input, segment, onStored));
-  }
+    return workers[i].writeSegment(input, segment, encoding, proxy(takePiece));
+  });
 
-  const firstWorker = job.addWorker();
-  const segments = await job.worker.planSegments(
-    sound,
-    main.frames,
-    main.info.sampleRate,
-    MAX_SEGMENTS,
-  );
-  const rendered = await Promise.all(
-    segments.map((segment, i) => renderSegment(i === 0 ? firstWorker : job.addWorker(), segment)),
-  );
-  const tracks = rendered.map((track) => track.share());
-  transfer(tracks, portsOf(...tracks));
-
+  const done = { written: 0, sent: 0 };
+  const progressOf = (stage: keyof typeof done) => (fraction: number) => {
+    done[stage] = fraction;
+    job.report(delivery === 'chunks' ? (done.written + done.sent) / 2 : done.written);
+  };
   const { bypass, master } = sound.state;
   const ceilingDb = master.outLimiter.enabled && !bypass ? master.outLimiter.ceilingDb : null;
-  const share = delivery === 'chunks' ? WRITE_SHARE : 1;
-  const onProgress = proxy((fraction: number) => job.report(share * fraction));
-  const { blob, report } = await job.worker.writeWav(
-    tracks,
-    main.share(),
-    { bits, ceilingDb, letRing },
-    onProgress,
-  );
+  const options = { bits, ceilingDb, letRing };
+  const file = await writeWav(writers, main.share(), options, progressOf('written'));
 
-  if (delivery === 'chunks') await sendInChunks(job, blob);
+  if (delivery === 'chunks') await sendInChunks(job, file, progressOf('sent'));
   return {
     type: 'exported',
     id: job.id,
-    sizeBytes: blob.size,
-    report,
-    ...(delivery === 'blob' && { blob }),
+    sizeBytes: file.sizeBytes,
+    ...(delivery === 'blob' && { blob: await joinParts(file.parts) }),
+    report: await file.report(),
   };
 }

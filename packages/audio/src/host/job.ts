@@ -14,8 +14,8 @@ export class Job {
   private readonly threads: JobThread[] = [];
   private ended = false;
   private percent = -1;
-  private lastAnswer: Promise<unknown> = Promise.resolve();
-  private takeAnswer: ((answer: Answer) => void) | null = null;
+  /** Who waits for an answer, oldest first. */
+  private readonly askers: ((answer: Answer) => void)[] = [];
 
   constructor(
     readonly id: JobId,
@@ -53,20 +53,16 @@ export class Job {
     this.emit({ type: 'progress', id: this.id, fraction: percent / 100 });
   }
 
-  /** Questions go one at a time, so that chunks never pile up on the way. */
+  /** Several questions may be on their way at once. The app answers them in order. */
   ask(question: Question): Promise<Answer> {
-    const send = () =>
-      new Promise<Answer>((resolve) => {
-        this.takeAnswer = resolve;
-        if (!this.ended) this.emit(question);
-      });
-    const answer = this.lastAnswer.then(send);
-    this.lastAnswer = answer;
-    return answer;
+    return new Promise((resolve) => {
+      this.askers.push(resolve);
+      if (!this.ended) this.emit(question);
+    });
   }
 
   answer(answer: Answer): void {
-    this.takeAnswer?.(answer);
+    this.askers.shift()?.(answer);
   }
 
   cancel(): void {

@@ -40,7 +40,7 @@ export class Jobs {
   open({ id, role, source }: CommandOf<'open'>): void {
     const job = this.start(role, id);
     job.run(
-      () => openTrack(job, source, this.playback.sampleRate),
+      () => openTrack(job, role, source, this.playback.sampleRate),
       (track) => {
         // A detection that is still running belongs to the old track.
         if (role === 'main') this.cancel('detect');
@@ -74,10 +74,9 @@ export class Jobs {
 
     const job = this.start('export', id);
     job.run(
-      async () => {
-        const { state, harmony } = edits;
-        const autoGainDb = await this.analysis.exportGainDb(state, harmony);
-        return exportTrack(job, command, { state, harmony, autoGainDb }, main, sidechain);
+      () => {
+        const gainDb = this.analysis.exportGainDb(edits.state, edits.harmony);
+        return exportTrack(job, command, edits, gainDb, main, sidechain);
       },
       (exported) => exported,
     );

@@ -4,8 +4,9 @@ import { decodeWhole } from '../decode/decode-whole';
 import { openBlob, openFileBytes, type FileBytes } from '../decode/file-bytes';
 import type { FileFacts } from '../decode/probe';
 import { JobError } from '../job-error';
-import { CHUNK_BYTES, MAX_FILE_BYTES, type TrackSource } from '../messages';
+import { CHUNK_BYTES, MAX_FILE_BYTES, type TrackRole, type TrackSource } from '../messages';
 import type { Job } from './job';
+import { keepFile, keptFile } from './kept-files';
 import { SharedTrack } from './shared-track';
 
 const wholeDecoder = (file: FileBytes) => proxy((facts: FileFacts) => decodeWhole(file, facts));
@@ -20,7 +21,7 @@ async function askForChunk(job: Job, offsetBytes: number, lengthBytes: number): 
 }
 
 /** Each chunk comes from the app once, and is kept for the decoder, which outlives the job. */
-async function openChunks(job: Job, sizeBytes: number): Promise<SharedTrack> {
+async function openChunks(job: Job, sizeBytes: number) {
   const chunks = new Map<number, Promise<Blob>>();
   function chunkAt(offsetBytes: number): Promise<Blob> {
     const lengthBytes = Math.min(CHUNK_BYTES, sizeBytes - offsetBytes);
@@ -41,13 +42,20 @@ async function openChunks(job: Job, sizeBytes: number): Promise<SharedTrack> {
   const track = await SharedTrack.from((onPlayable) =>
     job.worker.openChunks(sizeBytes, proxy(readChunk), whole, onPlayable),
   );
-  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) await chunkAt(offset);
-  return track;
+  const parts: Blob[] = [];
+  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) parts.push(await chunkAt(offset));
+  return { track, file: new Blob(parts) };
+}
+
+function openFile(job: Job, file: Blob): Promise<SharedTrack> {
+  const whole = wholeDecoder(openBlob(file));
+  return SharedTrack.from((onPlayable) => job.worker.openBlob(file, whole, onPlayable));
 }
 
 /** Resolves as soon as the track can play. */
 export async function openTrack(
   job: Job,
+  role: TrackRole,
   source: TrackSource,
   sampleRate: number,
 ): Promise<SharedTrack> {
@@ -56,7 +64,14 @@ export async function openTrack(
   const sizeBytes = source.kind === 'blob' ? source.blob.size : source.sizeBytes;
   if (sizeBytes === 0) throw new JobError('empty');
   if (sizeBytes > MAX_FILE_BYTES) throw new JobError('tooLarge');
-  if (source.kind === 'chunks') return openChunks(job, sizeBytes);
-  const whole = wholeDecoder(openBlob(source.blob));
-  return SharedTrack.from((onPlayable) => job.worker.openBlob(source.blob, whole, onPlayable));
+  if (source.kind === 'blob') return openFile(job, source.blob);
+
+  const { keepAs } = source;
+  const kept = keepAs ? await keptFile(role, keepAs) : null;
+  // If the kept copy fails, the app's own is tried.
+  const reopened = kept?.size === sizeBytes && (await openFile(job, kept).catch(() => null));
+  if (reopened) return reopened;
+  const { track, file } = await openChunks(job, sizeBytes);
+  if (keepAs) void keepFile(role, keepAs, file);
+  return track;
 }

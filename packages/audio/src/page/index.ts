@@ -1,6 +1,7 @@
 // The host inside a phone's web view: the same messages, as JSON text.
 import { startHost } from '../host/index';
-import type { HostEvent } from '../messages';
+import { forgetFile } from '../host/kept-files';
+import type { Command, HostEvent } from '../messages';
 import { createAudioFocus } from './audio-focus';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
@@ -21,8 +22,14 @@ const host = startHost((event) => {
   ReactNativeWebView.postMessage(toJson(event));
 });
 
+function obey(command: Command): void {
+  if (command.type === 'closeSidechain') void forgetFile('sidechain');
+  if (command.type === 'open' && command.source.kind === 'demo') void forgetFile('main');
+  host.send(command);
+}
+
 // iOS fires messages on the window and Android on the document. Capturing hears each one once.
-addEventListener('message', ({ data }) => host.send(JSON.parse(data)), { capture: true });
+addEventListener('message', ({ data }) => obey(JSON.parse(data)), { capture: true });
 
 // The app can't do this: on Android its messages wait while it is in the background.
 document.addEventListener('visibilitychange', () => document.hidden && interrupt());

@@ -11,9 +11,8 @@ import { decodeFile, type DecodeWhole } from '../decode/decode-file';
 import { openBlob, openFileBytes, type ReadChunk } from '../decode/file-bytes';
 import { renderDemoLoop } from '../demo';
 import { detectInLiveInput, detectInTrack } from '../detect';
-import { render } from '../export/render';
 import { planSegments } from '../export/segments';
-import { writeWav } from '../export/write-wav';
+import { writeSegment } from '../export/write-segment';
 import { storeTrack, type OnStored } from '../track/store-track';
 
 const jobs = {
@@ -24,8 +23,7 @@ const jobs = {
   openChunks: (sizeBytes: number, read: ReadChunk, whole: DecodeWhole, onPlayable: OnStored) =>
     decodeFile(openFileBytes(sizeBytes, read), whole, onPlayable),
   planSegments,
-  render,
-  writeWav,
+  writeSegment,
   detectInTrack,
   detectInLiveInput,
   analyseTrack,

@@ -27,6 +27,7 @@ export function runJob<Type extends Done>(
 ): Promise<EventOf<Type> | FailedJob> {
   if (signal?.aborted) return Promise.resolve({ type: 'failed', code: 'cancelled' });
   const id = ++lastId;
+  let lastAnswer: Promise<void> | undefined;
 
   return new Promise((resolve) => {
     function end(result: EventOf<Type> | FailedJob) {
@@ -53,12 +54,14 @@ export function runJob<Type extends Done>(
         end({ type: 'failed', code, format });
       }),
       onOwn('progress', ({ fraction }) => onProgress?.(fraction)),
-      onOwn('readChunk', ({ offsetBytes, lengthBytes }) =>
-        readChunk?.(offsetBytes, lengthBytes).then(
-          (base64) => send({ type: 'chunk', id, base64 }),
+      onOwn('readChunk', ({ offsetBytes, lengthBytes }) => {
+        if (!readChunk) return;
+        // Reads overlap, but the host needs the answers in the order that it asked.
+        lastAnswer = Promise.all([readChunk(offsetBytes, lengthBytes), lastAnswer]).then(
+          ([base64]) => send({ type: 'chunk', id, base64 }),
           () => abandon('unreadable'),
-        ),
-      ),
+        );
+      }),
       onOwn('writeChunk', ({ base64 }) => {
         try {
           writeChunk?.(base64);

@@ -5,15 +5,27 @@ import {
   type TrackSource,
 } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
+import { Platform } from 'react-native';
 import { showOpening, trackName, type Track } from './player-store';
 import { notify } from '../view/notice-store';
 import { pickFile, type PickedFile } from '../../services/files';
 import { runJob, type FailedJob } from '../../services/audio/jobs';
 
+const fileKeys = new WeakMap<PickedFile, string>();
+
+/** The audio hash would not do: files with the same sound may have different tags. */
+function keyOf(file: PickedFile): string {
+  const key = fileKeys.get(file) ?? `${Date.now()}-${Math.random()}`;
+  fileKeys.set(file, key);
+  return key;
+}
+
 function sourceOf(file: PickedFile | null): TrackSource {
   if (!file) return { kind: 'demo' };
   if ('blob' in file) return { kind: 'blob', blob: file.blob };
-  return { kind: 'chunks', sizeBytes: file.sizeBytes };
+  // Only iOS replaces its page in ordinary use: see renew-after-background.ts.
+  const keepAs = Platform.OS === 'ios' ? keyOf(file) : undefined;
+  return { kind: 'chunks', sizeBytes: file.sizeBytes, keepAs };
 }
 
 export function reportOpenFailure(
