@@ -1,6 +1,7 @@
 // A worker analyses one input, and then stays to work out what states do to it.
-import { createSongAnalyser, EqEffectMeter, summariseSong, type EqEffect } from '@musical-eq/core';
-import type { Harmony, PluginState, SongAnalysis, SongSummary, Work } from '@musical-eq/core';
+import { createHarmonyAnalyser, createSoundAnalyser, EqEffectMeter } from '@musical-eq/core';
+import type { EqEffect, Harmony, PluginState, SongSummary, Work } from '@musical-eq/core';
+import type { SongAnalyser, SoundAnalysis } from '@musical-eq/core';
 import { exportLimiter } from './export/limit-passage';
 import { LiveListener } from './live-listener';
 import { readAtRate } from './track/resample';
@@ -14,16 +15,23 @@ let meter: EqEffectMeter;
 let mainTrack: Track;
 let requestCount = 0;
 
-function keep(analysis: SongAnalysis): SongSummary {
-  meter = new EqEffectMeter(analysis.spectrogram);
-  return summariseSong(analysis);
+/** Keeps the spectrogram in this worker, and returns the rest. */
+function keep<Analysis extends SoundAnalysis>({ spectrogram, ...summary }: Analysis) {
+  meter = new EqEffectMeter(spectrogram);
+  return summary;
 }
 
-export async function analyseTrack(track: Track): Promise<SongSummary> {
-  const analyser = createSongAnalyser(track.info.sampleRate);
-  for await (const { block } of readBlocks(track, () => undefined)) analyser.push(block);
+async function analyse<Result>(track: Track, analyser: SongAnalyser<Result>): Promise<Result> {
+  for await (const { block } of readBlocks(track)) analyser.push(block);
+  return analyser.result();
+}
+
+export const analyseHarmony = (track: Track) =>
+  analyse(track, createHarmonyAnalyser(track.info.sampleRate));
+
+export async function analyseSound(track: Track) {
   mainTrack = track;
-  return keep(analyser.result());
+  return keep(await analyse(track, createSoundAnalyser(track.info.sampleRate)));
 }
 
 export function analyseLiveInput(

@@ -1,6 +1,8 @@
+import type { SongSummary } from '@musical-eq/core';
 import type { Remote } from 'comlink';
 import type { JobWorker } from '../workers/job';
 import { startJobThread } from './job-thread';
+import type { SharedTrack } from './shared-track';
 
 /** The worker that analyses one input and keeps the result, off the UI and audio threads. */
 export class AnalysisWorker {
@@ -17,6 +19,16 @@ export class AnalysisWorker {
         .then(resolve, reject)
         .finally(() => this.pending.delete(reject));
     });
+  }
+
+  /** A second worker finds the keys and chords meanwhile, and then ends. */
+  async analyseTrack(track: SharedTrack): Promise<SongSummary> {
+    const second = new AnalysisWorker();
+    const [harmony, sound] = await Promise.all([
+      second.run((remote) => remote.analyseHarmony(track.share())),
+      this.run((remote) => remote.analyseSound(track.share())),
+    ]).finally(() => second.close());
+    return { ...harmony, ...sound };
   }
 
   close(cause = new Error('The analysis was closed')): void {

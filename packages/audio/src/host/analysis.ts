@@ -122,7 +122,7 @@ export class Analysis {
     const previous = this.file;
     void previous?.exports.then(() => previous.worker.close());
     const worker = new AnalysisWorker();
-    const summary = worker.run((remote) => remote.analyseTrack(track.share()));
+    const summary = worker.analyseTrack(track);
     const file = { worker, track, summary, isAnalysed: false, exports: Promise.resolve() };
     this.file = file;
     void summary.catch(() => null).then((result) => this.takeSummary(file, result));

@@ -62,9 +62,7 @@ export class SecondTrack {
     const second: Analysed = { track, worker: new AnalysisWorker(), lufs: null, makeUpDb: 0 };
     this.second = second;
     this.tellWorklet();
-    const summary = await second.worker
-      .run((remote) => remote.analyseTrack(track.share()))
-      .catch(() => null);
+    const summary = await second.worker.analyseTrack(track).catch(() => null);
     if (second !== this.second) return;
     second.lufs = playedLufs(summary?.loudnessLufs ?? null, track.info);
     this.matchLoudness();

@@ -1,8 +1,9 @@
 // The worker for one long job. Each job gets its own, so that cancelling is just ending it.
 import { expose } from 'comlink';
 import {
+  analyseHarmony,
   analyseLiveInput,
-  analyseTrack,
+  analyseSound,
   estimateEffect,
   measureEffect,
   measureExportGainDb,
@@ -26,7 +27,8 @@ const jobs = {
   writeSegment,
   detectInTrack,
   detectInLiveInput,
-  analyseTrack,
+  analyseHarmony,
+  analyseSound,
   analyseLiveInput,
   estimateEffect,
   measureEffect,

@@ -4,7 +4,9 @@ import { room, SAW, silence, tone } from '../key/testing/sounds';
 import { render } from '../../dsp/testing/sound';
 import { stateWith } from '../../testing/states';
 import { spectrumBinAt } from '../spectrum';
-import { analyseSong, createSongAnalyser, summariseSong, WAVEFORM_POINTS } from '.';
+import { analyseSong, createSongAnalyser, WAVEFORM_POINTS } from '.';
+
+const summaryOf = (analysis) => ({ ...analysis, spectrogram: undefined, sound: undefined });
 
 const keysOf = ({ sections }) => sections.map(({ root, mode }) => `${root} ${mode}`);
 const total = (values) => values.reduce((sum, value) => sum + value);
@@ -38,7 +40,7 @@ describe('sections', () => {
       'three seconds of music': piece(0, 'major', 1).subarray(0, 3 * RATE),
     }),
   )('finds no key in %s', (_, sound) => {
-    const summary = summariseSong(analyseSong([sound], RATE));
+    const summary = summaryOf(analyseSong([sound], RATE));
     expect(summary).toMatchObject({ sections: [], tuningA4Hz: 440 });
     expect(total(summary.noteShares)).toBeCloseTo(1, 9);
     expect(JSON.stringify({ ...summary, loudnessLufs: summary.loudnessLufs ?? 0 })).not.toContain(
@@ -77,7 +79,7 @@ it('gives the same analysis however the stream is cut, and whenever it is asked'
     analyser.push(song.map((samples) => samples.subarray(from, from + length)));
     analyser.result();
   }
-  expect(summariseSong(analyser.result())).toEqual(summariseSong(analyseSong(song, RATE)));
+  expect(summaryOf(analyser.result())).toEqual(summaryOf(analyseSong(song, RATE)));
 });
 
 it('draws a tone at its level and pitch, in mid or in side', () => {
@@ -96,7 +98,7 @@ it('draws the waveform, and reads damaged samples as silence', () => {
     silence(4).fill(NaN),
     loud.map((sample) => sample / 2),
   );
-  const summary = summariseSong(analyseSong([song], RATE));
+  const summary = summaryOf(analyseSong([song], RATE));
   expect(summary.waveform).toHaveLength(WAVEFORM_POINTS);
   expect([60, 200, 340].map((point) => summary.waveform[point])).toEqual([1, 0, 0.5]);
   expect(JSON.stringify(summary)).not.toContain('null');

@@ -36,36 +36,50 @@ export interface SongAnalysis extends SongSummary {
   sound?: Float32Array[];
 }
 
-export interface SongAnalyser {
+export interface SongAnalyser<Result = SongAnalysis> {
   /** Takes the next samples of one or two channels, in blocks of any length. */
   push(channels: Float32Array[]): void;
   /** The analysis of everything pushed so far. More can be pushed afterwards. */
-  result(): SongAnalysis;
+  result(): Result;
 }
 
-export function createSongAnalyser(sampleRate: number): SongAnalyser {
+/** The analysis has two independent halves, which two threads can work out at once. */
+export type HarmonyAnalysis = SongKeys & SongChords;
+export type SoundAnalysis = Omit<SongAnalysis, keyof HarmonyAnalysis | 'sound'>;
+
+export function createHarmonyAnalyser(sampleRate: number): SongAnalyser<HarmonyAnalysis> {
   const tracker = createPartialTracker(sampleRate);
+  let length = 0;
+
+  return {
+    push(channels) {
+      tracker.push(channels);
+      length += channels[0].length;
+    },
+    result() {
+      const frames = scoreFrames(tracker.frames);
+      return { ...findSections(frames), ...findChords(frames, length / sampleRate) };
+    },
+  };
+}
+
+export function createSoundAnalyser(sampleRate: number): SongAnalyser<SoundAnalysis> {
   const spectrogramRecorder = new SpectrogramRecorder(sampleRate);
   const waveformRecorder = new WaveformRecorder(sampleRate);
   let length = 0;
 
   return {
     push(channels) {
-      if (channels.length === 0) return;
       const [left, right = left] = channels;
-      tracker.push(channels);
       spectrogramRecorder.push(channels);
       waveformRecorder.push(left, right);
       length += left.length;
     },
     result() {
-      const frames = scoreFrames(tracker.frames);
       const spectrogram = spectrogramRecorder.result();
       const spectrum = averageSpectrum(spectrogram);
       const peaks = strongestPeaks(spectrum, PEAK_RANGE_HZ.min, PEAK_RANGE_HZ.max, PEAK_COUNT);
       return {
-        ...findSections(frames),
-        ...findChords(frames, length / sampleRate),
         durationSec: length / sampleRate,
         loudnessLufs: loudnessOf(spectrogram),
         resonances: findResonances(spectrogram),
@@ -78,15 +92,22 @@ export function createSongAnalyser(sampleRate: number): SongAnalyser {
   };
 }
 
+export function createSongAnalyser(sampleRate: number): SongAnalyser {
+  const harmony = createHarmonyAnalyser(sampleRate);
+  const sound = createSoundAnalyser(sampleRate);
+
+  return {
+    push(channels) {
+      if (channels.length === 0) return;
+      harmony.push(channels);
+      sound.push(channels);
+    },
+    result: () => ({ ...harmony.result(), ...sound.result() }),
+  };
+}
+
 export function analyseSong(channels: Float32Array[], sampleRate: number): SongAnalysis {
   const analyser = createSongAnalyser(sampleRate);
   analyser.push(channels);
   return { ...analyser.result(), sound: channels.map((samples) => samples.slice()) };
-}
-
-export function summariseSong(analysis: SongAnalysis): SongSummary {
-  const summary: SongSummary & Partial<SongAnalysis> = { ...analysis };
-  delete summary.spectrogram;
-  delete summary.sound;
-  return summary;
 }
