@@ -8,6 +8,11 @@ export const NOTE_COUNT = 122;
 
 /** A peak needs a little room under Nyquist. */
 const HIGHEST_SHARE_OF_RATE = 0.4999;
+/**
+ * Where the flat sections of higher notes lie. Nearer to Nyquist, one that a retuning has just
+ * moved there would ring for minutes.
+ */
+const UNUSED_SHARE_OF_RATE = 0.48;
 /** The natural logarithm of a semitone's frequency ratio. */
 export const SEMITONE = Math.LN2 / 12;
 
@@ -33,7 +38,7 @@ export class NoteTable {
       const freqHz = midiToHz(LOWEST_MIDI + note, tuningA4Hz);
       if (freqHz < LIMITS.freqHz.min) this.first = note + 1;
       if (freqHz <= Math.min(topHz, LIMITS.freqHz.max)) this.end = note + 1;
-      const placedHz = Math.min(freqHz, topHz);
+      const placedHz = freqHz <= topHz ? freqHz : UNUSED_SHARE_OF_RATE * this.sampleRate;
       this.freqsHz[note] = freqHz;
       this.xs[note] = halfSineSquared(placedHz, this.sampleRate);
       this.semitones[note] = (2 * Math.PI * SEMITONE * placedHz) / this.sampleRate;

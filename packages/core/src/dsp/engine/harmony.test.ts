@@ -161,3 +161,16 @@ describe('on a song, with any switches', () => {
     );
   });
 });
+
+it('a key change that tunes a note past Nyquist leaves no tone hanging', () => {
+  const rate = 8000;
+  const state = stateWith([{ ...FOLLOWER, follows: 'key', inKeyGainDb: 12 }]);
+  state.scaleSlots[1].scale = buildScale(0, 'major', 460);
+  const engine = engineWith(state, rate);
+  engine.setHarmony({ timeline: [{ atSec: 0.5, slot: 1 }], chords: [] });
+  const sound = Float32Array.from({ length: 4 * rate }, (_, i) =>
+    i < rate ? 0.1 * Math.sin((2 * Math.PI * 3951 * i) / rate) : 0,
+  );
+  engine.process([sound]);
+  expect(gainToDb(Math.max(...sound.subarray(-1000)))).toBeLessThan(-100);
+});
