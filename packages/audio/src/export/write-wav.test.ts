@@ -2,10 +2,15 @@ import { buildScale, defaultDynamics, measureLoudness, NO_HARMONY } from '@music
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anyState, stateWith } from '../../../core/src/testing/states';
+import { bundler } from '../../bundle.mjs';
 import { storeTrack } from '../track/store-track';
 import { planSegments } from './segments';
-import { writeSegment } from './write-segment';
 import { writeWav } from './write-wav';
+
+// Bundled, the engine runs many times as fast as through Vitest's module loader.
+const bundle = bundler(`${import.meta.dirname}/../..`);
+const code = await bundle('export/write-segment', { globalName: 'bundled' });
+const { writeSegment } = new Function(`${code}; return bundled`)();
 
 const RATE = 1000;
 const FRAMES = 60 * RATE + 77;
@@ -82,7 +87,7 @@ describe('an export in segments', () => {
       fc.pre(writersFor(sound, 4).length > 1);
       await expectSameInSegments(sound);
     };
-    await fc.assert(fc.asyncProperty(anyState, isSame), { numRuns: 6, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(anyState, isSame), { numRuns: 10, endOnFailure: true });
   });
 
   it.each([undefined, [2, 5, 9]])(
