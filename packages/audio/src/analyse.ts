@@ -6,7 +6,7 @@ import { exportLimiter } from './export/limit-passage';
 import { LiveListener } from './live-listener';
 import { readAtRate } from './track/resample';
 import { readBlocks, readFrames, waitUntilStored, type Track } from './track/track';
-import type { Tap } from './worklet/wire';
+import type { TappedAudio } from './worklet/wire';
 
 /** A measurement lets messages in this often, so that it holds up no step of a drag. */
 const SLICE_MS = 15;
@@ -40,7 +40,7 @@ export function analyseLiveInput(
   onSummary: (summary: SongSummary) => void,
 ): void {
   const listener = new LiveListener(sampleRate);
-  taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
+  taps.onmessage = ({ data: tap }: MessageEvent<TappedAudio>) => {
     const analysis = tap && listener.push(tap.before);
     if (listener.isDone) taps.close();
     if (analysis) onSummary(keep(analysis));
@@ -57,7 +57,7 @@ async function feed<Result>(
     channels: await readFrames(mainTrack, start, count),
     sidechain: sidechain && (await readAtRate(sidechain, mainTrack.info.sampleRate, start, count)),
   });
-  // Resampling its start reads its end.
+  // The resampler wraps around, so reading the sidechain's start needs its end.
   if (sidechain) await waitUntilStored(sidechain);
   let sliceStart = performance.now();
   for (let step = work.next(); isWanted();) {

@@ -1,7 +1,7 @@
 import { createKeyListener, type KeyDetection } from '@musical-eq/core';
 import type { TimeSpan } from './messages';
 import { readFrames, type ReportProgress, type Track } from './track/track';
-import type { Tap } from './worklet/wire';
+import type { TappedAudio } from './worklet/wire';
 
 /** Live detection ends once it has heard this much signal, or has waited this long for more. */
 const LIVE_SIGNAL_SEC = 20;
@@ -36,7 +36,7 @@ export function detectInLiveInput(
   const listener = createKeyListener(sampleRate);
   let waitedSec = 0;
   return new Promise((resolve) => {
-    taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
+    taps.onmessage = ({ data: tap }: MessageEvent<TappedAudio>) => {
       if (!tap) return;
       const heardSec = listener.signalSec;
       listener.push(tap.before);

@@ -32,6 +32,7 @@ export const CHUNK_BYTES = 768 * 1024;
 /** Chosen by the app, new for each job. A job ends in one event: its result, or `failed`. */
 export type JobId = number;
 
+/** `sidechain` is the app's second track: dynamics listen to it, and so can the user. */
 export type TrackRole = 'main' | 'sidechain';
 
 export type TrackSource =
@@ -53,7 +54,7 @@ export interface TrackInfo {
   audioHash: string;
 }
 
-/** A mono track plays on both sides, which is 3 LU more than its file measures. */
+/** A mono track plays on both channels, which is 3 LU more than its file measures. */
 export const playedLufs = (fileLufs: number | null, { channels }: TrackInfo): number | null =>
   fileLufs === null ? null : fileLufs + (channels === 1 ? 10 * Math.log10(2) : 0);
 
@@ -89,7 +90,7 @@ export interface PlayerStatus {
 export type Command =
   /** Only the plugin reads `seenSerial`: see plugin-messages.ts. */
   | { type: 'state'; state: PluginState; seenSerial: number }
-  /** Changes the fields that are given. Delta and held notes never reach an export. */
+  /** Changes the fields that are given. An export takes none of them. */
   | { type: 'listening'; listening: Partial<EngineListening> }
   /** Holds until the next one, whichever track or input plays. */
   | { type: 'harmony'; harmony: Harmony }
@@ -111,7 +112,7 @@ export type Command =
   /** The answer to the oldest unanswered `readChunk`. If the file can't be read, send `cancel`. */
   | { type: 'chunk'; id: JobId; base64: string }
   | { type: 'closeSidechain' }
-  /** Which tracks are heard. Alone, the second is as loud as the song. No export takes notice. */
+  /** Which tracks are heard. Alone, the second is as loud as the song. Exports ignore it. */
   | { type: 'mix'; mix: TrackMix }
   /** On: asks for the microphone and pauses the file. Answered by `status` or `liveFailed`. */
   | { type: 'live'; enabled: boolean }

@@ -70,7 +70,7 @@ export async function* render(
   engine.setState(state);
   engine.setHarmony(harmony);
   engine.seek(from / sampleRate);
-  // Resampling its start reads its end.
+  // The resampler wraps around, so reading the sidechain's start needs its end.
   if (sidechain) await waitUntilStored(sidechain);
 
   for await (const { start: at, block: source } of readBlocks(main, undefined, from, to)) {

@@ -12,10 +12,10 @@ type StateCommand = Extract<Command, { type: 'state' }>;
 const REST_MS = 120;
 /** Without auto gain an estimate only moves figures on screen, so estimates are this far apart. */
 const SHARE_GAP_MS = 80;
-/** Before a file is analysed, nothing would correct a wrong boost. */
+/** Limits the guess that a file gets until it is analysed, since nothing corrects it meanwhile. */
 const MAX_FILE_GUESS_DB = 6;
 
-/** What there is to listen to, and the way to the engine. The plugin has one too. */
+/** The parts of `Playback` that the analysis needs. The plugin supplies its own. */
 type Source = Pick<Playback, 'tracks' | 'isLive' | 'sampleRate'> & {
   threads: Pick<Playback['threads'], 'tell' | 'openTap'>;
 };

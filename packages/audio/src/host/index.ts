@@ -3,7 +3,7 @@ import type { AudioHost, Command, HostEvent } from '../messages';
 import { Analysis } from './analysis';
 import { Jobs } from './jobs';
 import { Playback } from './playback';
-import { SecondTrack } from './second-track';
+import { SecondTrackAnalysis } from './second-track-analysis';
 
 const ignore = (): void => undefined;
 
@@ -21,7 +21,7 @@ export function startHost(onEvent: (event: HostEvent) => void): AudioHost {
   const edits = { state: defaultState(), harmony: NO_HARMONY };
   const playback = new Playback(emit);
   const analysis = new Analysis(playback, edits, emit);
-  const second = new SecondTrack(playback, emit);
+  const second = new SecondTrackAnalysis(playback, emit);
   const jobs = new Jobs(playback, analysis, emit);
   const { threads, sampleRate } = playback;
   /** Holds back events until `ready`, which comes first. */

@@ -13,8 +13,8 @@ const wantFocus = /Android/.test(navigator.userAgent) ? createAudioFocus(interru
 /** JSON would write the spectrum's typed arrays as objects. */
 function toJson(event: HostEvent): string {
   if (event.type !== 'spectrum') return JSON.stringify(event);
-  const sides = Object.entries(event.spectrum).map(([side, levels]) => [side, [...levels]]);
-  return JSON.stringify({ ...event, spectrum: Object.fromEntries(sides) });
+  const arrays = Object.entries(event.spectrum).map(([name, levels]) => [name, [...levels]]);
+  return JSON.stringify({ ...event, spectrum: Object.fromEntries(arrays) });
 }
 
 const host = startHost((event) => {

@@ -1,6 +1,6 @@
 import { createSpectrumAnalyser, type SpectrumFrame } from '@musical-eq/core';
 import type { Block } from '../track/track';
-import type { Tap } from '../worklet/wire';
+import type { TappedAudio } from '../worklet/wire';
 
 /** Turns each of the worklet's taps into a spectrum frame. */
 export function serveSpectrum(
@@ -15,7 +15,7 @@ export function serveSpectrum(
     if (block) analyser.push(block[0], block[1]);
     return new Float64Array(analyser.read());
   }
-  taps.onmessage = ({ data: tap }: MessageEvent<Tap>) => {
+  taps.onmessage = ({ data: tap }: MessageEvent<TappedAudio>) => {
     if (!tap) analysers.clear();
     emit({
       before: levelsDb('before', tap?.before),

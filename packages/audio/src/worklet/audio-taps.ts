@@ -1,5 +1,5 @@
 import { silentBlock } from '../track/track';
-import { BLOCK_FRAMES, type Tap, type TapListener } from './wire';
+import { BLOCK_FRAMES, type TappedAudio, type TapListener } from './wire';
 
 /** At least this many, which leaves room above the 30 that meters need. */
 const FRAMES_PER_SEC = 35;
@@ -7,7 +7,7 @@ const FRAMES_PER_SEC = 35;
 /** Gathers the sound before and after the engine, and sends it to the workers once a frame. */
 export class AudioTaps {
   private readonly ports = new Map<TapListener, MessagePort>();
-  private readonly tap: NonNullable<Tap>;
+  private readonly tap: NonNullable<TappedAudio>;
   private filled = 0;
 
   constructor(sampleRate: number) {
@@ -40,7 +40,7 @@ export class AudioTaps {
     return this.filled === 0;
   }
 
-  send(tap: Tap): void {
+  send(tap: TappedAudio): void {
     for (const port of this.ports.values()) port.postMessage(tap);
   }
 }

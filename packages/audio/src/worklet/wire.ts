@@ -28,7 +28,7 @@ export type WorkletCommand =
   | { type: 'mix'; mix: TrackMix; aloneGainDb: number }
   /** Stop with no fade: the device has already gone silent. */
   | { type: 'halt' }
-  /** Each port is sent a `Tap` with each frame. Null ends that. */
+  /** Each port is sent a `TappedAudio` with each frame. Null ends that. */
   | { type: 'tap'; listener: TapListener; port: MessagePort | null };
 
 export type TapListener = 'spectrum' | 'key' | 'analysis';
@@ -49,4 +49,4 @@ export interface Page {
 }
 
 /** The stereo sound since the last frame, before and after the engine. Null when it goes quiet. */
-export type Tap = { before: Block; after: Block; sidechain?: Block } | null;
+export type TappedAudio = { before: Block; after: Block; sidechain?: Block } | null;

@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { useRedraw } from '../hooks/use-redraw';
 import type { ChangeSource } from '../services/frame-loop';
 import { usePalette, type Tone } from '../theme/theme';
-import { useLive } from './live/live';
-import { LiveSlide } from './live/live-slide';
+import { useSetterRef } from './direct/direct';
+import { DirectSlide } from './direct/direct-slide';
 import { positionOf, type SliderRange } from './slider-range';
 
 export const THUMB = 18;
 
 /** A number that may change on every frame. */
-export interface LiveNumber {
+export interface WatchedNumber {
   get: () => number;
   onChange: ChangeSource;
 }
 
 interface SliderTrackProps {
-  value: LiveNumber;
+  value: WatchedNumber;
   range: SliderRange;
   held: boolean;
   marks?: ReactNode;
@@ -27,7 +27,7 @@ interface SliderTrackProps {
 export function SliderTrack({ value, range, held, marks, tone = 'chosen' }: SliderTrackProps) {
   const palette = usePalette();
   const paint = { backgroundColor: palette[tone] };
-  const [fill, thumb] = [useLive<number>(), useLive<number>()];
+  const [fill, thumb] = [useSetterRef<number>(), useSetterRef<number>()];
   let shown: number | undefined;
   useRedraw(value.onChange, () => {
     const position = positionOf(value.get(), range);
@@ -39,16 +39,16 @@ export function SliderTrack({ value, range, held, marks, tone = 'chosen' }: Slid
   return (
     <>
       <View style={[styles.rail, { backgroundColor: palette.track }]}>
-        <LiveSlide
+        <DirectSlide
           ref={fill}
           from={positionOf(range.origin ?? range.min, range)}
           style={[styles.rail, paint]}
         />
       </View>
       {marks ? <View style={styles.span}>{marks}</View> : null}
-      <LiveSlide ref={thumb} style={styles.span}>
+      <DirectSlide ref={thumb} style={styles.span}>
         <View style={[styles.thumb, paint, held && styles.held]} />
-      </LiveSlide>
+      </DirectSlide>
     </>
   );
 }

@@ -15,7 +15,7 @@ function mount(value, range) {
     <Slider
       label="Level"
       value={value}
-      liveValue={{ get: () => value, onChange: () => () => undefined }}
+      watchedValue={{ get: () => value, onChange: () => () => undefined }}
       valueText="Loud"
       range={range}
       onBegin={() => calls.push('begin')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { TOUCH, type Tone } from '../theme/theme';
 import { adjustableProps, type Adjustable } from './adjustable';
-import { SliderTrack, THUMB, type LiveNumber } from './slider-track';
+import { SliderTrack, THUMB, type WatchedNumber } from './slider-track';
 import { positionOf, valueAt } from './slider-range';
 import { useSidewaysDrag } from './use-sideways-drag';
 
@@ -12,7 +12,7 @@ interface SliderProps extends Adjustable {
   onBegin?: () => void;
   onEnd?: () => void;
   /** Moves the thumb, with no render. `value` serves screen readers, and may lag behind. */
-  liveValue: LiveNumber;
+  watchedValue: WatchedNumber;
   /** Drawn over the track, in a box from the lowest value (left: 0%) to the highest (100%). */
   marks?: ReactNode;
   /** The colour of the fill and the thumb. */
@@ -25,7 +25,7 @@ interface SliderProps extends Adjustable {
 export function Slider({
   onBegin,
   onEnd,
-  liveValue,
+  watchedValue,
   marks,
   tone,
   heading,
@@ -36,7 +36,7 @@ export function Slider({
   const grab = useRef({ length: 1, position: 0 }).current;
   const { gesture, unlessDragged } = useSidewaysDrag({
     onBegin: () => {
-      grab.position = positionOf(liveValue.get(), range);
+      grab.position = positionOf(watchedValue.get(), range);
       setHeld(true);
       onBegin?.();
     },
@@ -52,7 +52,7 @@ export function Slider({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={heading ? styles.headed : styles.bare}>
         <View
-          {...adjustableProps(adjustable, () => liveValue.get())}
+          {...adjustableProps(adjustable, () => watchedValue.get())}
           style={StyleSheet.absoluteFill}
           onLayout={({ nativeEvent }) => {
             grab.length = Math.max(1, nativeEvent.layout.width - THUMB);
@@ -60,7 +60,7 @@ export function Slider({
         />
         {heading?.(unlessDragged)}
         <View style={styles.track}>
-          <SliderTrack value={liveValue} range={range} held={held} marks={marks} tone={tone} />
+          <SliderTrack value={watchedValue} range={range} held={held} marks={marks} tone={tone} />
         </View>
       </View>
     </GestureDetector>

@@ -4,17 +4,17 @@ import { useRedraw } from '../../hooks/use-redraw';
 import { METER_FLOOR_DB } from '../../services/audio/meter-model';
 import { onMeterChange, useMeterStore, type ShownMeters } from '../../stores/listening/meter-store';
 import { usePalette, type Tone } from '../../theme/theme';
-import { useLive } from '../live/live';
-import { LiveSlide } from '../live/live-slide';
-import { LiveText, type LiveTextProps } from '../live/live-text';
+import { useSetterRef } from '../direct/direct';
+import { DirectSlide } from '../direct/direct-slide';
+import { DirectText, type DirectTextProps } from '../direct/direct-text';
 
 interface Reads<T> {
   read: (meters: ShownMeters) => T;
 }
 
-/** A live part that is given what `read` takes from the meters, when that changes. */
+/** A setter that is given what `read` takes from the meters, when that changes. */
 function useMeterPart<T>(read: Reads<T>['read']) {
-  const part = useLive<T>();
+  const part = useSetterRef<T>();
   let shown: T | undefined;
   useRedraw(onMeterChange, () => {
     const value = read(useMeterStore.getState());
@@ -39,9 +39,9 @@ export function MeterFill({
   opacity = 1,
 }: Reads<number> & { tone?: Tone; opacity?: number }) {
   const fill = useMeterPart((meters) => clamp(read(meters), 0, 1));
-  return <LiveSlide ref={fill} style={{ backgroundColor: usePalette()[tone], opacity }} />;
+  return <DirectSlide ref={fill} style={{ backgroundColor: usePalette()[tone], opacity }} />;
 }
 
-export function MeterNumber({ read, ...text }: Reads<string> & Omit<LiveTextProps, 'ref'>) {
-  return <LiveText ref={useMeterPart(read)} size="caption" numberOfLines={1} {...text} />;
+export function MeterNumber({ read, ...text }: Reads<string> & Omit<DirectTextProps, 'ref'>) {
+  return <DirectText ref={useMeterPart(read)} size="caption" numberOfLines={1} {...text} />;
 }

@@ -4,14 +4,14 @@ import { useRedraw } from '../../hooks/use-redraw';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { yielding } from '../../services/frame-throttle';
 import { usePalette } from '../../theme/theme';
-import { OWN_LAYER, useLive } from '../live/live';
-import { LivePlace } from '../live/live-place';
+import { OWN_LAYER, useSetterRef } from '../direct/direct';
+import { DirectPlace } from '../direct/direct-place';
 import { xOfSec, type TimeAxis } from './time-axis';
 
 const onPlayheadMoved = yielding(onPlayhead);
 
 export function Playhead({ axis }: { axis: TimeAxis }) {
-  const place = useLive<Point>();
+  const place = useSetterRef<Point>();
   let shownX: number | undefined;
   useRedraw(onPlayheadMoved, () => {
     // Half points: a smaller move would not show.
@@ -19,7 +19,7 @@ export function Playhead({ axis }: { axis: TimeAxis }) {
     if (x !== shownX) place.current?.({ x: (shownX = x), y: 0 });
   });
   const style = [styles.line, { backgroundColor: usePalette().fine }];
-  return <LivePlace ref={place} testID="playhead" pointerEvents="none" style={style} />;
+  return <DirectPlace ref={place} testID="playhead" pointerEvents="none" style={style} />;
 }
 
 const styles = StyleSheet.create({

@@ -23,7 +23,7 @@ export function useMeteredBand(index: number) {
 
 const { min, max } = LIMITS.thresholdDb;
 
-/** The live level, as a bar under the threshold's track and on its scale. */
+/** The present level, as a bar under the threshold's track and on its scale. */
 export function BandLevelBar({ index }: BandProps) {
   const level = useBand(index, movesEachNote) ? 'notePeak' : 'peak';
   return (

@@ -26,13 +26,13 @@ interface BarValueProps {
 /** A number in the band bar: drag it sideways, or tap it to type. */
 export function BarValue({ binding, caption, withUnit, leastWidth = TOUCH }: BarValueProps) {
   const { slider, buttonLabel, startTyping, dialog } = useField(binding);
-  const { liveValue, range, onChange } = slider;
+  const { watchedValue, range, onChange } = slider;
   const dragLength = DRAG_LENGTH[range.choices ? 'choices' : 'range'];
   const digitsThatFit = range.unit === 'hz' ? 5 : 4;
   const grabbedAt = useRef(0);
   const { gesture, unlessDragged } = useSidewaysDrag({
     onBegin: () => {
-      grabbedAt.current = positionOf(liveValue.get(), range);
+      grabbedAt.current = positionOf(watchedValue.get(), range);
       beginGesture();
     },
     onMove: (distance, fine) =>

@@ -19,7 +19,7 @@ import { SectionTitle } from '../../components/section-title';
 import { Tappable } from '../../components/tappable';
 import { heardSlot, useHeard } from '../../stores/listening/heard-state';
 import { editKeys } from '../../stores/song/song-actions';
-import { useLiveValue } from '../parts/use-live-value';
+import { useWatchedValue } from '../parts/use-watched-value';
 import { ValueRow } from '../parts/value-row';
 
 const SEMITONES = Array.from({ length: 12 }, (_, steps) => steps);
@@ -30,7 +30,7 @@ const useNoteName = (pitchClass: number) =>
   useHeard((state) => pitchClassName(pitchClass, activeScale(state)));
 
 const useAmount = (pitchClass: number) =>
-  useLiveValue((state) => noteAmount(activeScale(state), pitchClass)).settled;
+  useWatchedValue((state) => noteAmount(activeScale(state), pitchClass)).settled;
 
 interface NoteCellProps {
   pitchClass: number;

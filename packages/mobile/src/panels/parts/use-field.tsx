@@ -7,7 +7,7 @@ import { heardSlot } from '../../stores/listening/heard-state';
 import { editedSlot } from '../../stores/history/history';
 import { editKeys } from '../../stores/song/song-actions';
 import { CONTROLS, nearestLegal, type Field } from './fields';
-import { useLiveValue } from './use-live-value';
+import { useWatchedValue } from './use-watched-value';
 
 interface FieldReader {
   field: Field;
@@ -31,7 +31,7 @@ export function useField(binding: FieldBinding) {
   const { t } = useTranslation('panels');
   // The slot that typing began in, since the timeline may switch slots under the dialog.
   const [typingSlot, setTypingSlot] = useState<number | null>(null);
-  const { live, settled } = useLiveValue(read);
+  const { watched, settled } = useWatchedValue(read);
   const control = binding.range ? { ...CONTROLS[field], ...binding.range } : CONTROLS[field];
   const label = ownLabel ?? t(`fields.${field}`);
   const textOf = (value: number) =>
@@ -47,7 +47,7 @@ export function useField(binding: FieldBinding) {
     slider: {
       label,
       value: settled,
-      liveValue: live,
+      watchedValue: watched,
       valueText: textOf(settled),
       range: control,
       onChange,

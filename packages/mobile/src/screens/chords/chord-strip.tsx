@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { adjustableProps } from '../../components/adjustable';
 import { Label } from '../../components/label';
-import { OWN_LAYER, useLive } from '../../components/live/live';
-import { LivePlace, type Placement } from '../../components/live/live-place';
+import { OWN_LAYER, useSetterRef } from '../../components/direct/direct';
+import { DirectPlace, type Placement } from '../../components/direct/direct-place';
 import { notePressIn, noteTap } from '../../components/tap-shield';
 import { touchlessButton } from '../../components/touchless-button';
 import { useRedraw } from '../../hooks/use-redraw';
@@ -73,7 +73,7 @@ export function ChordStrip({ cells: playedCells, width, onOpen }: ChordStripProp
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>
       <View ref={surface} collapsable={false} className="flex-1 bg-screen">
-        <LivePlace
+        <DirectPlace
           ref={strip}
           style={[styles.strip, { left: origin, width: cells[last].right - origin }]}
         >
@@ -109,7 +109,7 @@ export function ChordStrip({ cells: playedCells, width, onOpen }: ChordStripProp
               {grip('end', current + 1)}
             </>
           )}
-        </LivePlace>
+        </DirectPlace>
       </View>
     </GestureDetector>
   );
@@ -143,7 +143,7 @@ const PROGRESS_INSET = 9;
 
 /** A line that grows along the sounding chord, so the next one can be seen coming. */
 function Progress({ cell, origin }: { cell: Cell; origin: number }) {
-  const place = useLive<Placement>();
+  const place = useSetterRef<Placement>();
   const width = cell.right - cell.left - 2 * PROGRESS_INSET;
   useRedraw(onPlayheadMoved, () => {
     const played = (playheadSec() - cell.fromSec) / (cell.toSec - cell.fromSec);
@@ -152,9 +152,9 @@ function Progress({ cell, origin }: { cell: Cell; origin: number }) {
   });
   const box = { left: cell.left - origin + PROGRESS_INSET, width };
   return (
-    <LivePlace ref={place} pointerEvents="none" style={[styles.progress, box]}>
+    <DirectPlace ref={place} pointerEvents="none" style={[styles.progress, box]}>
       <View className={`flex-1 opacity-50 ${cell.notes.length > 0 ? 'bg-on-key' : 'bg-ink'}`} />
-    </LivePlace>
+    </DirectPlace>
   );
 }
 

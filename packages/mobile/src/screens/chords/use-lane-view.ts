@@ -2,7 +2,7 @@ import type { Point } from '@musical-eq/core';
 import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { claimTouch } from '../../components/claim-touch';
-import { useLive } from '../../components/live/live';
+import { useSetterRef } from '../../components/direct/direct';
 import { rawTouchGesture } from '../../components/raw-touch-gesture';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { onDragsEnd } from '../../services/drags';
@@ -23,7 +23,7 @@ export function useLaneView(cells: Cell[], width: number, open: LaneDelegate['op
   const current = useSyncExternalStore(onPlayhead, () => cellAt(cells, 'fromSec', playheadSec()));
   const [held, hold] = useState<LaneView | null>(null);
   const view = held ?? { cells, current, scroll: scrollFor(cells, current, width) };
-  const strip = useLive<Point>();
+  const strip = useSetterRef<Point>();
   /** The view with its scroll as it is on screen, which lags in a glide. */
   const shown = useRef(view);
   useLayoutEffect(() => {

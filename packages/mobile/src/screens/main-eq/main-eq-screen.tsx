@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { BOXED_TEXT_GROWTH, TextGrowth } from '../../components/label';
-import { OWN_LAYER } from '../../components/live/live';
+import { OWN_LAYER } from '../../components/direct/direct';
 import { usePlayerParts } from '../../components/player-parts';
 import { SafeScreen } from '../../components/safe-screen';
 import { BandBar } from '../../panels/band/band-bar';

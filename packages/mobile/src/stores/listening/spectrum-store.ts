@@ -16,7 +16,7 @@ interface SpectrumStore {
 export const useSpectrumStore = create<SpectrumStore>(() => ({ mode: 'live', frozen: null }));
 
 /** The latest frame. It changes 30 times a second, so it is kept out of React. */
-export const liveSpectrum = createStore<SpectrumFrame | null>(() => null);
+export const latestSpectrum = createStore<SpectrumFrame | null>(() => null);
 
 /** Sound that has stopped fades faster than this, in dB a frame, and music mostly does not. */
 const FADE_DB = 0.5;
@@ -36,7 +36,7 @@ export function receiveSpectrum(frame: SpectrumFrame) {
   const leastDb = sounding ? sounding.peakDb - FADE_DB * ++sounding.age : -Infinity;
   if (peakDb > Math.max(leastDb, lowestLevelDb(currentPlot())))
     sounding = { frame, peakDb, age: 0 };
-  liveSpectrum.setState(frame, true);
+  latestSpectrum.setState(frame, true);
 }
 
 /** A frozen spectrum belongs to the sound that it was taken from. */
@@ -47,7 +47,7 @@ export function forgetSpectrum() {
 
 /** After a pause, Frozen shows the last sound that played. */
 export function setSpectrumMode(mode: SpectrumMode) {
-  const latest = liveSpectrum.getState();
+  const latest = latestSpectrum.getState();
   if (mode !== 'frozen') useSpectrumStore.setState({ mode, frozen: null });
   else if (!sounding || !latest) notify(i18next.t('plot:nothingToFreeze'));
   else {

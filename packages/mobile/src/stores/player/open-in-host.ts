@@ -6,7 +6,7 @@ import {
 } from '@musical-eq/audio/messages';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
-import { showOpening, trackName, type Track } from './player-store';
+import { showOpening, trackName, type OpenedTrack } from './player-store';
 import { notify } from '../view/notice-store';
 import { pickFile, type PickedFile } from '../../services/files';
 import { runJob, type FailedJob } from '../../services/audio/jobs';
@@ -48,7 +48,7 @@ export async function openInHost(
   role: TrackRole,
   file: PickedFile | null,
   signal?: AbortSignal,
-): Promise<Track | null> {
+): Promise<OpenedTrack | null> {
   const source = sourceOf(file);
   const result = await runJob('opened', (id) => ({ type: 'open', id, role, source }), {
     signal,
@@ -59,7 +59,7 @@ export async function openInHost(
   return null;
 }
 
-export function tellIfMixedDown({ file, channels }: Track) {
+export function tellIfMixedDown({ file, channels }: OpenedTrack) {
   if (channels > 2)
     notify(i18next.t('player:mixedDown', { name: trackName(file), count: channels }));
 }

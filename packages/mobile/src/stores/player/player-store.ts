@@ -8,16 +8,16 @@ import type { PickedFile } from '../../services/files';
 import { hostReady, USUAL_RATE, useHostStore } from './host-store';
 import { waitForState } from '../wait-for-state';
 
-export interface Track extends TrackInfo {
+export interface OpenedTrack extends TrackInfo {
   /** Null for the demo loop. */
   file: PickedFile | null;
 }
 
 interface PlayerStore {
   /** Its length is 0 until the host has opened it. */
-  track: Track;
+  track: OpenedTrack;
   /** The song's second track, once the host has it open. */
-  secondTrack: Track | null;
+  secondTrack: OpenedTrack | null;
   /** The name of the file that is being opened, for each role. */
   opening: { main: string | null; sidechain: string | null };
   playing: boolean;
@@ -29,7 +29,7 @@ interface PlayerStore {
   liveError: LiveErrorCode | null;
 }
 
-export const DEMO_TRACK: Track = {
+export const DEMO_TRACK: OpenedTrack = {
   file: null,
   durationSec: 0,
   sampleRate: USUAL_RATE,

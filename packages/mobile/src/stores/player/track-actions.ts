@@ -5,18 +5,24 @@ import { releaseSecondTracks } from '../song/second-track';
 import { cacheFile, identityOf, trimCache, warnNotCopied } from '../song/song-cache';
 import { hostReady } from './host-store';
 import { chooseAudioFile, openInHost, tellIfMixedDown } from './open-in-host';
-import { playIfAsked, showOpening, trackName, usePlayerStore, type Track } from './player-store';
+import {
+  playIfAsked,
+  showOpening,
+  trackName,
+  usePlayerStore,
+  type OpenedTrack,
+} from './player-store';
 
 let requestCount = 0;
 /** Tracks are adopted one after the other, in the order in which the host opened them. */
 let adoption = Promise.resolve();
 
-export const songOf = ({ audioHash, file }: Track) => ({
+export const songOf = ({ audioHash, file }: OpenedTrack) => ({
   id: audioHash,
   file: file && identityOf(file, audioHash),
 });
 
-async function adopt(track: Track) {
+async function adopt(track: OpenedTrack) {
   await prepareSong(songOf(track));
   const { file } = usePlayerStore.getState().track;
   if (file !== track.file) file?.release();
@@ -27,7 +33,7 @@ async function adopt(track: Track) {
 }
 
 /** Opens the song of a track that the host has opened, and frees the last song's files. */
-export const adoptTrack = (track: Track) => (adoption = adoption.then(() => adopt(track)));
+export const adoptTrack = (track: OpenedTrack) => (adoption = adoption.then(() => adopt(track)));
 
 /** Opens a file, or the demo loop for null. If that fails, what was loaded stays. */
 export async function openTrack(file: PickedFile | null) {

@@ -4,8 +4,8 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../../components/label';
-import { useLive } from '../../../components/live/live';
-import { LiveText } from '../../../components/live/live-text';
+import { useSetterRef } from '../../../components/direct/direct';
+import { DirectText } from '../../../components/direct/direct-text';
 import { useMomentary } from '../../../components/use-momentary';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { yielding } from '../../../services/frame-throttle';
@@ -73,12 +73,12 @@ const LINE = { width: '100%', textAlign: 'center' } as const;
 
 /** It follows a drag, so it is drawn with no render. A dash means that nothing is measured yet. */
 function AutoGainOffset() {
-  const text = useLive<string>();
+  const text = useSetterRef<string>();
   useRedraw(onEffect, () => {
     const db = useAnalysisStore.getState().effect?.autoGainDb;
     text.current?.(db === undefined ? '–' : formatSigned(db, 1));
   });
-  return <LiveText ref={text} testID="auto-gain" size="number" tone="fine" box={LINE} />;
+  return <DirectText ref={text} testID="auto-gain" size="number" tone="fine" box={LINE} />;
 }
 
 /** The offset for a screen reader, which leaves out the steps of a drag. */

@@ -11,8 +11,8 @@ import {
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createStore } from 'zustand';
-import { OWN_LAYER, useLive } from '../../../components/live/live';
-import { LivePlace, type Placement } from '../../../components/live/live-place';
+import { OWN_LAYER, useSetterRef } from '../../../components/direct/direct';
+import { DirectPlace, type Placement } from '../../../components/direct/direct-place';
 import { useRedraw } from '../../../hooks/use-redraw';
 import { anyOf, type ChangeSource } from '../../../services/frame-loop';
 import { yieldToFinger } from '../../../services/frame-throttle';
@@ -83,29 +83,29 @@ const onEitherView = anyOf(onViewport, onDrawnView);
 
 /** Holds layers that draw for `drawnPlot()`, and lays them over the view that is shown. */
 export function Stretched({ children }: { children: ReactNode }) {
-  const place = useLive<Placement>();
+  const place = useSetterRef<Placement>();
   useRedraw(onEitherView, () => {
     const { viewport, width } = currentPlot();
     place.current?.({ y: 0, ...stretchBetween(drawn.getState().viewport, viewport, width) });
   });
   return (
-    <LivePlace ref={place} pointerEvents="none" style={styles.layer}>
+    <DirectPlace ref={place} pointerEvents="none" style={styles.layer}>
       {children}
-    </LivePlace>
+    </DirectPlace>
   );
 }
 
 /** Holds text that is laid out for the plot at rest. It slides in a pan, and hides in a pinch. */
 export function Sliding({ plot, children }: PlotProps & { children: ReactNode }) {
-  const place = useLive<Placement>();
+  const place = useSetterRef<Placement>();
   useRedraw(onViewport, () => {
     const { x, scaleX } = stretchBetween(plot.viewport, currentPlot().viewport, plot.width);
     place.current?.(isPan(scaleX) ? { x, y: 0, scaleX } : { x: 0, y: 0, opacity: 0 });
   });
   return (
-    <LivePlace ref={place} aria-hidden pointerEvents="none" style={styles.layer}>
+    <DirectPlace ref={place} aria-hidden pointerEvents="none" style={styles.layer}>
       {children}
-    </LivePlace>
+    </DirectPlace>
   );
 }
 

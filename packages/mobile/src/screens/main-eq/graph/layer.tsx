@@ -2,7 +2,7 @@ import { toUnits } from '@musical-eq/core';
 import type { ReactNode } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { OWN_LAYER } from '../../../components/live/live';
+import { OWN_LAYER } from '../../../components/direct/direct';
 
 interface LayerProps {
   width: number;

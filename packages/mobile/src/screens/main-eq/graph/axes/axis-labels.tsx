@@ -17,8 +17,8 @@ import {
 } from '@musical-eq/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useLive } from '../../../../components/live/live';
-import { LivePlace, type Placement } from '../../../../components/live/live-place';
+import { useSetterRef } from '../../../../components/direct/direct';
+import { DirectPlace, type Placement } from '../../../../components/direct/direct-place';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { currentPlot } from '../../../../stores/view/graph-store';
 import { useScale } from '../../../../stores/listening/heard-state';
@@ -35,7 +35,7 @@ export const AXIS_LABELS_HEIGHT = 36;
 
 /** It keeps to its line through a pinch, which hides the other labels. */
 function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
-  const place = useLive<Placement>();
+  const place = useSetterRef<Placement>();
   useRedraw(onViewport, () => {
     const plot = currentPlot();
     const x = xOfHz(plot, midiToHz(midi, scale.tuningA4Hz));
@@ -46,11 +46,11 @@ function RootLabel({ midi, scale }: { midi: number; scale: Scale }) {
     );
   });
   return (
-    <LivePlace ref={place} style={{ position: 'absolute' }}>
+    <DirectPlace ref={place} style={{ position: 'absolute' }}>
       <AxisLabel x={3} y={0} align="left" tone="key">
         {noteName(midi, scale)}
       </AxisLabel>
-    </LivePlace>
+    </DirectPlace>
   );
 }
 

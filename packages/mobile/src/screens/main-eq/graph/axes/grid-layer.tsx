@@ -9,8 +9,8 @@ import {
 } from '@musical-eq/core';
 import { memo } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { useLive } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { useScale } from '../../../../stores/listening/heard-state';
 import { usePalette } from '../../../../theme/theme';
@@ -25,7 +25,7 @@ const ROOM_FOR_NOTE_LINES = 12;
 export const NoteLines = memo(function NoteLines({ plot: { width, height } }: PlotProps) {
   const color = usePalette()['key-fill'];
   const scale = useScale();
-  const [roots, others] = [useLive<string>(), useLive<string>()];
+  const [roots, others] = [useSetterRef<string>(), useSetterRef<string>()];
 
   useRedraw(onDrawnView, () => {
     const plot = drawnPlot();
@@ -44,8 +44,8 @@ export const NoteLines = memo(function NoteLines({ plot: { width, height } }: Pl
 
   return (
     <Layer width={width} height={height} uniform="down">
-      <LivePath ref={others} fill={color} fillOpacity={0.06} />
-      <LivePath ref={roots} fill={color} fillOpacity={0.15} />
+      <DirectPath ref={others} fill={color} fillOpacity={0.06} />
+      <DirectPath ref={roots} fill={color} fillOpacity={0.15} />
     </Layer>
   );
 });

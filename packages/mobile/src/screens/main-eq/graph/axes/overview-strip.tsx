@@ -14,8 +14,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { adjustableProps } from '../../../../components/adjustable';
-import { OWN_LAYER, useLive } from '../../../../components/live/live';
-import { LivePlace, type Placement } from '../../../../components/live/live-place';
+import { OWN_LAYER, useSetterRef } from '../../../../components/direct/direct';
+import { DirectPlace, type Placement } from '../../../../components/direct/direct-place';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { currentPlot } from '../../../../stores/view/graph-store';
 import { useScale } from '../../../../stores/listening/heard-state';
@@ -56,7 +56,7 @@ export function OverviewStrip({ plot }: PlotProps) {
   const { width, viewport, rangeDb } = plot;
   const { min, max } = viewRangeHz(viewport);
   const windowWidth = (viewport.span / FULL_VIEW.span) * width;
-  const place = useLive<Placement>();
+  const place = useSetterRef<Placement>();
 
   useRedraw(onViewport, () => {
     const shown = currentPlot().viewport;
@@ -78,7 +78,7 @@ export function OverviewStrip({ plot }: PlotProps) {
         })}
       >
         <Miniature width={width} rangeDb={rangeDb} />
-        <LivePlace
+        <DirectPlace
           ref={place}
           testID="overview-window"
           pointerEvents="none"
@@ -87,7 +87,7 @@ export function OverviewStrip({ plot }: PlotProps) {
           <View className="flex-1 overflow-hidden rounded-md border border-chosen">
             <View className="flex-1 bg-chosen opacity-10" />
           </View>
-        </LivePlace>
+        </DirectPlace>
       </View>
     </View>
   );

@@ -14,8 +14,8 @@ import {
 } from '@musical-eq/core';
 import { memo, useImperativeHandle, useMemo, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
-import { useLive, type LiveProps } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef, type DirectProps } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { yielding } from '../../../../services/frame-throttle';
@@ -40,7 +40,7 @@ import type { PlotProps } from '../use-plot';
 import { ToothTips } from './tooth-tips';
 import { useCrop } from './use-crop';
 
-interface ChannelProps extends LiveProps<ChannelDrawing> {
+interface ChannelProps extends DirectProps<ChannelDrawing> {
   channel: 'mid' | 'side';
   stems: boolean;
   opacity: number;
@@ -48,8 +48,12 @@ interface ChannelProps extends LiveProps<ChannelDrawing> {
 
 function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
   const palette = usePalette();
-  const [line, inKey, outOfKey] = [useLive<string>(), useLive<string>(), useLive<string>()];
-  const [teeth, offChord] = [useLive<ByKey>(), useLive<string>()];
+  const [line, inKey, outOfKey] = [
+    useSetterRef<string>(),
+    useSetterRef<string>(),
+    useSetterRef<string>(),
+  ];
+  const [teeth, offChord] = [useSetterRef<ByKey>(), useSetterRef<string>()];
   useImperativeHandle(
     ref,
     () => (paths: ChannelDrawing) => {
@@ -75,22 +79,22 @@ function ChannelCurve({ ref, channel, stems, opacity }: ChannelProps) {
   return (
     <>
       <KeyPaths ref={teeth} name={`${prefix}teeth`} opacity={teethOpacity} />
-      <LivePath
+      <DirectPath
         ref={offChord}
         testID={`${prefix}teeth-offChord`}
         fill={palette['key-fill']}
         fillOpacity={0.6 * teethOpacity}
       />
-      <LivePath
+      <DirectPath
         ref={inKey}
         testID={`${prefix}in-key-envelope`}
         {...stroke(isSide ? palette.side : palette['key-fill'], 1, 0.8)}
       />
-      <LivePath
+      <DirectPath
         ref={outOfKey}
         {...stroke(isSide ? palette.side : palette['off-key-fill'], 1, 0.7)}
       />
-      <LivePath
+      <DirectPath
         ref={line}
         testID={isSide ? 'side-curve' : 'response-curve'}
         {...stroke(isSide ? palette.side : palette.chosen, stems ? 2 : 1.5)}
@@ -126,13 +130,13 @@ const SHAPE_PIXELS = 50_000;
 
 /** It is faint, so it gets few pixels, and on a slow device it gives way to the curve. */
 export const SelectionShape = memo(function SelectionShape({ plot }: PlotProps) {
-  const shape = useLive<string>();
+  const shape = useSetterRef<string>();
   useRedraw(onShapeChange, () =>
     shape.current?.(selectionPath(curveScene(), currentSelection().indices)),
   );
   return (
     <Layer {...plot} pixels={SHAPE_PIXELS}>
-      <LivePath ref={shape} testID="band-shape" fill={usePalette().ink} fillOpacity={0.06} />
+      <DirectPath ref={shape} testID="band-shape" fill={usePalette().ink} fillOpacity={0.06} />
     </Layer>
   );
 });
@@ -147,8 +151,8 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
   const pixels = usePixels('curve');
   const pullable = useGraphStore((graph) => graph.zoomLayout && !graph.selecting);
   const [draw] = useState(createCurveDrawer);
-  const [mid, side] = [useLive<ChannelDrawing>(), useLive<ChannelDrawing>()];
-  const [range, gainChanges] = [useLive<string>(), useLive<string>()];
+  const [mid, side] = [useSetterRef<ChannelDrawing>(), useSetterRef<ChannelDrawing>()];
+  const [range, gainChanges] = [useSetterRef<string>(), useSetterRef<string>()];
   // The music moves the curve within bounds, so its pixels go to the rows that it uses.
   const crop = useCrop(
     plot,
@@ -179,8 +183,8 @@ export const CurveLayer = memo(function CurveLayer({ plot }: PlotProps) {
       rows={crop.rows}
       aspect={paint.stems ? 1 : COMB_ASPECT}
     >
-      <LivePath ref={range} fill="none" stroke={palette.fine} strokeWidth={toUnits(1)} />
-      <LivePath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
+      <DirectPath ref={range} fill="none" stroke={palette.fine} strokeWidth={toUnits(1)} />
+      <DirectPath ref={gainChanges} testID="gain-changes" fill={palette.fine} />
       <ChannelCurve ref={side} channel="side" {...paint} />
       <ChannelCurve ref={mid} channel="mid" {...paint} />
       {pullable && motion !== 'edit' && <ToothTips />}

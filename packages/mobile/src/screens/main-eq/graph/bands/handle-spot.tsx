@@ -1,7 +1,7 @@
 import { findBand, handleOf, type HandleKind, type Point } from '@musical-eq/core';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { OWN_LAYER, useLive } from '../../../../components/live/live';
-import { LivePlace } from '../../../../components/live/live-place';
+import { OWN_LAYER, useSetterRef } from '../../../../components/direct/direct';
+import { DirectPlace } from '../../../../components/direct/direct-place';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { currentPlot, useGraphStore } from '../../../../stores/view/graph-store';
@@ -19,7 +19,7 @@ const onBandsOrPlot = anyOf(onHeardChange, useGraphStore.subscribe, useSettingsS
 
 /** A 44-point target that follows a handle, with a halo that grows while a finger is on it. */
 export function HandleSpot({ index, kind, selected, children, ...view }: HandleSpotProps) {
-  const place = useLive<Point>();
+  const place = useSetterRef<Point>();
   const phase = useGraphStore(
     ({ grips }) => grips.find((grip) => grip.index === index && grip.kind === kind)?.phase,
   );
@@ -33,7 +33,7 @@ export function HandleSpot({ index, kind, selected, children, ...view }: HandleS
 
   const haloSize = phase === 'held' ? 'h-24 w-24' : phase ? 'h-16 w-16' : 'h-touch w-touch';
   return (
-    <LivePlace
+    <DirectPlace
       ref={place}
       style={[styles.spot, selected && styles.selected, (selected || phase) && OWN_LAYER]}
       {...view}
@@ -45,7 +45,7 @@ export function HandleSpot({ index, kind, selected, children, ...view }: HandleS
         />
       )}
       {children}
-    </LivePlace>
+    </DirectPlace>
   );
 }
 

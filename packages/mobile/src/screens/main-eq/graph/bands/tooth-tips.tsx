@@ -8,9 +8,9 @@ import {
   type Point,
 } from '@musical-eq/core';
 import { StyleSheet, View } from 'react-native';
-import { OWN_LAYER, useLive } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
-import { LivePlace } from '../../../../components/live/live-place';
+import { OWN_LAYER, useSetterRef } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
+import { DirectPlace } from '../../../../components/direct/direct-place';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { useGraphStore } from '../../../../stores/view/graph-store';
@@ -25,7 +25,7 @@ const onTeethChange = anyOf(onHeardChange, onSoundingScale, onDrawnView);
 export function ToothTips() {
   const palette = usePalette();
   const selectedIndex = usePrimaryIndex();
-  const [inKey, outOfKey] = [useLive<string>(), useLive<string>()];
+  const [inKey, outOfKey] = [useSetterRef<string>(), useSetterRef<string>()];
 
   useRedraw(onTeethChange, () => {
     const scene = curveScene();
@@ -45,22 +45,22 @@ export function ToothTips() {
   const ring = { stroke: palette.chosen, strokeWidth: toUnits(1) };
   return (
     <>
-      <LivePath ref={inKey} testID="tooth-tips" fill={palette['key-fill']} {...ring} />
-      <LivePath ref={outOfKey} fill={palette['off-key-fill']} {...ring} />
+      <DirectPath ref={inKey} testID="tooth-tips" fill={palette['key-fill']} {...ring} />
+      <DirectPath ref={outOfKey} fill={palette['off-key-fill']} {...ring} />
     </>
   );
 }
 
 /** The tip that a finger holds. */
 export function PulledTooth({ midi }: { midi: number }) {
-  const place = useLive<Point>();
+  const place = useSetterRef<Point>();
   const outOfKey = noteRole(midi, useScale()) === 'outOfKey';
   useRedraw(useGraphStore.subscribe, () => {
     const grip = useGraphStore.getState().grips.find(({ tooth }) => tooth?.midi === midi);
     if (grip) place.current?.(grip.at);
   });
   return (
-    <LivePlace
+    <DirectPlace
       ref={place}
       testID="pulled-tooth"
       aria-hidden
@@ -71,7 +71,7 @@ export function PulledTooth({ midi }: { midi: number }) {
       <View
         className={`h-3.5 w-3.5 rounded-full border-[1.5px] border-chosen ${outOfKey ? 'bg-off-key-fill' : 'bg-key-fill'}`}
       />
-    </LivePlace>
+    </DirectPlace>
   );
 }
 

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../../../components/label';
-import { useLive } from '../../../../components/live/live';
-import { LiveText } from '../../../../components/live/live-text';
+import { useSetterRef } from '../../../../components/direct/direct';
+import { DirectText } from '../../../../components/direct/direct-text';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { yielding } from '../../../../services/frame-throttle';
 import { useAnalysisStore } from '../../../../stores/analysis/analysis-store';
@@ -22,7 +22,7 @@ export const InKeyShare = memo(function InKeyShare() {
   const { t } = useTranslation('plot');
   const shareBefore = useAnalysisStore(({ effect }) => shareOf(effect)?.before);
   const name = useAnalysisStore(({ effect }) => (effect?.inChord ? 'inChord' : 'inKey'));
-  const after = useLive<string>();
+  const after = useSetterRef<string>();
 
   useRedraw(onShare, () => {
     const share = shareOf(useAnalysisStore.getState().effect);
@@ -39,7 +39,7 @@ export const InKeyShare = memo(function InKeyShare() {
       </Label>
       <View className="w-touch self-stretch">
         <View className="absolute inset-0 justify-center web:[contain:strict]">
-          <LiveText ref={after} size="value" tone="key" box={{ width: 44, textAlign: 'left' }} />
+          <DirectText ref={after} size="value" tone="key" box={{ width: 44, textAlign: 'left' }} />
         </View>
       </View>
     </View>

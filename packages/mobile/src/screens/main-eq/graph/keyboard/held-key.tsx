@@ -10,8 +10,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, TextGrowth } from '../../../../components/label';
-import { useLive } from '../../../../components/live/live';
-import { LiveSlide } from '../../../../components/live/live-slide';
+import { useSetterRef } from '../../../../components/direct/direct';
+import { DirectSlide } from '../../../../components/direct/direct-slide';
 import { eachFrame } from '../../../../services/frame-loop';
 import { useScale } from '../../../../stores/listening/heard-state';
 import { usePalette } from '../../../../theme/theme';
@@ -26,7 +26,7 @@ export function HeldKey({ plot, midi }: PlotProps & { midi: number }) {
   const { t } = useTranslation('gestures');
   const palette = usePalette();
   const scale = useScale();
-  const fill = useLive<number>();
+  const fill = useSetterRef<number>();
   const [shown, setShown] = useState(false);
   useEffect(() => {
     const startMs = performance.now();
@@ -54,7 +54,7 @@ export function HeldKey({ plot, midi }: PlotProps & { midi: number }) {
         left: clamp(centre - WIDTH / 2, 0, plot.width - WIDTH),
       }}
     >
-      <LiveSlide
+      <DirectSlide
         ref={fill}
         style={{ backgroundColor: palette[inKey ? 'off-key-soft' : 'key-soft'] }}
       />

@@ -1,10 +1,10 @@
 import type { ByKey } from '@musical-eq/core';
 import { useImperativeHandle } from 'react';
-import { useLive, type LiveProps } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef, type DirectProps } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { usePalette } from '../../../../theme/theme';
 
-interface KeyPathsProps extends LiveProps<ByKey> {
+interface KeyPathsProps extends DirectProps<ByKey> {
   opacity: number;
   /** Of the violet path, where it differs. */
   outOfKeyOpacity?: number;
@@ -14,7 +14,7 @@ interface KeyPathsProps extends LiveProps<ByKey> {
 /** A pair of fills: amber for the notes in the key, and violet for the others. */
 export function KeyPaths({ ref, name, opacity, outOfKeyOpacity = opacity }: KeyPathsProps) {
   const palette = usePalette();
-  const [inKey, outOfKey] = [useLive<string>(), useLive<string>()];
+  const [inKey, outOfKey] = [useSetterRef<string>(), useSetterRef<string>()];
   useImperativeHandle(
     ref,
     () => (paths: ByKey) => {
@@ -25,13 +25,13 @@ export function KeyPaths({ ref, name, opacity, outOfKeyOpacity = opacity }: KeyP
   );
   return (
     <>
-      <LivePath
+      <DirectPath
         ref={inKey}
         testID={`${name}-inKey`}
         fill={palette['key-fill']}
         fillOpacity={opacity}
       />
-      <LivePath
+      <DirectPath
         ref={outOfKey}
         testID={`${name}-outOfKey`}
         fill={palette['off-key-fill']}

@@ -18,8 +18,8 @@ import {
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLive, type Live } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef, type Setter } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { keyName } from '../../../../locales/key-name';
 import { anyOf } from '../../../../services/frame-loop';
@@ -30,7 +30,7 @@ import {
   useHeard,
   useScale,
 } from '../../../../stores/listening/heard-state';
-import { liveSpectrum, useSpectrumStore } from '../../../../stores/listening/spectrum-store';
+import { latestSpectrum, useSpectrumStore } from '../../../../stores/listening/spectrum-store';
 import { TOUCH, usePalette } from '../../../../theme/theme';
 import { AxisLabel } from '../axes/axis-label';
 import { drawnPlot, onDrawnView, Sliding, Stretched } from '../drawn-view';
@@ -55,24 +55,28 @@ const litBottom = (plot: Plot) => (keyWidth(plot) >= MIN_KEY_WIDTH ? NAME_TOP : 
 function Keys({ width }: { width: number }) {
   const palette = usePalette();
   const scale = useScale();
-  const live = { root: useLive<string>(), inKey: useLive<string>(), outOfKey: useLive<string>() };
-  const roles = Object.keys(live) as NoteRole[];
+  const setters = {
+    root: useSetterRef<string>(),
+    inKey: useSetterRef<string>(),
+    outOfKey: useSetterRef<string>(),
+  };
+  const roles = Object.keys(setters) as NoteRole[];
 
   useRedraw(onDrawnView, () => {
     const plot = drawnPlot();
     const marks = noteMarks(plot, scale);
     for (const role of roles) {
       const keys = marks.filter((mark) => mark.role === role);
-      live[role].current?.(keysPath(keys, plot));
+      setters[role].current?.(keysPath(keys, plot));
     }
   });
 
   return (
     <Layer width={width} height={TOUCH} pixels={usePixels('keys')} aspect={KEYS_ASPECT}>
       {roles.map((role) => (
-        <LivePath
+        <DirectPath
           key={role}
-          ref={live[role]}
+          ref={setters[role]}
           testID={`keys-${role}`}
           fill={palette[role === 'outOfKey' ? 'off-key-soft' : 'key-soft']}
           fillOpacity={UNLIT[role]}
@@ -85,25 +89,25 @@ function Keys({ width }: { width: number }) {
 const onChord = anyOf(onSoundingScale, onDrawnView);
 
 function ChordKeys() {
-  const keys = useLive<string>();
+  const keys = useSetterRef<string>();
   useRedraw(onChord, () => {
     const plot = drawnPlot();
     keys.current?.(chordKeysPath(plot, soundingScale(), litBottom(plot)));
   });
   return (
-    <LivePath ref={keys} testID="keys-chord" fill={usePalette()['key-fill']} fillOpacity={0.7} />
+    <DirectPath ref={keys} testID="keys-chord" fill={usePalette()['key-fill']} fillOpacity={0.7} />
   );
 }
 
-const onNotes = anyOf(yielding(liveSpectrum.subscribe), useSpectrumStore.subscribe, onDrawnView);
+const onNotes = anyOf(yielding(latestSpectrum.subscribe), useSpectrumStore.subscribe, onDrawnView);
 
 function LitKeys({ width }: { width: number }) {
   const scale = useScale();
   const marksChord = useHeard(({ bands }) => bands.some(followsChords));
-  const glows = useRef<(Live<ByKey> | null)[]>([]);
+  const glows = useRef<(Setter<ByKey> | null)[]>([]);
 
   useRedraw(onNotes, () => {
-    const frame = useSpectrumStore.getState().frozen ?? liveSpectrum.getState();
+    const frame = useSpectrumStore.getState().frozen ?? latestSpectrum.getState();
     const plot = drawnPlot();
     litKeyPaths(frame?.after ?? [], GLOWS.length, plot, scale, litBottom(plot)).forEach(
       (paths, step) => glows.current[step]?.(paths),

@@ -1,6 +1,6 @@
 import { findBand, keyWidth, LIMITS, snapHz, xOfHz } from '@musical-eq/core';
-import { OWN_LAYER, useLive } from '../../../../components/live/live';
-import { LivePlace, type Placement } from '../../../../components/live/live-place';
+import { OWN_LAYER, useSetterRef } from '../../../../components/direct/direct';
+import { DirectPlace, type Placement } from '../../../../components/direct/direct-place';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { currentPlot } from '../../../../stores/view/graph-store';
@@ -15,7 +15,7 @@ const onChange = anyOf(onHeardChange, onViewport);
 /** A bar over the key that is nearest to the selected band. */
 export function SelectedKey() {
   const index = usePrimaryIndex();
-  const place = useLive<Placement>();
+  const place = useSetterRef<Placement>();
 
   useRedraw(onChange, () => {
     const band = findBand(heardState(), index);
@@ -26,5 +26,5 @@ export function SelectedKey() {
   });
 
   const bar = { width: WIDTH, height: 2, backgroundColor: usePalette().chosen };
-  return <LivePlace ref={place} pointerEvents="none" style={[bar, OWN_LAYER]} />;
+  return <DirectPlace ref={place} pointerEvents="none" style={[bar, OWN_LAYER]} />;
 }

@@ -1,13 +1,13 @@
 import { smoothSpectrum, spectrumHeight, spectrumPath, toUnits } from '@musical-eq/core';
 import { memo } from 'react';
 import { useStore } from 'zustand';
-import { useLive } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { yielding } from '../../../../services/frame-throttle';
 import { secondSpectrum } from '../../../../stores/listening/second-spectrum';
-import { liveSpectrum } from '../../../../stores/listening/spectrum-store';
+import { latestSpectrum } from '../../../../stores/listening/spectrum-store';
 import { memoLast } from '../../../../stores/memo-last';
 import { usePalette } from '../../../../theme/theme';
 import { drawnPlot, onDrawnView } from '../drawn-view';
@@ -18,17 +18,17 @@ import type { PlotProps } from '../use-plot';
 const PIXELS = { still: 450_000, moving: 150_000 };
 
 const smoothed = memoLast(smoothSpectrum);
-const onFrameOrView = anyOf(onDrawnView, yielding(liveSpectrum.subscribe));
+const onFrameOrView = anyOf(onDrawnView, yielding(latestSpectrum.subscribe));
 
-/** The second track's spectrum as one line. In the plugin it is the sidechain input's, live. */
+/** The second track's spectrum as one line. In the plugin it is the sidechain input's, as it plays. */
 export const SecondLine = memo(function SecondLine({ plot }: PlotProps) {
   const palette = usePalette();
   const wholeTrack = useStore(secondSpectrum);
-  const moves = useStore(liveSpectrum, (frame) => frame?.sidechain !== undefined);
-  const line = useLive<string>();
+  const moves = useStore(latestSpectrum, (frame) => frame?.sidechain !== undefined);
+  const line = useSetterRef<string>();
 
   useRedraw(moves ? onFrameOrView : onDrawnView, () => {
-    const levelsDb = wholeTrack ?? liveSpectrum.getState()?.sidechain;
+    const levelsDb = wholeTrack ?? latestSpectrum.getState()?.sidechain;
     if (levelsDb) line.current?.(spectrumPath(smoothed(levelsDb), drawnPlot(), 'line'));
   });
 
@@ -41,7 +41,7 @@ export const SecondLine = memo(function SecondLine({ plot }: PlotProps) {
       top={plot.height - height}
       pixels={PIXELS[moves ? 'moving' : 'still']}
     >
-      <LivePath
+      <DirectPath
         ref={line}
         testID="second-line"
         fill="none"

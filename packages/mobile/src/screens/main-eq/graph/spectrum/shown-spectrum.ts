@@ -12,7 +12,7 @@ import { inputSummary, useAnalysisStore } from '../../../../stores/analysis/anal
 import { heardState, onHeardChange } from '../../../../stores/listening/heard-state';
 import { useHostStore } from '../../../../stores/player/host-store';
 import {
-  liveSpectrum,
+  latestSpectrum,
   useSpectrumStore,
   type SpectrumMode,
 } from '../../../../stores/listening/spectrum-store';
@@ -34,7 +34,7 @@ function songFrame(before: number[], state: PluginState): SpectrumFrame {
 
 export function shownSpectrum(): SpectrumFrame | null {
   const { mode, frozen } = useSpectrumStore.getState();
-  if (mode !== 'song') return frozen ?? liveSpectrum.getState();
+  if (mode !== 'song') return frozen ?? latestSpectrum.getState();
   const summary = inputSummary(useAnalysisStore.getState());
   return summary && songFrame(summary.spectrum, heardState());
 }
@@ -51,6 +51,6 @@ export const onSummary: ChangeSource = (changed) =>
 
 export const onShownSpectrum = anyOf(
   useSpectrumStore.subscribe,
-  yielding(inMode('live', liveSpectrum.subscribe)),
+  yielding(inMode('live', latestSpectrum.subscribe)),
   yielding(inMode('song', anyOf(onHeardChange, onSummary))),
 );

@@ -7,8 +7,8 @@ import {
   type ByKey,
 } from '@musical-eq/core';
 import { memo, useRef } from 'react';
-import { useLive, type Live } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef, type Setter } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { anyOf } from '../../../../services/frame-loop';
 import { useScale } from '../../../../stores/listening/heard-state';
@@ -28,8 +28,8 @@ const STEPS = Array.from({ length: TINT_STEPS }, (_, step) => (step + 1) / TINT_
 function Tint({ width, height, top }: { width: number; height: number; top: number }) {
   const palette = usePalette();
   const scale = useScale();
-  const ground = useLive<string>();
-  const steps = useRef<(Live<ByKey> | null)[]>([]);
+  const ground = useSetterRef<string>();
+  const steps = useRef<(Setter<ByKey> | null)[]>([]);
 
   useRedraw(onDrawnView, () => {
     ground.current?.(`M${toUnits(1)} 0H${toUnits(width - 1)}V${toUnits(height)}H${toUnits(1)}Z`);
@@ -38,7 +38,7 @@ function Tint({ width, height, top }: { width: number; height: number; top: numb
 
   return (
     <Layer width={width} height={height} top={top} uniform="down">
-      <LivePath ref={ground} fill={palette['spectrum-after']} />
+      <DirectPath ref={ground} fill={palette['spectrum-after']} />
       {STEPS.map((strength, step) => (
         <KeyPaths
           key={step}
@@ -62,7 +62,7 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
   const palette = usePalette();
   const rough = useMotion((motion) => motion === 'edit');
   const pixels = usePixels('spectrum');
-  const [before, after] = [useLive<string>(), useLive<string>()];
+  const [before, after] = [useSetterRef<string>(), useSetterRef<string>()];
   const { width } = plot;
   const height = spectrumHeight(plot);
   const top = plot.height - height;
@@ -77,8 +77,8 @@ export const SpectrumLayer = memo(function SpectrumLayer({ plot }: PlotProps) {
     <>
       <Tint width={width} height={Math.max(0, height - COVER_OVERLAP)} top={top + COVER_OVERLAP} />
       <Layer {...{ width, height, top }} testID="spectrum-layer" pixels={pixels} aspect={3}>
-        <LivePath ref={after} testID="spectrum-after" fill={palette.well} />
-        <LivePath
+        <DirectPath ref={after} testID="spectrum-after" fill={palette.well} />
+        <DirectPath
           ref={before}
           testID="spectrum-before"
           fill={palette['spectrum-before']}

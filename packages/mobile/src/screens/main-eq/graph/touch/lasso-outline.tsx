@@ -1,6 +1,6 @@
 import { toUnits } from '@musical-eq/core';
-import { useLive } from '../../../../components/live/live';
-import { LivePath } from '../../../../components/live/live-path';
+import { useSetterRef } from '../../../../components/direct/direct';
+import { DirectPath } from '../../../../components/direct/direct-path';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { useGraphStore } from '../../../../stores/view/graph-store';
 import { usePalette } from '../../../../theme/theme';
@@ -12,14 +12,14 @@ const PIXELS = 300_000;
 
 export function LassoOutline({ plot }: PlotProps) {
   const { chosen } = usePalette();
-  const outline = useLive<string>();
+  const outline = useSetterRef<string>();
   useRedraw(useGraphStore.subscribe, () => {
     const points = useGraphStore.getState().lasso?.map(({ x, y }) => `${toUnits(x)} ${toUnits(y)}`);
     if (points) outline.current?.(`M${points.join('L')}Z`);
   });
   return (
     <Layer {...plot} pixels={PIXELS}>
-      <LivePath
+      <DirectPath
         ref={outline}
         testID="lasso"
         fill={chosen}

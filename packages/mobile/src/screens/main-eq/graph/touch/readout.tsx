@@ -14,9 +14,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextGrowth } from '../../../../components/label';
-import { OWN_LAYER, useLive, type Live } from '../../../../components/live/live';
-import { LivePlace } from '../../../../components/live/live-place';
-import { LiveText } from '../../../../components/live/live-text';
+import { OWN_LAYER, useSetterRef, type Setter } from '../../../../components/direct/direct';
+import { DirectPlace } from '../../../../components/direct/direct-place';
+import { DirectText } from '../../../../components/direct/direct-text';
 import { useRedraw } from '../../../../hooks/use-redraw';
 import { yielding } from '../../../../services/frame-throttle';
 import { currentPlot, useGraphStore } from '../../../../stores/view/graph-store';
@@ -34,8 +34,8 @@ const bandOf = (grip?: Grip) => findBand(heardState(), grip?.index ?? null);
 /** The thing under one finger, in the key's terms and in numbers. */
 function OneGrip() {
   const { t } = useTranslation('graph');
-  const [title, values] = [useLive<string>(), useLive<string>()];
-  const [inKey, outOfKey] = [useLive<string>(), useLive<string>()];
+  const [title, values] = [useSetterRef<string>(), useSetterRef<string>()];
+  const [inKey, outOfKey] = [useSetterRef<string>(), useSetterRef<string>()];
 
   useRedraw(onNewValues, () => {
     const grip = useGraphStore.getState().grips.at(-1);
@@ -53,9 +53,9 @@ function OneGrip() {
   return (
     <>
       <View className="h-5 justify-center">
-        <LiveText ref={title} size="title" box={LEFT} {...line} />
-        <LiveText ref={inKey} size="pill" tone="key" box={RIGHT} style={styles.over} {...line} />
-        <LiveText
+        <DirectText ref={title} size="title" box={LEFT} {...line} />
+        <DirectText ref={inKey} size="pill" tone="key" box={RIGHT} style={styles.over} {...line} />
+        <DirectText
           ref={outOfKey}
           size="pill"
           tone="off-key"
@@ -64,14 +64,14 @@ function OneGrip() {
           {...line}
         />
       </View>
-      <LiveText ref={values} size="caption" box={LEFT} {...line} />
+      <DirectText ref={values} size="caption" box={LEFT} {...line} />
     </>
   );
 }
 
 /** The number, note and height of the band under each of several fingers, or a tooth's amount. */
 function SeveralGrips() {
-  const cells = useRef<(Live<string> | null)[]>([]);
+  const cells = useRef<(Setter<string> | null)[]>([]);
 
   useRedraw(onNewValues, () => {
     const grips = useGraphStore
@@ -94,7 +94,7 @@ function SeveralGrips() {
   return (
     <View className="flex-row flex-wrap gap-y-0.5">
       {Array.from({ length: MOST_LISTED }, (_, place) => (
-        <LiveText
+        <DirectText
           key={place}
           ref={(show) => void (cells.current[place] = show)}
           size="pill"
@@ -109,7 +109,7 @@ function SeveralGrips() {
 /** Says what the fingers hold, from a place that covers neither that nor its peaks. */
 export function Readout() {
   const several = useGraphStore(({ grips }) => grips.length > 1);
-  const place = useLive<Point>();
+  const place = useSetterRef<Point>();
 
   useRedraw(onNewValues, () => {
     const grips = [...useGraphStore.getState().grips].reverse();
@@ -121,11 +121,11 @@ export function Readout() {
   });
 
   return (
-    <LivePlace ref={place} testID="readout" aria-hidden pointerEvents="none" style={styles.box}>
+    <DirectPlace ref={place} testID="readout" aria-hidden pointerEvents="none" style={styles.box}>
       <View className="absolute inset-0 justify-center rounded-xl border border-track bg-raised px-3 web:[contain:strict]">
         <TextGrowth value={1}>{several ? <SeveralGrips /> : <OneGrip />}</TextGrowth>
       </View>
-    </LivePlace>
+    </DirectPlace>
   );
 }
 

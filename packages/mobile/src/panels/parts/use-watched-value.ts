@@ -1,6 +1,6 @@
 import type { PluginState } from '@musical-eq/core';
 import { useEffect, useRef, useState } from 'react';
-import type { LiveNumber } from '../../components/slider-track';
+import type { WatchedNumber } from '../../components/slider-track';
 import { watchingFrames, yielding } from '../../services/frame-throttle';
 import { createQuietTimer } from '../../services/quiet-timer';
 import { heardState, onHeardChange } from '../../stores/listening/heard-state';
@@ -8,10 +8,10 @@ import { heardState, onHeardChange } from '../../stores/listening/heard-state';
 const onEdit = yielding(onHeardChange);
 
 /**
- * Follows a number of the state that a drag may change on every frame. `live` has each value with
+ * Follows a number of the state that a drag may change on every frame. `watched` has each value with
  * no render; `settled` renders at once for a single change, and only at the end of a run of them.
  */
-export function useLiveValue(read: (state: PluginState) => number | undefined) {
+export function useWatchedValue(read: (state: PluginState) => number | undefined) {
   const [settled, setSettled] = useState(() => read(heardState()) ?? NaN);
   const reader = useRef(read);
 
@@ -33,6 +33,6 @@ export function useLiveValue(read: (state: PluginState) => number | undefined) {
     };
   }, []);
 
-  const live: LiveNumber = { get: () => read(heardState()) ?? settled, onChange: onEdit };
-  return { live, settled };
+  const watched: WatchedNumber = { get: () => read(heardState()) ?? settled, onChange: onEdit };
+  return { watched, settled };
 }

@@ -1,16 +1,16 @@
 import { useImperativeHandle } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import type { LiveProps } from './live';
+import type { DirectProps } from './direct';
 import { slidePlace } from './slide-place';
 
-export interface LiveSlideProps extends Omit<ViewProps, 'className'>, LiveProps<number> {
+export interface DirectSlideProps extends Omit<ViewProps, 'className'>, DirectProps<number> {
   /** With this fraction, the view's other edge stays there, and it stretches. */
   from?: number;
 }
 
 /** Fills its parent, and slides in from the left until its right edge is a fraction of the way across. */
-export function LiveSlide({ ref, from, style, ...view }: LiveSlideProps) {
+export function DirectSlide({ ref, from, style, ...view }: DirectSlideProps) {
   const shown = useSharedValue(0);
   useImperativeHandle(ref, () => (fraction: number) => shown.set(fraction), [shown]);
   const slide = useAnimatedStyle(() => {

@@ -1,9 +1,9 @@
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import type { LivePlaceProps, Placement } from './live-place';
+import type { DirectPlaceProps, Placement } from './direct-place';
 import { setTransform } from './set-transform.web';
 
-export function LivePlace({ ref, ...view }: LivePlaceProps) {
+export function DirectPlace({ ref, ...view }: DirectPlaceProps) {
   const element = useRef<View>(null);
   useImperativeHandle(ref, () => {
     const view = element.current as unknown as HTMLElement;

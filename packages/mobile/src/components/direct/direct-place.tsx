@@ -2,7 +2,7 @@ import type { Point } from '@musical-eq/core';
 import { useImperativeHandle } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import type { LiveProps } from './live';
+import type { DirectProps } from './direct';
 
 export interface Placement extends Point {
   /** Stretches the view about its centre. */
@@ -10,13 +10,13 @@ export interface Placement extends Point {
   opacity?: number;
 }
 
-export type LivePlaceProps = Omit<ViewProps, 'className'> & LiveProps<Placement>;
+export type DirectPlaceProps = Omit<ViewProps, 'className'> & DirectProps<Placement>;
 
 /** Out of sight until it is first placed. */
 const NOWHERE = { x: -9999, y: 0, scaleX: 1, opacity: 1 };
 
 /** A view that is moved from where its style puts it. */
-export function LivePlace({ ref, style, ...view }: LivePlaceProps) {
+export function DirectPlace({ ref, style, ...view }: DirectPlaceProps) {
   const place = useSharedValue(NOWHERE);
   useImperativeHandle(
     ref,

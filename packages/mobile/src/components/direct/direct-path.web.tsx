@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Path } from 'react-native-svg';
-import type { LivePathProps } from './live-path';
+import type { DirectPathProps } from './direct-path';
 
-export function LivePath({ ref, ...paint }: LivePathProps) {
+export function DirectPath({ ref, ...paint }: DirectPathProps) {
   const element = useRef<SVGPathElement>(null);
   useImperativeHandle(ref, () => {
     let shown: string | undefined;

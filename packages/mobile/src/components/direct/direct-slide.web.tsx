@@ -1,11 +1,11 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OWN_LAYER } from './live';
-import type { LiveSlideProps } from './live-slide';
+import { OWN_LAYER } from './direct';
+import type { DirectSlideProps } from './direct-slide';
 import { setTransform } from './set-transform.web';
 import { slidePlace } from './slide-place';
 
-export function LiveSlide({ ref, from, style, ...view }: LiveSlideProps) {
+export function DirectSlide({ ref, from, style, ...view }: DirectSlideProps) {
   const element = useRef<View>(null);
   useImperativeHandle(ref, () => {
     const view = element.current as unknown as HTMLElement;

@@ -20,7 +20,7 @@ interface Analysed {
 }
 
 /** Analyses the second track, and keeps the gain that makes it as loud as the song's output. */
-export class SecondTrack {
+export class SecondTrackAnalysis {
   private second?: Analysed;
   private mix: TrackMix = 'song';
   private songLufs: number | null = null;

@@ -1,9 +1,9 @@
 import { useContext, useImperativeHandle, useRef } from 'react';
 import type { Text } from 'react-native';
 import { BOXED_TEXT_GROWTH, Label, TextGrowth } from '../label';
-import type { LiveTextProps } from './live-text';
+import type { DirectTextProps } from './direct-text';
 
-export function LiveText({ ref, box, style, ...label }: LiveTextProps) {
+export function DirectText({ ref, box, style, ...label }: DirectTextProps) {
   const element = useRef<Text>(null);
   useImperativeHandle(ref, () => {
     const node = document.createTextNode('');
