@@ -16,10 +16,10 @@ const PITCHED_ENOUGH_TO_TUNE = 0.5;
 const DOUBT_FRAMES = 1.5 * FRAMES_PER_SEC;
 
 /**
- * Between two close keys, the one whose scale holds more of the notes serves an equalizer better.
- * A phrase may borrow notes, so that counts from half a minute on, and in full from a minute.
+ * Between two close keys, the one whose scale holds more of the notes and chords serves an
+ * equalizer better. A phrase may borrow some, so that counts from 30 s on, and in full from 60 s.
  */
-const SCALE_FIT = { weight: 30, seconds: { min: 30, max: 60 } };
+const SCALE_FIT = { notes: 30, chords: 8, seconds: { min: 30, max: 60 } };
 const FORMS = { major: ['major'], minor: ['minor', 'harmonicMinor', 'melodicMinor'] } as const;
 const KEY_SCALES = KEYS.map(({ root, mode }) =>
   FORMS[mode].map((form) => buildScale(root, form).notes.map(Number)),
@@ -44,12 +44,14 @@ export function scorePassage(frames: readonly ScoredFrame[], model: KeyModel): K
   const chromagram = toChromagram(frames, offsetSemitones);
   const pitched = pitchedness(chromagram, agreements);
   const heardEnough = frames.length / (frames.length + DOUBT_FRAMES);
-  const fitWeight = SCALE_FIT.weight * ramp(frames.length / FRAMES_PER_SEC, SCALE_FIT.seconds);
+  const fitWeight = ramp(frames.length / FRAMES_PER_SEC, SCALE_FIT.seconds);
   const trustedOffset = pitched < PITCHED_ENOUGH_TO_TUNE ? 0 : offsetSemitones;
+  const evidence = gatherEvidence(chromagram, frames);
+  const scaleFit = (key: number) =>
+    SCALE_FIT.notes * shareInKey(KEY_SCALES[key], chromagram.shares) +
+    SCALE_FIT.chords * evidence[key].diatonic;
   return {
-    scores: scoreKeys(gatherEvidence(chromagram, frames), model).map(
-      (score, key) => score + fitWeight * shareInKey(KEY_SCALES[key], chromagram.shares),
-    ),
+    scores: scoreKeys(evidence, model).map((score, key) => score + fitWeight * scaleFit(key)),
     tonality: pitched * variety(chromagram) * heardEnough,
     noteShares: chromagram.shares,
     tuningA4Hz: roundTo(CONCERT_A4_HZ * 2 ** (trustedOffset / 12), 1),
