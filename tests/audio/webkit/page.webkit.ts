@@ -49,6 +49,17 @@ test("WebKit plays, processes and exports within −100 dBFS of Chromium's expor
   await webKit.until(() => webKit.all('spectrum').length >= 2 * 30);
 });
 
+test('WebKit reopens a kept file without asking for it, and exports it in segments', async ({
+  webKit,
+}) => {
+  const sound = noise(45, 8000);
+  const song = wav(8000, sound);
+  const source = { kind: 'chunks', sizeBytes: song.length, keepAs: 'song' };
+  for (let i = 0; i < 2; i++) await webKit.job({ type: 'open', role: 'main', source }, song);
+  expect(webKit.bytesRead).toBe(song.length);
+  expect(differenceDb(sound, readWav(await webKit.export()).channels[0])).toBeLessThan(-143);
+});
+
 test('WebKit seeks in the demo loop while paused, and detects its key', async ({ webKit }) => {
   await webKit.openDemo();
   webKit.send({ type: 'seek', positionSec: 5 });
@@ -114,7 +125,8 @@ test('WebKit decodes a long MP3 piece by piece', async ({ webKit }) => {
   const before = webKit.peakMemoryMb();
   const end = await webKit.open(Buffer.concat(Array(198).fill(piece)), 'sidechain');
   expect(end.track.durationSec).toBeGreaterThan(1180);
-  // A sidechain is not analysed, so only decoding counts. An export waits for all of it.
+  // An export waits for all of a sidechain that a band listens to.
+  webKit.setState(twoKeys(DUCKING_BAND));
   await webKit.export();
   expect(before).toBeGreaterThan(0);
   // Its samples are 435 MB.

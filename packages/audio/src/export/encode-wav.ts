@@ -14,10 +14,11 @@ export interface WavFormat {
 /** Rounds to whole steps of an integer format, in place. */
 function roundToSteps(samples: Float32Array, bits: number, withDither: boolean): void {
   const steps = 2 ** (bits - 1);
+  const stepSize = 1 / steps;
   for (let i = 0; i < samples.length; i++) {
     const dither = withDither ? Math.random() - Math.random() : 0;
     const rounded = Math.floor(samples[i] * steps + dither + 0.5);
-    samples[i] = Math.max(-steps, Math.min(steps - 1, rounded)) / steps;
+    samples[i] = (rounded >= steps ? steps - 1 : rounded < -steps ? -steps : rounded) * stepSize;
   }
 }
 

@@ -75,10 +75,17 @@ export class TruePeakLimiter {
 
   private gainsFor(peaks: Float32Array): Float64Array {
     const gains = new Float64Array(peaks.length);
-    for (let i = 0; i < peaks.length; i++) {
-      if (peaks[i] > this.tickPeak) this.tickPeak = peaks[i];
-      gains[i] = this.fromGain + ((this.toGain - this.fromGain) * this.framesInTick) / TICK_FRAMES;
-      if (++this.framesInTick === TICK_FRAMES) this.endTick();
+    for (let i = 0; i < peaks.length;) {
+      const { fromGain } = this;
+      const slope = (this.toGain - fromGain) / TICK_FRAMES;
+      let { framesInTick, tickPeak } = this;
+      for (; framesInTick < TICK_FRAMES && i < peaks.length; i++, framesInTick++) {
+        if (peaks[i] > tickPeak) tickPeak = peaks[i];
+        gains[i] = fromGain + slope * framesInTick;
+      }
+      this.framesInTick = framesInTick;
+      this.tickPeak = tickPeak;
+      if (framesInTick === TICK_FRAMES) this.endTick();
     }
     return gains;
   }

@@ -72,18 +72,19 @@ export class TruePeakDetector {
   ): number {
     const { window, midpoint, phases } = this;
     let highest = floor;
-    let before = Math.abs(window[TRUE_PEAK_DELAY - 1]);
+    let after = Math.abs(window[TRUE_PEAK_DELAY - 1]);
     for (let i = 0; i < count; i++) {
-      const after = Math.abs(window[i + TRUE_PEAK_DELAY]);
-      let peak = before > after ? before : after;
-      before = after;
-      if (!(peak > SAMPLE_MARGIN * floor)) continue;
+      const before = after;
+      after = Math.abs(window[i + TRUE_PEAK_DELAY]);
+      // Taking the larger first would add a branch that the processor can't predict.
+      if (!(before > SAMPLE_MARGIN * floor || after > SAMPLE_MARGIN * floor)) continue;
 
       const last = i + TAPS - 1;
       let middle = 0;
       for (let tap = 0; tap < TRUE_PEAK_DELAY; tap++) {
         middle += midpoint[tap] * (window[i + tap] + window[last - tap]);
       }
+      let peak = before > after ? before : after;
       if (Math.abs(middle) > peak) peak = Math.abs(middle);
       if (!(peak > MIDPOINT_MARGIN * floor)) continue;
 
