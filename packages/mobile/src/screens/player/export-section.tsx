@@ -22,6 +22,7 @@ import {
   EXPORT_BITS,
   useSettingsStore,
 } from '../../stores/settings/settings-store';
+import { useListeningStore } from '../../stores/listening/listening-store';
 import { useMissingSecondTrack } from '../../stores/song/second-track';
 import { Actions, Note, Section } from './parts';
 
@@ -79,7 +80,8 @@ export function ExportSection() {
     return state.bands.some(isSoloed) ? 'soloed' : null;
   });
   const missing = useMissingSecondTrack();
-  const caption = live ? 'live' : (warning ?? (missing && 'noSecondTrack'));
+  const isLatched = useListeningStore(({ heldNotes }) => Boolean(heldNotes?.length));
+  const caption = live ? 'live' : (warning ?? (isLatched ? 'latched' : missing && 'noSecondTrack'));
   return (
     <Section title={t('export.title')}>
       <Note>{t('export.about', { kilohertz: track.sampleRate / 1000 })}</Note>

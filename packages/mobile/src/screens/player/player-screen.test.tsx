@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { mountPlayer, page, pick, press } from '../../testing/phone-player';
+import { createBand, deleteBands } from '../../stores/eq/band-actions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -122,6 +123,16 @@ describe('export', () => {
     expect(shareAsync).not.toHaveBeenCalled();
     expect(leftBehind()).toEqual([]);
     expect(screen.queryByText(/The export/)).toBeNull();
+  });
+
+  it('waits for the keys that a harmonic band needs, and can be cancelled meanwhile', async () => {
+    await act(async () => createBand({ type: 'harmonicBell' }));
+    await press('Export WAV');
+    expect(page.last('export')).toBeUndefined();
+    await press('Cancel export');
+    expect(screen.getByText('Export WAV')).toBeTruthy();
+    expect(leftBehind()).toEqual([]);
+    await act(async () => deleteBands([0]));
   });
 
   it('says so when storage is full', async () => {

@@ -86,13 +86,14 @@ export async function startExport() {
   let failure = 'unwritable';
 
   async function render(writeChunk: (base64: string) => void) {
-    await waitForState(usePlayerStore, ({ opening }) => opening.sidechain === null);
+    await waitForState(usePlayerStore, ({ opening }) => opening.sidechain === null, signal);
     // Harmonic bands need the song's keys and chords.
     if (heardState().bands.some(({ type, enabled }) => enabled && isHarmonic(type))) {
       await waitForState(
         useAnalysisStore,
         ({ status }) =>
           status !== 'listening' && !(currentSong().usesSecondHarmony && isSecondPending()),
+        signal,
       );
     }
     if (currentSong().id !== songId) throw new Error((failure = 'songChanged'));
