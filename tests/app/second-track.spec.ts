@@ -50,6 +50,7 @@ test('a reference is seen, heard, matched, lends its key, is kept and is removed
   await expect(player.toast(`Added ${length} bands`)).toBeVisible();
   const tiltDb = async () => (await graph.drawnDb(5000)) - (await graph.drawnDb(500));
   await expect.poll(tiltDb).toBeGreaterThan(10);
+  expect((await app.saved()).master.autoGain).toBe(true);
   await app.button('Undo').tap();
   await graph.expectBands().toEqual([]);
 

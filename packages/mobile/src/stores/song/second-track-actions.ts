@@ -59,7 +59,8 @@ export function matchSecondTrack() {
   );
   const details = { name: secondTrackName(), count: added.length };
   if (added.length === 0) return notify(i18next.t('second:alreadyMatched', details));
-  createBands(added);
+  // The fit ignores the overall level, so its bands can all be cuts or all be boosts.
+  createBands(added, { autoGain: true });
   const isCramped = added.length === free && free < MAX_MATCH_BANDS;
   notify(i18next.t(isCramped ? 'second:fewBands' : 'second:matched', details));
 }
