@@ -18,6 +18,10 @@ async function dragBy(app, locator, dx, dy = 0) {
   await app.touch.drag(from, offset(from, dx, dy));
 }
 
+/** Auto gain reads 0 dB for a band that only compresses, until its measurement arrives. */
+const autoGainMeasured = (app) =>
+  expect(app.graph.page().getByTestId('auto-gain')).toHaveText(/[1-9]/, { timeout: 60_000 });
+
 /** A muddy and dull copy of a song. */
 function roughMix({ buffer: input }) {
   const filter = 'volume=-8dB,equalizer=f=250:w=0.8:t=q:g=5,highshelf=f=4000:g=-6';
@@ -43,7 +47,8 @@ export async function bass({ app, open, picture }) {
   await open(stems.bass());
   await app.button('Even the notes').tap();
   const editor = await openPanel(app, 'Band');
-  await editor.slide('Threshold', -15);
+  await editor.slide('Threshold', -60);
+  await autoGainMeasured(app);
   await picture({ atSec: 10 });
 }
 
@@ -57,6 +62,7 @@ export async function voice(scene) {
   await editor.button('Sidechain').tap();
   await editor.slide('Threshold', -50);
   await app.button('Band').tap();
+  await autoGainMeasured(app);
   await picture({ atSec: 12 });
 }
 
