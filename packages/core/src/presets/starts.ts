@@ -3,7 +3,7 @@ import { eachNoteThresholdDb } from '../analysis/song';
 import { dot, sum } from '../analysis/key/vectors';
 import { SPECTRUM_FLOOR_DB, spectrumBinHz } from '../analysis/spectrum/grid';
 import { clampTo, roundTo } from '../math';
-import { defaultBand, defaultDynamics, type Band, type PluginState } from '../state';
+import { defaultBand, defaultDynamics, LIMITS, type Band, type PluginState } from '../state';
 
 export const STARTS = ['key', 'chords', 'even'] as const;
 
@@ -16,6 +16,8 @@ const REACH = { deviations: 1.8, min: 1.5, max: 3.2 };
 const FULL_MIX = { freqHz: 500, q: 0.15 };
 /** For a song that has not been analysed yet. */
 const USUAL_THRESHOLD_DB = -32;
+/** A plucked note must stay over the threshold while it decays by this much. */
+const DECAY_DB = 4;
 
 /** The bell that covers where a sound's notes lie: low for a bass, and wide for a full mix. */
 function noteRegion(spectrum: number[]): typeof FULL_MIX {
@@ -46,11 +48,14 @@ export function startBand(start: Start, state: PluginState, spectrum?: number[])
     keepTone: true,
   };
   if (start !== 'even') return { ...band, follows: start, inKeyGainDb: 6, outKeyGainDb: -3 };
-  const thresholdDb = heard ? eachNoteThresholdDb(state, band, heard) : USUAL_THRESHOLD_DB;
+  const thresholdDb = heard
+    ? eachNoteThresholdDb(state, band, heard) - DECAY_DB
+    : USUAL_THRESHOLD_DB;
   return {
     ...band,
-    // Wide peaks also catch a note that is sung a little off pitch.
-    harmonicWidthCents: 75,
-    dynamics: { ...defaultDynamics(), eachNote: true, thresholdDb, ratio: 3, rangeDb: 9 },
+    // The threshold picks the notes, so the band covers all. Wide peaks act sooner on low ones.
+    q: LIMITS.q.min,
+    harmonicWidthCents: LIMITS.harmonicWidthCents.max,
+    dynamics: { ...defaultDynamics(), eachNote: true, thresholdDb, ratio: 4 },
   };
 }
