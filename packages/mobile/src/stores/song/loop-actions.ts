@@ -9,9 +9,11 @@ export const SHORTEST_LOOP_SEC = 0.25;
 
 /** Loops a region, and brings the playhead into it. The whole track is kept as no region. */
 export function loopRegion(region: LoopRegion) {
-  const { durationSec } = usePlayerStore.getState().track;
-  const isWhole = region.startSec <= 0 && region.endSec >= durationSec;
+  const { track, opening } = usePlayerStore.getState();
+  const isWhole = region.startSec <= 0 && region.endSec >= track.durationSec;
   editSong({ loop: true, loopRegion: isWhole ? null : region });
+  // While a file opens, the playhead may already be the new track's.
+  if (opening.main !== null) return;
   if (playheadSec() < region.startSec || playheadSec() >= region.endSec) seekTo(region.startSec);
 }
 
