@@ -104,7 +104,7 @@ test('a sidechain file ducks a band, unheard, until it is removed', async ({
   await app.button('Play').tap();
   await ear.expectLevel(-24);
   await player.pick(toneFile('kick.wav', { db: -8 }), 'Choose sidechain file');
-  await expect(page.getByText('kick.wav')).toBeVisible();
+  await expect(page.getByRole('main').getByText('kick.wav')).toBeVisible();
   await ear.expectLevel(-33);
   await app.button('Remove sidechain').tap();
   await expect(page.getByText('No sidechain')).toBeVisible();

@@ -12,10 +12,10 @@ function findCutText() {
   while (walker.nextNode()) {
     const text = walker.currentNode;
     const label = text.parentElement.closest('[dir]');
-    // The graph's labels slide out of view as it pans.
+    // The graph's labels slide out of view as it pans, and the chords as they pass.
     if (
       !label?.checkVisibility() ||
-      label.closest('[data-testid=eq-graph], [data-testid=note-strip]')
+      label.closest('[data-testid=eq-graph], [data-testid=note-strip], [data-testid=chord-lane]')
     )
       continue;
     const button = label.closest('[role=button], [role=switch]')?.getBoundingClientRect();

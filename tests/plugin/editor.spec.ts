@@ -164,7 +164,7 @@ test('a band says when it has no sidechain, and the graph draws one that is ther
   await expect(editor.getByText('No sidechain')).toHaveCount(0);
 });
 
-test('Detect listens to the input @realtime', async ({ daw }) => {
+test('Detect listens to the input', async ({ daw }) => {
   await daw.add();
   const editor = await daw.show();
   await editor.getByTestId('key-chip').tap();
