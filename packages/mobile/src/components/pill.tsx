@@ -18,7 +18,7 @@ export function Pill({ label, icon, tone, primary, className = '', ...button }: 
   const filled = primary ?? button.on;
   const textTone = filled ? 'on-chosen' : (tone ?? 'ink');
   return (
-    <Tappable className={`justify-center ${className}`} {...button}>
+    <Tappable className={`max-w-full justify-center ${className}`} {...button}>
       <View
         className="min-h-8 flex-row items-center justify-center gap-1 rounded-full border px-3"
         style={{

@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import { Platform, type View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { create } from 'zustand';
 import { Pressable } from './pressable';
 import type { Contact } from './pressable-props';
@@ -74,15 +74,18 @@ export function TapShield() {
   if (!at) return null;
   const { radius } = DOUBLE_TAP;
   return (
-    <Pressable
-      aria-hidden
-      testID="tap-shield"
-      tabIndex={-1}
-      className="absolute"
-      style={{ left: at.x - radius, top: at.y - radius, width: 2 * radius, height: 2 * radius }}
-      onPressIn={() => lowerAfter(RESPONSE_MS)}
-      onPressOut={() => lowerAfter(DOUBLE_TAP.ms)}
-      {...KEEP_FOCUS}
-    />
+    // Clipped, since a browser would widen and zoom a page that the shield sticks out of.
+    <View pointerEvents="box-none" className="absolute inset-0 overflow-hidden">
+      <Pressable
+        aria-hidden
+        testID="tap-shield"
+        tabIndex={-1}
+        className="absolute"
+        style={{ left: at.x - radius, top: at.y - radius, width: 2 * radius, height: 2 * radius }}
+        onPressIn={() => lowerAfter(RESPONSE_MS)}
+        onPressOut={() => lowerAfter(DOUBLE_TAP.ms)}
+        {...KEEP_FOCUS}
+      />
+    </View>
   );
 }
