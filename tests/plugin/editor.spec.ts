@@ -198,9 +198,11 @@ test('the other side and the preset’s name outlast the editor and the project'
 
 test('the editor draws the host’s chord, and can add a slot for the host to pick', async ({
   daw,
+  page,
 }) => {
   const band = { type: 'harmonicBell', freqHz: 440, inKeyGainDb: 6, follows: 'chords' };
   await daw.add(withBands(band));
+  await page.evaluate('context.resume()');
   const editor = await daw.show();
   await editor.getByTestId('key-chip').tap();
   const slots = editor.getByRole('group', { name: 'Slots' }).getByRole('button');
