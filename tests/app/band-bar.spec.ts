@@ -3,6 +3,8 @@ import { controlsIn, expectSaved, firstBand, openPanel, panelRegion } from '../s
 import { centre, offset } from '../support/touch';
 import { setTool, tapInToolbar } from '../support/tools';
 
+test.use({ withAudio: false });
+
 const barIn = (app) =>
   controlsIn(app, app.graph.page().getByRole('group', { name: 'Selected band' }));
 

@@ -5,6 +5,8 @@ import { expect, stateWith, test } from '../support/fixtures';
 import { expectSaved, firstBand, openBandEditor, openPanel } from '../support/panels';
 import { centre, offset } from '../support/touch';
 
+test.use({ withAudio: false });
+
 const sliderNames = (editor) =>
   editor.root.getByRole('slider').evaluateAll((all) => all.map((each) => each.ariaLabel));
 

@@ -4,6 +4,8 @@ import { controlsIn, expectSaved, openPanel, panelRegion } from '../support/pane
 import { tapInToolbar } from '../support/tools';
 import { centre, whenClear } from '../support/touch';
 
+test.use({ withAudio: false });
+
 /** The second tap follows as soon as the page has drawn what the first asked for. */
 async function doubleTap(app, button) {
   await button.tap({ trial: true });

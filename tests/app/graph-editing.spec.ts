@@ -3,6 +3,8 @@ import { expectAccessible, THEMES_AND_SIZES } from '../support/library';
 import { offset } from '../support/touch';
 import { tapInToolbar } from '../support/tools';
 
+test.use({ withAudio: false });
+
 test('a tap right after a quick drag is not swallowed', async ({ app, graph }) => {
   await app.open({ state: stateWith([{}]) });
   const node = await graph.node();

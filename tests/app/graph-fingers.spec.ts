@@ -4,6 +4,8 @@ import { near } from '../support/near';
 import { setTool } from '../support/tools';
 import { centre, offset } from '../support/touch';
 
+test.use({ withAudio: false });
+
 const row = (...gainsDb) =>
   stateWith(gainsDb.map((gainDb, at) => ({ freqHz: 80 * 4 ** at, gainDb })));
 const withGains = (...gainsDb) => gainsDb.map((db) => ({ gainDb: near(db, 0.1), q: 1 }));

@@ -3,6 +3,8 @@ import { near } from '../support/near';
 import { centre, offset } from '../support/touch';
 import { setTool } from '../support/tools';
 
+test.use({ withAudio: false });
+
 /** In the middle of the axis, so that it is in the middle of the zoomed view too. */
 const MIDDLE_HZ = 632;
 const around = (point, half) => [offset(point, -half), offset(point, half)];

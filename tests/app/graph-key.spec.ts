@@ -4,6 +4,8 @@ import { openPanel } from '../support/panels';
 import { setTool } from '../support/tools';
 import { offset } from '../support/touch';
 
+test.use({ withAudio: false });
+
 const COMB = { type: 'harmonicBell', freqHz: 632, inKeyGainDb: 12, outKeyGainDb: -12, q: 0.1 };
 
 test('a fresh install is flat, and a tap at 1 kHz adds a bell there @both', async ({

@@ -3,6 +3,8 @@ import { expect, stateWith, test } from '../support/fixtures';
 import { near } from '../support/near';
 import { centre, offset } from '../support/touch';
 
+test.use({ withAudio: false });
+
 const [G_SHARP, G_SHARP5_HZ] = [8, 830.6];
 /** So wide that every note in view gets nearly its whole gain. */
 const COMB = { type: 'harmonicBell', freqHz: 632, q: 0.1, inKeyGainDb: 8, outKeyGainDb: -10 };

@@ -2,6 +2,8 @@ import { buildScale } from '../../packages/core/src';
 import { expect, stateWith, test } from '../support/fixtures';
 import { drivePresets } from '../support/library';
 
+test.use({ withAudio: false });
+
 test('a newer file with bands alone loads them, and leaves the song’s key', async ({
   app,
   page,

@@ -2,6 +2,8 @@ import { expect, stateWith, test } from '../support/fixtures';
 import { expectSaved } from '../support/panels';
 import { centre, offset } from '../support/touch';
 
+test.use({ withAudio: false });
+
 const expectOn = (button, on) => expect(button).toHaveAttribute('aria-pressed', String(on));
 
 /** Taps with one more finger, while the others stay down. */
@@ -109,11 +111,15 @@ test('a node is dragged while Bypass is held', async ({ app, graph }) => {
   });
 });
 
-test('Auto gain shows its offset, and is one undo step', async ({ app, page }) => {
-  await app.open({ state: stateWith([{ freqHz: 300, gainDb: 12, q: 0.3 }]) });
-  await app.button('Auto gain').tap();
-  await expect(page.getByTestId('auto-gain')).toHaveText(/^−\d+\.\d$/);
-  await expectSaved(app, (state) => state.master, { autoGain: true });
-  await app.button('Undo').tap();
-  await expectOn(app.button('Auto gain'), false);
+test.describe(() => {
+  test.use({ withAudio: true });
+
+  test('Auto gain shows its offset, and is one undo step', async ({ app, page }) => {
+    await app.open({ state: stateWith([{ freqHz: 300, gainDb: 12, q: 0.3 }]) });
+    await app.button('Auto gain').tap();
+    await expect(page.getByTestId('auto-gain')).toHaveText(/^−\d+\.\d$/);
+    await expectSaved(app, (state) => state.master, { autoGain: true });
+    await app.button('Undo').tap();
+    await expectOn(app.button('Auto gain'), false);
+  });
 });

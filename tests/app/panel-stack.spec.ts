@@ -2,6 +2,8 @@ import { expect, stateWith, test } from '../support/fixtures';
 import { openBandEditor, openPanel } from '../support/panels';
 import { centre, offset } from '../support/touch';
 
+test.use({ withAudio: false });
+
 const topOf = async (panel) => (await panel.root.boundingBox()).y;
 const header = (panel) => centre(panel.root.getByRole('heading').first());
 

@@ -9,6 +9,8 @@ import {
 import { userPreset } from '../support/user-preset';
 import { tapInToolbar } from '../support/tools';
 
+test.use({ withAudio: false });
+
 const AIRY = stateWith(
   [
     { type: 'lowCut', freqHz: 85.5, slopeDbOct: 24 },

@@ -3,6 +3,8 @@ import { expect, stateWith, test, UNTOUCHED } from '../support/fixtures';
 import { userPreset } from '../support/user-preset';
 import { tapInToolbar } from '../support/tools';
 
+test.use({ withAudio: false });
+
 const DEFAULTS = {
   theme: 'dark',
   graphRangeDb: 24,

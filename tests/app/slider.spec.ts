@@ -3,6 +3,8 @@ import { openBandEditor, openPanel } from '../support/panels';
 import { centre, offset } from '../support/touch';
 import { setTool } from '../support/tools';
 
+test.use({ withAudio: false });
+
 const valueOf = async (slider) => Number(await slider.getAttribute('aria-valuenow'));
 
 async function gainSlider(app) {

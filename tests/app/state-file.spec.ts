@@ -4,6 +4,8 @@ import { expect, test } from '../support/fixtures';
 import { drivePresets } from '../support/library';
 import { userPreset } from '../support/user-preset';
 
+test.use({ withAudio: false });
+
 const V1 = JSON.parse(readFileSync('tests/stored-samples/v1/state.json', 'utf8'));
 const STATE = { ...V1, version: 3 };
 

@@ -20,8 +20,12 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  /** Without the audio host, which a test of touches alone doesn't need, a page costs half as much. */
+  withAudio: [true, { option: true }],
+
   /** Every test also proves that nothing threw, and that no other origin was asked for anything. */
-  app: async ({ page, appUrl }, use) => {
+  app: async ({ page, appUrl, withAudio }, use) => {
+    if (!withAudio) await page.route('**/host-*.js', () => {});
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('request', (request) => {
