@@ -49,7 +49,7 @@ function showAutomation({ activeSlot, bypass, ...gains }: Partial<ParameterValue
 function showChord(notes: number[]) {
   const chords = [{ atSec: 0, notes }];
   useDetectedStore.setState({
-    [SONG_ID]: { keys: [], tuningA4Hz: CONCERT_A4_HZ, timeline: [], chords },
+    [SONG_ID]: { keys: [], tuningA4Hz: CONCERT_A4_HZ, timeline: [], chords, durationSec: Infinity },
   });
 }
 

@@ -13,8 +13,9 @@ const OFFERED = 4;
 
 /** What the analysis heard in the middle of a span, best first. */
 function heardIn({ fromSec, toSec }: ChordSpan): (readonly number[])[] {
-  const { summary } = useAnalysisStore.getState();
-  if (!summary || currentSong().usesSecondHarmony) return [];
+  const analysis = useAnalysisStore.getState();
+  const summary = currentSong().usesSecondHarmony ? analysis.second?.summary : analysis.summary;
+  if (!summary || fromSec >= summary.durationSec) return [];
   const index = changesUpTo(summary.chords, (fromSec + toSec) / 2) - 1;
   if (index < 0) return [];
   const { notes } = summary.chords[index];

@@ -15,6 +15,7 @@ import { pitchClass, seconds, timelineSchema, tuning } from '../stored/schemas';
 
 export interface Detected extends KeyPlan {
   chords: Chords;
+  durationSec: number;
 }
 
 /** By audio hash. */
@@ -24,6 +25,7 @@ export const useDetectedStore = create<Partial<Record<string, Detected>>>(() => 
     tuningA4Hz: CONCERT_A4_HZ,
     timeline: [],
     chords: [],
+    durationSec: Infinity,
   },
 }));
 
@@ -32,10 +34,12 @@ const cachedSchema = v.object({
   tuningA4Hz: tuning,
   timeline: timelineSchema,
   chords: v.array(v.object({ atSec: seconds, notes: v.array(pitchClass) })),
+  durationSec: v.number(),
 });
 
 export function rememberDetected(audioHash: string, summary: SongSummary) {
-  const detected = { ...planKeys(summary), chords: summary.chords };
+  const { chords, durationSec } = summary;
+  const detected = { ...planKeys(summary), chords, durationSec };
   useDetectedStore.setState({ [audioHash]: detected });
   writeCachedText(audioHash, JSON.stringify(detected)).catch((error) =>
     console.warn('An analysis was not cached:', error),
