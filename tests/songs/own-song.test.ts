@@ -148,6 +148,26 @@ describe('the second track', () => {
   });
 
   it.each([
+    [50, '0:7 50:', [30]],
+    [100, '0:7', [30, 60, 90]],
+    [150, '0:7', [30, 60, 90]],
+  ])(
+    'of %d s lends only what lies within both tracks',
+    async (durationSec, expected, keysAtSec) => {
+      const { tab, restart } = await openSong();
+      await tab.openSecondTrack(KICK);
+      tab.finishSecondAnalysis('#kick.wav', [G, E, G, E, G].slice(0, Math.ceil(durationSec / 30)), {
+        chords: [0, 120].flatMap((atSec) => (atSec < durationSec ? { atSec, notes: [G] } : [])),
+        durationSec,
+      });
+      tab.setUsesSecondHarmony(true);
+      const next = await restart();
+      expect(chords(next)).toBe(expected);
+      expect(next.host.harmony.timeline.map(({ atSec }) => atSec)).toEqual(keysAtSec);
+    },
+  );
+
+  it.each([
     [false, 'demo'],
     [true, '#song.wav'],
   ])('analysed before each of three crashes: %s, leaves %s open', async (isAnalysed, id) => {
@@ -169,7 +189,7 @@ describe('going live', () => {
   it('leaves the chords that were being recorded with their song', async () => {
     const { tab } = await openSong();
     tab.startRecording();
-    tab.changeListening({ heldNotes: [G] });
+    tab.press('finger', [G]);
     tab.seekTo(0.4);
     tab.setLive(true);
     expect(tab.currentSong().chords).toEqual([]);
@@ -251,6 +271,16 @@ describe('chosen chords', () => {
     await settle();
     expect([tab.soundingScale().chord, browser.writes]).toEqual([[2], []]);
     expect(tab.heardState()).toBe(state);
+  });
+
+  it('give way to a latched chord, which auto gain is then measured with', async () => {
+    const { tab } = await openSong();
+    tab.press('finger', [G]);
+    expect(chords(tab)).toBe('0:0 4:1 8:2 12:3');
+    tab.toggleLatch();
+    expect(chords(tab)).toBe('0:7');
+    tab.stopPlaying();
+    expect(chords(tab)).toBe('0:0 4:1 8:2 12:3');
   });
 
   it('are not sent again for an edit of a band or a note', async () => {

@@ -16,6 +16,7 @@ export * from '../../packages/mobile/src/stores/eq/eq-actions';
 export * from '../../packages/mobile/src/stores/eq/eq-store';
 export * from '../../packages/mobile/src/stores/history/history';
 export * from '../../packages/mobile/src/stores/listening/heard-state';
+export * from '../../packages/mobile/src/stores/listening/held-notes';
 export * from '../../packages/mobile/src/stores/listening/listening-store';
 export * from '../../packages/mobile/src/stores/player/export-store';
 export * from '../../packages/mobile/src/stores/player/player-store';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Label } from '../../components/label';
 import { useScale } from '../../stores/listening/heard-state';
 import { useListeningStore } from '../../stores/listening/listening-store';
-import { areSameNotes, useHeldNotesStore } from './held-notes';
+import { areSameNotes, useHeldNotesStore } from '../../stores/listening/held-notes';
 import { NoteSurface, type NoteZone } from './note-surface';
 
 /** The key's seven triads, in one row or two. */

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { claimTouch } from '../../components/claim-touch';
 import { rawTouchGesture, type TouchReceiver } from '../../components/raw-touch-gesture';
 import { touchlessButton } from '../../components/touchless-button';
-import { press, release, toggleLatched } from './held-notes';
+import { press, release, toggleLatched } from '../../stores/listening/held-notes';
 
 /** A key or a pad. Its box is in shares of the surface, and a later one lies over an earlier. */
 export interface NoteZone {

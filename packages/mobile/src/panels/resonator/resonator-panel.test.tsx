@@ -6,7 +6,7 @@ import { editEq } from '../../stores/eq/eq-actions';
 import { useListeningStore } from '../../stores/listening/listening-store';
 import { useMeterStore } from '../../stores/listening/meter-store';
 import { useNoticeStore } from '../../stores/view/notice-store';
-import { press, release } from './held-notes';
+import { press, release } from '../../stores/listening/held-notes';
 import { ResonatorPanel } from './resonator-panel';
 
 jest.useFakeTimers();

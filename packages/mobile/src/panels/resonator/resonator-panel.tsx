@@ -8,7 +8,7 @@ import { useHeard } from '../../stores/listening/heard-state';
 import { usePrimaryIndex } from '../../stores/view/selected-bands';
 import { useViewStore } from '../../stores/view/view-store';
 import { ChordPads } from './chord-pads';
-import { stopPlaying, toggleLatch, useHeldNotesStore } from './held-notes';
+import { stopPlaying, toggleLatch, useHeldNotesStore } from '../../stores/listening/held-notes';
 import { StoreButton } from './store-button';
 import { PianoKeys } from './piano-keys';
 import { RingRow } from './ring-row';

@@ -17,7 +17,7 @@ import { editKeys } from '../../stores/song/song-actions';
 import { currentSong } from '../../stores/song/song-store';
 import { slotName } from '../key/slot-name';
 import { Picker } from '../parts/picker';
-import { areSameNotes, useHeldNotesStore } from './held-notes';
+import { areSameNotes, useHeldNotesStore } from '../../stores/listening/held-notes';
 
 /** "Em" for a triad of the key, else the notes: "C E♭ F♯". */
 const chordName = (notes: readonly number[], key: Scale): string =>

@@ -21,13 +21,15 @@ interface ChordFaceProps {
   notes: readonly number[];
   scale: Scale;
   isLit?: boolean;
+  /** Shown in place of the numeral. */
+  caption?: string;
 }
 
 /** Longer names take a smaller size, to fit the narrowest chord. */
 const SHORT_NAME = 4;
 
 /** A chord's name over its numeral. It fills its parent. */
-export const ChordFace = memo(function ChordFace({ notes, scale, isLit }: ChordFaceProps) {
+export const ChordFace = memo(function ChordFace({ notes, scale, isLit, caption }: ChordFaceProps) {
   const { name, numeral } = chordTexts(notes, scale);
   const [lit, unlit] =
     notes.length > 0 ? ['bg-key-fill', 'bg-key-soft'] : ['bg-track', 'bg-raised'];
@@ -42,7 +44,7 @@ export const ChordFace = memo(function ChordFace({ notes, scale, isLit }: ChordF
         {name}
       </Label>
       <Label size="axis" {...text}>
-        {numeral}
+        {caption ?? numeral}
       </Label>
     </View>
   );

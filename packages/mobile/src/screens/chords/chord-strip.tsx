@@ -12,12 +12,15 @@ import { touchlessButton } from '../../components/touchless-button';
 import { useRedraw } from '../../hooks/use-redraw';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { yielding } from '../../services/frame-throttle';
+import { areSameNotes } from '../../stores/listening/held-notes';
+import { useListeningStore } from '../../stores/listening/listening-store';
 import { chooseChords } from '../../stores/song/chord-actions';
 import { useSongHarmony } from '../../stores/song/song-harmony';
 import { TOUCH } from '../../theme/theme';
 import { ChordFace, chordTexts, keyDuring } from './chord-face';
 import type { TappedChord } from './chord-sheet';
 import { boundaryRange, moveBoundary } from './corrections';
+import { HeldChord } from './held-chord';
 import { cellAt, secAt, type Cell } from './lane-layout';
 import { useLaneView } from './use-lane-view';
 
@@ -44,6 +47,9 @@ export function ChordStrip({ cells: playedCells, width, onOpen }: ChordStripProp
   });
   const { cells, current, scroll, boundary } = view;
   const open = useCallback((index: number) => onOpen({ spans: cells, index }), [cells, onOpen]);
+  const heldInstead = useListeningStore(({ heldNotes }) =>
+    heldNotes?.length && !areSameNotes(heldNotes, cells[current].notes) ? heldNotes : null,
+  );
 
   const [first, last] = [-0.5, 1.5].map((share) => cellAt(cells, 'left', scroll + share * width));
   const origin = cells[first].left;
@@ -71,47 +77,50 @@ export function ChordStrip({ cells: playedCells, width, onOpen }: ChordStripProp
   }
 
   return (
-    <GestureDetector gesture={gesture} enableContextMenu={false}>
-      <View ref={surface} collapsable={false} className="flex-1 bg-screen">
-        <DirectPlace
-          ref={strip}
-          style={[styles.strip, { left: origin, width: cells[last].right - origin }]}
-        >
-          {cells.slice(first, last + 1).map((cell, at) => (
-            <LaneChord
-              key={first + at}
-              index={first + at}
-              notes={cell.notes}
-              fromSec={cell.fromSec}
-              scale={keyDuring(harmony, cell)}
-              width={startOf(first + at + 1) - startOf(first + at)}
-              isLit={first + at === current}
-              isInView={cell.right > scroll && cell.left < scroll + width}
-              onOpen={open}
-            />
-          ))}
-          {boundary ? (
-            <View
-              className="absolute inset-y-0 w-20 items-center justify-center"
-              style={{ left: boundary.x - origin - 40 }}
-            >
-              <View className="absolute inset-y-0 w-0.5 bg-chosen" />
-              <View className="rounded-full bg-chosen px-1.5 py-0.5">
-                <Label size="pill" tone="on-chosen">
-                  {timeText(secAt(cells, boundary.x))}
-                </Label>
+    <>
+      <GestureDetector gesture={gesture} enableContextMenu={false}>
+        <View ref={surface} collapsable={false} className="flex-1 bg-screen">
+          <DirectPlace
+            ref={strip}
+            style={[styles.strip, { left: origin, width: cells[last].right - origin }]}
+          >
+            {cells.slice(first, last + 1).map((cell, at) => (
+              <LaneChord
+                key={first + at}
+                index={first + at}
+                notes={cell.notes}
+                fromSec={cell.fromSec}
+                scale={keyDuring(harmony, cell)}
+                width={startOf(first + at + 1) - startOf(first + at)}
+                isLit={first + at === current && !heldInstead}
+                isInView={cell.right > scroll && cell.left < scroll + width}
+                onOpen={open}
+              />
+            ))}
+            {boundary ? (
+              <View
+                className="absolute inset-y-0 w-20 items-center justify-center"
+                style={{ left: boundary.x - origin - 40 }}
+              >
+                <View className="absolute inset-y-0 w-0.5 bg-chosen" />
+                <View className="rounded-full bg-chosen px-1.5 py-0.5">
+                  <Label size="pill" tone="on-chosen">
+                    {timeText(secAt(cells, boundary.x))}
+                  </Label>
+                </View>
               </View>
-            </View>
-          ) : (
-            <>
-              <Progress cell={cells[current]} origin={origin} />
-              {grip('start', current)}
-              {grip('end', current + 1)}
-            </>
-          )}
-        </DirectPlace>
-      </View>
-    </GestureDetector>
+            ) : (
+              <>
+                <Progress cell={cells[current]} origin={origin} isLit={!heldInstead} />
+                {grip('start', current)}
+                {grip('end', current + 1)}
+              </>
+            )}
+          </DirectPlace>
+        </View>
+      </GestureDetector>
+      {heldInstead && <HeldChord notes={heldInstead} />}
+    </>
   );
 }
 
@@ -142,7 +151,7 @@ const onPlayheadMoved = yielding(onPlayhead);
 const PROGRESS_INSET = 9;
 
 /** A line that grows along the sounding chord, so the next one can be seen coming. */
-function Progress({ cell, origin }: { cell: Cell; origin: number }) {
+function Progress({ cell, origin, isLit }: { cell: Cell; origin: number; isLit: boolean }) {
   const place = useSetterRef<Placement>();
   const width = cell.right - cell.left - 2 * PROGRESS_INSET;
   useRedraw(onPlayheadMoved, () => {
@@ -153,7 +162,9 @@ function Progress({ cell, origin }: { cell: Cell; origin: number }) {
   const box = { left: cell.left - origin + PROGRESS_INSET, width };
   return (
     <DirectPlace ref={place} pointerEvents="none" style={[styles.progress, box]}>
-      <View className={`flex-1 opacity-50 ${cell.notes.length > 0 ? 'bg-on-key' : 'bg-ink'}`} />
+      <View
+        className={`flex-1 opacity-50 ${isLit && cell.notes.length > 0 ? 'bg-on-key' : 'bg-ink'}`}
+      />
     </DirectPlace>
   );
 }

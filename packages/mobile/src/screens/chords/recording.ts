@@ -5,7 +5,12 @@ import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { onDragsEnd } from '../../services/drags';
 import { onLeaving } from '../../services/storage/app-events';
 import { editEq } from '../../stores/eq/eq-actions';
-import { useListeningStore } from '../../stores/listening/listening-store';
+import {
+  holdRecorded,
+  playedNotes,
+  releaseRecorded,
+  useHeldNotesStore,
+} from '../../stores/listening/held-notes';
 import { useExportStore } from '../../stores/player/export-store';
 import { play, usePlayerStore } from '../../stores/player/player-store';
 import { chooseChords } from '../../stores/song/chord-actions';
@@ -38,6 +43,7 @@ function beginChord(notes: number[]) {
   useRecordingStore.setState({
     take: [...take.slice(0, -1), ...ended, { fromSec, toSec: Infinity, notes }],
   });
+  holdRecorded(notes);
 }
 
 /** Stores the take, as one undo step. */
@@ -46,6 +52,7 @@ function endTake(endSec = playheadSec()) {
   if (take.length === 0) return;
   useRecordingStore.setState({ take: [] });
   chooseChords(take.map((span) => ({ ...span, toSec: Math.min(span.toSec, endSec) })));
+  releaseRecorded();
 }
 
 /** A loop or a seek ends the take, so the next pass writes nothing until a pad is played. */
@@ -81,12 +88,12 @@ export function startRecording() {
   if (!usePlayerStore.getState().playing) play();
   useRecordingStore.setState({ isOn: true });
 
-  function hear(notes: number[] | null, before: number[] | null) {
-    if (notes?.some((note) => !before?.includes(note))) beginChord(notes);
+  function hear(notes: readonly number[], before: readonly number[]) {
+    if (notes.some((note) => !before.includes(note))) beginChord([...notes]);
   }
-  hear(useListeningStore.getState().heldNotes, null);
+  hear(playedNotes(useHeldNotesStore.getState()), []);
   stops = [
-    useListeningStore.subscribe((now, before) => hear(now.heldNotes, before.heldNotes)),
+    useHeldNotesStore.subscribe((now, before) => hear(playedNotes(now), playedNotes(before))),
     onPlayhead(endTakeAtJump),
     onDragsEnd(() => endTake()),
     onLeaving(saveTakeNow),

@@ -80,7 +80,7 @@ export function ExportSection() {
     return state.bands.some(isSoloed) ? 'soloed' : null;
   });
   const missing = useMissingSecondTrack();
-  const isLatched = useListeningStore(({ heldNotes }) => Boolean(heldNotes?.length));
+  const isLatched = useListeningStore(({ latchedNotes }) => latchedNotes !== null);
   const caption = live ? 'live' : (warning ?? (isLatched ? 'latched' : missing && 'noSecondTrack'));
   return (
     <Section title={t('export.title')}>

@@ -21,16 +21,24 @@ import { useDetectedStore } from '../analysis/detected-store';
 import { songHarmony } from '../song/song-harmony';
 import { useSongStore } from '../song/song-store';
 
-const withAudition = memoLast(
-  (timeline: TimelineChange[], chords: Chords, audition: TimelineChange | null): Harmony => ({
+const withListening = memoLast(
+  (
+    timeline: TimelineChange[],
+    chords: Chords,
+    audition: TimelineChange | null,
+    latchedNotes: number[] | null,
+  ): Harmony => ({
     timeline: audition && timeline.length > 0 ? tidyTimeline([...timeline, audition]) : timeline,
-    chords,
+    chords: latchedNotes ? [{ atSec: 0, notes: latchedNotes }] : chords,
   }),
 );
 
-/** What the engine is given. It is the same object until it changes. */
-export const heardHarmony = () =>
-  withAudition(songHarmony().timeline, songHarmony().chords, useListeningStore.getState().audition);
+/** What playback, auto gain and export are given. It is the same object until it changes. */
+export function heardHarmony(): Harmony {
+  const { timeline, chords } = songHarmony();
+  const { audition, latchedNotes } = useListeningStore.getState();
+  return withListening(timeline, chords, audition, latchedNotes);
+}
 
 export const heardSlot = () =>
   harmonyAt(heardHarmony(), playheadSec()).slot ?? songHarmony().activeSlot;

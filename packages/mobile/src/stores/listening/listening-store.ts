@@ -16,6 +16,8 @@ interface ListeningStore extends Listening {
   audition: TimelineChange | null;
   /** The pitch classes that are held on the resonator's keyboard. */
   heldNotes: number[] | null;
+  /** The held notes, if Latch holds them. They are then the chord of the whole track. */
+  latchedNotes: number[] | null;
   /** The band whose level the engine measures, for its threshold's slider. */
   meteredBand: number | null;
 }
@@ -27,6 +29,7 @@ export const useListeningStore = create<ListeningStore>(() => ({
   mix: 'song',
   audition: null,
   heldNotes: null,
+  latchedNotes: null,
   meteredBand: null,
 }));
 

@@ -74,12 +74,10 @@ export async function startExport() {
   const songId = currentSong().id;
   const { letRing } = useExportStore.getState();
   const bits = useSettingsStore.getState().exportBits;
-  const { heldNotes } = useListeningStore.getState();
   const options = {
     delivery: DELIVERY,
     bits,
     letRing: letRing ?? ringsByDefault(heardState()),
-    heldNotes: heldNotes?.length ? heldNotes : undefined,
   } as const;
   const expectedBytes = (durationSec * sampleRate * Math.min(channels, 2) * bits) / 8;
   useExportStore.setState({ percent: 0, report: null });
@@ -99,11 +97,16 @@ export async function startExport() {
     if (currentSong().id !== songId) throw new Error((failure = 'songChanged'));
     changeListening({ audition: null });
     flushState();
-    const result = await runJob('exported', (id) => ({ type: 'export', id, ...options }), {
-      signal,
-      writeChunk,
-      onProgress: (fraction) => useExportStore.setState({ percent: Math.round(fraction * 100) }),
-    });
+    const heldNotes = useListeningStore.getState().latchedNotes ?? undefined;
+    const result = await runJob(
+      'exported',
+      (id) => ({ type: 'export', id, heldNotes, ...options }),
+      {
+        signal,
+        writeChunk,
+        onProgress: (fraction) => useExportStore.setState({ percent: Math.round(fraction * 100) }),
+      },
+    );
     if (result.type === 'failed') throw new Error((failure = result.code));
     const { report } = result;
     if (file === usePlayerStore.getState().track.file) useExportStore.setState({ report });

@@ -1,6 +1,10 @@
-// What the fingers and the latch hold. The engine hears of it through the listening store.
+// What the fingers, the latch and Record hold. The engine hears of it through the listening store.
+import { followsChords, isResonator } from '@musical-eq/core';
+import { dequal } from 'dequal/lite';
 import { create } from 'zustand';
-import { changeListening } from '../../stores/listening/listening-store';
+import { heardSide } from '../eq/eq-store';
+import { songHarmony } from '../song/song-harmony';
+import { changeListening, useListeningStore } from './listening-store';
 
 /** What a key or a chord pad plays: one pitch class, or several. */
 type Notes = readonly number[];
@@ -10,9 +14,11 @@ interface HeldNotesStore {
   pressed: Record<string, Notes>;
   /** Null while Latch is off. */
   latched: Notes | null;
+  /** The chord that Record is writing. It sounds for as long as it is written. */
+  recorded: Notes | null;
 }
 
-const NOTHING_HELD: HeldNotesStore = { pressed: {}, latched: null };
+const NOTHING_HELD: HeldNotesStore = { pressed: {}, latched: null, recorded: null };
 
 export const useHeldNotesStore = create<HeldNotesStore>(() => NOTHING_HELD);
 
@@ -35,10 +41,29 @@ function sounding(pressed: HeldNotesStore['pressed']) {
   return union([...lists.filter(isChord).slice(-1), ...lists.filter((notes) => !isChord(notes))]);
 }
 
+/** What the fingers and the latch play. */
+export const playedNotes = ({ pressed, latched }: HeldNotesStore): Notes =>
+  latched ?? sounding(pressed);
+
+const songPlaysResonator = () =>
+  heardSide().eq.bands.some((band) => isResonator(band) && followsChords(band)) &&
+  songHarmony().chords.some(({ notes }) => notes.length > 0);
+
+/** With nothing held, a resonator that was played rests, unless the song has chords for it. */
+export function publishHeldNotes() {
+  const held = useHeldNotesStore.getState();
+  const before = useListeningStore.getState();
+  const notes = [...(held.recorded ?? playedNotes(held))];
+  const isPlayed = notes.length > 0 || (before.heldNotes !== null && !songPlaysResonator());
+  const heldNotes = isPlayed ? notes : null;
+  const latchedNotes = held.latched?.length && !held.recorded ? notes : null;
+  if (!dequal([heldNotes, latchedNotes], [before.heldNotes, before.latchedNotes]))
+    changeListening({ heldNotes, latchedNotes });
+}
+
 function update(patch: Partial<HeldNotesStore>) {
   useHeldNotesStore.setState(patch);
-  const { pressed, latched } = useHeldNotesStore.getState();
-  changeListening({ heldNotes: latched ? [...latched] : sounding(pressed) });
+  publishHeldNotes();
 }
 
 /** A key adds or removes its note. A pad replaces the chord, or ends it if it is that chord. */
@@ -83,13 +108,17 @@ export const toggleLatched = (notes: Notes) =>
 /** Turning it on catches what the fingers hold. Until a note is played, the scale stays. */
 export function toggleLatch() {
   const { pressed, latched } = useHeldNotesStore.getState();
-  const next = latched ? null : sounding(pressed);
-  if (latched?.length || next?.length) update({ latched: next });
-  else useHeldNotesStore.setState({ latched: next });
+  update({ latched: latched ? null : sounding(pressed) });
 }
+
+export const holdRecorded = (recorded: Notes) => update({ recorded });
+
+/** The latch lets go too, or its chord would be heard and exported in place of the take. */
+export const releaseRecorded = () =>
+  update({ recorded: null, latched: useHeldNotesStore.getState().latched && [] });
 
 /** Lets every note ring out, and gives the resonator back to the scale. */
 export function stopPlaying() {
   useHeldNotesStore.setState(NOTHING_HELD);
-  changeListening({ heldNotes: null });
+  changeListening({ heldNotes: null, latchedNotes: null });
 }
