@@ -283,6 +283,25 @@ describe('chosen chords', () => {
     expect(chords(tab)).toBe('0:0 4:1 8:2 12:3');
   });
 
+  it('are not hidden by a chord that was latched in another song', async () => {
+    const { tab } = await openSong();
+    await tab.openTrack(KICK);
+    tab.toggleLatched([G]);
+    await tab.openTrack(SONG);
+    expect(chords(tab)).toBe('0:0 4:1 8:2 12:3');
+  });
+
+  it('are offered to a preset’s resonator, which follows the key', async () => {
+    const { tab } = await openSong();
+    const preset = core.FACTORY_PRESETS.find(({ name }) => name === 'Singing Drums');
+    tab.loadPreset(preset);
+    expect(tab.offer()).toBeUndefined();
+    tab.chooseChords([{ fromSec: 2, toSec: 9, notes: [9] }]);
+    tab.loadPreset(preset);
+    tab.runAction(tab.offer());
+    expect(tab.heardState().bands).toMatchObject([{ follows: 'chords' }]);
+  });
+
   it('are not sent again for an edit of a band or a note', async () => {
     const { tab } = await openSong();
     tab.chooseChords([{ fromSec: 2, toSec: 9, notes: [9] }]);

@@ -1,10 +1,8 @@
 // Record: what the pads play is gathered into a take, which becomes the song's chords when it ends.
-import { isResonator, updateBands } from '@musical-eq/core';
 import { create } from 'zustand';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { onDragsEnd } from '../../services/drags';
 import { onLeaving } from '../../services/storage/app-events';
-import { editEq } from '../../stores/eq/eq-actions';
 import {
   holdRecorded,
   playedNotes,
@@ -13,7 +11,7 @@ import {
 } from '../../stores/listening/held-notes';
 import { useExportStore } from '../../stores/player/export-store';
 import { play, usePlayerStore } from '../../stores/player/player-store';
-import { chooseChords } from '../../stores/song/chord-actions';
+import { chooseChords, giveChordsToResonators } from '../../stores/song/chord-actions';
 import type { ChordSpan } from '../../stores/song/chord-choices';
 import { currentSong } from '../../stores/song/song-store';
 import { loadedRecord, setRecord } from '../../stores/stored/song-library';
@@ -79,12 +77,7 @@ export function stopRecording() {
 
 /** Plays the song. So that resonators play the take back, they follow chords and attacks strike them. */
 export function startRecording() {
-  editEq((eq) => {
-    const patches = eq.bands
-      .filter(isResonator)
-      .map(({ index }) => [index, { follows: 'chords', keepAttacks: false }] as const);
-    return updateBands(eq, Object.fromEntries(patches));
-  });
+  giveChordsToResonators({ keepAttacks: false });
   if (!usePlayerStore.getState().playing) play();
   useRecordingStore.setState({ isOn: true });
 

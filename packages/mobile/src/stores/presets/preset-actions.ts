@@ -21,6 +21,7 @@ import { heardSide, useEqStore } from '../eq/eq-store';
 import { heardScale, heardSlot, heardState } from '../listening/heard-state';
 import { notify } from '../view/notice-store';
 import { eqOf, keepPresets, usePresetStore, type AnyPreset } from './preset-store';
+import { offerChordsToResonators } from '../song/chord-actions';
 import { chooseKey } from '../song/song-actions';
 
 /** Why an action was refused, in words for the user. Null when it was done. */
@@ -77,6 +78,7 @@ function offerScale({ name, state }: Preset) {
 /** Sets the bands and the master, as one undo step. */
 export function loadPreset(preset: AnyPreset) {
   loadEq({ eq: eqOf(preset), origin: { presetId: preset.id } });
+  offerChordsToResonators();
   if ('state' in preset) offerScale(preset);
 }
 

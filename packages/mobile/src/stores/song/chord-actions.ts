@@ -1,5 +1,8 @@
 import { MAX_TRACK_MINUTES, type TimeSpan } from '@musical-eq/audio/messages';
-import { clamp } from '@musical-eq/core';
+import { clamp, followsChords, isResonator, updateBands, type BandPatch } from '@musical-eq/core';
+import i18next from 'i18next';
+import { editedEq, editEq } from '../eq/eq-actions';
+import { notify } from '../view/notice-store';
 import { replaceSpan, type ChordSpan } from './chord-choices';
 import { editSong } from './song-actions';
 import { currentSong } from './song-store';
@@ -22,3 +25,24 @@ export function chooseChords(spans: ChordSpan[], run?: string) {
 /** Returns a stretch of the song to its detected chords, as one undo step. */
 export const dropChordChoices = (span: TimeSpan) =>
   editSong({ chords: replaceSpan(currentSong().chords, span) });
+
+/** Makes every resonator follow the chords, as one undo step. */
+export const giveChordsToResonators = (patch?: BandPatch) =>
+  editEq((eq) => {
+    const patches = eq.bands
+      .filter(isResonator)
+      .map(({ index }) => [index, { ...patch, follows: 'chords' }] as const);
+    return updateBands(eq, Object.fromEntries(patches));
+  });
+
+/** Says so if the user has given the song chords, and its resonators don't play them. */
+export function offerChordsToResonators() {
+  const { chords, usesSecondHarmony } = currentSong();
+  const arePlayed = editedEq().bands.filter(isResonator).every(followsChords);
+  if (arePlayed || (chords.length === 0 && !usesSecondHarmony)) return;
+  notify(i18next.t('chords:followsKey'), 'info', {
+    label: i18next.t('chords:follow'),
+    run: () => giveChordsToResonators(),
+    topic: 'eq',
+  });
+}

@@ -7,6 +7,7 @@ import { loadDetected } from '../analysis/detected-store';
 import { heardSide, useEqStore } from '../eq/eq-store';
 import { forgetHistory } from '../history/history';
 import { heardScale, heardSlot } from '../listening/heard-state';
+import { stopPlaying } from '../listening/held-notes';
 import { changeListening } from '../listening/listening-store';
 import { rememberSession } from '../stored/last-session';
 import { v2IdOf } from '../stored/migrate-v2';
@@ -97,8 +98,9 @@ export function openSong({ id, file }: SongIdentity) {
   const { t } = i18next;
   const hadRecord = loadedRecord(id) !== null;
   if (id !== currentSong().id) {
-    // A drag or a recording that is under way belongs to the song that is left.
+    // A drag, a recording or a latched chord belongs to the song that is left.
     endDrags();
+    stopPlaying();
     rememberOpenSong();
     const previous = heardSide();
     const known = loadedRecord(id) ?? unrecorded.get(id) ?? adoptV2Record({ id, file });

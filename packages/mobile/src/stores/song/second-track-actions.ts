@@ -21,6 +21,7 @@ import { changeListening } from '../listening/listening-store';
 import { useHostStore } from '../player/host-store';
 import { trackName, usePlayerStore } from '../player/player-store';
 import { notify } from '../view/notice-store';
+import { offerChordsToResonators } from './chord-actions';
 import { setUsesSecondHarmony } from './second-track';
 
 /** Stems of one song may differ in length by this much. */
@@ -72,4 +73,5 @@ export function takeSecondHarmony() {
   if (summary.sections.length === 0) return notify(i18next.t('second:problems.noKey', { name }));
   setUsesSecondHarmony(true);
   notify(i18next.t('second:usingHarmony', { name }));
+  offerChordsToResonators();
 }
