@@ -128,6 +128,26 @@ describe('the second track', () => {
     expect(tab.useAnalysisStore.getState().second).toBeNull();
   });
 
+  it.each([
+    ['declined', (tab) => tab.setUsesSecondHarmony(false)],
+    ['removed', (tab) => tab.removeSecondTrack()],
+    ['replaced', (tab) => tab.openSecondTrack(audioFile('bass.wav'))],
+  ])('gives back the chosen keys once its own are %s', async (_, end) => {
+    const { tab, restart } = await openSong();
+    const timeline = [{ atSec: 50, slot: 1 }];
+    tab.chooseKey(0, (keys) => core.setRoot(keys, E));
+    tab.setTimeline(timeline);
+    await tab.openSecondTrack(KICK);
+    tab.finishSecondAnalysis('#kick.wav', [G]);
+    tab.setUsesSecondHarmony(true);
+    tab.editKeys(0, (keys) => core.setNoteAmount(keys, D, 0));
+    const next = await restart();
+    expect(next.heardScale().root).toBe(G);
+    await end(next);
+    const { root, noteAmounts } = next.heardScale();
+    expect([root, noteAmounts[D], next.host.harmony.timeline]).toEqual([E, 0, timeline]);
+  });
+
   it('gives an export its chords, also when the cache has lost them', async () => {
     const { browser, tab, restart } = await openSong();
     const ofSecond = { chords: [{ atSec: 0, notes: [G] }] };

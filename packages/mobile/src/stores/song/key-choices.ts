@@ -59,6 +59,9 @@ export const keyOf = ({ root, name, notes }: ChosenKey): ChosenKey => ({ root, n
 export const isSetByHand = ({ key, label, amounts }: SlotChoice) =>
   Boolean((key && !key.wasDetected) || label || Object.keys(amounts).length > 0);
 
+export const hasChosenKeys = ({ slots, timeline }: KeyChoices) =>
+  timeline !== null || slots.some(({ key, tuningA4Hz }) => key ?? tuningA4Hz);
+
 /** The slots that are heard, in the order in which they first play. */
 export function playedSlots({ timeline, activeSlot }: Pick<PlayedKeys, 'timeline' | 'activeSlot'>) {
   if (timeline.length === 0) return [activeSlot];

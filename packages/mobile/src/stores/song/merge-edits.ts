@@ -29,7 +29,7 @@ function mergeChords({ base, ours, theirs }: Versions<ChordSpan[]>): ChordSpan[]
 }
 
 const RULES: MergeRules = {
-  whole: ['origin', 'file', 'key', 'inherited', 'loopRegion', 'secondTrack'],
+  whole: ['origin', 'file', 'key', 'inherited', 'loopRegion', 'secondTrack', 'shelvedKeys'],
   lists: { bands: 'index', slots: 'slot', timeline: 'atSec' },
   custom: { chords: mergeChords },
 };

@@ -7,7 +7,8 @@ import { hostReady, useHostStore } from '../player/host-store';
 import { chooseAudioFile, openInHost, tellIfMixedDown } from '../player/open-in-host';
 import { showOpening, trackOpened, usePlayerStore } from '../player/player-store';
 import { notify } from '../view/notice-store';
-import { editSong, withoutChosenKeys } from './song-actions';
+import { withOwnHarmony, withSecondHarmony } from './second-harmony';
+import { editSong } from './song-actions';
 import { cachedFile, cacheFile, warnNotCopied } from './song-cache';
 import { currentSong, useSongStore } from './song-store';
 
@@ -67,12 +68,11 @@ export async function openSecondTrack(file: PickedFile) {
   if (track === 'failed') void syncSecondTrack();
   if (typeof track === 'string') return file.release();
   const { audioHash } = track;
-  const { secondTrack, usesSecondHarmony } = currentSong();
   picked.get(audioHash)?.release();
   picked.set(audioHash, file);
   editSong({
     secondTrack: { name: file.name, sizeBytes: file.sizeBytes, audioHash },
-    usesSecondHarmony: usesSecondHarmony && audioHash === secondTrack?.audioHash,
+    ...(audioHash !== currentSong().secondTrack?.audioHash && withOwnHarmony()),
   });
   tellIfMixedDown(track);
   cacheFile(file, audioHash).catch(warnNotCopied);
@@ -82,11 +82,10 @@ export async function chooseSecondTrack() {
   if (canTakeSecondTrack()) await chooseAudioFile('sidechain', openSecondTrack);
 }
 
-export const removeSecondTrack = () => editSong({ secondTrack: null, usesSecondHarmony: false });
+export const removeSecondTrack = () => editSong({ secondTrack: null, ...withOwnHarmony() });
 
-/** One undo step. Turning it on also drops the chosen keys, which would hide the second track's. */
 export const setUsesSecondHarmony = (on: boolean) =>
-  editSong({ usesSecondHarmony: on, ...(on && withoutChosenKeys()) });
+  editSong(on ? withSecondHarmony() : withOwnHarmony());
 
 /** Frees the picked files that the open song doesn't name. */
 export function releaseSecondTracks() {

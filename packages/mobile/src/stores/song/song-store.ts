@@ -18,6 +18,8 @@ export interface SongChoices extends KeyChoices {
   secondTrack: Required<FileIdentity> | null;
   /** The keys and chords detected in the second track take the place of the song's own. */
   usesSecondHarmony: boolean;
+  /** The keys that were chosen before the second track's took their place. */
+  shelvedKeys: Omit<KeyChoices, 'inherited'> | null;
 }
 
 export interface Song extends SongChoices {
@@ -37,6 +39,7 @@ export const NO_CHOICES: SongChoices = {
   loopRegion: null,
   secondTrack: null,
   usesSecondHarmony: false,
+  shelvedKeys: null,
 };
 
 export const newSong = (id: string, fields?: Partial<Song>): Song => ({

@@ -56,8 +56,7 @@ const slotChoice = v.object({
   amounts: v.record(v.string(), within(NOTE_AMOUNT_RANGE)),
 });
 
-export const SONG_FIELDS = {
-  file: v.nullable(v.object({ ...file, audioHash: v.optional(v.string()) })),
+const keyChoices = {
   slots: v.pipe(
     v.array(slotChoice),
     v.length(SLOT_COUNT),
@@ -65,12 +64,18 @@ export const SONG_FIELDS = {
   ),
   activeSlot: slotNumber,
   timeline: v.nullable(timelineSchema),
+};
+
+export const SONG_FIELDS = {
+  file: v.nullable(v.object({ ...file, audioHash: v.optional(v.string()) })),
+  ...keyChoices,
   inherited: v.nullable(v.object({ ...key, tuningA4Hz: tuning })),
   chords: v.array(v.object({ fromSec: seconds, toSec: seconds, notes: v.array(pitchClass) })),
   loop: v.boolean(),
   loopRegion: v.nullable(v.object({ startSec: seconds, endSec: seconds })),
   secondTrack: v.nullable(v.object({ ...file, audioHash: v.string() })),
   usesSecondHarmony: v.boolean(),
+  shelvedKeys: v.nullable(v.object(keyChoices)),
 } satisfies { [Field in Exclude<keyof Song, 'id'>]: v.GenericSchema<Song[Field]> };
 
 export const recordSchema = v.object({
