@@ -81,6 +81,16 @@ test('the lane shows the chords, and each correction is one undo step', async ({
   await app.touch.drag(from, offset(from, -170));
   await expect(lane.sounding).toHaveText('A7V7/V');
 
+  await test.step('a pad takes the chord’s place, with no resonator', async () => {
+    await app.button('More').tap();
+    await sheet.getByRole('button', { name: 'Keys' }).tap();
+    await app.touch.down(await centre(page.getByRole('button', { name: 'B minor chord' })));
+    await expect(page.getByTestId('held-chord')).toContainText('Bm');
+    await expect(lane.sounding).toHaveCount(0);
+    await app.touch.up();
+    await expect(lane.sounding).toHaveText('A7V7/V');
+  });
+
   await app.saved();
   await page.reload();
   await expect(page.getByTestId('chord-lane')).toContainText('A7', { timeout: 30_000 });
