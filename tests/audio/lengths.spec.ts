@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { hasTestData, testData } from '../support/test-data';
 import { convert, decode } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
-import { decodedBy, expectAsFfmpeg, makeFile } from './support/formats';
+import { expectAsFfmpeg, makeFile } from './support/formats';
 import { rmsDb, wav } from './support/sound';
 
 /** A rising tone, which matches itself at no other offset. */
@@ -15,7 +15,7 @@ const sweep = (frames) =>
 async function expectExact(host, name, file, sound) {
   const { track } = await host.open(file);
   expect.soft(track?.durationSec, name).toBe(sound.length / 48_000);
-  const decoded = await decodedBy(host);
+  const decoded = await host.decoded();
   expect.soft(decoded.length, name).toBe(sound.length);
   // One frame early or late would leave −19 dB.
   expect.soft(rmsDb(sound.map((x, i) => x - decoded[i])), name).toBeLessThan(-25);

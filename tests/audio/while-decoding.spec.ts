@@ -1,6 +1,5 @@
 import { convert, decode } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
-import { decodedBy } from './support/formats';
 import { differenceDb, sineDb, tone, wav } from './support/sound';
 
 /** A minute and a half at 32 kHz: many stored parts, and long enough to be exported in segments. */
@@ -17,7 +16,7 @@ test('a file that is exported as soon as it opens is whole, also if another file
     host.bytesRead = 0;
     expect((await host.open(file)).track.durationSec).toBe(SECONDS);
     expect(host.bytesRead).toBe(file.length);
-    const exported = decodedBy(host);
+    const exported = host.decoded();
     await host.open(wav(8000, tone(100, -6, 1, 8000)));
     const [ours, theirs] = [await exported, decode(file)];
     expect(ours).toHaveLength(theirs.length);

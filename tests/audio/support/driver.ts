@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { defaultState } from '../../../packages/core/src';
+import { decode } from './ffmpeg';
 
 const PATIENCE = { timeout: 60_000, intervals: [10, 20, 50] };
 
@@ -74,6 +76,12 @@ export class Driver {
     const file = Buffer.concat(chunks);
     expect(end).toMatchObject({ type: 'exported', sizeBytes: file.length });
     return file;
+  }
+
+  /** The open track's samples, interleaved: an export with nothing in its way. */
+  async decoded() {
+    this.setState({ ...defaultState(), bypass: true });
+    return decode(await this.export());
   }
 
   setState(state, seenSerial = 0) {

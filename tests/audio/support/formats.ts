@@ -1,6 +1,5 @@
 // Files of many kinds, made by FFmpeg, and the check that each opens as FFmpeg decodes it.
-import { expect } from '@playwright/test';
-import { defaultState } from '../../../packages/core/src';
+import assert from 'node:assert';
 import { decode, make } from './ffmpeg';
 import { rmsDb } from './sound';
 
@@ -42,20 +41,13 @@ export function makeFile(
   return make(extension, '-f', 'lavfi', '-i', source, '-c:a', codec, ...more);
 }
 
-/** The open track's samples, interleaved: an export with nothing in its way. */
-export async function decodedBy(host) {
-  host.setState({ ...defaultState(), bypass: true });
-  return decode(await host.export());
-}
-
 /** `slackFrames` allows for padding at the end, which decoders trim differently. */
 export async function expectAsFfmpeg(host, name, file, { errorDb = -110, slackFrames = 0 } = {}) {
   const end = await host.open(file);
-  expect.soft(end, name).toMatchObject({ type: 'opened' });
-  if (!end.track) return;
-  const [ours, theirs] = [await decodedBy(host), decode(file)];
+  assert(end.track, `${name}: ${JSON.stringify(end)}`);
+  const [ours, theirs] = [await host.decoded(), decode(file)];
   const extraFrames = (ours.length - theirs.length) / Math.min(2, end.track.channels);
-  expect.soft(Math.abs(extraFrames), `${name}: frames`).toBeLessThanOrEqual(slackFrames);
-  const difference = theirs.slice(0, ours.length).map((sample, i) => sample - ours[i]);
-  expect.soft(rmsDb(difference), `${name}: error`).toBeLessThan(errorDb);
+  assert(Math.abs(extraFrames) <= slackFrames, `${name}: ${extraFrames} frames too many`);
+  const foundDb = rmsDb(theirs.slice(0, ours.length).map((sample, i) => sample - ours[i]));
+  assert(foundDb < errorDb, `${name}: an error of ${foundDb} dB`);
 }
