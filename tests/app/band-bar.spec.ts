@@ -65,6 +65,10 @@ test('shows a harmonic band’s gains and width at every size', async ({ app, gr
   await bar.pick('Follows', 'Chords');
   await expect(bar.root).toContainText(/\+6.0.*Chord0.0.*Key−4.0.*Out/);
   await expectSaved(app, firstBand, { follows: 'chords' });
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await (await openPanel(app, 'Band')).type('Amount', '50');
+  await expectSaved(app, firstBand, { inKeyGainDb: 3, outKeyGainDb: -2 });
 });
 
 test('the first band points to the harmonic types, whose picker leaves the curve in view @both', async ({

@@ -30,6 +30,10 @@ function scalingOf({ bands }: Eq, indices: readonly number[]) {
     : { amount: 1, fullBands: group };
 }
 
+/** Whether these bands have any gain for Amount to scale. */
+export const hasGainAmount = (eq: Eq, indices: readonly number[]): boolean =>
+  scalingOf(eq, indices).fullBands.length > 0;
+
 export const gainAmount = (eq: Eq, indices: readonly number[]): number =>
   scalingOf(eq, indices).amount;
 

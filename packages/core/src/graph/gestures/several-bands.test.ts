@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { updateBand } from '../../state';
 import { anyShape, stateWith } from '../../testing/states';
-import { FULL_VIEW, gainAmount, moveGroup, selectionOf, setGainAmount, viewAround } from '..';
+import { FULL_VIEW, moveGroup, selectionOf, viewAround } from '..';
+import { gainAmount, hasGainAmount, setGainAmount } from '..';
 import { fakeGraph } from '../testing/fake-graph';
 
 // The fake plot has 10 points to a decibel.
@@ -222,6 +223,11 @@ describe('Amount', () => {
       outKeyGainDb: -24,
     });
     expect(gainAmount(scaled, [0, 1])).toBe(1.5);
+  });
+
+  it('has nothing to scale in flat bands, unless it made them flat', () => {
+    const flattened = through(row(4, 0), [0], 0);
+    expect([0, 1].map((index) => hasGainAmount(flattened, [index]))).toEqual([true, false]);
   });
 
   it('reads 100% again after another edit, or with another band selected', () => {

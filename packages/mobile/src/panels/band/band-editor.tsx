@@ -1,11 +1,15 @@
+import { hasGainAmount, isHarmonic } from '@musical-eq/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label } from '../../components/label';
+import { editedEq } from '../../stores/eq/eq-actions';
 import { useHeard } from '../../stores/listening/heard-state';
 import { usePrimaryIndex, useSelectedIndices } from '../../stores/view/selected-bands';
 import { textScale } from '../../theme/text-scale';
 import { MenuButton } from '../parts/menu-button';
+import { ValueRow } from '../parts/value-row';
 import { Warning } from '../parts/warning';
+import { amountBinding } from './amount';
 import {
   AddBandPill,
   BandBadge,
@@ -32,6 +36,7 @@ export function BandEditor() {
     <View key={index}>
       <TitleRow index={index} indices={indices} />
       <ShapeRows index={index} />
+      <AmountRow key={indices.join()} index={index} indices={indices} />
       <ChannelRow indices={indices} />
       <DynamicsSection index={index} />
     </View>
@@ -83,6 +88,15 @@ function TitleRow({ index, indices }: BandProps & BandsProps) {
       )}
     </>
   );
+}
+
+/** A single plain band has none, since its Gain does the same. */
+function AmountRow({ index, indices }: BandProps & BandsProps) {
+  const harmonic = useBand(index, ({ type }) => isHarmonic(type));
+  const acts = useHeard(
+    () => (harmonic || indices.length > 1) && hasGainAmount(editedEq(), indices),
+  );
+  return acts && <ValueRow {...amountBinding(indices)} />;
 }
 
 function ChannelRow({ indices }: BandsProps) {
