@@ -159,6 +159,10 @@ const UNZOOMED = {
     return graph.selection.indices.includes(node.band.index) ? [] : ['selection'];
   },
   'tap a narrow key': (scene, hand) => (hand.play([[keyAt(scene, scene.spot())]]), ['zoomIn']),
+  'tap the top of a narrow key'({ graph, spot, isEmpty }, hand) {
+    const at = { ...spot(), y: graph.plot.height };
+    if (isEmpty(at)) return (hand.play([[at]]), ['zoomIn']);
+  },
 };
 
 const hasWideKeys = ({ graph }) => keyWidth(graph.plot) > DISTINCT;

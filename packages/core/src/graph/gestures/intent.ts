@@ -3,7 +3,7 @@
 import { handleNear, NODE_RADIUS, REACH, type Handle } from '../handles';
 import { distance, keyWidth, type Point } from '../plot';
 import type { Tooth } from '../teeth';
-import { isZoomed } from '../viewport';
+import { isZoomed, MIN_KEY_WIDTH } from '../viewport';
 import { TAP_SLOP, type Finger, type GraphScene, type TapArea } from './delegate';
 import { handlesOf, subjectOf, type Grab, type Target } from './target';
 import { distanceToTooth, teethNear } from './whole-teeth';
@@ -14,6 +14,8 @@ const TARGET_RADIUS = 22;
 const ON_HANDLE = NODE_RADIUS;
 /** A tap that misses something by less than this may have been aimed at it. */
 const NEAR_MISS = 8;
+/** The row of frequency labels. With it, even a slim note strip is a 44-point target. */
+const AXIS_ROW = 18;
 /** A pull goes this much further up or down than sideways. */
 const PULL_LEAD = 7;
 /** Two readings of a move that fit within this share of each other are equally likely. */
@@ -68,13 +70,15 @@ function isNearMiss(scene: GraphScene, point: Point): boolean {
 type TapIntent =
   | { kind: 'target'; target: Target }
   | { kind: 'area'; area: TapArea }
-  | { kind: 'empty' | 'nearMiss' };
+  | { kind: 'narrowKeys' | 'empty' | 'nearMiss' };
 
 /** What a tap means. `target` is what the finger landed on. */
 export function tapIntent(scene: GraphScene, point: Point, target: Target | null): TapIntent {
   const area = areaAt(scene, point);
   if (target && !(area && target.kind === 'tooth')) return { kind: 'target', target };
   if (area) return { kind: 'area', area };
+  if (keyWidth(scene.plot) < MIN_KEY_WIDTH && point.y > scene.plot.height - AXIS_ROW)
+    return { kind: 'narrowKeys' };
   return { kind: isNearMiss(scene, point) ? 'nearMiss' : 'empty' };
 }
 

@@ -97,6 +97,7 @@ export function createTapHandler(delegate: GraphDelegate) {
     const intent = tapIntent(delegate.scene(), point, landedOn);
     if (intent.kind === 'target') return tapTarget(intent.target, point);
     forget();
+    if (intent.kind === 'narrowKeys') return delegate.zoomIn(point.x);
     if (intent.kind === 'area') intent.area.onTap?.();
     const added = intent.kind === 'area' ? null : tapEmpty(point, intent.kind === 'empty');
     justTappedEmpty = { at: point, added };
