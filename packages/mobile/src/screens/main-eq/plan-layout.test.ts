@@ -85,6 +85,18 @@ it('shows both rows on any screen while the panels are closed', () => {
   });
 });
 
+it('shows a row under a zoomed graph only if that leaves a plot that can be used', () => {
+  always((_, situation) => {
+    const { graph, stripHeight, chordLane, secondTrack } = planLayout({
+      ...situation,
+      zoomed: true,
+    });
+    const overviewHeight = 44;
+    if (chordLane ?? secondTrack)
+      expect(graph.height - overviewHeight - stripHeight).toBeGreaterThanOrEqual(114);
+  });
+});
+
 it('puts Undo, A/B, Auto and Bypass in the lower half of a phone', () => {
   always(({ tabs }, { room }) => {
     if (room.width >= 720 && room.height >= 500) return;

@@ -57,6 +57,8 @@ const KEYBOARD_HEIGHT = 320;
 const LEAST_GRAPH_HEIGHT = 140;
 /** In a low graph the note strip gives way to the plot, until a zoom makes its keys wide enough to tap. */
 const SLIM_STRIP = { under: 420, height: 26 };
+/** The same plot, with the overview and the whole note strip. */
+const LEAST_ZOOMED_HEIGHT = LEAST_GRAPH_HEIGHT + 2 * TOUCH - SLIM_STRIP.height;
 const TRAY_WIDTH = 400;
 const TRAY_HEIGHT = 4 * TOUCH + 16;
 /** The least widths of the chord lane and of the second track's buttons, where they share a row. */
@@ -88,8 +90,10 @@ function bar(box: Box, buttonWidth: number, items: BarItem[], spare: BarItem[] =
  * Cuts the rows that come and go off the graph, after every other part has its box. They share a
  * row where it is wide enough. A row that would leave too little of the graph is out of view.
  */
-function underGraph({ hasChordLane, hasSecondTrack }: Situation, graph: Cutter, height: number) {
-  const rows = Math.floor((graph.rest.height - LEAST_GRAPH_HEIGHT) / height);
+function underGraph(situation: Situation, graph: Cutter, height: number) {
+  const { hasChordLane, hasSecondTrack, zoomed } = situation;
+  const spare = graph.rest.height - (zoomed ? LEAST_ZOOMED_HEIGHT : LEAST_GRAPH_HEIGHT);
+  const rows = Math.floor(spare / height);
   const { width } = graph.rest;
   if (rows < 1) return {};
   if (hasChordLane && hasSecondTrack && width >= LEAST_LANE_WIDTH + SECOND_TRACK_WIDTH) {
