@@ -155,6 +155,24 @@ test('a message keeps clear of the peaks’ names, the plot’s text and Tools',
   await expect(toast).toBeHidden();
   await tapInToolbar(app, 'Copy A to B');
   expect(await overlapping(toast, CONTROLS)).toEqual([]);
+
+  await test.step('so does a note that stays, and a tap on it adds no band', async () => {
+    const note = page.getByText('Bypassed');
+    await app.touch.drag(await graph.node(), await graph.at(0.5, 0.11));
+    await app.button(/^Bypass/).tap();
+    await expect(toast).toBeHidden();
+    expect(await overlapping(note, `${CONTROLS}, [data-testid=in-key-share]`)).toEqual([]);
+    await app.touch.tap(await centre(note));
+    expect(await graph.savedBands()).toHaveLength(1);
+  });
+
+  await test.step('a caption hides under a node', async () => {
+    const share = page.getByTestId('in-key-share');
+    const shows = () => share.evaluate((it) => it.checkVisibility({ opacityProperty: true }));
+    expect(await shows()).toBe(true);
+    await app.touch.drag(await graph.node(), await graph.at(0.2, 0.05));
+    await expect.poll(shows).toBe(false);
+  });
 });
 
 test('rotation keeps a dialog and its text, and ends a drag where it was', async ({

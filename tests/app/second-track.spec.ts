@@ -43,6 +43,7 @@ test('a reference is seen, heard, matched, lends its key, is kept and is removed
   await expect(line).toHaveAttribute('d', /L/);
   await app.button('Second').tap();
   await expect(app.button('Second')).toHaveAttribute('aria-pressed', 'true');
+  await expect(page.getByText('Second only')).toBeVisible();
 
   await app.button('Match').tap();
   await expect(app.button(/^Amount.*100/)).toBeVisible();

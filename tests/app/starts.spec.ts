@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { tapInToolbar } from '../support/tools';
+import { centre, offset } from '../support/touch';
 
 test('each start adds one band and auto gain as one undo step, and the 0 dB line stays free', async ({
   app,
@@ -7,6 +8,11 @@ test('each start adds one band and auto gain as one undo step, and the 0 dB line
   player,
 }) => {
   await player.start();
+  await test.step('a tap that just misses a start adds nothing', async () => {
+    await app.touch.tap(offset(await centre(app.button('Bring out the key')), 0, -28));
+    await graph.rest();
+    await expect(app.button('Undo')).toBeDisabled();
+  });
   for (const [name, band] of [
     ['Bring out the key', { follows: 'key', inKeyGainDb: 6 }],
     ['Follow the chords', { follows: 'chords', inKeyGainDb: 6 }],

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildScale } from '../music';
 import { stateWith } from '../testing/states';
 import { acrossPlot, controlAt, curveObstacles, HIDING_COST, placeMessages } from '.';
-import { FULL_VIEW, viewAround, visibleTeeth } from '.';
+import { FULL_VIEW, placeNotes, viewAround, visibleTeeth } from '.';
 
 const PLOT = { width: 800, height: 300, viewport: FULL_VIEW, rangeDb: 12 };
 const BOX = { width: 400, height: 50 };
@@ -16,6 +16,18 @@ it('takes the highest clear place, and minds only what is in its column', () => 
 it('hides text before it hides a control', () => {
   const controls = [80, 160, 240].map((y) => controlAt({ x: 400, y }));
   expect(placeMessages(BOX, PLOT, [HEADER, ...controls])).toBe(0);
+});
+
+it('moves notes to a side only when the middle has no clear place', () => {
+  const [plot, size] = [
+    { ...PLOT, width: 272, height: 100 },
+    { width: 80, height: 24 },
+  ];
+  const place = (...xs) =>
+    placeNotes(size, plot, [HEADER, ...xs.map((x) => controlAt({ x, y: 60 }))]);
+  expect([place(), place(136), place(136, 230)]).toEqual(
+    [96, 192, 0].map((left) => ({ left, top: 36 })),
+  );
 });
 
 it('leaves a pulled tooth’s tip in reach', () => {

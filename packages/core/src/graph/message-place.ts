@@ -45,21 +45,30 @@ export function curveObstacles(curve: Curve, selectedIndex: number | null): Obst
   ];
 }
 
-/** The top of the highest place where a centred box of messages hides the least. */
-export function placeMessages(
-  { width, height }: { width: number; height: number },
-  plot: Plot,
-  obstacles: Obstacle[],
-): number {
-  const inColumn = obstacles.filter(
-    ({ left, right }) => right > (plot.width - width) / 2 && left < (plot.width + width) / 2,
-  );
-  let best = { top: 0, cost: Infinity };
+type Size = Pick<Plot, 'width' | 'height'>;
+
+/** The highest place where a box that is centred on `x` hides the least. */
+function placeInColumn({ width, height }: Size, x: number, plot: Plot, obstacles: Obstacle[]) {
+  const left = x - width / 2;
+  const inColumn = obstacles.filter((it) => it.right > left && it.left < left + width);
+  let best = { left, top: 0, cost: Infinity };
   for (let top = 0; top + height <= plot.height; top += STEP) {
     const cost = inColumn
       .filter((it) => it.bottom > top && it.top < top + height)
       .reduce((sum, it) => sum + it.cost, 0);
-    if (cost < best.cost) best = { top, cost };
+    if (cost < best.cost) best = { left, top, cost };
   }
-  return best.top;
+  return best;
+}
+
+/** The top of a centred box of messages. */
+export const placeMessages = (size: Size, plot: Plot, obstacles: Obstacle[]): number =>
+  placeInColumn(size, plot.width / 2, plot, obstacles).top;
+
+/** The corner of a box that stays on the plot. It goes to a side if it hides less there. */
+export function placeNotes(size: Size, plot: Plot, obstacles: Obstacle[]) {
+  const [{ left, top }] = [plot.width / 2, plot.width - size.width / 2, size.width / 2]
+    .map((x) => placeInColumn(size, x, plot, obstacles))
+    .sort((a, b) => a.cost - b.cost);
+  return { left, top };
 }

@@ -6,6 +6,7 @@ import { IconButton } from './icon-button';
 import { Label } from './label';
 import { SafeScreen } from './safe-screen';
 import { Toasts } from './toasts';
+import { UnsavedMark } from './unsaved-mark';
 
 /** A screen above the Main EQ: a way back, a title and one readable column. */
 export function SubScreen({ title, children }: { title: string; children: ReactNode }) {
@@ -21,6 +22,7 @@ export function SubScreen({ title, children }: { title: string; children: ReactN
           </Label>
         </View>
         <View className="flex-1">{children}</View>
+        <UnsavedMark className="my-1.5 self-center" />
         <Toasts />
       </View>
     </SafeScreen>

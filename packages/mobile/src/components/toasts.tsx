@@ -1,28 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
-import { runAction, useNoticeStore, useUnsavedStore } from '../stores/view/notice-store';
+import { runAction, useNoticeStore } from '../stores/view/notice-store';
 import { Icon } from './icon';
 import { Label } from './label';
 import { Pill } from './pill';
 
 export const TOAST_WIDTH = 440;
-
-/** Stays for as long as saving fails. */
-function UnsavedMark() {
-  const { t } = useTranslation('library');
-  if (!useUnsavedStore((keys) => Object.values(keys).includes(true))) return null;
-  return (
-    <View
-      testID="unsaved"
-      pointerEvents="none"
-      className="mb-1.5 flex-row items-center gap-1.5 rounded-full border border-alert bg-raised px-2.5 py-1"
-    >
-      <Icon name="alert-circle" size={14} tone="alert" />
-      <Label size="pill">{t('storage.unsaved')}</Label>
-    </View>
-  );
-}
 
 /**
  * The messages, in a column. Each screen gives them a place where they cover no control. Touches
@@ -33,7 +16,6 @@ export function Toasts(view: ViewProps) {
   if (!useIsFocused()) return null;
   return (
     <View role="status" pointerEvents="box-none" className="items-center px-3" {...view}>
-      <UnsavedMark />
       {notices.map((notice) => (
         <View
           key={notice.text}

@@ -15,6 +15,7 @@ import { GainLines, NoteLines } from './axes/grid-layer';
 import { NoteStrip } from './keyboard/note-strip';
 import { OverviewStrip } from './axes/overview-strip';
 import { PeakButtons, PeakNames } from './spectrum/peak-labels';
+import { EmptyHint } from './captions/empty-hint';
 import { PlotLegend } from './captions/plot-legend';
 import { PlotNotes } from './captions/plot-notes';
 import { StartButtons } from './captions/start-buttons';
@@ -59,6 +60,7 @@ const PlotContent = memo(function PlotContent({ plot }: PlotProps) {
       </View>
       <DecibelLabels plot={plot} />
       <PlotLegend plot={plot} />
+      <EmptyHint plot={plot} />
       <PlotNotes plot={plot} />
       {peaksNamed && <PeakButtons plot={plot} />}
       <GestureOverlays plot={plot} />

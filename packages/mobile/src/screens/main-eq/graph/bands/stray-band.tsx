@@ -6,6 +6,7 @@ import { usePrimaryIndex } from '../../../../stores/view/selected-bands';
 import { TOUCH } from '../../../../theme/theme';
 import { focusBand } from './nudge-band';
 import { LEGEND_HEIGHT } from '../captions/plot-legend';
+import { useTapAreas } from '../touch/tap-areas';
 import type { PlotProps } from '../use-plot';
 
 /** The button's width. */
@@ -28,6 +29,7 @@ export function useStrayBand(plot: Plot) {
 export function StrayBand({ plot }: PlotProps) {
   const { t } = useTranslation('graph');
   const stray = useStrayBand(plot);
+  useTapAreas('stray', stray ? [{ ...stray, width: STRAY_BUTTON, height: TOUCH }] : []);
   if (!stray) return null;
   const { index, icon, x, y } = stray;
   return (

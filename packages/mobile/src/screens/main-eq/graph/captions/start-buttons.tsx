@@ -11,9 +11,11 @@ import { Label, TextGrowth } from '../../../../components/label';
 import { Tappable } from '../../../../components/tappable';
 import { inputSummary, useAnalysisStore } from '../../../../stores/analysis/analysis-store';
 import { createBands } from '../../../../stores/eq/band-actions';
-import { heardState, useHeard } from '../../../../stores/listening/heard-state';
+import { heardState } from '../../../../stores/listening/heard-state';
 import { useSpectrumStore } from '../../../../stores/listening/spectrum-store';
+import { useTapAreas } from '../touch/tap-areas';
 import type { PlotProps } from '../use-plot';
+import { useIsEmpty } from './empty-hint';
 
 function startWith(start: Start) {
   const spectrum = inputSummary(useAnalysisStore.getState())?.spectrum;
@@ -22,7 +24,7 @@ function startWith(start: Start) {
 
 /** The starts show on an empty graph, unless peaks are named where they would lie. */
 export function useStartPlaces(plot: Plot) {
-  const isEmpty = useHeard(({ bands }) => bands.length === 0);
+  const isEmpty = useIsEmpty();
   const namesPeaks = useSpectrumStore(({ mode }) => mode !== 'live');
   return isEmpty && !namesPeaks ? placeStarts(plot, STARTS.length) : [];
 }
@@ -30,7 +32,12 @@ export function useStartPlaces(plot: Plot) {
 /** Three ways to start: each adds one harmonic band, set for the song, and turns auto gain on. */
 export function StartButtons({ plot }: PlotProps) {
   const { t } = useTranslation('starts');
-  return useStartPlaces(plot).map(({ x, y, width }, i) => (
+  const places = useStartPlaces(plot);
+  useTapAreas(
+    'starts',
+    places.map((place) => ({ ...place, height: START_HEIGHT })),
+  );
+  return places.map(({ x, y, width }, i) => (
     <Tappable
       key={STARTS[i]}
       className="absolute items-center justify-center rounded-full border border-key bg-card px-2"

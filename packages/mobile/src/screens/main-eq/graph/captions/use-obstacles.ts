@@ -10,15 +10,15 @@ import { heardScale, heardState } from '../../../../stores/listening/heard-state
 import { primaryIndex } from '../../../../stores/view/selected-bands';
 import { AXIS_LABELS_HEIGHT } from '../axes/axis-labels';
 import { usePeaks } from '../spectrum/peak-labels';
+import { EMPTY_HINT_HEIGHT, useIsEmpty } from './empty-hint';
 import { LEGEND_HEIGHT } from './plot-legend';
-import { NOTE_HEIGHT, usePlotNotes } from './plot-notes';
 import { useStartPlaces } from './start-buttons';
 import { STRAY_BUTTON, useStrayBand } from '../bands/stray-band';
 
-/** Gives a function that lists what messages should leave in view. */
+/** Gives a function that lists what messages and notes should leave in view. */
 export function useObstacles(plot: Plot): () => Obstacle[] {
   const peaks = usePeaks({ plot });
-  const noteCount = usePlotNotes().length;
+  const isEmpty = useIsEmpty();
   const stray = useStrayBand(plot);
   const starts = useStartPlaces(plot);
   const { text } = HIDING_COST;
@@ -28,7 +28,7 @@ export function useObstacles(plot: Plot): () => Obstacle[] {
     ...starts.map((start) => controlAt(start, start.width)),
     ...(stray ? [controlAt(stray, STRAY_BUTTON)] : []),
     acrossPlot(0, LEGEND_HEIGHT, text),
-    acrossPlot(LEGEND_HEIGHT, LEGEND_HEIGHT + noteCount * NOTE_HEIGHT, noteCount * text),
+    acrossPlot(plot.height / 2 - EMPTY_HINT_HEIGHT, plot.height / 2, isEmpty ? text : 0),
     acrossPlot(plot.height - AXIS_LABELS_HEIGHT, plot.height, text / 2),
   ];
 }
