@@ -157,3 +157,28 @@ it('lets a resonator ring on after the input stops', () => {
   fixed.setListening({ isLive: false, autoGainDb: engine.readLiveGainDb() });
   expect(rmsDb(tail)).toBeCloseTo(rmsDb(after(-0.4, play(fixed, input))), 0);
 });
+
+describe('with a long ring', () => {
+  const drone = FACTORY_PRESETS.find(({ name }) => name === 'Deep Drone');
+  const state = auto({ ...defaultState(), ...factoryEq(drone) });
+  const chord = add(...[261.6, 329.6, 392].map((freqHz) => sine(freqHz, -26, 20, RATE)));
+  const fading = (dbPerSec) =>
+    add(chord, atLevel(drums(20), -28)).map(
+      (x, i) => x * 10 ** ((-dbPerSec * Math.max(0, i / RATE - 11)) / 20),
+    );
+
+  it.each([15, 20])('an input that fades by %i dB/s stays within 3 LU', (dbPerSec) => {
+    const input = fading(dbPerSec);
+    const untilStop = Math.round(10 * (11 + 20 / dbPerSec));
+    const over = overLu(play(liveEngine(state), input), input, RATE).slice(0, untilStop);
+    expect(Math.max(...over)).toBeLessThan(3);
+  });
+
+  it('the ring after the end does not pull the gain down', () => {
+    const [engine, input] = [liveEngine(state), fading(15)];
+    play(engine, input.subarray(0, 11 * RATE));
+    const gainDb = engine.readLiveGainDb();
+    play(engine, after(11, input));
+    expect(gainDb - engine.readLiveGainDb()).toBeLessThan(0.5);
+  });
+});

@@ -1,5 +1,5 @@
 import { clamp } from '../../math';
-import type { PluginState } from '../../state';
+import { isResonator, type PluginState } from '../../state';
 import type { MeteredIo } from '../engine/metered-io';
 import { lagStep } from '../engine/timing';
 import { gatedLufs } from '../loudness/gating';
@@ -38,6 +38,7 @@ export class LiveGain {
   private guardGain = 1;
   private masterPower = 1;
   private bandsKey = '';
+  private hasResonator = false;
   private waitSteps = 0;
   /** The input's K-weighted energy in the piece that is being processed, and its recent power. */
   private pieceDry = 0;
@@ -65,6 +66,7 @@ export class LiveGain {
     const bandsKey = JSON.stringify(bands.map((band) => ({ ...band, solo: false })));
     if (bandsKey !== this.bandsKey) this.matcher.forget();
     this.bandsKey = bandsKey;
+    this.hasResonator = bands.some(isResonator);
     this.masterPower = 10 ** (masterGainDb(master) / 10);
     this.matcher.boostDb = Math.max(0, masterGainDb(master));
   }
@@ -136,16 +138,22 @@ export class LiveGain {
     this.guardGain = gain > 1 - 1e-6 ? 1 : gain;
   }
 
+  private isAudible(stepEnergy: number): boolean {
+    return gatedLufs(stepEnergy / this.masterPower / this.step.frames) !== null;
+  }
+
   private endStep(): void {
     const { step, matcher } = this;
-    const loudest = Math.max(step.dry, step.limited) / this.masterPower;
+    const hasInput = this.isAudible(step.dry);
     if (this.waitSteps > 0) this.waitSteps--;
-    else if (gatedLufs(loudest / step.frames) !== null) {
+    else if (hasInput || this.isAudible(step.limited)) {
       const power = 10 ** (matcher.gainDb / 10);
-      matcher.hear(step.dry, step.wet / power, step.limited / power);
+      step.wet /= power;
+      step.limited /= power;
+      matcher.hear(step, hasInput);
       this.isKnown = true;
     }
-    this.guard.startStep();
+    this.guard.startStep(this.hasResonator);
     step.frames -= this.stepFrames;
     step.dry = step.wet = step.limited = 0;
   }
