@@ -56,6 +56,13 @@ export function startBand(start: Start, state: PluginState, spectrum?: number[])
     // The threshold picks the notes, so the band covers all. Wide peaks act sooner on low ones.
     q: LIMITS.q.min,
     harmonicWidthCents: LIMITS.harmonicWidthCents.max,
-    dynamics: { ...defaultDynamics(), eachNote: true, thresholdDb, ratio: 4 },
+    dynamics: {
+      ...defaultDynamics(),
+      eachNote: true,
+      thresholdDb,
+      ratio: 4,
+      // A short low note is over before its level is known, so its cut must last until it returns.
+      releaseMs: LIMITS.releaseMs.max,
+    },
   };
 }
