@@ -96,6 +96,7 @@ function Amount({ indices }: BandsProps) {
   );
 }
 
+/** Amount comes last, so that a drag to its left has room. */
 function SeveralBands({ indices }: BandsProps) {
   const { t } = useTranslation('bars');
   return (
@@ -103,8 +104,10 @@ function SeveralBands({ indices }: BandsProps) {
       <Label size="pill" className="px-0.5 text-center" style={{ width: BAR_WIDTHS.count }}>
         {t('selected', { count: indices.length })}
       </Label>
+      <View className="shrink pr-1">
+        <ChannelChoice indices={indices} />
+      </View>
       <Amount indices={indices} />
-      <ChannelChoice indices={indices} />
     </>
   );
 }
