@@ -14,6 +14,8 @@ export interface Tooth extends Point {
   midi: number;
   /** The curve's height at the tip. */
   gainDb: number;
+  /** The chord that gave it this height. */
+  chord: Scale['chord'];
 }
 
 export interface Curve {
@@ -31,7 +33,8 @@ export const fullNoteGainDb = (band: Band, scale: Scale, midi: number): number =
 
 /** The tips at these ascending notes, on the summed curve that the band is part of. */
 export function teethAt({ plot, bands, scale }: Curve, band: Band, midis: number[]): Tooth[] {
-  const freqsHz = midis.map((midi) => midiToHz(midi, scale.tuningA4Hz));
+  const { chord, tuningA4Hz } = scale;
+  const freqsHz = midis.map((midi) => midiToHz(midi, tuningA4Hz));
   const onCurve = bandsOnCurve(bands, band.channel);
   const harmonic = onCurve.filter(({ type }) => isHarmonic(type));
   const plainDb = curveHeightsDb(
@@ -41,7 +44,7 @@ export function teethAt({ plot, bands, scale }: Curve, band: Band, midis: number
   );
   return midis.map((midi, at) => {
     const gainDb = harmonic.reduce((sum, each) => sum + noteGainDb(each, scale, midi), plainDb[at]);
-    return { ...pointOnPlot(plot, freqsHz[at], gainDb), kind: 'tooth', band, midi, gainDb };
+    return { ...pointOnPlot(plot, freqsHz[at], gainDb), kind: 'tooth', band, midi, gainDb, chord };
   });
 }
 

@@ -60,10 +60,13 @@ function isNearMiss(scene: GraphScene, point: Point): boolean {
   const { width, height } = scene.plot;
   const atEdge =
     point.x < -NEAR_MISS || point.x > width + NEAR_MISS || point.y > height - NEAR_MISS;
+  // A change of chord can take a tooth away just before the finger lands.
+  const wholeKey = { ...scene, scale: { ...scene.scale, chord: undefined } };
   const missed =
     areaAt(scene, point, NEAR_MISS) ??
     handleNear(handlesOf(scene), point, null, REACH + NEAR_MISS) ??
-    toothNear(scene, point, TARGET_RADIUS + NEAR_MISS);
+    toothNear(scene, point, TARGET_RADIUS + NEAR_MISS) ??
+    toothNear(wholeKey, point, TARGET_RADIUS);
   return atEdge || missed !== null;
 }
 

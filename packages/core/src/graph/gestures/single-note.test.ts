@@ -84,10 +84,20 @@ describe('pulling a tooth', () => {
     const graph = zoomed([{ ...COMB, follows: 'chords', q: 0.1, offChordGainDb: 5 }]);
     graph.chord = chord;
     graph.down(graph.tip(C5));
-    graph.slide(0, -20);
     graph.chord = [7, 11, 2];
     graph.slide(0, -20);
+    graph.chord = [5, 9, 0];
+    graph.slide(0, -20);
     expect(graph.amount(C5)).toBe(amount);
+  });
+
+  it('adds no band with a tap where the last chord had a tooth', () => {
+    const graph = zoomed([{ ...COMB, follows: 'chords' }]);
+    graph.chord = [0, 4, 7];
+    const tip = graph.tip(C5);
+    graph.chord = [2, 5, 9];
+    graph.tap(tip);
+    expect(graph.undoSteps).toBe(0);
   });
 
   it('leaves the node its drag, and sideways pans', () => {

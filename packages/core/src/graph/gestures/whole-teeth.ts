@@ -6,12 +6,12 @@ import { fullNoteGainDb, teethAt, visibleTeeth, type Tooth } from '../teeth';
 import type { GraphScene } from './delegate';
 
 /** The height that a tooth's tip has when its note is at this amount. */
-export function tipDbAt(scene: GraphScene, { band, midi }: Tooth, amount: number): number {
+export function tipDbAt(scene: GraphScene, { band, midi, chord }: Tooth, amount: number): number {
   const { scale } = scene;
   const noteAmounts = scale.notes.map((_, note) =>
     note === pitchClassOf(midi) ? amount : noteAmount(scale, note),
   );
-  return teethAt({ ...scene, scale: { ...scale, noteAmounts } }, band, [midi])[0].gainDb;
+  return teethAt({ ...scene, scale: { ...scale, noteAmounts, chord } }, band, [midi])[0].gainDb;
 }
 
 /**
