@@ -10,7 +10,7 @@ import { heardScale, heardState } from '../../../../stores/listening/heard-state
 import { primaryIndex } from '../../../../stores/view/selected-bands';
 import { AXIS_LABELS_HEIGHT } from '../axes/axis-labels';
 import { usePeaks } from '../spectrum/peak-labels';
-import { EMPTY_HINT_HEIGHT, useIsEmpty } from './empty-hint';
+import { hintObstacles, useIsEmpty } from './empty-hint';
 import { LEGEND_HEIGHT } from './plot-legend';
 import { useStartPlaces } from './start-buttons';
 import { STRAY_BUTTON, useStrayBand } from '../bands/stray-band';
@@ -28,7 +28,7 @@ export function useObstacles(plot: Plot): () => Obstacle[] {
     ...starts.map((start) => controlAt(start, start.width)),
     ...(stray ? [controlAt(stray, STRAY_BUTTON)] : []),
     acrossPlot(0, LEGEND_HEIGHT, text),
-    acrossPlot(plot.height / 2 - EMPTY_HINT_HEIGHT, plot.height / 2, isEmpty ? text : 0),
+    ...(isEmpty ? hintObstacles(plot) : []),
     acrossPlot(plot.height - AXIS_LABELS_HEIGHT, plot.height, text / 2),
   ];
 }
