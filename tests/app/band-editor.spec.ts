@@ -1,4 +1,10 @@
-import { BAND_TYPES, buildScale, defaultBand, shapeFields } from '../../packages/core/src';
+import {
+  BAND_TYPES,
+  buildScale,
+  defaultBand,
+  isHarmonic,
+  shapeFields,
+} from '../../packages/core/src';
 import common from '../../packages/mobile/src/locales/en/common.json' with { type: 'json' };
 import panels from '../../packages/mobile/src/locales/en/panels.json' with { type: 'json' };
 import { expect, stateWith, test } from '../support/fixtures';
@@ -17,7 +23,8 @@ test('offers all 14 types, and shows only the fields that act on each', async ({
     await editor.pick('Type', common.bandTypes[type]);
     const fields = ['freqHz', ...shapeFields({ ...defaultBand(0), type })];
     const sliders = fields.filter((field) => field !== 'slopeDbOct');
-    expect(await sliderNames(editor)).toEqual(sliders.map((field) => panels.fields[field]));
+    const names = sliders.map((field) => panels.fields[field]);
+    expect(await sliderNames(editor)).toEqual(isHarmonic(type) ? [...names, 'Amount'] : names);
     await expect(editor.button('48')).toHaveCount(fields.length - sliders.length);
   }
 });
