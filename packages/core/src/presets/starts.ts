@@ -18,6 +18,11 @@ const FULL_MIX = { freqHz: 500, q: 0.15 };
 const USUAL_THRESHOLD_DB = -32;
 /** A plucked note must stay over the threshold while it decays by this much. */
 const DECAY_DB = 4;
+/**
+ * A short low note is over before its level is known, so its cut must last until it returns. A
+ * longer release would lengthen the pre-roll of auto gain and of exports.
+ */
+const RELEASE_MS = 1000;
 
 /** The bell that covers where a sound's notes lie: low for a bass, and wide for a full mix. */
 function noteRegion(spectrum: number[]): typeof FULL_MIX {
@@ -61,8 +66,7 @@ export function startBand(start: Start, state: PluginState, spectrum?: number[])
       eachNote: true,
       thresholdDb,
       ratio: 4,
-      // A short low note is over before its level is known, so its cut must last until it returns.
-      releaseMs: LIMITS.releaseMs.max,
+      releaseMs: RELEASE_MS,
     },
   };
 }
