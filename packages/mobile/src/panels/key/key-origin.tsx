@@ -6,7 +6,7 @@ import { keyName } from '../../locales/key-name';
 import { useAnalysisStore } from '../../stores/analysis/analysis-store';
 import { useHeard, useScale } from '../../stores/listening/heard-state';
 import { useSongHarmony } from '../../stores/song/song-harmony';
-import { useAtPlayhead, useHeardSection, useKeyStatus } from './use-heard-key';
+import { useAtPlayhead, useDetectedSection, useKeyStatus } from './use-heard-key';
 
 /** Key detection takes sound under about this level for silence. */
 const SILENCE_LUFS = -50;
@@ -20,7 +20,7 @@ function whyNoKey({ loudnessLufs, durationSec }: SongSummary) {
 export function KeyOrigin() {
   const { t } = useTranslation('analysis');
   const status = useKeyStatus();
-  const section = useHeardSection();
+  const section = useDetectedSection();
   const slots = useHeard((state) => state.scaleSlots);
   const timeline = useSongHarmony((harmony) => harmony.timeline);
   const isLive = useAnalysisStore(({ live }) => live !== null);

@@ -10,6 +10,7 @@ import { onPlayhead, playheadSec } from '../../services/audio/frames';
 import { inputSummary, useAnalysisStore } from '../../stores/analysis/analysis-store';
 import { useHeard } from '../../stores/listening/heard-state';
 import { useSongHarmony } from '../../stores/song/song-harmony';
+import { useSongStore } from '../../stores/song/song-store';
 
 /** Renders again only when what is picked at the playhead changes. */
 export const useAtPlayhead = <T>(pick: (positionSec: number) => T): T =>
@@ -20,6 +21,14 @@ export function useHeardSection(): KeySection | undefined {
   const sections = useAnalysisStore(inputSummary)?.sections ?? [];
   const isLive = useAnalysisStore(({ live }) => live !== null);
   return useAtPlayhead((positionSec) => sectionAt(sections, isLive ? Infinity : positionSec));
+}
+
+/** The section that the detected key comes from, which may be the second track's. */
+export function useDetectedSection(): KeySection | undefined {
+  const heard = useHeardSection();
+  const isBorrowed = useSongStore((song) => song.usesSecondHarmony);
+  const sections = useAnalysisStore(({ second }) => second?.summary?.sections) ?? [];
+  return useAtPlayhead((positionSec) => (isBorrowed ? sectionAt(sections, positionSec) : heard));
 }
 
 /** How much each note is played in the timeline's section at the playhead, or in live input. */
@@ -45,7 +54,7 @@ export function useKeyStatus(): KeyStatus {
   const slot = useHeard((state) => state.activeSlot);
   const keySource = useSongHarmony(({ sources }) => sources[slot]);
   const status = useAnalysisStore((analysis) => (analysis.live ? 'none' : analysis.status));
-  const section = useHeardSection();
+  const section = useDetectedSection();
   const confidence = section?.confidence ?? 1;
   if (keySource === 'chosen') return 'chosen';
   if (status === 'none') return 'undetected';
