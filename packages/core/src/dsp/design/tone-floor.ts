@@ -22,11 +22,11 @@ const HIGHEST_SHARE_OF_RATE = 0.45;
 
 // The model of typical music, fitted to eight pop and rock recordings.
 /** The share of each octave's energy that lies about the notes. The rest is spread evenly. */
-const PITCHED_SHARES = [0.15, 0.32, 0.46, 0.58, 0.5, 0.34, 0.19, 0.03, 0, 0];
+const PITCHED_SHARES = [0.15, 0.23, 0.46, 0.58, 0.5, 0.34, 0.19, 0.03, 0, 0];
 /** How closely that energy keeps to its notes: the ρ of a Cauchy distribution, wrapped on a semitone. */
 const CONCENTRATION = 0.63;
 /** In each octave, a chord's note has this many times the energy of another note of the key. */
-const CHORD_WEIGHTS = [8, 8, 12, 6, 4.5, 4.5, 4.5, 4.5, 4.5, 4.5];
+const CHORD_WEIGHTS = [8, 40, 14, 6, 4.5, 4.5, 4.5, 4.5, 4.5, 4.5];
 /** The model takes each peak alone, but a cut beside a boost takes a little of its flank. */
 const OVERLAP_FACTOR = 0.98;
 /** The share of the pitched energy that keeps to a scale of so many notes. */
