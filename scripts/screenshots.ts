@@ -5,7 +5,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { chromium } from '@playwright/test';
-import { defaultDynamics } from '../packages/core/src';
+import { defaultDynamics, formatClock } from '../packages/core/src';
 import { stateWith } from '../packages/core/src/testing/states';
 import { driveApp } from '../tests/support/app';
 import { launchOptions } from '../tests/support/browser.mjs';
@@ -97,12 +97,11 @@ async function shoot(name, { viewport = PHONE, theme = 'dark', graphRangeDb = 12
   /** Takes the picture as playback reaches a whole second, once the messages have gone. */
   async function picture({ atSec, pose }) {
     await player.toast(/./).first().waitFor({ state: 'hidden' });
-    const seconds = async (name) => +(await player.seekBar.getAttribute(`aria-value${name}`));
-    await player.seek((atSec - 3) / (await seconds('max')));
+    await player.seek((atSec - 3) / +(await player.seekBar.getAttribute('aria-valuemax')));
     await play();
     await pose?.();
-    do await page.waitForTimeout(50);
-    while ((await seconds('now')) < atSec);
+    const shows = ([clock, text]) => clock.textContent.startsWith(text);
+    await page.waitForFunction(shows, [await player.clock.elementHandle(), formatClock(atSec)]);
     save(await page.screenshot(), `docs/images/${name}.png`);
   }
 
