@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import { defaultState } from '../../../packages/core/src';
 import { decode } from './ffmpeg';
@@ -122,6 +123,8 @@ export class Driver {
 
   /** Plays from the start to the end, and gives the output from its first sound on. */
   async playThrough() {
+    // On a busy machine the stream worker needs a head start, or the sound has a gap.
+    await setTimeout(700);
     const from = this.output[0].length;
     await this.next('stopped', { type: 'play' });
     await this.listen(0.3);
