@@ -3,13 +3,7 @@ import { readFileSync } from 'node:fs';
 import { hasTestData, testData } from '../support/test-data';
 import { convert } from './support/ffmpeg';
 import { expect, test } from './support/fixtures';
-import { expectAsFfmpeg, makeFile } from './support/formats';
-
-/** Lossy decoders agree only so far. FFmpeg keeps the padding of an MP4 file's last packet. */
-const toleranceOf = (kind) => ({
-  errorDb: /aac|opus/.test(kind) ? -60 : -110,
-  slackFrames: kind === 'm4a aac' ? 1024 : 0,
-});
+import { expectAsFfmpeg, makeFile, toleranceOf } from './support/formats';
 
 test('each bundled decoder opens a file as FFmpeg decodes it', async ({ host }) => {
   for (const kind of [

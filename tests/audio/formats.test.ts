@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasTestData, testData } from '../support/test-data';
 import { decoder } from './support/decoder';
-import { expectAsFfmpeg, makeFile } from './support/formats';
+import { expectAsFfmpeg, makeFile, toleranceOf } from './support/formats';
 import { noise, rmsDb } from './support/sound';
 
 const pcm = (names) => names.split(' ').map((name) => `pcm_${name}`);
@@ -39,12 +39,6 @@ const SURROUND = {
   'ogg libvorbis': '3.0 quad 5.0 5.1 6.1 7.1',
   'ogg libopus': '3.0 quad 5.1 7.1',
 };
-
-/** Lossy decoders agree only so far. FFmpeg keeps the padding of an MP4 file's last packet. */
-const toleranceOf = (kind) => ({
-  errorDb: /mp2|opus/.test(kind) ? -60 : -110,
-  slackFrames: kind.startsWith('mp4') ? 1152 : 0,
-});
 
 for (const [extension, codecs] of Object.entries(CODECS)) {
   test(`every kind of ${extension} file opens as FFmpeg decodes it`, async () => {

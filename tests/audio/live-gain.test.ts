@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { expect, it } from 'vitest';
+import { decodeSong } from '../../bench/song/songs';
 import * as eq from '../../packages/core/src';
 import { overLu } from '../../packages/core/src/dsp/live-gain/testing/over';
 import { stateWith } from '../../packages/core/src/testing/states';
@@ -13,10 +13,7 @@ it.skipIf(!hasTestData).each(
     'a low cut': stateWith([{ type: 'lowCut', freqHz: 150, slopeDbOct: 24 }]),
   }),
 )('recorded music after half a minute of hum is within 3 LU of bypass, with %s', (_, fields) => {
-  const file = testData('odd-files/hum-then-music.flac');
-  const args = ['-v', 'error', '-i', file, '-ar', `${RATE}`, '-ac', '1', '-f', 'f32le', '-'];
-  const bytes = execFileSync('ffmpeg', args, { maxBuffer: 2 ** 26 });
-  const input = new Float32Array(new Uint8Array(bytes).buffer);
+  const [input] = decodeSong({ path: testData('odd-files/hum-then-music.flac') }, RATE, 1);
   const state = eq.updateMaster({ ...eq.defaultState(), ...fields }, { autoGain: true });
   const engine = eq.createAudioEngine(RATE);
   engine.setListening({ isLive: true, autoGainDb: eq.guessAutoGainDb(state, RATE) });

@@ -41,6 +41,12 @@ export function makeFile(
   return make(extension, '-f', 'lavfi', '-i', source, '-c:a', codec, ...more);
 }
 
+/** Lossy decoders agree only so far. FFmpeg keeps the padding of an MP4 file's last packet. */
+export const toleranceOf = (kind) => ({
+  errorDb: /aac|mp2|opus/.test(kind) ? -60 : -110,
+  slackFrames: { 'm4a aac': 1024, 'mp4 libmp3lame': 1152 }[kind] ?? 0,
+});
+
 /** `slackFrames` allows for padding at the end, which decoders trim differently. */
 export async function expectAsFfmpeg(host, name, file, { errorDb = -110, slackFrames = 0 } = {}) {
   const end = await host.open(file);

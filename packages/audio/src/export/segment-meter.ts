@@ -39,7 +39,7 @@ export class SegmentMeter {
   /** Takes sound from before the segment, which fills the filters and is not measured. */
   preRoll(block: Block): void {
     this.weighting.ofChannels(block, 0, block[0].length);
-    block.forEach((samples, side) => this.detectors[side].process(samples, Infinity));
+    block.forEach((samples, channel) => this.detectors[channel].process(samples, Infinity));
   }
 
   process(block: Block): void {
@@ -60,8 +60,8 @@ export class SegmentMeter {
   }
 
   private findPeaks(block: Block): void {
-    block.forEach((samples, side) => {
-      this.levels.truePeak = this.detectors[side].process(samples, this.levels.truePeak);
+    block.forEach((samples, channel) => {
+      this.levels.truePeak = this.detectors[channel].process(samples, this.levels.truePeak);
     });
   }
 }

@@ -61,13 +61,15 @@ export class TruePeakLimiter {
   process(block: Block): Block {
     const frames = block[0].length;
     const peaks = new Float32Array(frames);
-    block.forEach((samples, side) => this.detectors[side].process(samples, this.ceiling, peaks));
+    block.forEach((samples, channel) =>
+      this.detectors[channel].process(samples, this.ceiling, peaks),
+    );
     const gains = this.gainsFor(peaks);
-    return block.map((samples, side) => {
+    return block.map((samples, channel) => {
       const joined = new Float32Array(this.delayFrames + frames);
-      joined.set(this.delayed[side]);
+      joined.set(this.delayed[channel]);
       joined.set(samples, this.delayFrames);
-      this.delayed[side] = joined.subarray(frames);
+      this.delayed[channel] = joined.subarray(frames);
       for (let i = 0; i < frames; i++) joined[i] *= gains[i];
       return joined.subarray(0, frames);
     });

@@ -57,7 +57,7 @@ export async function writeSegment(
   async function* rendered() {
     for await (const { at, source, block } of render(input, from, to)) {
       const [before, after] = [cut(source, at, start, end), cut(block, at, start, end)];
-      found.isChanged ||= after.some((samples, side) => differs(samples, before[side]));
+      found.isChanged ||= after.some((samples, channel) => differs(samples, before[channel]));
       found.isOver ||= after.some(passesFullScale);
       yield block;
     }

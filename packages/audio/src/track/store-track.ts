@@ -13,10 +13,8 @@ export type OnStored = (track: Track) => void;
 export interface StoreOptions {
   layout?: ChannelLayout;
   tags?: TagChunk[];
-  /** A rendered track has none. */
+  /** The platform's decoder gives none, and its caller adds it. */
   audioHash?: string;
-  /** The length that the track is given until all of it is stored. */
-  expectedFrames?: number;
   onStored?: OnStored;
 }
 
@@ -43,10 +41,10 @@ function interleave(block: Block, start: number, count: number, into: Float32Arr
   }
 }
 
-/** Stores decoded or rendered blocks as a track, holding only a few megabytes of it at a time. */
+/** Stores decoded blocks as a track, holding only a few megabytes of it at a time. */
 export async function storeTrack(
   decoded: AsyncIterable<DecodedBlock> | Iterable<DecodedBlock>,
-  { layout, tags, audioHash = '', expectedFrames, onStored }: StoreOptions = {},
+  { layout, tags, audioHash = '', onStored }: StoreOptions = {},
 ): Promise<Track> {
   const parts: Blob[] = [];
   const part = new Float32Array(PART_SAMPLES);
@@ -77,7 +75,7 @@ export async function storeTrack(
       if (filled < PART_SAMPLES) continue;
       parts.push(await storeBytes(part));
       filled = 0;
-      onStored?.(trackOf(format, expectedFrames ?? storedFrames));
+      onStored?.(trackOf(format, storedFrames));
     }
   }
   if (!format || storedFrames === 0) throw new JobError('empty');

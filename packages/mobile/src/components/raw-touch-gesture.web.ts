@@ -1,5 +1,6 @@
 import type { Finger } from '@musical-eq/core';
 import { Gesture } from 'react-native-gesture-handler';
+import { claimTouch } from './claim-touch';
 import type { TouchReceiver } from './raw-touch-gesture';
 
 /** Reports the moves of a finger that is landing, until it lifts. No other handler gets them. */
@@ -36,7 +37,10 @@ export function rawTouchGesture(testId: string, receive: TouchReceiver) {
       followPointer(window.event as PointerEvent, finger, (moved) =>
         receive('move', [moved], touching.count),
       );
-      if (numberOfTouches === 1) manager.activate();
+      if (numberOfTouches === 1) {
+        manager.activate();
+        claimTouch();
+      }
       receive('down', [finger], numberOfTouches);
     })
     .onTouchesUp(({ changedTouches, numberOfTouches }, manager) => {

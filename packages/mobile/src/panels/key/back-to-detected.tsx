@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../components/pill';
 import { useDetectedStore } from '../../stores/analysis/detected-store';
+import { hasChosenKeys } from '../../stores/song/key-choices';
 import { editSong, withoutChosenKeys } from '../../stores/song/song-actions';
 import { detectedFor } from '../../stores/song/song-harmony';
 import { useSongStore } from '../../stores/song/song-store';
@@ -11,8 +12,7 @@ export function BackToDetected() {
   const { t } = useTranslation('analysis');
   const song = useSongStore();
   const hasDetected = useDetectedStore(() => Boolean(detectedFor(song)?.keys.length));
-  const hasChosen = song.timeline || song.slots.some(({ key, tuningA4Hz }) => key ?? tuningA4Hz);
-  if (!hasDetected || !hasChosen) return null;
+  if (!hasDetected || !hasChosenKeys(song)) return null;
   return (
     <View className="flex-row">
       <Pill label={t('backToDetected')} onPress={() => editSong(withoutChosenKeys())} />

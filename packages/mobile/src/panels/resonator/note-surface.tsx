@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { claimTouch } from '../../components/claim-touch';
 import { rawTouchGesture, type TouchReceiver } from '../../components/raw-touch-gesture';
 import { touchlessButton } from '../../components/touchless-button';
 import { press, release, toggleLatched } from '../../stores/listening/held-notes';
@@ -46,7 +45,6 @@ function followFingers(
   const receive: TouchReceiver = (kind, fingers) => {
     if (kind === 'cancel') return [...zoneOfFinger.keys()].forEach(lift);
     if (kind === 'up') return fingers.forEach(({ id }) => lift(id));
-    if (kind === 'down') claimTouch();
     for (const { id, x, y } of fingers) {
       const zone = zoneAt(surface.zones, x / surface.width, y / surface.height);
       // A finger that slides off the surface keeps its notes.

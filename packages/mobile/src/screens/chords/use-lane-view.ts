@@ -1,7 +1,6 @@
 import type { Point } from '@musical-eq/core';
 import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { claimTouch } from '../../components/claim-touch';
 import { useSetterRef } from '../../components/direct/direct';
 import { rawTouchGesture } from '../../components/raw-touch-gesture';
 import { onPlayhead, playheadSec } from '../../services/audio/frames';
@@ -57,10 +56,7 @@ export function useLaneView(cells: Cell[], width: number, open: LaneDelegate['op
     });
     return {
       cancel: input.cancel,
-      gesture: rawTouchGesture('chord-lane', (kind, fingers) => {
-        if (kind === 'down') claimTouch();
-        input[kind](fingers);
-      }),
+      gesture: rawTouchGesture('chord-lane', (kind, fingers) => input[kind](fingers)),
     };
   });
   useEffect(() => onDragsEnd(cancel), [cancel]);

@@ -1,7 +1,6 @@
 import { createGraphTouch, PLOT_GUTTER, type Finger, type TouchInput } from '@musical-eq/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { claimTouch } from '../../../../components/claim-touch';
 import { noteLanding, noteLift } from '../../../../components/over-plot';
 import { rawTouchGesture } from '../../../../components/raw-touch-gesture';
 import { onDragsEnd } from '../../../../services/drags';
@@ -32,7 +31,6 @@ function connect() {
     if (kind === 'down' && releases.length === 0) {
       releases = [holdLayout(), throttleSlowFrames(), () => noteLift(input)];
       noteLanding(input);
-      claimTouch();
     }
     const top = plotTop(useGraphStore.getState().zoomLayout);
     const onPlot = fingers.map(({ id, x, y }) => ({ id, x: x - PLOT_GUTTER, y: y - top }));
